@@ -1,0 +1,4 @@
+export * from "./chain";
+export * from "./exercises";
+export type { Exercise } from "./schema";
+export * from "./vocabulary";

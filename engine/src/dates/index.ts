@@ -1,0 +1,32 @@
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { formatISO } from "date-fns/formatISO";
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
+import * as v from "valibot";
+
+/** A day on the trainee's own calendar, as YYYY-MM-DD. Sorts as text. */
+export type LocalDate = string;
+
+/** Milliseconds since the epoch. */
+export type Instant = number;
+
+export function localDateSchema(field: string) {
+  const message = `${field} must be a real date, written as YYYY-MM-DD.`;
+  return v.pipe(
+    v.string(message),
+    v.isoDate(message),
+    v.check((date) => isValid(parseISO(date)), message),
+  );
+}
+
+export const localDateOf = (moment: Instant | Date): LocalDate =>
+  formatISO(moment, { representation: "date" });
+
+export const startOfLocalDate = (date: LocalDate): Date => parseISO(date);
+
+export const plusDays = (date: LocalDate, days: number): LocalDate =>
+  localDateOf(addDays(parseISO(date), days));
+
+export const daysBetween = (from: LocalDate, to: LocalDate): number =>
+  differenceInCalendarDays(parseISO(to), parseISO(from));
