@@ -1,0 +1,66 @@
+import * as v from "valibot";
+
+/**
+ * The messages between the app and a film's page, as JSON text. Films ship with the backend and the app ships
+ * through the stores, so either may be the older: each side ignores a message that it does not understand.
+ * Adding a message or an optional field keeps the version; changing what one means raises it.
+ */
+const FILM_PROTOCOL_VERSION = 1;
+
+export const BUILDS = ["female", "male"] as const;
+export type Build = (typeof BUILDS)[number];
+
+const build = v.picklist(BUILDS);
+
+/** A line of the catalog. It goes by its text, which stays true when the two sides list it at different places. */
+const filmLine = v.object({ kind: v.picklist(["setup", "cue", "fault"]), text: v.string() });
+export type FilmLine = v.InferOutput<typeof filmLine>;
+
+const toApp = v.variant("type", [
+  /** The page is listening: answer with `settings`. */
+  v.object({ type: v.literal("loaded") }),
+  /** The first 3D frame is on screen. */
+  v.object({ type: v.literal("ready") }),
+  v.object({ type: v.literal("failed"), reason: v.picklist(["network", "webgl"]) }),
+  v.object({ type: v.literal("playing"), line: v.nullable(filmLine) }),
+  /** Stop speaking, then say the text if there is one. */
+  v.object({ type: v.literal("speak"), text: v.nullable(v.string()) }),
+  v.object({ type: v.literal("fullScreen"), on: v.boolean() }),
+  v.object({ type: v.literal("buildChanged"), build }),
+  v.object({ type: v.literal("voiceChanged"), on: v.boolean() }),
+]);
+export type MessageToApp = v.InferOutput<typeof toApp>;
+
+const toPage = v.variant("type", [
+  /** Whatever is left out stays as it is. */
+  v.object({
+    type: v.literal("settings"),
+    build: v.optional(build),
+    voice: v.optional(v.boolean()),
+    reducedMotion: v.optional(v.boolean()),
+    fullScreen: v.optional(v.boolean()),
+  }),
+  /** Plays from that line. */
+  v.object({ type: v.literal("seek"), line: filmLine }),
+  v.object({ type: v.literal("pause") }),
+]);
+export type MessageToPage = v.InferOutput<typeof toPage>;
+
+const envelope = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.looseObject({ filmProtocol: v.literal(FILM_PROTOCOL_VERSION) }),
+);
+
+function read<Schema extends v.GenericSchema>(schema: Schema, data: unknown): v.InferOutput<Schema> | null {
+  const opened = v.safeParse(envelope, data);
+  const message = opened.success ? v.safeParse(schema, opened.output) : null;
+  return message?.success ? message.output : null;
+}
+
+export const writeFilmMessage = (message: MessageToApp | MessageToPage): string =>
+  JSON.stringify({ filmProtocol: FILM_PROTOCOL_VERSION, ...message });
+
+export const readMessageToApp = (data: unknown): MessageToApp | null => read(toApp, data);
+
+export const readMessageToPage = (data: unknown): MessageToPage | null => read(toPage, data);
