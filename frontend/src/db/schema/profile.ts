@@ -1,0 +1,25 @@
+import type { Profile } from "@workout/engine/profile";
+import { integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+/** One row, from the end of onboarding. */
+export const profiles = sqliteTable("profiles", {
+  id: text().primaryKey(),
+  gender: text().$type<Profile["gender"]>().notNull(),
+  goal: text().$type<Profile["goal"]>().notNull(),
+  experience: text().$type<Profile["experience"]>().notNull(),
+  daysPerWeek: integer().$type<Profile["daysPerWeek"]>().notNull(),
+  sessionMinutes: integer().$type<Profile["sessionMinutes"]>().notNull(),
+  equipment: text().$type<Profile["equipment"]>().notNull(),
+  focusAreas: text({ mode: "json" }).$type<Profile["focusAreas"]>().notNull(),
+  cardioType: text().$type<Profile["cardioType"]>().notNull(),
+  unit: text().$type<Profile["unit"]>().notNull(),
+  healthSync: integer({ mode: "boolean" }).notNull(),
+  bodyMassKg: real(),
+  createdAt: integer().notNull(),
+});
+
+/** Small JSON values by name, such as the onboarding draft. */
+export const preferences = sqliteTable("preferences", {
+  name: text().primaryKey(),
+  value: text({ mode: "json" }).notNull(),
+});
