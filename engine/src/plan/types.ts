@@ -1,5 +1,5 @@
 import type { LocalDate } from "../dates";
-import type { CardioType } from "../profile";
+import type { CardioType, Profile } from "../profile";
 
 export const PHASES = ["hypertrophy", "strength", "endurance"] as const;
 export type Phase = (typeof PHASES)[number];
@@ -62,13 +62,56 @@ export interface Cycle {
   sessions: PlanSession[];
 }
 
+/** One exercise id in the place of another. */
+export interface Replacement {
+  from: string;
+  to: string;
+}
+
+export interface EarnedProgression extends Replacement {
+  /** The index of the first cycle to use it. */
+  fromCycle: number;
+  /** The trainee chose to stay on the current move. */
+  kept: boolean;
+}
+
+/** Exercise ids by their place in the week, such as "2.1A" for day 2, block 1, slot A. */
+export type Lineup = Record<string, string>;
+
 /** What the planner remembers between cycles and regenerations. Plain JSON. */
 export interface PlanMemory {
+  /** The first one opens the training week. */
   weekdays: Weekday[];
+  lastTrainedOn: LocalDate | null;
+  /** The profile that the planned sessions were made for. */
+  builtFor: Profile;
+  /** How often this cycle was regenerated. */
+  variant: number;
+  lineup: Lineup;
+  previousLineup: Lineup;
+  /** The exercises of the previous cycle's last week, which the focus rotation must not repeat. */
+  previousWeek: string[];
+  /** "Never give me this exercise." */
+  excluded: string[];
+  cycleSwaps: Replacement[];
+  progressions: EarnedProgression[];
 }
 
 /** The plan as it stands. Every change returns a new one that shares its unchanged sessions with the old. */
 export interface Programme {
   cycle: Cycle;
   memory: PlanMemory;
+}
+
+export interface PlanContext {
+  /** As it applies now: without focus areas and cardio while they are locked. */
+  profile: Profile;
+  today: LocalDate;
+  newId: () => string;
+}
+
+/** The result of closing a session. When it was its cycle's last, `programme` holds the next cycle. */
+export interface SessionOutcome {
+  programme: Programme;
+  finishedCycle: Cycle | null;
 }

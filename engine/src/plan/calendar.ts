@@ -1,0 +1,101 @@
+import * as v from "valibot";
+import { daysBetween, localDateSchema, plusDays, type LocalDate } from "../dates";
+import { PlanError } from "./errors";
+import {
+  isPlanned,
+  laidOutFrom,
+  laterOf,
+  nextSession,
+  onDate,
+  sessionById,
+  withoutClashes,
+  withSession,
+  withSessions,
+} from "./queue";
+import type { PlanContext, PlanSession, Programme, Weekday } from "./types";
+import { inTrainingOrder, nextTrainingDay } from "./weekdays";
+
+type Day = Pick<PlanContext, "today">;
+
+const GAP_DAYS = 7;
+const FURTHEST_MOVE_DAYS = 365;
+
+/** What Today shows. `session` is always the one to train next. */
+export interface TodayView {
+  state: "in_progress" | "due" | "missed" | "rest" | "done";
+  session: PlanSession;
+}
+
+export function todayView(programme: Programme, today: LocalDate): TodayView {
+  const session = nextSession(programme);
+  if (session.status === "in_progress") return { state: "in_progress", session };
+  if (programme.memory.lastTrainedOn === today) return { state: "done", session };
+  if (session.date === today) return { state: "due", session };
+  return { state: session.date < today ? "missed" : "rest", session };
+}
+
+/** Today, or tomorrow when today already has its workout. */
+export function firstFreeDay(programme: Programme, today: LocalDate): LocalDate {
+  const next = nextSession(programme);
+  const taken = next.status === "in_progress" ? next.date : programme.memory.lastTrainedOn;
+  return taken === today ? plusDays(today, 1) : today;
+}
+
+/** After a week or more away, brings the remaining sessions up to today. Otherwise changes nothing. */
+export function catchUp(programme: Programme, { today }: Day): Programme {
+  const next = nextSession(programme);
+  if (!isPlanned(next) || daysBetween(next.date, today) < GAP_DAYS) return programme;
+  const first = firstFreeDay(programme, today);
+  return withSessions(programme, laidOutFrom(programme.cycle.sessions, first, programme.memory.weekdays));
+}
+
+/** The first and last day that a session can move to. The queue keeps its order. */
+export function movableDates(
+  programme: Programme,
+  sessionId: string,
+  today: LocalDate,
+): { earliest: LocalDate; latest: LocalDate } {
+  const { sessions } = programme.cycle;
+  const earliest = sessions
+    .slice(0, sessions.indexOf(sessionById(programme, sessionId)))
+    .filter(isPlanned)
+    .reduce((free, { date }) => plusDays(laterOf(free, date), 1), firstFreeDay(programme, today));
+  return { earliest, latest: plusDays(earliest, FURTHEST_MOVE_DAYS) };
+}
+
+/** Later sessions make way if they must, so moving the next one past a holiday moves them all. */
+export function moveSession(
+  programme: Programme,
+  sessionId: string,
+  date: LocalDate,
+  { today }: Day,
+): Programme {
+  const session = sessionById(programme, sessionId);
+  const checked = v.safeParse(localDateSchema("date"), date);
+  if (!checked.success) throw new PlanError(checked.issues[0].message);
+  if (!isPlanned(session)) throw new PlanError("Only a planned session can be moved.");
+  const { earliest, latest } = movableDates(programme, sessionId, today);
+  if (date < earliest || date > latest) throw new PlanError(`Choose a date from ${earliest} to ${latest}.`);
+  return withoutClashes(withSession(programme, onDate(session, date)));
+}
+
+/** Brings the next session, missed or still to come, to today. */
+export function trainToday(programme: Programme, { today }: Day): Programme {
+  const { state, session } = todayView(programme, today);
+  if (state === "done") throw new PlanError("You have trained today. Rest until tomorrow.");
+  if (state === "in_progress") return programme;
+  return withoutClashes(withSession(programme, onDate(session, today)));
+}
+
+export function chooseWeekdays(programme: Programme, chosen: readonly Weekday[], { today }: Day): Programme {
+  const { daysPerWeek } = programme.memory.builtFor;
+  const valid = new Set(chosen.filter((day) => Number.isInteger(day) && day >= 0 && day <= 6));
+  if (chosen.length !== daysPerWeek || valid.size !== daysPerWeek)
+    throw new PlanError(`Choose ${daysPerWeek} different weekdays.`);
+  const weekdays = inTrainingOrder(chosen);
+  const first = nextTrainingDay(weekdays, plusDays(firstFreeDay(programme, today), -1));
+  return {
+    ...withSessions(programme, laidOutFrom(programme.cycle.sessions, first, weekdays)),
+    memory: { ...programme.memory, weekdays },
+  };
+}

@@ -1,0 +1,34 @@
+import type { Exercise, Muscle } from "../catalog";
+
+export const PRESSING: readonly Muscle[] = ["chest", "front_delts", "side_delts"];
+export const PULLING: readonly Muscle[] = ["lats", "upper_back", "rear_delts"];
+
+const OPPOSITES: readonly (readonly [readonly Muscle[], readonly Muscle[]])[] = [
+  [PRESSING, PULLING],
+  [["biceps", "forearms"], ["triceps"]],
+  [["quads"], ["hamstrings", "glutes"]],
+  [["glutes"], ["adductors"]],
+  [
+    ["abs", "obliques"],
+    ["lower_back", "glutes"],
+  ],
+  [["calves"], ["tibialis"]],
+  [["traps"], ["chest", "lats"]],
+];
+
+const opposed = new Map<Muscle, Muscle[]>();
+for (const [these, those] of OPPOSITES) {
+  for (const muscle of these) opposed.set(muscle, [...(opposed.get(muscle) ?? []), ...those]);
+  for (const muscle of those) opposed.set(muscle, [...(opposed.get(muscle) ?? []), ...these]);
+}
+
+export const antagonistsOf = (muscle: Muscle): readonly Muscle[] => opposed.get(muscle) ?? [];
+
+/** Their lead muscles oppose, and neither lead is a primary muscle of the other move. */
+export const areAntagonists = (a: Exercise, b: Exercise): boolean =>
+  antagonistsOf(a.muscles[0]).includes(b.muscles[0]) &&
+  !a.muscles.includes(b.muscles[0]) &&
+  !b.muscles.includes(a.muscles[0]);
+
+export const isCompound = ({ pattern }: Exercise): boolean =>
+  pattern === "push" || pattern === "pull" || pattern === "squat" || pattern === "hinge";

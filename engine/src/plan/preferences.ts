@@ -1,0 +1,54 @@
+import { exerciseById } from "../catalog";
+import { DIFFICULTY_CAP, fitsEquipment } from "../profile";
+import { rebuild } from "./programme";
+import type { EarnedProgression, PlanContext, PlanMemory, Programme } from "./types";
+
+const remember = (programme: Programme, change: Partial<PlanMemory>): Programme => ({
+  ...programme,
+  memory: { ...programme.memory, ...change },
+});
+
+/** "Never give me this exercise": takes it out of the planned sessions and of every later cycle. */
+export function excludeExercise(programme: Programme, exerciseId: string, context: PlanContext): Programme {
+  const { memory } = programme;
+  const { id } = exerciseById(exerciseId);
+  if (memory.excluded.includes(id)) return programme;
+  return rebuild(programme, { ...memory, excluded: [...memory.excluded, id] }, context);
+}
+
+/** Lets it into swaps at once, and into the plan from the next cycle or regeneration. */
+export const allowExercise = (programme: Programme, exerciseId: string): Programme =>
+  remember(programme, { excluded: programme.memory.excluded.filter((id) => id !== exerciseId) });
+
+/** The harder moves that the next cycle will bring, and those that the trainee has turned down. */
+export const pendingProgressions = ({ cycle, memory }: Programme): EarnedProgression[] =>
+  memory.progressions.filter(({ fromCycle }) => fromCycle > cycle.index);
+
+/**
+ * Books an exercise's next step for the next cycle. Changes nothing when there is none within
+ * the trainee's equipment and one level above their difficulty cap, or it is already booked.
+ */
+export function recordEarnedProgression(programme: Programme, exerciseId: string): Programme {
+  const { builtFor, excluded, progressions } = programme.memory;
+  const to = exerciseById(exerciseId).nextProgression;
+  if (to === null || excluded.includes(to)) return programme;
+  const next = exerciseById(to);
+  const withinReach =
+    fitsEquipment(next, builtFor.equipment) && next.difficulty <= DIFFICULTY_CAP[builtFor.experience] + 1;
+  if (!withinReach || pendingProgressions(programme).some(({ from }) => from === exerciseId))
+    return programme;
+  const earned = { from: exerciseId, to, fromCycle: programme.cycle.index + 1, kept: false };
+  return remember(programme, {
+    progressions: [...progressions.filter(({ from }) => from !== exerciseId), earned],
+  });
+}
+
+/** Turns down a pending progression, or with `kept` false takes it after all. */
+export function keepCurrentMove(programme: Programme, exerciseId: string, kept = true): Programme {
+  const pending = pendingProgressions(programme).find(({ from }) => from === exerciseId);
+  return remember(programme, {
+    progressions: programme.memory.progressions.map((earned) =>
+      earned === pending ? { ...earned, kept } : earned,
+    ),
+  });
+}

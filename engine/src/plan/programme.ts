@@ -1,0 +1,172 @@
+import * as v from "valibot";
+import { daysBetween, localDateSchema, plusDays, type LocalDate } from "../dates";
+import { profileSchema, type Profile } from "../profile";
+import { firstFreeDay } from "./calendar";
+import { draftCycle, type SessionDraft } from "./draft";
+import { PlanError } from "./errors";
+import { phaseOfCycle, WEEKS_PER_CYCLE } from "./phases";
+import { isPlanned, laidOutFrom, laterOf, withSessions } from "./queue";
+import type { Lineup, PlanContext, PlanMemory, PlanSession, Programme } from "./types";
+import { defaultWeekdays, nextTrainingDay } from "./weekdays";
+
+/** How long a new cycle waits for the weekday that opens the training week. */
+const LONGEST_WAIT_DAYS = 4;
+
+const contextSchema = v.object({ profile: profileSchema, today: localDateSchema("today") });
+
+/** The profile alone, without whatever else its object holds. */
+function checkedProfile(context: PlanContext): Profile {
+  const result = v.safeParse(contextSchema, context);
+  if (!result.success) throw new PlanError(result.issues[0].message);
+  return result.output.profile;
+}
+
+const differ = (a: Profile, b: Profile, fields: readonly (keyof Profile)[]) =>
+  fields.some((field) => String(a[field]) !== String(b[field]));
+
+/** These decide which exercises are chosen. The others change only how much is done. */
+const SELECTION_FIELDS = ["goal", "experience", "equipment", "daysPerWeek"] as const;
+const PLAN_FIELDS = [...SELECTION_FIELDS, "sessionMinutes", "focusAreas", "cardioType"] as const;
+
+function sessionFrom(
+  { items, cardio, ...draft }: SessionDraft,
+  { id, date }: Pick<PlanSession, "id" | "date">,
+  newId: () => string,
+): PlanSession {
+  return {
+    id,
+    ...draft,
+    date,
+    status: "planned",
+    items: items.map((item) => ({ id: newId(), ...item })),
+    cardio: cardio && { id: newId(), ...cardio },
+  };
+}
+
+function openCycle(index: number, startDate: LocalDate, memory: PlanMemory, newId: () => string): Programme {
+  const { drafts, lineup } = draftCycle(index, memory);
+  const sessions = drafts.map((draft) => sessionFrom(draft, { id: newId(), date: startDate }, newId));
+  return {
+    cycle: {
+      id: newId(),
+      index,
+      phase: phaseOfCycle(index),
+      startDate,
+      weeks: WEEKS_PER_CYCLE,
+      status: "active",
+      sessions: laidOutFrom(sessions, startDate, memory.weekdays),
+    },
+    memory: { ...memory, lineup },
+  };
+}
+
+/** The first cycle, with its first session today. */
+export function startProgramme(context: PlanContext): Programme {
+  const builtFor = checkedProfile(context);
+  const memory: PlanMemory = {
+    weekdays: defaultWeekdays(builtFor.daysPerWeek, context.today),
+    lastTrainedOn: null,
+    builtFor,
+    variant: 0,
+    lineup: {},
+    previousLineup: {},
+    previousWeek: [],
+    excluded: [],
+    cycleSwaps: [],
+    progressions: [],
+  };
+  return openCycle(1, context.today, memory, context.newId);
+}
+
+/** The cycle after one whose sessions are all closed. */
+export function rollOver({ cycle, memory }: Programme, context: PlanContext): Programme {
+  const builtFor = checkedProfile(context);
+  const yesterday = plusDays(context.today, -1);
+  const after = cycle.sessions.reduce((last, { date }) => laterOf(last, date), yesterday);
+  const weekOpens = nextTrainingDay(memory.weekdays.slice(0, 1), after);
+  const startDate =
+    daysBetween(after, weekOpens) <= LONGEST_WAIT_DAYS ? weekOpens : nextTrainingDay(memory.weekdays, after);
+  const next: PlanMemory = {
+    ...memory,
+    builtFor,
+    weekdays:
+      builtFor.daysPerWeek === memory.weekdays.length
+        ? memory.weekdays
+        : defaultWeekdays(builtFor.daysPerWeek, startDate),
+    variant: 0,
+    lineup: {},
+    previousLineup: differ(builtFor, memory.builtFor, SELECTION_FIELDS) ? {} : memory.lineup,
+    previousWeek: cycle.sessions
+      .filter(({ weekNo }) => weekNo === cycle.weeks)
+      .flatMap(({ items }) => items.map(({ exerciseId }) => exerciseId)),
+    cycleSwaps: [],
+    progressions: memory.progressions.filter(({ kept }) => !kept),
+  };
+  return openCycle(cycle.index + 1, startDate, next, context.newId);
+}
+
+const inQueueOrder = (a: SessionDraft, b: SessionDraft) => a.weekNo - b.weekNo || a.dayNo - b.dayNo;
+
+const contentOf = ({ kind, items, cardio }: SessionDraft) =>
+  JSON.stringify([
+    kind,
+    items.map((item) => [item.exerciseId, item.sets, item.restSec, item.swappedFrom]),
+    cardio && [cardio.type, cardio.rounds, cardio.workSec, cardio.restSec],
+  ]);
+
+/** The drafts for the places in the cycle that are still to be trained. */
+function stillToTrain(drafts: SessionDraft[], sessions: PlanSession[]): SessionDraft[] {
+  const planned = sessions.filter(isPlanned);
+  const [first] = planned;
+  const last = drafts[drafts.length - 1];
+  if (!first || !last) return [];
+  const open = drafts.filter(
+    (draft) =>
+      inQueueOrder(draft, first) >= 0 &&
+      planned.some(({ weekNo }) => weekNo === draft.weekNo) &&
+      !sessions.some((session) => !isPlanned(session) && inQueueOrder(session, draft) === 0),
+  );
+  // Fewer days a week must not end the cycle by an edit: it ends when a session is closed.
+  return open.length > 0 ? open : [{ ...last, weekNo: first.weekNo, dayNo: first.dayNo }];
+}
+
+/** Drafts the planned sessions again from `memory`. All other sessions stay as they are. */
+export function rebuild(programme: Programme, memory: PlanMemory, context: PlanContext): Programme {
+  const { sessions, index } = programme.cycle;
+  const { drafts, lineup } = draftCycle(index, memory);
+  const planned = sessions.filter(isPlanned);
+  const rebuilt = stillToTrain(drafts, sessions).map((draft) => {
+    const old = planned.find((session) => inQueueOrder(session, draft) === 0);
+    if (old && contentOf(old) === contentOf(draft)) return old;
+    return sessionFrom(draft, old ?? { id: context.newId(), date: context.today }, context.newId);
+  });
+  let queue = [...sessions.filter((session) => !isPlanned(session)), ...rebuilt].sort(inQueueOrder);
+  let { weekdays } = memory;
+  if (memory.builtFor.daysPerWeek !== weekdays.length) {
+    const first = laterOf(planned[0]?.date ?? "", firstFreeDay(programme, context.today));
+    weekdays = defaultWeekdays(memory.builtFor.daysPerWeek, first, rebuilt[0]?.dayNo);
+    queue = laidOutFrom(queue, first, weekdays);
+  }
+  return { ...withSessions(programme, queue), memory: { ...memory, weekdays, lineup } };
+}
+
+/** Fits the planned sessions to the profile. Returns the same programme when nothing in it matters to the plan. */
+export function replan(programme: Programme, context: PlanContext): Programme {
+  const builtFor = checkedProfile(context);
+  const { memory } = programme;
+  if (!differ(builtFor, memory.builtFor, PLAN_FIELDS)) return programme;
+  const afresh: Partial<Record<"lineup" | "previousLineup", Lineup>> = differ(
+    builtFor,
+    memory.builtFor,
+    SELECTION_FIELDS,
+  )
+    ? { lineup: {}, previousLineup: {} }
+    : {};
+  return rebuild(programme, { ...memory, builtFor, ...afresh }, context);
+}
+
+/** Other exercises for the planned sessions, under the same rules. */
+export function regenerate(programme: Programme, context: PlanContext): Programme {
+  const fitted = replan(programme, context);
+  return rebuild(fitted, { ...fitted.memory, lineup: {}, variant: fitted.memory.variant + 1 }, context);
+}

@@ -1,0 +1,64 @@
+import { catchUp, trainToday } from "./calendar";
+import { PlanError } from "./errors";
+import { rollOver } from "./programme";
+import { isOpen, nextSession, sessionById, withSession } from "./queue";
+import type { PlanContext, PlanItem, PlanSession, Programme, SessionOutcome } from "./types";
+
+/**
+ * Starts the next session and dates it today, whether it was due, missed or still to come.
+ * Changes nothing while one is in progress.
+ */
+export function startSession(
+  programme: Programme,
+  context: PlanContext,
+  suggestKg: (item: PlanItem) => number | null = () => null,
+): Programme {
+  const dated = trainToday(programme, context);
+  const session = nextSession(dated);
+  if (session.status === "in_progress") return dated;
+  const items = session.items.map((item) => ({ ...item, suggestedWeight: suggestKg(item) }));
+  return withSession(dated, { ...session, status: "in_progress", items });
+}
+
+/** Puts the session in progress back in the plan. */
+export function abandonSession(programme: Programme): Programme {
+  const session = nextSession(programme);
+  if (session.status !== "in_progress") return programme;
+  const items = session.items.map((item) => ({ ...item, suggestedWeight: null }));
+  return withSession(programme, { ...session, status: "planned", items });
+}
+
+function close(programme: Programme, closed: PlanSession, context: PlanContext): SessionOutcome {
+  const changed = withSession(programme, closed);
+  if (changed.cycle.sessions.some(isOpen))
+    return { programme: catchUp(changed, context), finishedCycle: null };
+  return {
+    programme: rollOver(changed, context),
+    finishedCycle: { ...changed.cycle, status: "done" },
+  };
+}
+
+const openSession = ({ cycle }: Programme, sessionId: string) =>
+  cycle.sessions.find((session) => session.id === sessionId && isOpen(session));
+
+/** Finishing a session a second time changes nothing, even after its cycle has rolled over. */
+export function finishSession(programme: Programme, sessionId: string, context: PlanContext): SessionOutcome {
+  const session = openSession(programme, sessionId);
+  if (!session) return { programme, finishedCycle: null };
+  if (session.status !== "in_progress") throw new PlanError("That session has not been started.");
+  const trained = { ...programme, memory: { ...programme.memory, lastTrainedOn: session.date } };
+  return close(trained, { ...session, status: "done" }, context);
+}
+
+/** Skips any open session. Skipping it again changes nothing. */
+export function skipSession(programme: Programme, sessionId: string, context: PlanContext): SessionOutcome {
+  const session = openSession(programme, sessionId);
+  if (!session) return { programme, finishedCycle: null };
+  return close(programme, { ...session, status: "skipped" }, context);
+}
+
+export function markCardio(programme: Programme, sessionId: string, completed: boolean): Programme {
+  const session = sessionById(programme, sessionId);
+  if (!session.cardio || session.status !== "in_progress") return programme;
+  return withSession(programme, { ...session, cardio: { ...session.cardio, completed } });
+}

@@ -1,0 +1,55 @@
+import { exerciseById, type Exercise } from "../catalog";
+import type { Profile } from "../profile";
+import type { CardioBlock, Phase, PlanSession } from "./types";
+
+type Length = Pick<Profile, "sessionMinutes">;
+export type Intervals = Pick<CardioBlock, "rounds" | "workSec" | "restSec">;
+
+const SET_SECONDS: Record<Phase, number> = { hypertrophy: 40, strength: 25, endurance: 58 };
+const SETUP_SECONDS = 60;
+const CHANGEOVER_SECONDS = 30;
+
+export const warmUpSeconds = (phase: Phase, { sessionMinutes }: Length): number =>
+  (sessionMinutes === 30 ? 180 : 300) + (phase === "strength" ? 120 : 0);
+
+export const setSeconds = (exercise: Exercise, phase: Phase): number =>
+  SET_SECONDS[phase] * (exercise.unilateral ? 2 : 1);
+
+export const cardioSeconds = ({ rounds, workSec, restSec }: Intervals): number =>
+  SETUP_SECONDS + rounds * workSec + (rounds - 1) * restSec;
+
+export interface TimedMove {
+  exercise: Exercise;
+  sets: number;
+  restSec: number;
+}
+
+/** Sets alternate A, B, A, B, and no rest follows the last. Includes the walk to the next block. */
+export function blockSeconds(a: TimedMove, b: TimedMove, phase: Phase): number {
+  const last = a.sets > b.sets ? a : b;
+  return (
+    SETUP_SECONDS +
+    a.sets * (setSeconds(a.exercise, phase) + a.restSec) +
+    b.sets * (setSeconds(b.exercise, phase) + b.restSec) -
+    last.restSec +
+    CHANGEOVER_SECONDS
+  );
+}
+
+/** A session's time outside its blocks, less the changeover that its last block does not need. */
+export const overheadSeconds = (phase: Phase, length: Length, cardio: Intervals | null): number =>
+  warmUpSeconds(phase, length) + (cardio ? cardioSeconds(cardio) : 0) - CHANGEOVER_SECONDS;
+
+export function estimatedMinutes(
+  { items, cardio }: Pick<PlanSession, "items" | "cardio">,
+  phase: Phase,
+  length: Length,
+): number {
+  const moves = items.map((item) => ({ ...item, exercise: exerciseById(item.exerciseId) }));
+  let seconds = overheadSeconds(phase, length, cardio);
+  moves.forEach((a, position) => {
+    const b = moves[position + 1];
+    if (a.slot === "A" && b) seconds += blockSeconds(a, b, phase);
+  });
+  return Math.round(seconds / 60);
+}

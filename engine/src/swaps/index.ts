@@ -1,0 +1,2 @@
+export * from "./alternatives";
+export { swapExercise, type Swap } from "./swap";
