@@ -1,0 +1,37 @@
+import { View } from "react-native";
+import { themedStyles } from "../../hooks/useTheme";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  variant?: "outlined" | "solid" | "plain";
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, variant = "outlined", ...rest }: Props) {
+  const styles = useStyles();
+  return (
+    <Touchable style={styles.target} {...rest}>
+      <View style={[styles.circle, styles[variant]]}>
+        <Icon name={icon} color={variant === "solid" ? "onInk" : "ink"} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors, size, radius, border }) => ({
+  target: { alignItems: "center" },
+  circle: {
+    width: size.circle,
+    height: size.circle,
+    borderRadius: radius.pill,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  outlined: { backgroundColor: colors.card, borderWidth: border.hairline, borderColor: colors.outline },
+  solid: { backgroundColor: colors.ink },
+  plain: {},
+}));

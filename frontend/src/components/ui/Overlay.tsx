@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+import { themedStyles } from "../../hooks/useTheme";
+
+interface Props {
+  label: string;
+  onDismiss: () => void;
+  scrimOpacity?: Animated.AnimatedInterpolation<number>;
+  children: ReactNode;
+}
+
+/** The modal layer under sheets and dialogs: a scrim, and a column that keeps clear of the keyboard. */
+export function Overlay({ label, onDismiss, scrimOpacity, children }: Props) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, { opacity: scrimOpacity }]}>
+        <Pressable tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onDismiss} style={styles.column}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors, size }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  column: { flex: 1, width: "100%", maxWidth: size.column, alignSelf: "center", pointerEvents: "box-none" },
+}));

@@ -1,0 +1,119 @@
+import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { Animated, PanResponder, ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { themedStyles, useTheme } from "../../hooks/useTheme";
+import { IconButton } from "./IconButton";
+import { NATIVE_DRIVER } from "./nativeDriver";
+import { Overlay } from "./Overlay";
+import { Stack } from "./Stack";
+import { Text } from "./Text";
+
+interface Props {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Pinned under the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+const SPRING = { toValue: 0, speed: 20, bounciness: 0, useNativeDriver: NATIVE_DRIVER };
+
+/**
+ * It slides away when the trainee dismisses it, but goes at once when `visible` turns false, since iOS
+ * cannot present the next modal while one is still leaving.
+ */
+export const Sheet = ({ visible, ...rest }: Props) => (visible ? <OpenSheet {...rest} /> : null);
+
+function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<Props, "visible">) {
+  const { motion, space } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [drop] = useState(() => new Animated.Value(height));
+  const [isLeaving, setLeaving] = useState(false);
+  const leave = () => setLeaving(true);
+
+  useEffect(() => {
+    if (!isLeaving) Animated.spring(drop, SPRING).start();
+  }, [drop, isLeaving]);
+
+  useEffect(() => {
+    if (!isLeaving) return;
+    Animated.timing(drop, { toValue: height, duration: motion.fadeMs, useNativeDriver: NATIVE_DRIVER }).start(
+      ({ finished }) => {
+        if (!finished) return;
+        onClose();
+        // An owner that keeps it open, to ask about unsaved text, gets it back.
+        setLeaving(false);
+      },
+    );
+  }, [drop, isLeaving, height, motion, onClose]);
+
+  const drag = useMemo(() => {
+    const settle = () => Animated.spring(drop, SPRING).start();
+    return PanResponder.create({
+      onStartShouldSetPanResponder: () => true,
+      onPanResponderMove: (_, { dy }) => drop.setValue(Math.max(0, dy)),
+      onPanResponderRelease: (_, { dy }) => (dy > motion.dragToClose ? setLeaving(true) : settle()),
+      onPanResponderTerminate: settle,
+    });
+  }, [drop, motion]);
+
+  return (
+    <Overlay
+      label={title}
+      onDismiss={leave}
+      scrimOpacity={drop.interpolate({ inputRange: [0, height], outputRange: [1, 0] })}
+    >
+      <View style={[styles.above, { minHeight: insets.top + space.xxl }]} />
+      <Animated.View
+        style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: drop }] }]}
+      >
+        <View style={styles.grip} {...drag.panHandlers}>
+          <View style={styles.handle} />
+          <Stack row>
+            <Stack grow gap="xxs">
+              <Text variant="heading">{title}</Text>
+              {subtitle ? <Text variant="hint">{subtitle}</Text> : null}
+            </Stack>
+            <IconButton icon="x" label="Close" variant="plain" onPress={leave} />
+          </Stack>
+        </View>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space, radius, size, border }) => ({
+  above: { flexGrow: 1, pointerEvents: "none" },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+    borderTopWidth: border.hairline,
+    borderColor: colors.outline,
+  },
+  grip: {
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+    userSelect: "none",
+  },
+  handle: {
+    width: size.circle,
+    height: size.bar,
+    alignSelf: "center",
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
+  content: { gap: space.lg, padding: space.gutter, paddingTop: space.xs },
+  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.lg },
+}));
