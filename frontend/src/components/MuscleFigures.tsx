@@ -2,8 +2,8 @@ import { MUSCLES, type Muscle } from "@workout/engine/catalog";
 import type { Profile } from "@workout/engine/profile";
 import { View } from "react-native";
 import Body, { type Slug } from "react-native-body-highlighter";
-import { MUSCLE_LABELS } from "../constants/labels";
-import { themedStyles, useTheme } from "../hooks/useTheme";
+import { MUSCLE_LABELS } from "@/constants/labels";
+import { themedStyles, useTheme } from "@/hooks/useTheme";
 
 const SIDES = ["front", "back"] as const;
 /** The library's figure is this high at scale 1. */

@@ -1,5 +1,5 @@
 import { StyleSheet, useColorScheme } from "react-native";
-import { themes, type Theme } from "../constants/theme";
+import { themes, type Theme } from "@/constants/theme";
 
 export const useTheme = (): Theme => themes[useColorScheme() === "dark" ? "dark" : "light"];
 

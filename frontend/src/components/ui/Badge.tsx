@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import type { ColorName } from "../../constants/theme";
-import { themedStyles, useTheme } from "../../hooks/useTheme";
+import type { ColorName } from "@/constants/theme";
+import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 

@@ -1,5 +1,5 @@
 import { View, type ViewProps } from "react-native";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "@/hooks/useTheme";
 
 interface Props extends ViewProps {
   /** `flush` has no padding, for rows that bring their own. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "@/hooks/useTheme";
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
 import { Stack } from "./Stack";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "@/hooks/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 

@@ -1,6 +1,6 @@
 import Feather from "@expo/vector-icons/Feather";
-import type { ColorName, Theme } from "../../constants/theme";
-import { useTheme } from "../../hooks/useTheme";
+import type { ColorName, Theme } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
 
 export type IconName = keyof typeof Feather.glyphMap;
 

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "@/hooks/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { themedStyles } from "../../hooks/useTheme";
-import { haptics } from "../../services/haptics";
+import { themedStyles } from "@/hooks/useTheme";
+import { haptics } from "@/services/haptics";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "@/hooks/useTheme";
 
 interface Props {
   label: string;

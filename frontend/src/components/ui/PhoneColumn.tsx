@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "@/hooks/useTheme";
 
 /** Keeps the app a centred, phone-wide column in a wide window. */
 export function PhoneColumn({ children }: { children: ReactNode }) {

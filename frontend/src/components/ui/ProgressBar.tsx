@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import type { ColorName } from "../../constants/theme";
-import { themedStyles, useTheme } from "../../hooks/useTheme";
+import type { ColorName } from "@/constants/theme";
+import { themedStyles, useTheme } from "@/hooks/useTheme";
 
 interface Props {
   /** From 0 to 1. */

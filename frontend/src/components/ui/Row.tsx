@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { themedStyles } from "../../hooks/useTheme";
-import { haptics } from "../../services/haptics";
+import { themedStyles } from "@/hooks/useTheme";
+import { haptics } from "@/services/haptics";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
 import { Section, type SectionProps } from "./Section";

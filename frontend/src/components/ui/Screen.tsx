@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "@/hooks/useTheme";
 import { IconButton } from "./IconButton";
 import { Stack } from "./Stack";
 import { Text } from "./Text";

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { Animated, PanResponder, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { themedStyles, useTheme } from "../../hooks/useTheme";
+import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { IconButton } from "./IconButton";
 import { NATIVE_DRIVER } from "./nativeDriver";
 import { Overlay } from "./Overlay";

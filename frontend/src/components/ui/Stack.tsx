@@ -1,6 +1,6 @@
 import { View, type ViewProps, type ViewStyle } from "react-native";
-import type { Theme } from "../../constants/theme";
-import { useTheme } from "../../hooks/useTheme";
+import type { Theme } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
 
 interface Props extends ViewProps {
   gap?: keyof Theme["space"];

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps } from "react-native";
-import { MAX_FONT_SCALE, type ColorName, type TextVariant } from "../../constants/theme";
-import { useTheme } from "../../hooks/useTheme";
+import { MAX_FONT_SCALE, type ColorName, type TextVariant } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
 
 interface Props extends TextProps {
   variant?: TextVariant;

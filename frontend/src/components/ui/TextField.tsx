@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from "react";
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
-import { MAX_FONT_SCALE } from "../../constants/theme";
-import { themedStyles, useTheme } from "../../hooks/useTheme";
+import { MAX_FONT_SCALE } from "@/constants/theme";
+import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { Stack } from "./Stack";
 import { Text } from "./Text";

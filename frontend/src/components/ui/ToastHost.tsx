@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { themedStyles } from "../../hooks/useTheme";
-import { useToast } from "../../stores/toast";
+import { themedStyles } from "@/hooks/useTheme";
+import { useToast } from "@/stores/toast";
 import { Text } from "./Text";
 import { TopLayer } from "./TopLayer";
 

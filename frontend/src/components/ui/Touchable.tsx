@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "@/hooks/useTheme";
 
 interface Props extends Omit<PressableProps, "style" | "children" | "role"> {
   /** What a screen reader says. */
