@@ -1,0 +1,121 @@
+import { daysBetween } from "../dates";
+import {
+  formatWeight,
+  isHeavier,
+  isOwnRack,
+  isSameWeight,
+  loadAbove,
+  loadAtLeast,
+  loadAtMost,
+  loadBelow,
+  nearestLoad,
+  type Weight,
+} from "../weights";
+import { countOf, equivalentReps, isHarder, repsOf } from "./effort";
+import { hold, moved, propose, realLoadUnder, stepOf, type Lift, type Proposal } from "./rules";
+import { plannedSetsOf } from "./standing";
+import type { Choices } from "./types";
+import { formatCount } from "./wording";
+
+/** Longest first. Each tenth off is one step of help on an assisted move. */
+const BREAKS = [
+  { days: 56, tenthsOff: 2 },
+  { days: 21, tenthsOff: 1 },
+];
+
+/** Past this a set no longer says much about strength, so the next load is due however far off it is. */
+const MOST_REPS_TO_BUILD = 30;
+
+function afterBreak(lift: Lift, proposal: Proposal): Proposal | null {
+  const { exercise, standing, unit } = lift;
+  const days = daysBetween(standing.last.date, lift.date);
+  const pause = BREAKS.find((candidate) => days >= candidate.days);
+  if (!pause) return null;
+  const from = proposal.action === "increase" ? standing.working : proposal.weight;
+  const assisted = exercise.loadType === "assisted";
+  const weight = assisted
+    ? moved(from, pause.tenthsOff * stepOf(exercise, unit), unit)
+    : realLoadUnder(lift, from.weightKg * (1 - pause.tenthsOff / 10));
+  if (!isHarder(exercise, proposal.weight, weight)) return null;
+  const easing = assisted ? "with more help" : `about ${pause.tenthsOff * 10}% lighter`;
+  const action = isHarder(exercise, standing.working, weight) ? "decrease" : "hold";
+  return propose(
+    lift,
+    proposal.action === "convert" ? "convert" : action,
+    weight,
+    `that was ${days} days ago, so ease back in ${easing}`,
+  );
+}
+
+const weakestReps = ({ exercise, standing }: Lift): number =>
+  repsOf(exercise, Math.min(...plannedSetsOf(standing.last).map((set) => set.reps)));
+
+/** Builds reps until the smallest real step should land in the range, then takes it. */
+function gentleRoute(lift: Lift): Proposal {
+  const { exercise, standing, unit, rack } = lift;
+  const next = loadAbove(rack, standing.working.weightKg);
+  if (!next) {
+    const because = "top of the range with the heaviest you own, so add reps";
+    return { ...hold(lift, because), goal: countOf(exercise, Math.floor(weakestReps(lift)) + 1) };
+  }
+  const needed = Math.min(MOST_REPS_TO_BUILD, Math.ceil(equivalentReps(lift.repLow, next, standing.working)));
+  const nextLoad = formatWeight(next, unit);
+  if (weakestReps(lift) >= needed) {
+    return propose(
+      lift,
+      "increase",
+      next,
+      `ready for the next load${isOwnRack(rack) ? " you own" : ""}, ${nextLoad}`,
+    );
+  }
+  const goal = countOf(exercise, needed);
+  return {
+    ...hold(lift, `${nextLoad} is a big jump, so first build to ${formatCount(exercise, goal)}`),
+    goal,
+  };
+}
+
+function rounded({ rack }: Lift, { weightKg }: Weight, rounding: Choices["rounding"]): Weight | null {
+  if (rounding === "down") return loadAtMost(rack, weightKg) ?? loadAtLeast(rack, weightKg);
+  if (rounding === "up") return loadAtLeast(rack, weightKg) ?? loadAtMost(rack, weightKg);
+  return rounding !== "exact" && isOwnRack(rack) ? nearestLoad(rack, weightKg) : null;
+}
+
+/** Moves a proposal onto a load that can be made, without undoing an increase or a drop. */
+function onRealLoad(lift: Lift, proposal: Proposal, rounding: Choices["rounding"]): Proposal {
+  const { standing, rack, unit } = lift;
+  const { working } = standing;
+  // What was lifted last time can be made, whatever we assume of a gym.
+  const proven = isSameWeight(proposal.weight, working) && !isOwnRack(rack) && working.unit === rack.unit;
+  let weight = proven ? null : rounded(lift, proposal.weight, rounding);
+  if (!weight || isSameWeight(weight, proposal.weight)) return proposal;
+
+  if (proposal.action === "increase" && !isHeavier(weight, working)) {
+    if (loadAbove(rack, working.weightKg) || isSameWeight(weight, working)) return gentleRoute(lift);
+  } else if (proposal.action === "decrease" && !isHeavier(working, weight)) {
+    weight = loadBelow(rack, working.weightKg);
+    if (!weight) return hold(lift, "below the range twice, but there is no lighter load");
+  }
+  const nearest = `${formatWeight(weight, unit)} is the nearest ${isOwnRack(rack) ? "you own" : "real load"}`;
+  const action = proposal.action === "increase" && !isHeavier(weight, working) ? "hold" : proposal.action;
+  return { ...proposal, action, weight, because: `${proposal.because}. ${nearest}` };
+}
+
+/** The rule's number as the trainee's choices and own equipment change it. */
+export function adjusted(lift: Lift, proposal: Proposal, choices: Choices): Proposal {
+  const { exercise, standing } = lift;
+  if (proposal.action === "convert" && choices.keepWeightOf === standing.last.date) {
+    return hold(lift, "you chose to keep the weight in the new range");
+  }
+  const eased = choices.easeAfterBreak ? afterBreak(lift, proposal) : null;
+  if (eased) return eased;
+  if (exercise.loadType !== "external") return proposal;
+
+  const real = onRealLoad(lift, proposal, choices.rounding);
+  const tooSteep =
+    real.action === "increase" &&
+    equivalentReps(weakestReps(lift), standing.working, real.weight) < lift.repLow;
+  if (!choices.gentle || !tooSteep || standing.working.weightKg === 0) return real;
+  const gentle = gentleRoute(lift);
+  return isHeavier(gentle.weight, real.weight) ? real : gentle;
+}

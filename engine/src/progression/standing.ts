@@ -1,0 +1,88 @@
+import { exerciseById, type Exercise } from "../catalog";
+import { DIFFICULTY_CAP, fitsEquipment, type Profile } from "../profile";
+import { isHeavier, isSameWeight, type Weight } from "../weights";
+import { countOf, doneSets, isHarder, isSameRange, isUnloaded } from "./effort";
+import type { LoggedSet, Performance, Standing } from "./types";
+
+const INCREASES_FOR_HARDER_STEP = 2;
+const SPARE_REPS_FOR_HARDER_STEP = 5;
+
+const weightIn = ({ weightKg, unit }: Weight): Weight => ({ weightKg, unit });
+
+/** The most frequent load, the harder on a tie. */
+function workingWeight(exercise: Exercise, done: LoggedSet[]): Weight {
+  const timesLifted = (weight: Weight) => done.filter((set) => isSameWeight(set, weight)).length;
+  return weightIn(
+    done.reduce((best, set) => {
+      const lead = timesLifted(set) - timesLifted(best);
+      return lead > 0 || (lead === 0 && isHarder(exercise, set, best)) ? set : best;
+    }),
+  );
+}
+
+export const plannedSetsOf = ({ sets, plannedSets }: Performance): LoggedSet[] => sets.slice(0, plannedSets);
+
+function toppedTheRange(exercise: Exercise, performance: Performance, working: Weight): boolean {
+  const top = countOf(exercise, performance.repHigh);
+  const topped = doneSets(plannedSetsOf(performance)).filter(
+    (set) => set.reps >= top && !isHarder(exercise, working, set),
+  );
+  return topped.length === performance.plannedSets;
+}
+
+/** Adds a performance to an exercise's standing. One with no set done changes nothing. */
+export function standingAfter(
+  exercise: Exercise,
+  before: Standing | null,
+  performance: Performance,
+): Standing | null {
+  const done = doneSets(performance.sets);
+  if (done.length === 0) return before;
+
+  const counted = before && isSameRange(before.last, performance) ? before : null;
+  const working = workingWeight(exercise, done);
+  const up = toppedTheRange(exercise, performance, working);
+  const missed = !up && done.some((set) => set.reps < countOf(exercise, performance.repLow));
+  const down = missed && counted?.missed === true;
+  const increases = counted?.increases ?? 0;
+  const loadWentUp = up && !isUnloaded(exercise, working);
+
+  return {
+    last: performance,
+    working,
+    verdict: up ? "up" : down ? "down" : "hold",
+    missed: missed && !down,
+    increases: performance.deload ? increases : loadWentUp ? increases + 1 : 0,
+    lightest: weightIn(
+      done.reduce<Weight>(
+        (lightest, set) => (set.weightKg > 0 && isHeavier(lightest, set) ? set : lightest),
+        before && before.lightest.weightKg > 0 ? before.lightest : working,
+      ),
+    ),
+  };
+}
+
+/** The standing after a whole history, oldest first. */
+export const standingOf = (exercise: Exercise, history: readonly Performance[]): Standing | null =>
+  history.reduce<Standing | null>((standing, next) => standingAfter(exercise, standing, next), null);
+
+/** The count that a bodyweight set must reach to earn the harder step. */
+export const countForHarderStep = (exercise: Exercise, repHigh: number): number =>
+  countOf(exercise, repHigh + SPARE_REPS_FOR_HARDER_STEP) + 1;
+
+/** The harder step of the chain that the latest performance has earned, if the trainee can take it. */
+export function earnedStep(
+  exercise: Exercise,
+  { last, increases }: Standing,
+  profile: Pick<Profile, "experience" | "equipment">,
+): Exercise | null {
+  if (exercise.nextProgression === null) return null;
+  const outgrown =
+    (increases >= INCREASES_FOR_HARDER_STEP && !last.deload) ||
+    (exercise.loadType === "bodyweight" &&
+      doneSets(last.sets).some((set) => set.reps >= countForHarderStep(exercise, last.repHigh)));
+  const next = exerciseById(exercise.nextProgression);
+  const withinReach =
+    next.difficulty <= DIFFICULTY_CAP[profile.experience] + 1 && fitsEquipment(next, profile.equipment);
+  return outgrown && withinReach ? next : null;
+}

@@ -1,0 +1,71 @@
+import type { Unit } from "../profile";
+import type { OwnEquipment, Plates } from "./ownEquipment";
+import { exactValue, weightOf, type Weight } from "./weight";
+
+const STANDARD_BAR: Record<Unit, number> = { kg: 20, lb: 45 };
+
+const plenty = (weights: number[]): Plates => weights.map((weight) => ({ weight, pairs: Infinity }));
+const GYM_PLATES: Record<Unit, Plates> = {
+  kg: plenty([20, 15, 10, 5, 2.5, 1.25]),
+  lb: plenty([45, 25, 10, 5, 2.5]),
+};
+
+export interface Barbell {
+  unit: Unit;
+  bar: number;
+  plates: Plates;
+}
+
+/** The trainee's own bar and plates, with a gym's in place of whichever is not listed. */
+export function barbellFor(unit: Unit, own: OwnEquipment | null): Barbell {
+  if (!own || (own.bar === null && own.plates.length === 0)) {
+    return { unit, bar: STANDARD_BAR[unit], plates: GYM_PLATES[unit] };
+  }
+  return {
+    unit: own.unit,
+    bar: own.bar ?? STANDARD_BAR[own.unit],
+    plates: own.plates.length > 0 ? own.plates : GYM_PLATES[own.unit],
+  };
+}
+
+export const emptyBar = ({ bar, unit }: Barbell): Weight => weightOf(bar, unit);
+
+const sideTotalsCache = new WeakMap<Plates, number[]>();
+
+/** Every total that a limited set of plates can put on one side, ascending. Quarters add up exactly. */
+export function sideTotals(plates: Plates): number[] {
+  const cached = sideTotalsCache.get(plates);
+  if (cached) return cached;
+  const totals = new Set([0]);
+  for (const { weight, pairs } of plates) {
+    for (const total of [...totals]) {
+      for (let count = 1; count <= pairs; count++) totals.add(total + count * weight);
+    }
+  }
+  const sorted = [...totals].sort((a, b) => a - b);
+  sideTotalsCache.set(plates, sorted);
+  return sorted;
+}
+
+/** The plates for one side, heaviest first, in the barbell's unit; null if they cannot make the weight. */
+export function platesPerSide(weight: Weight, barbell: Barbell): number[] | null {
+  const plates = [...barbell.plates].sort((a, b) => b.weight - a.weight);
+  const deadEnds = new Set<string>();
+
+  // Heaviest first is not enough: 30 from one 20 and two 15s needs the 20 put back.
+  function fill(rest: number, index: number): number[] | null {
+    if (rest === 0) return [];
+    const plate = plates[index];
+    if (!plate || deadEnds.has(`${index}:${rest}`)) return null;
+    for (let count = Math.min(plate.pairs, Math.floor(rest / plate.weight)); count >= 0; count--) {
+      const lighter = fill(rest - count * plate.weight, index + 1);
+      if (lighter) return [...Array<number>(count).fill(plate.weight), ...lighter];
+    }
+    deadEnds.add(`${index}:${rest}`);
+    return null;
+  }
+
+  const quarters = (exactValue(weight.weightKg, barbell.unit) - barbell.bar) * 2;
+  const whole = Math.round(quarters);
+  return whole >= 0 && Math.abs(quarters - whole) < 1e-4 ? fill(whole / 4, 0) : null;
+}

@@ -1,0 +1,5 @@
+export * from "./entry";
+export * from "./finish";
+export * from "./intervals";
+export * from "./order";
+export * from "./warmUp";

@@ -1,0 +1,34 @@
+import type { CardioBlock } from "../plan";
+
+export type Intervals = Pick<CardioBlock, "rounds" | "workSec" | "restSec">;
+
+export interface IntervalPhase {
+  kind: "work" | "rest";
+  round: number;
+  lengthSec: number;
+  /** Seconds from the start of the block. */
+  endsAtSec: number;
+}
+
+/** Work and rest in turn, with no rest after the last round. */
+export function intervalPhases({ rounds, workSec, restSec }: Intervals): IntervalPhase[] {
+  return Array.from({ length: rounds * 2 - 1 }, (_, index) => {
+    const round = Math.floor(index / 2) + 1;
+    const roundEnd = round * (workSec + restSec);
+    return index % 2 === 0
+      ? { kind: "work", round, lengthSec: workSec, endsAtSec: roundEnd - restSec }
+      : { kind: "rest", round, lengthSec: restSec, endsAtSec: roundEnd };
+  });
+}
+
+export const intervalsLengthSec = ({ rounds, workSec, restSec }: Intervals): number =>
+  rounds * (workSec + restSec) - restSec;
+
+/** A stopwatch made of timestamps, so that it is right after a locked screen or a kill. */
+export interface Stopwatch {
+  bankedMs: number;
+  runningSince: number | null;
+}
+
+export const elapsedMs = ({ bankedMs, runningSince }: Stopwatch, now: number): number =>
+  bankedMs + (runningSince === null ? 0 : Math.max(0, now - runningSince));

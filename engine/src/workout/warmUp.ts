@@ -1,0 +1,40 @@
+import type { Exercise } from "../catalog";
+import type { PlanItem } from "../plan";
+import { isHeavier, loadAtLeast, loadAtMost, usesBarbell, type Rack, type Weight } from "../weights";
+
+export interface WarmUpSet extends Weight {
+  reps: number;
+}
+
+const LAST_BLOCK_WITH_WARM_UP = 2;
+const HEAVY_REP_HIGH = 6;
+const BAR_REPS = 10;
+const RAMP = [
+  { share: 0.5, reps: 6 },
+  { share: 0.75, reps: 3 },
+];
+const HEAVY_RAMP = [...RAMP, { share: 0.9, reps: 1 }];
+
+/** Lighter sets that lead up to the session's first heavy lifts. They are shown, never logged. */
+export function warmUpSets(
+  exercise: Exercise,
+  item: Pick<PlanItem, "blockNo" | "repHigh">,
+  working: Weight,
+  rack: Rack,
+): WarmUpSet[] {
+  const isHeavyLift = exercise.heavy && exercise.loadType === "external" && exercise.pattern !== "isolation";
+  if (!isHeavyLift || exercise.timed || item.blockNo > LAST_BLOCK_WITH_WARM_UP) return [];
+  const steps = (item.repHigh <= HEAVY_REP_HIGH ? HEAVY_RAMP : RAMP).map(({ share, reps }) => ({
+    load: loadAtMost(rack, working.weightKg * share),
+    reps,
+  }));
+  if (usesBarbell(exercise)) steps.unshift({ load: loadAtLeast(rack, 0), reps: BAR_REPS });
+
+  const sets: WarmUpSet[] = [];
+  for (const { load, reps } of steps) {
+    const previous = sets[sets.length - 1];
+    if (load && isHeavier(working, load) && (!previous || isHeavier(load, previous)))
+      sets.push({ ...load, reps });
+  }
+  return sets;
+}
