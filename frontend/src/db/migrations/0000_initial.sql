@@ -55,7 +55,6 @@ CREATE TABLE `programmes` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`cycle_id` text NOT NULL,
 	`memory` text NOT NULL,
-	`planned_for` text NOT NULL,
 	FOREIGN KEY (`cycle_id`) REFERENCES `cycles`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint

@@ -1,5 +1,4 @@
 import type { CardioBlock, Cycle, PlanItem, PlanMemory, PlanSession } from "@workout/engine/plan";
-import type { Profile } from "@workout/engine/profile";
 import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 export const cycles = sqliteTable("cycles", {
@@ -11,14 +10,13 @@ export const cycles = sqliteTable("cycles", {
   status: text().$type<Cycle["status"]>().notNull(),
 });
 
-/** One row: the active cycle, what the planner remembers, and the answers that the plan was made from. */
+/** One row: the active cycle and what the planner remembers. */
 export const programmes = sqliteTable("programmes", {
   id: integer().primaryKey(),
   cycleId: text()
     .notNull()
     .references(() => cycles.id),
   memory: text({ mode: "json" }).$type<PlanMemory>().notNull(),
-  plannedFor: text({ mode: "json" }).$type<Profile>().notNull(),
 });
 
 export const planSessions = sqliteTable(
