@@ -78,3 +78,66 @@ CREATE TABLE `profiles` (
 	`body_mass_kg` real,
 	`created_at` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `exercise_results` (
+	`workout_id` text NOT NULL,
+	`exercise_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`date` text NOT NULL,
+	`performance` text NOT NULL,
+	`volume_kg` real NOT NULL,
+	`estimated_max_kg` real,
+	`records` text NOT NULL,
+	PRIMARY KEY(`workout_id`, `exercise_id`),
+	FOREIGN KEY (`workout_id`) REFERENCES `workout_records`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `exercise_results_by_exercise` ON `exercise_results` (`exercise_id`,`date`,`estimated_max_kg`);--> statement-breakpoint
+CREATE TABLE `exercise_states` (
+	`id` text PRIMARY KEY NOT NULL,
+	`track` text NOT NULL,
+	`choices` text NOT NULL,
+	`note` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `open_workouts` (
+	`session_id` text PRIMARY KEY NOT NULL,
+	`start` integer NOT NULL,
+	`premium` integer NOT NULL,
+	`item_id` text,
+	`rest` text,
+	`extra_sets` text NOT NULL,
+	`intervals` text NOT NULL,
+	`intervals_stopped_at` integer,
+	FOREIGN KEY (`session_id`) REFERENCES `plan_sessions`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `set_logs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`plan_item_id` text NOT NULL,
+	`exercise_id` text NOT NULL,
+	`set_no` integer NOT NULL,
+	`reps` integer NOT NULL,
+	`weight_kg` real NOT NULL,
+	`unit` text NOT NULL,
+	`status` text NOT NULL,
+	`logged_at` integer NOT NULL,
+	FOREIGN KEY (`plan_item_id`) REFERENCES `plan_items`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `set_logs_by_item` ON `set_logs` (`plan_item_id`,`set_no`);--> statement-breakpoint
+CREATE TABLE `workout_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`date` text NOT NULL,
+	`start` integer NOT NULL,
+	`end` integer NOT NULL,
+	`active_sec` integer NOT NULL,
+	`volume_kg` real NOT NULL,
+	`kcal_estimate` real NOT NULL,
+	`health_sync_state` text NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `plan_sessions`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `workout_records_sessionId_unique` ON `workout_records` (`session_id`);--> statement-breakpoint
+CREATE INDEX `workout_records_by_date` ON `workout_records` (`date`);
