@@ -1,6 +1,22 @@
+import { resolve } from "node:path";
 import { defineConfig } from "vitest/config";
 
+const app = resolve(import.meta.dirname, "frontend/src");
+
 export default defineConfig({
+  plugins: [
+    {
+      name: "sql-as-text",
+      transform: (text, id) => (id.endsWith(".sql") ? `export default ${JSON.stringify(text)}` : null),
+    },
+  ],
+  resolve: {
+    alias: [
+      { find: /^@\//, replacement: `${app}/` },
+      { find: /^expo-sqlite$/, replacement: `${app}/testing/sqlite.ts` },
+      { find: /^expo-crypto$/, replacement: "node:crypto" },
+    ],
+  },
   test: {
     include: ["{engine,video,backend,frontend,scripts}/**/*.test.ts"],
     testTimeout: 120_000,

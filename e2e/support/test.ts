@@ -1,0 +1,26 @@
+import { test as base, expect, type Page } from "@playwright/test";
+
+/** A Monday morning. */
+export const FIRST_DAY = "2027-01-04T09:00:00Z";
+
+/** Sets the phone's clock, which then runs on, and reopens the app. */
+export async function reopenAt(page: Page, time: string | number | Date) {
+  await page.clock.setSystemTime(time);
+  await page.goto("/");
+}
+
+export const openTab = (page: Page, name: "Today" | "Plan" | "Library" | "Progress" | "Settings") =>
+  page.getByRole("tab", { name }).click();
+
+/** Every test starts on a fresh install on FIRST_DAY, and fails on an uncaught error. */
+export const test = base.extend({
+  page: async ({ page }, use) => {
+    const errors: Error[] = [];
+    page.on("pageerror", (error) => errors.push(error));
+    await reopenAt(page, FIRST_DAY);
+    await use(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

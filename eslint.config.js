@@ -1,0 +1,86 @@
+import js from "@eslint/js";
+import reactHooks from "eslint-plugin-react-hooks";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+import typescript from "typescript-eslint";
+
+const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**"];
+
+/** Forbids, in `files`, every import that one of the regular expressions matches. */
+const boundary = (files, ...forbidden) => ({
+  files: [files].flat(),
+  ignores: TESTS,
+  rules: {
+    "no-restricted-imports": [
+      "error",
+      {
+        patterns: forbidden.map((regex) => ({
+          regex,
+          allowTypeImports: regex === STORAGE,
+          message: "Imports run one way: see docs/architecture.md.",
+        })),
+      },
+    ],
+  },
+});
+
+const layers = (...names) => `^(@/|(\\.\\./)+)(${names.join("|")})(/|$)`;
+const SERVER = "^@workout/(video|backend)|/(video|backend)/src/";
+const STORAGE = `^(drizzle-orm|expo-sqlite|axios)|${layers("db")}|${layers("api")}(?!backendUrl)`;
+const INTERFACE = layers("navigation", "components", "hooks");
+
+export default defineConfig(
+  globalIgnores(["**/dist", "**/.cache", "**/.data", "**/.expo", "frontend/{ios,android}", "test-results"]),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: { ...globals.node, ...globals.browser } },
+    rules: {
+      eqeqeq: "error",
+      "max-lines": ["error", 400],
+      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+    },
+  },
+  // Metro, Babel and Jest load CommonJS, and Metro takes assets through require.
+  { files: ["frontend/**"], rules: { "@typescript-eslint/no-require-imports": "off" } },
+  {
+    files: ["frontend/src/**"],
+    plugins: { "react-hooks": reactHooks },
+    rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
+  },
+  {
+    files: ["frontend/src/{navigation,components}/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]",
+          message: "Take colours from the theme.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["engine/src/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], MemberExpression[object.name='Math'][property.name='random'], NewExpression[callee.name='Date'][arguments.length=0]",
+          message: "The engine takes dates and seeds as arguments.",
+        },
+      ],
+    },
+  },
+  boundary("engine/src/**", "^(?!\\.|date-fns/|valibot$)", "/(frontend|video|backend)/"),
+  boundary("video/**", "^@workout/(frontend|backend)|/(frontend|backend)/src/"),
+  boundary("backend/**", "^@workout/frontend|/frontend/"),
+  boundary("frontend/src/**", SERVER),
+  boundary("frontend/src/navigation/**", SERVER, STORAGE),
+  boundary("frontend/src/{components,hooks}/**", SERVER, STORAGE, `${layers("navigation")}`),
+  boundary("frontend/src/stores/**", SERVER, INTERFACE),
+  boundary("frontend/src/{db,services,api}/**", SERVER, INTERFACE, layers("stores")),
+);

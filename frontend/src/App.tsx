@@ -1,0 +1,41 @@
+import { useFonts } from "expo-font";
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Breakdown, ErrorBoundary } from "@/components/Breakdown";
+import { FONTS, PhoneColumn, ToastHost } from "@/components/ui";
+import { Navigation } from "@/navigation";
+import { useHydration } from "@/stores/hydrate";
+import { useLaunch } from "@/stores/launch";
+
+void preventAutoHideAsync();
+
+function Screens() {
+  const launch = useLaunch();
+  const generation = useHydration((hydration) => hydration.generation);
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const isWaiting = launch.status === "opening" || !(areFontsLoaded || fontError);
+
+  useEffect(() => {
+    if (!isWaiting) hide();
+  }, [isWaiting]);
+
+  if (isWaiting) return null;
+  if (launch.status === "failed") return <Breakdown title="The app cannot start" message={launch.reason} />;
+  return <Navigation key={generation} />;
+}
+
+export function App() {
+  return (
+    <SafeAreaProvider>
+      <PhoneColumn>
+        <ErrorBoundary>
+          <Screens />
+        </ErrorBoundary>
+        <ToastHost />
+      </PhoneColumn>
+      <StatusBar />
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,1 @@
+export const backendUrl: string = process.env.EXPO_PUBLIC_BACKEND_URL ?? location.origin;

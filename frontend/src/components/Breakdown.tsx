@@ -1,0 +1,27 @@
+import { Component, type ReactNode } from "react";
+import { restartApp } from "@/services/restart";
+import { Button, EmptyState, Screen } from "./ui";
+
+export function Breakdown({ title, message }: { title: string; message: string }) {
+  return (
+    <Screen footer={<Button title="Reload" onPress={restartApp} />}>
+      <EmptyState icon="alert-circle" title={title} message={message} />
+    </Screen>
+  );
+}
+
+/** Shows a way back in place of a screen that failed to draw. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  render() {
+    if (!this.state.hasFailed) return this.props.children;
+    return (
+      <Breakdown title="Something went wrong" message="Everything you logged is saved. Reload to carry on." />
+    );
+  }
+}

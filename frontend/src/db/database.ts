@@ -1,0 +1,62 @@
+import { drizzle, type RemoteCallback, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import { claimDatabase } from "./claim";
+import { migrate } from "./migrate";
+
+export type Db = SqliteRemoteDatabase;
+
+export interface Transaction {
+  db: Db;
+  /** Runs once the work is stored and before any later work starts: the place to update a store. */
+  afterCommit(publish: () => void): void;
+}
+
+let sqlite: SQLiteDatabase;
+
+const execute: RemoteCallback = async (sql, params, method) => {
+  const statement = await sqlite.prepareAsync(sql);
+  try {
+    const result = await statement.executeForRawResultAsync(params);
+    if (method === "run") return { rows: [] };
+    const rows = await result.getAllAsync();
+    // For "get", drizzle wants the row itself, and undefined for none.
+    return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
+  } finally {
+    await statement.finalizeAsync();
+  }
+};
+
+const db = drizzle(execute, undefined, { casing: "snake_case" });
+
+// Overlapping transactions on one connection can commit work that they report as failed.
+let queue: Promise<unknown> = Promise.resolve();
+
+function enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = queue.then(work);
+  queue = result.catch(() => undefined);
+  return result;
+}
+
+export const openDatabase = (): Promise<void> =>
+  enqueue(async () => {
+    await claimDatabase();
+    sqlite = await openDatabaseAsync("workout.db");
+    // Foreign keys come on afterwards, because a migration that rebuilds a table would trip them.
+    await migrate(sqlite);
+    await sqlite.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
+  });
+
+/** Queues a query. Calling `read` or `write` from inside queued work would wait for ever. */
+export const read = <Result>(query: (db: Db) => Promise<Result>): Promise<Result> => enqueue(() => query(db));
+
+/** Queues a change that is stored whole or not at all. */
+export const write = <Result>(change: (transaction: Transaction) => Promise<Result>): Promise<Result> =>
+  enqueue(async () => {
+    const publishers: (() => void)[] = [];
+    let result!: Result;
+    await sqlite.withTransactionAsync(async () => {
+      result = await change({ db, afterCommit: (publish) => publishers.push(publish) });
+    });
+    for (const publish of publishers) publish();
+    return result;
+  });

@@ -1,0 +1,14 @@
+import type { Db } from "../database";
+import { preferences } from "../schema/profile";
+
+export async function loadPreferences(db: Db): Promise<Record<string, unknown>> {
+  const rows = await db.select().from(preferences);
+  return Object.fromEntries(rows.map(({ name, value }) => [name, value]));
+}
+
+export async function savePreference(db: Db, name: string, value: unknown): Promise<void> {
+  await db
+    .insert(preferences)
+    .values({ name, value })
+    .onConflictDoUpdate({ target: preferences.name, set: { value } });
+}

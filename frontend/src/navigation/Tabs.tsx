@@ -1,0 +1,45 @@
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+import { View } from "react-native";
+import { Icon, Text, type IconName } from "@/components/ui";
+import { themes } from "@/constants/theme";
+import { LibraryScreen } from "./screens/library/LibraryScreen";
+import { PlanScreen } from "./screens/plan/PlanScreen";
+import { ProgressScreen } from "./screens/progress/ProgressScreen";
+import { SettingsScreen } from "./screens/settings/SettingsScreen";
+import { TodayScreen } from "./screens/today/TodayScreen";
+import { ResumePill } from "./screens/workout/ResumePill";
+
+const withIcon = (name: IconName): BottomTabNavigationOptions => ({
+  tabBarIcon: ({ focused }) => <Icon name={name} size="large" color={focused ? "ink" : "muted"} />,
+});
+
+export const Tabs = createBottomTabNavigator({
+  tabBar: (props) => (
+    <View>
+      <ResumePill />
+      <BottomTabBar {...props} />
+    </View>
+  ),
+  screenOptions: ({ route }) => ({
+    headerShown: false,
+    tabBarLabelPosition: "below-icon",
+    tabBarAccessibilityLabel: route.name,
+    tabBarItemStyle: { minHeight: themes.light.size.target },
+    tabBarLabel: ({ focused, children }) => (
+      <Text variant="caption" color={focused ? "ink" : "muted"} allowFontScaling={false}>
+        {children}
+      </Text>
+    ),
+  }),
+  screens: {
+    Today: { screen: TodayScreen, options: withIcon("sun") },
+    Plan: { screen: PlanScreen, options: withIcon("calendar") },
+    Library: { screen: LibraryScreen, options: withIcon("book-open") },
+    Progress: { screen: ProgressScreen, options: withIcon("trending-up") },
+    Settings: { screen: SettingsScreen, options: withIcon("settings") },
+  },
+});

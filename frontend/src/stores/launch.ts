@@ -1,0 +1,53 @@
+import { AppState } from "react-native";
+import { create } from "zustand";
+import { openDatabase } from "@/db/database";
+import { StorageUnavailable } from "@/db/errors";
+import { prepareStandIns } from "@/services/standIns";
+import { attempt } from "./attempt";
+import { hydrateStores } from "./hydrate";
+import { useNetwork, watchNetwork } from "./network";
+import { syncWithOutside } from "./outside";
+import { refreshPlan } from "./plan";
+import { usePremium } from "./premium";
+import { refreshToday, useToday } from "./today";
+
+const DATE_CHECK_MS = 30_000;
+const UNREADABLE = "Your data could not be opened. It has not been changed or deleted.";
+
+type Launch = { status: "opening" | "ready" } | { status: "failed"; reason: string };
+
+export const useLaunch = create<Launch>(() => ({ status: "opening" }));
+
+function keepUpToDate(): void {
+  const replan = () => void attempt(refreshPlan);
+  const sync = () => void syncWithOutside();
+  watchNetwork();
+  setInterval(refreshToday, DATE_CHECK_MS);
+  useToday.subscribe(replan);
+  useToday.subscribe(sync);
+  usePremium.subscribe((state, before) => state.isPremium !== before.isPremium && replan());
+  useNetwork.subscribe((state, before) => state.isOnline && !before.isOnline && sync());
+  AppState.addEventListener("change", (state) => {
+    if (state !== "active") return;
+    refreshToday();
+    sync();
+  });
+  sync();
+}
+
+export async function launch(): Promise<void> {
+  try {
+    await openDatabase();
+    await prepareStandIns();
+    await hydrateStores();
+  } catch (error) {
+    console.warn(error);
+    useLaunch.setState({
+      status: "failed",
+      reason: error instanceof StorageUnavailable ? error.message : UNREADABLE,
+    });
+    return;
+  }
+  useLaunch.setState({ status: "ready" });
+  keepUpToDate();
+}

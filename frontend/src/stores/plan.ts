@@ -1,0 +1,63 @@
+import { localDateOf } from "@workout/engine/dates";
+import { catchUp, replan, type PlanContext, type Programme, type SessionOutcome } from "@workout/engine/plan";
+import type { Profile } from "@workout/engine/profile";
+import { randomUUID } from "expo-crypto";
+import { create } from "zustand";
+import { write, type Db, type Transaction } from "@/db/database";
+import { loadProgramme, saveCycle, saveProgramme } from "@/db/repositories/plan";
+import { now } from "@/services/clock";
+import { usePremium } from "./premium";
+import { currentProfile } from "./profile";
+
+/** One of the engine's changes to a plan. */
+export type PlanTransition = (programme: Programme, context: PlanContext) => Programme | SessionOutcome;
+
+/** Null until onboarding ends. */
+export const usePlan = create<{ programme: Programme | null }>(() => ({ programme: null }));
+
+export async function hydratePlan(db: Db): Promise<void> {
+  usePlan.setState({ programme: await loadProgramme(db) });
+}
+
+export function currentProgramme(): Programme {
+  const { programme } = usePlan.getState();
+  if (!programme) throw new Error("There is no plan yet.");
+  return programme;
+}
+
+/** Without premium, focus areas and cardio stay in the profile but out of the plan. */
+export const planContext = (profile: Profile): PlanContext => ({
+  profile: usePremium.getState().isPremium ? profile : { ...profile, focusAreas: [], cardioType: "none" },
+  today: localDateOf(now()),
+  newId: randomUUID,
+});
+
+export async function storeProgramme({ db, afterCommit }: Transaction, programme: Programme): Promise<void> {
+  const stored = usePlan.getState().programme;
+  if (programme === stored) return;
+  await saveProgramme(db, programme, stored?.cycle);
+  afterCommit(() => usePlan.setState({ programme }));
+}
+
+/** Changes the plan as part of a larger transaction, which may do so once. */
+export async function changePlanIn(
+  transaction: Transaction,
+  transition: PlanTransition,
+): Promise<SessionOutcome> {
+  const before = currentProgramme();
+  const result = transition(before, planContext(currentProfile()));
+  const outcome = "cycle" in result ? { programme: result, finishedCycle: null } : result;
+  if (outcome.finishedCycle) await saveCycle(transaction.db, outcome.finishedCycle, before.cycle);
+  await storeProgramme(transaction, outcome.programme);
+  return outcome;
+}
+
+export const changePlan = (transition: PlanTransition): Promise<SessionOutcome> =>
+  write((transaction) => changePlanIn(transaction, transition));
+
+/** Brings the plan up to date with the day and with premium. */
+export const refreshPlan = (): Promise<void> =>
+  write(async (transaction) => {
+    if (!usePlan.getState().programme) return;
+    await changePlanIn(transaction, (programme, context) => catchUp(replan(programme, context), context));
+  });
