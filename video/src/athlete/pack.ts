@@ -1,0 +1,82 @@
+/** The athlete's file: rounded values, stored as small differences so that they compress well. */
+import { BONES } from "../rig/skeleton";
+
+export const PART_NAMES = [
+  "femaleBody",
+  "maleBody",
+  "femaleHead",
+  "maleHead",
+  "gripHand",
+  "flatHand",
+  "shoe",
+] as const;
+export type PartName = (typeof PART_NAMES)[number];
+
+/** For each property of a vertex: how many channels it has, and how many steps make one unit. */
+const PROPERTIES = [
+  ["positions", 3, 2000],
+  ["normals", 3, 28],
+  ["openness", 1, 20],
+  ["weights", BONES.length, 60],
+] as const;
+
+/** The left half of a part. Each property is a list of channels, with one value a vertex in each. */
+export type HalfPart = Record<(typeof PROPERTIES)[number][0], number[][]> & { indices: number[] };
+export type Parts = Record<PartName, HalfPart>;
+
+/** Takes the parts in the order of `PART_NAMES`. */
+export function packParts(parts: HalfPart[]): Uint8Array {
+  const bytes: number[] = [];
+  const write = (value: number) => {
+    let rest = (value << 1) ^ (value >> 31);
+    for (; rest > 127; rest >>= 7) bytes.push((rest & 127) | 128);
+    bytes.push(rest);
+  };
+  const writeChannel = (values: number[]) =>
+    values.forEach((value, at) => write(value - (values[at - 1] ?? 0)));
+  for (const part of parts) {
+    write(part.openness[0]!.length);
+    write(part.indices.length);
+    for (const [property, , steps] of PROPERTIES)
+      for (const channel of part[property]) writeChannel(channel.map((value) => Math.round(value * steps)));
+    // Vertices come in the order of first use, so an index is stored as how far it lies behind the next new one.
+    let next = 0;
+    for (const index of part.indices) {
+      write(next - index);
+      if (index === next) next++;
+    }
+  }
+  return Uint8Array.from(bytes);
+}
+
+export function unpackParts(bytes: Uint8Array): Parts {
+  let at = 0;
+  const read = () => {
+    let value = 0;
+    for (let shift = 0; ; shift += 7) {
+      const byte = bytes[at++]!;
+      value |= (byte & 127) << shift;
+      if (!(byte & 128)) return (value >> 1) ^ -(value & 1);
+    }
+  };
+  const readChannel = (count: number, steps: number) => {
+    const values: number[] = [];
+    for (let total = 0; values.length < count;) values.push((total += read()) / steps);
+    return values;
+  };
+  const readPart = () => {
+    const vertexCount = read();
+    const indexCount = read();
+    const properties = PROPERTIES.map(([property, channels, steps]) => [
+      property,
+      Array.from({ length: channels }, () => readChannel(vertexCount, steps)),
+    ]);
+    let next = 0;
+    const indices = Array.from({ length: indexCount }, () => {
+      const behind = read();
+      return behind ? next - behind : next++;
+    });
+    return { ...Object.fromEntries(properties), indices } as HalfPart;
+  };
+  return Object.fromEntries(PART_NAMES.map((name) => [name, readPart()])) as Parts;
+}

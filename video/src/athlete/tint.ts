@@ -1,0 +1,40 @@
+import type { Muscle } from "@workout/engine/catalog";
+import { BODY } from "./body";
+import { distanceToForm, placeForm } from "./forms";
+import { REGION, type Athlete } from "./mesh";
+
+export interface WorkedMuscles {
+  primary: readonly Muscle[];
+  secondary: readonly Muscle[];
+}
+
+const FAR = 0.02;
+/** A muscle claims the skin a little beyond where it stands out from plain flesh. */
+const CLAIM = 0.003;
+
+/**
+ * Two numbers for each vertex of the body: how far it lies inside the primary muscles, and inside any worked
+ * muscle. Being distances, they give a smooth edge between vertices.
+ */
+export function muscleDepths({ build, body }: Athlete, { primary, secondary }: WorkedMuscles): Float32Array {
+  const forms = BODY[build].map(placeForm);
+  const ranks = forms.map(({ muscle }) => {
+    if (muscle && primary.includes(muscle)) return 0;
+    return muscle && secondary.includes(muscle) ? 1 : 2;
+  });
+  const { positions, regions } = body;
+  const depths = new Float32Array(regions.length * 2).fill(-FAR);
+  regions.forEach((region, vertex) => {
+    if (region !== REGION.body) return;
+    const x = Math.abs(positions[vertex * 3]!);
+    const nearest: [number, number, number] = [1, 1, 1];
+    forms.forEach((form, at) => {
+      const distance = distanceToForm(form, x, positions[vertex * 3 + 1]!, positions[vertex * 3 + 2]!);
+      nearest[ranks[at]!] = Math.min(nearest[ranks[at]!], form.muscle ? distance - CLAIM : distance);
+    });
+    const [toPrimary, toSecondary, toRest] = nearest;
+    depths[vertex * 2] = Math.max(-FAR, Math.min(toSecondary, toRest) - toPrimary);
+    depths[vertex * 2 + 1] = Math.max(-FAR, toRest - Math.min(toPrimary, toSecondary));
+  });
+  return depths;
+}
