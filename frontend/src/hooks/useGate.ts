@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import type { PlanSession } from "@workout/engine/plan";
+import { useMemo } from "react";
+import { isFeatureLocked, isSessionLocked, isWeekLocked, type PremiumFeature } from "@/stores/gate";
+import { usePlan } from "@/stores/plan";
+import { usePremium } from "@/stores/premium";
+
+/** The one premium check for screens. Weeks and sessions are those of the active cycle. */
+export function useGate() {
+  const navigation = useNavigation();
+  const isPremium = usePremium((state) => state.isPremium);
+  const isInPremiumWorkout = false;
+  const index = usePlan((state) => state.programme?.cycle.index ?? 1);
+
+  return useMemo(() => {
+    const isLocked = (feature: PremiumFeature) => isFeatureLocked(feature, { isPremium, isInPremiumWorkout });
+    const openPaywall = (feature?: PremiumFeature) => navigation.navigate("Paywall", { feature });
+    return {
+      isLocked,
+      isWeekLocked: (weekNo: number) => isWeekLocked({ index }, weekNo, isPremium),
+      isSessionLocked: (session: Pick<PlanSession, "weekNo" | "status">) =>
+        isSessionLocked({ index }, session, isPremium),
+      openPaywall,
+      /** Runs the action, or opens the paywall in its place. */
+      guard: (feature: PremiumFeature, action: () => void) =>
+        isLocked(feature) ? openPaywall(feature) : action(),
+    };
+  }, [navigation, isPremium, isInPremiumWorkout, index]);
+}
