@@ -9,9 +9,9 @@ import { Touchable } from "./Touchable";
 interface Props {
   title: string;
   onPress: () => void;
-  /** A chip with this state is a checkbox unless its role says radio; one without is a button. */
+  /** A chip with this state is a checkbox unless its role says otherwise; one without is a button. */
   selected?: boolean;
-  role?: "radio";
+  role?: "radio" | "button";
   icon?: IconName;
   label?: string;
   disabled?: boolean;

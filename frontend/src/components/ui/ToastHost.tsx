@@ -1,22 +1,39 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/hooks/useTheme";
-import { useToast } from "@/stores/toast";
+import { hideToast, useToast } from "@/stores/toast";
 import { Text } from "./Text";
 import { TopLayer } from "./TopLayer";
+import { Touchable } from "./Touchable";
 
-/** Mounted once, after the navigator. It never takes a tap. */
+/** Mounted once, after the navigator. Only its action takes a tap. */
 export function ToastHost() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const message = useToast((toast) => toast.message);
+  const { message, action } = useToast();
   if (message === null) return null;
   return (
     <TopLayer announcement={message}>
-      <View role="alert" aria-live="polite" style={[styles.toast, { top }]}>
-        <Text variant="row" color="onInk">
-          {message}
-        </Text>
+      <View style={[styles.toast, { top }]}>
+        <View role="alert" aria-live="polite" style={styles.message}>
+          <Text variant="row" color="onInk">
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <Touchable
+            label={action.title}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Text variant="row" color="onInk" style={styles.actionTitle}>
+              {action.title}
+            </Text>
+          </Touchable>
+        )}
       </View>
     </TopLayer>
   );
@@ -27,10 +44,13 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     position: "absolute",
     left: space.md,
     right: space.md,
+    flexDirection: "row",
     marginTop: space.sm,
-    padding: space.lg,
     borderRadius: radius.button,
     backgroundColor: colors.ink,
-    pointerEvents: "none",
+    pointerEvents: "box-none",
   },
+  message: { flex: 1, padding: space.lg, pointerEvents: "none" },
+  action: { paddingRight: space.lg },
+  actionTitle: { textDecorationLine: "underline" },
 }));

@@ -1,0 +1,54 @@
+import { OptionCard, Stack, Text } from "@/components/ui";
+import type { Answers } from "@/stores/onboarding";
+import { FocusPicker } from "./FocusPicker";
+import { QUESTIONS, type Choice, type Field } from "./questions";
+import { Wheel } from "./Wheel";
+
+interface Props {
+  field: Field;
+  answers: Partial<Answers>;
+  onChange: (change: Partial<Answers>) => void;
+}
+
+/** A question's choices, the same in onboarding and in Settings. */
+export function AnswerControl({ field, answers, onChange }: Props) {
+  const { name, control } = QUESTIONS[field];
+  const choices: Choice[] = QUESTIONS[field].choices;
+  const selected = choices.findIndex(({ value }) => value === answers[field]);
+  const select = (position: number) => onChange({ [field]: choices[position]?.value });
+
+  if (control === "wheel")
+    return <Wheel label={name} choices={choices} selected={selected} onSelect={select} />;
+  if (control === "areas") {
+    return (
+      <FocusPicker
+        gender={answers.gender}
+        areas={answers.focusAreas}
+        onChange={(focusAreas) => onChange({ focusAreas })}
+      />
+    );
+  }
+  return (
+    <Stack role="radiogroup" aria-label={name}>
+      {choices.map(({ title, hint }, position) => (
+        <OptionCard
+          key={title}
+          title={title}
+          hint={hint}
+          selected={position === selected}
+          onPress={() => select(position)}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+/** Belongs beside the button, where it is seen before the answer is confirmed. */
+export function AnswerNote({ field, answers }: Omit<Props, "onChange">) {
+  const note = QUESTIONS[field].note?.(answers);
+  return note ? (
+    <Text variant="row" centered aria-live="polite">
+      {note}
+    </Text>
+  ) : null;
+}

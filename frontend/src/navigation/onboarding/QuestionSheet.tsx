@@ -1,0 +1,47 @@
+import type { Profile } from "@workout/engine/profile";
+import { useState } from "react";
+import { Button, Sheet } from "@/components/ui";
+import { AnswerControl, AnswerNote } from "./AnswerControl";
+import { QUESTIONS } from "./questions";
+
+interface Props {
+  /** Null while closed. */
+  field: keyof Profile | null;
+  profile: Profile;
+  /** Called just after `onClose`, with the one answer. */
+  onSave: (change: Partial<Profile>) => void;
+  onClose: () => void;
+}
+
+/** Asks one of onboarding's questions again. */
+export const QuestionSheet = ({ field, ...rest }: Props) =>
+  field && <OpenQuestion key={field} field={field} {...rest} />;
+
+function OpenQuestion({ field, profile, onSave, onClose }: Props & { field: keyof Profile }) {
+  const { name, hint, control } = QUESTIONS[field];
+  const [change, setChange] = useState<Partial<Profile>>({});
+  const answers = { ...profile, ...change };
+  const takesOneTap = control === "cards";
+
+  function save(answer: Partial<Profile>) {
+    onClose();
+    if (field in answer && String(answer[field]) !== String(profile[field])) onSave(answer);
+  }
+
+  return (
+    <Sheet
+      visible
+      title={name}
+      subtitle={hint}
+      onClose={onClose}
+      footer={
+        <>
+          <AnswerNote field={field} answers={answers} />
+          {!takesOneTap && <Button title="Save" onPress={() => save(change)} />}
+        </>
+      }
+    >
+      <AnswerControl field={field} answers={answers} onChange={takesOneTap ? save : setChange} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import { useEffect, useState } from "react";
+import { Button, ProgressBar, Screen, Stack, Text } from "@/components/ui";
+import { themedStyles, useTheme } from "@/hooks/useTheme";
+import type { Answers } from "@/stores/onboarding";
+import { AnswerControl, AnswerNote } from "./AnswerControl";
+import { QUESTIONS, type Field } from "./questions";
+
+interface Props {
+  field: Field;
+  answers: Partial<Answers>;
+  progress: number;
+  onAnswer: (change: Partial<Answers>) => void;
+  onNext: () => void;
+  onBack: () => void;
+}
+
+export function QuestionStep({ field, answers, progress, onAnswer, onNext, onBack }: Props) {
+  const { title, hint, control } = QUESTIONS[field];
+  const styles = useStyles();
+  const { fadeMs } = useTheme().motion;
+  const [isChosen, setChosen] = useState(false);
+  const takesOneTap = control === "cards";
+
+  // The tick shows for a moment, which also keeps a double tap from answering the next question.
+  useEffect(() => {
+    if (!isChosen) return;
+    const advance = setTimeout(onNext, fadeMs);
+    return () => clearTimeout(advance);
+  }, [isChosen, onNext, fadeMs]);
+
+  return (
+    <Screen
+      onBack={onBack}
+      header={<ProgressBar label="Questions answered" value={progress} />}
+      footer={
+        <Stack gap="md">
+          <AnswerNote field={field} answers={answers} />
+          {!takesOneTap && <Button title="Continue" onPress={onNext} />}
+        </Stack>
+      }
+    >
+      <Stack>
+        <Text variant="title">{title}</Text>
+        <Text color="muted">{hint}</Text>
+      </Stack>
+      <Stack style={styles.answer}>
+        <AnswerControl
+          field={field}
+          answers={answers}
+          onChange={(change) => {
+            onAnswer(change);
+            setChosen(takesOneTap);
+          }}
+        />
+      </Stack>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(() => ({ answer: { flexGrow: 1, justifyContent: "center" } }));

@@ -1,0 +1,46 @@
+import { View } from "react-native";
+import Svg, { Rect } from "react-native-svg";
+import { Button, Screen, Stack, Text } from "@/components/ui";
+import { themedStyles, useTheme } from "@/hooks/useTheme";
+import mark from "../../../assets/mark.json";
+
+interface Props {
+  onStart: () => void;
+  onLookAround: () => void;
+}
+
+export function WelcomeStep({ onStart, onLookAround }: Props) {
+  const { colors, size } = useTheme();
+  const styles = useStyles();
+  return (
+    <Screen
+      footer={
+        <>
+          <Button title="Build my plan" onPress={onStart} />
+          <Button title="Look around first" variant="plain" compact onPress={onLookAround} />
+        </>
+      }
+    >
+      <View aria-hidden style={styles.mark}>
+        <Svg width={size.mark} height={size.mark} viewBox={`0 0 ${mark.side} ${mark.side}`}>
+          {mark.bars.map((bar) => (
+            <Rect key={bar.x} {...bar} rx={mark.rounding} fill={colors.ink} />
+          ))}
+        </Svg>
+      </View>
+      <Stack gap="md">
+        <Text variant="hero" centered>
+          Always know what to lift next.
+        </Text>
+        <Text color="muted" centered>
+          A plan made for you, the right weight for each set, and a coach who shows you how. No account
+          needed.
+        </Text>
+      </Stack>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  mark: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+}));

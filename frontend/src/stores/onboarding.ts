@@ -1,0 +1,22 @@
+import type { Profile, Unit } from "@workout/engine/profile";
+import { getLocales } from "expo-localization";
+import { definePreference } from "./preferences";
+
+export type Answers = Profile & { healthSync: boolean };
+
+export interface OnboardingDraft {
+  /** 0 is the welcome; the questions follow, then the plan. */
+  step: number;
+  answers: Partial<Answers>;
+}
+
+function unitOfLocale(): Unit {
+  const [{ measurementSystem, regionCode }] = getLocales();
+  // Browsers tell only the region.
+  return (measurementSystem ? measurementSystem === "us" : regionCode === "US") ? "lb" : "kg";
+}
+
+export const onboardingDraft = definePreference<OnboardingDraft>("onboardingDraft", {
+  step: 0,
+  answers: { daysPerWeek: 3, sessionMinutes: 45, focusAreas: [], unit: unitOfLocale() },
+});
