@@ -1,0 +1,20 @@
+import { daysBetween, startOfLocalDate, type LocalDate } from "@workout/engine/dates";
+import { format } from "date-fns/format";
+
+const written = (pattern: string) => (date: LocalDate) => format(startOfLocalDate(date), pattern);
+
+/** "Monday 4 January". */
+export const longDate = written("EEEE d MMMM");
+/** "Mon 4 Jan". */
+export const shortDate = written("EEE d MMM");
+/** "4 Jan". */
+export const dayAndMonth = written("d MMM");
+/** "January 2027". */
+export const monthAndYear = written("MMMM yyyy");
+
+/** "today", "tomorrow", "in 3 days", "yesterday" or "3 days ago". */
+export function relativeDay(date: LocalDate, today: LocalDate): string {
+  const days = daysBetween(today, date);
+  if (Math.abs(days) <= 1) return days === 0 ? "today" : days > 0 ? "tomorrow" : "yesterday";
+  return days > 0 ? `in ${days} days` : `${-days} days ago`;
+}
