@@ -108,7 +108,6 @@ CREATE TABLE `open_workouts` (
 	`rest` text,
 	`extra_sets` text NOT NULL,
 	`intervals` text NOT NULL,
-	`intervals_stopped_at` integer,
 	FOREIGN KEY (`session_id`) REFERENCES `plan_sessions`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint

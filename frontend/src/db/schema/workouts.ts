@@ -37,8 +37,6 @@ export const openWorkouts = sqliteTable("open_workouts", {
   /** By item. */
   extraSets: text({ mode: "json" }).$type<Record<string, number>>().notNull(),
   intervals: text({ mode: "json" }).$type<Stopwatch>().notNull(),
-  /** When the interval timer last stopped. */
-  intervalsStoppedAt: integer(),
 });
 
 export const workoutRecords = sqliteTable(
