@@ -1,0 +1,99 @@
+import type { Writable } from "node:stream";
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import fastify, { type FastifyInstance } from "fastify";
+import * as v from "valibot";
+import type { Config } from "./config";
+import type { Database } from "./db/database";
+import { logFailure, notFound, sendError } from "./http/errors";
+import { useRateLimits } from "./http/rate-limits";
+import { jsonAnswer, useSchemas } from "./http/schemas";
+import { addStandIn } from "./local/stand-in";
+import { accountRoutes } from "./routes/accounts";
+import { entitlementRoutes } from "./routes/entitlement";
+import { webAppRoutes } from "./routes/web-app";
+import { createServices } from "./services";
+
+const BODY_BYTES = 2 * 1024;
+const SLOW_CLIENT_MS = 30_000;
+const SWEEP_MS = 10 * 60_000;
+const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+
+interface AppOptions {
+  config: Config;
+  database: Database;
+  now?: () => Date;
+  logStream?: Writable;
+}
+
+const createServer = ({ config, logStream }: AppOptions) =>
+  fastify({
+    bodyLimit: BODY_BYTES,
+    connectionTimeout: SLOW_CLIENT_MS,
+    requestTimeout: SLOW_CLIENT_MS,
+    trustProxy: config.trustedProxies,
+    // A request that the stand-in holds must not delay a stop.
+    forceCloseConnections: config.isLocal || "idle",
+    frameworkErrors: sendError,
+    logger: {
+      level: config.logLevel,
+      stream: logStream,
+      // The route's pattern, never the URL or the address: the log shows nothing that a client sent.
+      serializers: { req: ({ method, routeOptions }) => ({ method, url: routeOptions.url }) },
+    },
+  });
+
+async function useBrowserRules(app: FastifyInstance, config: Config) {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    // The policy's frame-ancestors does this job, and a film's page sets its own.
+    xFrameOptions: false,
+  });
+  await app.register(cors, {
+    origin: config.isLocal ? [LOOPBACK_ORIGIN, ...config.corsOrigins] : config.corsOrigins,
+    methods: ["GET", "HEAD", "POST", "PUT", "DELETE"],
+    maxAge: 3600,
+  });
+}
+
+function useAccounts(app: FastifyInstance, { config, database, now = () => new Date() }: AppOptions) {
+  const reportFailure = (error: unknown) => logFailure(app.log, error);
+  const realServices = createServices({ config, database, now, reportFailure });
+  const standIn = config.isLocal ? addStandIn(app, realServices) : undefined;
+  const services = standIn?.services ?? realServices;
+
+  app.register(async (scope) => {
+    scope.addHook("onRequest", async (_request, reply) => void reply.header("cache-control", "no-store"));
+    if (standIn) scope.addHook("onRequest", standIn.failOnDemand);
+    await useRateLimits(scope, services.rateLimits);
+    accountRoutes(scope, services);
+    entitlementRoutes(scope, services);
+  });
+
+  const sweeper = setInterval(() => services.removeExpiredRows().catch(reportFailure), SWEEP_MS).unref();
+  app.addHook("onClose", async () => clearInterval(sweeper));
+}
+
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const app = createServer(options);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
+  await useBrowserRules(app, options.config);
+  await useSchemas(app);
+
+  const isUp = jsonAnswer("The server is up", v.object({ ok: v.boolean() }));
+  app.get(
+    "/health",
+    { logLevel: "warn", schema: { summary: "Probe", response: { 200: isUp } } },
+    async () => ({
+      ok: true,
+    }),
+  );
+  app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());
+  useAccounts(app, options);
+  if (options.config.webDir) app.register(webAppRoutes, { folder: options.config.webDir });
+  return app;
+}

@@ -1,0 +1,39 @@
+import type { Config } from "../config";
+import type { Database } from "../db/database";
+import { accountRepository } from "../repositories/accounts";
+import { purchaseRepository } from "../repositories/purchases";
+import { rateCounterRepository } from "../repositories/rate-counters";
+import { sessionRepository } from "../repositories/sessions";
+import { appStore } from "../stores/app-store";
+import { playStore } from "../stores/play";
+import { accountService } from "./accounts";
+import { entitlementService } from "./entitlements";
+import { rateLimitService } from "./rate-limits";
+
+interface Dependencies {
+  config: Config;
+  database: Database;
+  now: () => Date;
+  reportFailure: (error: unknown) => void;
+}
+
+export function createServices({ config, database, now, reportFailure }: Dependencies) {
+  const sessions = sessionRepository(database);
+  const rateCounters = rateCounterRepository(database);
+  const rateLimits = rateLimitService(rateCounters, now);
+  return {
+    rateLimits,
+    accounts: accountService({ accounts: accountRepository(database), sessions, rateLimits, now }),
+    entitlements: entitlementService({
+      purchases: purchaseRepository(database),
+      appStore: config.appStore && appStore(config.appStore),
+      play: config.play && playStore(config.play, now),
+      acceptsTestStore: config.isLocal,
+      now,
+      reportFailure,
+    }),
+    removeExpiredRows: () => Promise.all([sessions.removeExpired(now()), rateCounters.removeExpired(now())]),
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;
