@@ -1,5 +1,4 @@
-import { exerciseById, type Exercise } from "../catalog";
-import { DIFFICULTY_CAP, fitsEquipment, type Profile } from "../profile";
+import type { Exercise } from "../catalog";
 import { isHeavier, isSameWeight, type Weight } from "../weights";
 import { countOf, doneSets, isHarder, isSameRange, isUnloaded } from "./effort";
 import type { LoggedSet, Performance, Standing } from "./types";
@@ -70,19 +69,8 @@ export const standingOf = (exercise: Exercise, history: readonly Performance[]):
 export const countForHarderStep = (exercise: Exercise, repHigh: number): number =>
   countOf(exercise, repHigh + SPARE_REPS_FOR_HARDER_STEP) + 1;
 
-/** The harder step of the chain that the latest performance has earned, if the trainee can take it. */
-export function earnedStep(
-  exercise: Exercise,
-  { last, increases }: Standing,
-  profile: Pick<Profile, "experience" | "equipment">,
-): Exercise | null {
-  if (exercise.nextProgression === null) return null;
-  const outgrown =
-    (increases >= INCREASES_FOR_HARDER_STEP && !last.deload) ||
-    (exercise.loadType === "bodyweight" &&
-      doneSets(last.sets).some((set) => set.reps >= countForHarderStep(exercise, last.repHigh)));
-  const next = exerciseById(exercise.nextProgression);
-  const withinReach =
-    next.difficulty <= DIFFICULTY_CAP[profile.experience] + 1 && fitsEquipment(next, profile.equipment);
-  return outgrown && withinReach ? next : null;
-}
+/** Whether the latest performance has earned the next step of the exercise's chain. */
+export const hasOutgrown = (exercise: Exercise, { last, increases }: Standing): boolean =>
+  (increases >= INCREASES_FOR_HARDER_STEP && !last.deload) ||
+  (exercise.loadType === "bodyweight" &&
+    doneSets(last.sets).some((set) => set.reps >= countForHarderStep(exercise, last.repHigh)));

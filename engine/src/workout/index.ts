@@ -3,3 +3,4 @@ export * from "./finish";
 export * from "./intervals";
 export * from "./order";
 export * from "./warmUp";
+export * from "./upcoming";

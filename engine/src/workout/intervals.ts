@@ -28,7 +28,20 @@ export const intervalsLengthSec = ({ rounds, workSec, restSec }: Intervals): num
 export interface Stopwatch {
   bankedMs: number;
   runningSince: number | null;
+  stoppedAt: number | null;
 }
 
-export const elapsedMs = ({ bankedMs, runningSince }: Stopwatch, now: number): number =>
+const elapsedMs = ({ bankedMs, runningSince }: Stopwatch, now: number): number =>
   bankedMs + (runningSince === null ? 0 : Math.max(0, now - runningSince));
+
+/** The time spent on the intervals, which stop by themselves at their end, and the moment that it was reached. */
+export function intervalsProgress(
+  intervals: Intervals,
+  watch: Stopwatch,
+  now: number,
+): { doneMs: number; completed: boolean; at: number | null } {
+  const lengthMs = intervalsLengthSec(intervals) * 1000;
+  const doneMs = Math.min(lengthMs, elapsedMs(watch, now));
+  const at = watch.runningSince === null ? watch.stoppedAt : watch.runningSince + doneMs - watch.bankedMs;
+  return { doneMs, completed: doneMs === lengthMs, at };
+}

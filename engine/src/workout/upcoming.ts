@@ -1,0 +1,32 @@
+import { exerciseById } from "../catalog";
+import type { LocalDate } from "../dates";
+import { phaseOfCycle, recordEarnedProgression, REP_RANGES, type Programme } from "../plan";
+import { hasOutgrown, isSameRange, type RepRange, type Standing } from "../progression";
+import type { ExerciseOutcome } from "./finish";
+
+/** When an exercise is next lifted, and in which range. Outside the plan, that is today in the phase's range. */
+export function nextOutingOf(
+  { cycle }: Programme,
+  exerciseId: string,
+  standing: Standing | null,
+  today: LocalDate,
+): RepRange & { date: LocalDate } {
+  for (const { status, items, date } of cycle.sessions) {
+    const item = items.find((candidate) => candidate.exerciseId === exerciseId);
+    if (item && (status === "planned" || status === "in_progress")) {
+      return { repLow: item.repLow, repHigh: item.repHigh, date: date > today ? date : today };
+    }
+  }
+  const range = REP_RANGES[cycle.phase];
+  const doneWithCycle =
+    standing?.last.deload && standing.last.date >= cycle.startDate && isSameRange(standing.last, range);
+  return { ...(doneWithCycle ? REP_RANGES[phaseOfCycle(cycle.index + 1)] : range), date: today };
+}
+
+/** Notes in the plan each harder step that a workout has earned. */
+export const withEarnedSteps = (programme: Programme, outcomes: readonly ExerciseOutcome[]): Programme =>
+  outcomes
+    .filter(
+      ({ exerciseId, track }) => track.standing && hasOutgrown(exerciseById(exerciseId), track.standing),
+    )
+    .reduce((plan, { exerciseId }) => recordEarnedProgression(plan, exerciseId), programme);

@@ -1,0 +1,2 @@
+/** Opens the system's switch for punctual alerts, where there is one. */
+export const openExactAlarmSettings: (() => void) | null = null;

@@ -1,0 +1,49 @@
+import {
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from "expo-notifications";
+import { now } from "./clock";
+
+export interface TimerAlert {
+  at: number;
+  title: string;
+  body: string;
+}
+
+const CHANNEL = "timers";
+
+async function mayNotify(): Promise<boolean> {
+  // Android 13 asks for the permission only once a channel exists. Elsewhere this does nothing.
+  await setNotificationChannelAsync(CHANNEL, {
+    name: "Rest and interval timers",
+    importance: AndroidImportance.HIGH,
+  });
+  const { granted, status } = await getPermissionsAsync();
+  return granted || (status === "undetermined" && (await requestPermissionsAsync()).granted);
+}
+
+async function replaceAlerts(alerts: TimerAlert[]): Promise<void> {
+  await cancelAllScheduledNotificationsAsync();
+  if (alerts.length === 0 || !(await mayNotify())) return;
+  for (const { at, title, body } of alerts) {
+    const seconds = Math.round((at - now()) / 1000);
+    if (seconds < 1) continue;
+    await scheduleNotificationAsync({
+      content: { title, body, sound: true },
+      trigger: { type: SchedulableTriggerInputTypes.TIME_INTERVAL, seconds, channelId: CHANNEL },
+    });
+  }
+}
+
+// In turn, or a slow schedule could land after the cancellation that was meant for it.
+let queue = Promise.resolve();
+
+/** Replaces the pending notifications. With no handler set, they show only when the app is not in front. */
+export function scheduleAlerts(alerts: TimerAlert[]): void {
+  queue = queue.then(() => replaceAlerts(alerts)).catch(console.warn);
+}

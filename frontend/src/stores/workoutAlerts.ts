@@ -1,0 +1,51 @@
+import { exerciseById } from "@workout/engine/catalog";
+import type { PlanSession } from "@workout/engine/plan";
+import { intervalPhases } from "@workout/engine/workout";
+import { now } from "@/services/clock";
+import { haptics } from "@/services/haptics";
+import { scheduleAlerts, type TimerAlert } from "@/services/restAlert";
+import { usePlan } from "./plan";
+import { sessionOf, useWorkout, type OpenWorkout } from "./workout";
+
+/** A timer that fires later than this was asleep with the phone, and the notification has told the trainee. */
+const STALE_MS = 2000;
+
+function alertsOf({ rest, itemId, intervals }: OpenWorkout, { items, cardio }: PlanSession): TimerAlert[] {
+  if (cardio && intervals.runningSince !== null) {
+    const origin = intervals.runningSince - intervals.bankedMs;
+    return intervalPhases(cardio).map(({ endsAtSec }, index, phases) => {
+      const next = phases[index + 1];
+      return {
+        at: origin + endsAtSec * 1000,
+        title: next ? (next.kind === "work" ? "Go" : "Ease off") : "Intervals done",
+        body: next ? `Round ${next.round} of ${cardio.rounds}: ${next.lengthSec} s` : "Finish your workout.",
+      };
+    });
+  }
+  if (!rest) return [];
+  const item = items.find(({ id }) => id === itemId);
+  const body = item ? `Next: ${exerciseById(item.exerciseId).name}` : "Back to your workout.";
+  return [{ at: rest.endsAt, title: "Rest is over", body }];
+}
+
+let timers: ReturnType<typeof setTimeout>[] = [];
+let armed: string | undefined;
+
+function armAlerts(): void {
+  const { open } = useWorkout.getState();
+  const session = sessionOf(usePlan.getState().programme, open);
+  const alerts = (open && session ? alertsOf(open, session) : []).filter(({ at }) => at > now());
+  const wanted = JSON.stringify(alerts);
+  if (wanted === armed) return;
+  armed = wanted;
+  timers.forEach(clearTimeout);
+  timers = alerts.map(({ at }) => setTimeout(() => now() - at < STALE_MS && haptics.success(), at - now()));
+  scheduleAlerts(alerts);
+}
+
+/** Keeps the haptics and notifications in step with the workout's deadlines. */
+export function watchWorkoutAlerts(): void {
+  useWorkout.subscribe(armAlerts);
+  usePlan.subscribe(armAlerts);
+  armAlerts();
+}
