@@ -1,1 +1,97 @@
-export const TodayScreen = () => null;
+import type { LocalDate } from "@workout/engine/dates";
+import {
+  pendingProgressions,
+  todayView,
+  type PlanSession,
+  type Programme,
+  type TodayView,
+} from "@workout/engine/plan";
+import { useState } from "react";
+import { ProgressionNotice } from "@/components/plan/CycleNotices";
+import { NoPlan } from "@/components/plan/NoPlan";
+import { SessionBlocks } from "@/components/plan/SessionBlocks";
+import { SessionCard } from "@/components/plan/SessionCard";
+import { placeInCycle } from "@/components/plan/sessionFacts";
+import { SessionMetrics } from "@/components/plan/SessionMetrics";
+import { SkipDialog } from "@/components/plan/SkipDialog";
+import { StartButton } from "@/components/plan/StartButton";
+import { WeekGrid } from "@/components/plan/WeekGrid";
+import { PremiumLock } from "@/components/premium/PremiumLock";
+import { Button, Screen, Section, Stack, Text } from "@/components/ui";
+import { SESSION_KIND_LABELS } from "@/constants/labels";
+import { useGate } from "@/hooks/useGate";
+import { usePlan } from "@/stores/plan";
+import { useToday } from "@/stores/today";
+import { longDate, relativeDay } from "@/utils/dateLabels";
+import { TodayNotices } from "./TodayNotices";
+
+export function TodayScreen() {
+  const programme = usePlan((state) => state.programme);
+  return programme ? <Today programme={programme} /> : <NoPlan title="Today" />;
+}
+
+function wording({ cycle }: Programme, { state, session }: TodayView, today: LocalDate, isLocked: boolean) {
+  const kind = SESSION_KIND_LABELS[session.kind];
+  const place = placeInCycle(cycle, session.weekNo);
+  const next = `Next session ${relativeDay(session.date, today)}, ${longDate(session.date)}.`;
+  if (state === "done") return { headline: "Done for today.", detail: next };
+  if (state === "rest") return { headline: "Rest day.", detail: next };
+  if (isLocked) return { headline: `Week ${session.weekNo} is ready.`, detail: place };
+  if (state === "missed") {
+    return {
+      headline: `${kind} is waiting.`,
+      detail: `You missed it on ${longDate(session.date)}. Do it today, or skip it.`,
+    };
+  }
+  return { headline: state === "due" ? `${kind} today.` : `${kind}, under way.`, detail: place };
+}
+
+function Today({ programme }: { programme: Programme }) {
+  const today = useToday((state) => state.today);
+  const [skipping, setSkipping] = useState<PlanSession | null>(null);
+  const view = todayView(programme, today);
+  const { state, session } = view;
+  const isLocked = useGate().isSessionLocked(session);
+  const isDayOff = state === "rest" || state === "done";
+  const { headline, detail } = wording(programme, view, today, isLocked);
+
+  const footer = !isLocked && state !== "done" && (
+    <Stack row>
+      {state === "missed" && <Button title="Skip" variant="secondary" onPress={() => setSkipping(session)} />}
+      <Stack grow>
+        <StartButton state={state} />
+      </Stack>
+    </Stack>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Stack gap="xs">
+        <Text variant="overline">{longDate(today)}</Text>
+        <Text variant="hero">{headline}</Text>
+        <Text color="muted">{detail}</Text>
+      </Stack>
+      {isDayOff && <WeekGrid programme={programme} dates={[today]} />}
+      {!isDayOff && !isLocked && <SessionMetrics programme={programme} session={session} />}
+      {!isLocked && <TodayNotices programme={programme} view={view} today={today} />}
+      {isDayOff || isLocked ? (
+        <Section title="Up next">
+          <SessionCard programme={programme} session={session} />
+        </Section>
+      ) : (
+        <SessionBlocks session={session} />
+      )}
+      {isLocked && (
+        <PremiumLock
+          feature="plan"
+          title="Keep your plan going"
+          message="Your free week is over. Premium opens the rest of this cycle and every one after it."
+        />
+      )}
+      {pendingProgressions(programme).map((earned) => (
+        <ProgressionNotice key={earned.from} earned={earned} />
+      ))}
+      <SkipDialog session={skipping} onClose={() => setSkipping(null)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { exerciseById } from "@workout/engine/catalog";
+import type { LocalDate } from "@workout/engine/dates";
+import type { PlanItem } from "@workout/engine/plan";
+import { formatLoad, formatRange } from "@workout/engine/progression";
+import { Icon, IconButton, Stack, Text } from "@/components/ui";
+import { useAdvice } from "@/hooks/useAdvice";
+import { ExerciseRow } from "./ExerciseRow";
+
+const TRENDS = {
+  increase: { icon: "arrow-up-right", color: "live", words: "a step up" },
+  decrease: { icon: "arrow-down-right", color: "muted", words: "a step back" },
+} as const;
+
+interface Props {
+  item: PlanItem;
+  date: LocalDate;
+  /** Absent once the session is closed, when there is no weight to suggest either. */
+  onSwap?: (itemId: string) => void;
+}
+
+export function PlanItemRow({ item, date, onSwap }: Props) {
+  const navigation = useNavigation();
+  const { advice, request } = useAdvice(item, date);
+  const { exercise, unit } = request;
+  const target = `${item.sets} × ${formatRange(exercise, item)}${exercise.unilateral ? " a side" : ""}`;
+  const load = onSwap && advice.weight && formatLoad(exercise, advice.weight, unit);
+  const trend =
+    load && (advice.action === "increase" || advice.action === "decrease") ? TRENDS[advice.action] : null;
+  const origin = item.swappedFrom && `In place of ${exerciseById(item.swappedFrom).name}`;
+  return (
+    <ExerciseRow
+      exercise={exercise}
+      label={[exercise.name, target, load, trend?.words, origin].filter(Boolean).join(", ")}
+      onPress={() => navigation.navigate("ExerciseDetail", { exerciseId: exercise.id })}
+      action={
+        onSwap && (
+          <IconButton
+            icon="repeat"
+            variant="plain"
+            label={`Swap ${exercise.name}`}
+            onPress={() => onSwap(item.id)}
+          />
+        )
+      }
+    >
+      <Stack row gap="xs" style={{ flexWrap: "wrap" }}>
+        <Text variant="hint">{load ? `${target} ·` : target}</Text>
+        {load ? (
+          <Stack row gap="xxs">
+            <Text variant="chip">{load}</Text>
+            {trend && <Icon name={trend.icon} size="small" color={trend.color} />}
+          </Stack>
+        ) : null}
+      </Stack>
+      {origin ? <Text variant="caption">{origin}</Text> : null}
+    </ExerciseRow>
+  );
+}

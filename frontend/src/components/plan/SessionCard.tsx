@@ -1,0 +1,62 @@
+import { exerciseById } from "@workout/engine/catalog";
+import { estimatedMinutes, type PlanSession, type Programme } from "@workout/engine/plan";
+import { ExerciseStill } from "@/components/ExerciseStill";
+import { PremiumBadge } from "@/components/premium/PremiumLock";
+import { Card, Icon, Stack, Text, Touchable } from "@/components/ui";
+import { CARDIO_LABELS, counted, SESSION_KIND_LABELS } from "@/constants/labels";
+import { useGate } from "@/hooks/useGate";
+import { useToday } from "@/stores/today";
+import { longDate, shortDate } from "@/utils/dateLabels";
+import { SessionBadge } from "./SessionBadge";
+import { pairsOf, SESSION_STATE_LABELS, sessionStateOn, totalSets } from "./sessionFacts";
+import { useOpenSession } from "./useOpenSession";
+
+export function SessionCard({ programme, session }: { programme: Programme; session: PlanSession }) {
+  const openSession = useOpenSession();
+  const isLocked = useGate().isSessionLocked(session);
+  const state = useToday(({ today }) => sessionStateOn(session, today));
+  const kind = SESSION_KIND_LABELS[session.kind];
+  const leads = pairsOf(session).map(([a]) => exerciseById(a.exerciseId));
+  const size = [
+    `${estimatedMinutes(session, programme.cycle.phase, programme.memory.builtFor)} min`,
+    counted(totalSets(session), "set"),
+    ...(session.cardio ? [CARDIO_LABELS[session.cardio.type]] : []),
+  ];
+  const status = isLocked ? "Locked" : SESSION_STATE_LABELS[state];
+  const isClosed = state === "done" || state === "skipped";
+  const showsLifts = !isLocked && !isClosed;
+  return (
+    <Touchable
+      label={[`${kind} session`, longDate(session.date), status, ...(isClosed ? [] : size)].join(", ")}
+      onPress={() => openSession(session)}
+    >
+      <Card>
+        <Stack row>
+          <Stack grow gap="xxs">
+            <Text variant="overline">{shortDate(session.date)}</Text>
+            <Text variant="metric" color={state === "skipped" ? "muted" : "ink"}>
+              {kind}
+            </Text>
+            {!isClosed && <Text variant="hint">{size.join(" · ")}</Text>}
+          </Stack>
+          {isLocked ? <PremiumBadge /> : <SessionBadge state={state} />}
+          <Icon name="chevron-right" size="small" color="muted" />
+        </Stack>
+        {showsLifts && (
+          <Stack row gap="md">
+            <Stack row gap="xs">
+              {leads.slice(0, 2).map(({ id }) => (
+                <ExerciseStill key={id} exerciseId={id} />
+              ))}
+            </Stack>
+            <Stack grow>
+              <Text variant="hint" numberOfLines={3}>
+                {leads.map(({ name }) => name).join(", ")}
+              </Text>
+            </Stack>
+          </Stack>
+        )}
+      </Card>
+    </Touchable>
+  );
+}

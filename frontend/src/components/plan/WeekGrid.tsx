@@ -1,0 +1,50 @@
+import type { LocalDate } from "@workout/engine/dates";
+import { nextSession, weekdayOf, type PlanSession, type Programme } from "@workout/engine/plan";
+import { Stack } from "@/components/ui";
+import { SESSION_KIND_LABELS } from "@/constants/labels";
+import { useToday } from "@/stores/today";
+import { longDate } from "@/utils/dateLabels";
+import { DayCircle, DayRow, type DayTone } from "./DayCircle";
+import { SESSION_STATE_LABELS, sessionStateOn } from "./sessionFacts";
+import { useOpenSession } from "./useOpenSession";
+import { dayOfMonth, sessionOn, shortWeekday, weekRows } from "./weekRows";
+
+function toneOf(session: PlanSession | undefined, next: PlanSession): DayTone {
+  if (!session) return "bare";
+  if (session === next) return "solid";
+  return session.status === "done" || session.status === "skipped" ? session.status : "training";
+}
+
+/** The training weeks that hold `dates`: done days tinted, today ringed, the next session solid. */
+export function WeekGrid({ programme, dates }: { programme: Programme; dates: readonly LocalDate[] }) {
+  const today = useToday((state) => state.today);
+  const openSession = useOpenSession();
+  const next = nextSession(programme);
+  return (
+    <Stack>
+      {weekRows(dates, programme.memory.weekdays[0] ?? 1).map((days) => (
+        <DayRow key={days[0]}>
+          {days.map((date) => {
+            const session = sessionOn(programme.cycle.sessions, date);
+            const kind = session && SESSION_KIND_LABELS[session.kind];
+            const what = session
+              ? `${kind}, ${SESSION_STATE_LABELS[sessionStateOn(session, today)]}`
+              : "Rest";
+            return (
+              <DayCircle
+                key={date}
+                above={shortWeekday(weekdayOf(date))}
+                text={dayOfMonth(date)}
+                below={kind?.split(" ")[0]}
+                label={`${longDate(date)}, ${what}`}
+                tone={toneOf(session, next)}
+                isToday={date === today}
+                onPress={session && (() => openSession(session))}
+              />
+            );
+          })}
+        </DayRow>
+      ))}
+    </Stack>
+  );
+}

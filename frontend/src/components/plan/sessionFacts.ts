@@ -1,0 +1,43 @@
+import type { LocalDate } from "@workout/engine/dates";
+import {
+  REP_RANGES,
+  type Cycle,
+  type Phase,
+  type PlanItem,
+  type PlanSession,
+  type SessionStatus,
+} from "@workout/engine/plan";
+import { PHASE_LABELS } from "@/constants/labels";
+
+export const pairsOf = ({ items }: PlanSession): [a: PlanItem, b: PlanItem][] =>
+  items.flatMap((a, at) => {
+    const b = items[at + 1];
+    return a.slot === "A" && b ? [[a, b]] : [];
+  });
+
+export const totalSets = ({ items }: PlanSession): number => items.reduce((sum, { sets }) => sum + sets, 0);
+
+/** A session's status, with a planned one told apart by where it falls. */
+export type SessionState = Exclude<SessionStatus, "planned"> | "missed" | "today" | "ahead";
+
+export function sessionStateOn({ status, date }: PlanSession, today: LocalDate): SessionState {
+  if (status !== "planned") return status;
+  return date === today ? "today" : date < today ? "missed" : "ahead";
+}
+
+export const SESSION_STATE_LABELS: Record<SessionState, string> = {
+  in_progress: "In progress",
+  done: "Done",
+  skipped: "Skipped",
+  missed: "Missed",
+  today: "Today",
+  ahead: "Planned",
+};
+
+/** "Hypertrophy · Week 2 of 4". */
+export const placeInCycle = ({ phase, weeks }: Cycle, weekNo: number): string =>
+  `${PHASE_LABELS[phase]} · Week ${weekNo} of ${weeks}`;
+
+/** "8–12 reps". */
+export const repsOfPhase = (phase: Phase): string =>
+  `${REP_RANGES[phase].repLow}–${REP_RANGES[phase].repHigh} reps`;

@@ -1,0 +1,43 @@
+import { daysBetween, type LocalDate } from "@workout/engine/dates";
+import { isDeloadWeek, type Programme, type TodayView } from "@workout/engine/plan";
+import { DeloadNotice } from "@/components/plan/CycleNotices";
+import { Notice } from "@/components/plan/Notice";
+import { repsOfPhase } from "@/components/plan/sessionFacts";
+import { PHASE_LABELS } from "@/constants/labels";
+
+/** Longer than any ordinary wait between two sessions. */
+const LONG_BREAK_DAYS = 8;
+
+interface Props {
+  programme: Programme;
+  view: TodayView;
+  today: LocalDate;
+}
+
+/** What is different about the next session. */
+export function TodayNotices({ programme: { cycle, memory }, view: { state, session }, today }: Props) {
+  const isNewCycle =
+    cycle.index > 1 &&
+    session.status === "planned" &&
+    !cycle.sessions.some(({ status }) => status === "done");
+  const daysAway = memory.lastTrainedOn ? daysBetween(memory.lastTrainedOn, today) : 0;
+  return (
+    <>
+      {state === "due" && daysAway >= LONG_BREAK_DAYS && (
+        <Notice
+          icon="sunrise"
+          title="Welcome back"
+          message={`Your last workout was ${daysAway} days ago. The plan picks up where you left it.`}
+        />
+      )}
+      {isNewCycle && (
+        <Notice
+          icon="flag"
+          title={`New cycle: ${PHASE_LABELS[cycle.phase]}`}
+          message={`${cycle.weeks} weeks at ${repsOfPhase(cycle.phase)}. Your weights are converted to the new range.`}
+        />
+      )}
+      {isDeloadWeek(session.weekNo) && <DeloadNotice />}
+    </>
+  );
+}
