@@ -2,3 +2,4 @@ export * from "./chain";
 export * from "./exercises";
 export type { Exercise } from "./schema";
 export * from "./vocabulary";
+export { searchExercises } from "./search";

@@ -1,0 +1,82 @@
+import { EQUIPMENT, MUSCLES } from "@workout/engine/catalog";
+import { useState } from "react";
+import { Chip, ChipRow, IconButton, Sheet, Stack, TextField } from "@/components/ui";
+import { EQUIPMENT_LABELS, GYM_LABELS, MUSCLE_LABELS } from "@/constants/labels";
+import { themedStyles } from "@/hooks/useTheme";
+import type { EquipmentFilter, LibraryFilter } from "./sections";
+
+const LONGEST_QUERY = 80;
+const EQUIPMENT_FILTERS = [null, "free_weights", ...EQUIPMENT] as const;
+const FILTER_LABELS = { ...EQUIPMENT_LABELS, free_weights: GYM_LABELS.free_weights };
+
+const labelOf = (equipment: EquipmentFilter | null) =>
+  equipment ? FILTER_LABELS[equipment] : "Any equipment";
+
+interface Props {
+  filter: LibraryFilter;
+  onChange: (filter: LibraryFilter) => void;
+}
+
+export function FilterBar({ filter, onChange }: Props) {
+  const styles = useStyles();
+  const [isChoosingEquipment, setChoosingEquipment] = useState(false);
+  const change = (part: Partial<LibraryFilter>) => onChange({ ...filter, ...part });
+
+  return (
+    <Stack gap="xs" style={styles.bar}>
+      <TextField
+        label="Search exercises"
+        hideLabel
+        icon="search"
+        placeholder="Search exercises"
+        value={filter.query}
+        onChangeText={(query) => change({ query })}
+        maxLength={LONGEST_QUERY}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        trailing={
+          filter.query !== "" && (
+            <IconButton icon="x" label="Clear search" variant="plain" onPress={() => change({ query: "" })} />
+          )
+        }
+      />
+      <ChipRow scrolls>
+        <Chip
+          icon="sliders"
+          role="button"
+          title={filter.equipment ? labelOf(filter.equipment) : "Equipment"}
+          label={`Filter by equipment, ${labelOf(filter.equipment)}`}
+          selected={filter.equipment !== null}
+          onPress={() => setChoosingEquipment(true)}
+        />
+        {MUSCLES.map((muscle) => (
+          <Chip
+            key={muscle}
+            title={MUSCLE_LABELS[muscle]}
+            selected={filter.muscle === muscle}
+            onPress={() => change({ muscle: filter.muscle === muscle ? null : muscle })}
+          />
+        ))}
+      </ChipRow>
+      <Sheet visible={isChoosingEquipment} title="Equipment" onClose={() => setChoosingEquipment(false)}>
+        <ChipRow>
+          {EQUIPMENT_FILTERS.map((equipment) => (
+            <Chip
+              key={equipment}
+              role="radio"
+              title={labelOf(equipment)}
+              selected={filter.equipment === equipment}
+              onPress={() => {
+                change({ equipment });
+                setChoosingEquipment(false);
+              }}
+            />
+          ))}
+        </ChipRow>
+      </Sheet>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({ bar: { paddingHorizontal: space.gutter } }));
