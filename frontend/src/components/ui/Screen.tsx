@@ -22,6 +22,8 @@ interface Props {
   /** False where the content is its own list or fills the screen; it then has no gutter. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** Gives the whole screen, on the films' dark ground, to content that stays mounted. */
+  immersive?: boolean;
   children: ReactNode;
 }
 
@@ -41,7 +43,7 @@ export function Screen(props: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const hasBar = !!(onBack || header || headerRight);
+  const hasBar = !props.immersive && !!(onBack || header || headerRight);
   const closes = backIcon === "close";
 
   const heading = title ? (
@@ -52,7 +54,13 @@ export function Screen(props: Props) {
   ) : null;
 
   return (
-    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom }]}>
+    <View
+      style={[
+        styles.page,
+        props.immersive && styles.dark,
+        { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom },
+      ]}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {hasBar && (
           <View style={styles.bar}>
@@ -73,7 +81,9 @@ export function Screen(props: Props) {
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
-            contentContainerStyle={[styles.content, hasBar && styles.underBar]}
+            contentContainerStyle={
+              props.immersive ? styles.fill : [styles.content, hasBar && styles.underBar]
+            }
           >
             {heading}
             {children}
@@ -92,6 +102,7 @@ export function Screen(props: Props) {
 
 const useStyles = themedStyles(({ colors, space }) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  dark: { backgroundColor: colors.film },
   fill: { flex: 1 },
   bar: {
     flexDirection: "row",

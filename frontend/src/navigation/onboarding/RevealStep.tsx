@@ -84,7 +84,7 @@ export function RevealStep({ profile, onAnswer, onDone, onBack }: Props) {
             key={field}
             title={QUESTIONS[field].name}
             subtitle={answerLabel(field, profile)}
-            trailing={!isPremium && <Badge title="Premium" tone="premium" icon="lock" />}
+            trailing={!isPremium && <PremiumBadge />}
           />
         ))}
         <Row

@@ -1,0 +1,91 @@
+import type { Exercise } from "@workout/engine/catalog";
+import type { FilmLine } from "@workout/engine/film";
+import { View } from "react-native";
+import { Icon, RowGroup, Stack, Text, Touchable } from "@/components/ui";
+import { themedStyles } from "@/hooks/useTheme";
+
+interface Props {
+  exercise: Exercise;
+  playing: FilmLine | null;
+  /** Null while there is no film to seek. */
+  onSeek: ((line: FilmLine) => void) | null;
+}
+
+/** The film's words, which also stand alone. */
+export function Coaching({ exercise, playing, onSeek }: Props) {
+  const linesOf = (kind: FilmLine["kind"], texts: string[], fixes?: string[]) =>
+    texts.map((text, position) => (
+      <Line
+        key={text}
+        text={text}
+        number={position + 1}
+        fix={fixes?.[position]}
+        isPlaying={playing?.kind === kind && playing.text === text}
+        onPress={onSeek && (() => onSeek({ kind, text }))}
+      />
+    ));
+  return (
+    <>
+      <RowGroup title="Set-up">{linesOf("setup", exercise.setup)}</RowGroup>
+      <RowGroup title="Cues">{linesOf("cue", exercise.cues)}</RowGroup>
+      <RowGroup title="Common faults">{linesOf("fault", exercise.faults, exercise.fixes)}</RowGroup>
+    </>
+  );
+}
+
+interface LineProps {
+  text: string;
+  number: number;
+  fix?: string;
+  isPlaying: boolean;
+  onPress: (() => void) | null;
+}
+
+function Line({ text, number, fix, isPlaying, onPress }: LineProps) {
+  const styles = useStyles();
+  const [strong, soft] = isPlaying ? (["onInk", "onInkMuted"] as const) : (["ink", "muted"] as const);
+  const words = (
+    <>
+      <View style={styles.marker}>
+        {fix ? (
+          <Icon name="x" color={isPlaying ? strong : "destructive"} />
+        ) : (
+          <Text variant="row" color={soft}>
+            {number}
+          </Text>
+        )}
+      </View>
+      <Stack grow gap="xxs">
+        <Text variant={fix ? "row" : "body"} color={strong}>
+          {text}
+        </Text>
+        {fix ? <Text color={soft}>{fix}</Text> : null}
+      </Stack>
+    </>
+  );
+  if (!onPress) return <View style={styles.line}>{words}</View>;
+  return (
+    <Touchable
+      label={fix ? `${text}. ${fix}` : text}
+      accessibilityHint="Plays this part of the video"
+      aria-current={isPlaying}
+      onPress={onPress}
+      style={[styles.line, isPlaying && styles.playing]}
+    >
+      {words}
+      <Icon name="play" size="small" color={soft} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space, icon }) => ({
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    padding: space.md,
+    paddingRight: space.lg,
+  },
+  playing: { backgroundColor: colors.ink },
+  marker: { width: icon.large, alignItems: "center", alignSelf: "flex-start" },
+}));

@@ -1,0 +1,54 @@
+import { useNavigation, usePreventRemove, type StaticScreenProps } from "@react-navigation/native";
+import { exerciseById, type Exercise } from "@workout/engine/catalog";
+import type { FilmLine } from "@workout/engine/film";
+import { memo, useRef } from "react";
+import type { ScrollView } from "react-native";
+import { Screen, Text } from "@/components/ui";
+import { Anatomy } from "./Anatomy";
+import { Chain } from "./Chain";
+import { Coaching } from "./Coaching";
+import { Exclusion } from "./Exclusion";
+import { FilmBox } from "./film/FilmBox";
+import { useFilm } from "./film/useFilm";
+
+export function ExerciseDetailScreen({ route }: StaticScreenProps<{ exerciseId: string }>) {
+  const navigation = useNavigation();
+  const exercise = exerciseById(route.params.exerciseId);
+  const scroller = useRef<ScrollView>(null);
+  const film = useFilm();
+
+  usePreventRemove(film.isFullScreen, film.leaveFullScreen);
+
+  function watch(line: FilmLine) {
+    film.seek(line);
+    scroller.current?.scrollTo({ y: 0 });
+  }
+
+  return (
+    <Screen
+      onBack={navigation.goBack}
+      header={<Text variant="heading">{exercise.name}</Text>}
+      scrollRef={scroller}
+      immersive={film.isFullScreen}
+    >
+      <FilmBox exercise={exercise} film={film} />
+      {!film.isFullScreen && (
+        <>
+          <Coaching exercise={exercise} playing={film.playingLine} onSeek={film.isReady ? watch : null} />
+          <Facts exercise={exercise} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+/** Left alone while the film moves from line to line. */
+const Facts = memo(function Facts({ exercise }: { exercise: Exercise }) {
+  return (
+    <>
+      <Anatomy exercise={exercise} />
+      <Chain exercise={exercise} />
+      <Exclusion exercise={exercise} />
+    </>
+  );
+});

@@ -1,0 +1,14 @@
+import type { Ref } from "react";
+
+/** What the web view and its browser twin have in common. */
+export interface FrameHandle {
+  postMessage(text: string): void;
+}
+
+export interface FrameProps {
+  ref: Ref<FrameHandle>;
+  url: string;
+  title: string;
+  onMessage: (data: unknown) => void;
+  onError: () => void;
+}

@@ -1,0 +1,3 @@
+import { ExerciseDetailScreen } from "./ExerciseDetailScreen";
+
+export const exerciseRoutes = { ExerciseDetail: ExerciseDetailScreen };
