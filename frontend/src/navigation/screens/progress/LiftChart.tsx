@@ -1,0 +1,99 @@
+import { exerciseById } from "@workout/engine/catalog";
+import type { Unit } from "@workout/engine/profile";
+import { formatKg, roundedValue } from "@workout/engine/weights";
+import { useMemo, useState } from "react";
+import { ExerciseStill } from "@/components/ExerciseStill";
+import { Card, Icon, Row, RowGroup, Section, Sheet, Stack, Text } from "@/components/ui";
+import { themedStyles } from "@/hooks/useTheme";
+import type { Charts } from "@/stores/progress";
+import { Chart } from "./Chart";
+
+const TITLE = "Estimated 1RM";
+
+interface Props extends Pick<Charts, "lifts" | "liftId" | "maxes"> {
+  unit: Unit;
+  onChoose: (exerciseId: string) => void;
+}
+
+function trendOf(values: number[], unit: Unit): string {
+  if (values.length === 0) return "Not trained in this period";
+  if (values.length === 1) return "Train it again to see a trend";
+  const change = (values.at(-1) ?? 0) - (values[0] ?? 0);
+  return change === 0
+    ? "Level in this period"
+    : `${change > 0 ? "Up" : "Down"} ${Math.abs(change)} ${unit} in this period`;
+}
+
+export function LiftChart({ lifts, liftId, maxes, unit, onChoose }: Props) {
+  const styles = useStyles();
+  const [isChoosing, setChoosing] = useState(false);
+  const readings = useMemo(
+    () => maxes.map(({ date, kg }) => ({ date, value: roundedValue(kg, unit) })),
+    [maxes, unit],
+  );
+
+  if (!liftId) {
+    return (
+      <Section title={TITLE}>
+        <Card>
+          <Text color="muted">Log a set with a weight to chart your strength.</Text>
+        </Card>
+      </Section>
+    );
+  }
+
+  const { name, perHand } = exerciseById(liftId);
+  const trend = trendOf(
+    readings.map(({ value }) => value),
+    unit,
+  );
+  return (
+    <>
+      <RowGroup title={TITLE} footer="The most you could lift once, estimated from each workout's best set.">
+        <Row
+          leading={<ExerciseStill exerciseId={liftId} />}
+          title={name}
+          subtitle={trend}
+          label={`Choose a lift, now ${name}. ${trend}`}
+          trailing={<Icon name="chevron-down" color="muted" />}
+          onPress={() => setChoosing(true)}
+        />
+        {readings.length > 0 && (
+          <Stack style={styles.chart}>
+            <Chart
+              name={TITLE}
+              kind="line"
+              readings={readings}
+              describe={({ value }) => `${value} ${unit}${perHand ? " per hand" : ""}`}
+            />
+          </Stack>
+        )}
+      </RowGroup>
+      {isChoosing && (
+        <Sheet
+          visible
+          title="Choose a lift"
+          subtitle="Latest first, with your best estimate."
+          onClose={() => setChoosing(false)}
+        >
+          <RowGroup>
+            {lifts.map(({ exerciseId, bestKg }) => (
+              <Row
+                key={exerciseId}
+                title={exerciseById(exerciseId).name}
+                value={formatKg(bestKg, unit)}
+                trailing={exerciseId === liftId ? <Icon name="check" size="small" /> : undefined}
+                onPress={() => {
+                  onChoose(exerciseId);
+                  setChoosing(false);
+                }}
+              />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({ chart: { padding: space.lg } }));

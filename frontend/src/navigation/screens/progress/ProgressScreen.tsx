@@ -1,0 +1,89 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Unit } from "@workout/engine/profile";
+import { formatVolume } from "@workout/engine/weights";
+import { memo, useCallback, useState } from "react";
+import { FlatList } from "react-native";
+import { PremiumLock } from "@/components/premium/PremiumLock";
+import { Button, Card, EmptyState, Row, Screen, Stack, Text } from "@/components/ui";
+import { SESSION_KIND_LABELS } from "@/constants/labels";
+import { useGate } from "@/hooks/useGate";
+import { useLoaded } from "@/hooks/useLoaded";
+import { themedStyles } from "@/hooks/useTheme";
+import { useProfile } from "@/stores/profile";
+import { loadWorkouts, type PastWorkout } from "@/stores/progress";
+import { useToday } from "@/stores/today";
+import { Trends } from "./Trends";
+import { Unreadable } from "./Unreadable";
+import { historyDate, wholeMinutes } from "./wording";
+
+const FIRST_WORKOUTS = 20;
+
+export function ProgressScreen() {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const unit = useProfile((state) => state.profile?.unit ?? "kg");
+  const isLocked = useGate().isLocked("charts");
+  const [limit, setLimit] = useState(FIRST_WORKOUTS);
+  const { value: workouts, retry } = useLoaded(useCallback(() => loadWorkouts(limit), [limit]));
+
+  if (!workouts?.length) {
+    return (
+      <Screen title="Progress">
+        {retry && <Unreadable onRetry={retry} />}
+        {workouts && (
+          <EmptyState icon="trending-up" title="Log your first workout to see progress.">
+            <Button
+              title="Go to Today"
+              variant="secondary"
+              compact
+              onPress={() => navigation.navigate("Tabs", { screen: "Today" })}
+            />
+          </EmptyState>
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen scroll={false}>
+      <FlatList
+        data={workouts}
+        renderItem={({ item }) => <WorkoutRow workout={item} unit={unit} />}
+        onEndReached={() => workouts.length === limit && setLimit(2 * limit)}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Stack gap="md">
+            <Text variant="title">Progress</Text>
+            <Stack gap="xl">
+              {isLocked ? <PremiumLock feature="charts" /> : <Trends unit={unit} />}
+              <Text variant="overline" role="heading">
+                Past workouts
+              </Text>
+            </Stack>
+          </Stack>
+        }
+      />
+    </Screen>
+  );
+}
+
+const WorkoutRow = memo(function WorkoutRow({ workout, unit }: { workout: PastWorkout; unit: Unit }) {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const today = useToday((state) => state.today);
+  return (
+    <Card variant="flush" style={styles.workout}>
+      <Row
+        title={SESSION_KIND_LABELS[workout.kind]}
+        subtitle={`${historyDate(workout.date, today)} · ${wholeMinutes(workout.activeSec)} min`}
+        value={formatVolume(workout.volumeKg, unit)}
+        onPress={() => navigation.navigate("PastWorkout", { workoutId: workout.id })}
+      />
+    </Card>
+  );
+});
+
+const useStyles = themedStyles(({ space }) => ({
+  list: { padding: space.gutter },
+  workout: { marginTop: space.sm },
+}));

@@ -1,0 +1,97 @@
+import type { Unit } from "@workout/engine/profile";
+import { exactValue, formatVolume } from "@workout/engine/weights";
+import { memo, useCallback, useMemo, useState } from "react";
+import { Card, Chip, ChipRow, Metric, Section, Stack } from "@/components/ui";
+import { counted } from "@/constants/labels";
+import { useLoaded } from "@/hooks/useLoaded";
+import { loadCharts, type Charts, type Span } from "@/stores/progress";
+import { useToday } from "@/stores/today";
+import { Chart } from "./Chart";
+import { LiftChart } from "./LiftChart";
+import { Unreadable } from "./Unreadable";
+
+const SPANS: [Span, string][] = [
+  [12, "12 weeks"],
+  [52, "1 year"],
+  ["all", "All time"],
+];
+
+export const Trends = memo(function Trends({ unit }: { unit: Unit }) {
+  const today = useToday((state) => state.today);
+  const [span, setSpan] = useState<Span>(12);
+  const [lift, setLift] = useState<string | null>(null);
+  const { value: charts, retry } = useLoaded(
+    useCallback(() => loadCharts(span, today, lift), [span, today, lift]),
+  );
+
+  if (retry) return <Unreadable onRetry={retry} />;
+  if (!charts) return null;
+  return (
+    <Stack gap="xl">
+      <Stack>
+        <ChipRow>
+          {SPANS.map(([value, title]) => (
+            <Chip
+              key={title}
+              role="radio"
+              title={title}
+              selected={value === span}
+              onPress={() => setSpan(value)}
+            />
+          ))}
+        </ChipRow>
+        <Totals weeks={charts.weeks} />
+      </Stack>
+      <LiftChart {...charts} unit={unit} onChoose={setLift} />
+      <WeeklyCharts weeks={charts.weeks} unit={unit} />
+    </Stack>
+  );
+});
+
+function Totals({ weeks }: Pick<Charts, "weeks">) {
+  const workouts = weeks.reduce((sum, week) => sum + week.workouts, 0);
+  const hours = weeks.reduce((sum, week) => sum + week.activeSec, 0) / 3600;
+  return (
+    <Card>
+      <Stack row>
+        <Metric label="Workouts" value={workouts} />
+        <Metric label="Active weeks" value={weeks.filter((week) => week.workouts > 0).length} />
+        <Metric label="Hours" value={hours.toFixed(hours < 10 ? 1 : 0)} />
+      </Stack>
+    </Card>
+  );
+}
+
+function WeeklyCharts({ weeks, unit }: Pick<Charts, "weeks"> & { unit: Unit }) {
+  const [volumes, counts] = useMemo(
+    () => [
+      weeks.map(({ monday, volumeKg }) => ({ date: monday, value: exactValue(volumeKg, unit), volumeKg })),
+      weeks.map(({ monday, workouts }) => ({ date: monday, value: workouts })),
+    ],
+    [weeks, unit],
+  );
+  return (
+    <>
+      <Section title="Weekly volume">
+        <Card>
+          <Chart
+            name="Weekly volume"
+            kind="bars"
+            readings={volumes}
+            describe={({ volumeKg }) => formatVolume(volumeKg, unit)}
+          />
+        </Card>
+      </Section>
+      <Section title="Sessions a week">
+        <Card>
+          <Chart
+            name="Session count"
+            kind="bars"
+            readings={counts}
+            describe={({ value }) => counted(value, "session")}
+          />
+        </Card>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import { PastWorkoutScreen } from "./PastWorkoutScreen";
+
+export const progressRoutes = { PastWorkout: PastWorkoutScreen };
