@@ -1,3 +1,12 @@
+CREATE TABLE `entitlements` (
+	`id` text PRIMARY KEY NOT NULL,
+	`premium` integer NOT NULL,
+	`product_id` text,
+	`expires_at` text,
+	`checked_at` integer NOT NULL,
+	`seen_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `cardio_blocks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`session_id` text NOT NULL,
