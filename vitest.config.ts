@@ -15,6 +15,7 @@ export default defineConfig({
       { find: /^@\//, replacement: `${app}/` },
       { find: /^expo-sqlite$/, replacement: `${app}/testing/sqlite.ts` },
       { find: /^expo-crypto$/, replacement: "node:crypto" },
+      { find: /^expo$/, replacement: `${app}/testing/nativeModules.ts` },
     ],
   },
   test: {

@@ -4,12 +4,13 @@ import { useMemo } from "react";
 import { isFeatureLocked, isSessionLocked, isWeekLocked, type PremiumFeature } from "@/stores/gate";
 import { usePlan } from "@/stores/plan";
 import { usePremium } from "@/stores/premium";
+import { useWorkout } from "@/stores/workout";
 
 /** The one premium check for screens. Weeks and sessions are those of the active cycle. */
 export function useGate() {
   const navigation = useNavigation();
   const isPremium = usePremium((state) => state.isPremium);
-  const isInPremiumWorkout = false;
+  const isInPremiumWorkout = useWorkout((state) => state.open?.premium ?? false);
   const index = usePlan((state) => state.programme?.cycle.index ?? 1);
 
   return useMemo(() => {

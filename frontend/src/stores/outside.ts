@@ -1,1 +1,7 @@
-export async function syncWithOutside(): Promise<void> {}
+import { syncHealth } from "./health";
+import { refreshEntitlement } from "./subscription";
+
+/** Catches up with the store, the backend and the health store. Never rejects. */
+export async function syncWithOutside(): Promise<void> {
+  await Promise.all([refreshEntitlement().catch(console.warn), syncHealth()]);
+}

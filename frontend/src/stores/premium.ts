@@ -1,6 +1,55 @@
+import type { Entitlement } from "@workout/engine/account";
+import type { Instant } from "@workout/engine/dates";
+import { millisecondsInDay } from "date-fns/constants";
 import { create } from "zustand";
-import type { Db } from "@/db/database";
+import { write, type Db } from "@/db/database";
+import { loadEntitlements, saveEntitlements, type CachedEntitlement } from "@/db/repositories/entitlement";
+import { now } from "@/services/clock";
 
-export const usePremium = create(() => ({ isPremium: false }));
+const TRUST_MS = 7 * millisecondsInDay;
+/** Room for a clock that is corrected, or set by hand after a flight. */
+const CLOCK_SLACK_MS = millisecondsInDay;
 
-export async function hydratePremium(_db: Db): Promise<void> {}
+interface Premium {
+  isPremium: boolean;
+  /** The answer that grants premium: the store's before the backend's. */
+  granted: CachedEntitlement | null;
+}
+
+export const usePremium = create<Premium>(() => ({ isPremium: false, granted: null }));
+
+function premiumOf(cache: CachedEntitlement[]): Premium {
+  const grants = cache.filter(({ premium }) => premium);
+  const granted = grants.find(({ id }) => id === "store") ?? grants[0] ?? null;
+  return { isPremium: granted !== null, granted };
+}
+
+/** Takes the cache as it was left. Ageing it before the launch's check would lock out a subscriber for a moment. */
+export async function hydratePremium(db: Db): Promise<void> {
+  usePremium.setState(premiumOf(await loadEntitlements(db)));
+}
+
+const changeCache = (change: (cache: CachedEntitlement[]) => CachedEntitlement[]): Promise<void> =>
+  write(async ({ db, afterCommit }) => {
+    await saveEntitlements(db, change(await loadEntitlements(db)));
+    const premium = premiumOf(await loadEntitlements(db));
+    afterCommit(() => usePremium.setState(premium));
+  });
+
+/** Stores what one source says now. It has no bearing on what the other said. */
+export const recordEntitlement = (
+  source: CachedEntitlement["id"],
+  { premium, productId, expiresAt }: Entitlement,
+): Promise<void> =>
+  changeCache(() => [{ id: source, premium, productId, expiresAt, checkedAt: now(), seenAt: now() }]);
+
+// The expiry date plays no part: a subscription that renews while its owner is offline must not lock them out.
+function aged(cached: CachedEntitlement, time: Instant): CachedEntitlement {
+  const wasSetBack = time < cached.seenAt - CLOCK_SLACK_MS;
+  const premium = !wasSetBack && time - cached.checkedAt <= TRUST_MS;
+  return { ...cached, premium, seenAt: Math.max(cached.seenAt, time) };
+}
+
+/** Ends the trust in answers that are too old. Only a new answer brings it back. */
+export const ageEntitlements = (): Promise<void> =>
+  changeCache((cache) => cache.filter(({ premium }) => premium).map((cached) => aged(cached, now())));

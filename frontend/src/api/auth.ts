@@ -1,0 +1,12 @@
+import { sessionSchema, type Credentials } from "@workout/engine/account";
+import * as v from "valibot";
+import { request } from "./client";
+
+export const postSignIn = (data: Credentials) =>
+  request(sessionSchema, { method: "POST", url: "/auth/sign-in", data });
+
+export const postSignUp = (data: Credentials) =>
+  request(sessionSchema, { method: "POST", url: "/auth/sign-up", data });
+
+export const postSignOut = (token: string) =>
+  request(v.unknown(), { method: "POST", url: "/auth/sign-out", token });

@@ -1,0 +1,4 @@
+import { testStore } from "@/local/testStore";
+import { billingService } from "./billingService";
+
+export const billing = billingService(testStore);

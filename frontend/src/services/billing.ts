@@ -1,0 +1,4 @@
+import { storeBilling } from "../../modules/store-billing";
+import { billingService } from "./billingService";
+
+export const billing = billingService(storeBilling);

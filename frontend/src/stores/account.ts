@@ -1,0 +1,51 @@
+import type { Credentials } from "@workout/engine/account";
+import { deleteAccount } from "@/api/account";
+import { postSignIn, postSignOut, postSignUp } from "@/api/auth";
+import { RequestFailed } from "@/api/client";
+import { currentSession, forgetSession, storeSession } from "./session";
+import { refreshEntitlement } from "./subscription";
+
+/** Why a request did not work, in the trainee's words, and the input that it belongs beside. */
+export interface Refusal {
+  message: string;
+  field?: string;
+}
+
+function refusalOf(error: unknown): Refusal {
+  if (error instanceof RequestFailed) return { message: error.message, field: error.field };
+  console.warn(error);
+  return { message: "That could not be saved on this phone. Try again." };
+}
+
+const entering =
+  (post: typeof postSignIn) =>
+  async (credentials: Credentials): Promise<Refusal | null> => {
+    try {
+      await storeSession({ email: credentials.email, ...(await post(credentials)) });
+    } catch (error) {
+      return refusalOf(error);
+    }
+    await refreshEntitlement().catch(console.warn);
+    return null;
+  };
+
+export const signIn = entering(postSignIn);
+export const signUp = entering(postSignUp);
+
+/** Works offline: a token that the backend was not told about expires by itself. */
+export async function signOut(): Promise<void> {
+  const session = await currentSession();
+  await forgetSession();
+  if (session) postSignOut(session.token).catch(() => undefined);
+}
+
+export async function removeAccount(): Promise<Refusal | null> {
+  try {
+    const session = await currentSession();
+    if (session) await deleteAccount(session.token);
+    await forgetSession();
+    return null;
+  } catch (error) {
+    return refusalOf(error);
+  }
+}

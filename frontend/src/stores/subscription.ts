@@ -1,0 +1,103 @@
+import type { Entitlement, ProductId } from "@workout/engine/account";
+import { RequestFailed } from "@/api/client";
+import { getEntitlement, postProof } from "@/api/entitlement";
+import { billing } from "@/services/billing";
+import type { BillingFailure, BillingResult, StoreEntitlement } from "@/services/billingService";
+import { isConnected } from "@/services/connection";
+import { ageEntitlements, recordEntitlement } from "./premium";
+import { currentSession, forgetSession, useSession } from "./session";
+import { showToast } from "./toast";
+
+export type PurchaseOutcome = "premium" | "pending" | BillingFailure["error"];
+export type RestoreOutcome = "premium" | "none" | "unreachable";
+
+let storeAnswers = 0;
+
+/** Resolves to the entitlement, or to null when the store gave none. */
+async function recordStoreAnswer(result: BillingResult): Promise<StoreEntitlement | null> {
+  if ("error" in result) return null;
+  storeAnswers += 1;
+  await recordEntitlement("store", result);
+  return result;
+}
+
+async function askStore(): Promise<StoreEntitlement | null> {
+  const answersBefore = storeAnswers;
+  const result = await billing.getEntitlement();
+  // A slow "no" must not undo a purchase that was made meanwhile.
+  const isOvertaken = storeAnswers !== answersBefore && "premium" in result && !result.premium;
+  return isOvertaken ? null : recordStoreAnswer(result);
+}
+
+const covers = (account: Entitlement, purchase: Entitlement) =>
+  account.premium && Date.parse(account.expiresAt ?? "") >= Date.parse(purchase.expiresAt ?? "1970");
+
+/**
+ * Reads the account's entitlement, and hands over the proof of a purchase or renewal that it lacks.
+ * Resolves to null when the backend gave no answer, and to undefined when nobody is signed in.
+ */
+async function askBackend(purchase: StoreEntitlement | null): Promise<Entitlement | null | undefined> {
+  const session = await currentSession();
+  if (!session) return undefined;
+  const isStillSignedIn = () => useSession.getState().session === session;
+  try {
+    const held = await getEntitlement(session.token);
+    const answer =
+      purchase?.proof && !covers(held, purchase)
+        ? await postProof(session.token, purchase.proof).catch(() => held)
+        : held;
+    if (!isStillSignedIn()) return undefined;
+    await recordEntitlement("backend", answer);
+    return answer;
+  } catch (error) {
+    if (!(error instanceof RequestFailed)) throw error;
+    if (error.code !== "unauthorized") return null;
+    if (isStillSignedIn()) {
+      await forgetSession();
+      showToast("You have been signed out. You can sign in again in Settings.");
+    }
+    return undefined;
+  }
+}
+
+const tellBackend = (purchase: StoreEntitlement) => void askBackend(purchase).catch(console.warn);
+
+let stopListening: (() => void) | undefined;
+
+/** Asks the store and the backend. What neither confirms is trusted for a while. */
+export async function refreshEntitlement(): Promise<void> {
+  stopListening ??= billing.onEntitlementChange((entitlement) => {
+    recordStoreAnswer(entitlement).then(() => tellBackend(entitlement), console.warn);
+  });
+  try {
+    // Offline, both stores answer from a cache of their own, which is no check.
+    if (await isConnected()) await askBackend(await askStore());
+    else await currentSession();
+  } finally {
+    await ageEntitlements();
+  }
+}
+
+export const loadProducts = () => billing.getProducts();
+
+export async function purchase(productId: ProductId): Promise<PurchaseOutcome> {
+  const result = await billing.purchase(productId);
+  if ("error" in result) return result.error;
+  if (result.pending) return "pending";
+  await recordStoreAnswer(result);
+  tellBackend(result);
+  return "premium";
+}
+
+/** Asks the store, and the backend when signed in. */
+export async function restorePurchases(): Promise<RestoreOutcome> {
+  if (!(await isConnected())) return "unreachable";
+  const fromStore = await recordStoreAnswer(await billing.restore());
+  if (fromStore?.premium) {
+    tellBackend(fromStore);
+    return "premium";
+  }
+  const fromBackend = await askBackend(null);
+  if (fromBackend?.premium) return "premium";
+  return fromStore === null || fromBackend === null ? "unreachable" : "none";
+}
