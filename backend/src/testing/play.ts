@@ -28,8 +28,10 @@ export async function fakePlay(folder) {
     return { store: "play", purchaseToken };
   }
 
-  server.addContentTypeParser(/x-www-form-urlencoded/, { parseAs: "string" }, async (_request, text) =>
-    Object.fromEntries(new URLSearchParams(text)),
+  server.addContentTypeParser(
+    "application/x-www-form-urlencoded",
+    { parseAs: "string" },
+    async (_request, text) => Object.fromEntries(new URLSearchParams(text)),
   );
   server.post("/token", async ({ body }, reply) => {
     const { scope } = jwt.verify(body.assertion, publicKey, {
