@@ -1,1 +1,86 @@
-export const PlanScreen = () => null;
+import { useNavigation } from "@react-navigation/native";
+import { isDeloadWeek, nextSession, pendingProgressions, type Programme } from "@workout/engine/plan";
+import { useDeferredValue, useState } from "react";
+import { DeloadNotice, ProgressionNotice } from "@/components/plan/CycleNotices";
+import { NoPlan } from "@/components/plan/NoPlan";
+import { Segments } from "@/components/plan/Segments";
+import { SessionCard } from "@/components/plan/SessionCard";
+import { placeInCycle } from "@/components/plan/sessionFacts";
+import { WeekGrid } from "@/components/plan/WeekGrid";
+import { Row, RowGroup, Screen, Section, Stack } from "@/components/ui";
+import { counted } from "@/constants/labels";
+import { useGate } from "@/hooks/useGate";
+import { usePlan } from "@/stores/plan";
+import { PhaseTimeline } from "./PhaseTimeline";
+import { PlanActions } from "./PlanActions";
+
+export function PlanScreen() {
+  const programme = usePlan((state) => state.programme);
+  return programme ? <Plan programme={programme} /> : <NoPlan title="Plan" />;
+}
+
+function Plan({ programme }: { programme: Programme }) {
+  const navigation = useNavigation();
+  const { cycle } = programme;
+  const { weekNo } = nextSession(programme);
+  // What lies below the fold is drawn after the first paint.
+  const isSettled = useDeferredValue(true, false);
+  return (
+    <Screen title="Plan" overline={placeInCycle(cycle, weekNo)}>
+      {/* It turns to the new week when the plan does. */}
+      <Weeks key={`${cycle.id}.${weekNo}`} programme={programme} currentWeek={weekNo} />
+      {isSettled && (
+        <>
+          <RowGroup>
+            <Row
+              icon="help-circle"
+              title="Why this plan"
+              subtitle="The split, the pairings and your weekly sets"
+              onPress={() => navigation.navigate("WhyThisPlan")}
+            />
+          </RowGroup>
+          <PhaseTimeline cycle={cycle} />
+          {pendingProgressions(programme).map((earned) => (
+            <ProgressionNotice key={earned.from} earned={earned} />
+          ))}
+          <PlanActions programme={programme} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function Weeks({ programme, currentWeek }: { programme: Programme; currentWeek: number }) {
+  const gate = useGate();
+  const [shown, setShown] = useState(currentWeek);
+  const { cycle } = programme;
+  const sessions = cycle.sessions.filter(({ weekNo }) => weekNo === shown);
+  const done = sessions.filter(({ status }) => status === "done").length;
+  const weeks = Array.from({ length: cycle.weeks }, (_, at) => {
+    const weekNo = at + 1;
+    const title = `Week ${weekNo}`;
+    return gate.isWeekLocked(weekNo)
+      ? { value: weekNo, title, label: `${title}, locked`, icon: "lock" as const }
+      : { value: weekNo, title };
+  });
+  return (
+    <>
+      <Stack gap="lg">
+        <Segments label="Week" options={weeks} value={shown} onChange={setShown} />
+        <WeekGrid programme={programme} dates={sessions.map(({ date }) => date)} />
+      </Stack>
+      {isDeloadWeek(shown) && <DeloadNotice />}
+      <Section
+        title={
+          done > 0
+            ? `${done} of ${counted(sessions.length, "session")} done`
+            : counted(sessions.length, "session")
+        }
+      >
+        {sessions.map((session) => (
+          <SessionCard key={session.id} programme={programme} session={session} />
+        ))}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { localDateOf, startOfLocalDate, type LocalDate } from "@workout/engine/dates";
+import type { PlanSession } from "@workout/engine/plan";
+import { addMonths } from "date-fns/addMonths";
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { startOfMonth } from "date-fns/startOfMonth";
+import { useState } from "react";
+import { View } from "react-native";
+import { DayCircle, DayRow, type DayTone } from "@/components/plan/DayCircle";
+import { dayOfMonth, MONDAY_FIRST, sessionOn, shortWeekday, weekRows } from "@/components/plan/weekRows";
+import { IconButton, Stack, Text } from "@/components/ui";
+import { haptics } from "@/services/haptics";
+import { useToday } from "@/stores/today";
+import { longDate, monthAndYear } from "@/utils/dateLabels";
+
+export interface DateRange {
+  from: LocalDate;
+  until: LocalDate;
+}
+
+interface Props {
+  /** The month that it opens on. */
+  opensOn: LocalDate;
+  allowed: DateRange;
+  picked: DateRange | null;
+  /** Their days are shaded. */
+  sessions: readonly PlanSession[];
+  onPick: (date: LocalDate) => void;
+}
+
+const holds = (range: DateRange | null, date: LocalDate) =>
+  !!range && range.from <= date && date <= range.until;
+
+/** A calendar that shows the training days, which the system's date picker cannot. */
+export function MonthPicker({ opensOn, allowed, picked, sessions, onPick }: Props) {
+  const today = useToday((state) => state.today);
+  const [month, setMonth] = useState(() => startOfMonth(startOfLocalDate(opensOn)));
+  const days = eachDayOfInterval({ start: month, end: endOfMonth(month) }).map(localDateOf);
+  const first = localDateOf(month);
+
+  function toneOf(date: LocalDate): DayTone {
+    if (date === picked?.from || date === picked?.until) return "solid";
+    if (holds(picked, date)) return "between";
+    const status = sessionOn(sessions, date)?.status;
+    return status === "done" ? "done" : status && status !== "skipped" ? "training" : "bare";
+  }
+
+  return (
+    <Stack>
+      <Stack row>
+        <Stack grow>
+          <Text variant="label" role="heading" aria-live="polite">
+            {monthAndYear(first)}
+          </Text>
+        </Stack>
+        <IconButton
+          icon="chevron-left"
+          label="Previous month"
+          disabled={first <= allowed.from}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <IconButton
+          icon="chevron-right"
+          label="Next month"
+          disabled={days.includes(allowed.until)}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </Stack>
+      <DayRow>
+        {MONDAY_FIRST.map((day) => (
+          <Stack key={day} grow aria-hidden>
+            <Text variant="caption" centered>
+              {shortWeekday(day)}
+            </Text>
+          </Stack>
+        ))}
+      </DayRow>
+      <View>
+        {weekRows(days, 1).map((week) => (
+          <DayRow key={week[0]}>
+            {week.map((date) => (
+              <DayCircle
+                key={date}
+                text={dayOfMonth(date)}
+                label={longDate(date)}
+                tone={toneOf(date)}
+                isToday={date === today}
+                selected={holds(picked, date)}
+                disabled={!holds(allowed, date)}
+                onPress={() => {
+                  haptics.tick();
+                  onPick(date);
+                }}
+              />
+            ))}
+          </DayRow>
+        ))}
+      </View>
+    </Stack>
+  );
+}
