@@ -20,6 +20,11 @@ type Day = Pick<PlanContext, "today">;
 const GAP_DAYS = 7;
 const FURTHEST_MOVE_DAYS = 365;
 
+function checkDate(field: string, date: LocalDate) {
+  const checked = v.safeParse(localDateSchema(field), date);
+  if (!checked.success) throw new PlanError(checked.issues[0].message);
+}
+
 /** What Today shows. `session` is always the one to train next. */
 export interface TodayView {
   state: "in_progress" | "due" | "missed" | "rest" | "done";
@@ -46,7 +51,7 @@ export function catchUp(programme: Programme, { today }: Day): Programme {
   const next = nextSession(programme);
   if (!isPlanned(next) || daysBetween(next.date, today) < GAP_DAYS) return programme;
   const first = firstFreeDay(programme, today);
-  return withSessions(programme, laidOutFrom(programme.cycle.sessions, first, programme.memory.weekdays));
+  return withSessions(programme, laidOutFrom(programme.cycle.sessions, first, programme.memory));
 }
 
 /** The first and last day that a session can move to. The queue keeps its order. */
@@ -71,8 +76,7 @@ export function moveSession(
   { today }: Day,
 ): Programme {
   const session = sessionById(programme, sessionId);
-  const checked = v.safeParse(localDateSchema("date"), date);
-  if (!checked.success) throw new PlanError(checked.issues[0].message);
+  checkDate("date", date);
   if (!isPlanned(session)) throw new PlanError("Only a planned session can be moved.");
   const { earliest, latest } = movableDates(programme, sessionId, today);
   if (date < earliest || date > latest) throw new PlanError(`Choose a date from ${earliest} to ${latest}.`);
@@ -92,10 +96,27 @@ export function chooseWeekdays(programme: Programme, chosen: readonly Weekday[],
   const valid = new Set(chosen.filter((day) => Number.isInteger(day) && day >= 0 && day <= 6));
   if (chosen.length !== daysPerWeek || valid.size !== daysPerWeek)
     throw new PlanError(`Choose ${daysPerWeek} different weekdays.`);
-  const weekdays = inTrainingOrder(chosen);
-  const first = nextTrainingDay(weekdays, plusDays(firstFreeDay(programme, today), -1));
-  return {
-    ...withSessions(programme, laidOutFrom(programme.cycle.sessions, first, weekdays)),
-    memory: { ...programme.memory, weekdays },
-  };
+  const memory = { ...programme.memory, weekdays: inTrainingOrder(chosen) };
+  const first = nextTrainingDay(memory, plusDays(firstFreeDay(programme, today), -1));
+  return { ...withSessions(programme, laidOutFrom(programme.cycle.sessions, first, memory)), memory };
+}
+
+/** Keeps the days from `from` to `until` free. The queue carries on at the first training day after. */
+export function goAway(
+  programme: Programme,
+  { from, until }: { from: LocalDate; until: LocalDate },
+  { today }: Day,
+): Programme {
+  checkDate("from", from);
+  checkDate("until", until);
+  if (from < today) throw new PlanError("Time away cannot start in the past.");
+  if (until < from) throw new PlanError("Time away cannot end before it starts.");
+  if (daysBetween(from, until) > FURTHEST_MOVE_DAYS)
+    throw new PlanError("Time away can last a year at most.");
+  const first = programme.cycle.sessions.find(
+    (session) => isPlanned(session) && session.date >= from && session.date <= until,
+  );
+  const memory = { ...programme.memory, away: { from, until } };
+  const away = { ...programme, memory };
+  return first ? withoutClashes(withSession(away, onDate(first, nextTrainingDay(memory, until)))) : away;
 }

@@ -1,56 +1,93 @@
-import { catalog } from "../catalog";
-import { DIFFICULTY_CAP, fitsEquipment } from "../profile";
+import { exerciseById } from "../catalog";
 import { intervalsFor } from "./cardio";
-import { areAntagonists } from "./muscles";
-import { phaseOfCycle, REP_RANGES, setsInWeek } from "./phases";
-import type { CardioBlock, Lineup, PlanItem, PlanMemory, PlanSession } from "./types";
+import { focusPlace } from "./design/focus";
+import { movesOf, type Day, type Move } from "./design/model";
+import { displacedBy } from "./design/replacements";
+import { restsFor } from "./design/rests";
+import { designWeek, type WeekDesign } from "./design/week";
+import { REP_RANGES, setsInWeek, WEEKS_PER_CYCLE } from "./phases";
+import type { CardioBlock, Lineup, PlanItem, PlanMemory, PlanSession, Replacement, SwapScope } from "./types";
+
+type ItemDraft = Omit<PlanItem, "id">;
 
 /** A session before it has ids and a date. */
 export interface SessionDraft extends Pick<PlanSession, "weekNo" | "dayNo" | "kind" | "focusWeekRefresh"> {
-  items: Omit<PlanItem, "id">[];
+  items: ItemDraft[];
   cardio: Omit<CardioBlock, "id"> | null;
 }
 
-export function draftCycle(index: number, memory: PlanMemory): { drafts: SessionDraft[]; lineup: Lineup } {
-  const profile = memory.builtFor;
-  const pool = catalog.filter(
-    (e) =>
-      e.tier === "staple" &&
-      fitsEquipment(e, profile.equipment) &&
-      e.difficulty <= DIFFICULTY_CAP[profile.experience] &&
-      !memory.excluded.includes(e.id),
+/** Replaces an exercise of the plan as generated, unless the session already has the new one. */
+export function withSwap(items: ItemDraft[], { from, to }: Replacement, scope: SwapScope): ItemDraft[] {
+  if (items.some(({ exerciseId }) => exerciseId === to)) return items;
+  return items.map((item) =>
+    (item.swappedFrom ?? item.exerciseId) === from
+      ? { ...item, exerciseId: to, swappedFrom: from, swapScope: scope }
+      : item,
   );
-  const pairs = (["chest", "quads", "biceps"] as const).flatMap((lead) => {
-    const options = pool.filter((e) => e.muscles[0] === lead);
-    const a = options[memory.variant % options.length];
-    const b = a && pool.find((e) => areAntagonists(a, e));
-    return a && b ? [a, b] : [];
+}
+
+function itemsOf({ blocks }: Day, weekNo: number, design: WeekDesign): ItemDraft[] {
+  const { repLow, repHigh } = REP_RANGES[design.phase];
+  const exerciseOf = ({ place, exercise }: Move) => {
+    const area = design.profile.focusAreas.find((area) => focusPlace(area) === place);
+    return (area && design.focusMoves[area]?.[weekNo]) ?? exercise.id;
+  };
+  const item = (move: Move, blockNo: number, slot: "A" | "B", restSec: number): ItemDraft => ({
+    blockNo,
+    slot,
+    exerciseId: exerciseOf(move),
+    sets: setsInWeek(move.sets, weekNo),
+    repLow,
+    repHigh,
+    restSec,
+    suggestedWeight: null,
+    swappedFrom: null,
+    swapScope: null,
   });
-  const drafts = [1, 2, 3, 4].flatMap((weekNo) =>
-    Array.from({ length: profile.daysPerWeek }, (_, day): SessionDraft => {
-      const intervals = intervalsFor(profile, weekNo);
-      return {
-        weekNo,
-        dayNo: day + 1,
-        kind: "full_body",
-        focusWeekRefresh: weekNo,
-        items: pairs.map((e, at) => ({
-          blockNo: Math.floor(at / 2) + 1,
-          slot: at % 2 ? "B" : "A",
-          exerciseId: e.id,
-          sets: setsInWeek(3, weekNo),
-          ...REP_RANGES[phaseOfCycle(index)],
-          restSec: at % 2 ? 90 : 30,
-          suggestedWeight: null,
-          swappedFrom: null,
-          swapScope: null,
-        })),
-        cardio:
-          intervals && profile.cardioType !== "none"
-            ? { type: profile.cardioType, ...intervals, completed: false }
-            : null,
-      };
-    }),
-  );
-  return { drafts, lineup: {} };
+  const items: ItemDraft[] = [];
+  blocks.forEach((block, position) => {
+    const { a, b } = block;
+    const rests = restsFor(block, position, design);
+    items.push(item(a, position + 1, "A", rests[0]), item(b, position + 1, "B", rests[1]));
+  });
+  return items;
+}
+
+function cardioOf({ profile }: WeekDesign, weekNo: number): SessionDraft["cardio"] {
+  const intervals = intervalsFor(profile, weekNo);
+  if (!intervals || profile.cardioType === "none") return null;
+  return { type: profile.cardioType, ...intervals, completed: false };
+}
+
+/** Points each swap at the exercise that it displaces in this design. */
+function aimed(swaps: readonly Replacement[], { days, focusMoves, pool }: WeekDesign): Replacement[] {
+  const rotating = Object.values(focusMoves).flatMap((turns) => Object.values(turns));
+  return swaps.map((swap) => {
+    if (rotating.includes(swap.from) || !pool.canSwapIn(exerciseById(swap.to))) return swap;
+    const free = days
+      .flatMap(movesOf)
+      .filter(({ exercise }) => !swaps.some((other) => other !== swap && other.from === exercise.id));
+    return { ...swap, from: displacedBy(swap, free) ?? swap.from };
+  });
+}
+
+/** Every session of cycle `index`, and the memory of the choices made for it. */
+export function draftCycle(index: number, memory: PlanMemory, rejected: Lineup = {}) {
+  const design = designWeek(index, memory, rejected);
+  const { days, lineup, focusMoves, profile, pool } = design;
+  const cycleSwaps = aimed(memory.cycleSwaps, design);
+  const possible = cycleSwaps.filter(({ to }) => pool.canSwapIn(exerciseById(to)));
+  const drafts: SessionDraft[] = [];
+  for (let weekNo = 1; weekNo <= WEEKS_PER_CYCLE; weekNo++) {
+    const cardio = cardioOf(design, weekNo);
+    const focusWeekRefresh = profile.focusAreas.length > 0 ? (index - 1) * WEEKS_PER_CYCLE + weekNo : 0;
+    days.forEach((day, at) => {
+      const items = possible.reduce(
+        (all, swap) => withSwap(all, swap, "cycle"),
+        itemsOf(day, weekNo, design),
+      );
+      drafts.push({ weekNo, dayNo: at + 1, kind: day.kind, focusWeekRefresh, items, cardio });
+    });
+  }
+  return { drafts, memory: { ...memory, lineup, focusMoves, cycleSwaps }, canSwapIn: pool.canSwapIn };
 }

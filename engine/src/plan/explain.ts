@@ -5,7 +5,7 @@ import { isCompound } from "./muscles";
 import { isDeloadWeek } from "./phases";
 import { startProgramme } from "./programme";
 import { estimatedMinutes } from "./time";
-import type { Phase, PlanItem, Programme } from "./types";
+import type { Phase, PlanItem, PlanSession, Programme } from "./types";
 import { MUSCLE_GROUPS, setCredit, weeklyTarget, type MuscleGroup } from "./volume";
 
 export interface MuscleVolume {
@@ -79,6 +79,14 @@ export function focusOverrunMinutes(profile: Profile): number {
   const { cycle } = startProgramme({ profile, today: "2001-01-01", newId: () => "" });
   const minutes = cycle.sessions.map((session) => estimatedMinutes(session, cycle.phase, profile));
   return Math.max(0, Math.max(...minutes) - profile.sessionMinutes);
+}
+
+/** Whether an item is the week's added move for a focus area. */
+export function isFocusItem(item: PlanItem, { weekNo, items }: PlanSession, { memory }: Programme): boolean {
+  const planned = item.swappedFrom ?? item.exerciseId;
+  const { focusAreas } = memory.builtFor;
+  const inAddedBlock = item.slot === "A" && item.blockNo > items.length / 2 - focusAreas.length;
+  return inAddedBlock && focusAreas.some((area) => memory.focusMoves[area]?.[weekNo] === planned);
 }
 
 /** How hard to push an item's sets. */

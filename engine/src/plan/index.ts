@@ -1,6 +1,7 @@
 export {
   catchUp,
   chooseWeekdays,
+  goAway,
   movableDates,
   moveSession,
   todayView,
@@ -11,8 +12,8 @@ export { PlanError } from "./errors";
 export * from "./explain";
 export { isDeloadWeek, phaseOfCycle, REP_RANGES, WEEKS_PER_CYCLE } from "./phases";
 export * from "./preferences";
-export { regenerate, replan, startProgramme } from "./programme";
-export { nextSession } from "./queue";
+export { forecast, regenerate, replan, startProgramme } from "./programme";
+export { isOpen, nextSession } from "./queue";
 export * from "./sessions";
 export { cardioSeconds, estimatedMinutes } from "./time";
 export * from "./types";

@@ -12,7 +12,8 @@ const OPPOSITES: readonly (readonly [readonly Muscle[], readonly Muscle[]])[] = 
     ["abs", "obliques"],
     ["lower_back", "glutes"],
   ],
-  [["calves"], ["tibialis"]],
+  // Core work is not opposite the calves, but it does not compete with them.
+  [["calves"], ["tibialis", "abs", "obliques"]],
   [["traps"], ["chest", "lats"]],
 ];
 
@@ -22,7 +23,7 @@ for (const [these, those] of OPPOSITES) {
   for (const muscle of those) opposed.set(muscle, [...(opposed.get(muscle) ?? []), ...these]);
 }
 
-export const antagonistsOf = (muscle: Muscle): readonly Muscle[] => opposed.get(muscle) ?? [];
+const antagonistsOf = (muscle: Muscle): readonly Muscle[] => opposed.get(muscle) ?? [];
 
 /** Their lead muscles oppose, and neither lead is a primary muscle of the other move. */
 export const areAntagonists = (a: Exercise, b: Exercise): boolean =>
@@ -32,3 +33,7 @@ export const areAntagonists = (a: Exercise, b: Exercise): boolean =>
 
 export const isCompound = ({ pattern }: Exercise): boolean =>
   pattern === "push" || pattern === "pull" || pattern === "squat" || pattern === "hinge";
+
+/** Face pulls, upright rows and back extensions are compound by pattern, but train like small moves. */
+export const isBigLift = (exercise: Exercise): boolean =>
+  isCompound(exercise) && !["high_row", "upright_row", "back_extension"].includes(exercise.movement);

@@ -24,6 +24,12 @@ export const allowExercise = (programme: Programme, exerciseId: string): Program
 export const pendingProgressions = ({ cycle, memory }: Programme): EarnedProgression[] =>
   memory.progressions.filter(({ fromCycle }) => fromCycle > cycle.index);
 
+/** The harder moves that came in with this cycle. */
+export const arrivedProgressions = ({ cycle, memory }: Programme): EarnedProgression[] =>
+  memory.progressions.filter(
+    ({ fromCycle, to }) => fromCycle === cycle.index && Object.values(memory.lineup).includes(to),
+  );
+
 /**
  * Books an exercise's next step for the next cycle. Changes nothing when there is none within
  * the trainee's equipment and one level above their difficulty cap, or it is already booked.

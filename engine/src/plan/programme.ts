@@ -1,8 +1,10 @@
 import * as v from "valibot";
+import { exerciseById, type Exercise } from "../catalog";
 import { daysBetween, localDateSchema, plusDays, type LocalDate } from "../dates";
 import { profileSchema, type Profile } from "../profile";
 import { firstFreeDay } from "./calendar";
-import { draftCycle, type SessionDraft } from "./draft";
+import { lineupToCarry, swappedPlaces } from "./design/week";
+import { draftCycle, withSwap, type SessionDraft } from "./draft";
 import { PlanError } from "./errors";
 import { phaseOfCycle, WEEKS_PER_CYCLE } from "./phases";
 import { isPlanned, laidOutFrom, laterOf, withSessions } from "./queue";
@@ -44,7 +46,7 @@ function sessionFrom(
 }
 
 function openCycle(index: number, startDate: LocalDate, memory: PlanMemory, newId: () => string): Programme {
-  const { drafts, lineup } = draftCycle(index, memory);
+  const { drafts, memory: chosen } = draftCycle(index, memory);
   const sessions = drafts.map((draft) => sessionFrom(draft, { id: newId(), date: startDate }, newId));
   return {
     cycle: {
@@ -54,9 +56,9 @@ function openCycle(index: number, startDate: LocalDate, memory: PlanMemory, newI
       startDate,
       weeks: WEEKS_PER_CYCLE,
       status: "active",
-      sessions: laidOutFrom(sessions, startDate, memory.weekdays),
+      sessions: laidOutFrom(sessions, startDate, memory),
     },
-    memory: { ...memory, lineup },
+    memory: chosen,
   };
 }
 
@@ -65,12 +67,13 @@ export function startProgramme(context: PlanContext): Programme {
   const builtFor = checkedProfile(context);
   const memory: PlanMemory = {
     weekdays: defaultWeekdays(builtFor.daysPerWeek, context.today),
+    away: null,
     lastTrainedOn: null,
     builtFor,
     variant: 0,
     lineup: {},
     previousLineup: {},
-    previousWeek: [],
+    focusMoves: {},
     excluded: [],
     cycleSwaps: [],
     progressions: [],
@@ -83,9 +86,9 @@ export function rollOver({ cycle, memory }: Programme, context: PlanContext): Pr
   const builtFor = checkedProfile(context);
   const yesterday = plusDays(context.today, -1);
   const after = cycle.sessions.reduce((last, { date }) => laterOf(last, date), yesterday);
-  const weekOpens = nextTrainingDay(memory.weekdays.slice(0, 1), after);
+  const weekOpens = nextTrainingDay({ ...memory, weekdays: memory.weekdays.slice(0, 1) }, after);
   const startDate =
-    daysBetween(after, weekOpens) <= LONGEST_WAIT_DAYS ? weekOpens : nextTrainingDay(memory.weekdays, after);
+    daysBetween(after, weekOpens) <= LONGEST_WAIT_DAYS ? weekOpens : nextTrainingDay(memory, after);
   const next: PlanMemory = {
     ...memory,
     builtFor,
@@ -95,10 +98,12 @@ export function rollOver({ cycle, memory }: Programme, context: PlanContext): Pr
         : defaultWeekdays(builtFor.daysPerWeek, startDate),
     variant: 0,
     lineup: {},
-    previousLineup: differ(builtFor, memory.builtFor, SELECTION_FIELDS) ? {} : memory.lineup,
-    previousWeek: cycle.sessions
-      .filter(({ weekNo }) => weekNo === cycle.weeks)
-      .flatMap(({ items }) => items.map(({ exerciseId }) => exerciseId)),
+    previousLineup: differ(builtFor, memory.builtFor, SELECTION_FIELDS)
+      ? {}
+      : lineupToCarry(cycle.index, memory),
+    focusMoves: Object.fromEntries(
+      Object.entries(memory.focusMoves).map(([area, turns]) => [area, { 0: turns[cycle.weeks] ?? "" }]),
+    ),
     cycleSwaps: [],
     progressions: memory.progressions.filter(({ kept }) => !kept),
   };
@@ -130,24 +135,43 @@ function stillToTrain(drafts: SessionDraft[], sessions: PlanSession[]): SessionD
   return open.length > 0 ? open : [{ ...last, weekNo: first.weekNo, dayNo: first.dayNo }];
 }
 
+/** The draft with the one-session swaps that the trainee made in the session it replaces. */
+function keepingSwaps(
+  draft: SessionDraft,
+  old: PlanSession,
+  canSwapIn: (exercise: Exercise) => boolean,
+): SessionDraft {
+  let { items } = draft;
+  for (const { swapScope, swappedFrom, exerciseId } of old.items)
+    if (swapScope === "session" && swappedFrom !== null && canSwapIn(exerciseById(exerciseId)))
+      items = withSwap(items, { from: swappedFrom, to: exerciseId }, "session");
+  return { ...draft, items };
+}
+
 /** Drafts the planned sessions again from `memory`. All other sessions stay as they are. */
-export function rebuild(programme: Programme, memory: PlanMemory, context: PlanContext): Programme {
+export function rebuild(
+  programme: Programme,
+  memory: PlanMemory,
+  context: PlanContext,
+  rejected: Lineup = {},
+): Programme {
   const { sessions, index } = programme.cycle;
-  const { drafts, lineup } = draftCycle(index, memory);
+  const { drafts, memory: chosen, canSwapIn } = draftCycle(index, memory, rejected);
   const planned = sessions.filter(isPlanned);
-  const rebuilt = stillToTrain(drafts, sessions).map((draft) => {
-    const old = planned.find((session) => inQueueOrder(session, draft) === 0);
-    if (old && contentOf(old) === contentOf(draft)) return old;
-    return sessionFrom(draft, old ?? { id: context.newId(), date: context.today }, context.newId);
+  const rebuilt = stillToTrain(drafts, sessions).map((fresh) => {
+    const old = planned.find((session) => inQueueOrder(session, fresh) === 0);
+    if (!old) return sessionFrom(fresh, { id: context.newId(), date: context.today }, context.newId);
+    const draft = keepingSwaps(fresh, old, canSwapIn);
+    return contentOf(old) === contentOf(draft) ? old : sessionFrom(draft, old, context.newId);
   });
   let queue = [...sessions.filter((session) => !isPlanned(session)), ...rebuilt].sort(inQueueOrder);
   let { weekdays } = memory;
   if (memory.builtFor.daysPerWeek !== weekdays.length) {
     const first = laterOf(planned[0]?.date ?? "", firstFreeDay(programme, context.today));
     weekdays = defaultWeekdays(memory.builtFor.daysPerWeek, first, rebuilt[0]?.dayNo);
-    queue = laidOutFrom(queue, first, weekdays);
+    queue = laidOutFrom(queue, first, { ...memory, weekdays });
   }
-  return { ...withSessions(programme, queue), memory: { ...memory, weekdays, lineup } };
+  return { ...withSessions(programme, queue), memory: { ...chosen, weekdays } };
 }
 
 /** Fits the planned sessions to the profile. Returns the same programme when nothing in it matters to the plan. */
@@ -168,5 +192,14 @@ export function replan(programme: Programme, context: PlanContext): Programme {
 /** Other exercises for the planned sessions, under the same rules. */
 export function regenerate(programme: Programme, context: PlanContext): Programme {
   const fitted = replan(programme, context);
-  return rebuild(fitted, { ...fitted.memory, lineup: {}, variant: fitted.memory.variant + 1 }, context);
+  const { memory } = fitted;
+  const afresh = { ...memory, lineup: swappedPlaces(memory), variant: memory.variant + 1 };
+  return rebuild(fitted, afresh, context, memory.lineup);
+}
+
+/** This programme and those that would follow it if every session were trained as planned. */
+export function forecast(programme: Programme, cycles: number, context: PlanContext): Programme[] {
+  return cycles > 1
+    ? [programme, ...forecast(rollOver(programme, context), cycles - 1, context)]
+    : [programme];
 }

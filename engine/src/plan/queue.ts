@@ -1,7 +1,7 @@
 import type { LocalDate } from "../dates";
 import { PlanError } from "./errors";
-import type { PlanSession, Programme, Weekday } from "./types";
-import { nextTrainingDay } from "./weekdays";
+import type { PlanSession, Programme } from "./types";
+import { nextTrainingDay, type Availability } from "./weekdays";
 
 export const isPlanned = (session: PlanSession): boolean => session.status === "planned";
 
@@ -44,7 +44,7 @@ export function withoutClashes(programme: Programme): Programme {
   const sessions = programme.cycle.sessions.map((session) => {
     if (session.status === "skipped") return session;
     const clashes = isPlanned(session) && session.date <= taken;
-    taken = clashes ? nextTrainingDay(programme.memory.weekdays, taken) : session.date;
+    taken = clashes ? nextTrainingDay(programme.memory, taken) : session.date;
     return onDate(session, taken);
   });
   return withSessions(programme, sessions);
@@ -54,12 +54,12 @@ export function withoutClashes(programme: Programme): Programme {
 export function laidOutFrom(
   sessions: readonly PlanSession[],
   first: LocalDate,
-  weekdays: readonly Weekday[],
+  availability: Availability,
 ): PlanSession[] {
   let taken: LocalDate | null = null;
   return sessions.map((session) => {
     if (isPlanned(session)) {
-      taken = taken === null ? first : nextTrainingDay(weekdays, taken);
+      taken = taken === null ? first : nextTrainingDay(availability, taken);
       return onDate(session, taken);
     }
     // Sessions skipped ahead of time, for a holiday, keep their days free.

@@ -1,5 +1,5 @@
 import type { LocalDate } from "../dates";
-import type { CardioType, Profile } from "../profile";
+import type { CardioType, FocusArea, Profile } from "../profile";
 
 export const PHASES = ["hypertrophy", "strength", "endurance"] as const;
 export type Phase = (typeof PHASES)[number];
@@ -78,10 +78,15 @@ export interface EarnedProgression extends Replacement {
 /** Exercise ids by their place in the week, such as "2.1A" for day 2, block 1, slot A. */
 export type Lineup = Record<string, string>;
 
+/** Each area's added move by week number. Week 0 is the previous cycle's last. */
+export type FocusMoves = Partial<Record<FocusArea, Record<number, string>>>;
+
 /** What the planner remembers between cycles and regenerations. Plain JSON. */
 export interface PlanMemory {
   /** The first one opens the training week. */
   weekdays: Weekday[];
+  /** Days that no session is put on, inclusive. */
+  away: { from: LocalDate; until: LocalDate } | null;
   lastTrainedOn: LocalDate | null;
   /** The profile that the planned sessions were made for. */
   builtFor: Profile;
@@ -89,8 +94,7 @@ export interface PlanMemory {
   variant: number;
   lineup: Lineup;
   previousLineup: Lineup;
-  /** The exercises of the previous cycle's last week, which the focus rotation must not repeat. */
-  previousWeek: string[];
+  focusMoves: FocusMoves;
   /** "Never give me this exercise." */
   excluded: string[];
   cycleSwaps: Replacement[];

@@ -20,13 +20,19 @@ export const MAJOR_GROUPS: readonly MuscleGroup[] = ["chest", "back", "quads", "
 /** What one set is worth to a group: 1 as a primary muscle, a half as a secondary one. */
 export function setCredit(exercise: Exercise, group: MuscleGroup): number {
   const muscles: readonly Muscle[] = MUSCLE_GROUPS[group];
-  if (exercise.muscles.some((muscle) => muscles.includes(muscle))) return 1;
-  return exercise.secondaryMuscles.some((muscle) => muscles.includes(muscle)) ? 0.5 : 0;
+  for (const muscle of muscles) if (exercise.muscles.includes(muscle)) return 1;
+  for (const muscle of muscles) if (exercise.secondaryMuscles.includes(muscle)) return 0.5;
+  return 0;
 }
 
-/** The fewest weekly sets for a group. Short weeks train the small muscles through the big lifts. */
-export function weeklyTarget(group: MuscleGroup, { daysPerWeek, sessionMinutes }: Profile): number {
-  const minutes = daysPerWeek * sessionMinutes;
-  if (MAJOR_GROUPS.includes(group)) return minutes >= 240 ? 10 : minutes >= 135 ? 6 : 4;
-  return minutes >= 240 && group !== "calves" ? 2 : 0;
+const weeklyMinutes = ({ daysPerWeek, sessionMinutes }: Profile) => daysPerWeek * sessionMinutes;
+
+/** Four hours a week leave time for the small muscles to get work of their own. */
+export const isAmpleWeek = (profile: Profile): boolean => weeklyMinutes(profile) >= 240;
+
+/** The fewest weekly sets for a group. */
+export function weeklyTarget(group: MuscleGroup, profile: Profile): number {
+  if (!MAJOR_GROUPS.includes(group)) return isAmpleWeek(profile) && group !== "calves" ? 2 : 0;
+  if (isAmpleWeek(profile)) return 10;
+  return weeklyMinutes(profile) >= 135 ? 6 : 4;
 }

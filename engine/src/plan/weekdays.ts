@@ -1,6 +1,6 @@
 import { plusDays, startOfLocalDate, type LocalDate } from "../dates";
 import type { Profile } from "../profile";
-import type { Weekday } from "./types";
+import type { PlanMemory, Weekday } from "./types";
 
 type Days = Profile["daysPerWeek"];
 
@@ -24,16 +24,20 @@ export function defaultWeekdays(days: Days, date: LocalDate, dayNo = 1): Weekday
   return spacing.map((offset) => wrap(first + offset));
 }
 
-/** The first of the weekdays that falls after `date`. */
-export function nextTrainingDay(weekdays: readonly Weekday[], date: LocalDate): LocalDate {
+export type Availability = Pick<PlanMemory, "weekdays" | "away">;
+
+/** The first of the weekdays that falls after `date` and outside the time away. */
+export function nextTrainingDay({ weekdays, away }: Availability, date: LocalDate): LocalDate {
   const from = weekdayOf(date);
-  return plusDays(date, Math.min(...weekdays.map((day) => wrap(day - from) || 7)));
+  const next = plusDays(date, Math.min(...weekdays.map((day) => wrap(day - from) || 7)));
+  const isAway = away && next >= away.from && next <= away.until;
+  return isAway ? nextTrainingDay({ weekdays, away }, away.until) : next;
 }
 
 /** In training order, starting after the longest break. */
 export function inTrainingOrder(weekdays: readonly Weekday[]): Weekday[] {
   const sorted = [...weekdays].sort((a, b) => a - b);
-  const breaks = sorted.map((day, at) => wrap(day - (sorted[(at || sorted.length) - 1] ?? day)));
+  const breaks = sorted.map((day, at): number => wrap(day - (sorted[(at || sorted.length) - 1] ?? day)));
   const first = breaks.indexOf(Math.max(...breaks));
   return [...sorted.slice(first), ...sorted.slice(0, first)];
 }

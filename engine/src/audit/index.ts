@@ -1,0 +1,1 @@
+export { BASE_PROFILES, sweepProfile, type Finding } from "./sweep";

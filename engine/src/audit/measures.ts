@@ -1,0 +1,92 @@
+// The audit restates every number from the training rules and takes only types from the planner,
+// so that a mistake in the generator cannot excuse itself.
+import { exerciseById, type Exercise, type Muscle } from "../catalog";
+import type { Cycle, Phase, PlanItem, PlanSession } from "../plan";
+import type { Profile } from "../profile";
+
+/** One cycle under audit. */
+export interface Subject {
+  profile: Profile;
+  cycle: Cycle;
+  /** The same cycle made without focus areas; `cycle` itself when there are none. */
+  unfocused: Cycle;
+  previous: { cycle: Cycle; unfocused: Cycle } | null;
+}
+
+/** Yields a description of each fault that it finds. */
+export type Check = (subject: Subject) => Iterable<string>;
+
+export interface Move extends PlanItem {
+  exercise: Exercise;
+  lead: Muscle;
+}
+
+const movesBySession = new WeakMap<PlanSession, Move[]>();
+
+export function movesOf(session: PlanSession): Move[] {
+  let moves = movesBySession.get(session);
+  if (!moves) {
+    moves = session.items.map((item) => {
+      const exercise = exerciseById(item.exerciseId);
+      return { ...item, exercise, lead: exercise.muscles[0] };
+    });
+    movesBySession.set(session, moves);
+  }
+  return moves;
+}
+
+/** The complete pairs of a session, in order. */
+export function blocksOf(session: PlanSession): [Move, Move][] {
+  const moves = movesOf(session);
+  return moves.flatMap((a, at): [Move, Move][] => {
+    const b = moves[at + 1];
+    return a.slot === "A" && b?.slot === "B" && a.blockNo === b.blockNo ? [[a, b]] : [];
+  });
+}
+
+export const weekOf = (cycle: Cycle, weekNo: number): PlanSession[] =>
+  cycle.sessions.filter((session) => session.weekNo === weekNo);
+
+export const FULL_WEEKS = [1, 2, 3];
+
+export const placeOf = ({ weekNo, dayNo }: PlanSession): string => `week ${weekNo} day ${dayNo}`;
+
+export const isCompound = ({ pattern }: Exercise): boolean =>
+  ["push", "pull", "squat", "hinge"].includes(pattern);
+
+export const isMainLift = (move: Move): boolean => move.slot === "A" && isCompound(move.exercise);
+
+export const usesBarbell = (move: Move): boolean => move.exercise.equipment.includes("barbell");
+
+export const works = ({ muscles }: Exercise, group: readonly Muscle[]): boolean =>
+  muscles.some((muscle) => group.includes(muscle));
+
+export const totalSets = (moves: readonly Move[]): number => moves.reduce((sum, { sets }) => sum + sets, 0);
+
+export const setsLedBy = (moves: readonly Move[], group: readonly Muscle[]): number =>
+  totalSets(moves.filter(({ lead }) => group.includes(lead)));
+
+export const BACK: readonly Muscle[] = ["lats", "upper_back"];
+export const PRESSERS: readonly Muscle[] = ["chest", "front_delts", "side_delts"];
+export const PULLERS: readonly Muscle[] = [...BACK, "rear_delts"];
+export const CORE: readonly Muscle[] = ["abs", "obliques"];
+
+export function modelSeconds(session: PlanSession, phase: Phase, profile: Profile): number {
+  const perSet = { hypertrophy: 40, strength: 25, endurance: 58 }[phase];
+  const blocks = blocksOf(session);
+  let seconds = profile.sessionMinutes === 30 ? 180 : 300;
+  if (phase === "strength") seconds += 120;
+  seconds += 60 * blocks.length + 30 * (blocks.length - 1);
+  for (const block of blocks) {
+    let restOwed = 0;
+    for (let round = 1; round <= Math.max(block[0].sets, block[1].sets); round++) {
+      for (const move of block.filter(({ sets }) => sets >= round)) {
+        seconds += restOwed + perSet * (move.exercise.unilateral ? 2 : 1);
+        restOwed = move.restSec;
+      }
+    }
+  }
+  if (!session.cardio) return seconds;
+  const { rounds, workSec, restSec } = session.cardio;
+  return seconds + 60 + rounds * (workSec + restSec) - restSec;
+}

@@ -1,0 +1,101 @@
+import type { Equipment, Exercise, Movement } from "../../catalog";
+import type { Profile } from "../../profile";
+import { isBigLift, isCompound } from "../muscles";
+import type { Phase } from "../types";
+import type { Setting } from "./model";
+
+// Merit is in points. For scale, a staple is 12 points better than a common move.
+const TIER = { staple: 0, common: -12, variant: -70 };
+const DIFFICULTY = { 1: 0, 2: 0, 3: 0, 4: -8, 5: -45 };
+
+/** Twists and long levers, where a five-rep load is a risk for nothing. */
+const POOR_WHEN_HEAVY: Partial<Record<Movement, number>> = {
+  rotation: -30,
+  side_bend: -20,
+  scapular_raise: -10,
+  upright_row: -15,
+};
+
+type Tools = Partial<Record<Equipment, number>>;
+
+const MAIN_LIFT_TOOLS: Record<Profile["goal"], Tools> = {
+  build_muscle: { barbell: 8, dumbbell: 3 },
+  strength: { barbell: 32, trap_bar: 14, dumbbell: 3 },
+  general_fitness: { dumbbell: 8, kettlebell: 8, trap_bar: 8, bodyweight: 6, barbell: 5 },
+  fat_loss: { barbell: 6, trap_bar: 7, dumbbell: 7, kettlebell: 6 },
+};
+
+/** Whether a lift can lead a block in this phase: safe to load for fives, or sane for twenties. */
+export function canLead(exercise: Exercise, phase: Phase): boolean {
+  if (phase === "hypertrophy") return true;
+  if (phase === "strength") return exercise.heavy;
+  const feat = exercise.difficulty >= (exercise.loadType === "bodyweight" ? 3 : 4);
+  return !feat && !(exercise.movement === "deadlift" && exercise.loadsSpine);
+}
+
+/** Moves that a trained lifter would find too light, or would not manage for the reps. */
+function levelFit(exercise: Exercise, { profile, phase }: Setting): number {
+  const { loadType, difficulty, timed, equipment } = exercise;
+  if (profile.experience === "beginner") return isCompound(exercise) && difficulty === 1 ? 2 : 0;
+  const years = profile.experience === "advanced" ? 2 : 1;
+  if (loadType === "assisted") return -14 * years;
+  if (loadType === "bodyweight") {
+    if (difficulty >= 3) return years === 1 && phase !== "strength" ? -8 : 6;
+    return -(3 - difficulty) * (isCompound(exercise) ? 7 : timed ? 2 : 3) * years;
+  }
+  const handHeld = equipment[0] === "dumbbell" || equipment[0] === "kettlebell";
+  const legs = exercise.pattern === "squat" || exercise.pattern === "hinge";
+  return legs && handHeld && difficulty === 1 && !exercise.unilateral ? -5 * years : 0;
+}
+
+function phaseFit(exercise: Exercise, phase: Phase): number {
+  if (phase === "endurance") {
+    if (!canLead(exercise, phase)) return -80;
+    return exercise.unilateral ? (exercise.timed ? -14 : -4) : 0;
+  }
+  if (phase === "hypertrophy" || exercise.heavy || exercise.timed) return 0;
+  // Five crunches or five bodyweight calf raises train nothing.
+  if (exercise.loadType === "bodyweight") return exercise.difficulty < 3 ? -45 : -10;
+  if (isBigLift(exercise)) return -24;
+  return (POOR_WHEN_HEAVY[exercise.movement] ?? 0) - (exercise.unilateral ? 14 : 0);
+}
+
+/** How gladly a coach would give this trainee the exercise, wherever it stands. */
+export const meritOf = (exercise: Exercise, setting: Setting): number =>
+  TIER[exercise.tier] +
+  DIFFICULTY[exercise.difficulty] +
+  levelFit(exercise, setting) +
+  phaseFit(exercise, setting.phase) -
+  (exercise.unilateral && setting.profile.sessionMinutes === 30 ? 7 : 0);
+
+/** What a compound lift gains or loses by leading its block. It must last through all three phases. */
+export function mainLiftMerit(exercise: Exercise, { profile, phase }: Setting): number {
+  if (!canLead(exercise, phase)) return -300;
+  const [tool] = exercise.equipment;
+  const eased = profile.experience === "beginner" && profile.goal !== "strength";
+  const style = eased && tool === "barbell" ? 0 : (MAIN_LIFT_TOOLS[profile.goal][tool] ?? 0);
+  return style - (exercise.heavy ? 0 : 40);
+}
+
+const isFixed = ({ equipment: [tool] }: Exercise) =>
+  tool === "machine" || tool === "cable" || tool === "smith_machine";
+
+export const needsBarbell = ({ equipment }: Exercise): boolean => equipment.includes("barbell");
+
+/** Each further barbell is another set-up, and a second unsupported one tires the lower back. */
+export function crowdingMerit(
+  exercise: Exercise,
+  session: readonly Exercise[],
+  { profile }: Setting,
+): number {
+  if (profile.goal === "strength" || !needsBarbell(exercise)) return 0;
+  const backIsTired = exercise.loadsSpine && session.some(({ loadsSpine }) => loadsSpine);
+  return backIsTired || session.filter(needsBarbell).length >= 2 ? -9 : 0;
+}
+
+/** A pair should not hold two stations of a busy gym, and slot B is no place for a rack. */
+export function partnerMerit(b: Exercise, a: Exercise): number {
+  if (needsBarbell(b)) return isFixed(a) ? -30 : isCompound(b) ? -14 : -4;
+  if (!isFixed(b)) return 0;
+  return isFixed(a) ? -11 : needsBarbell(a) ? -7 : 0;
+}

@@ -1,0 +1,53 @@
+import { catalog, MOVEMENTS, type Exercise, type Movement } from "../../catalog";
+import { DIFFICULTY_CAP, fitsEquipment } from "../../profile";
+import type { Replacement } from "../types";
+import { meritOf } from "./merit";
+import type { Setting } from "./model";
+
+const OUTGROWN = -40;
+const EARNED = 15;
+
+const byMovement = new Map(MOVEMENTS.map((movement) => [movement, [] as Exercise[]]));
+for (const exercise of catalog) byMovement.get(exercise.movement)?.push(exercise);
+
+export interface Candidate {
+  exercise: Exercise;
+  merit: number;
+}
+
+/** The exercises that one trainee can be given. */
+export interface Pool {
+  allows: (exercise: Exercise) => boolean;
+  /** The trainee's own choices answer to the equipment, and not to the difficulty cap. */
+  canSwapIn: (exercise: Exercise) => boolean;
+  of(movement: Movement): readonly Candidate[];
+}
+
+export function poolFor(
+  setting: Setting,
+  excluded: readonly string[],
+  progressions: readonly Replacement[],
+): Pool {
+  const { experience, equipment } = setting.profile;
+  const barred = new Set(excluded);
+  const earned = new Set(progressions.map(({ to }) => to));
+  const outgrown = new Set(progressions.map(({ from }) => from));
+  const canSwapIn = (exercise: Exercise) => !barred.has(exercise.id) && fitsEquipment(exercise, equipment);
+  const allows = (exercise: Exercise) =>
+    exercise.difficulty <= DIFFICULTY_CAP[experience] + (earned.has(exercise.id) ? 1 : 0) &&
+    canSwapIn(exercise);
+  const rate = (exercise: Exercise): Candidate => {
+    const history = outgrown.has(exercise.id) ? OUTGROWN : earned.has(exercise.id) ? EARNED : 0;
+    return { exercise, merit: meritOf(exercise, setting) + history };
+  };
+  const rated = new Map<Movement, Candidate[]>();
+  return {
+    allows,
+    canSwapIn,
+    of(movement) {
+      const candidates = rated.get(movement) ?? byMovement.get(movement)?.filter(allows).map(rate) ?? [];
+      rated.set(movement, candidates);
+      return candidates;
+    },
+  };
+}

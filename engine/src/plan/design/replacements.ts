@@ -1,0 +1,24 @@
+import { exerciseById, type Exercise } from "../../catalog";
+import { isCompound } from "../muscles";
+import type { Replacement } from "../types";
+import { isSlotA, type Move } from "./model";
+
+/** Among moves for the same muscle: the same movement first, and an accessory before a main lift. */
+const likeness = ({ exercise, place }: Move, wanted: Exercise) =>
+  (exercise.movement === wanted.movement ? 4 : 0) +
+  (isSlotA(place) && isCompound(exercise) ? 0 : 2) +
+  (exercise.pattern === wanted.pattern ? 1 : 0);
+
+/**
+ * The exercise that a replacement displaces: the one it names or, once the plan has moved on from
+ * that, the most similar. Null when the newcomer is already there, or nothing is similar.
+ */
+export function displacedBy({ from, to }: Replacement, moves: readonly Move[]): string | null {
+  if (moves.some(({ exercise }) => exercise.id === from)) return from;
+  if (moves.some(({ exercise }) => exercise.id === to)) return null;
+  const wanted = exerciseById(to);
+  const [closest] = moves
+    .filter(({ exercise }) => exercise.muscles[0] === wanted.muscles[0])
+    .sort((a, b) => likeness(b, wanted) - likeness(a, wanted));
+  return closest?.exercise.id ?? null;
+}

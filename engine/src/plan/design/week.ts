@@ -1,0 +1,114 @@
+import { exerciseById } from "../../catalog";
+import { isCompound } from "../muscles";
+import { phaseOfCycle } from "../phases";
+import type { FocusMoves, Lineup, PlanMemory, Replacement } from "../types";
+import { applyFocus } from "./focus";
+import { canLead } from "./merit";
+import { isSlotA, movesOf, type Day, type Setting } from "./model";
+import { poolFor, type Pool } from "./pool";
+import { displacedBy } from "./replacements";
+import { selectWeek, type Brief } from "./selection";
+import { sizeWeek } from "./sizing";
+
+/**
+ * Points off for an exercise that should make way. The first try only trades like for like; the
+ * last passes a staple over for a common move, and is still far too little for an oddity.
+ */
+const NUDGES = [10, 18, 28];
+const SWAPPED_IN = 100;
+const LEAST_CHANGE = 1 / 4;
+
+export interface WeekDesign extends Setting {
+  days: Day[];
+  pool: Pool;
+  lineup: Lineup;
+  focusMoves: FocusMoves;
+}
+
+const isMainLift = (place: string, id: string) => isSlotA(place) && isCompound(exerciseById(id));
+
+const only = (lineup: Lineup, keeps: (place: string, id: string) => boolean): Lineup =>
+  Object.fromEntries(Object.entries(lineup).filter(([place, id]) => keeps(place, id)));
+
+/** The lineup that the next cycle builds on. Main lifts that sat out the endurance phase return to it. */
+export function lineupToCarry(index: number, { lineup, previousLineup }: PlanMemory): Lineup {
+  if (phaseOfCycle(index) !== "endurance") return lineup;
+  const satOut = (place: string, id: string) =>
+    isMainLift(place, id) && !canLead(exerciseById(id), "endurance");
+  return { ...lineup, ...only(previousLineup, satOut) };
+}
+
+/** What a regeneration must leave in place, so that the cycle's swaps still apply. */
+export const swappedPlaces = ({ lineup, cycleSwaps }: PlanMemory): Lineup =>
+  only(lineup, (_, id) => cycleSwaps.some(({ from }) => from === id));
+
+function staleness(memory: PlanMemory, rejected: Lineup, nudge: number): Map<string, number> {
+  const stale = new Map(Object.values(memory.previousLineup).map((id) => [id, nudge]));
+  for (const id of new Set(Object.values(rejected))) stale.set(id, (stale.get(id) ?? 0) + nudge * 0.7);
+  // A swapped-in exercise already has its place.
+  for (const { to } of memory.cycleSwaps) stale.set(to, SWAPPED_IN);
+  return stale;
+}
+
+function lineupOf(days: readonly Day[]): Lineup {
+  const lineup: Lineup = {};
+  for (const { place, exercise } of days.flatMap(movesOf)) lineup[place] = exercise.id;
+  return lineup;
+}
+
+/** Whether enough of a lineup's accessories are new beside another. */
+function isFresh(lineup: Lineup, other: Lineup): boolean {
+  const old = new Set(Object.values(other));
+  if (old.size === 0) return true;
+  const mains = new Set(Object.values(only(lineup, isMainLift)));
+  const accessories = [...new Set(Object.values(lineup))].filter((id) => !mains.has(id));
+  return accessories.filter((id) => !old.has(id)).length >= accessories.length * LEAST_CHANGE;
+}
+
+/** The lineup as it stands, with a swap made permanent wherever its original was excluded. */
+function standingLineup({ lineup, cycleSwaps, excluded }: PlanMemory): Lineup {
+  const standing = { ...lineup };
+  for (const { from, to } of cycleSwaps.filter((swap) => excluded.includes(swap.from)))
+    for (const place in lineup) if (lineup[place] === from) standing[place] = to;
+  return standing;
+}
+
+function bringIn(progression: Replacement, days: Day[]) {
+  const displaced = displacedBy(progression, days.flatMap(movesOf));
+  const harder = exerciseById(progression.to);
+  for (const moves of days.map(movesOf)) {
+    const move = moves.find(({ exercise }) => exercise.id === displaced);
+    if (move && !moves.some(({ exercise }) => exercise === harder)) move.exercise = harder;
+  }
+}
+
+/** The training week of cycle `index`. `rejected` is a lineup that the trainee wants changed. */
+export function designWeek(index: number, memory: PlanMemory, rejected: Lineup): WeekDesign {
+  const setting = { profile: memory.builtFor, phase: phaseOfCycle(index) };
+  const progressions = memory.progressions.filter(({ fromCycle }) => fromCycle <= index);
+  const pool = poolFor(setting, memory.excluded, progressions);
+  const arriving = progressions.filter(
+    ({ fromCycle, to }) => fromCycle === index && pool.allows(exerciseById(to)),
+  );
+  const staying = only(
+    memory.previousLineup,
+    (place, id) =>
+      (isMainLift(place, id) && canLead(exerciseById(id), setting.phase)) ||
+      arriving.some(({ from }) => from === id),
+  );
+  const brief: Brief = { ...setting, pool, pinned: {}, stale: new Map(), variant: 0 };
+  const pinned = { ...staying, ...standingLineup(memory) };
+
+  let days: Day[] = [];
+  for (const nudge of NUDGES) {
+    const stale = staleness(memory, rejected, nudge);
+    const selected = selectWeek({ ...brief, pinned, stale, variant: memory.variant });
+    days = sizeWeek(selected, setting, new Set(Object.values(staying)));
+    const lineup = lineupOf(days);
+    if (isFresh(lineup, memory.previousLineup) && isFresh(lineup, rejected)) break;
+  }
+  for (const progression of arriving) bringIn(progression, days);
+  const lineup = lineupOf(days);
+  const focusMoves = applyFocus(days, brief, memory.focusMoves);
+  return { ...setting, days, pool, lineup, focusMoves: { ...memory.focusMoves, ...focusMoves } };
+}
