@@ -5,7 +5,7 @@ import { BIND, BONES, type Skeleton } from "../rig/skeleton";
 import { BONES_PER_VERTEX, type Athlete, type SkinMesh } from "./mesh";
 
 /** Eight numbers a bone: its rotation from the bind pose, then the dual part that holds its translation. */
-export function dualQuaternions(bones: Skeleton, into = new Float32Array(BONES.length * 8)): Float32Array {
+export function dualQuaternions(bones: Skeleton, into = new Float32Array(BONES.length * 8)) {
   BONES.forEach((bone, index) => {
     const real = bones[bone].rotation.clone().multiply(BIND[bone].rotation.clone().invert());
     const { x, y, z } = BIND[bone].position.clone().applyQuaternion(real).negate().add(bones[bone].position);

@@ -1,4 +1,4 @@
-import type { Muscle } from "@workout/engine/catalog";
+import type { Exercise, Muscle } from "@workout/engine/catalog";
 import { BODY } from "./body";
 import { distanceToForm, placeForm } from "./forms";
 import { REGION, type Athlete } from "./mesh";
@@ -8,9 +8,14 @@ export interface WorkedMuscles {
   secondary: readonly Muscle[];
 }
 
+export const musclesOf = ({ muscles, secondaryMuscles }: Exercise): WorkedMuscles => ({
+  primary: muscles,
+  secondary: secondaryMuscles,
+});
+
 const FAR = 0.02;
 /** A muscle claims the skin a little beyond where it stands out from plain flesh. */
-const CLAIM = 0.003;
+const CLAIM = 0.007;
 
 /**
  * Two numbers for each vertex of the body: how far it lies inside the primary muscles, and inside any worked

@@ -15,12 +15,12 @@ const face = (width: number, jaw: number) => [
 ];
 
 export const HEAD: Record<Build, FormSpec[]> = {
-  male: [...face(1, 0.016), spindle("trunk", [0, 1.69, -0.004], [0, 1.789, 0.012], [0.069, 0.085], 0.008)],
+  male: [...face(1, 0.016), spindle("trunk", [0, 1.645, -0.008], [0, 1.787, 0.008], [0.074, 0.091], 0.008)],
   female: [
     ...face(0.94, 0.011),
-    spindle("trunk", [0, 1.665, -0.012], [0, 1.787, 0.006], [0.072, 0.086], 0.008),
+    spindle("trunk", [0, 1.635, -0.012], [0, 1.786, 0.004], [0.073, 0.09], 0.008),
     // The bun sits high, so that it clears a bench under the head and a bar behind the neck.
-    spindle("trunk", [0, 1.752, -0.04], [0, 1.818, -0.082], [0.038, 0.036], 0.008),
+    spindle("trunk", [0, 1.742, -0.045], [0, 1.802, -0.088], [0.038, 0.036], 0.008),
   ],
 };
 

@@ -1,0 +1,44 @@
+/** Runs in the browser, where it turns pictures into PNGs. */
+import { assembleAthlete } from "../../src/athlete/mesh";
+import { unpackParts } from "../../src/athlete/pack";
+import { Take } from "../../src/stage/take";
+import { paintBackdrop } from "../../src/stage/overlay";
+import { drawGuides, Stage, type Shot } from "../../src/stage/stage";
+import type { Picture } from "./picture";
+
+declare global {
+  /** The packed athlete, in base64. */
+  const ATHLETE_FILE: string;
+  var develop: (picture: Picture) => string;
+}
+
+const parts = unpackParts(Uint8Array.from(atob(ATHLETE_FILE), (character) => character.charCodeAt(0)));
+const athletes = { female: assembleAthlete(parts, "female"), male: assembleAthlete(parts, "male") };
+const stage = new Stage(true);
+const paper = document.createElement("canvas");
+const pen = paper.getContext("2d", { willReadFrequently: true })!;
+
+globalThis.develop = ({ film, muscles, build, width, height, cells, labels }) => {
+  const correct = new Take(film);
+  const faults = new Set(cells.flatMap(({ fault }) => fault ?? []));
+  const mistakes = new Map([...faults].map((fault) => [fault, new Take(film, fault)]));
+  const shots = cells.map(({ fault, mistaken, ...cell }): Shot => {
+    const mistake = fault === undefined ? undefined : mistakes.get(fault);
+    if (!mistake) return { ...cell, take: correct, framed: [correct] };
+    return { ...cell, take: mistaken ? mistake : correct, framed: [correct, mistake] };
+  });
+
+  stage.cast(athletes[build], muscles);
+  stage.resize(width, height, 1);
+  stage.draw(shots);
+  Object.assign(paper, { width, height });
+  pen.fillRect(0, 0, width, height);
+  for (const { box } of shots) paintBackdrop(pen, box);
+  pen.drawImage(stage.canvas, 0, 0);
+  drawGuides(pen, shots);
+  for (const { text, x, y, colour, size } of labels) {
+    Object.assign(pen, { font: `600 ${size}px "Liberation Sans", sans-serif`, fillStyle: colour });
+    pen.fillText(text, x, y);
+  }
+  return paper.toDataURL().split(",")[1]!;
+};

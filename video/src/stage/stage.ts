@@ -1,0 +1,102 @@
+/** Draws shots of a film: the 3D picture on a clear WebGL canvas, and the guides on a 2D one. */
+import { Scene, WebGLRenderer, type PerspectiveCamera } from "three";
+import type { Athlete } from "../athlete/mesh";
+import type { WorkedMuscles } from "../athlete/tint";
+import type { Guide, View } from "../motion/types";
+import { DEGREE } from "../rig/math";
+import type { Take } from "./take";
+import { Equipment } from "./equipment";
+import { opacities } from "./fading";
+import { Figure } from "./figure";
+import { Floor } from "./floor";
+import { cameraFor, type Box } from "./framing";
+import { guideMarks } from "./guides";
+import { drawMarks } from "./overlay";
+import { COLOURS } from "./palette";
+
+const FLOOR_MARK_SPACING = 0.5;
+
+export interface Shot {
+  take: Take;
+  /** The correct form first, then a mistake that is compared with it. They share one camera. */
+  framed: readonly [Take, ...Take[]];
+  progress: number;
+  view: View;
+  box: Box;
+  /** How strongly the worked muscles are tinted, from 0 to 1. */
+  tint: number;
+  guide?: Guide;
+}
+
+export const subjectOf = (takes: readonly Take[]) => takes.flatMap(({ subject }) => subject);
+
+function cameraOf({ take, framed, progress, view, box }: Shot): PerspectiveCamera {
+  const camera = cameraFor(subjectOf(framed), view, box);
+  camera.position.add(take.travelAt(progress));
+  camera.updateMatrixWorld();
+  return camera;
+}
+
+/** A whole number of marks fits one cycle's travel, so the floor does not jump when the cycle starts again. */
+function markSpacing(travel = 0): number {
+  return Math.abs(travel) / Math.max(1, Math.round(Math.abs(travel) / FLOOR_MARK_SPACING));
+}
+
+export class Stage {
+  private readonly renderer: WebGLRenderer;
+  private readonly scene = new Scene();
+  private readonly floor = new Floor();
+  private readonly figure = new Figure(this.scene, this.floor);
+  private readonly equipment = new Equipment(this.scene, this.floor);
+  private height = 0;
+
+  /** Throws where there is no WebGL. */
+  constructor(antialias: boolean) {
+    this.renderer = new WebGLRenderer({ antialias, alpha: true });
+    this.renderer.autoClear = false;
+    this.renderer.setClearAlpha(0);
+    this.scene.add(this.floor.mesh);
+  }
+
+  get canvas(): HTMLCanvasElement {
+    return this.renderer.domElement;
+  }
+
+  cast(athlete: Athlete, muscles: WorkedMuscles): void {
+    this.figure.dress(athlete, muscles);
+  }
+
+  resize(width: number, height: number, pixelRatio: number): void {
+    this.height = height;
+    this.renderer.setDrawingBufferSize(width, height, pixelRatio);
+  }
+
+  draw(shots: readonly Shot[]): void {
+    const { renderer } = this;
+    renderer.clear();
+    for (const shot of shots) {
+      const { take, framed, progress, view, box } = shot;
+      const frame = take.frameAt(progress);
+      this.figure.pose(frame, shot.tint);
+      this.equipment.arrange(frame.shapes, opacities(framed, view));
+      const centre = take.travelAt(progress).add(framed[0].centre);
+      this.floor.castShadows(renderer, centre, view[0] * DEGREE, markSpacing(take.film.travel));
+      renderer.setViewport(box.x, this.height - box.y - box.height, box.width, box.height);
+      renderer.render(this.scene, cameraOf(shot));
+    }
+  }
+
+  dispose(): void {
+    this.renderer.dispose();
+    this.renderer.forceContextLoss();
+  }
+}
+
+export function drawGuides(pen: CanvasRenderingContext2D, shots: readonly Shot[]): void {
+  for (const shot of shots) {
+    const { take, framed, guide } = shot;
+    if (!guide) continue;
+    const marks = guideMarks(guide, take.frameAt(shot.progress), take.samples, framed[0].samples);
+    drawMarks(pen, marks, cameraOf(shot), shot.box, take.fault ? COLOURS.mistake : COLOURS.correct);
+  }
+}
