@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ["babel-preset-expo"],
-  // Migrations are bundled as text.
-  plugins: [["inline-import", { extensions: [".sql"] }]],
-};
+module.exports = { presets: ["babel-preset-expo"] };

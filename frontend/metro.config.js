@@ -5,10 +5,17 @@ const config = getDefaultConfig(__dirname);
 // The browser build's SQLite.
 config.resolver.assetExts.push("wasm");
 
+config.resolver.sourceExts.push("sql");
+config.transformer.babelTransformerPath = require.resolve("./metro.transformer");
+
 // In local mode `name.local.ts` takes the place of `name.ts`, so a release bundle cannot hold a stand-in.
 if (process.env.APP_MODE === "local") config.resolver.sourceExts.unshift("local.ts", "local.tsx");
 
-// Metro's cache would otherwise reuse the address inlined by an earlier build.
-config.cacheVersion = process.env.EXPO_PUBLIC_BACKEND_URL ?? "same-origin";
+// Metro's cache would otherwise reuse the settings inlined by an earlier build.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
+    .sort(),
+);
 
 module.exports = config;

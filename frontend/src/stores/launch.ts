@@ -10,6 +10,7 @@ import { syncWithOutside } from "./outside";
 import { refreshPlan } from "./plan";
 import { usePremium } from "./premium";
 import { refreshToday, useToday } from "./today";
+import { watchWorkoutAlerts } from "./workoutAlerts";
 
 const DATE_CHECK_MS = 30_000;
 const UNREADABLE = "Your data could not be opened. It has not been changed or deleted.";
@@ -22,6 +23,7 @@ function keepUpToDate(): void {
   const replan = () => void attempt(refreshPlan);
   const sync = () => void syncWithOutside();
   watchNetwork();
+  watchWorkoutAlerts();
   setInterval(refreshToday, DATE_CHECK_MS);
   useToday.subscribe(replan);
   useToday.subscribe(sync);
