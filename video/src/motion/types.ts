@@ -1,8 +1,8 @@
 import type { Quaternion, Vector3 } from "three";
 import type { Measurement } from "../checks/measurements";
 import type { Prop } from "../props/types";
-import type { Side, Skeleton } from "../rig/skeleton";
-import type { Pose, PoseChange } from "./pose";
+import type { Body, Part as BodyPart } from "../rig/parts";
+import type { Pose, PoseChange, Setup } from "./pose";
 
 export type Finish = "steel" | "frame" | "pad" | "rubber" | "iron" | "cable" | "band";
 
@@ -28,12 +28,10 @@ export type Shape = Part &
     | { kind: "ball"; position: Vector3; radius: number }
   );
 
-export type HandShape = "grip" | "flat";
+export type { HandShape } from "../rig/parts";
 
 /** One instant of a film. Its shapes keep their number, order, kind and finish throughout a clip. */
-export interface Frame {
-  bones: Skeleton;
-  hands: Record<Side, HandShape>;
+export interface Frame extends Body {
   shapes: Shape[];
   /** The point whose path is worth tracing: the load, or whatever moves most. */
   focus: Vector3;
@@ -72,7 +70,7 @@ export interface Film {
    */
   play?: "return" | "cycle" | "hold";
   /** What every key shares. */
-  setup: Pose;
+  setup: Setup;
   /** Evenly spaced over progress. A cycle's last key is its first again, `travel` further on. */
   keys: readonly Pose[];
   props: readonly Prop[];
@@ -84,6 +82,8 @@ export interface Film {
   travel?: number;
   /** The progress at which a cycle is at its fullest. Other films peak at 1. */
   peak?: number;
+  /** The part that `path` traces: the hands when they carry something, otherwise the hips. */
+  focus?: BodyPart;
   views: readonly [View, View];
   guide: Guide;
   /** For each of the catalog's cues, its moment in a rep: 0 the start, 1 the turn, 2 back at the start. */

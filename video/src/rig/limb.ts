@@ -1,5 +1,5 @@
 import type { Vector3 } from "three";
-import { basis, type Transform } from "./math";
+import { basis, DEGREE, type Transform } from "./math";
 
 export interface Limb {
   upper: Transform;
@@ -35,3 +35,7 @@ export function reachLimb(root: Vector3, target: Vector3, pole: Vector3, build: 
     end,
   };
 }
+
+/** From a limb's root to its end, when its middle joint is bent by `degrees`. */
+export const spanAt = ({ upper, lower }: LimbBuild, degrees: number) =>
+  Math.sqrt(upper ** 2 + lower ** 2 + 2 * upper * lower * Math.cos(degrees * DEGREE));

@@ -1,0 +1,41 @@
+import { BRIDGES_AND_HIPS } from "./bridges-and-hips";
+import { CALVES } from "./calves";
+import { CARRIES } from "./carries";
+import { CHEST_PRESSES } from "./chest-presses";
+import { CURLS } from "./curls";
+import { FLIES_AND_PULLOVERS } from "./flies-and-pullovers";
+import { HINGES } from "./hinges";
+import { LEG_ISOLATION } from "./leg-isolation";
+import { LUNGES } from "./lunges";
+import { OVERHEAD_PRESSES } from "./overhead-presses";
+import { PLANKS } from "./planks";
+import { PUSH_UPS_AND_DIPS } from "./push-ups-and-dips";
+import { RAISES_AND_SHRUGS } from "./raises-and-shrugs";
+import { ROWS } from "./rows";
+import { SQUATS } from "./squats";
+import { TRICEPS_EXTENSIONS } from "./triceps-extensions";
+import { TRUNK_MOVES } from "./trunk-moves";
+import { VERTICAL_PULLS } from "./vertical-pulls";
+import type { Films } from "./kit";
+
+/** Every film, by the catalog's `videoId`. */
+export const FILMS: Films = {
+  ...BRIDGES_AND_HIPS,
+  ...CALVES,
+  ...CARRIES,
+  ...CHEST_PRESSES,
+  ...CURLS,
+  ...FLIES_AND_PULLOVERS,
+  ...HINGES,
+  ...LEG_ISOLATION,
+  ...LUNGES,
+  ...OVERHEAD_PRESSES,
+  ...PLANKS,
+  ...PUSH_UPS_AND_DIPS,
+  ...RAISES_AND_SHRUGS,
+  ...ROWS,
+  ...SQUATS,
+  ...TRICEPS_EXTENSIONS,
+  ...TRUNK_MOVES,
+  ...VERTICAL_PULLS,
+};

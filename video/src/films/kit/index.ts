@@ -1,0 +1,19 @@
+/** All that a family's films need. */
+import type { Film } from "../../motion/types";
+
+export type { ArmRig, Pose, PoseChange, Rule, Setup } from "../../motion/pose";
+export type { Film, Mistake } from "../../motion/types";
+export type { Prop, Spot } from "../../props/types";
+export * from "../../props/kit/benches";
+export * from "../../props/kit/cables";
+export * from "../../props/kit/freeWeights";
+export * from "../../props/kit/machines";
+export * from "../../props/kit/pieces";
+export * from "../../props/kit/stations";
+export * from "./keys";
+export * from "./mistakes";
+export * from "./rules";
+export * from "./setups";
+
+/** By the catalog's `videoId`. */
+export type Films = Readonly<Record<string, Film>>;

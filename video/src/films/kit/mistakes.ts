@@ -1,0 +1,72 @@
+/** Mistakes that many families share. Spread one and replace whatever differs. */
+import type { Mistake } from "../../motion/types";
+
+export const SIDE = [90, 4] as const;
+export const FRONT = [0, 6] as const;
+
+export const KNEES_CAVE: Mistake = {
+  end: { kneeOut: -26 },
+  view: FRONT,
+  guide: "knees",
+  measure: { name: "kneeCave", above: 30 },
+};
+
+export const HEELS_LIFT: Mistake = {
+  end: { heel: 26, knee: 6, pitch: -6 },
+  view: SIDE,
+  guide: "heels",
+  measure: { name: "heelLift", above: 25 },
+};
+
+export const BACK_ROUNDS: Mistake = {
+  end: { round: 38, hunch: 16, retract: -10 },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "spineFlexion", above: 22 },
+};
+
+export const BACK_ARCHES: Mistake = {
+  end: { round: -32, pitch: -6 },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "spineFlexion", below: -22 },
+};
+
+/** Standing, the hips drive forwards and the shoulders go back. */
+export const TORSO_SWINGS: Mistake = {
+  start: { pitch: 14, knee: 12 },
+  end: { round: -18, pitch: -14, knee: 10 },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "torsoLean", below: -10 },
+};
+
+export const SHOULDERS_SHRUG: Mistake = {
+  end: { shrug: 24 },
+  view: FRONT,
+  guide: "shoulders",
+  measure: { name: "shrug", above: 18 },
+};
+
+/** For a body held in one line from the toes. */
+export const HIPS_SAG: Mistake = {
+  end: { hip: -14, round: -20 },
+  view: SIDE,
+  guide: "bodyLine",
+  measure: { name: "hipsAboveLine", below: -50 },
+};
+
+export const HIPS_PIKE: Mistake = {
+  end: { hip: 42 },
+  view: SIDE,
+  guide: "bodyLine",
+  measure: { name: "hipsAboveLine", above: 100 },
+};
+
+/** The rep turns round at `share` of its range; the measurement is read at the peak. */
+export const stopsShort = (measure: Mistake["measure"], guide: Mistake["guide"], share = 0.5): Mistake => ({
+  range: [0, share],
+  view: SIDE,
+  guide,
+  measure: { at: "peak", ...measure },
+});

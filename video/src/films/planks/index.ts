@@ -1,0 +1,100 @@
+import {
+  abWheel,
+  BACK_ARCHES,
+  flush,
+  HANDS_ON_HIPS,
+  HIPS_PIKE,
+  HIPS_SAG,
+  HOLD,
+  keep,
+  KNEELING,
+  LOWER_FIRST,
+  ON_FOREARMS,
+  ruled,
+  SIDE,
+  touch,
+  type Films,
+} from "../kit";
+
+export const PLANKS: Films = {
+  plank: {
+    ...HOLD,
+    setup: ON_FOREARMS,
+    keys: [{ hip: 14, knee: 30, settle: [touch("knee", 0, "knee")] }, { hip: 4 }],
+    props: [],
+    views: [[55, 14], SIDE],
+    guide: "bodyLine",
+    mistakes: { "Hips sag": HIPS_SAG, "Hips pike up": HIPS_PIKE },
+  },
+  "side-plank": {
+    ...HOLD,
+    setup: {
+      support: {
+        on: "footL",
+        rules: [
+          touch("elbowL", 0, "roll"),
+          keep("elbowL", "x", "spreadL"),
+          flush("elbowL", "fistL", 0, "elbowL"),
+        ],
+      },
+      legs: "angles",
+      roll: 72,
+      knee: 0,
+      ...HANDS_ON_HIPS,
+      armL: { by: "angles", from: "world", hold: "free" },
+      spreadL: 0,
+      elbowL: 90,
+      palmL: 0,
+      wristL: 0,
+    },
+    keys: [{ sideBend: -20, hipOutL: 12, hipOutR: -16 }, { hipOut: -2 }],
+    props: [],
+    views: [
+      [20, 12],
+      [0, 4],
+    ],
+    guide: "bodyLine",
+    mistakes: {
+      "Hips sag": { ...HIPS_SAG, end: { sideBend: -16, hipOutL: 11, hipOutR: -11 }, view: [0, 4] },
+      "Chest rolls to the floor": {
+        end: { twist: 34, hipTwist: 8, neck: 10 },
+        view: [55, 16],
+        guide: "shoulders",
+        measure: { name: "shoulderTurn", above: 20 },
+      },
+    },
+  },
+  "ab-wheel-rollout": {
+    ...LOWER_FIRST,
+    setup: {
+      ...ruled(KNEELING, touch("hand", 0.09, "pitch")),
+      arms: { by: "swing", from: "world", hold: "bar" },
+      palm: 90,
+      handOut: 0.11,
+      pitch: 75,
+      flare: 30,
+      round: 10,
+    },
+    keys: [
+      { hip: -5, raise: 0 },
+      { hip: -62, raise: 58, knee: 35, shrug: 14 },
+    ],
+    props: [abWheel()],
+    views: [[55, 14], SIDE],
+    guide: "spine",
+    focus: "hand",
+    mistakes: {
+      "Hips sag": {
+        ...BACK_ARCHES,
+        end: { round: -36, hip: -9, raise: -4 },
+        measure: { name: "spineFlexion", below: -12 },
+      },
+      "Hips stay back": {
+        end: { hip: 66 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "hipFlexion", at: "peak", above: 60 },
+      },
+    },
+  },
+};

@@ -1,0 +1,86 @@
+import {
+  BACK_ROUNDS,
+  BAR_ON_BACK,
+  barbell,
+  BRACED,
+  HEELS_LIFT,
+  HOLDING_ON,
+  keep,
+  KNEES_CAVE,
+  legPress,
+  LOWER_FIRST,
+  reclined,
+  ruled,
+  SIDE,
+  smithMachine,
+  STANDING,
+  type Films,
+} from "../kit";
+
+export const SQUATS: Films = {
+  "barbell-back-squat": {
+    ...LOWER_FIRST,
+    setup: { ...STANDING, ...BAR_ON_BACK, stance: 0.2, toeOut: 22 },
+    keys: [
+      { knee: 5, pitch: 5 },
+      { knee: 120, pitch: 38, neck: -16, kneeOut: 4 },
+    ],
+    props: [barbell()],
+    views: [[40, 8], SIDE],
+    guide: "path",
+    mistakes: { "Knees cave in": KNEES_CAVE, "Heels lift": HEELS_LIFT, "Back rounds": BACK_ROUNDS },
+  },
+  "smith-machine-squat": {
+    ...LOWER_FIRST,
+    setup: {
+      ...ruled(BRACED, keep("hand", "z", "hipZ")),
+      ...BAR_ON_BACK,
+      stance: 0.19,
+      toeOut: 18,
+      footZ: 0.08,
+    },
+    keys: [
+      { knee: 6, pitch: 3 },
+      { knee: 108, pitch: 26, neck: -12 },
+    ],
+    props: [smithMachine()],
+    views: [
+      [30, 8],
+      [75, 6],
+    ],
+    guide: "path",
+    mistakes: {
+      "Heels lift": { ...HEELS_LIFT, end: { heel: 26, knee: 14, pitch: -14 } },
+      "Back rounds": BACK_ROUNDS,
+    },
+  },
+  "leg-press": {
+    ...LOWER_FIRST,
+    setup: {
+      ...reclined(30, 0.4),
+      ...HOLDING_ON,
+      legs: "pressing",
+      slope: 135,
+      stance: 0.17,
+      footZ: 0.02,
+      neck: 12,
+      handOut: 0.3,
+      handUp: -0.5,
+      handForward: 0.72,
+    },
+    keys: [{ knee: 14 }, { knee: 92 }],
+    props: [legPress(30, 135)],
+    views: [[60, 20], SIDE],
+    guide: "knees",
+    focus: "foot",
+    mistakes: {
+      "Hips lift off the pad": {
+        end: { knee: 22, hipY: 0.07, pitch: -9, round: 20, neck: 6 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "offset", of: "hips", axis: "y", above: 35 },
+      },
+      "Knees cave in": { ...KNEES_CAVE, view: [180, 55] },
+    },
+  },
+};

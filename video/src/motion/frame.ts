@@ -1,0 +1,96 @@
+import type { Vector3 } from "three";
+import { shapesOf } from "../props/shapes";
+import { toWorld, vec } from "../rig/math";
+import { pointOf, type Body } from "../rig/parts";
+import { BONES, SIDES, twistBones } from "../rig/skeleton";
+import { clipOf, peakOf, placeFilm, type Clip } from "./clip";
+import type { Posture, Setting } from "./posture";
+import type { Settled } from "./settle";
+import type { Film, Frame } from "./types";
+
+export { peakOf };
+
+interface Prepared {
+  setting: Setting;
+  clips: Map<string | undefined, Clip>;
+  /** The correct form at the moments that fixed props are fitted to. */
+  moments: Map<number, Posture>;
+}
+
+const preparedFilms = new WeakMap<Film, Prepared>();
+
+function remembered<Key, Value>(
+  store: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
+  key: Key,
+  make: () => Value,
+): Value {
+  const value = store.get(key) ?? make();
+  store.set(key, value);
+  return value;
+}
+
+export const loadOf = (film: Film) =>
+  film.props.reduce((sum, prop) => sum + (prop.kind === "group" ? (prop.kilograms ?? 0) : 0), 0);
+
+const prepare = (film: Film) =>
+  remembered(preparedFilms, film, () => ({
+    setting: placeFilm(film, loadOf(film)),
+    clips: new Map(),
+    moments: new Map(),
+  }));
+
+export function clipFor(film: Film, fault?: string): Clip {
+  const { setting, clips } = prepare(film);
+  return remembered(clips, fault, () => {
+    const mistake = fault === undefined ? undefined : film.mistakes[fault];
+    if (fault !== undefined && !mistake) throw new Error(`The film has no mistake called "${fault}".`);
+    return clipOf(film, setting, mistake);
+  });
+}
+
+/** A frame, with what the solver knows about it. */
+export function solveFrame(film: Film, progress: number, fault?: string): Frame & Settled {
+  const settled = clipFor(film, fault).at(Math.max(0, Math.min(1, progress)));
+  const { posture } = settled;
+  for (const side of SIDES) twistBones(posture.bones, side);
+  const correctAt = (moment: number) =>
+    remembered(prepare(film).moments, moment, () => clipFor(film).at(moment).posture);
+  return {
+    ...settled,
+    bones: posture.bones,
+    hands: posture.hands,
+    shapes: shapesOf(film.props, { body: posture, correctAt, peak: peakOf(film) }),
+    focus: pointOf(posture, film.focus ?? (loadOf(film) > 0 ? "hand" : "hips")),
+  };
+}
+
+/** The film at `progress` (0 to 1, not eased), in correct form or acting out one of its faults. */
+export const frameAt: (film: Film, progress: number, fault?: string) => Frame = solveFrame;
+
+const CROWN = vec(0, 0.17, 0);
+const KNUCKLES = vec(0, -0.09, 0);
+
+/** With the ends of the head and hands, without which a bent neck or wrist would move nothing. */
+const jointsOf = ({ bones }: Body): Vector3[] => [
+  ...BONES.filter((bone) => !/^(deltoid|forearmTwist)/.test(bone)).map((bone) => bones[bone].position),
+  toWorld(bones.head, CROWN),
+  ...SIDES.map((side) => toWorld(bones[`hand${side}`], KNUCKLES)),
+];
+
+/** Metres between the two places of the joint that differs most. */
+export function difference(one: Body, other: Body): number {
+  const others = jointsOf(other);
+  return Math.max(...jointsOf(one).map((joint, index) => joint.distanceTo(others[index] ?? joint)));
+}
+
+/** The progress at which a mistake is plainest. The peak wins unless another moment is clearly better. */
+export function worstMoment(film: Film, fault: string): number {
+  const [correct, faulty] = [clipFor(film), clipFor(film, fault)];
+  let worst = { progress: 0, apart: 0 };
+  for (const share of [1, 0, 0.5]) {
+    const progress = share * peakOf(film);
+    const apart = difference(correct.at(progress).posture, faulty.at(progress).posture);
+    if (apart > worst.apart * 1.3) worst = { progress, apart };
+  }
+  return worst.progress;
+}
