@@ -1,6 +1,6 @@
-/** Finds films by id or family. Each family's file is loaded on its own, so a broken one spoils no other. */
+/** Finds films by id or family. Each family is loaded on its own, so a broken one spoils no other. */
 import { readdirSync } from "node:fs";
-import { basename, join } from "node:path";
+import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { catalog, type Exercise } from "@workout/engine/catalog";
 import type { Film } from "../src/motion/types";
@@ -13,39 +13,44 @@ export interface Subject {
 
 const FILMS_FOLDER = join(VIDEO_ROOT, "src/films");
 
-async function subjectsIn(file: string): Promise<Subject[]> {
-  try {
-    const exports: Record<string, Partial<Record<string, Film>>> = await import(
-      pathToFileURL(join(FILMS_FOLDER, file)).href
-    );
-    return Object.values(exports).flatMap((films) =>
-      catalog.flatMap((exercise) => {
-        const film = films[exercise.videoId];
-        return film ? [{ exercise, film }] : [];
-      }),
-    );
-  } catch (error) {
-    console.error(`Skipped ${file}: ${(error as Error).message}`);
-    return [];
-  }
+/** `path` is a family's folder, or a file in it. */
+async function subjectsIn(path: string): Promise<Subject[]> {
+  const exports = (await import(pathToFileURL(join(FILMS_FOLDER, path)).href)) as Record<
+    string,
+    Partial<Record<string, Film>>
+  >;
+  const byVideoId = new Map(catalog.map((exercise) => [exercise.videoId, exercise]));
+  return Object.values(exports).flatMap((films) =>
+    Object.entries(films).flatMap(([videoId, film]) => {
+      const exercise = byVideoId.get(videoId);
+      return exercise && film ? [{ exercise, film }] : [];
+    }),
+  );
 }
 
-/** A name is a video id, `all`, or a file or folder of src/films such as `squats`. */
-export async function findSubjects(names: string[]): Promise<Subject[]> {
-  const files = readdirSync(FILMS_FOLDER, { recursive: true, encoding: "utf8" }).filter(
-    (file) => file.endsWith(".ts") && !file.endsWith(".test.ts") && basename(file) !== "index.ts",
+async function allSubjects(): Promise<Subject[]> {
+  const families = readdirSync(FILMS_FOLDER, { withFileTypes: true }).filter((entry) => entry.isDirectory());
+  const loading = families.map(({ name }) =>
+    subjectsIn(name).catch((error: Error) => {
+      console.error(`Skipped ${name}: ${error.message}`);
+      return [];
+    }),
   );
-  const familyFiles = (name: string) =>
-    files.filter((file) => name === "all" || file === `${name}.ts` || file.startsWith(`${name}/`));
-  const load = async (chosen: string[]) => (await Promise.all(chosen.map(subjectsIn))).flat();
+  return (await Promise.all(loading)).flat();
+}
 
+/** A name is a video id, `all`, or a folder or file of src/films such as `squats`. */
+export async function findSubjects(names: string[]): Promise<Subject[]> {
+  const paths = readdirSync(FILMS_FOLDER, { recursive: true, encoding: "utf8" });
   const found = new Map<string, Subject>();
   let everything: Subject[] | undefined;
   for (const name of names) {
-    const family = familyFiles(name);
-    const subjects = family.length
-      ? await load(family)
-      : (everything ??= await load(files)).filter(({ exercise }) => exercise.videoId === name);
+    const path = paths.find((candidate) => candidate === name || candidate === `${name}.ts`);
+    const subjects = path
+      ? await subjectsIn(path)
+      : (everything ??= await allSubjects()).filter(
+          ({ exercise }) => name === "all" || name === exercise.videoId,
+        );
     if (!subjects.length) throw new Error(`No film or family is called "${name}".`);
     for (const subject of subjects) found.set(subject.exercise.id, subject);
   }
