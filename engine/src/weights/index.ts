@@ -1,5 +1,5 @@
 export * from "./ownEquipment";
 export * from "./parse";
-export { barbellFor, emptyBar, platesPerSide, type Barbell } from "./plates";
+export { barbellFor, describePlates, emptyBar } from "./plates";
 export * from "./rack";
 export * from "./weight";

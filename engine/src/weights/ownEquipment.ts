@@ -1,13 +1,16 @@
 import * as v from "valibot";
 import { UNITS, type Unit } from "../profile";
+import { parseWeight, type Parsed } from "./parse";
+import { shownValue } from "./weight";
 
 export const MOST_PAIRS = 10;
 export const MOST_LISTED = 60;
-export const HEAVIEST_PIECE = 250;
+const LIGHTEST_PIECE = 0.25;
+const HEAVIEST_PIECE = 250;
 
 const piece = v.pipe(
   v.number("A weight in ownEquipment must be a number."),
-  v.minValue(0.25, "A weight in ownEquipment must be at least 0.25."),
+  v.minValue(LIGHTEST_PIECE, `A weight in ownEquipment must be at least ${LIGHTEST_PIECE}.`),
   v.maxValue(HEAVIEST_PIECE, `A weight in ownEquipment must be at most ${HEAVIEST_PIECE}.`),
 );
 const listOf = <Item extends v.GenericSchema>(item: Item, most: number) =>
@@ -41,3 +44,12 @@ export const noOwnEquipment = (unit: Unit): OwnEquipment => ({
 
 export const listsAnything = (own: OwnEquipment): boolean =>
   own.bar !== null || own.plates.length + own.dumbbells.length + own.kettlebells.length > 0;
+
+/** Reads the typed weight of a bar, dumbbell or kettlebell, in its unit. */
+export function parsePiece(text: string, unit: Unit): Parsed<number> {
+  const weight = parseWeight(text.trim() || "0", unit);
+  if (!weight.ok) return weight;
+  const value = shownValue(weight.value, unit);
+  if (v.is(piece, value)) return { ok: true, value };
+  return { ok: false, error: `Enter a weight from ${LIGHTEST_PIECE} to ${HEAVIEST_PIECE} ${unit}.` };
+}

@@ -1,6 +1,6 @@
 import type { Unit } from "../profile";
 import type { OwnEquipment, Plates } from "./ownEquipment";
-import { exactValue, weightOf, type Weight } from "./weight";
+import { exactValue, isHeavier, weightOf, type Weight } from "./weight";
 
 const STANDARD_BAR: Record<Unit, number> = { kg: 20, lb: 45 };
 
@@ -68,4 +68,17 @@ export function platesPerSide(weight: Weight, barbell: Barbell): number[] | null
   const quarters = (exactValue(weight.weightKg, barbell.unit) - barbell.bar) * 2;
   const whole = Math.round(quarters);
   return whole >= 0 && Math.abs(quarters - whole) < 1e-4 ? fill(whole / 4, 0) : null;
+}
+
+/** "Each side: 20 + 1.25", or why there is nothing to load. */
+export function describePlates(weight: Weight, barbell: Barbell): string {
+  const plates = platesPerSide(weight, barbell);
+  if (isHeavier(emptyBar(barbell), weight)) return `Under the ${barbell.bar} ${barbell.unit} bar`;
+  if (!plates) return "No plates make this";
+  if (plates.length === 0) return "Empty bar";
+  const kinds = [...new Set(plates)].map((plate) => {
+    const count = plates.filter((other) => other === plate).length;
+    return count > 1 ? `${count}×${plate}` : plate;
+  });
+  return `Each side: ${kinds.join(" + ")} ${barbell.unit}`;
 }

@@ -17,6 +17,15 @@ export const useExercises = create<States>(() => ({}));
 
 export const ownEquipment = definePreference<OwnEquipment>("ownEquipment", noOwnEquipment("kg"));
 
+let lastEdit = Promise.resolve();
+
+/** Each edit waits for the one before, so that quick taps build on each other. */
+export function editOwnEquipment(edit: (own: OwnEquipment) => OwnEquipment): Promise<void> {
+  const save = () => ownEquipment.set(edit(ownEquipment.get()));
+  lastEdit = lastEdit.then(save, save);
+  return lastEdit;
+}
+
 const byId = (states: ExerciseState[]): States =>
   Object.fromEntries(states.map((state) => [state.id, state]));
 

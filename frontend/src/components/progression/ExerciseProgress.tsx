@@ -1,0 +1,41 @@
+import { formatRange } from "@workout/engine/progression";
+import { useState } from "react";
+import { Card, Row, Section, Stack } from "@/components/ui";
+import { useNextAdvice } from "@/hooks/useAdvice";
+import { useExercises } from "@/stores/exercises";
+import { AdviceNote } from "./AdviceNote";
+import { ExerciseHistory } from "./ExerciseHistory";
+import { NextWeight } from "./NextWeight";
+import { NoteSheet } from "./NoteSheet";
+
+/** The trainee's side of an exercise: the next suggestion, the history and their note. */
+export function ExerciseProgress({ exerciseId }: { exerciseId: string }) {
+  const advised = useNextAdvice(exerciseId);
+  const { exercise, standing, unit } = advised.request;
+  const note = useExercises((states) => states[exerciseId]?.note);
+  const [isNoting, setNoting] = useState(false);
+  return (
+    <Stack gap="xl">
+      {standing && (
+        <>
+          <Section title={`Next time · ${formatRange(exercise, advised.request)}`}>
+            <Card>
+              <NextWeight {...advised} />
+              <AdviceNote {...advised} />
+            </Card>
+          </Section>
+          <ExerciseHistory key={exerciseId} exercise={exercise} unit={unit} />
+        </>
+      )}
+      <Card variant="flush">
+        <Row
+          icon="edit-3"
+          title={note ? "Your note" : "Add a note"}
+          subtitle={note || "Seat height, grip, anything to remember"}
+          onPress={() => setNoting(true)}
+        />
+      </Card>
+      {isNoting && <NoteSheet exercise={exercise} onClose={() => setNoting(false)} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,68 @@
+import { useIsFocused, useNavigation, useNavigationState } from "@react-navigation/native";
+import { exerciseById } from "@workout/engine/catalog";
+import { View } from "react-native";
+import { Icon, Stack, Text, Touchable } from "@/components/ui";
+import { useNow } from "@/hooks/useNow";
+import { themedStyles } from "@/hooks/useTheme";
+import { clockTime, secondsUntil } from "@/utils/timeLabels";
+import { useOpenWorkout } from "./useOpenWorkout";
+
+function RestLeft({ endsAt }: { endsAt: number }) {
+  const left = secondsUntil(endsAt, useNow());
+  return left > 0 ? (
+    <Text variant="metric" color="onInk">
+      {clockTime(left)}
+    </Text>
+  ) : null;
+}
+
+/** The way back to an open workout, above the tabs. */
+export function ResumePill() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const workout = useOpenWorkout();
+  const isCovered = !useIsFocused();
+  // Today has its own way back.
+  const isOnToday = useNavigationState(
+    ({ routes }) => !routes.find(({ name }) => name === "Tabs")?.state?.index,
+  );
+  if (!workout || isCovered || isOnToday) return null;
+  const { open, sets, setCount, station } = workout;
+  const place = [
+    `${sets.length} of ${setCount} sets`,
+    ...(station ? [exerciseById(station.item.exerciseId).name] : []),
+  ];
+  return (
+    <View style={styles.ground}>
+      <Touchable
+        label={`Back to your workout, ${place.join(", ")}`}
+        onPress={() => navigation.navigate("Workout")}
+        style={styles.pill}
+      >
+        <Icon name="play" color="onInk" />
+        <Stack grow gap="xxs">
+          <Text variant="row" color="onInk">
+            Back to your workout
+          </Text>
+          <Text variant="hint" color="onInkMuted" numberOfLines={1}>
+            {place.join(" · ")}
+          </Text>
+        </Stack>
+        {open.rest && <RestLeft endsAt={open.rest.endsAt} />}
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space, radius }) => ({
+  ground: { backgroundColor: colors.page, paddingHorizontal: space.md, paddingVertical: space.sm },
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.ink,
+  },
+}));

@@ -1,0 +1,122 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { TextInput, useWindowDimensions, View } from "react-native";
+import { Icon, InlineError, Stack, Text, Touchable } from "@/components/ui";
+import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { haptics } from "@/services/haptics";
+
+/** A bold digit's width, as a share of the font size. */
+const DIGIT_WIDTH = 0.62;
+/** The share of the window's height that the digits may take, so that both fields fit on a small phone. */
+const HEIGHT_SHARE = 0.072;
+const LINE_HEIGHT = 1.1;
+
+interface Props {
+  label: string;
+  /** Opposite the label: the target, or the plates. */
+  aside?: string;
+  text: string;
+  keypad: "decimal" | "numeric";
+  error: string | null;
+  onChangeText: (text: string) => void;
+  less: { label: string; onPress: (() => void) | null };
+  more: { label: string; onPress: (() => void) | null };
+  inputRef?: Ref<TextInput>;
+  children?: ReactNode;
+}
+
+function StepButton({ icon, label, onPress }: Props["less"] & { icon: "minus" | "plus" }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={label}
+      disabled={!onPress}
+      style={styles.step}
+      onPress={() => {
+        haptics.tick();
+        onPress?.();
+      }}
+    >
+      <Icon name={icon} size="large" />
+    </Touchable>
+  );
+}
+
+/** A number readable at arm's length, which can be typed or stepped with one thumb. */
+export function BigStepper({
+  label,
+  aside,
+  text,
+  keypad,
+  error,
+  onChangeText,
+  less,
+  more,
+  inputRef,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const { colors, scheme, type } = useTheme();
+  const { height } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const largest = Math.min(type.entry.fontSize, height * HEIGHT_SHARE);
+  const fontSize = Math.max(
+    type.metric.fontSize,
+    Math.min(largest, width / (DIGIT_WIDTH * (text.length || 1))),
+  );
+  return (
+    <View style={styles.field}>
+      <View style={styles.labels}>
+        <Text variant="chip" color="muted">
+          {label}
+        </Text>
+        {aside ? <Text variant="hint">{aside}</Text> : null}
+      </View>
+      <Stack row>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          aria-invalid={!!error}
+          value={text}
+          onChangeText={onChangeText}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          inputMode={keypad}
+          returnKeyType="done"
+          selectTextOnFocus
+          allowFontScaling={false}
+          placeholder="–"
+          placeholderTextColor={colors.muted}
+          keyboardAppearance={scheme}
+          style={[styles.input, { fontSize, height: largest * LINE_HEIGHT }, !!error && styles.invalid]}
+        />
+        <StepButton icon="minus" {...less} />
+        <StepButton icon="plus" {...more} />
+      </Stack>
+      {error ? <InlineError message={error} /> : children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space, radius, size, type }) => ({
+  field: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.xxs },
+  labels: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: space.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    padding: 0,
+    fontWeight: type.entry.fontWeight,
+    fontVariant: type.entry.fontVariant,
+    letterSpacing: type.title.letterSpacing,
+    color: colors.ink,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  invalid: { color: colors.destructive },
+  step: {
+    width: size.button,
+    height: size.button,
+    alignItems: "center",
+    borderRadius: radius.pill,
+    backgroundColor: colors.fill,
+  },
+}));

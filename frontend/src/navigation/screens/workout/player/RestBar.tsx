@@ -1,0 +1,50 @@
+import { View } from "react-native";
+import { Chip, Stack, Text } from "@/components/ui";
+import { useNow } from "@/hooks/useNow";
+import { themedStyles } from "@/hooks/useTheme";
+import { attempt } from "@/stores/attempt";
+import { lengthenRest, skipRest } from "@/stores/player";
+import { clockTime, secondsUntil } from "@/utils/timeLabels";
+
+const MORE_SEC = 30;
+/** How long the bar goes on saying that the rest is over. */
+const LINGER_MS = 5 * 60_000;
+
+export function RestBar({ endsAt, lengthSec }: { endsAt: number; lengthSec: number }) {
+  const styles = useStyles();
+  const time = useNow();
+  // A rest that has just begun can be newer than the last tick.
+  const left = Math.min(lengthSec, secondsUntil(endsAt, time));
+  if (time - endsAt > LINGER_MS) return null;
+  return (
+    <View style={[styles.bar, left === 0 && styles.over]}>
+      <View style={[styles.remaining, { width: `${(100 * left) / lengthSec}%` }]} />
+      <Stack row style={styles.content}>
+        <Stack row grow>
+          {left > 0 ? (
+            <Text variant="timer" role="timer" aria-label={`Rest, ${left} seconds left`}>
+              {clockTime(left)}
+            </Text>
+          ) : (
+            <Text variant="label" role="alert">
+              Rest is over
+            </Text>
+          )}
+        </Stack>
+        <Chip
+          title={`+${MORE_SEC} s`}
+          label={`Rest ${MORE_SEC} seconds longer`}
+          onPress={() => attempt(() => lengthenRest(MORE_SEC))}
+        />
+        {left > 0 && <Chip title="Skip rest" onPress={() => attempt(skipRest)} />}
+      </Stack>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space, radius }) => ({
+  bar: { borderRadius: radius.button, backgroundColor: colors.fill, overflow: "hidden" },
+  over: { backgroundColor: colors.liveTint },
+  remaining: { position: "absolute", top: 0, bottom: 0, backgroundColor: colors.liveTint },
+  content: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.xs },
+}));

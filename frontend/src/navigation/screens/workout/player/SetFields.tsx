@@ -1,0 +1,100 @@
+import type { Exercise } from "@workout/engine/catalog";
+import type { Unit } from "@workout/engine/profile";
+import { countOf, fieldLabels, MOST_REPS } from "@workout/engine/progression";
+import {
+  barbellFor,
+  describePlates,
+  loadAbove,
+  loadBelow,
+  rackFor,
+  usesBarbell,
+  type Weight,
+} from "@workout/engine/weights";
+import type { ReactNode, Ref } from "react";
+import { View, type TextInput } from "react-native";
+import { Card, Row, Text } from "@/components/ui";
+import { themedStyles } from "@/hooks/useTheme";
+import { ownEquipment } from "@/stores/exercises";
+import { BigStepper } from "./BigStepper";
+import type { Draft, Entry, Field } from "./setEntry";
+
+interface Props {
+  exercise: Exercise;
+  unit: Unit;
+  entry: Entry;
+  onChange: (change: Partial<Draft>) => void;
+  /** An empty field is no mistake until the trainee tries to log it. */
+  flagsEmpty: boolean;
+  repsAside?: string;
+  /** Under the reps. */
+  children?: ReactNode;
+  weightRef?: Ref<TextInput>;
+}
+
+const errorOf = ({ parsed, text }: Field<unknown>, flagsEmpty: boolean) =>
+  !parsed.ok && (flagsEmpty || text.trim() !== "") ? parsed.error : null;
+
+function WeightField({ exercise, unit, entry: { weight }, onChange, flagsEmpty, weightRef }: Props) {
+  const own = ownEquipment.useValue();
+  const rack = rackFor(exercise, unit, own);
+  const current = weight.parsed.ok ? weight.parsed.value : null;
+  const stepTo = (load: Weight | null) => load && (() => onChange({ weight: load }));
+  const plates =
+    current && usesBarbell(exercise) ? describePlates(current, barbellFor(unit, own)) : undefined;
+  return (
+    <BigStepper
+      inputRef={weightRef}
+      label={`${fieldLabels(exercise).weight} (${unit})`}
+      aside={plates}
+      keypad="decimal"
+      text={weight.text}
+      error={errorOf(weight, flagsEmpty)}
+      onChangeText={(text) => onChange({ weight: text })}
+      less={{ label: "Less weight", onPress: stepTo(current && loadBelow(rack, current.weightKg)) }}
+      more={{ label: "More weight", onPress: stepTo(loadAbove(rack, current?.weightKg ?? 0)) }}
+    >
+      {!weight.parsed.ok && <Text variant="hint">{weight.parsed.error}</Text>}
+    </BigStepper>
+  );
+}
+
+/** The weight and the reps of one set. */
+export function SetFields(props: Props) {
+  const styles = useStyles();
+  const { exercise, entry, onChange, flagsEmpty, repsAside, children } = props;
+  const { reps, weight } = entry;
+  const count = reps.parsed.ok ? reps.parsed.value : 0;
+  const step = countOf(exercise, 1);
+  const stepTo = (value: number) =>
+    value >= 0 && value <= countOf(exercise, MOST_REPS) ? () => onChange({ reps: value }) : null;
+  const noun = exercise.timed ? "seconds" : "reps";
+  const isBodyOnly = exercise.loadType === "bodyweight" && weight.text === "0" && !weight.isTyped;
+  const divider = <View style={styles.divider} />;
+  return (
+    <Card variant="flush" style={styles.card}>
+      {!isBodyOnly && <WeightField {...props} />}
+      {!isBodyOnly && divider}
+      <BigStepper
+        label={fieldLabels(exercise).count}
+        aside={repsAside}
+        keypad="numeric"
+        text={reps.text}
+        error={errorOf(reps, flagsEmpty)}
+        onChangeText={(text) => onChange({ reps: text })}
+        less={{ label: `Fewer ${noun}`, onPress: stepTo(count - step) }}
+        more={{ label: `More ${noun}`, onPress: stepTo(count + step) }}
+      >
+        {children}
+      </BigStepper>
+      {isBodyOnly && divider}
+      {isBodyOnly && (
+        <Row icon="plus" title="Add weight" trailing={null} onPress={() => onChange({ weight: "" })} />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, border }) => ({
+  card: { borderRadius: radius.hero },
+  divider: { height: border.hairline, backgroundColor: colors.hairline },
+}));

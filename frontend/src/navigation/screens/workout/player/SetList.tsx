@@ -1,0 +1,72 @@
+import { exerciseById } from "@workout/engine/catalog";
+import type { Unit } from "@workout/engine/profile";
+import { formatSet } from "@workout/engine/progression";
+import type { Station, WorkoutSet } from "@workout/engine/workout";
+import { useState } from "react";
+import { Icon, Row, RowGroup } from "@/components/ui";
+import { attempt } from "@/stores/attempt";
+import { useExercises } from "@/stores/exercises";
+import { changeExtraSets, MOST_SETS } from "@/stores/player";
+import { EditSetSheet } from "./EditSetSheet";
+
+/** An exercise's sets beside last time's. A logged one opens for correction. */
+export function SetList({ station, unit }: { station: Station; unit: Unit }) {
+  const { item, logged, setCount, openSetNo } = station;
+  const exercise = exerciseById(item.exerciseId);
+  const lastSets = useExercises((states) => states[exercise.id]?.track.standing?.last.sets);
+  const [editing, setEditing] = useState<WorkoutSet | null>(null);
+  const hasOpenExtra = setCount > item.sets && !logged.some(({ setNo }) => setNo === setCount);
+
+  function rowFor(setNo: number) {
+    const last = lastSets?.[setNo - 1];
+    const lastTime = last?.status === "done" ? `Last time ${formatSet(exercise, last, unit)}` : undefined;
+    const set = logged.find((candidate) => candidate.setNo === setNo);
+    if (!set) {
+      const icon = (
+        <Icon name={setNo === openSetNo ? "disc" : "circle"} color={setNo === openSetNo ? "ink" : "muted"} />
+      );
+      return <Row key={setNo} leading={icon} title={`Set ${setNo}`} subtitle={lastTime} />;
+    }
+    const lifted = exerciseById(set.exerciseId);
+    const isDone = set.status === "done";
+    const result = isDone ? formatSet(lifted, set, unit) : "Skipped";
+    return (
+      <Row
+        key={setNo}
+        leading={<Icon name={isDone ? "check-circle" : "minus-circle"} color={isDone ? "live" : "muted"} />}
+        title={result}
+        subtitle={lifted === exercise ? lastTime : `${lifted.name}, before the swap`}
+        label={`Edit set ${setNo} of ${lifted.name}: ${result}`}
+        trailing={<Icon name="edit-2" size="small" color="muted" />}
+        onPress={() => setEditing(set)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <RowGroup title={`${item.slot} · ${exercise.name}`}>
+        {Array.from({ length: setCount }, (_, index) => rowFor(index + 1))}
+        {hasOpenExtra ? (
+          <Row
+            icon="minus"
+            title="Remove the extra set"
+            trailing={null}
+            onPress={() => attempt(() => changeExtraSets(item.id, -1))}
+          />
+        ) : (
+          setCount < MOST_SETS && (
+            <Row
+              icon="plus"
+              title="Add a set"
+              label={`Add a set of ${exercise.name}`}
+              trailing={null}
+              onPress={() => attempt(() => changeExtraSets(item.id, 1))}
+            />
+          )
+        )}
+      </RowGroup>
+      {editing && <EditSetSheet set={editing} unit={unit} onClose={() => setEditing(null)} />}
+    </>
+  );
+}

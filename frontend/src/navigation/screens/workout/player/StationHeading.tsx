@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Exercise } from "@workout/engine/catalog";
+import { useState } from "react";
+import { NoteSheet } from "@/components/progression/NoteSheet";
+import { SwapSheet } from "@/components/swap/SwapSheet";
+import { useSwapSheet } from "@/components/swap/useSwapSheet";
+import { Chip, ChipRow, Stack, Text } from "@/components/ui";
+import { useExercises } from "@/stores/exercises";
+
+interface Props {
+  exercise: Exercise;
+  itemId: string;
+  position: string;
+}
+
+export function StationHeading({ exercise, itemId, position }: Props) {
+  const navigation = useNavigation();
+  const swap = useSwapSheet();
+  const note = useExercises((states) => states[exercise.id]?.note);
+  const [isNoting, setNoting] = useState(false);
+  return (
+    <Stack gap="xxs">
+      <Text variant="overline">{position}</Text>
+      <Text variant="timer" role="heading">
+        {exercise.name}
+      </Text>
+      {note ? <Text color="muted">{note}</Text> : null}
+      <ChipRow>
+        <Chip
+          icon="play"
+          title="Video"
+          onPress={() => navigation.navigate("ExerciseDetail", { exerciseId: exercise.id })}
+        />
+        <Chip icon="repeat" title="Swap" onPress={() => swap.open(itemId)} />
+        <Chip icon="edit-3" title="Note" onPress={() => setNoting(true)} />
+      </ChipRow>
+      <SwapSheet itemId={swap.itemId} onClose={swap.close} />
+      {isNoting && <NoteSheet exercise={exercise} onClose={() => setNoting(false)} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Exercise } from "@workout/engine/catalog";
+import type { Unit } from "@workout/engine/profile";
+import { shownValue, type Parsed, type Weight } from "@workout/engine/weights";
+import { parseLoad, parseReps } from "@workout/engine/workout";
+
+/**
+ * A set being entered. A field holds text once it is typed in, and otherwise the value itself, so that
+ * a weight shown rounded in the other unit is logged unrounded.
+ */
+export interface Draft {
+  reps: string | number;
+  weight: string | Weight;
+}
+
+export interface Field<Value> {
+  text: string;
+  parsed: Parsed<Value>;
+}
+
+export interface Entry {
+  reps: Field<number>;
+  weight: Field<Weight> & { isTyped: boolean };
+  /** Null until both fields are valid. */
+  set: (Weight & { reps: number }) | null;
+}
+
+export const draftOf = ({ reps, weightKg, unit }: Weight & { reps: number }): Draft => ({
+  reps,
+  weight: { weightKg, unit },
+});
+
+export function readDraft(draft: Draft, exercise: Exercise, unit: Unit): Entry {
+  const reps = { text: String(draft.reps), parsed: parseReps(String(draft.reps), exercise) };
+  const weight: Field<Weight> =
+    typeof draft.weight === "string"
+      ? { text: draft.weight, parsed: parseLoad(draft.weight, exercise, unit) }
+      : { text: String(shownValue(draft.weight, unit)), parsed: { ok: true, value: draft.weight } };
+  const set = reps.parsed.ok && weight.parsed.ok ? { ...weight.parsed.value, reps: reps.parsed.value } : null;
+  return { reps, weight: { ...weight, isTyped: typeof draft.weight === "string" }, set };
+}

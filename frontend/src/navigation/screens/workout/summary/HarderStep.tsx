@@ -1,0 +1,40 @@
+import { exerciseById } from "@workout/engine/catalog";
+import { pendingProgressions } from "@workout/engine/plan";
+import { ProgressionNotice } from "@/components/plan/CycleNotices";
+import { Notice } from "@/components/plan/Notice";
+import { Button } from "@/components/ui";
+import { attempt } from "@/stores/attempt";
+import { usePlan } from "@/stores/plan";
+import { swapPlanItem } from "@/stores/swaps";
+
+/** A harder step that this workout earned, with the choice to keep the current move. */
+export function HarderStep({ exerciseId }: { exerciseId: string }) {
+  const programme = usePlan((plan) => plan.programme);
+  const { name, nextProgression } = exerciseById(exerciseId);
+  if (!programme || nextProgression === null) return null;
+  const pending = pendingProgressions(programme).find(({ from }) => from === exerciseId);
+  if (pending) return <ProgressionNotice earned={pending} />;
+
+  // Earned in a cycle's last session, the step is in the new cycle already, so keeping is a swap back.
+  const item = programme.cycle.sessions
+    .flatMap(({ items }) => items)
+    .find((candidate) => (candidate.swappedFrom ?? candidate.exerciseId) === nextProgression);
+  if (!item) return null;
+  const harder = exerciseById(nextProgression).name;
+  const kept = item.exerciseId === exerciseId;
+  const swap = { itemId: item.id, exerciseId: kept ? nextProgression : exerciseId, scope: "cycle" } as const;
+  return (
+    <Notice
+      icon="award"
+      title={kept ? `You are keeping ${name}` : `You have earned ${harder}`}
+      message={kept ? `It stays in place of ${harder} for the new cycle.` : `It takes over from ${name} now.`}
+    >
+      <Button
+        compact
+        variant="secondary"
+        title={kept ? "Move up after all" : "Keep current"}
+        onPress={() => attempt(() => swapPlanItem(swap))}
+      />
+    </Notice>
+  );
+}
