@@ -1,8 +1,36 @@
-import { Screen } from "@/components/ui";
+import { useNavigation } from "@react-navigation/native";
+import { Row, RowGroup, Screen, Text } from "@/components/ui";
+import { useProfile } from "@/stores/profile";
+import { AccountSection } from "./AccountSection";
+import { DataSection } from "./DataSection";
 import { PremiumSection } from "./PremiumSection";
+import { StandInsSection } from "./StandInsSection";
+import { TrainingSections } from "./TrainingSections";
 
-export const SettingsScreen = () => (
-  <Screen title="Settings">
-    <PremiumSection />
-  </Screen>
-);
+export function SettingsScreen() {
+  const navigation = useNavigation();
+  const profile = useProfile((state) => state.profile);
+  return (
+    <Screen title="Settings">
+      {profile ? (
+        <TrainingSections profile={profile} />
+      ) : (
+        <RowGroup title="Training">
+          <Row
+            title="Answer a few questions"
+            subtitle="Your plan is built from them."
+            onPress={() => navigation.navigate("Onboarding")}
+          />
+        </RowGroup>
+      )}
+      <PremiumSection />
+      <AccountSection />
+      <DataSection hasData={profile !== null} />
+      <StandInsSection />
+      <Text variant="hint">
+        This app is not medical advice. Ask a doctor before you train with an injury or illness, or while
+        pregnant, and stop if something hurts.
+      </Text>
+    </Screen>
+  );
+}

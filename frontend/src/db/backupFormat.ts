@@ -1,0 +1,68 @@
+import { isExerciseId } from "@workout/engine/catalog";
+import type { Instant } from "@workout/engine/dates";
+import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
+import * as v from "valibot";
+import { STORED_VERSION } from "./migrate";
+import type { TableDump } from "./repositories/allData";
+
+const FORMAT = "personalised-workout-plan-backup";
+/** The format is named at the file's start, so that a cut-off backup can be told from another file. */
+const OPENING_LENGTH = 200;
+
+const headerSchema = v.looseObject({ format: v.literal(FORMAT), version: v.number() });
+const backupSchema = v.object({
+  savedAt: v.pipe(v.string(), v.isoTimestamp()),
+  checksum: v.string(),
+  tables: v.array(
+    v.object({
+      name: v.string(),
+      columns: v.array(v.string()),
+      // The checksum vouches for the cells.
+      rows: v.custom<unknown[][]>(Array.isArray),
+    }),
+  ),
+});
+
+export type BackupFault = "foreign" | "incomplete" | "newer" | "damaged";
+
+export interface Backup {
+  savedAt: string;
+  tables: TableDump[];
+}
+
+const checksumOf = (tablesJson: string) => digestStringAsync(CryptoDigestAlgorithm.SHA256, tablesJson);
+
+export async function writeBackup(tables: TableDump[], time: Instant): Promise<string> {
+  const tablesJson = JSON.stringify(tables);
+  const header = JSON.stringify({
+    format: FORMAT,
+    version: STORED_VERSION,
+    savedAt: new Date(time).toISOString(),
+    checksum: await checksumOf(tablesJson),
+  });
+  return `${header.slice(0, -1)},"tables":${tablesJson}}`;
+}
+
+/** The catalog can grow in an update that leaves the stored format alone. */
+function namesUnknownExercise(tables: TableDump[]): boolean {
+  return tables.some(({ columns, rows }) => {
+    const column = columns.indexOf("exercise_id");
+    return column >= 0 && rows.some((row) => !isExerciseId(String(row[column])));
+  });
+}
+
+export async function readBackup(text: string): Promise<Backup | BackupFault> {
+  let json: unknown;
+  try {
+    json = JSON.parse(text.trim());
+  } catch {
+    return text.slice(0, OPENING_LENGTH).includes(FORMAT) ? "incomplete" : "foreign";
+  }
+  if (!v.is(headerSchema, json)) return "foreign";
+  if (json.version > STORED_VERSION) return "newer";
+  const parsed = v.safeParse(backupSchema, json, { abortEarly: true });
+  if (!parsed.success) return "damaged";
+  const { savedAt, checksum, tables } = parsed.output;
+  if (checksum !== (await checksumOf(JSON.stringify(tables)))) return "damaged";
+  return namesUnknownExercise(tables) ? "newer" : { savedAt, tables };
+}

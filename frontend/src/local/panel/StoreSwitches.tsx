@@ -1,0 +1,51 @@
+import { format } from "date-fns/format";
+import { Row, RowGroup, Section, ToggleRow } from "@/components/ui";
+import { useToday } from "@/stores/today";
+import { useSwitches } from "../switches";
+import { paidUntil } from "../testStore";
+import { Choices } from "./Choices";
+import { flip } from "./flip";
+
+const OUTCOMES = {
+  success: "Succeeds",
+  cancelled: "Is cancelled",
+  failed: "Fails",
+  pending: "Needs approval",
+};
+
+export function StoreSwitches() {
+  const { nextPurchase, subscription } = useSwitches();
+  // The period that is paid for moves with the date.
+  useToday();
+  return (
+    <Section title="Test store">
+      <Choices
+        label="A purchase"
+        titles={OUTCOMES}
+        value={nextPurchase}
+        onChange={(nextPurchase) => flip({ nextPurchase })}
+      />
+      {subscription && (
+        <RowGroup>
+          {subscription.isPaid ? (
+            <ToggleRow
+              title="Subscription renews"
+              subtitle={`Paid until ${format(paidUntil(subscription), "d MMM yyyy")}`}
+              value={subscription.endsAt === null}
+              onChange={(renews) =>
+                flip({ subscription: { ...subscription, endsAt: renews ? null : paidUntil(subscription) } })
+              }
+            />
+          ) : (
+            <Row
+              title="Approve the purchase"
+              trailing={null}
+              onPress={() => flip({ subscription: { ...subscription, isPaid: true } })}
+            />
+          )}
+          <Row title="Remove the subscription" destructive onPress={() => flip({ subscription: null })} />
+        </RowGroup>
+      )}
+    </Section>
+  );
+}
