@@ -15,11 +15,12 @@ const TRENDS = {
 interface Props {
   item: PlanItem;
   date: LocalDate;
+  isFocus?: boolean;
   /** Absent once the session is closed, when there is no weight to suggest either. */
   onSwap?: (itemId: string) => void;
 }
 
-export function PlanItemRow({ item, date, onSwap }: Props) {
+export function PlanItemRow({ item, date, isFocus, onSwap }: Props) {
   const navigation = useNavigation();
   const { advice, request } = useAdvice(item, date);
   const { exercise, unit } = request;
@@ -27,11 +28,12 @@ export function PlanItemRow({ item, date, onSwap }: Props) {
   const load = onSwap && advice.weight && formatLoad(exercise, advice.weight, unit);
   const trend =
     load && (advice.action === "increase" || advice.action === "decrease") ? TRENDS[advice.action] : null;
+  const focus = isFocus ? "This week’s focus" : null;
   const origin = item.swappedFrom && `In place of ${exerciseById(item.swappedFrom).name}`;
   return (
     <ExerciseRow
       exercise={exercise}
-      label={[exercise.name, target, load, trend?.words, origin].filter(Boolean).join(", ")}
+      label={[exercise.name, target, load, trend?.words, focus, origin].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("ExerciseDetail", { exerciseId: exercise.id })}
       action={
         onSwap && (
@@ -53,6 +55,11 @@ export function PlanItemRow({ item, date, onSwap }: Props) {
           </Stack>
         ) : null}
       </Stack>
+      {focus && (
+        <Text variant="caption" color="ink">
+          {focus}
+        </Text>
+      )}
       {origin ? <Text variant="caption">{origin}</Text> : null}
     </ExerciseRow>
   );

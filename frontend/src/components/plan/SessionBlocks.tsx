@@ -1,6 +1,6 @@
 import { exerciseById } from "@workout/engine/catalog";
 import type { LocalDate } from "@workout/engine/dates";
-import type { PlanItem, PlanSession } from "@workout/engine/plan";
+import { isFocusItem, isOpen, type PlanItem, type PlanSession, type Programme } from "@workout/engine/plan";
 import { memo } from "react";
 import { View } from "react-native";
 import { SwapSheet } from "@/components/swap/SwapSheet";
@@ -16,15 +16,22 @@ import { pairsOf } from "./sessionFacts";
 const leadOf = ({ exerciseId }: PlanItem) => MUSCLE_LABELS[exerciseById(exerciseId).muscles[0]];
 
 /** A session's paired blocks and cardio, with the swap sheet for its rows. */
-export function SessionBlocks({ session }: { session: PlanSession }) {
+export function SessionBlocks({ programme, session }: { programme: Programme; session: PlanSession }) {
   const swap = useSwapSheet();
   // A missed session is lifted today at the earliest.
   const date = useToday(({ today }) => (session.date > today ? session.date : today));
-  const canSwap = session.status === "planned" || session.status === "in_progress";
+
   return (
     <Stack gap="gutter">
       {pairsOf(session).map(([a, b]) => (
-        <Block key={a.blockNo} a={a} b={b} date={date} onSwap={canSwap ? swap.open : undefined} />
+        <Block
+          key={a.blockNo}
+          a={a}
+          b={b}
+          isFocus={isFocusItem(a, session, programme)}
+          date={date}
+          onSwap={isOpen(session) ? swap.open : undefined}
+        />
       ))}
       <SessionExtras session={session} />
       <SwapSheet itemId={swap.itemId} onClose={swap.close} />
@@ -35,17 +42,19 @@ export function SessionBlocks({ session }: { session: PlanSession }) {
 interface BlockProps {
   a: PlanItem;
   b: PlanItem;
+  /** Slot A is the week's added move for a focus area. */
+  isFocus: boolean;
   date: LocalDate;
   onSwap?: (itemId: string) => void;
 }
 
-const Block = memo(function Block({ a, b, date, onSwap }: BlockProps) {
+const Block = memo(function Block({ a, b, isFocus, date, onSwap }: BlockProps) {
   const styles = useStyles();
   return (
     <Stack role="group" aria-label={`Block ${a.blockNo}`}>
       <Text variant="overline" role="heading">{`Block ${a.blockNo} · ${leadOf(a)} + ${leadOf(b)}`}</Text>
       <Card variant="flush">
-        <PlanItemRow item={a} date={date} onSwap={onSwap} />
+        <PlanItemRow item={a} isFocus={isFocus} date={date} onSwap={onSwap} />
         <View style={styles.link}>
           <View style={styles.rule} />
           <Text variant="caption">{`Alternate · rest ${a.restSec} s, then ${b.restSec} s`}</Text>

@@ -7,7 +7,7 @@ import { longDate } from "@/utils/dateLabels";
 import { DayCircle, DayRow, type DayTone } from "./DayCircle";
 import { SESSION_STATE_LABELS, sessionStateOn } from "./sessionFacts";
 import { useOpenSession } from "./useOpenSession";
-import { dayOfMonth, sessionOn, shortWeekday, weekRows } from "./weekRows";
+import { dayOfMonth, isWithin, sessionOn, shortWeekday, weekRows } from "./weekRows";
 
 function toneOf(session: PlanSession | undefined, next: PlanSession): DayTone {
   if (!session) return "bare";
@@ -27,15 +27,18 @@ export function WeekGrid({ programme, dates }: { programme: Programme; dates: re
           {days.map((date) => {
             const session = sessionOn(programme.cycle.sessions, date);
             const kind = session && SESSION_KIND_LABELS[session.kind];
+            const isAway = isWithin(programme.memory.away, date);
             const what = session
               ? `${kind}, ${SESSION_STATE_LABELS[sessionStateOn(session, today)]}`
-              : "Rest";
+              : isAway
+                ? "Away"
+                : "Rest";
             return (
               <DayCircle
                 key={date}
                 above={shortWeekday(weekdayOf(date))}
                 text={dayOfMonth(date)}
-                below={kind?.split(" ")[0]}
+                below={kind?.split(" ")[0] ?? (isAway ? "Away" : undefined)}
                 label={`${longDate(date)}, ${what}`}
                 tone={toneOf(session, next)}
                 isToday={date === today}

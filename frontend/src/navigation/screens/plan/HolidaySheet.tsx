@@ -1,33 +1,48 @@
 import { plusDays, type LocalDate } from "@workout/engine/dates";
-import { goAway, type Programme } from "@workout/engine/plan";
+import { cancelAway, goAway, type Programme } from "@workout/engine/plan";
 import { useState } from "react";
+import type { DateRange } from "@/components/plan/weekRows";
 import { Button, Sheet, Text } from "@/components/ui";
 import { counted } from "@/constants/labels";
 import { attempt } from "@/stores/attempt";
-import { changePlan } from "@/stores/plan";
-import { showToast } from "@/stores/toast";
+import { changePlan, type PlanTransition } from "@/stores/plan";
 import { useToday } from "@/stores/today";
 import { dayAndMonth, longDate } from "@/utils/dateLabels";
-import { MonthPicker, type DateRange } from "./MonthPicker";
+import { MonthPicker } from "./MonthPicker";
 import { movedSessions } from "./movedSessions";
 
 const DAYS_OFFERED = 180;
 
-export function HolidaySheet({ programme, onClose }: { programme: Programme; onClose: () => void }) {
+/** "11 Jan – 24 Jan", or the one day. */
+export const rangeLabel = ({ from, until }: DateRange): string =>
+  from === until ? dayAndMonth(from) : `${dayAndMonth(from)} – ${dayAndMonth(until)}`;
+
+function consequence(before: Programme, after: Programme, { until }: DateRange): string {
+  const moved = movedSessions(before, after).length;
+  const back = after.cycle.sessions.find(({ status, date }) => status === "planned" && date > until);
+  const change = moved > 0 ? `${counted(moved, "session")} will move.` : "No session has to move.";
+  return back ? `${change} You are back on ${longDate(back.date)}.` : change;
+}
+
+interface Props {
+  programme: Programme;
+  /** Time away that is not over yet. */
+  booked: DateRange | null;
+  onClose: () => void;
+}
+
+export function HolidaySheet({ programme, booked, onClose }: Props) {
   const today = useToday((state) => state.today);
   const [choice, setChoice] = useState<DateRange | null>(null);
   // Midnight can pass while the sheet is open.
   const away = choice && choice.from >= today ? choice : null;
-  const moved = away ? movedSessions(programme, goAway(programme, away, { today })) : [];
-  const [back] = moved;
 
   const pick = (date: LocalDate) =>
     setChoice({ from: away && away.from === away.until && date > away.from ? away.from : date, until: date });
 
-  async function pause(range: DateRange) {
+  function save(change: PlanTransition) {
     onClose();
-    const saved = await attempt(() => changePlan((plan, context) => goAway(plan, range, context)));
-    if (saved && back) showToast(`Your plan carries on from ${longDate(back.date)}.`);
+    void attempt(() => changePlan(change));
   }
 
   return (
@@ -39,28 +54,26 @@ export function HolidaySheet({ programme, onClose }: { programme: Programme; onC
       footer={
         <>
           <Text variant="hint" centered aria-live="polite">
-            {!away
-              ? "No session is lost: the plan waits for you."
-              : back
-                ? `${counted(moved.length, "session")} will move. You are back on ${longDate(back.date)}.`
-                : "No session of this cycle falls on those days."}
+            {away
+              ? consequence(programme, goAway(programme, away, { today }), away)
+              : "No session is lost: the plan waits for you."}
           </Text>
-          <Button
-            title={
-              away
-                ? `Pause ${[...new Set([away.from, away.until])].map(dayAndMonth).join(" – ")}`
-                : "Choose your days"
-            }
-            disabled={!back}
-            onPress={() => away && void pause(away)}
-          />
+          {booked && !away ? (
+            <Button title="Cancel time away" variant="secondary" onPress={() => save(cancelAway)} />
+          ) : (
+            <Button
+              title={away ? `Pause ${rangeLabel(away)}` : "Choose your days"}
+              disabled={!away}
+              onPress={() => away && save((plan, context) => goAway(plan, away, context))}
+            />
+          )}
         </>
       }
     >
       <MonthPicker
-        opensOn={today}
+        opensOn={booked && booked.from > today ? booked.from : today}
         allowed={{ from: today, until: plusDays(today, DAYS_OFFERED) }}
-        picked={away}
+        picked={away ?? booked}
         sessions={programme.cycle.sessions}
         onPick={pick}
       />

@@ -7,16 +7,19 @@ import { startOfMonth } from "date-fns/startOfMonth";
 import { useState } from "react";
 import { View } from "react-native";
 import { DayCircle, DayRow, type DayTone } from "@/components/plan/DayCircle";
-import { dayOfMonth, MONDAY_FIRST, sessionOn, shortWeekday, weekRows } from "@/components/plan/weekRows";
+import {
+  dayOfMonth,
+  isWithin,
+  MONDAY_FIRST,
+  sessionOn,
+  shortWeekday,
+  weekRows,
+  type DateRange,
+} from "@/components/plan/weekRows";
 import { IconButton, Stack, Text } from "@/components/ui";
 import { haptics } from "@/services/haptics";
 import { useToday } from "@/stores/today";
 import { longDate, monthAndYear } from "@/utils/dateLabels";
-
-export interface DateRange {
-  from: LocalDate;
-  until: LocalDate;
-}
 
 interface Props {
   /** The month that it opens on. */
@@ -28,9 +31,6 @@ interface Props {
   onPick: (date: LocalDate) => void;
 }
 
-const holds = (range: DateRange | null, date: LocalDate) =>
-  !!range && range.from <= date && date <= range.until;
-
 /** A calendar that shows the training days, which the system's date picker cannot. */
 export function MonthPicker({ opensOn, allowed, picked, sessions, onPick }: Props) {
   const today = useToday((state) => state.today);
@@ -40,7 +40,7 @@ export function MonthPicker({ opensOn, allowed, picked, sessions, onPick }: Prop
 
   function toneOf(date: LocalDate): DayTone {
     if (date === picked?.from || date === picked?.until) return "solid";
-    if (holds(picked, date)) return "between";
+    if (isWithin(picked, date)) return "between";
     const status = sessionOn(sessions, date)?.status;
     return status === "done" ? "done" : status && status !== "skipped" ? "training" : "bare";
   }
@@ -85,8 +85,8 @@ export function MonthPicker({ opensOn, allowed, picked, sessions, onPick }: Prop
                 label={longDate(date)}
                 tone={toneOf(date)}
                 isToday={date === today}
-                selected={holds(picked, date)}
-                disabled={!holds(allowed, date)}
+                selected={isWithin(picked, date)}
+                disabled={!isWithin(allowed, date)}
                 onPress={() => {
                   haptics.tick();
                   onPick(date);

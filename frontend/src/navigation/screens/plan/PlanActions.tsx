@@ -6,13 +6,15 @@ import { Dialog, Row, RowGroup } from "@/components/ui";
 import { attempt } from "@/stores/attempt";
 import { changePlan } from "@/stores/plan";
 import { showToast } from "@/stores/toast";
-import { HolidaySheet } from "./HolidaySheet";
+import { useToday } from "@/stores/today";
+import { HolidaySheet, rangeLabel } from "./HolidaySheet";
 
 export function PlanActions({ programme }: { programme: Programme }) {
   const navigation = useNavigation();
   const [asking, setAsking] = useState<"holiday" | "regenerate" | null>(null);
   const close = () => setAsking(null);
-  const { weekdays, excluded } = programme.memory;
+  const { weekdays, excluded, away } = programme.memory;
+  const booked = useToday(({ today }) => (away && away.until >= today ? away : null));
 
   async function regeneratePlan() {
     close();
@@ -33,7 +35,7 @@ export function PlanActions({ programme }: { programme: Programme }) {
         <Row
           icon="briefcase"
           title="Going away"
-          subtitle="Pause the plan for a holiday"
+          subtitle={booked ? `Paused ${rangeLabel(booked)}` : "Pause the plan for a holiday"}
           onPress={() => setAsking("holiday")}
         />
         <Row
@@ -49,11 +51,11 @@ export function PlanActions({ programme }: { programme: Programme }) {
           onPress={() => setAsking("regenerate")}
         />
       </RowGroup>
-      {asking === "holiday" && <HolidaySheet programme={programme} onClose={close} />}
+      {asking === "holiday" && <HolidaySheet programme={programme} booked={booked} onClose={close} />}
       <Dialog
         visible={asking === "regenerate"}
         title="Regenerate your plan?"
-        message="Planned sessions get other exercises, and lose their one-session swaps. Your phase, dates, cycle swaps and everything you have logged stay."
+        message="Planned sessions get other exercises. Your phase, your dates, your whole-cycle swaps and everything you have logged stay."
         confirmTitle="Regenerate"
         onConfirm={() => void regeneratePlan()}
         onCancel={close}

@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { isDeloadWeek, type PlanSession, type Programme } from "@workout/engine/plan";
 import { useState } from "react";
 import { DeloadNotice } from "@/components/plan/CycleNotices";
+import { LoggedWorkoutLink } from "@/components/plan/LoggedWorkoutLink";
 import { SessionBadge } from "@/components/plan/SessionBadge";
 import { SessionBlocks } from "@/components/plan/SessionBlocks";
 import { placeInCycle, sessionStateOn } from "@/components/plan/sessionFacts";
@@ -67,9 +68,13 @@ function Preview({ programme, session }: { programme: Programme; session: PlanSe
         <Text variant="title">{SESSION_KIND_LABELS[session.kind]}</Text>
         <Text color="muted">{placeInCycle(programme.cycle, session.weekNo)}</Text>
       </Stack>
-      <SessionMetrics programme={programme} session={session} />
+      {session.status === "done" ? (
+        <LoggedWorkoutLink date={session.date} />
+      ) : (
+        <SessionMetrics programme={programme} session={session} />
+      )}
       {canChange && isDeloadWeek(session.weekNo) && <DeloadNotice />}
-      {isLocked ? <PremiumLock feature="plan" /> : <SessionBlocks session={session} />}
+      {isLocked ? <PremiumLock feature="plan" /> : <SessionBlocks programme={programme} session={session} />}
       {canChange && asking === "move" && (
         <MoveSheet programme={programme} session={session} onClose={close} />
       )}

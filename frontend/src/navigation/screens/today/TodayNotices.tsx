@@ -1,5 +1,6 @@
+import { exerciseById } from "@workout/engine/catalog";
 import { daysBetween, type LocalDate } from "@workout/engine/dates";
-import { isDeloadWeek, type Programme, type TodayView } from "@workout/engine/plan";
+import { arrivedProgressions, isDeloadWeek, type Programme, type TodayView } from "@workout/engine/plan";
 import { DeloadNotice } from "@/components/plan/CycleNotices";
 import { Notice } from "@/components/plan/Notice";
 import { repsOfPhase } from "@/components/plan/sessionFacts";
@@ -15,7 +16,8 @@ interface Props {
 }
 
 /** What is different about the next session. */
-export function TodayNotices({ programme: { cycle, memory }, view: { state, session }, today }: Props) {
+export function TodayNotices({ programme, view: { state, session }, today }: Props) {
+  const { cycle, memory } = programme;
   const isNewCycle =
     cycle.index > 1 &&
     session.status === "planned" &&
@@ -34,7 +36,12 @@ export function TodayNotices({ programme: { cycle, memory }, view: { state, sess
         <Notice
           icon="flag"
           title={`New cycle: ${PHASE_LABELS[cycle.phase]}`}
-          message={`${cycle.weeks} weeks at ${repsOfPhase(cycle.phase)}. Your weights are converted to the new range.`}
+          message={[
+            `${cycle.weeks} weeks at ${repsOfPhase(cycle.phase)}. Your weights are converted to the new range.`,
+            ...arrivedProgressions(programme).map(
+              ({ from, to }) => `${exerciseById(to).name} takes over from ${exerciseById(from).name}.`,
+            ),
+          ].join(" ")}
         />
       )}
       {isDeloadWeek(session.weekNo) && <DeloadNotice />}

@@ -8,13 +8,14 @@ import {
 } from "@workout/engine/plan";
 import { useState } from "react";
 import { ProgressionNotice } from "@/components/plan/CycleNotices";
+import { LoggedWorkoutLink } from "@/components/plan/LoggedWorkoutLink";
 import { NoPlan } from "@/components/plan/NoPlan";
 import { SessionBlocks } from "@/components/plan/SessionBlocks";
 import { SessionCard } from "@/components/plan/SessionCard";
 import { placeInCycle } from "@/components/plan/sessionFacts";
 import { SessionMetrics } from "@/components/plan/SessionMetrics";
 import { SkipDialog } from "@/components/plan/SkipDialog";
-import { StartButton } from "@/components/plan/StartButton";
+import { isWithin } from "@/components/plan/weekRows";
 import { WeekGrid } from "@/components/plan/WeekGrid";
 import { PremiumLock } from "@/components/premium/PremiumLock";
 import { Button, Screen, Section, Stack, Text } from "@/components/ui";
@@ -23,6 +24,7 @@ import { useGate } from "@/hooks/useGate";
 import { usePlan } from "@/stores/plan";
 import { useToday } from "@/stores/today";
 import { longDate, relativeDay } from "@/utils/dateLabels";
+import { StartButton } from "./StartButton";
 import { TodayNotices } from "./TodayNotices";
 
 export function TodayScreen() {
@@ -30,12 +32,18 @@ export function TodayScreen() {
   return programme ? <Today programme={programme} /> : <NoPlan title="Today" />;
 }
 
-function wording({ cycle }: Programme, { state, session }: TodayView, today: LocalDate, isLocked: boolean) {
+function wording(
+  { cycle, memory }: Programme,
+  { state, session }: TodayView,
+  today: LocalDate,
+  isLocked: boolean,
+) {
   const kind = SESSION_KIND_LABELS[session.kind];
   const place = placeInCycle(cycle, session.weekNo);
   const next = `Next session ${relativeDay(session.date, today)}, ${longDate(session.date)}.`;
   if (state === "done") return { headline: "Done for today.", detail: next };
-  if (state === "rest") return { headline: "Rest day.", detail: next };
+  if (state === "rest")
+    return { headline: isWithin(memory.away, today) ? "Enjoy the break." : "Rest day.", detail: next };
   if (isLocked) return { headline: `Week ${session.weekNo} is ready.`, detail: place };
   if (state === "missed") {
     return {
@@ -72,6 +80,7 @@ function Today({ programme }: { programme: Programme }) {
         <Text color="muted">{detail}</Text>
       </Stack>
       {isDayOff && <WeekGrid programme={programme} dates={[today]} />}
+      {state === "done" && <LoggedWorkoutLink date={today} />}
       {!isDayOff && !isLocked && <SessionMetrics programme={programme} session={session} />}
       {!isLocked && <TodayNotices programme={programme} view={view} today={today} />}
       {isDayOff || isLocked ? (
@@ -79,7 +88,7 @@ function Today({ programme }: { programme: Programme }) {
           <SessionCard programme={programme} session={session} />
         </Section>
       ) : (
-        <SessionBlocks session={session} />
+        <SessionBlocks programme={programme} session={session} />
       )}
       {isLocked && (
         <PremiumLock

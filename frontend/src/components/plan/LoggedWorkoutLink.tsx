@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import type { LocalDate } from "@workout/engine/dates";
+import { WEEKS_PER_CYCLE } from "@workout/engine/plan";
+import { formatVolume } from "@workout/engine/weights";
+import { Row, RowGroup } from "@/components/ui";
+import { SESSION_KIND_LABELS } from "@/constants/labels";
+import { useLoaded } from "@/hooks/useLoaded";
+import { useProfile } from "@/stores/profile";
+import { loadWorkouts } from "@/stores/progress";
+
+/** A cycle never holds more than one workout for each of its days. */
+const loadCycleOfWorkouts = () => loadWorkouts(WEEKS_PER_CYCLE * 7);
+
+/** The way from a day of the plan to what was logged on it. */
+export function LoggedWorkoutLink({ date }: { date: LocalDate }) {
+  const navigation = useNavigation();
+  const unit = useProfile((state) => state.profile?.unit ?? "kg");
+  const workout = useLoaded(loadCycleOfWorkouts).value?.find((logged) => logged.date === date);
+  if (!workout) return null;
+  return (
+    <RowGroup>
+      <Row
+        icon="check-circle"
+        title="See what you lifted"
+        subtitle={`${SESSION_KIND_LABELS[workout.kind]} · ${formatVolume(workout.volumeKg, unit)}`}
+        onPress={() => navigation.navigate("PastWorkout", { workoutId: workout.id })}
+      />
+    </RowGroup>
+  );
+}
