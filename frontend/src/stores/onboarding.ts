@@ -1,6 +1,8 @@
 import type { Profile, Unit } from "@workout/engine/profile";
 import { getLocales } from "expo-localization";
+import { setHealthSync } from "./health";
 import { definePreference } from "./preferences";
+import { completeOnboarding } from "./profileEdits";
 
 export type Answers = Profile & { healthSync: boolean };
 
@@ -20,3 +22,9 @@ export const onboardingDraft = definePreference<OnboardingDraft>("onboardingDraf
   step: 0,
   answers: { daysPerWeek: 3, sessionMinutes: 45, focusAreas: [], unit: unitOfLocale() },
 });
+
+/** The plan is stored before the system asks about health, so that leaving its prompt loses nothing. */
+export async function finishOnboarding(answers: Answers): Promise<void> {
+  await completeOnboarding(answers);
+  if (answers.healthSync) await setHealthSync(true);
+}

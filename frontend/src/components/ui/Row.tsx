@@ -50,22 +50,18 @@ interface RowProps extends ContentProps {
 
 export function Row({ onPress, disabled, label, ...content }: RowProps) {
   const styles = useStyles();
+  const { title, subtitle, value, destructive } = content;
+  const spoken = label ?? [title, subtitle, value].filter(Boolean).join(", ");
   if (!onPress) {
     return (
-      <View style={styles.row}>
+      <View role="group" aria-label={spoken} style={styles.row}>
         <RowContent {...content} />
       </View>
     );
   }
-  const { title, subtitle, value, destructive } = content;
   const { trailing = !destructive && <Icon name="chevron-right" size="small" color="muted" /> } = content;
   return (
-    <Touchable
-      label={label ?? [title, subtitle, value].filter(Boolean).join(", ")}
-      onPress={onPress}
-      disabled={disabled}
-      style={styles.row}
-    >
+    <Touchable label={spoken} onPress={onPress} disabled={disabled} style={styles.row}>
       <RowContent {...content} trailing={trailing} />
     </Touchable>
   );

@@ -4,9 +4,8 @@ import { useCallback, useEffect, useMemo, useState } from "react";
 import * as v from "valibot";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { attempt } from "@/stores/attempt";
-import { onboardingDraft, type Answers } from "@/stores/onboarding";
+import { finishOnboarding, onboardingDraft, type Answers } from "@/stores/onboarding";
 import { useProfile } from "@/stores/profile";
-import { completeOnboarding } from "@/stores/profileEdits";
 import type { Field } from "./questions";
 import { QuestionStep } from "./QuestionStep";
 import { RevealStep } from "./RevealStep";
@@ -64,7 +63,7 @@ export function OnboardingScreen() {
   if (step === 0 || !profile.success) {
     return <WelcomeStep onStart={() => setDraft({ answers, step: 1 })} onLookAround={leave} />;
   }
-  const finish = () => completeOnboarding({ ...profile.output, healthSync: answers.healthSync === true });
+  const finish = () => finishOnboarding({ ...profile.output, healthSync: answers.healthSync === true });
   return (
     <RevealStep
       profile={profile.output}

@@ -4,21 +4,12 @@ import { estimatedMinutes, explainPlan, REP_RANGES, startProgramme } from "@work
 import type { Profile } from "@workout/engine/profile";
 import { format } from "date-fns/format";
 import { useMemo, useState } from "react";
-import {
-  Badge,
-  Button,
-  Card,
-  Metric,
-  ProgressBar,
-  Row,
-  RowGroup,
-  Screen,
-  Stack,
-  Text,
-} from "@/components/ui";
+import { PremiumBadge } from "@/components/premium/PremiumLock";
+import { Button, Card, Metric, ProgressBar, Row, RowGroup, Screen, Stack, Text } from "@/components/ui";
 import { PHASE_LABELS, SESSION_KIND_LABELS } from "@/constants/labels";
 import { planContext } from "@/stores/plan";
 import { usePremium } from "@/stores/premium";
+import { AnswerNote } from "./AnswerControl";
 import { QuestionSheet } from "./QuestionSheet";
 import { answerLabel, QUESTIONS } from "./questions";
 
@@ -93,6 +84,7 @@ export function RevealStep({ profile, onAnswer, onDone, onBack }: Props) {
           onPress={() => setEditing("unit")}
         />
       </RowGroup>
+      <AnswerNote field="focusAreas" answers={profile} />
       <QuestionSheet field={editing} profile={profile} onSave={onAnswer} onClose={() => setEditing(null)} />
     </Screen>
   );

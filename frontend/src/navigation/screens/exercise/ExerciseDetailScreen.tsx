@@ -3,6 +3,7 @@ import { exerciseById, type Exercise } from "@workout/engine/catalog";
 import type { FilmLine } from "@workout/engine/film";
 import { memo, useRef } from "react";
 import type { ScrollView } from "react-native";
+import { ExerciseProgress } from "@/components/progression/ExerciseProgress";
 import { Screen, Text } from "@/components/ui";
 import { Anatomy } from "./Anatomy";
 import { Chain } from "./Chain";
@@ -46,6 +47,7 @@ export function ExerciseDetailScreen({ route }: StaticScreenProps<{ exerciseId: 
 const Facts = memo(function Facts({ exercise }: { exercise: Exercise }) {
   return (
     <>
+      <ExerciseProgress exerciseId={exercise.id} />
       <Anatomy exercise={exercise} />
       <Chain exercise={exercise} />
       <Exclusion exercise={exercise} />
