@@ -11,6 +11,7 @@ import { jsonAnswer, useSchemas } from "./http/schemas";
 import { addStandIn } from "./local/stand-in";
 import { accountRoutes } from "./routes/accounts";
 import { entitlementRoutes } from "./routes/entitlement";
+import { videoRoutes } from "./routes/videos";
 import { webAppRoutes } from "./routes/web-app";
 import { createServices } from "./services";
 
@@ -94,6 +95,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   );
   app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());
   useAccounts(app, options);
+  app.register(videoRoutes, { folder: options.config.filmsDir });
   if (options.config.webDir) app.register(webAppRoutes, { folder: options.config.webDir });
   return app;
 }

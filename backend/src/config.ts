@@ -2,6 +2,7 @@ import { createPrivateKey, X509Certificate } from "node:crypto";
 import { existsSync, readFileSync } from "node:fs";
 import { isIPv4, isIPv6 } from "node:net";
 import { join, resolve } from "node:path";
+import { BUILT_FILMS } from "@workout/video";
 import * as v from "valibot";
 
 const list = <Item extends v.GenericSchema<string, unknown>>(item: Item) =>
@@ -66,6 +67,7 @@ const settingsSchema = v.object({
       v.check((folder) => existsSync(join(folder, "index.html")), "must be a folder that holds index.html"),
     ),
   ),
+  FILMS_DIR: v.optional(v.string(), BUILT_FILMS),
   LOG_LEVEL: v.optional(choice(["silent", "error", "warn", "info", "debug"]), "info"),
   CORS_ORIGINS: v.optional(
     list(
@@ -126,6 +128,7 @@ export function readConfig(environment: Record<string, string | undefined>) {
     dataDir: resolve(settings.DATA_DIR),
     databaseUrl: settings.DATABASE_URL,
     webDir: settings.WEB_DIR,
+    filmsDir: resolve(settings.FILMS_DIR),
     logLevel: settings.LOG_LEVEL,
     corsOrigins: settings.CORS_ORIGINS ?? [],
     trustedProxies: settings.TRUST_PROXY,

@@ -18,8 +18,8 @@ const stage = new Stage(true);
 const paper = document.createElement("canvas");
 const pen = paper.getContext("2d", { willReadFrequently: true })!;
 
-globalThis.develop = ({ film, muscles, build, width, height, cells, labels }) => {
-  const correct = new Take(film);
+globalThis.develop = ({ film, muscles, build, width, height, framedAt, cells, labels }) => {
+  const correct = new Take(film, undefined, framedAt);
   const faults = new Set(cells.flatMap(({ fault }) => fault ?? []));
   const mistakes = new Map([...faults].map((fault) => [fault, new Take(film, fault)]));
   const shots = cells.map(({ fault, mistaken, ...cell }): Shot => {

@@ -24,6 +24,8 @@ export interface Picture {
   build: Build;
   width: number;
   height: number;
+  /** Frames the camera by these moments alone, and not by the whole motion. */
+  framedAt?: number[];
   cells: Cell[];
   labels: Label[];
 }

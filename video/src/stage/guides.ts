@@ -87,7 +87,7 @@ const BODY_GUIDES: Record<Exclude<Guide, "path">, (bones: Skeleton) => Mark[]> =
       dot(knee),
     ];
   }),
-  heels: bothSides((bones, side) => [ring(on(bones, `foot${side}`, -0.055, -0.03), 0.085)]),
+  heels: bothSides((bones, side) => [ring(on(bones, `foot${side}`, -0.055, -0.03), 0.07)]),
 };
 
 /** A path that strays less than this from the vertical is judged against a plumb line. */

@@ -28,7 +28,9 @@ export interface Shot {
   guide?: Guide;
 }
 
-export const subjectOf = (takes: readonly Take[]) => takes.flatMap(({ subject }) => subject);
+/** A comparison has half the room, so it gives all of that to the athlete. */
+export const subjectOf = (framed: Shot["framed"]) =>
+  framed.length > 1 ? framed.flatMap(({ athlete }) => athlete) : framed[0].subject;
 
 function cameraOf({ take, framed, progress, view, box }: Shot): PerspectiveCamera {
   const camera = cameraFor(subjectOf(framed), view, box);

@@ -1,12 +1,13 @@
 /** A film's motion, correct or with one mistake, and what the camera needs to know about all of it. */
 import { Box3, Sphere, type Vector3 } from "three";
 import { frameAt } from "../motion/frame";
-import type { Film, Frame, Shape } from "../motion/types";
+import type { Film, Frame } from "../motion/types";
 import { toWorld, vec, type Triple } from "../rig/math";
 import { SIDES, type Bone, type Skeleton } from "../rig/skeleton";
-import { boxOf } from "./bounds";
+import { boxOf, cornersOf } from "./bounds";
 
 const STEPS = 12;
+const WHOLE_MOTION = Array.from({ length: STEPS + 1 }, (_, step) => step / STEPS);
 /** The camera makes room for equipment up to this far from the athlete, who would otherwise be small. */
 const EQUIPMENT_MARGIN = 0.24;
 
@@ -32,18 +33,12 @@ const ENVELOPE: readonly Ball[] = [
 const envelopeOf = (bones: Skeleton) =>
   ENVELOPE.map(([bone, centre, radius]) => new Sphere(toWorld(bones[bone], vec(...centre)), radius));
 
-function cornersOf(shape: Shape): Vector3[] {
-  const box = boxOf(shape);
-  const half = (bit: number) => (bit ? 0.5 : -0.5);
-  return Array.from({ length: 8 }, (_, bits) =>
-    toWorld(box, vec(half(bits & 1), half(bits & 2), half(bits & 4)).multiply(box.size)),
-  );
-}
-
 export class Take {
-  /** Evenly spaced from the start to the end. */
+  /** One for each of the moments that it is framed by. */
   readonly samples: Frame[];
-  /** What must stay in view, as seen by a camera that travels along. */
+  /** The room that the athlete takes up, as seen by a camera that travels along. */
+  readonly athlete: Sphere[];
+  /** What a shot of this take alone keeps in view: the athlete, and the equipment near them. */
   readonly subject: Sphere[];
   /** The middle of the athlete's ground. */
   readonly centre: Vector3;
@@ -52,20 +47,23 @@ export class Take {
   constructor(
     readonly film: Film,
     readonly fault?: string,
+    moments = WHOLE_MOTION,
   ) {
-    this.samples = Array.from({ length: STEPS + 1 }, (_, step) => frameAt(film, step / STEPS, fault));
+    this.samples = moments.map((progress) => frameAt(film, progress, fault));
     const athlete = this.samples.flatMap(({ bones }, step) =>
-      envelopeOf(bones).map((ball) => ball.translate(this.travelAt(step / STEPS).negate())),
+      envelopeOf(bones).map((ball) => ball.translate(this.travelAt(moments[step]!).negate())),
     );
     const room = new Box3().setFromPoints(athlete.map(({ center }) => center));
     this.centre = room.getCenter(vec()).setY(0);
     room.expandByScalar(EQUIPMENT_MARGIN + 0.1).expandByPoint(this.centre);
-    const equipment = [0, STEPS / 2, STEPS].flatMap((step) =>
-      this.samples[step]!.shapes.filter((shape) => !shape.mayCrop)
-        .flatMap(cornersOf)
-        .map((corner) => new Sphere(corner.sub(this.travelAt(step / STEPS)).clamp(room.min, room.max), 0)),
+    const equipment = this.samples.flatMap(({ shapes }, step) =>
+      shapes
+        .filter((shape) => !shape.mayCrop && step % (STEPS / 2) === 0)
+        .flatMap((shape) => cornersOf(boxOf(shape)))
+        .map((corner) => new Sphere(corner.sub(this.travelAt(moments[step]!)).clamp(room.min, room.max), 0)),
     );
-    this.subject = [...athlete, ...equipment, new Sphere(this.centre, 0.03)];
+    this.athlete = [...athlete, new Sphere(this.centre, 0.03)];
+    this.subject = [...this.athlete, ...equipment];
   }
 
   travelAt(progress: number): Vector3 {

@@ -1,0 +1,103 @@
+/** Sets and marks a blind review: can someone who sees no words tell the exercise, and the mistake? */
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join, relative } from "node:path";
+import { parseArgs } from "node:util";
+import * as v from "valibot";
+import { runCommand } from "../command";
+import { inDarkroom } from "../darkroom";
+import { findSubjects } from "../subjects";
+import { exercisePapers, mistakePapers } from "./papers";
+import { mark, type AnswerKey, type Question } from "./quiz";
+
+const USAGE = `npm run -s films:blind -- exercises|mistakes [video ids or families] --out <folder> --key <file>
+  --seed <text>   the draw and every order follow from it
+  --count 100     how many to draw (all unless told)
+npm run -s films:blind -- score --key <file> --answers <file>`;
+
+const KINDS = {
+  exercises: {
+    papers: exercisePapers,
+    instructions:
+      "Each image shows one exercise: three moments from left to right, with a row for each of two cameras. " +
+      'Choose its name from the options. Answer as JSON: {"001.png": {"choice": "<an option>"}, ...}',
+  },
+  mistakes: {
+    papers: mistakePapers,
+    instructions:
+      "Each image shows an exercise twice, at three moments from left to right. One row is correct and the other " +
+      'has one fault. Answer as JSON: {"001.png": {"row": "<top or bottom: the faulty one>", "choice": "<an option>"}, ...}',
+  },
+};
+
+const settingFlags = v.pipe(
+  v.object(
+    {
+      out: v.string(),
+      key: v.string(),
+      seed: v.string(),
+      count: v.optional(v.pipe(v.string(), v.digits("--count is a whole number."), v.toNumber())),
+    },
+    "--out, --key and --seed are all needed.",
+  ),
+  v.check(
+    ({ out, key }) => relative(out, key).startsWith(".."),
+    "Keep the key outside the reviewer's folder.",
+  ),
+);
+const scoringFlags = v.object(
+  { key: v.string(), answers: v.string() },
+  "--key and --answers are both needed.",
+);
+const answersSchema = v.record(
+  v.string(),
+  v.object({ choice: v.optional(v.string()), row: v.optional(v.string()) }),
+);
+
+const readJson = (path: string): unknown => JSON.parse(readFileSync(path, "utf8"));
+const writeJson = (path: string, value: unknown) => writeFileSync(path, JSON.stringify(value, null, 1));
+
+async function setReview(kind: keyof typeof KINDS, names: string[], flags: unknown): Promise<void> {
+  const { out, key, seed, count } = v.parse(settingFlags, flags);
+  const papers = KINDS[kind].papers(await findSubjects(names.length ? names : ["all"]), seed).slice(0, count);
+  const questions: Question[] = [];
+  const answerKey: AnswerKey = {};
+  mkdirSync(out, { recursive: true });
+  await inDarkroom(async (develop) => {
+    for (const [at, { picture, question, answer }] of papers.entries()) {
+      const image = `${String(at + 1).padStart(3, "0")}.png`;
+      writeFileSync(join(out, image), await develop(picture));
+      questions.push({ image, ...question });
+      answerKey[image] = answer;
+    }
+  });
+  writeJson(join(out, "questions.json"), { instructions: KINDS[kind].instructions, questions });
+  writeJson(key, answerKey);
+  console.log(
+    `${questions.length} questions are in ${join(out, "questions.json")}, and their answers in ${key}.`,
+  );
+}
+
+function score(flags: unknown): void {
+  const { key, answers } = v.parse(scoringFlags, flags);
+  const { asked, right, misses } = mark(
+    readJson(key) as AnswerKey,
+    v.parse(answersSchema, readJson(answers)),
+  );
+  const said = (answer?: { choice?: string; row?: string }) =>
+    answer ? [answer.choice, answer.row].filter(Boolean).join(", ") : "nothing";
+  for (const { image, expected, given } of misses)
+    console.log(`${image} ${expected.videoId}: is ${said(expected)}; answered ${said(given)}`);
+  console.log(`${right} of ${asked} right (${((100 * right) / asked).toFixed(1)}%)`);
+}
+
+runCommand(USAGE, async () => {
+  const text = { type: "string" } as const;
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { out: text, key: text, seed: text, count: text, answers: text },
+  });
+  const [action, ...names] = positionals;
+  if (action === "score") return score(values);
+  if (action !== "exercises" && action !== "mistakes") throw new Error("Say exercises, mistakes or score.");
+  await setReview(action, names, values);
+});

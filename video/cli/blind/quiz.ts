@@ -1,0 +1,67 @@
+/** The questions of a blind review, and its marking. */
+import { createHash } from "node:crypto";
+import type { Exercise } from "@workout/engine/catalog";
+
+const NEIGHBOURS = 5;
+
+export interface Question {
+  image: string;
+  /** Given only with a mistake, whose question is what goes wrong in it. */
+  exercise?: string;
+  options: string[];
+}
+
+export interface Answer {
+  choice: string;
+  /** The row that shows the mistake. */
+  row?: "top" | "bottom";
+}
+
+export type AnswerKey = Record<string, Answer & { videoId: string }>;
+
+/** The same seed and names always give the same order. */
+export function shuffled<Item>(items: readonly Item[], seed: string, nameOf: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({
+      item,
+      rank: createHash("sha256")
+        .update(`${seed}/${nameOf(item)}`)
+        .digest("hex"),
+    }))
+    .sort((a, b) => a.rank.localeCompare(b.rank))
+    .map(({ item }) => item);
+}
+
+function overlap(one: readonly string[], other: readonly string[]): number {
+  return one.filter((item) => other.includes(item)).length / new Set([...one, ...other]).size;
+}
+
+function likeness(one: Exercise, other: Exercise): number {
+  return (
+    3 * Number(one.movement === other.movement) +
+    3 * overlap(one.id.split("-"), other.id.split("-")) +
+    2 * overlap(one.muscles, other.muscles) +
+    overlap(one.equipment, other.equipment) +
+    0.5 * Number(one.pattern === other.pattern)
+  );
+}
+
+export function closestNeighbours(exercise: Exercise, catalog: readonly Exercise[]): Exercise[] {
+  return catalog
+    .filter(({ id }) => id !== exercise.id)
+    .sort((a, b) => likeness(exercise, b) - likeness(exercise, a))
+    .slice(0, NEIGHBOURS);
+}
+
+const same = (one = "", other = "") => one.trim().toLowerCase() === other.trim().toLowerCase();
+
+/** A question without an answer is a miss, and a mistake needs both its row and its fault. */
+export function mark(key: AnswerKey, answers: Partial<Record<string, { choice?: string; row?: string }>>) {
+  const misses = Object.entries(key).flatMap(([image, expected]) => {
+    const given = answers[image];
+    const right = same(given?.choice, expected.choice) && (!expected.row || same(given?.row, expected.row));
+    return right ? [] : [{ image, expected, given }];
+  });
+  const asked = Object.keys(key).length;
+  return { asked, right: asked - misses.length, misses };
+}

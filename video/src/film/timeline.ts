@@ -1,0 +1,148 @@
+/** Cuts a script into scenes: set-up, the lift with its cues, a second angle, each mistake, and a recap. */
+import type { FilmLine } from "@workout/engine/film";
+import { peakOf } from "../motion/frame";
+import { repSeconds, secondsToMoment, type Rhythm } from "./rep";
+import type { Script } from "./script";
+import { CHAPTER_TITLES, secondAngleCaption } from "./wording";
+
+export const SHORTEST_FILM = 45;
+export const LONGEST_FILM = 75;
+/** A mistake and the correct form stand still this long, at the moment when they differ most. */
+export const FREEZE_SECONDS = 1.6;
+
+const CHARACTERS_PER_SECOND = 16;
+const SECOND_ANGLE_SECONDS = 5;
+const RECAP_SECONDS = 5;
+/** Reading times are stretched by the first of these that brings the film within its limits. */
+const PACES = Array.from({ length: 15 }, (_, step) => [1 + step * 0.1, 1 - (step + 1) * 0.05]).flat();
+const USUAL_CUE_MOMENTS = [0, 0.2, 1, 1.3];
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export interface Chapter extends Span {
+  kind: "setup" | "lift" | "angle" | "mistake" | "recap";
+  title: string;
+  /** The athlete's reps, which began at `from` (before the chapter, if they run on from the last one). */
+  reps: { rhythm: Rhythm; from: number };
+}
+
+export interface Scene extends Span {
+  chapter: Chapter;
+  heading: string;
+  caption: string[];
+  line: FilmLine | null;
+}
+
+export interface Timeline {
+  script: Script;
+  chapters: Chapter[];
+  scenes: Scene[];
+  seconds: number;
+}
+
+type Words = Pick<Scene, "heading" | "caption" | "line"> & { seconds: number };
+type Draft = Pick<Chapter, "kind" | "title"> & { words: Words[] };
+
+const total = (parts: { seconds: number }[]) => parts.reduce((sum, { seconds }) => sum + seconds, 0);
+const wholeReps = (seconds: number, rep: number) => Math.max(1, Math.ceil(seconds / rep - 1e-9)) * rep;
+
+/** A hold stays in position for as long as there is something to say. */
+function rhythmFor(film: Rhythm, seconds: number): Rhythm {
+  if (film.play !== "hold") return film;
+  const { rest, out, back } = film.tempo;
+  return { ...film, tempo: { ...film.tempo, pause: Math.max(0, seconds - rest - out - back) } };
+}
+
+/** Each cue appears at its moment in a rep, in the first rep that leaves time to read the cue before it. */
+function cueLengths({ film, cues }: Script, reading: (text: string) => number): number[] {
+  const moments = film.cueMoments ?? USUAL_CUE_MOMENTS;
+  const rep = repSeconds(film);
+  let start = 0;
+  return cues.map((cue, index) => {
+    const from = start;
+    const read = from + reading(cue);
+    // After the last cue comes the next chapter, at the start of a rep.
+    const moment = index + 1 < cues.length ? (moments[index + 1] ?? 1) : 0;
+    const due = secondsToMoment(film, peakOf(film), film.play === "hold" ? Math.min(1, moment) : moment);
+    start = film.play === "hold" ? Math.max(read, due) : due + Math.ceil((read - due) / rep) * rep;
+    return start - from;
+  });
+}
+
+function draftChapters(script: Script, pace: number): Draft[] {
+  const { film, setup, cues, faults, fixes } = script;
+  const reading = (text: string) => (0.8 + text.length / CHARACTERS_PER_SECOND) * pace;
+  const rep = repSeconds(rhythmFor(film, 0));
+  const performed = (seconds: number) =>
+    film.play === "hold" ? Math.max(seconds, rep) : wholeReps(seconds, rep);
+  const numbered = (kind: "setup" | "cue", label: string, lines: string[], lengths: number[]) =>
+    lines.map((text, index) => ({
+      heading: `${label} ${index + 1} of ${lines.length}`,
+      caption: [text],
+      line: { kind, text },
+      seconds: lengths[index]!,
+    }));
+  const plain = (kind: "angle" | "recap", caption: string[], seconds: number): Draft => ({
+    kind,
+    title: CHAPTER_TITLES[kind],
+    words: [{ heading: CHAPTER_TITLES[kind], caption, line: null, seconds: performed(seconds * pace) }],
+  });
+  const mistake = (fault: string, index: number): Draft => {
+    const fix = fixes[index]!;
+    const seconds = FREEZE_SECONDS + performed(reading(fault + fix) - FREEZE_SECONDS);
+    const line = { kind: "fault", text: fault } as const;
+    return { kind: "mistake", title: fault, words: [{ heading: fault, caption: [fix], line, seconds }] };
+  };
+  return [
+    {
+      kind: "setup",
+      title: CHAPTER_TITLES.setup,
+      words: numbered("setup", "Set-up", setup, setup.map(reading)),
+    },
+    {
+      kind: "lift",
+      title: CHAPTER_TITLES.lift,
+      words: numbered("cue", "Cue", cues, cueLengths(script, reading)),
+    },
+    plain("angle", [secondAngleCaption(script)], SECOND_ANGLE_SECONDS),
+    ...faults.map(mistake),
+    plain("recap", cues, RECAP_SECONDS),
+  ];
+}
+
+export function timelineOf(script: Script): Timeline {
+  const lengthOf = (drafts: Draft[]) => total(drafts.flatMap(({ words }) => words));
+  const fits = (drafts: Draft[]) => lengthOf(drafts) >= SHORTEST_FILM && lengthOf(drafts) <= LONGEST_FILM;
+  const drafts = draftChapters(script, PACES.find((pace) => fits(draftChapters(script, pace))) ?? 1);
+  const bothAngles = lengthOf(drafts.filter(({ kind }) => kind === "lift" || kind === "angle"));
+
+  const chapters: Chapter[] = [];
+  const scenes: Scene[] = [];
+  let now = 0;
+  for (const { kind, title, words } of drafts) {
+    const length = total(words);
+    const performing = {
+      setup: 0,
+      lift: bothAngles,
+      angle: bothAngles,
+      mistake: length - FREEZE_SECONDS,
+      recap: length,
+    };
+    const from = kind === "angle" ? chapters.at(-1)!.start : now;
+    const reps = { rhythm: rhythmFor(script.film, performing[kind]), from };
+    const chapter = { kind, title, start: now, end: now + length, reps };
+    chapters.push(chapter);
+    for (const { seconds, ...rest } of words)
+      scenes.push({ ...rest, chapter, start: now, end: (now += seconds) });
+  }
+  return { script, chapters, scenes, seconds: now };
+}
+
+export const sceneAt = ({ scenes }: Timeline, seconds: number): Scene =>
+  scenes.find(({ end }) => seconds < end) ?? scenes.at(-1)!;
+
+export const sceneOf = ({ scenes }: Timeline, { kind, text }: FilmLine): Scene | undefined =>
+  scenes.find(({ line }) => line?.kind === kind && line.text === text);
