@@ -18,6 +18,10 @@ export class RequestFailed extends Error {
   }
 }
 
+/** The backend no longer knows the token. */
+export const isUnauthorized = (error: unknown): boolean =>
+  error instanceof RequestFailed && error.code === "unauthorized";
+
 const client = axios.create({
   baseURL: backendUrl,
   timeout: TIMEOUT_MS,

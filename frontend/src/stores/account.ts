@@ -1,7 +1,7 @@
 import type { Credentials } from "@workout/engine/account";
 import { deleteAccount } from "@/api/account";
 import { postSignIn, postSignOut, postSignUp } from "@/api/auth";
-import { RequestFailed } from "@/api/client";
+import { isUnauthorized, RequestFailed } from "@/api/client";
 import { currentSession, forgetSession, storeSession } from "./session";
 import { refreshEntitlement } from "./subscription";
 
@@ -40,12 +40,17 @@ export async function signOut(): Promise<void> {
 }
 
 export async function removeAccount(): Promise<Refusal | null> {
+  const signedOut = {
+    message: "You were signed out, so the account has not been deleted. Sign in again first.",
+  };
   try {
     const session = await currentSession();
-    if (session) await deleteAccount(session.token);
+    if (!session) return signedOut;
+    await deleteAccount(session.token);
     await forgetSession();
     return null;
   } catch (error) {
-    return refusalOf(error);
+    if (!isUnauthorized(error)) return refusalOf(error);
+    return forgetSession().then(() => signedOut, refusalOf);
   }
 }

@@ -1,14 +1,14 @@
 import type { Entitlement } from "@workout/engine/account";
 import type { Instant } from "@workout/engine/dates";
-import { millisecondsInDay } from "date-fns/constants";
+import { differenceInHours } from "date-fns/differenceInHours";
 import { create } from "zustand";
 import { write, type Db } from "@/db/database";
 import { loadEntitlements, saveEntitlements, type CachedEntitlement } from "@/db/repositories/entitlement";
 import { now } from "@/services/clock";
 
-const TRUST_MS = 7 * millisecondsInDay;
+const TRUST_HOURS = 7 * 24;
 /** Room for a clock that is corrected, or set by hand after a flight. */
-const CLOCK_SLACK_MS = millisecondsInDay;
+const CLOCK_SLACK_HOURS = 24;
 
 interface Premium {
   isPremium: boolean;
@@ -45,8 +45,8 @@ export const recordEntitlement = (
 
 // The expiry date plays no part: a subscription that renews while its owner is offline must not lock them out.
 function aged(cached: CachedEntitlement, time: Instant): CachedEntitlement {
-  const wasSetBack = time < cached.seenAt - CLOCK_SLACK_MS;
-  const premium = !wasSetBack && time - cached.checkedAt <= TRUST_MS;
+  const wasSetBack = differenceInHours(cached.seenAt, time) >= CLOCK_SLACK_HOURS;
+  const premium = !wasSetBack && differenceInHours(time, cached.checkedAt) <= TRUST_HOURS;
   return { ...cached, premium, seenAt: Math.max(cached.seenAt, time) };
 }
 

@@ -1,5 +1,5 @@
 import type { Entitlement, ProductId } from "@workout/engine/account";
-import { RequestFailed } from "@/api/client";
+import { isUnauthorized, RequestFailed } from "@/api/client";
 import { getEntitlement, postProof } from "@/api/entitlement";
 import { billing } from "@/services/billing";
 import type { BillingFailure, BillingResult, StoreEntitlement } from "@/services/billingService";
@@ -51,7 +51,7 @@ async function askBackend(purchase: StoreEntitlement | null): Promise<Entitlemen
     return answer;
   } catch (error) {
     if (!(error instanceof RequestFailed)) throw error;
-    if (error.code !== "unauthorized") return null;
+    if (!isUnauthorized(error)) return null;
     if (isStillSignedIn()) {
       await forgetSession();
       showToast("You have been signed out. You can sign in again in Settings.");

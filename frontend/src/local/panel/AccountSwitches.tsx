@@ -22,7 +22,7 @@ export function AccountSwitches() {
     void putStandIn(change).then(setStandIn, setStandIn).then(syncWithOutside);
 
   return (
-    <Section title="Stand-in account" footer="Sign in as local@example.com with the password local-password.">
+    <Section title="Stand-in account" footer={"Email: local@example.com\nPassword: local-password"}>
       {standIn instanceof Error ? (
         <InlineError message={standIn.message} />
       ) : (

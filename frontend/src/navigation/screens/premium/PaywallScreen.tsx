@@ -116,7 +116,10 @@ export function PaywallScreen({ route }: StaticScreenProps<{ feature?: PremiumFe
           title="Already subscribed? Sign in"
           variant="secondary"
           compact
-          onPress={() => navigation.navigate("SignIn")}
+          onPress={() => {
+            setSetback(null);
+            navigation.navigate("SignIn");
+          }}
         />
       )}
       <SmallPrint />

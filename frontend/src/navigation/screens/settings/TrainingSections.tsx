@@ -54,7 +54,7 @@ export function TrainingSections({ profile }: { profile: StoredProfile }) {
       </RowGroup>
       <RowGroup title="Gym">
         {answerRow("equipment")}
-        <Row title="My plates and dumbbells" onPress={() => navigation.navigate("OwnEquipment")} />
+        <Row title="Your weights" onPress={() => navigation.navigate("OwnEquipment")} />
         <Row
           title="Excluded exercises"
           value={excluded > 0 ? String(excluded) : "None"}

@@ -1,0 +1,165 @@
+import { nextSession } from "@workout/engine/plan";
+import { weightOf } from "@workout/engine/weights";
+import { beforeEach, describe, expect, test, vi } from "vitest";
+import { writeBackup } from "@/db/backupFormat";
+import { ANSWERS, freshApp } from "@/testing/app";
+import { disk } from "@/testing/sqlite";
+import { logNextSession, trainNextSession } from "@/testing/training";
+import { chooseBackup, deleteAllData, restoreBackup, saveBackup } from "./backup";
+import { suggestedKg } from "./exercises";
+import { hydrateStores } from "./hydrate";
+import { currentProgramme, usePlan } from "./plan";
+import { definePreference } from "./preferences";
+import { recordEntitlement, usePremium } from "./premium";
+import { useProfile } from "./profile";
+import { completeOnboarding } from "./profileEdits";
+import { storeSession } from "./session";
+import { useWorkout } from "./workout";
+
+const phone = vi.hoisted(() => ({ saved: "", picked: null, keychain: new Map() }));
+vi.mock("expo-crypto", async (nodeCrypto) => {
+  const { randomUUID, hash } = await nodeCrypto();
+  return { randomUUID, digestStringAsync: hash, CryptoDigestAlgorithm: { SHA256: "sha256" } };
+});
+vi.mock("@/services/backupFiles", () => ({
+  offerFile: async (_name, text) => (phone.saved = text),
+  pickFile: async () => phone.picked,
+  discardCopies: () => undefined,
+}));
+vi.mock("@/services/connection", () => ({ isConnected: async () => false }));
+vi.mock("@/api/auth", () => ({ postSignIn: null, postSignUp: null, postSignOut: async () => undefined }));
+vi.mock("@/services/secrets", () => ({
+  secrets: {
+    get: async (name) => phone.keychain.get(name),
+    set: async (name, value) => phone.keychain.set(name, value),
+    remove: async (name) => phone.keychain.delete(name),
+  },
+}));
+
+const PREMIUM = { premium: true, productId: "premium_yearly", expiresAt: null };
+const motto = definePreference("motto", "");
+
+const rows = (query) => disk.database.exec(query)[0]?.values ?? [];
+const stored = () =>
+  Object.fromEntries(
+    rows("SELECT name FROM sqlite_master WHERE type = 'table' AND name <> 'entitlements'").map(([name]) => [
+      name,
+      rows(`SELECT * FROM ${name} ORDER BY rowid`),
+    ]),
+  );
+
+function shown() {
+  const { items, date } = nextSession(currentProgramme());
+  const suggestions = items.map((item) => suggestedKg(item, date));
+  const { open, sets } = useWorkout.getState();
+  return { ...useProfile.getState(), ...usePlan.getState(), open, sets, suggestions, motto: motto.get() };
+}
+
+function choose(text, bytes = text.length) {
+  phone.picked = { name: "mine.json", bytes, text: async () => text };
+  return chooseBackup();
+}
+
+const edited = (change) => JSON.stringify({ ...JSON.parse(phone.saved), ...change });
+const resealed = (change) => writeBackup(change(JSON.parse(phone.saved).tables), Date.now());
+
+beforeEach(async () => {
+  vi.setSystemTime("2027-01-04T09:00:00");
+  await freshApp();
+  await recordEntitlement("store", PREMIUM);
+  await storeSession({ email: "lifter@example.com", token: "secret-token" });
+  await completeOnboarding({ ...ANSWERS, cardioType: "bike" });
+  await motto.set(`“Ünder” 💪 '); DROP TABLE cycles; --`);
+  for (const pounds of [25, 137.5, 61.25]) await trainNextSession(weightOf(pounds, "lb"));
+  await logNextSession();
+  await saveBackup();
+});
+
+test("a backup restored into an empty app gives the same rows, plan, open workout and suggestions", async () => {
+  await hydrateStores();
+  const before = [stored(), shown()];
+  expect(shown().suggestions.some((kg) => kg > 0)).toBe(true);
+  await freshApp();
+  await recordEntitlement("store", PREMIUM);
+  const backup = await choose(phone.saved);
+  expect(backup).toMatchObject({ fileName: "mine.json", workouts: 3 });
+  await restoreBackup(backup);
+  expect([stored(), shown()]).toEqual(before);
+});
+
+test("a restore replaces what is there, and leaves the entitlement alone", async () => {
+  const before = stored();
+  await deleteAllData();
+  await completeOnboarding({ ...ANSWERS, daysPerWeek: 5 });
+  await trainNextSession();
+  vi.setSystemTime("2027-01-11T12:00:00");
+  await restoreBackup(await choose(phone.saved));
+  expect([stored(), usePremium.getState().isPremium]).toEqual([before, true]);
+});
+
+test("a table added later is backed up; the entitlement and the token never are", async () => {
+  disk.database.exec("CREATE TABLE later (value); INSERT INTO later VALUES ('kept')");
+  await saveBackup();
+  expect(phone.saved).not.toMatch(/entitlements|premium_yearly|secret-token|lifter@/);
+  await deleteAllData();
+  await restoreBackup(await choose(phone.saved));
+  expect(stored().later).toEqual([["kept"]]);
+});
+
+test.each([
+  ["a byte order mark and a last line break", (text) => `\ufeff${text}\r\n`],
+  [
+    "an editor's indentation",
+    (text) => JSON.stringify(JSON.parse(text), null, "\t").replaceAll("\n", "\r\n"),
+  ],
+])("%s changes nothing", async (_name, resave) => {
+  expect(await choose(resave(phone.saved))).toEqual(await choose(phone.saved));
+});
+
+describe("a file is refused by name, and nothing changes, when it is", () => {
+  test.each([
+    ["empty", () => choose(""), "is not a backup"],
+    ["another app's export", () => choose("Date,Exercise,Weight\n"), "is not a backup"],
+    ["other JSON", () => choose("[null]"), "is not a backup"],
+    ["cut off", () => choose(phone.saved.slice(0, -1)), "is cut off"],
+    ["edited", () => choose(phone.saved.replace("build_muscle", "build_mussel")), "was damaged"],
+    ["missing its tables", () => choose(edited({ tables: undefined })), "was damaged"],
+    ["of a newer format", () => choose(edited({ version: 99, tables: 0 })), "was saved by a newer version"],
+    [
+      "from a newer catalog",
+      async () =>
+        choose(await resealed(() => [{ name: "set_logs", columns: ["exercise_id"], rows: [["new"]] }])),
+      "was saved by a newer version",
+    ],
+    [
+      "carrying an entitlement",
+      async () =>
+        choose(await resealed((tables) => [...tables, { name: "entitlements", columns: [], rows: [] }])),
+      "was damaged",
+    ],
+    ["oversized", () => choose(phone.saved, 151e6), "is too large"],
+  ])("%s", async (_name, pick, reason) => {
+    const before = stored();
+    expect((await pick()).refusal).toContain(`“mine.json” ${reason}`);
+    expect(stored()).toEqual(before);
+  });
+});
+
+test("a restore that fails part-way, or at the commit, changes nothing", async () => {
+  const before = [stored(), shown()];
+  const orphaned = await resealed((tables) => tables.filter(({ name }) => name !== "cycles"));
+  await expect(restoreBackup(await choose(orphaned))).rejects.toThrow(/FOREIGN KEY/);
+  disk.failOn = /INSERT INTO "set_logs"/;
+  await expect(restoreBackup(await choose(phone.saved))).rejects.toThrow();
+  expect([stored(), shown()]).toEqual(before);
+});
+
+test("Delete all data empties every table and the keychain, and keeps a store purchase while offline", async () => {
+  await recordEntitlement("backend", PREMIUM);
+  await deleteAllData();
+  expect(Object.values(stored()).flat()).toEqual([]);
+  expect([useProfile.getState().profile, useWorkout.getState().open, motto.get()]).toEqual([null, null, ""]);
+  expect(phone.keychain.size).toBe(0);
+  expect(rows("SELECT id FROM entitlements WHERE premium")).toEqual([["store"]]);
+  expect(Buffer.from(disk.database.export()).includes("build_muscle")).toBe(false);
+});
