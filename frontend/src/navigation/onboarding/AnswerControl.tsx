@@ -1,4 +1,5 @@
-import { OptionCard, Stack, Text } from "@/components/ui";
+import { Icon, OptionCard, Stack, Text } from "@/components/ui";
+import { themedStyles } from "@/hooks/useTheme";
 import type { Answers } from "@/stores/onboarding";
 import { FocusPicker } from "./FocusPicker";
 import { QUESTIONS, type Choice, type Field } from "./questions";
@@ -30,11 +31,12 @@ export function AnswerControl({ field, answers, onChange }: Props) {
   }
   return (
     <Stack role="radiogroup" aria-label={name}>
-      {choices.map(({ title, hint }, position) => (
+      {choices.map(({ title, hint, icon }, position) => (
         <OptionCard
           key={title}
           title={title}
           hint={hint}
+          icon={icon}
           selected={position === selected}
           onPress={() => select(position)}
         />
@@ -43,12 +45,19 @@ export function AnswerControl({ field, answers, onChange }: Props) {
   );
 }
 
-/** Belongs beside the button, where it is seen before the answer is confirmed. */
 export function AnswerNote({ field, answers }: Omit<Props, "onChange">) {
+  const styles = useStyles();
   const note = QUESTIONS[field].note?.(answers);
   return note ? (
-    <Text variant="row" centered aria-live="polite">
-      {note}
-    </Text>
+    <Stack row gap="md" aria-live="polite" style={styles.note}>
+      <Icon name="info" />
+      <Stack grow>
+        <Text>{note}</Text>
+      </Stack>
+    </Stack>
   ) : null;
 }
+
+const useStyles = themedStyles(({ colors, space, radius }) => ({
+  note: { padding: space.md, borderRadius: radius.row, backgroundColor: colors.fill },
+}));

@@ -28,22 +28,28 @@ export function QuestionStep({ field, answers, progress, onAnswer, onNext, onBac
     return () => clearTimeout(advance);
   }, [isChosen, onNext, fadeMs]);
 
+  // It stays in view beside the button. Cards have none, so there it comes before them.
+  const note = <AnswerNote field={field} answers={answers} />;
+
   return (
     <Screen
       onBack={onBack}
       header={<ProgressBar label="Questions answered" value={progress} />}
       footer={
-        <Stack gap="md">
-          <AnswerNote field={field} answers={answers} />
-          {!takesOneTap && <Button title="Continue" onPress={onNext} />}
-        </Stack>
+        !takesOneTap && (
+          <>
+            {note}
+            <Button title="Continue" onPress={onNext} />
+          </>
+        )
       }
     >
       <Stack>
         <Text variant="title">{title}</Text>
         <Text color="muted">{hint}</Text>
       </Stack>
-      <Stack style={styles.answer}>
+      <Stack gap="md" style={styles.answer}>
+        {takesOneTap && note}
         <AnswerControl
           field={field}
           answers={answers}

@@ -57,9 +57,8 @@ export function RevealStep({ profile, onAnswer, onDone, onBack }: Props) {
           .map((session, position) => (
             <Row
               key={session.id}
-              title={`${position === 0 ? "Today" : format(startOfLocalDate(session.date), "EEEE")} · ${SESSION_KIND_LABELS[session.kind]}`}
+              title={`${position === 0 ? "Today" : format(startOfLocalDate(session.date), "EEEE")} · ${SESSION_KIND_LABELS[session.kind]} · ${estimatedMinutes(session, cycle.phase, profile)} min`}
               subtitle={session.items.map(({ exerciseId }) => exerciseById(exerciseId).name).join(", ")}
-              value={`${estimatedMinutes(session, cycle.phase, profile)} min`}
             />
           ))}
       </RowGroup>

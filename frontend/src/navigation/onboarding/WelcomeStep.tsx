@@ -30,11 +30,10 @@ export function WelcomeStep({ onStart, onLookAround }: Props) {
       </View>
       <Stack gap="md">
         <Text variant="hero" centered>
-          Always know what to lift next.
+          {"Always know\nwhat to lift next."}
         </Text>
         <Text color="muted" centered>
-          A plan made for you, the right weight for each set, and a coach who shows you how. No account
-          needed.
+          Your own plan, the right weight for each set, and a coach to show you how.
         </Text>
       </Stack>
     </Screen>

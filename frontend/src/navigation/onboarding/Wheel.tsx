@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { Text, Touchable } from "@/components/ui";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { haptics } from "@/services/haptics";
@@ -27,6 +27,11 @@ export function Wheel({ label, choices, selected, onSelect }: WheelProps) {
     onSelect(position);
   }
 
+  function follow({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    // The browser build repeats its last scroll event after a delay. By then the wheel may be gone, and read 0.
+    if (drum.current) select(Math.round(nativeEvent.contentOffset.y / rowHeight));
+  }
+
   // A browser snaps to each child, so the space at either end is made of rows too.
   const blankRows = (side: string) =>
     Array.from({ length: ROWS_EACH_SIDE }, (_, row) => <View key={side + row} style={styles.row} />);
@@ -43,7 +48,7 @@ export function Wheel({ label, choices, selected, onSelect }: WheelProps) {
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={16}
         onContentSizeChange={() => turnTo(selected)}
-        onScroll={({ nativeEvent }) => select(Math.round(nativeEvent.contentOffset.y / rowHeight))}
+        onScroll={follow}
       >
         {blankRows("above")}
         {choices.map(({ title }, position) => (

@@ -14,6 +14,7 @@ import {
   type Profile,
 } from "@workout/engine/profile";
 import * as v from "valibot";
+import type { IconName } from "@/components/ui";
 import {
   CARDIO_LABELS,
   counted,
@@ -32,6 +33,7 @@ export interface Choice<Value = string | number | boolean> {
   value: Value;
   title: string;
   hint?: string;
+  icon?: IconName;
 }
 
 interface Question<Value> {
@@ -50,12 +52,14 @@ const choicesOf = <Value extends string>(
   values: readonly Value[],
   titles: Record<Value, string>,
   hints?: Record<Value, string>,
-): Choice<Value>[] => values.map((value) => ({ value, title: titles[value], hint: hints?.[value] }));
+  icons?: Record<Value, IconName>,
+): Choice<Value>[] =>
+  values.map((value) => ({ value, title: titles[value], hint: hints?.[value], icon: icons?.[value] }));
 
 const SPLITS: Record<Profile["daysPerWeek"], string> = {
   2: "Two full-body sessions.",
   3: "Three full-body sessions.",
-  4: "Upper and lower days, twice each.",
+  4: "Two upper days, two lower.",
   5: "Push, pull and legs, then upper and lower.",
   6: "Push, pull and legs, twice each.",
 };
@@ -74,12 +78,17 @@ export const QUESTIONS: { [F in Field]: Question<Answers[F] extends (infer One)[
     title: "What are you training for?",
     hint: "It decides your exercises and where the sets go.",
     control: "cards",
-    choices: choicesOf(GOALS, GOAL_LABELS, {
-      build_muscle: "Big lifts, then isolation work",
-      strength: "The barbell lifts come first",
-      general_fitness: "Single-leg work, core and carries too",
-      fat_loss: "Large movements, denser sessions",
-    }),
+    choices: choicesOf(
+      GOALS,
+      GOAL_LABELS,
+      {
+        build_muscle: "Big lifts, then isolation work",
+        strength: "The barbell lifts come first",
+        general_fitness: "Single-leg work, core and carries too",
+        fat_loss: "Large movements, denser sessions",
+      },
+      { build_muscle: "layers", strength: "trending-up", general_fitness: "heart", fat_loss: "zap" },
+    ),
   },
   experience: {
     name: "Experience",
@@ -120,10 +129,15 @@ export const QUESTIONS: { [F in Field]: Question<Answers[F] extends (infer One)[
     title: "What can you train with?",
     hint: "Your plan uses nothing else.",
     control: "cards",
-    choices: choicesOf(GYMS, GYM_LABELS, {
-      full_gym: "Machines, cables, bars and free weights",
-      free_weights: "Dumbbells, kettlebells, a bench and a barbell. A barbell comes with its rack.",
-    }),
+    choices: choicesOf(
+      GYMS,
+      GYM_LABELS,
+      {
+        full_gym: "Machines, cables, bars and free weights",
+        free_weights: "Dumbbells, kettlebells, a bench and a barbell. A barbell comes with its rack.",
+      },
+      { full_gym: "grid", free_weights: "home" },
+    ),
   },
   focusAreas: {
     name: "Focus areas",

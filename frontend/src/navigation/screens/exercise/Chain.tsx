@@ -2,15 +2,17 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { chainOf, type Exercise } from "@workout/engine/catalog";
 import { pendingProgressions, type Programme } from "@workout/engine/plan";
 import { ExerciseStill } from "@/components/ExerciseStill";
-import { Badge, Row, RowGroup } from "@/components/ui";
+import { Icon, Row, RowGroup } from "@/components/ui";
 import { usePlan } from "@/stores/plan";
 
 function placeIn(programme: Programme, id: string): string | undefined {
   const isPlanned = programme.cycle.sessions.some(({ items }) =>
     items.some(({ exerciseId }) => exerciseId === id),
   );
-  if (isPlanned) return "In your plan";
-  return pendingProgressions(programme).some(({ to, kept }) => to === id && !kept) ? "Next cycle" : undefined;
+  if (isPlanned) return "in your plan now";
+  return pendingProgressions(programme).some(({ to, kept }) => to === id && !kept)
+    ? "yours from next cycle"
+    : undefined;
 }
 
 export function Chain({ exercise }: { exercise: Exercise }) {
@@ -32,15 +34,15 @@ export function Chain({ exercise }: { exercise: Exercise }) {
     >
       {chain.map(({ id, name }, step) => {
         const place = programme && placeIn(programme, id);
-        const subtitle = step === here ? "This exercise" : step < here ? "Easier" : "Harder";
+        const rank = step === here ? "This exercise" : step < here ? "Easier" : "Harder";
         return (
           <Row
             key={id}
             leading={<ExerciseStill exerciseId={id} />}
             title={name}
-            subtitle={subtitle}
-            label={[name, subtitle, place].filter(Boolean).join(", ")}
-            trailing={place ? <Badge title={place} tone="live" /> : undefined}
+            subtitle={place ? `${rank} · ${place}` : rank}
+
+            trailing={place ? <Icon name="map-pin" color="live" /> : undefined}
             onPress={
               step === here
                 ? undefined

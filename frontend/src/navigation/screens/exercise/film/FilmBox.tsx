@@ -3,8 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { backendUrl } from "@/api/backendUrl";
 import { ExerciseStill } from "@/components/ExerciseStill";
-import { PremiumBadge } from "@/components/premium/PremiumLock";
-import { Card, IconButton, Row } from "@/components/ui";
+import { Card, Icon, IconButton, Row } from "@/components/ui";
 import { useGate } from "@/hooks/useGate";
 import { themedStyles } from "@/hooks/useTheme";
 import { FilmFrame } from "./FilmFrame";
@@ -23,10 +22,10 @@ export function FilmBox({ exercise, film }: { exercise: Exercise; film: Film }) 
       <Card variant="flush">
         <Row
           leading={<ExerciseStill exerciseId={exercise.id} />}
-          title="Watch the video"
+          title="Watch the video with Premium"
           subtitle="The lift, its mistakes and their fixes"
-          trailing={<PremiumBadge />}
-          label="Watch the video, with Premium"
+          trailing={<Icon name="lock" color="premium" />}
+
           onPress={() => openPaywall("videos")}
         />
       </Card>
