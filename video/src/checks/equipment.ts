@@ -2,8 +2,8 @@ import { Line3, type Vector3 } from "three";
 import { armRig, legRig } from "../motion/pose";
 import type { Film, Shape } from "../motion/types";
 import type { Prop } from "../props/types";
-import { vec, Y } from "../rig/math";
-import { ballAt, BALLS, pointOf, restingLevel, type BallName, type Part } from "../rig/parts";
+import { vec } from "../rig/math";
+import { ballAt, BALLS, onSide, pointOf, skinOf, type BallName, type Part } from "../rig/parts";
 import { SIDES, type Side } from "../rig/skeleton";
 import type { Findings, Sample } from "./findings";
 import { describe, distanceTo, lowestOf, probesOf } from "./solids";
@@ -80,11 +80,11 @@ export function checkGrounding(film: Film, sample: Sample, findings: Findings) {
   const planted = SIDES.filter((side) => legRig(film.setup, side) === "planted" && film.play !== "cycle");
   const resting: Part[] = [...(on === "feet" ? [] : [on]), ...planted.map((side) => `foot${side}` as const)];
   for (const part of resting) {
-    const underside = pointOf(sample, part).setY(restingLevel(sample, part, Y));
-    // The lowest skin is somewhere under the part, so look a hand's width round its middle.
-    const around = [-0.1, 0, 0.1].flatMap((z) => [-0.1, 0, 0.1].map((x) => vec(x, 0, z).add(underside)));
-    const points = part === "hand" ? SIDES.map((side) => pointOf(sample, `hand${side}`)) : around;
-    const gaps = solids.flatMap((solid) => points.map((point) => gap(solid, point)));
-    findings.within("gapUnderBody", part, Math.min(underside.y, ...gaps), sample.progress);
+    const skin = skinOf(sample, part);
+    const grips = SIDES.map((side) => ({ centre: pointOf(sample, onSide(part, side)), radius: 0.002 }));
+    const gaps = (skin.length > 0 ? skin : grips).flatMap(({ centre, radius }) =>
+      [centre.y, ...solids.map((solid) => gap(solid, centre))].map((distance) => distance - radius),
+    );
+    findings.within("gapUnderBody", part, Math.min(...gaps), sample.progress);
   }
 }

@@ -1,5 +1,5 @@
 import type { Vector3 } from "three";
-import { axisOf, Z } from "../rig/math";
+import { axisOf, Y, Z } from "../rig/math";
 import { ballAt, BALLS, boneOn, HEAD_LINKS, LEG_LINKS, TRUNK_LINKS, type Link } from "../rig/parts";
 import { SIDES, type Side, type Skeleton } from "../rig/skeleton";
 import type { ArmRig } from "./pose";
@@ -11,24 +11,30 @@ const PASSES = 3;
  * Moves a point on a bar that runs along `across` until the bar is out of the body.
  * Trunk and legs push it out of the chosen side, however deep it starts; the head just turns it aside.
  */
-export function barStop(bones: Skeleton, across: Vector3, { stop, clearance = BAR_RADIUS }: ArmRig) {
+export function barStop(
+  bones: Skeleton,
+  across: Vector3,
+  { stop, from: carrier, clearance = BAR_RADIUS }: ArmRig,
+) {
   const endOn = (point: Vector3) => point.addScaledVector(across, -point.dot(across));
-  const outline = ([from, to]: Link, side: Side, pushes: boolean) => {
+  const outline = ([from, to]: Link, side: Side, way: "own" | "ahead" | "aside") => {
     const start = ballAt(bones, from, side);
     const end = ballAt(bones, to, side);
-    const front = endOn(axisOf(boneOn(bones, BALLS[from][0], side), Z)).normalize();
+    const front = way === "ahead" ? across.clone().cross(Y) : axisOf(boneOn(bones, BALLS[from][0], side), Z);
     return {
       start: endOn(start.centre),
       run: endOn(end.centre).sub(start.centre),
       radius: start.radius + clearance,
       taper: end.radius - start.radius,
-      outwards: pushes ? front.multiplyScalar(stop === "back" ? -1 : 1) : undefined,
+      outwards: way === "aside" ? undefined : endOn(front).setLength(stop === "back" ? -1 : 1),
     };
   };
+  // A hanging bar rides round the knees, but one across the hips lies on the thighs.
+  const legWay = carrier === "hips" ? "own" : "ahead";
   const outlines = [
-    ...TRUNK_LINKS.map((link) => outline(link, "L", true)),
-    ...SIDES.flatMap((side) => LEG_LINKS.map((link) => outline(link, side, true))),
-    ...HEAD_LINKS.map((link) => outline(link, "L", false)),
+    ...TRUNK_LINKS.map((link) => outline(link, "L", "own")),
+    ...SIDES.flatMap((side) => LEG_LINKS.map((link) => outline(link, side, legWay))),
+    ...HEAD_LINKS.map((link) => outline(link, "L", "aside")),
   ];
 
   return (point: Vector3) => {

@@ -7,7 +7,7 @@ import type { LimbValues } from "./values";
 
 /** Past this the toes leave the surface, and the foot tips onto them and then onto its laces. */
 const MOST_TOE_BEND = 65;
-const HEEL = vec(...BALLS.heel[1]);
+const HEEL = vec(...BALLS.heelEdge[1]);
 
 export interface Footing {
   foot: Transform;

@@ -1,3 +1,4 @@
+import type { Triple } from "../rig/math";
 import type { Part } from "../rig/parts";
 import type { Side } from "../rig/skeleton";
 
@@ -103,6 +104,7 @@ export type Rule = {
   | { align: readonly [Part, Part]; axis: Axis; gap: number }
   /** A number is a rail through the part's first place, tilted so many degrees back from upright. */
   | { keep: Part; axis: Axis | number }
+  | { keep: Part; around: Triple }
   | { bend: "elbow" | "knee"; side: Side }
   | { balance: "x" | "z" }
 );

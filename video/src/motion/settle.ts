@@ -1,5 +1,5 @@
 import { spanAt } from "../rig/limb";
-import { turn, X, Y, Z } from "../rig/math";
+import { turn, vec, X, Y, Z } from "../rig/math";
 import { pointOf, restingLevel } from "../rig/parts";
 import { ARM, LEG } from "../rig/skeleton";
 import { basesOf, centreOfMass } from "./balance";
@@ -27,7 +27,9 @@ function missOf(rule: Rule, posture: Posture, { setup, load, first }: Setting): 
     return pointOf(posture, rule.align[0]).sub(pointOf(posture, rule.align[1]))[rule.axis] - rule.gap;
   }
   if ("keep" in rule) {
-    const moved = pointOf(posture, rule.keep).sub(pointOf(first ?? posture, rule.keep));
+    const [now, then] = [pointOf(posture, rule.keep), pointOf(first ?? posture, rule.keep)];
+    if ("around" in rule) return now.distanceTo(vec(...rule.around)) - then.distanceTo(vec(...rule.around));
+    const moved = now.sub(then);
     return typeof rule.axis === "string"
       ? moved[rule.axis]
       : moved.applyQuaternion(turn(X, rule.axis)).dot(Z);

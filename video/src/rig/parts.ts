@@ -15,26 +15,29 @@ export interface Body {
 export type Ball = readonly [bone: TrunkBone | LimbBone, centre: Triple, radius: number];
 
 export const BALLS = {
-  seat: ["pelvis", [0.055, -0.012, -0.02], 0.11],
+  seat: ["pelvis", [0.066, -0.012, -0.02], 0.11],
   waist: ["lumbar", [0.032, 0.05, 0.026], 0.102],
   ribs: ["midBack", [0.036, 0.07, 0.027], 0.114],
-  chest: ["chest", [0.048, 0.062, 0.038], 0.126],
+  chest: ["chest", [0.056, 0.062, 0.036], 0.124],
   yoke: ["chest", [0.06, 0.145, 0.022], 0.094],
+  nape: ["chest", [0.02, 0.205, 0], 0.066],
   neck: ["neck", [0, 0.05, 0.012], 0.06],
   skull: ["head", [0, 0.085, 0], 0.09],
-  jaw: ["head", [0, 0.005, 0.05], 0.05],
+  jaw: ["head", [0, -0.012, 0.06], 0.05],
   shoulder: ["upperArm", [0.003, -0.01, 0], 0.058],
   biceps: ["upperArm", [0, -0.16, 0], 0.055],
   elbow: ["forearm", [0, 0, 0], 0.04],
   forearm: ["forearm", [0, -0.08, 0], 0.04],
   wrist: ["hand", [0, 0, 0], 0.026],
   fist: ["hand", [0, -0.07, 0.022], 0.043],
-  groin: ["thigh", [0, -0.08, 0], 0.087],
+  sitBone: ["thigh", [0, -0.012, -0.036], 0.09],
+  groin: ["thigh", [0, -0.08, -0.005], 0.089],
   thigh: ["thigh", [0.003, -0.2, 0.004], 0.088],
   knee: ["shin", [0, 0, 0], 0.053],
-  calf: ["shin", [0, -0.14, -0.018], 0.06],
+  calf: ["shin", [0, -0.14, -0.014], 0.064],
   ankle: ["shin", [0, -0.38, -0.005], 0.034],
   heel: ["foot", [0, -0.038, -0.026], 0.037],
+  heelEdge: ["foot", [0, -0.06, -0.051], 0.015],
   instep: ["foot", [0, -0.043, 0.11], 0.032],
   outerSole: ["foot", [0.033, -0.06, 0.12], 0.015],
   innerSole: ["foot", [-0.031, -0.06, 0.12], 0.015],
@@ -47,9 +50,9 @@ export type BallName = keyof typeof BALLS;
 type PartShape = readonly [bone: TrunkBone | LimbBone, point: Triple, ...skin: BallName[]];
 
 const TRUNK_PARTS = {
-  hips: ["pelvis", [0, 0, 0], "seat"],
+  hips: ["pelvis", [0, 0, 0], "seat", "sitBone"],
   waist: ["lumbar", [0, 0.05, 0.026], "waist", "ribs"],
-  chest: ["chest", [0, 0.1, 0.03], "chest", "yoke"],
+  chest: ["chest", [0, 0.1, 0.03], "chest", "yoke", "nape"],
   head: ["head", [0, 0.085, 0], "skull", "jaw"],
 } as const satisfies Record<string, PartShape>;
 
@@ -62,13 +65,37 @@ const LIMB_PARTS = {
   /** A bare point: the middle of what it holds, or of its palm when it is open. */
   hand: ["hand", [GRIP.x, GRIP.y, GRIP.z]],
   fist: ["hand", [0, -0.07, 0.022], "fist"],
+  arm: ["forearm", [0, 0, 0], "biceps", "elbow", "forearm", "wrist"],
+  leg: [
+    "shin",
+    [0, 0, 0],
+    "thigh",
+    "knee",
+    "calf",
+    "ankle",
+    "heel",
+    "instep",
+    "outerSole",
+    "toeTip",
+    "toeCap",
+  ],
   hip: ["thigh", [0, 0, 0], "groin"],
   thigh: ["thigh", [0, -0.22, 0], "thigh"],
   knee: ["shin", [0, 0, 0], "knee"],
   shin: ["shin", [0, -0.18, 0], "calf"],
   ankle: ["shin", [0, -0.38, 0], "ankle"],
-  heel: ["foot", [0, -0.038, -0.026], "heel"],
-  foot: ["foot", [0, -0.075, 0.062], "heel", "instep", "outerSole", "innerSole", "toeTip", "toeCap"],
+  heel: ["foot", [0, -0.038, -0.026], "heel", "heelEdge"],
+  foot: [
+    "foot",
+    [0, -0.075, 0.062],
+    "heel",
+    "heelEdge",
+    "instep",
+    "outerSole",
+    "innerSole",
+    "toeTip",
+    "toeCap",
+  ],
   toe: ["toe", [0, 0, 0], "instep", "outerSole", "innerSole", "toeTip", "toeCap"],
 } as const satisfies Record<string, PartShape>;
 
@@ -117,18 +144,16 @@ export function rotationsOf({ bones }: Body, part: Part) {
   return sides.map((side) => boneOn(bones, bone, side).rotation);
 }
 
+export function skinOf({ bones }: Body, part: Part) {
+  const [[, , ...skin], sides] = PARTS[part];
+  return sides.flatMap((side) => skin.map((name) => ballAt(bones, name, side)));
+}
+
 /** How far along `normal` a surface facing that way is when the part rests on it. */
 export function restingLevel(body: Body, part: Part, normal: Vector3): number {
-  const [[, , ...skin], sides] = PARTS[part];
+  const skin = skinOf(body, part);
   if (skin.length === 0) return pointOf(body, part).dot(normal);
-  let level = Infinity;
-  for (const side of sides) {
-    for (const name of skin) {
-      const { centre, radius } = ballAt(body.bones, name, side);
-      level = Math.min(level, centre.dot(normal) - radius);
-    }
-  }
-  return level;
+  return Math.min(...skin.map(({ centre, radius }) => centre.dot(normal) - radius));
 }
 
 /** Two balls and the tapered flesh between them. */

@@ -9,9 +9,13 @@ const line = (body: Body, from: Part, to: Part) => pointOf(body, to).sub(pointOf
 const slant = (direction: Vector3) => Math.abs(90 - direction.angleTo(Y) / DEGREE);
 
 export const ALIGNMENTS = {
-  /** Millimetres that the knee is inside the line of its foot. */
-  kneeCave: (body, side) =>
-    -SIGN[side] * line(body, `foot${side}`, `knee${side}`).dot(axisOf(body.bones[`foot${side}`], X)) * 1000,
+  /** Millimetres that the knee is inside the plane of its hip, ankle and toes. */
+  kneeCave: ({ bones }, side) => {
+    const foot = bones[`foot${side}`];
+    const leg = foot.position.clone().sub(bones[`thigh${side}`].position);
+    const outwards = axisOf(foot, X).projectOnPlane(leg).setLength(SIGN[side]);
+    return foot.position.clone().sub(bones[`shin${side}`].position).dot(outwards) * 1000;
+  },
   /** Millimetres that the heel is above the ball of the foot. */
   heelLift: (body, side) => (line(body, `toe${side}`, `heel${side}`).y - 0.022) * 1000,
   /** Millimetres that the hips are above the line from ankles to shoulders. */

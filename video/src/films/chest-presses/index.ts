@@ -48,7 +48,7 @@ export const CHEST_PRESSES: Films = {
         measure: { name: "offset", of: "elbow", from: "shoulder", axis: "z", at: "peak", below: 60 },
       },
       "Hips lift off the bench": HIPS_LEAVE_BENCH,
-      "Half range of motion": stopsShort({ name: "elbowBend", below: 90 }, "elbows", 0.45),
+      "Half range of motion": stopsShort({ name: "elbowBend", below: 105 }, "elbows", 0.36),
     },
   },
   "incline-dumbbell-press": {
@@ -56,6 +56,7 @@ export const CHEST_PRESSES: Films = {
     setup: { ...supine(30), ...WEIGHTS_IN_HANDS, round: -6, retract: 8, palm: 80 },
     keys: [
       { handOut: 0.2, handUp: 1, handForward: 0.04, flare: 55 },
+      { handOut: 0.37, handUp: 0.66, handForward: 0.18, flare: 48 },
       { handOut: 0.4, handUp: 0.25, handForward: 0.24, flare: 45 },
     ],
     props: [dumbbells(), inclineBench(30)],
@@ -68,13 +69,13 @@ export const CHEST_PRESSES: Films = {
         guide: "elbows",
         measure: { name: "offset", of: "elbow", from: "shoulder", axis: "z", at: "peak", below: 60 },
       },
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -30 } },
+      "Lower back arches": { ...BACK_ARCHES, end: { round: -34, pitch: -7 } },
     },
   },
   "decline-dumbbell-press": {
     ...LOWER_FIRST,
     setup: {
-      ...supine(-18, 0.62),
+      ...supine(-15, 0.62),
       ...WEIGHTS_IN_HANDS,
       legs: "angles",
       hip: 8,
@@ -85,19 +86,25 @@ export const CHEST_PRESSES: Films = {
     },
     keys: [
       { handOut: 0.2, handUp: 1, handForward: 0.06, flare: 55 },
+      { handOut: 0.37, handUp: 0.68, handForward: 0.18, flare: 55 },
       { handOut: 0.4, handUp: 0.3, handForward: 0.22, flare: 55 },
     ],
-    props: [dumbbells(), declineBench(18)],
+    props: [dumbbells(), declineBench(15)],
     views: [[60, 20], SIDE],
     guide: "path",
     mistakes: {
       "Elbows flare out": {
-        end: { handForward: -0.24, handOut: 0.04, flare: 30 },
+        end: { handForward: -0.27, handOut: 0.04, flare: 32 },
         view: [180, 55],
         guide: "elbows",
         measure: { name: "offset", of: "elbow", from: "shoulder", axis: "z", at: "peak", below: 60 },
       },
-      "Half range of motion": stopsShort({ name: "elbowBend", below: 90 }, "elbows", 0.45),
+      "Weights drift wide": {
+        end: { handOut: 0.2, handUp: -0.05 },
+        view: [180, 20],
+        guide: "elbows",
+        measure: { name: "gripWidth", above: 1000 },
+      },
     },
   },
   "machine-chest-press": {

@@ -51,12 +51,13 @@ export const CURLS: Films = {
   "ez-bar-preacher-curl": {
     ...LIFT_FIRST,
     setup: {
-      ...seated(0.48),
+      ...seated(),
       arms: { by: "swing", from: "world", hold: "bar" },
       palm: -68,
       handOut: 0.19,
-      pitch: 14,
-      raise: 48,
+      pitch: 16,
+      raise: 54,
+      retract: -16,
       stance: 0.28,
     },
     keys: [{ elbow: 16 }, { elbow: 118 }],

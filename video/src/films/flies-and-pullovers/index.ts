@@ -1,4 +1,14 @@
-import { dumbbells, flatBench, LOWER_FIRST, supine, type Films } from "../kit";
+import {
+  cableStation,
+  dumbbells,
+  flatBench,
+  FRONT,
+  LIFT_FIRST,
+  LOWER_FIRST,
+  STRIDING,
+  supine,
+  type Films,
+} from "../kit";
 
 export const FLIES_AND_PULLOVERS: Films = {
   "dumbbell-fly": {
@@ -24,6 +34,43 @@ export const FLIES_AND_PULLOVERS: Films = {
         view: [0, 14],
         guide: "elbows",
         measure: { name: "armForward", below: -15 },
+      },
+    },
+  },
+  "cable-crossover": {
+    ...LIFT_FIRST,
+    setup: {
+      ...STRIDING,
+      footZL: 0.25,
+      footZR: -0.25,
+      knee: 18,
+      hipZ: 0.02,
+      pitch: 16,
+      rotate: -80,
+      palm: -80,
+      elbow: 24,
+    },
+    keys: [
+      { raise: 70, spread: 84, retract: 12 },
+      { raise: 62, spread: 4, retract: -10 },
+    ],
+    props: [cableStation({ pulley: [1.25, 1.95, -0.15], attachment: "handle", side: "both" })],
+    views: [[20, 8], FRONT],
+    guide: "path",
+    focus: "handL",
+    mistakes: {
+      "Elbows bend too much": {
+        start: { elbow: 70 },
+        view: [0, 14],
+        guide: "elbows",
+        measure: { name: "elbowBend", above: 55 },
+      },
+      "Torso swings": {
+        start: { pitch: -14 },
+        end: { pitch: 22, round: 14, raise: 20 },
+        view: [65, 4],
+        guide: "spine",
+        measure: { name: "torsoLean", above: 28 },
       },
     },
   },

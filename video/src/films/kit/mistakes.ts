@@ -4,6 +4,10 @@ import type { Mistake } from "../../motion/types";
 export const SIDE = [90, 4] as const;
 export const FRONT = [0, 6] as const;
 
+/** The same mistake at the first key, for a lift that starts at its deepest. */
+export const atStart = ({ end, ...mistake }: Mistake): Mistake => ({ ...mistake, start: end });
+export const throughout = ({ end, ...mistake }: Mistake): Mistake => ({ ...mistake, always: end });
+
 export const KNEES_CAVE: Mistake = {
   end: { kneeOut: -26 },
   view: FRONT,
@@ -50,21 +54,21 @@ export const SHOULDERS_SHRUG: Mistake = {
 
 /** For a body held in one line from the toes. */
 export const HIPS_SAG: Mistake = {
-  end: { hip: -14, round: -20 },
+  end: { hip: -15, round: -24 },
   view: SIDE,
   guide: "bodyLine",
   measure: { name: "hipsAboveLine", below: -50 },
 };
 
 export const HIPS_PIKE: Mistake = {
-  end: { hip: 42 },
+  end: { hip: 34 },
   view: SIDE,
   guide: "bodyLine",
   measure: { name: "hipsAboveLine", above: 100 },
 };
 
 /** The rep turns round at `share` of its range; the measurement is read at the peak. */
-export const stopsShort = (measure: Mistake["measure"], guide: Mistake["guide"], share = 0.5): Mistake => ({
+export const stopsShort = (measure: Mistake["measure"], guide: Mistake["guide"], share = 0.4): Mistake => ({
   range: [0, share],
   view: SIDE,
   guide,

@@ -1,5 +1,6 @@
 /** Each rule names what must be true, then the field that may change to make it so. */
 import type { Axis, Field, Rule } from "../../motion/pose";
+import type { Triple } from "../../rig/math";
 import type { Part } from "../../rig/parts";
 import type { Side } from "../../rig/skeleton";
 
@@ -31,6 +32,9 @@ export const level = (part: Part, other: Part, vary: Field, gap = 0): Rule => ({
 
 /** The part stays where the first key has it on this axis, or on a rail tilted so many degrees back from upright. */
 export const keep = (part: Part, axis: Axis | number, vary: Field): Rule => ({ keep: part, axis, vary });
+
+/** The part stays as far from a point as the first key has it, like the end of a landmine. */
+export const orbit = (part: Part, around: Triple, vary: Field): Rule => ({ keep: part, around, vary });
 
 /** A pinned arm or a planted leg has the bend that the pose's `elbow` or `knee` asks for. */
 export const bend = (joint: "elbow" | "knee", vary: Field, side: Side = "L"): Rule => ({

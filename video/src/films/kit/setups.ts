@@ -33,9 +33,8 @@ export const seated = (height = BENCH_HEIGHT): Setup => ({ support: { on: "hips"
 /** On the back: on the floor (0, 0), or on a bench `incline` degrees up from flat. The upper back stays put. */
 export const supine = (incline = 0, height = BENCH_HEIGHT): Setup => ({
   support: {
-    on: "hips",
+    ...(incline === 0 ? { on: "chest" } : { on: "hips", pivot: "chest" }),
     height,
-    pivot: "chest",
     rules: [flush("hips", "chest", incline, "pitch"), flush("head", "chest", incline, "neck")],
   },
   pitch: incline - 90,
@@ -49,11 +48,15 @@ export const reclined = (incline: number, height = BENCH_HEIGHT): Setup => ({
   ...FEET_AHEAD,
 });
 
+/** On the floor with the knees up. The hips stay put, so that `spine` curls the shoulders off it. */
+export const ON_BACK: Setup = { ...reclined(0, 0), stance: 0.13, footZ: 0.52, toeOut: 5, neck: -4 };
+
 /** Face down, with the head towards +Z and the hips at `height`. */
 export const prone = (incline = 0, height = 0): Setup => ({
   support: { on: "hips", height, rules: [placing(flush("hips", "chest", -incline, "pitch"))] },
   legs: "angles",
   pitch: 90 - incline,
+  hip: -5,
   ankle: -50,
   neck: -10,
 });
@@ -67,7 +70,11 @@ export const bridging = (height: number): Setup => ({
 
 /** On the left side, facing +Z, with the head towards +X. */
 export const SIDE_LYING: Setup = {
-  support: { on: "hips", rules: [placing(flush("hips", "shoulderL", 0, "roll"))] },
+  support: {
+    on: "hips",
+    height: 0.002,
+    rules: [placing(flush("hips", "shoulderL", 0, "roll")), touch("legL", 0.002, "hipOutL")],
+  },
   legs: "angles",
   roll: 85,
   hipOut: 0,
@@ -118,6 +125,20 @@ export const onHands = ({ hands = 0, feet = 0 } = {}): Setup => ({
   ...PALMS_DOWN,
 });
 
+/** Face up and straight, heels at `feet`, hanging from a bar at `height`: `elbow` sets how high the chest is. */
+export const underBar = (height: number, feet = 0): Setup => ({
+  support: {
+    on: "heel",
+    height: feet,
+    rules: [placing(touch("hand", height, "pitch")), bend("elbow", "pitch")],
+  },
+  arms: { by: "reach", from: "pinned", hold: "bar" },
+  legs: "angles",
+  pitch: -75,
+  palm: 90,
+  handUp: 1,
+});
+
 export const ON_FOREARMS: Setup = {
   support: {
     on: "toe",
@@ -164,7 +185,40 @@ export const HANDS_ON_HIPS = arms(
 );
 /** Fists on handles that do not move. */
 export const HOLDING_ON = arms({ by: "reach", from: "pinned", hold: "free" });
-export const ARMS_CROSSED = arms(
-  { by: "reach", from: "chest", hold: "open" },
-  { handOut: -0.09, handUp: -0.06, handForwardL: 0.26, handForwardR: 0.36, flare: 10, palm: -30 },
+export const ARMS_CROSSED: Arms = {
+  ...OPEN_HANDS,
+  raiseL: 32,
+  raiseR: 44,
+  spread: 0,
+  rotate: -72,
+  elbow: 122,
+  wrist: -15,
+};
+export const HANDS_BEHIND_HEAD = arms(
+  { by: "reach", from: "head", hold: "open" },
+  { handOut: 0.15, handUp: 0.07, handForward: 0.09, flare: 80, palm: 10, wrist: -10, shrug: 10 },
 );
+/** Both hands under the top head of a `cuppedDumbbell`. */
+export const GOBLET = arms(
+  { by: "reach", from: "chest", hold: "open" },
+  { handOut: 0.07, handUp: -0.08, handForward: 0.38, flare: 8, wrist: 20 },
+);
+export const BAR_ON_FRONT = arms(
+  { by: "reach", from: "chest", hold: "bar", stop: "front" },
+  { palm: 90, handOut: 0.31, handUp: 0.1, handForward: 0.14, retract: -14, shrug: 8, flare: -43, wrist: 65 },
+);
+/** Both hands on one kettlebell, hanging between the legs. */
+export const BELL_HANGING = arms(
+  { by: "reach", from: "world", hold: "bar" },
+  { palm: 90, handOut: 0.045, handUp: -1, flare: 70, retract: -8 },
+);
+
+/** For an athlete on their back: the palms stay on the floor beside the hips. */
+export const withPalmsOnFloor = (setup: Setup): Setup => ({
+  ...ruled(setup, placing(touch("hand", 0, "handUp"))),
+  ...PALMS_DOWN,
+  handOut: 0.3,
+  handUp: -0.2,
+  handForward: 0.93,
+  flare: 125,
+});

@@ -19,7 +19,7 @@ export const LEG_ISOLATION: Films = {
       hip: 88,
       hipOut: 3,
       handOut: 0.27,
-      handUp: -0.88,
+      handUp: -0.83,
       handForward: 0.3,
     },
     keys: [{ knee: 92 }, { knee: 4 }],
@@ -40,7 +40,7 @@ export const LEG_ISOLATION: Films = {
   "lying-leg-curl": {
     ...LIFT_FIRST,
     setup: {
-      support: { on: "hips", height: 0.68, pivot: "knee" },
+      support: { on: "thigh", height: 0.66, pivot: "knee" },
       ...HOLDING_ON,
       legs: "plumb",
       pitch: 100,

@@ -1,6 +1,9 @@
 import {
   abWheel,
+  ALL_FOURS,
+  alternating,
   BACK_ARCHES,
+  cycleOf,
   flush,
   HANDS_ON_HIPS,
   HIPS_PIKE,
@@ -47,7 +50,7 @@ export const PLANKS: Films = {
       palmL: 0,
       wristL: 0,
     },
-    keys: [{ sideBend: -20, hipOutL: 12, hipOutR: -16 }, { hipOut: -2 }],
+    keys: [{ sideBend: -24, hipOutL: -14, hipOutR: 10 }, { hipOut: -2 }],
     props: [],
     views: [
       [20, 12],
@@ -55,7 +58,12 @@ export const PLANKS: Films = {
     ],
     guide: "bodyLine",
     mistakes: {
-      "Hips sag": { ...HIPS_SAG, end: { sideBend: -16, hipOutL: 11, hipOutR: -11 }, view: [0, 4] },
+      "Hips sag": {
+        ...HIPS_SAG,
+        end: { sideBend: -20, hipOutL: -10, hipOutR: 10 },
+        view: [0, 4],
+        measure: { name: "hipsAboveLine", at: "peak", below: -50 },
+      },
       "Chest rolls to the floor": {
         end: { twist: 34, hipTwist: 8, neck: 10 },
         view: [55, 16],
@@ -94,6 +102,28 @@ export const PLANKS: Films = {
         view: SIDE,
         guide: "spine",
         measure: { name: "hipFlexion", at: "peak", above: 60 },
+      },
+    },
+  },
+  "bird-dog": {
+    ...cycleOf(6),
+    ...alternating(
+      {},
+      { hipR: -45, kneeR: 70, ankleR: -30, handUpL: -0.72, handForwardL: 0.66, handTiltL: -20 },
+      { hipR: -88, kneeR: 4, ankleR: -10, handUpL: 0, handForwardL: 0.98, shrugL: 14 },
+    ),
+    setup: { ...ALL_FOURS, neck: 0, flare: 20 },
+    props: [],
+    views: [[50, 16], SIDE],
+    guide: "spine",
+    focus: "handL",
+    mistakes: {
+      "Lower back arches": { ...BACK_ARCHES, end: { round: -32, hipR: -20, neck: -20 } },
+      "Hip rolls open": {
+        end: { hipTwist: -24, twist: 22, hipY: 0.02, elbow: 20, hipTurnR: 30 },
+        view: [170, 14],
+        guide: "hips",
+        measure: { name: "hipTilt", above: 12 },
       },
     },
   },

@@ -8,6 +8,7 @@ import {
   ruled,
   SHOULDERS_SHRUG,
   SIDE,
+  throughout,
   type Films,
 } from "../kit";
 
@@ -52,7 +53,7 @@ export const PUSH_UPS_AND_DIPS: Films = {
         guide: "elbows",
         measure: { name: "offset", of: "shoulder", from: "elbow", axis: "y", below: -55 },
       },
-      "Shoulders shrug up": { ...SHOULDERS_SHRUG, end: undefined, always: { shrug: 28 } },
+      "Shoulders shrug up": throughout(SHOULDERS_SHRUG),
     },
   },
 };

@@ -1,8 +1,11 @@
 import {
   BACK_ROUNDS,
   BAR_ON_BACK,
+  BAR_ON_FRONT,
   barbell,
   BRACED,
+  cuppedDumbbell,
+  GOBLET,
   HEELS_LIFT,
   HOLDING_ON,
   keep,
@@ -22,8 +25,8 @@ export const SQUATS: Films = {
     ...LOWER_FIRST,
     setup: { ...STANDING, ...BAR_ON_BACK, stance: 0.2, toeOut: 22 },
     keys: [
-      { knee: 5, pitch: 5 },
-      { knee: 120, pitch: 38, neck: -16, kneeOut: 4 },
+      { knee: 5, pitch: 8 },
+      { knee: 120, pitch: 37, neck: -16, kneeOut: 4 },
     ],
     props: [barbell()],
     views: [[40, 8], SIDE],
@@ -62,7 +65,7 @@ export const SQUATS: Films = {
       legs: "pressing",
       slope: 135,
       stance: 0.17,
-      footZ: 0.02,
+      footZ: 0.15,
       neck: 12,
       handOut: 0.3,
       handUp: -0.5,
@@ -75,12 +78,50 @@ export const SQUATS: Films = {
     focus: "foot",
     mistakes: {
       "Hips lift off the pad": {
-        end: { knee: 22, hipY: 0.07, pitch: -9, round: 20, neck: 6 },
+        end: { knee: 18, hipY: 0.07, pitch: -9, round: 20, neck: 6 },
         view: SIDE,
         guide: "spine",
         measure: { name: "offset", of: "hips", axis: "y", above: 35 },
       },
       "Knees cave in": { ...KNEES_CAVE, view: [180, 55] },
+    },
+  },
+  "goblet-squat": {
+    ...LOWER_FIRST,
+    setup: { ...STANDING, ...GOBLET, stance: 0.2, toeOut: 22 },
+    keys: [{ knee: 5 }, { knee: 122, pitch: 27, neck: -12, kneeOut: 6 }],
+    props: [cuppedDumbbell()],
+    views: [[35, 8], SIDE],
+    guide: "path",
+    mistakes: {
+      "Chest drops forward": {
+        end: { pitch: 24, round: 14, knee: -18 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "torsoLean", above: 40 },
+      },
+      "Knees cave in": { ...KNEES_CAVE, end: { kneeOut: -24, knee: -10 } },
+    },
+  },
+  "barbell-front-squat": {
+    ...LOWER_FIRST,
+    setup: { ...STANDING, ...BAR_ON_FRONT, stance: 0.19, toeOut: 22 },
+    keys: [
+      { knee: 5, pitch: -2 },
+      { knee: 120, pitch: 22, hunch: -6, neck: -10, kneeOut: 4 },
+    ],
+    props: [barbell()],
+    views: [[35, 8], SIDE],
+    guide: "path",
+    mistakes: {
+      "Elbows drop": {
+        end: { flare: 45, wrist: -30, hunch: 18, pitch: 8 },
+        view: SIDE,
+        guide: "elbows",
+        measure: { name: "offset", of: "elbow", from: "shoulder", axis: "y", below: -240 },
+      },
+      "Heels lift": HEELS_LIFT,
+      "Knees cave in": KNEES_CAVE,
     },
   },
 };

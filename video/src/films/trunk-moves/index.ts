@@ -1,4 +1,19 @@
-import { alternating, BACK_ROUNDS, cycleOf, dumbbellAt, seated, type Films } from "../kit";
+import {
+  alternating,
+  BACK_ROUNDS,
+  cycleOf,
+  dumbbellAt,
+  HANDS_BEHIND_HEAD,
+  LIFT_FIRST,
+  ON_BACK,
+  OPEN_HANDS,
+  prone,
+  seated,
+  SIDE,
+  stopsShort,
+  throughout,
+  type Films,
+} from "../kit";
 
 export const TRUNK_MOVES: Films = {
   "russian-twist": {
@@ -24,12 +39,53 @@ export const TRUNK_MOVES: Films = {
     ],
     guide: "shoulders",
     mistakes: {
-      "Back rounds": { ...BACK_ROUNDS, end: undefined, always: { round: 34, hunch: 14, handUp: 0.22 } },
+      "Back rounds": throughout({ ...BACK_ROUNDS, end: { round: 34, hunch: 14, handUp: 0.22 } }),
       "Only the arms move": {
         end: { twist: -44, handAcross: 0.24, handForward: -0.05 },
         view: [0, 22],
         guide: "shoulders",
         measure: { name: "spineTwist", at: "peak", below: 20 },
+      },
+    },
+  },
+  crunch: {
+    ...LIFT_FIRST,
+    setup: { ...ON_BACK, ...HANDS_BEHIND_HEAD },
+    keys: [{}, { spine: 24, hunch: 16, neck: 8 }],
+    props: [],
+    views: [[50, 18], SIDE],
+    guide: "spine",
+    focus: "chest",
+    mistakes: {
+      "Pulling on the neck": {
+        end: { neck: 42, flare: -45, handUp: 0.04, spine: -8 },
+        view: SIDE,
+        guide: "neck",
+        measure: { name: "neckFlexion", above: 30 },
+      },
+      "Stopping short": stopsShort({ name: "spineFlexion", below: 22 }, "spine", 0.3),
+    },
+  },
+  superman: {
+    ...LIFT_FIRST,
+    setup: { ...prone(), ...OPEN_HANDS, spread: 12, palm: 90, shrug: 20, hipOut: 4 },
+    keys: [{ raise: 170 }, { raise: 176, spine: -22, hip: -16, neck: -4 }],
+    props: [],
+    views: [[50, 18], SIDE],
+    guide: "spine",
+    focus: "hand",
+    mistakes: {
+      "Head cranes up": {
+        end: { neck: -48 },
+        view: SIDE,
+        guide: "neck",
+        measure: { name: "neckFlexion", below: -30 },
+      },
+      "Knees bend": {
+        end: { knee: 60, hip: 8 },
+        view: SIDE,
+        guide: "knees",
+        measure: { name: "kneeBend", above: 30 },
       },
     },
   },

@@ -33,7 +33,7 @@ export const VERTICAL_PULLS: Films = {
         guide: "bodyLine",
         measure: { name: "hipFlexion", above: 35 },
       },
-      "Half range of motion": { ...stopsShort({ name: "elbowBend", below: 110 }, "elbows"), view: [160, 6] },
+      "Half range of motion": { ...stopsShort({ name: "elbowBend", below: 120 }, "elbows"), view: [160, 6] },
     },
   },
   "lat-pulldown": {
@@ -54,7 +54,7 @@ export const VERTICAL_PULLS: Films = {
         guide: "spine",
         measure: { name: "torsoLean", below: -30 },
       },
-      "Half range of motion": { ...stopsShort({ name: "elbowBend", below: 105 }, "elbows"), view: [160, 8] },
+      "Half range of motion": { ...stopsShort({ name: "elbowBend", below: 112 }, "elbows"), view: [160, 8] },
     },
   },
 };

@@ -134,9 +134,8 @@ export function kettlebell(hands: Side | "each" | "both", carriage: Carriage = "
   );
 }
 
-/** A bar hinged on the floor at `[x, z]`, whose free end is at `end`. */
-export function landmine([x, z]: readonly [number, number], end: Spot): Prop {
-  const hinge: Triple = [x, 0.07, z];
+/** A bar from `hinge`, 0.07 off the floor, to `end`. An `orbit` rule keeps its length. */
+export function landmine(hinge: Triple, end: Spot): Prop {
   const along = (distance: number, spin?: Triple) =>
     at(at(end, { aim: hinge, local: [0, distance, 0] }), { spin });
   return group(
@@ -145,7 +144,7 @@ export function landmine([x, z]: readonly [number, number], end: Spot): Prop {
     tube([along(0.38), hinge], BAR_RADIUS, { finish: "steel", role: "load" }),
     plate(along(0.35, [0, 0, 90]), 0.16),
     ball(hinge, 0.045),
-    block([x, 0.015, z], [0.3, 0.03, 0.3]),
+    block(at(hinge, { y: 0.015 }), [0.3, 0.03, 0.3]),
   );
 }
 

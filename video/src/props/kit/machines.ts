@@ -159,7 +159,7 @@ export function seatedRow(attachment: Attachment = "closeGrip", side?: "L" | "R"
   const sole = at(skin("foot", "bottom"), { when: 0, local: [0, -0.012, 0] });
   return tagged(
     "cable",
-    standingPad("hips", 0, { size: [0.3, 0.7], shift: -0.1 }),
+    standingPad("hips", 0, { size: [0.3, 0.6], shift: -0.16 }),
     pair(
       block(sole, [0.16, 0.024, 0.3], { finish: "rubber" }),
       post(at(sole, { local: [0, -0.03, 0] }), [0.3, 0.08]),

@@ -41,6 +41,21 @@ export function rack({ z, hooks, safeties }: RackOptions): Prop {
   );
 }
 
+/** An empty barbell in a rack, through the hands of the first key. */
+export const rackedBar = () =>
+  group(
+    { equipment: "barbell", at: fixed("hand") },
+    crossbar([0, 0, 0], 0.7, BAR_RADIUS, GRIPPED),
+    group(
+      BACKDROP,
+      pair(
+        crossbar([0.86, 0, 0], 0.18, 0.025, STEEL),
+        block([UPRIGHT_X, -0.03, -0.02], [0.045, 0.035, 0.12]),
+        post([UPRIGHT_X, 0.5, -0.07], [0.08, 0.8]),
+      ),
+    ),
+  );
+
 /** Through the hands of the first key, on two uprights. With `rails`, it has handles from front to back. */
 export function pullUpBar(grip: "bar" | "rails" = "bar"): Prop {
   const centre = fixed("hand", { offset: [0, 0, grip === "rails" ? 0.26 : 0] });

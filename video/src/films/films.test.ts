@@ -1,0 +1,32 @@
+import { gzipSync } from "node:zlib";
+import { catalog } from "@workout/engine/catalog";
+import { describe, expect, it } from "vitest";
+import { FILMS } from ".";
+import { checkAgainstCatalog, checkMotion, findTwins } from "../checks";
+import { frameAt } from "../motion/frame";
+
+describe.each(Object.entries(FILMS))("%s", (id, film) => {
+  it("agrees with its exercise", () => {
+    const exercise = catalog.find(({ videoId }) => videoId === id);
+    expect(exercise).toBeDefined();
+    expect(checkAgainstCatalog(film, exercise)).toEqual([]);
+  });
+
+  it("passes every motion check", () => {
+    expect(checkMotion(film)).toEqual([]);
+  });
+
+  it("plays the same from the JSON that its page embeds", () => {
+    const json = JSON.stringify(film);
+    const drawn = (source) => {
+      const { bones, shapes } = frameAt(source, 0.4);
+      return JSON.stringify([bones, shapes]);
+    };
+    expect(drawn(JSON.parse(json))).toBe(drawn(film));
+    expect(gzipSync(json).length).toBeLessThan(5000);
+  });
+});
+
+it("has no two films with the same motion and props", () => {
+  expect(findTwins(FILMS)).toEqual([]);
+});
