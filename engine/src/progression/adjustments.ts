@@ -26,17 +26,17 @@ const BREAKS = [
 /** Past this a set no longer says much about strength, so the next load is due however far off it is. */
 const MOST_REPS_TO_BUILD = 30;
 
-function afterBreak(lift: Lift, proposal: Proposal): Proposal | null {
+function afterBreak(lift: Lift, proposal: Proposal): Proposal {
   const { exercise, standing, unit } = lift;
   const days = daysBetween(standing.last.date, lift.date);
   const pause = BREAKS.find((candidate) => days >= candidate.days);
-  if (!pause) return null;
+  if (!pause) return proposal;
   const from = proposal.action === "increase" ? standing.working : proposal.weight;
   const assisted = exercise.loadType === "assisted";
   const weight = assisted
     ? moved(from, pause.tenthsOff * stepOf(exercise, unit), unit)
     : realLoadUnder(lift, from.weightKg * (1 - pause.tenthsOff / 10));
-  if (!isHarder(exercise, proposal.weight, weight)) return null;
+  if (!isHarder(exercise, proposal.weight, weight)) return proposal;
   const easing = assisted ? "with more help" : `about ${pause.tenthsOff * 10}% lighter`;
   const action = isHarder(exercise, standing.working, weight) ? "decrease" : "hold";
   return propose(
@@ -51,12 +51,16 @@ const weakestReps = ({ exercise, standing }: Lift): number =>
   repsOf(exercise, Math.min(...plannedSetsOf(standing.last).map((set) => set.reps)));
 
 /** Builds reps until the smallest real step should land in the range, then takes it. */
-function gentleRoute(lift: Lift): Proposal {
+function gentleRoute(lift: Lift, rounding: Choices["rounding"]): Proposal {
   const { exercise, standing, unit, rack } = lift;
+  const buildTo = (reps: number, because: string) =>
+    onRealLoad(lift, { ...hold(lift, because), goal: countOf(exercise, reps) }, rounding);
   const next = loadAbove(rack, standing.working.weightKg);
   if (!next) {
-    const because = "top of the range with the heaviest you own, so add reps";
-    return { ...hold(lift, because), goal: countOf(exercise, Math.floor(weakestReps(lift)) + 1) };
+    return buildTo(
+      Math.floor(weakestReps(lift)) + 1,
+      "top of the range with nothing heavier to load, so add reps",
+    );
   }
   const needed = Math.min(MOST_REPS_TO_BUILD, Math.ceil(equivalentReps(lift.repLow, next, standing.working)));
   const nextLoad = formatWeight(next, unit);
@@ -68,11 +72,8 @@ function gentleRoute(lift: Lift): Proposal {
       `ready for the next load${isOwnRack(rack) ? " you own" : ""}, ${nextLoad}`,
     );
   }
-  const goal = countOf(exercise, needed);
-  return {
-    ...hold(lift, `${nextLoad} is a big jump, so first build to ${formatCount(exercise, goal)}`),
-    goal,
-  };
+  const goal = formatCount(exercise, countOf(exercise, needed));
+  return buildTo(needed, `${nextLoad} is a big jump, so first build to ${goal}`);
 }
 
 function rounded({ rack }: Lift, { weightKg }: Weight, rounding: Choices["rounding"]): Weight | null {
@@ -90,15 +91,13 @@ function onRealLoad(lift: Lift, proposal: Proposal, rounding: Choices["rounding"
   let weight = proven ? null : rounded(lift, proposal.weight, rounding);
   if (!weight || isSameWeight(weight, proposal.weight)) return proposal;
 
-  if (proposal.action === "increase" && !isHeavier(weight, working)) {
-    if (loadAbove(rack, working.weightKg) || isSameWeight(weight, working)) return gentleRoute(lift);
-  } else if (proposal.action === "decrease" && !isHeavier(working, weight)) {
+  if (proposal.action === "increase" && !isHeavier(weight, working)) return gentleRoute(lift, rounding);
+  if (proposal.action === "decrease" && !isHeavier(working, weight)) {
     weight = loadBelow(rack, working.weightKg);
     if (!weight) return hold(lift, "below the range twice, but there is no lighter load");
   }
   const nearest = `${formatWeight(weight, unit)} is the nearest ${isOwnRack(rack) ? "you own" : "real load"}`;
-  const action = proposal.action === "increase" && !isHeavier(weight, working) ? "hold" : proposal.action;
-  return { ...proposal, action, weight, because: `${proposal.because}. ${nearest}` };
+  return { ...proposal, weight, because: `${proposal.because}. ${nearest}` };
 }
 
 /** The rule's number as the trainee's choices and own equipment change it. */
@@ -107,15 +106,14 @@ export function adjusted(lift: Lift, proposal: Proposal, choices: Choices): Prop
   if (proposal.action === "convert" && choices.keepWeightOf === standing.last.date) {
     return hold(lift, "you chose to keep the weight in the new range");
   }
-  const eased = choices.easeAfterBreak ? afterBreak(lift, proposal) : null;
-  if (eased) return eased;
-  if (exercise.loadType !== "external") return proposal;
+  const eased = choices.easeAfterBreak ? afterBreak(lift, proposal) : proposal;
+  if (exercise.loadType !== "external") return eased;
 
-  const real = onRealLoad(lift, proposal, choices.rounding);
+  const real = onRealLoad(lift, eased, choices.rounding);
   const tooSteep =
     real.action === "increase" &&
     equivalentReps(weakestReps(lift), standing.working, real.weight) < lift.repLow;
   if (!choices.gentle || !tooSteep || standing.working.weightKg === 0) return real;
-  const gentle = gentleRoute(lift);
+  const gentle = gentleRoute(lift, choices.rounding);
   return isHeavier(gentle.weight, real.weight) ? real : gentle;
 }

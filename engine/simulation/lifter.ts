@@ -1,0 +1,108 @@
+import type { Exercise, Muscle, Pattern } from "../src/catalog";
+import {
+  DAYS_PER_WEEK,
+  EXPERIENCES,
+  GOALS,
+  GYMS,
+  SESSION_MINUTES,
+  UNITS,
+  type Profile,
+} from "../src/profile";
+
+/** Numbers in [0, 1) named by a key, so that every policy meets the same lifter on the same days. */
+export type Luck = (key: string) => number;
+
+const SQUAT_MAX_KG = { beginner: 65, intermediate: 105, advanced: 145 };
+const YEARLY_GAIN = { beginner: 0.4, intermediate: 0.15, advanced: 0.05 };
+const FEMALE_STRENGTH = 0.65;
+
+/** A one-rep maximum as a share of the squat's. */
+const PATTERN_SHARE: Record<Pattern, number> = {
+  squat: 1,
+  hinge: 1.05,
+  push: 0.75,
+  pull: 0.7,
+  carry: 0.8,
+  core: 0.35,
+  isolation: 0.35,
+};
+const LIGHT_LEAD_SHARE: Partial<Record<Muscle, number>> = {
+  front_delts: 0.65,
+  side_delts: 0.6,
+  rear_delts: 0.6,
+};
+const ONE_LIMB_SHARE = 0.5;
+const HAND_WEIGHT_SHARE = 0.8;
+
+const DAILY_SWING = 0.05;
+const DAYS_BEFORE_DETRAINING = 14;
+const LOSS_PER_IDLE_DAY = 0.003;
+const REGAIN_DAYS = 30;
+
+export function drawLifter(luck: Luck) {
+  const between = (key: string, low: number, high: number) => low + luck(key) * (high - low);
+  const pick = <Option>(key: string, options: readonly Option[]) =>
+    options[Math.floor(luck(key) * options.length)] as Option;
+
+  const profile: Profile = {
+    gender: pick("gender", ["female", "male"] as const),
+    goal: pick("goal", GOALS),
+    experience: pick("experience", EXPERIENCES),
+    daysPerWeek: pick("days", DAYS_PER_WEEK),
+    sessionMinutes: pick("minutes", SESSION_MINUTES),
+    equipment: pick("gym", GYMS),
+    unit: pick("unit", UNITS),
+    focusAreas: [],
+    cardioType: "none",
+  };
+  const squatKg =
+    SQUAT_MAX_KG[profile.experience] *
+    (profile.gender === "female" ? FEMALE_STRENGTH : 1) *
+    between("size", 0.8, 1.2);
+  const gain = YEARLY_GAIN[profile.experience] * between("gain", 0.5, 1.5);
+  const fatiguePerSet = between("fatigue", 0.01, 0.03);
+  const breakStart = Math.floor(between("break start", 60, 280));
+  const breakDays = luck("takes a break") < 0.5 ? Math.floor(between("break length", 21, 63)) : 0;
+
+  function form(day: number): number {
+    const daysBack = day - breakStart - breakDays;
+    const lost = Math.max(0, breakDays - DAYS_BEFORE_DETRAINING) * LOSS_PER_IDLE_DAY;
+    const trainedDays = daysBack >= 0 ? day - breakDays : day;
+    return (
+      (1 + gain * Math.sqrt(trainedDays / 365)) *
+      (daysBack >= 0 ? 1 - lost * Math.exp(-daysBack / REGAIN_DAYS) : 1)
+    );
+  }
+
+  function maxKg(exercise: Exercise, day: number): number {
+    const { id, pattern, muscles, perHand, unilateral, equipment } = exercise;
+    const share =
+      PATTERN_SHARE[pattern] *
+      (LIGHT_LEAD_SHARE[muscles[0]] ?? 1) *
+      (perHand ? ONE_LIMB_SHARE : 1) *
+      (unilateral ? ONE_LIMB_SHARE : 1) *
+      (equipment[0] === "dumbbell" || equipment[0] === "kettlebell" ? HAND_WEIGHT_SHARE : 1);
+    const readiness = 1 + DAILY_SWING * (luck(`sleep ${day}`) + luck(`${id} ${day}`) - 1);
+    return squatKg * share * between(`${id} knack`, 0.85, 1.15) * form(day) * readiness;
+  }
+
+  /** The engine assumes 30 for everyone. */
+  const endurance = ({ id }: Exercise) => between("endurance", 26, 36) + between(`${id} endurance`, -2, 2);
+
+  return {
+    profile,
+    isAway: (day: number) =>
+      (day >= breakStart && day < breakStart + breakDays) || luck(`busy ${day}`) < 0.05,
+    /** The reps to failure on a set, counted from 0. */
+    repsPossible: (exercise: Exercise, kg: number, day: number, setIndex: number) =>
+      Math.max(
+        0,
+        Math.floor(endurance(exercise) * ((maxKg(exercise, day) * (1 - fatiguePerSet * setIndex)) / kg - 1)),
+      ),
+    /** A first weight, found by feel and up to 10% off. */
+    guessKg: (exercise: Exercise, reps: number, day: number) =>
+      (maxKg(exercise, day) / (1 + reps / endurance(exercise))) * between(`${exercise.id} guess`, 0.9, 1.1),
+  };
+}
+
+export type Lifter = ReturnType<typeof drawLifter>;

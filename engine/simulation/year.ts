@@ -1,0 +1,114 @@
+import { exerciseById } from "../src/catalog";
+import { plusDays } from "../src/dates";
+import {
+  catchUp,
+  finishSession,
+  isDeloadWeek,
+  nextSession,
+  startProgramme,
+  startSession,
+  type PlanItem,
+} from "../src/plan";
+import { advise, countOf, type AdviceRequest } from "../src/progression";
+import { loadAtLeast, loadAtMost, rackFor, weightOf } from "../src/weights";
+import { outcomesOf, withEarnedSteps, type Track, type WorkoutSet } from "../src/workout";
+import type { Lifter } from "./lifter";
+
+export const POLICIES = {
+  /** Up, hold and down alone, with the weight carried into a new rep range. */
+  literal: ({ standing, ...request }: AdviceRequest) =>
+    advise({
+      ...request,
+      standing: standing && {
+        ...standing,
+        last: { ...standing.last, repLow: request.repLow, repHigh: request.repHigh },
+      },
+    }),
+  suggested: advise,
+  gentle: (request: AdviceRequest) => advise({ ...request, choices: { gentle: true, rounding: "down" } }),
+  /** Every alternative that makes a set easier, the easing after a break included. */
+  alternatives: (request: AdviceRequest) =>
+    advise({ ...request, choices: { gentle: true, easeAfterBreak: true, rounding: "down" } }),
+};
+export type Policy = keyof typeof POLICIES;
+
+/** Prescribed sets: those of loaded, counted moves that had a suggestion. */
+export interface Tally {
+  sets: number;
+  belowRange: number;
+  /** Sets that could have gone more than 5 reps past their goal, so that timid advice cannot win. */
+  tooLight: number;
+}
+
+const FIRST_DAY = "2027-01-04";
+const DAYS = 364;
+const REPS_IN_RESERVE = 1;
+const EASY_MARGIN = 5;
+const FIRST_SESSION_SPARE_REPS = 3;
+
+export function simulateYear(lifter: Lifter, policy: Policy): Tally {
+  const { profile } = lifter;
+  const tally: Tally = { sets: 0, belowRange: 0, tooLight: 0 };
+  const tracks = new Map<string, Track>();
+  const trackOf = (id: string) => tracks.get(id) ?? { standing: null, bests: [] };
+  let ids = 0;
+  const contextOn = (day: number) => ({
+    profile,
+    today: plusDays(FIRST_DAY, day),
+    newId: () => String(ids++),
+  });
+
+  function perform(item: PlanItem, day: number, date: string): WorkoutSet[] {
+    const { exerciseId, repLow, repHigh } = item;
+    const { unit } = profile;
+    const exercise = exerciseById(exerciseId);
+    const advice = POLICIES[policy]({
+      exercise,
+      standing: trackOf(exerciseId).standing,
+      date,
+      unit,
+      repLow,
+      repHigh,
+    });
+    const isModelled = exercise.loadType === "external" && !exercise.timed;
+    const rack = rackFor(exercise, unit, null);
+    const guess = lifter.guessKg(exercise, repHigh + FIRST_SESSION_SPARE_REPS, day);
+    const found = isModelled ? (loadAtMost(rack, guess) ?? loadAtLeast(rack, 0)) : null;
+    const weight = advice.weight ?? found ?? weightOf(0, unit);
+
+    return Array.from({ length: item.sets }, (_, index) => {
+      const set = {
+        ...weight,
+        planItemId: item.id,
+        exerciseId,
+        setNo: index + 1,
+        status: "done",
+        loggedAt: 0,
+      } as const;
+      if (!isModelled) return { ...set, reps: countOf(exercise, repLow) };
+      const possible = lifter.repsPossible(exercise, weight.weightKg, day, index);
+      const reps = Math.min(advice.goal, possible, Math.max(repLow, possible - REPS_IN_RESERVE));
+      if (advice.weight) {
+        tally.sets++;
+        if (reps < repLow) tally.belowRange++;
+        if (possible > advice.goal + EASY_MARGIN) tally.tooLight++;
+      }
+      return { ...set, reps };
+    });
+  }
+
+  let programme = startProgramme(contextOn(0));
+  for (let day = 0; day < DAYS; day++) {
+    if (lifter.isAway(day)) continue;
+    const context = contextOn(day);
+    programme = catchUp(programme, context);
+    if (nextSession(programme).date > context.today) continue;
+    programme = startSession(programme, context);
+    const { id, items, weekNo, date } = nextSession(programme);
+    const sets = items.flatMap((item) => perform(item, day, date));
+    const outcomes = outcomesOf({ date, deload: isDeloadWeek(weekNo), items, sets }, trackOf);
+    for (const { exerciseId, track } of outcomes) tracks.set(exerciseId, track);
+    programme = finishSession(withEarnedSteps(programme, outcomes), id, context).programme;
+  }
+  return tally;
+}
