@@ -13,7 +13,7 @@ import {
   withSessions,
 } from "./queue";
 import type { PlanContext, PlanSession, Programme, Weekday } from "./types";
-import { inTrainingOrder, nextTrainingDay } from "./weekdays";
+import { inTrainingOrder, isAway, nextTrainingDay } from "./weekdays";
 
 type Day = Pick<PlanContext, "today">;
 
@@ -50,7 +50,8 @@ export function firstFreeDay(programme: Programme, today: LocalDate): LocalDate 
 export function catchUp(programme: Programme, { today }: Day): Programme {
   const next = nextSession(programme);
   if (!isPlanned(next) || daysBetween(next.date, today) < GAP_DAYS) return programme;
-  const first = firstFreeDay(programme, today);
+  const free = firstFreeDay(programme, today);
+  const first = isAway(programme.memory, free) ? nextTrainingDay(programme.memory, free) : free;
   return withSessions(programme, laidOutFrom(programme.cycle.sessions, first, programme.memory));
 }
 
@@ -101,7 +102,24 @@ export function chooseWeekdays(programme: Programme, chosen: readonly Weekday[],
   return { ...withSessions(programme, laidOutFrom(programme.cycle.sessions, first, memory)), memory };
 }
 
-/** Keeps the days from `from` to `until` free. The queue carries on at the first training day after. */
+/** Forgets the time away, and brings back the sessions that waited for it. */
+export function cancelAway(programme: Programme, { today }: Day): Programme {
+  const { away } = programme.memory;
+  if (!away) return programme;
+  const home = { ...programme, memory: { ...programme.memory, away: null } };
+  const { sessions } = programme.cycle;
+  const waiting = sessions.findIndex((session) => isPlanned(session) && session.date > away.until);
+  if (away.until < today || waiting < 0) return home;
+  const before = sessions.slice(0, waiting);
+  const free = plusDays(laterOf(away.from, firstFreeDay(programme, today)), -1);
+  const first = nextTrainingDay(
+    home.memory,
+    before.reduce((last, { date }) => laterOf(last, date), free),
+  );
+  return withSessions(home, [...before, ...laidOutFrom(sessions.slice(waiting), first, home.memory)]);
+}
+
+/** Keeps the days from `from` to `until` free, in place of any earlier time away. */
 export function goAway(
   programme: Programme,
   { from, until }: { from: LocalDate; until: LocalDate },
@@ -113,10 +131,11 @@ export function goAway(
   if (until < from) throw new PlanError("Time away cannot end before it starts.");
   if (daysBetween(from, until) > FURTHEST_MOVE_DAYS)
     throw new PlanError("Time away can last a year at most.");
-  const first = programme.cycle.sessions.find(
+  const home = cancelAway(programme, { today });
+  const first = home.cycle.sessions.find(
     (session) => isPlanned(session) && session.date >= from && session.date <= until,
   );
-  const memory = { ...programme.memory, away: { from, until } };
-  const away = { ...programme, memory };
+  const memory = { ...home.memory, away: { from, until } };
+  const away = { ...home, memory };
   return first ? withoutClashes(withSession(away, onDate(first, nextTrainingDay(memory, until)))) : away;
 }

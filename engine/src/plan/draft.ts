@@ -6,6 +6,7 @@ import { displacedBy } from "./design/replacements";
 import { restsFor } from "./design/rests";
 import { designWeek, type WeekDesign } from "./design/week";
 import { REP_RANGES, setsInWeek, WEEKS_PER_CYCLE } from "./phases";
+import { plannedId } from "./queue";
 import type { CardioBlock, Lineup, PlanItem, PlanMemory, PlanSession, Replacement, SwapScope } from "./types";
 
 type ItemDraft = Omit<PlanItem, "id">;
@@ -20,9 +21,7 @@ export interface SessionDraft extends Pick<PlanSession, "weekNo" | "dayNo" | "ki
 export function withSwap(items: ItemDraft[], { from, to }: Replacement, scope: SwapScope): ItemDraft[] {
   if (items.some(({ exerciseId }) => exerciseId === to)) return items;
   return items.map((item) =>
-    (item.swappedFrom ?? item.exerciseId) === from
-      ? { ...item, exerciseId: to, swappedFrom: from, swapScope: scope }
-      : item,
+    plannedId(item) === from ? { ...item, exerciseId: to, swappedFrom: from, swapScope: scope } : item,
   );
 }
 

@@ -4,6 +4,7 @@ import { draftCycle } from "./draft";
 import { isCompound } from "./muscles";
 import { isDeloadWeek } from "./phases";
 import { startProgramme } from "./programme";
+import { plannedId } from "./queue";
 import { estimatedMinutes } from "./time";
 import type { Phase, PlanItem, PlanSession, Programme } from "./types";
 import { MUSCLE_GROUPS, setCredit, weeklyTarget, type MuscleGroup } from "./volume";
@@ -83,7 +84,7 @@ export function focusOverrunMinutes(profile: Profile): number {
 
 /** Whether an item is the week's added move for a focus area. */
 export function isFocusItem(item: PlanItem, { weekNo, items }: PlanSession, { memory }: Programme): boolean {
-  const planned = item.swappedFrom ?? item.exerciseId;
+  const planned = plannedId(item);
   const { focusAreas } = memory.builtFor;
   const inAddedBlock = item.slot === "A" && item.blockNo > items.length / 2 - focusAreas.length;
   return inAddedBlock && focusAreas.some((area) => memory.focusMoves[area]?.[weekNo] === planned);

@@ -1,4 +1,5 @@
 export {
+  cancelAway,
   catchUp,
   chooseWeekdays,
   goAway,

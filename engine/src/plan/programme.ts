@@ -7,7 +7,8 @@ import { lineupToCarry, swappedPlaces } from "./design/week";
 import { draftCycle, withSwap, type SessionDraft } from "./draft";
 import { PlanError } from "./errors";
 import { phaseOfCycle, WEEKS_PER_CYCLE } from "./phases";
-import { isPlanned, laidOutFrom, laterOf, withSessions } from "./queue";
+import { leadAlike } from "./volume";
+import { isPlanned, plannedId, laidOutFrom, laterOf, withoutClashes, withSessions } from "./queue";
 import type { Lineup, PlanContext, PlanMemory, PlanSession, Programme } from "./types";
 import { defaultWeekdays, nextTrainingDay } from "./weekdays";
 
@@ -123,8 +124,7 @@ const contentOf = ({ kind, items, cardio }: SessionDraft) =>
 function stillToTrain(drafts: SessionDraft[], sessions: PlanSession[]): SessionDraft[] {
   const planned = sessions.filter(isPlanned);
   const [first] = planned;
-  const last = drafts[drafts.length - 1];
-  if (!first || !last) return [];
+  if (!first) return [];
   const open = drafts.filter(
     (draft) =>
       inQueueOrder(draft, first) >= 0 &&
@@ -132,7 +132,9 @@ function stillToTrain(drafts: SessionDraft[], sessions: PlanSession[]): SessionD
       !sessions.some((session) => !isPlanned(session) && inQueueOrder(session, draft) === 0),
   );
   // Fewer days a week must not end the cycle by an edit: it ends when a session is closed.
-  return open.length > 0 ? open : [{ ...last, weekNo: first.weekNo, dayNo: first.dayNo }];
+  if (open.length > 0) return open;
+  const week = drafts.filter(({ weekNo }) => weekNo === first.weekNo);
+  return week.slice(-1).map((last) => ({ ...last, dayNo: first.dayNo }));
 }
 
 /** The draft with the one-session swaps that the trainee made in the session it replaces. */
@@ -142,9 +144,18 @@ function keepingSwaps(
   canSwapIn: (exercise: Exercise) => boolean,
 ): SessionDraft {
   let { items } = draft;
-  for (const { swapScope, swappedFrom, exerciseId } of old.items)
-    if (swapScope === "session" && swappedFrom !== null && canSwapIn(exerciseById(exerciseId)))
-      items = withSwap(items, { from: swappedFrom, to: exerciseId }, "session");
+  for (const { swapScope, swappedFrom, exerciseId, blockNo, slot } of old.items) {
+    const to = exerciseById(exerciseId);
+    if (swapScope !== "session" || !canSwapIn(to)) continue;
+    // When the original has left the plan, the swap falls to a like move in its place.
+    const target =
+      items.find((item) => plannedId(item) === swappedFrom) ??
+      items.find(
+        (item) =>
+          item.blockNo === blockNo && item.slot === slot && leadAlike(exerciseById(item.exerciseId), to),
+      );
+    if (target) items = withSwap(items, { from: plannedId(target), to: to.id }, "session");
+  }
   return { ...draft, items };
 }
 
@@ -171,7 +182,7 @@ export function rebuild(
     weekdays = defaultWeekdays(memory.builtFor.daysPerWeek, first, rebuilt[0]?.dayNo);
     queue = laidOutFrom(queue, first, { ...memory, weekdays });
   }
-  return { ...withSessions(programme, queue), memory: { ...chosen, weekdays } };
+  return withoutClashes({ ...withSessions(programme, queue), memory: { ...chosen, weekdays } });
 }
 
 /** Fits the planned sessions to the profile. Returns the same programme when nothing in it matters to the plan. */

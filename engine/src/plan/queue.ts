@@ -1,12 +1,16 @@
 import type { LocalDate } from "../dates";
 import { PlanError } from "./errors";
-import type { PlanSession, Programme } from "./types";
+import type { PlanItem, PlanSession, Programme } from "./types";
 import { nextTrainingDay, type Availability } from "./weekdays";
 
 export const isPlanned = (session: PlanSession): boolean => session.status === "planned";
 
 export const isOpen = (session: PlanSession): boolean =>
   session.status === "planned" || session.status === "in_progress";
+
+/** The exercise that the generator chose for an item, before any swap. */
+export const plannedId = (item: Pick<PlanItem, "exerciseId" | "swappedFrom">): string =>
+  item.swappedFrom ?? item.exerciseId;
 
 export const laterOf = (a: LocalDate, b: LocalDate): LocalDate => (a > b ? a : b);
 

@@ -1,6 +1,6 @@
 import { catchUp, trainToday } from "./calendar";
 import { PlanError } from "./errors";
-import { rollOver } from "./programme";
+import { rebuild, rollOver } from "./programme";
 import { isOpen, nextSession, sessionById, withSession } from "./queue";
 import type { PlanContext, PlanItem, PlanSession, Programme, SessionOutcome } from "./types";
 
@@ -20,12 +20,12 @@ export function startSession(
   return withSession(dated, { ...session, status: "in_progress", items });
 }
 
-/** Puts the session in progress back in the plan. */
-export function abandonSession(programme: Programme): Programme {
+/** Puts the session in progress back in the plan, with any edits that it was spared. */
+export function abandonSession(programme: Programme, context: PlanContext): Programme {
   const session = nextSession(programme);
   if (session.status !== "in_progress") return programme;
   const items = session.items.map((item) => ({ ...item, suggestedWeight: null }));
-  return withSession(programme, { ...session, status: "planned", items });
+  return rebuild(withSession(programme, { ...session, status: "planned", items }), programme.memory, context);
 }
 
 function close(programme: Programme, closed: PlanSession, context: PlanContext): SessionOutcome {

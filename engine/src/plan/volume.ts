@@ -7,7 +7,9 @@ export const MUSCLE_GROUPS = {
   quads: ["quads"],
   hamstrings: ["hamstrings"],
   glutes: ["glutes"],
-  shoulders: ["front_delts", "side_delts", "rear_delts"],
+  front_delts: ["front_delts"],
+  side_delts: ["side_delts"],
+  rear_delts: ["rear_delts"],
   biceps: ["biceps"],
   triceps: ["triceps"],
   core: ["abs", "obliques"],
@@ -16,6 +18,15 @@ export const MUSCLE_GROUPS = {
 export type MuscleGroup = keyof typeof MUSCLE_GROUPS;
 
 export const MAJOR_GROUPS: readonly MuscleGroup[] = ["chest", "back", "quads", "hamstrings", "glutes"];
+
+/** In an ample week, each of these leads an exercise of its own. */
+export const SMALL_GROUPS: readonly MuscleGroup[] = ["biceps", "triceps", "side_delts", "core"];
+
+const GROUPS: readonly (readonly Muscle[])[] = Object.values(MUSCLE_GROUPS);
+
+/** Whether two exercises lead with the same muscle, or with two of one group. */
+export const leadAlike = ({ muscles: [a] }: Exercise, { muscles: [b] }: Exercise): boolean =>
+  a === b || GROUPS.some((group) => group.includes(a) && group.includes(b));
 
 /** What one set is worth to a group: 1 as a primary muscle, a half as a secondary one. */
 export function setCredit(exercise: Exercise, group: MuscleGroup): number {
@@ -32,7 +43,7 @@ export const isAmpleWeek = (profile: Profile): boolean => weeklyMinutes(profile)
 
 /** The fewest weekly sets for a group. */
 export function weeklyTarget(group: MuscleGroup, profile: Profile): number {
-  if (!MAJOR_GROUPS.includes(group)) return isAmpleWeek(profile) && group !== "calves" ? 2 : 0;
+  if (!MAJOR_GROUPS.includes(group)) return isAmpleWeek(profile) && SMALL_GROUPS.includes(group) ? 2 : 0;
   if (isAmpleWeek(profile)) return 10;
   return weeklyMinutes(profile) >= 135 ? 6 : 4;
 }

@@ -26,12 +26,15 @@ export function defaultWeekdays(days: Days, date: LocalDate, dayNo = 1): Weekday
 
 export type Availability = Pick<PlanMemory, "weekdays" | "away">;
 
+export const isAway = ({ away }: Availability, date: LocalDate): boolean =>
+  away !== null && date >= away.from && date <= away.until;
+
 /** The first of the weekdays that falls after `date` and outside the time away. */
-export function nextTrainingDay({ weekdays, away }: Availability, date: LocalDate): LocalDate {
+export function nextTrainingDay(availability: Availability, date: LocalDate): LocalDate {
+  const { weekdays, away } = availability;
   const from = weekdayOf(date);
   const next = plusDays(date, Math.min(...weekdays.map((day) => wrap(day - from) || 7)));
-  const isAway = away && next >= away.from && next <= away.until;
-  return isAway ? nextTrainingDay({ weekdays, away }, away.until) : next;
+  return away && isAway(availability, next) ? nextTrainingDay(availability, away.until) : next;
 }
 
 /** In training order, starting after the longest break. */

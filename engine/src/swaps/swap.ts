@@ -1,6 +1,6 @@
 import { exerciseById } from "../catalog";
 import { PlanError, type PlanItem, type PlanSession, type Programme, type SwapScope } from "../plan";
-import { isOpen, withSessions } from "../plan/queue";
+import { isOpen, plannedId, withSessions } from "../plan/queue";
 import { fitsEquipment } from "../profile";
 
 export interface Swap {
@@ -23,7 +23,7 @@ const holds = ({ items }: PlanSession, exerciseId: string) =>
   items.some((item) => item.exerciseId === exerciseId);
 
 function swapped(item: PlanItem, { itemId, exerciseId, scope, suggestedWeight }: Swap): PlanItem {
-  const original = item.swappedFrom ?? item.exerciseId;
+  const original = plannedId(item);
   const undone = original === exerciseId;
   return {
     ...item,
@@ -48,9 +48,9 @@ export function swapExercise(programme: Programme, swap: Swap): Programme {
     throw new PlanError(`${to.name} needs equipment that you do not have.`);
   if (memory.excluded.includes(to.id)) throw new PlanError(`You asked never to get ${to.name}.`);
 
-  const from = chosen.swappedFrom ?? chosen.exerciseId;
+  const from = plannedId(chosen);
   const isTarget = (item: PlanItem) =>
-    item === chosen || (swap.scope === "cycle" && (item.swappedFrom ?? item.exerciseId) === from);
+    item === chosen || (swap.scope === "cycle" && plannedId(item) === from);
   const changed = withSessions(
     programme,
     programme.cycle.sessions.map((session) => {

@@ -53,7 +53,7 @@ const COST = { replacedBlock: 1000, lostFocusWork: 400, lostMainLift: 200, twin:
 
 export const focusPlace = (area: FocusArea): string => `focus.${area}`;
 
-export const worksFocus = ({ muscles }: Exercise, areas: readonly FocusArea[]): boolean =>
+const worksFocus = ({ muscles }: Exercise, areas: readonly FocusArea[]): boolean =>
   areas.some((area) => muscles.some((muscle) => FOCUS_MUSCLES[area].includes(muscle)));
 
 interface Placement {
@@ -65,15 +65,16 @@ interface Placement {
   cost: number;
 }
 
-/** A full session gives up its least needed block: the latest, sparing focus work and main lifts. */
-function makeRoom({ blocks }: Day, areas: readonly FocusArea[]): { kept: Block[]; cost: number } {
+/** A full session gives up its least needed block: the latest, sparing focus work, main lifts and earned moves. */
+function makeRoom({ blocks }: Day, { profile, pool }: Brief): { kept: Block[]; cost: number } {
   if (blocks.length < MOST_BLOCKS) return { kept: blocks, cost: 0 };
   const [cheapest] = blocks
     .map((block, position) => {
       const essential = position < 2 || block.a.place.startsWith("focus");
-      const focused = worksFocus(block.a.exercise, areas) || worksFocus(block.b.exercise, areas);
-      const loss =
-        (focused ? COST.lostFocusWork : 0) + (isCompound(block.a.exercise) ? COST.lostMainLift : 0);
+      const pair = [block.a.exercise, block.b.exercise];
+      const focused = pair.some((exercise) => worksFocus(exercise, profile.focusAreas));
+      const prized = isCompound(block.a.exercise) || pair.some(pool.isEarned);
+      const loss = (focused ? COST.lostFocusWork : 0) + (prized ? COST.lostMainLift : 0);
       return { block, cost: essential ? Infinity : COST.replacedBlock + loss - position };
     })
     .sort((a, b) => a.cost - b.cost);
@@ -81,7 +82,7 @@ function makeRoom({ blocks }: Day, areas: readonly FocusArea[]): { kept: Block[]
 }
 
 function placementIn(day: Day, rota: Rota, taken: ReadonlySet<Exercise>, brief: Brief): Placement | null {
-  const { kept, cost } = makeRoom(day, brief.profile.focusAreas);
+  const { kept, cost } = makeRoom(day, brief);
   const present = movesOf(day).map(({ exercise }) => exercise);
   const session = kept.flatMap(({ a, b }) => [a.exercise, b.exercise]);
   const ranked = rota.movements

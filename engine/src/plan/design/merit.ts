@@ -18,8 +18,11 @@ const POOR_WHEN_HEAVY: Partial<Record<Movement, number>> = {
 
 type Tools = Partial<Record<Equipment, number>>;
 
+/** Not every gym or home has a full set. */
+const SCARCE_TOOLS: Tools = { kettlebell: -7, band: -7, landmine: -7 };
+
 const MAIN_LIFT_TOOLS: Record<Profile["goal"], Tools> = {
-  build_muscle: { barbell: 8, dumbbell: 3 },
+  build_muscle: { barbell: 8, dumbbell: 6, machine: 6 },
   strength: { barbell: 32, trap_bar: 14, dumbbell: 3 },
   general_fitness: { dumbbell: 8, kettlebell: 8, trap_bar: 8, bodyweight: 6, barbell: 5 },
   fat_loss: { barbell: 6, trap_bar: 7, dumbbell: 7, kettlebell: 6 },
@@ -56,7 +59,7 @@ function phaseFit(exercise: Exercise, phase: Phase): number {
   if (phase === "hypertrophy" || exercise.heavy || exercise.timed) return 0;
   // Five crunches or five bodyweight calf raises train nothing.
   if (exercise.loadType === "bodyweight") return exercise.difficulty < 3 ? -45 : -10;
-  if (isBigLift(exercise)) return -24;
+  if (isBigLift(exercise)) return -40;
   return (POOR_WHEN_HEAVY[exercise.movement] ?? 0) - (exercise.unilateral ? 14 : 0);
 }
 
@@ -64,6 +67,7 @@ function phaseFit(exercise: Exercise, phase: Phase): number {
 export const meritOf = (exercise: Exercise, setting: Setting): number =>
   TIER[exercise.tier] +
   DIFFICULTY[exercise.difficulty] +
+  (SCARCE_TOOLS[exercise.equipment[0]] ?? 0) +
   levelFit(exercise, setting) +
   phaseFit(exercise, setting.phase) -
   (exercise.unilateral && setting.profile.sessionMinutes === 30 ? 7 : 0);
@@ -73,7 +77,7 @@ export function mainLiftMerit(exercise: Exercise, { profile, phase }: Setting): 
   if (!canLead(exercise, phase)) return -300;
   const [tool] = exercise.equipment;
   const eased = profile.experience === "beginner" && profile.goal !== "strength";
-  const style = eased && tool === "barbell" ? 0 : (MAIN_LIFT_TOOLS[profile.goal][tool] ?? 0);
+  const style = eased && tool === "barbell" ? -6 : (MAIN_LIFT_TOOLS[profile.goal][tool] ?? 0);
   return style - (exercise.heavy ? 0 : 40);
 }
 
@@ -95,7 +99,7 @@ export function crowdingMerit(
 
 /** A pair should not hold two stations of a busy gym, and slot B is no place for a rack. */
 export function partnerMerit(b: Exercise, a: Exercise): number {
-  if (needsBarbell(b)) return isFixed(a) ? -30 : isCompound(b) ? -14 : -4;
+  if (needsBarbell(b)) return isFixed(a) ? -30 : isCompound(b) ? -22 : -4;
   if (!isFixed(b)) return 0;
-  return isFixed(a) ? -11 : needsBarbell(a) ? -7 : 0;
+  return isFixed(a) ? -14 : needsBarbell(a) ? -7 : 0;
 }

@@ -1,6 +1,7 @@
 import { exerciseById, type Exercise } from "../../catalog";
 import { isCompound } from "../muscles";
 import type { Replacement } from "../types";
+import { leadAlike } from "../volume";
 import { isSlotA, type Move } from "./model";
 
 /** Among moves for the same muscle: the same movement first, and an accessory before a main lift. */
@@ -18,7 +19,7 @@ export function displacedBy({ from, to }: Replacement, moves: readonly Move[]): 
   if (moves.some(({ exercise }) => exercise.id === to)) return null;
   const wanted = exerciseById(to);
   const [closest] = moves
-    .filter(({ exercise }) => exercise.muscles[0] === wanted.muscles[0])
+    .filter(({ exercise }) => leadAlike(exercise, wanted))
     .sort((a, b) => likeness(b, wanted) - likeness(a, wanted));
   return closest?.exercise.id ?? null;
 }

@@ -123,11 +123,13 @@ export function selectWeek(brief: Brief): Day[] {
       uses.set(exercise, (uses.get(exercise) ?? 0) + 1);
     }
   };
-  // The lifts that lead have first pick, and within a slot those that stay come before new ones.
-  for (const slot of ["a", "b"] as const) {
-    fill(slot, (opening) => pinnedFor(opening, brief));
-    fill(slot, (opening) => bestFor(opening, brief, uses));
-  }
+  // Exercises that stay are seated first. Of the new ones, the lifts that lead have first pick.
+  const stays = (opening: Opening) => pinnedFor(opening, brief);
+  const best = (opening: Opening) => bestFor(opening, brief, uses);
+  fill("a", stays);
+  fill("b", stays);
+  fill("a", best);
+  fill("b", (opening) => stays(opening) ?? best(opening));
 
   const moveAt = ({ place }: Opening) => {
     const exercise = chosen.get(place);

@@ -3,8 +3,8 @@ import type { Profile } from "../../profile";
 import { intervalsFor } from "../cardio";
 import { isBigLift } from "../muscles";
 import { cardioSeconds } from "../time";
-import { isAmpleWeek, MAJOR_GROUPS, MUSCLE_GROUPS, setCredit, weeklyTarget } from "../volume";
-import { movesOf, type Block, type Day, type Move, type Setting } from "./model";
+import { isAmpleWeek, MAJOR_GROUPS, MUSCLE_GROUPS, setCredit, SMALL_GROUPS, weeklyTarget } from "../volume";
+import { MOST_BLOCKS, movesOf, type Block, type Day, type Move, type Setting } from "./model";
 import { Workload, type Room, type Session } from "./workload";
 
 /** Shares of the chosen session length. Only what the plan promises may run over. */
@@ -17,22 +17,16 @@ const ENOUGH_SETS: Record<Profile["experience"], { session: number; week: number
   advanced: { session: 32, week: 174 },
 };
 
-/** In a week with time for them, each of these leads an exercise of its own. */
-const SMALL_MUSCLES: readonly (readonly Muscle[])[] = [
-  MUSCLE_GROUPS.biceps,
-  MUSCLE_GROUPS.triceps,
-  ["side_delts"],
-  MUSCLE_GROUPS.core,
-];
-
 function wantedSets(block: Block, move: Move, { kind, blocks }: Day, { profile }: Setting): number {
   const { experience, goal } = profile;
   const leads = move === block.a;
-  if (!leads && (kind === "push" || kind === "pull")) return 2;
+  const themed = kind === "push" || kind === "pull";
+  if ((themed && !leads) || move.exercise.movement === "toe_raise") return 2;
   const big = isBigLift(move.exercise);
+  const position = blocks.indexOf(block);
+  if (!big && themed && position < 2) return 3;
   if (experience === "beginner") return big ? 3 : 2;
   if (!big) return goal === "build_muscle" || experience === "advanced" ? 3 : 2;
-  const position = blocks.indexOf(block);
   const heavyBlocks = (goal === "strength" ? 2 : 0) + (experience === "advanced" ? 2 : 0);
   // Pull days have few big lifts, and no other lift helps the chest as most help the back.
   const lagging = kind === "pull" || (goal === "build_muscle" && move.exercise.muscles[0] === "chest");
@@ -51,14 +45,15 @@ function addBlockWith(week: Workload, wanted: (exercise: Exercise) => boolean, r
     );
 }
 
-function keepMainLifts(week: Workload, mainLifts: ReadonlySet<string>, room: Room) {
+function keepStaying(week: Workload, staying: ReadonlySet<string>, room: Room) {
   for (const session of week.sessions)
     for (const block of session.spare)
-      if (mainLifts.has(block.a.exercise.id)) week.addBlock(session, block, room);
+      if (holds(block, ({ id }) => staying.has(id))) week.addBlock(session, block, room);
 }
 
 function reachSmallMuscles(week: Workload, room: Room) {
-  for (const muscles of SMALL_MUSCLES) {
+  for (const group of SMALL_GROUPS) {
+    const muscles: readonly Muscle[] = MUSCLE_GROUPS[group];
     const leads = (exercise: Exercise) => muscles.includes(exercise.muscles[0]);
     if (!week.sessions.some(({ blocks }) => blocks.some((block) => holds(block, leads))))
       addBlockWith(week, leads, room);
@@ -107,18 +102,19 @@ function growAsWanted(week: Workload, setting: Setting, room: Room) {
             week.addSet(session, move, room);
       });
   };
-  const addNextBlock = () => {
-    for (const session of week.sessions) session.spare.some((block) => week.addBlock(session, block, room));
+  const addBlocks = (upTo: number) => {
+    for (const session of week.sessions)
+      if (session.blocks.length < upTo) session.spare.some((block) => week.addBlock(session, block, room));
   };
   const compound = (_: Block, move: Move) => isBigLift(move.exercise);
 
   raise(3, (block, move, position) => position < 2 && move === block.a);
   raise(3, (block, move, position) => position < 2 && compound(block, move));
   if (setting.profile.goal === "strength") raise(4, (_, __, position) => position < 2);
-  addNextBlock();
+  addBlocks(4);
   raise(3, compound);
   raise(4, compound);
-  addNextBlock();
+  addBlocks(MOST_BLOCKS);
   raise(3, () => true);
 }
 
@@ -130,8 +126,8 @@ function fillShortSession(week: Workload, session: Session, least: number, room:
       if (move.sets < upTo && week.seconds(session) < least) week.addSet(session, move, room);
 }
 
-/** Decides how many of each day's blocks are trained, and with how many sets. */
-export function sizeWeek(days: readonly Day[], setting: Setting, mainLifts: ReadonlySet<string>): Day[] {
+/** Decides how many of each day's blocks are trained, and with how many sets. The `staying` ids come first. */
+export function sizeWeek(days: readonly Day[], setting: Setting, staying: ReadonlySet<string>): Day[] {
   const { profile } = setting;
   const seconds = profile.sessionMinutes * 60;
   const enough = ENOUGH_SETS[profile.experience];
@@ -142,7 +138,7 @@ export function sizeWeek(days: readonly Day[], setting: Setting, mainLifts: Read
   };
   const week = new Workload(days, setting);
 
-  keepMainLifts(week, mainLifts, promised);
+  keepStaying(week, staying, promised);
   if (isAmpleWeek(profile)) reachSmallMuscles(week, promised);
   reachFloors(week, setting, promised);
   growAsWanted(week, setting, wanted);

@@ -40,7 +40,7 @@ const FULL_BODY_2: DayTemplate = {
     ["hamstringHinge", "singleLeg", FITNESS, FAT_LOSS],
     ["deadlift", "brace", STRENGTH],
     ["inclinePress", "verticalPull"],
-    ["secondSquat", "legCurl", STRENGTH],
+    ["singleLeg", "legCurl", STRENGTH],
     ["row", "lateralRaise", MUSCLE],
     ["row", "secondPress", STRENGTH, FITNESS, FAT_LOSS],
     ["hipThrust", "abs", MUSCLE, FITNESS],
@@ -53,7 +53,7 @@ const FULL_BODY_2: DayTemplate = {
 const FULL_BODY_3: DayTemplate = {
   kind: "full_body",
   pairs: [
-    ["secondSquat", "legCurl", MUSCLE],
+    ["secondSquat", "hamstringWork", MUSCLE],
     ["squat", "legCurl", STRENGTH],
     ["singleLeg", "legCurl", FITNESS],
     ["deadlift", "brace", FAT_LOSS],
@@ -66,7 +66,7 @@ const FULL_BODY_3: DayTemplate = {
     ["triceps", "curl", MUSCLE],
     ["secondTriceps", "secondCurl", STRENGTH],
     ["gripCarry", "secondTriceps", FITNESS, FAT_LOSS],
-    ["calves", "abs", MUSCLE, STRENGTH],
+    ["calves", "shins", MUSCLE, STRENGTH],
   ],
 };
 

@@ -1,0 +1,155 @@
+import { spawnSync } from "node:child_process";
+import { Readable } from "node:stream";
+import { fileURLToPath } from "node:url";
+import { describe, expect, it } from "vitest";
+import { catalog } from "../src/catalog";
+import { PROFILE } from "../src/plan/testing/plans";
+import { runCoach } from "./commands";
+import { LONGEST_LINE_BYTES } from "./lines";
+
+async function coach(args, ...chunks) {
+  let output = "";
+  const input = Readable.from(chunks.map((chunk) => Buffer.from(chunk)));
+  for await (const part of runCoach(args, input, "2027-01-08")) output += part;
+  return output;
+}
+
+const parsed = (output) =>
+  output
+    .trimEnd()
+    .split("\n")
+    .map((line) => JSON.parse(line));
+const planLine = (changes = {}) => JSON.stringify({ profile: PROFILE, startDate: "2027-01-04", ...changes });
+
+describe("with --json", () => {
+  it("prints the catalog as one array", async () => {
+    expect(parsed(await coach(["catalog", "--json"]))).toEqual([catalog]);
+  });
+
+  it("answers a plan request", async () => {
+    const [{ cycles }] = parsed(
+      await coach(["plan", "--json"], planLine({ cycles: 3, profile: { ...PROFILE, cardioType: "run" } })),
+    );
+    expect(cycles.map(({ index, phase }) => [index, phase])).toEqual([
+      [1, "hypertrophy"],
+      [2, "strength"],
+      [3, "endurance"],
+    ]);
+    const { items, ...session } = cycles[0].sessions[0];
+    expect(session).toEqual({
+      weekNo: 1,
+      dayNo: 1,
+      date: "2027-01-04",
+      kind: "full_body",
+      estimatedMinutes: expect.any(Number),
+      cardio: { type: "run", rounds: 6, workSec: 35, restSec: 35 },
+    });
+    expect(items[0]).toEqual({
+      blockNo: 1,
+      slot: "A",
+      exerciseId: "barbell-back-squat",
+      sets: 3,
+      repLow: 8,
+      repHigh: 12,
+      restSec: 30,
+    });
+  });
+
+  it("answers an advice request", async () => {
+    const range = { repLow: 8, repHigh: 12 };
+    const history = [
+      { date: "2027-01-04", ...range, plannedSets: 1, sets: [{ reps: 12, weight: 60, status: "done" }] },
+    ];
+    const line = JSON.stringify({
+      exerciseId: "barbell-bench-press",
+      unit: "kg",
+      date: "2027-01-08",
+      ...range,
+      history,
+    });
+    expect(parsed(await coach(["advise", "--json"], line))).toMatchObject([
+      { action: "increase", weight: 62.5 },
+    ]);
+  });
+
+  it.each([
+    ["{", "not valid JSON"],
+    ["null", "must be an object"],
+    ["[]", "profile is missing"],
+    [planLine({ profile: { ...PROFILE, daysPerWeek: 7 } }), "daysPerWeek"],
+    [planLine({ profile: { ...PROFILE, goal: undefined } }), "goal"],
+    [planLine({ profile: { ...PROFILE, focusAreas: ["arms", "core", "back"] } }), "focusAreas"],
+    [planLine({ startDate: "2027-02-30" }), "startDate"],
+    [planLine({ startDate: "9999-12-31" }), "startDate"],
+    [planLine({ cycles: 1e9 }), "cycles"],
+  ])("answers the bad line %#, naming its fault, and carries on", async (line, cause) => {
+    const answers = parsed(await coach(["plan", "--json"], `${line}\n${planLine()}\n`));
+    expect(answers).toEqual([{ error: expect.stringContaining(cause) }, { cycles: expect.any(Array) }]);
+  });
+
+  it("answers an oversized line, and carries on", async () => {
+    const half = "x".repeat(LONGEST_LINE_BYTES / 2);
+    const answers = parsed(await coach(["plan", "--json"], half, half, "x\n", planLine()));
+    expect(answers).toEqual([
+      { error: expect.stringContaining("bytes long") },
+      { cycles: expect.any(Array) },
+    ]);
+  });
+
+  it("takes split chunks, a byte-order mark, Windows line ends and blank lines", async () => {
+    const line = planLine();
+    const untidy = await coach(["plan", "--json"], `\uFEFF${line.slice(0, 9)}`, `${line.slice(9)}\r\n\r\n`);
+    expect(untidy).toBe(await coach(["plan", "--json"], line));
+  });
+});
+
+describe("with flags", () => {
+  it("prints a plan as tables, however the words are typed", async () => {
+    const output = await coach([
+      "plan",
+      "--goal",
+      "Build muscle",
+      "--focus",
+      "Glutes, arms",
+      "--cardio",
+      "jump-rope",
+    ]);
+    expect(output).toMatch(
+      /Week 1, day 1 · 2027-01-08 · full body · \d+ min\n +1A +Barbell Back Squat +quads +4 × 8–12 reps +rest 30 s/,
+    );
+    expect(output).toContain("Intervals: jump rope");
+  });
+
+  it("prints advice, reading a decimal comma", async () => {
+    const args = ["advise", "--exercise", "barbell-bench-press", "--session", "2027-01-04 62,5x12 62.5 x 12"];
+    expect(await coach(args)).toMatch(/^65 kg \(increase\)/);
+  });
+
+  it("prints the catalog and its own usage", async () => {
+    expect((await coach(["catalog"])).trimEnd().split("\n")).toHaveLength(catalog.length + 1);
+    expect(await coach(["--help"])).toContain("Usage");
+  });
+
+  it.each([
+    [["plan", "--days", "9"], "daysPerWeek"],
+    [["plan", "--dayz", "3"], "--dayz"],
+    [["plan", "--json", "--days", "3"], "no other flag"],
+    [["advise"], "--exercise"],
+    [["advise", "--exercise", "push-up", "--session", "2027-01-04 lots"], "60x12"],
+    [["train"], "catalog, plan or advise"],
+  ])("refuses %j", async (args, cause) => {
+    await expect(coach(args)).rejects.toThrow(cause);
+  });
+});
+
+it("runs as a program, with mistakes on standard error", () => {
+  const script = fileURLToPath(new URL("coach.ts", import.meta.url));
+  const run = (args, input?) =>
+    spawnSync(process.execPath, ["--import", "tsx", script, ...args], { input, encoding: "utf8" });
+  expect(parsed(run(["plan", "--json"], planLine()).stdout)[0].cycles).toHaveLength(1);
+  expect(run(["plan", "--days", "9"])).toMatchObject({
+    status: 2,
+    stdout: "",
+    stderr: expect.stringContaining("daysPerWeek"),
+  });
+});

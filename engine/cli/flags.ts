@@ -1,0 +1,104 @@
+import { parseArgs } from "node:util";
+import * as v from "valibot";
+import { UNITS } from "../src/profile";
+import { parseWeight, shownValue } from "../src/weights";
+
+export const USAGE = `Usage: npm run -s coach -- <command> [flags]
+
+catalog
+plan     --goal build_muscle  --experience intermediate  --days 3  --minutes 60
+         --equipment full_gym  --focus glutes,arms  --cardio none  --gender other
+         --start 2027-01-04  --cycles 1  --regenerate 0
+advise   --exercise barbell-bench-press  --reps 8-12  --unit kg  --date 2027-01-08
+         --session "2027-01-04 60x12 60x12 60x11"   (once for each session, oldest first)
+
+With --json, plan and advise read one JSON request a line and write one answer a line,
+and catalog writes one array.`;
+
+/** A mistake in the command line. */
+export class UsageError extends Error {}
+
+const text = { type: "string" } as const;
+
+const OPTIONS = {
+  json: { type: "boolean" },
+  help: { type: "boolean", short: "h" },
+  goal: text,
+  experience: text,
+  days: text,
+  minutes: text,
+  equipment: text,
+  focus: text,
+  cardio: text,
+  gender: text,
+  start: text,
+  cycles: text,
+  regenerate: text,
+  exercise: text,
+  reps: text,
+  unit: text,
+  date: text,
+  session: { type: "string", multiple: true },
+} as const;
+
+export function readArguments(args: string[]) {
+  try {
+    return parseArgs({ args, options: OPTIONS, allowPositionals: true });
+  } catch (error) {
+    throw new UsageError(error instanceof Error ? error.message : String(error));
+  }
+}
+
+export type Flags = ReturnType<typeof readArguments>["values"];
+
+/** "Build muscle" and "build-muscle" both give build_muscle. */
+const word = (typed: string, joiner = "_") =>
+  typed
+    .trim()
+    .toLowerCase()
+    .replace(/[\s_-]+/g, joiner);
+
+export const planRequestOf = (flags: Flags, today: string): unknown => ({
+  profile: {
+    gender: word(flags.gender ?? "other"),
+    goal: word(flags.goal ?? "build_muscle"),
+    experience: word(flags.experience ?? "intermediate"),
+    daysPerWeek: Number(flags.days ?? 3),
+    sessionMinutes: Number(flags.minutes ?? 60),
+    equipment: word(flags.equipment ?? "full_gym"),
+    focusAreas:
+      flags.focus
+        ?.split(/[\s,]+/)
+        .filter(Boolean)
+        .map((area) => word(area)) ?? [],
+    cardioType: word(flags.cardio ?? "none"),
+    unit: word(flags.unit ?? "kg"),
+  },
+  startDate: flags.start?.trim() ?? today,
+  cycles: Number(flags.cycles ?? 1),
+  regenerate: Number(flags.regenerate ?? 0),
+});
+
+function setOf(typed: string, unit: (typeof UNITS)[number]) {
+  const [, load = "0", reps] = /^(?:(.+)x)?(\d+)$/.exec(typed) ?? [];
+  if (reps === undefined) throw new UsageError(`--session: write a set as 60x12, not "${typed}".`);
+  const weight = parseWeight(load, unit);
+  if (!weight.ok) throw new UsageError(`--session: ${weight.error}`);
+  return { reps: Number(reps), weight: shownValue(weight.value, unit) };
+}
+
+export function adviseRequestOf(flags: Flags, today: string): unknown {
+  if (flags.exercise === undefined) throw new UsageError("--exercise is missing.");
+  const unit = word(flags.unit ?? "kg");
+  if (!v.is(v.picklist(UNITS), unit)) throw new UsageError("--unit must be kg or lb.");
+  const [repLow, repHigh] = (flags.reps ?? "8-12").split(/[-–]/).map(Number);
+  const history = (flags.session ?? []).map((typed) => {
+    const [date, ...sets] = typed
+      .trim()
+      .replace(/\s*[x×]\s*/gi, "x")
+      .split(/\s+/);
+    return { date, repLow, repHigh, plannedSets: sets.length, sets: sets.map((set) => setOf(set, unit)) };
+  });
+  const date = flags.date?.trim() ?? today;
+  return { exerciseId: word(flags.exercise, "-"), unit, date, repLow, repHigh, history };
+}

@@ -1,0 +1,100 @@
+import { describe, expect, it } from "vitest";
+import { catalog, exerciseById } from "../catalog";
+import { DIFFICULTY_CAP, fitsEquipment } from "../profile";
+import { swapExercise } from "../swaps";
+import {
+  allowExercise,
+  arrivedProgressions,
+  excludeExercise,
+  keepCurrentMove,
+  pendingProgressions,
+  recordEarnedProgression,
+  regenerate,
+} from ".";
+import { contextOf, itemOf, MONDAY, nextCycle, on, planFor, plannedIds } from "./testing/plans";
+
+const BENCH = "barbell-bench-press";
+
+describe("never give me this exercise", () => {
+  it("replaces that exercise and no other", () => {
+    const plan = planFor();
+    for (const id of new Set(plannedIds(plan))) {
+      const after = plannedIds(excludeExercise(plan, id, on(MONDAY)));
+      expect(after).not.toContain(id);
+      expect(plannedIds(plan).filter((old, at) => old !== id && after[at] !== old)).toEqual([]);
+    }
+  });
+
+  it("lasts across cycles, until it is undone", () => {
+    const later = nextCycle(nextCycle(excludeExercise(planFor(), BENCH, on(MONDAY))));
+    expect(plannedIds(later)).not.toContain(BENCH);
+    expect(allowExercise(later, BENCH).memory.excluded).toEqual([]);
+  });
+
+  it.each(["session", "cycle"])("keeps a swap made for the %s", (scope) => {
+    const plan = planFor();
+    const swapped = swapExercise(plan, {
+      itemId: itemOf(plan, BENCH).id,
+      exerciseId: "dumbbell-floor-press",
+      scope,
+    });
+    expect(
+      itemOf(excludeExercise(swapped, "lat-pulldown", on(MONDAY)), "dumbbell-floor-press"),
+    ).toBeDefined();
+    expect(itemOf(excludeExercise(swapped, BENCH, on(MONDAY)), "dumbbell-floor-press")).toBeDefined();
+  });
+
+  it("is refused before it would leave a session half built", () => {
+    let plan = planFor({ experience: "beginner", equipment: "free_weights" });
+    expect(() => {
+      for (const { id } of catalog) {
+        plan = excludeExercise(plan, id, contextOf(plan));
+        expect(plan.cycle.sessions.every(({ items }) => items.length >= 6)).toBe(true);
+      }
+    }).toThrow("Too few exercises");
+  });
+});
+
+describe("harder progressions", () => {
+  const beginner = () => planFor({ experience: "beginner", equipment: "free_weights" });
+  const harder = exerciseById("goblet-squat").nextProgression;
+
+  it("wait for the next cycle, take the old move's place, and survive regeneration", () => {
+    const earned = recordEarnedProgression(beginner(), "goblet-squat");
+    expect(pendingProgressions(earned)).toMatchObject([{ from: "goblet-squat", to: harder, kept: false }]);
+    expect(plannedIds(earned)).toContain("goblet-squat");
+    const next = nextCycle(earned);
+    expect(plannedIds(next)[0]).toBe(harder);
+    expect(plannedIds(next)).not.toContain("goblet-squat");
+    expect(arrivedProgressions(next)).toHaveLength(1);
+    expect(plannedIds(regenerate(next, contextOf(next)))).toContain(harder);
+    expect(plannedIds(nextCycle(next))[0]).toBe(harder);
+  });
+
+  it("can be turned down", () => {
+    const kept = keepCurrentMove(recordEarnedProgression(beginner(), "goblet-squat"), "goblet-squat");
+    expect(recordEarnedProgression(kept, "goblet-squat")).toBe(kept);
+    expect(plannedIds(nextCycle(kept))[0]).toBe("goblet-squat");
+  });
+
+  it.each(
+    ["beginner", "intermediate"].flatMap((experience) => [
+      [experience, "free_weights"],
+      [experience, "full_gym"],
+    ]),
+  )(
+    "all arrive for a %s with %s, up to one level past the cap and never past the equipment",
+    (experience, equipment) => {
+      const plan = planFor({ experience, equipment, daysPerWeek: 5, focusAreas: ["core"] });
+      const chained = [...new Set(plannedIds(plan))].map(exerciseById).filter((move) => move.nextProgression);
+      expect(chained.length).toBeGreaterThan(3);
+      for (const { id, nextProgression } of chained) {
+        const next = exerciseById(nextProgression);
+        const earned = recordEarnedProgression(plan, id);
+        if (next.difficulty > DIFFICULTY_CAP[experience] + 1 || !fitsEquipment(next, equipment))
+          expect(earned).toBe(plan);
+        else expect(plannedIds(nextCycle(earned)), id).toContain(next.id);
+      }
+    },
+  );
+});
