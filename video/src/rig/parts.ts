@@ -23,6 +23,7 @@ export const BALLS = {
   nape: ["chest", [0.02, 0.205, 0], 0.066],
   neck: ["neck", [0, 0.05, 0.012], 0.06],
   skull: ["head", [0, 0.085, 0], 0.09],
+  bun: ["head", [0, 0.163, -0.062], 0.038],
   jaw: ["head", [0, -0.012, 0.06], 0.05],
   shoulder: ["upperArm", [0.003, -0.01, 0], 0.058],
   biceps: ["upperArm", [0, -0.16, 0], 0.055],
@@ -41,6 +42,7 @@ export const BALLS = {
   instep: ["foot", [0, -0.043, 0.11], 0.032],
   outerSole: ["foot", [0.033, -0.06, 0.12], 0.015],
   innerSole: ["foot", [-0.031, -0.06, 0.12], 0.015],
+  toeJoint: ["toe", [0, 0, 0], 0.015],
   toeTip: ["toe", [0, 0, 0.054], 0.015],
   toeCap: ["toe", [0, 0.008, 0.04], 0.022],
 } as const satisfies Record<string, Ball>;
@@ -53,7 +55,7 @@ const TRUNK_PARTS = {
   hips: ["pelvis", [0, 0, 0], "seat", "sitBone"],
   waist: ["lumbar", [0, 0.05, 0.026], "waist", "ribs"],
   chest: ["chest", [0, 0.1, 0.03], "chest", "yoke", "nape"],
-  head: ["head", [0, 0.085, 0], "skull", "jaw"],
+  head: ["head", [0, 0.085, 0], "skull", "bun", "jaw"],
 } as const satisfies Record<string, PartShape>;
 
 const LIMB_PARTS = {
@@ -93,10 +95,11 @@ const LIMB_PARTS = {
     "instep",
     "outerSole",
     "innerSole",
+    "toeJoint",
     "toeTip",
     "toeCap",
   ],
-  toe: ["toe", [0, 0, 0], "instep", "outerSole", "innerSole", "toeTip", "toeCap"],
+  toe: ["toe", [0, 0, 0], "instep", "outerSole", "innerSole", "toeJoint", "toeTip", "toeCap"],
 } as const satisfies Record<string, PartShape>;
 
 type LimbPart = keyof typeof LIMB_PARTS;

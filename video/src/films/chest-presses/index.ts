@@ -69,7 +69,7 @@ export const CHEST_PRESSES: Films = {
         guide: "elbows",
         measure: { name: "offset", of: "elbow", from: "shoulder", axis: "z", at: "peak", below: 60 },
       },
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -34, pitch: -7 } },
+      "Lower back arches": { ...BACK_ARCHES, end: { round: -36, pitch: -10, hunch: 20 } },
     },
   },
   "decline-dumbbell-press": {

@@ -131,7 +131,7 @@ export const ROWS: Films = {
     setup: { ...underBar(1), handOut: 0.34, handForward: 0.55, flare: 40 },
     keys: [
       { elbow: 8, retract: -8 },
-      { elbow: 120, retract: 14 },
+      { elbow: 126, retract: 14 },
     ],
     props: [rackedBar()],
     views: [[55, 16], SIDE],
