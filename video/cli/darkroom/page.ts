@@ -14,7 +14,7 @@ declare global {
 
 const parts = unpackParts(Uint8Array.from(atob(ATHLETE_FILE), (character) => character.charCodeAt(0)));
 const athletes = { female: assembleAthlete(parts, "female"), male: assembleAthlete(parts, "male") };
-const stage = new Stage(true);
+const stage = new Stage();
 const paper = document.createElement("canvas");
 const pen = paper.getContext("2d", { willReadFrequently: true })!;
 

@@ -2,7 +2,7 @@
 import type { Build } from "@workout/engine/film";
 import type { HandShape } from "../motion/types";
 import { BONES, type Bone, type Side } from "../rig/skeleton";
-import type { HalfPart, Parts } from "./pack";
+import { DETAILS, type Detail, type HalfPart, type Parts } from "./pack";
 
 export const BONES_PER_VERTEX = 4;
 export const REGION = { body: 0, head: 1, hand: 2, shoe: 3 } as const;
@@ -17,6 +17,8 @@ export interface SkinMesh {
   bones: Uint8Array;
   weights: Float32Array;
   indices: Uint16Array;
+  /** Fewer triangles over the same vertices. */
+  lighter: Record<Exclude<Detail, "fine">, Uint16Array>;
 }
 
 export interface Athlete {
@@ -42,7 +44,8 @@ function strongestBones({ weights }: HalfPart, vertex: number) {
 function assemble(pieces: [HalfPart, keyof typeof REGION][], sides: Side[]): SkinMesh {
   const list = (): number[] => [];
   const [positions, normals, openness, regions] = [list(), list(), list(), list()];
-  const [bones, weights, indices] = [list(), list(), list()];
+  const [bones, weights] = [list(), list()];
+  const triangles = { fine: list(), coarse: list(), outline: list() };
   for (const [part, region] of pieces) {
     let leftPlaces: number[] | undefined;
     for (const side of sides) {
@@ -62,8 +65,9 @@ function assemble(pieces: [HalfPart, keyof typeof REGION][], sides: Side[]): Ski
         return regions.push(REGION[region]) - 1;
       });
       // A mirror turns triangles inside out, and reading the corners backwards turns them back.
-      for (const index of side === "L" ? part.indices : [...part.indices].reverse())
-        indices.push(places[index]!);
+      for (const detail of DETAILS)
+        for (const index of side === "L" ? part[detail] : [...part[detail]].reverse())
+          triangles[detail].push(places[index]!);
       leftPlaces = places;
     }
   }
@@ -74,7 +78,8 @@ function assemble(pieces: [HalfPart, keyof typeof REGION][], sides: Side[]): Ski
     regions: new Uint8Array(regions),
     bones: new Uint8Array(bones),
     weights: new Float32Array(weights),
-    indices: new Uint16Array(indices),
+    indices: new Uint16Array(triangles.fine),
+    lighter: { coarse: new Uint16Array(triangles.coarse), outline: new Uint16Array(triangles.outline) },
   };
 }
 

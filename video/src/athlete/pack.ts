@@ -20,8 +20,12 @@ const PROPERTIES = [
   ["weights", BONES.length, 60],
 ] as const;
 
+/** Lists of triangles over the same vertices: the real surface, one for slow devices, and one for the shadow. */
+export const DETAILS = ["fine", "coarse", "outline"] as const;
+export type Detail = (typeof DETAILS)[number];
+
 /** The left half of a part. Each property is a list of channels, with one value a vertex in each. */
-export type HalfPart = Record<(typeof PROPERTIES)[number][0], number[][]> & { indices: number[] };
+export type HalfPart = Record<(typeof PROPERTIES)[number][0], number[][]> & Record<Detail, number[]>;
 export type Parts = Record<PartName, HalfPart>;
 
 /** Takes the parts in the order of `PART_NAMES`. */
@@ -36,15 +40,17 @@ export function packParts(parts: HalfPart[]): Uint8Array {
     values.forEach((value, at) => write(value - (values[at - 1] ?? 0)));
   for (const part of parts) {
     write(part.openness[0]!.length);
-    write(part.indices.length);
+    for (const detail of DETAILS) write(part[detail].length);
     for (const [property, , steps] of PROPERTIES)
       for (const channel of part[property]) writeChannel(channel.map((value) => Math.round(value * steps)));
     // Vertices come in the order of first use, so an index is stored as how far it lies behind the next new one.
     let next = 0;
-    for (const index of part.indices) {
+    for (const index of part.fine) {
       write(next - index);
       if (index === next) next++;
     }
+    writeChannel(part.coarse);
+    writeChannel(part.outline);
   }
   return Uint8Array.from(bytes);
 }
@@ -66,17 +72,19 @@ export function unpackParts(bytes: Uint8Array): Parts {
   };
   const readPart = () => {
     const vertexCount = read();
-    const indexCount = read();
+    const counts = { fine: read(), coarse: read(), outline: read() };
     const properties = PROPERTIES.map(([property, channels, steps]) => [
       property,
       Array.from({ length: channels }, () => readChannel(vertexCount, steps)),
     ]);
     let next = 0;
-    const indices = Array.from({ length: indexCount }, () => {
+    const fine = Array.from({ length: counts.fine }, () => {
       const behind = read();
       return behind ? next - behind : next++;
     });
-    return { ...Object.fromEntries(properties), indices } as HalfPart;
+    const coarse = readChannel(counts.coarse, 1);
+    const outline = readChannel(counts.outline, 1);
+    return { ...Object.fromEntries(properties), fine, coarse, outline } as HalfPart;
   };
   return Object.fromEntries(PART_NAMES.map((name) => [name, readPart()])) as Parts;
 }

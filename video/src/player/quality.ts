@@ -1,7 +1,8 @@
 /** Lowers the picture's quality, a step at a time, while the device cannot keep up. */
 export interface Quality {
   pixelRatio: number;
-  antialias: boolean;
+  /** No antialiasing, and a lighter athlete. */
+  rough: boolean;
 }
 
 /** A phone that saves power draws every 33 ms, and is not slow. */
@@ -15,8 +16,8 @@ export class QualityGovernor {
   constructor(devicePixelRatio: number) {
     const ratios = new Set([2, 1.5, 1].map((ratio) => Math.min(ratio, devicePixelRatio)));
     this.levels = [
-      ...[...ratios].map((pixelRatio) => ({ pixelRatio, antialias: true })),
-      { pixelRatio: Math.min(1, devicePixelRatio), antialias: false },
+      ...[...ratios].map((pixelRatio) => ({ pixelRatio, rough: false })),
+      { pixelRatio: Math.min(1, devicePixelRatio), rough: true },
     ];
   }
 

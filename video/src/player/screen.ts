@@ -36,9 +36,9 @@ export class Screen {
   }
 
   /** Antialiasing is fixed when a WebGL context is made, so a change of it takes a new stage. */
-  private stageFor({ antialias }: Quality): Stage {
-    if (this.stage && this.shown?.quality.antialias === antialias) return this.stage;
-    const stage = new Stage(antialias);
+  private stageFor({ rough }: Quality): Stage {
+    if (this.stage && this.shown?.quality.rough === rough) return this.stage;
+    const stage = new Stage(rough);
     stage.canvas.addEventListener("webglcontextrestored", this.onRestored);
     this.guides.before(stage.canvas);
     this.stage?.canvas.remove();

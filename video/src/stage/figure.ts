@@ -8,9 +8,13 @@ import { BIND, SIDES, type Side } from "../rig/skeleton";
 import { unculledMesh, type Floor } from "./floor";
 import { PLACE_SKIN, shader, SKIN_FRAGMENT, SKIN_VERTEX } from "./shaders";
 
-function geometryOf(mesh: SkinMesh, muscles: Float32Array = new Float32Array(mesh.regions.length * 2)) {
+function geometryOf(
+  mesh: SkinMesh,
+  indices: Uint16Array,
+  muscles: Float32Array = new Float32Array(mesh.regions.length * 2),
+) {
   return new BufferGeometry()
-    .setIndex(new BufferAttribute(mesh.indices, 1))
+    .setIndex(new BufferAttribute(indices, 1))
     .setAttribute("position", new BufferAttribute(mesh.positions, 3))
     .setAttribute("normal", new BufferAttribute(mesh.normals, 3))
     .setAttribute("openness", new BufferAttribute(mesh.openness, 1))
@@ -30,11 +34,15 @@ export class Figure {
   private readonly shadow: Mesh;
   private readonly hands: { side: Side; shape: HandShape; mesh: Mesh }[];
 
-  constructor(scene: Scene, floor: Floor) {
+  constructor(
+    scene: Scene,
+    floor: Floor,
+    private readonly coarse: boolean,
+  ) {
     const material = shader(SKIN_VERTEX, SKIN_FRAGMENT, { uniforms: this.uniforms });
     const emptyMesh = () => unculledMesh(new BufferGeometry(), material);
     this.body = emptyMesh();
-    this.shadow = floor.addCaster(this.body.geometry, PLACE_SKIN, this.uniforms);
+    this.shadow = floor.addCaster(new BufferGeometry(), PLACE_SKIN, this.uniforms);
     this.hands = SIDES.flatMap((side) =>
       (["grip", "flat"] as const).map((shape) => ({ side, shape, mesh: emptyMesh() })),
     );
@@ -46,9 +54,12 @@ export class Figure {
       mesh.geometry.dispose();
       mesh.geometry = geometry;
     };
-    swap(this.body, geometryOf(athlete.body, muscleDepths(athlete, muscles)));
-    for (const { side, shape, mesh } of this.hands) swap(mesh, geometryOf(athlete.hands[side][shape]));
-    this.shadow.geometry = this.body.geometry;
+    const { body, hands } = athlete;
+    const drawn = (mesh: SkinMesh) => (this.coarse ? mesh.lighter.coarse : mesh.indices);
+    swap(this.body, geometryOf(body, drawn(body), muscleDepths(athlete, muscles)));
+    swap(this.shadow, geometryOf(body, body.lighter.outline));
+    for (const { side, shape, mesh } of this.hands)
+      swap(mesh, geometryOf(hands[side][shape], drawn(hands[side][shape])));
     this.uniforms.female.value = Number(athlete.build === "female");
   }
 

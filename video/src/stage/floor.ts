@@ -17,9 +17,9 @@ import {
 import { shader, type Uniforms } from "./shaders";
 
 /** Metres from the floor's centre to its edge. */
-const REACH = "2.2";
-const SHADOW_PIXELS = 144;
-const BLUR_TAPS = 12;
+const REACH = "2.";
+const SHADOW_PIXELS = 120;
+const BLUR_TAPS = 6;
 
 /** Red is the dark contact shadow of what is near the floor, and green the wide, faint one of everything. */
 const FLATTEN_VERTEX = `
@@ -42,7 +42,7 @@ const spiral = Array.from({ length: BLUR_TAPS }, (_, tap) => {
 });
 const BLUR_FRAGMENT = `
   in vec2 spot; uniform sampler2D shadow;
-  vec2 tap(vec2 offset) { return textureLod(shadow, spot + offset * 2.6, 0.).rg; }
+  vec2 tap(vec2 offset) { return textureLod(shadow, spot + offset * 1.9, 0.).rg; }
   void main() { pixel = vec4((${spiral.join("+")}) / ${BLUR_TAPS}., 0, 1); }`;
 
 const FLOOR_VERTEX = `
@@ -103,7 +103,7 @@ export class Floor {
   }
 
   /** Adds the shadow of a mesh whose vertices are placed by the shader code `place`. */
-  addCaster(geometry: BufferGeometry, place: string, uniforms: Uniforms): Mesh {
+  addCaster(geometry: BufferGeometry, place: string, uniforms: Uniforms = {}): Mesh {
     const material = shader(place + FLATTEN_VERTEX, FLATTEN_FRAGMENT, {
       uniforms: { ...uniforms, ...this.light },
       blending: CustomBlending,

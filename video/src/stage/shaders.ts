@@ -17,11 +17,12 @@ export const shader = (vertex: string, fragment: string, options: ShaderMaterial
     ...options,
   });
 
+const ROTATE = `vec3 rotate(vec4 q, vec3 v) { return v + 2. * cross(q.xyz, cross(q.xyz, v) + q.w * v); }`;
+
 /** Each `place` gives a vertex's position and normal in the world. */
-export const PLACE_SKIN = `
+export const PLACE_SKIN = `${ROTATE}
   in vec3 normal; in vec4 bones, weights;
   uniform vec4 duals[${BONES.length * 2}];
-  vec3 rotate(vec4 q, vec3 v) { return v + 2. * cross(q.xyz, cross(q.xyz, v) + q.w * v); }
   void place(out vec3 world, out vec3 outwards) {
     vec4 real = vec4(0), dual = vec4(0);
     for (int slot = 0; slot < 4; slot++) {
@@ -37,12 +38,11 @@ export const PLACE_SKIN = `
     outwards = rotate(real, normal);
   }`;
 
-export const PLACE_PROP = `
-  in vec3 normal;
-  uniform mat4 placement; uniform vec3 size; uniform float bevel;
+export const PLACE_PROP = `${ROTATE}
+  in vec3 normal, middle, size; in vec4 turn; in float bevel;
   void place(out vec3 world, out vec3 outwards) {
-    world = (placement * vec4(position * (size - 2. * bevel) + normal * bevel, 1)).xyz;
-    outwards = mat3(placement) * (bevel > 0. ? normal : normalize(normal / size));
+    world = middle + rotate(turn, position * (size - 2. * bevel) + normal * bevel);
+    outwards = rotate(turn, bevel > 0. ? normal : normalize(normal / size));
   }`;
 
 const SEEN_BY_CAMERA = `
@@ -112,8 +112,11 @@ export const SKIN_FRAGMENT = `${LIT}
     pixel = vec4(lit(albedo, .05, mix(.3, 1., smoothstep(.25, 1., surface.x))), 1);
   }`;
 
-export const PROP_VERTEX = `${PLACE_PROP}${SEEN_BY_CAMERA} void main() { show(); }`;
+export const PROP_VERTEX = `${PLACE_PROP}${SEEN_BY_CAMERA}
+  in vec4 finish; in float opacity;
+  out vec4 paint; out float alpha;
+  void main() { show(); paint = finish; alpha = opacity; }`;
 
 export const PROP_FRAGMENT = `${LIT}
-  uniform vec3 colour; uniform float gloss, opacity;
-  void main() { pixel = vec4(lit(colour, gloss, 1.), opacity); }`;
+  in vec4 paint; in float alpha;
+  void main() { pixel = vec4(lit(paint.rgb, paint.a, 1.), alpha); }`;

@@ -32,7 +32,7 @@ export interface Shot {
 export const subjectOf = (framed: Shot["framed"]) =>
   framed.length > 1 ? framed.flatMap(({ athlete }) => athlete) : framed[0].subject;
 
-function cameraOf({ take, framed, progress, view, box }: Shot): PerspectiveCamera {
+export function cameraOf({ take, framed, progress, view, box }: Shot): PerspectiveCamera {
   const camera = cameraFor(subjectOf(framed), view, box);
   camera.position.add(take.travelAt(progress));
   camera.updateMatrixWorld();
@@ -48,13 +48,14 @@ export class Stage {
   private readonly renderer: WebGLRenderer;
   private readonly scene = new Scene();
   private readonly floor = new Floor();
-  private readonly figure = new Figure(this.scene, this.floor);
+  private readonly figure: Figure;
   private readonly equipment = new Equipment(this.scene, this.floor);
   private height = 0;
 
-  /** Throws where there is no WebGL. */
-  constructor(antialias: boolean) {
-    this.renderer = new WebGLRenderer({ antialias, alpha: true });
+  /** A `rough` stage has no antialiasing and a lighter athlete. Throws where there is no WebGL. */
+  constructor(rough = false) {
+    this.renderer = new WebGLRenderer({ antialias: !rough, alpha: true });
+    this.figure = new Figure(this.scene, this.floor, rough);
     this.renderer.autoClear = false;
     this.renderer.setClearAlpha(0);
     this.scene.add(this.floor.mesh);

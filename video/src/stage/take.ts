@@ -7,7 +7,6 @@ import { SIDES, type Bone, type Skeleton } from "../rig/skeleton";
 import { boxOf, cornersOf } from "./bounds";
 
 const STEPS = 12;
-const WHOLE_MOTION = Array.from({ length: STEPS + 1 }, (_, step) => step / STEPS);
 /** The camera makes room for equipment up to this far from the athlete, who would otherwise be small. */
 const EQUIPMENT_MARGIN = 0.24;
 
@@ -33,6 +32,12 @@ const ENVELOPE: readonly Ball[] = [
 const envelopeOf = (bones: Skeleton) =>
   ENVELOPE.map(([bone, centre, radius]) => new Sphere(toWorld(bones[bone], vec(...centre)), radius));
 
+/** A cycle holds two reps. */
+function wholeMotion({ play }: Film): number[] {
+  const steps = play === "cycle" ? STEPS * 2 : STEPS;
+  return Array.from({ length: steps + 1 }, (_, step) => step / steps);
+}
+
 export class Take {
   /** One for each of the moments that it is framed by. */
   readonly samples: Frame[];
@@ -47,7 +52,7 @@ export class Take {
   constructor(
     readonly film: Film,
     readonly fault?: string,
-    moments = WHOLE_MOTION,
+    moments = wholeMotion(film),
   ) {
     this.samples = moments.map((progress) => frameAt(film, progress, fault));
     const athlete = this.samples.flatMap(({ bones }, step) =>

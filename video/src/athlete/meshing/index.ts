@@ -30,6 +30,8 @@ const RECIPES: Record<PartName, Recipe> = {
   shoe: { cell: 0.004, triangles: 440, weigh: nearestWeights, forms: SHOE, floor: sole },
 };
 
+const COARSE_SHARE = 0.33;
+const OUTLINE_SHARE = 0.06;
 const NORMAL_IMPORTANCE = 0.25;
 const WEIGHT_IMPORTANCE = 0.6;
 
@@ -41,23 +43,35 @@ function simplify(surface: Surface, weights: Float32Array[], triangles: number):
     ...normal,
     ...moving.map((weight) => weight[vertex]!),
   ]);
-  const [indices] = MeshoptSimplifier.simplifyWithAttributes(
-    Uint32Array.from(surface.indices),
-    Float32Array.from(points.flatMap((point) => [...point])),
-    3,
-    Float32Array.from(attributes),
-    3 + moving.length,
-    [...Array<number>(3).fill(NORMAL_IMPORTANCE), ...moving.map(() => WEIGHT_IMPORTANCE)],
-    null,
-    triangles * 3,
-    1,
-    ["Regularize"],
-  );
-  const [newPlaces, count] = MeshoptEncoder.reorderMesh(indices, true, true);
+  const positions = Float32Array.from(points.flatMap((point) => [...point]));
+  const reduce = (indices: Uint32Array, share: number) =>
+    MeshoptSimplifier.simplifyWithAttributes(
+      indices,
+      positions,
+      3,
+      Float32Array.from(attributes),
+      3 + moving.length,
+      [...Array<number>(3).fill(NORMAL_IMPORTANCE), ...moving.map(() => WEIGHT_IMPORTANCE)].map(
+        (importance) => importance * share,
+      ),
+      null,
+      Math.round(triangles * share) * 3,
+      1,
+      ["Regularize"],
+    )[0];
+  const fine = reduce(Uint32Array.from(surface.indices), 1);
+  const reordered = fine.slice();
+  const [newPlaces, count] = MeshoptEncoder.reorderMesh(reordered, true, true);
   const kept = Array<number>(count);
   newPlaces.forEach((place, vertex) => {
     if (place < count) kept[place] = vertex;
   });
+  const lighter = (share: number) => {
+    const indices = reduce(fine, share);
+    const [places] = MeshoptEncoder.reorderMesh(indices, true, false);
+    const vertexAt = new Map([...places].map((place, vertex) => [place, vertex]));
+    return [...indices].map((place) => newPlaces[vertexAt.get(place)!]!);
+  };
   const axes = (vectors: Surface["points"]) =>
     [0, 1, 2].map((axis) => kept.map((vertex) => vectors[vertex]!.getComponent(axis)));
   return {
@@ -65,7 +79,9 @@ function simplify(surface: Surface, weights: Float32Array[], triangles: number):
     normals: axes(normals),
     openness: [kept.map((vertex) => openness[vertex]!)],
     weights: weights.map((weight) => kept.map((vertex) => weight[vertex]!)),
-    indices: [...indices],
+    fine: [...reordered],
+    coarse: lighter(COARSE_SHARE),
+    outline: lighter(OUTLINE_SHARE),
   };
 }
 

@@ -1,0 +1,98 @@
+import { describe, expect, it } from "vitest";
+import { peakOf, worstMoment } from "../motion/frame";
+import { allScripts } from "../page/scripts";
+import { momentAt } from "./moment";
+import { progressAt, repSeconds } from "./rep";
+import { sceneAt, sceneOf, timelineOf } from "./timeline";
+
+const scripts = allScripts();
+const squat = scripts.get("barbell-back-squat");
+const withFilm = (change) => timelineOf({ ...squat, film: { ...squat.film, ...change } });
+const chapter = (timeline, kind) => timeline.chapters.find((candidate) => candidate.kind === kind);
+const every = (step, from, to) =>
+  Array.from({ length: Math.floor((to - from) / step) }, (_, at) => from + at * step);
+
+describe.each([...scripts])("the film of %s", (_, script) => {
+  const timeline = timelineOf(script);
+
+  it("lasts 45 to 75 s, and gives every line of the catalog time to be read", () => {
+    expect(timeline.seconds).toBeGreaterThanOrEqual(45);
+    expect(timeline.seconds).toBeLessThanOrEqual(75);
+    const lines = { setup: script.setup, cue: script.cues, fault: script.faults };
+    for (const [kind, texts] of Object.entries(lines))
+      for (const text of texts) {
+        const scene = sceneOf(timeline, { kind, text });
+        expect(sceneAt(timeline, scene.start)).toBe(scene);
+        expect(scene.end - scene.start, text).toBeGreaterThan(scene.caption.join("").length / 25);
+      }
+  });
+
+  it("never jumps, and stops each mistake where it is plainest", () => {
+    const moments = every(0.02, 0, timeline.seconds).map((seconds) => momentAt(timeline, seconds));
+    const steps = moments.slice(1).map(({ progress }, at) => Math.abs(progress - moments[at].progress));
+    const wraps = script.film.play === "cycle";
+    expect(Math.max(...steps.map((step) => (wraps ? Math.min(step, 1 - step) : step)))).toBeLessThan(0.1);
+    for (const fault of script.faults) {
+      const worst = worstMoment(script.film, fault);
+      const held = moments.filter(
+        (moment) => moment.fault === fault && Math.abs(moment.progress - worst) < 1e-6,
+      );
+      expect(held.length * 0.02, fault).toBeGreaterThan(1.5);
+    }
+  });
+});
+
+describe("a timeline", () => {
+  it("runs set-up, two angles, each fault with its fix, and a recap", () => {
+    const { chapters, scenes } = timelineOf(squat);
+    expect(chapters.map(({ title }) => title)).toEqual([
+      "Set-up",
+      "Technique",
+      "Second angle",
+      ...squat.faults,
+      "Recap",
+    ]);
+    expect(scenes.filter(({ line }) => line?.kind === "fault").flatMap(({ caption }) => caption)).toEqual(
+      squat.fixes,
+    );
+    expect(scenes.at(-1).caption).toEqual(squat.cues);
+  });
+
+  it("shows each cue at its moment in the rep", () => {
+    const timeline = withFilm({ cueMoments: [0, 0.5, 1] });
+    const progressAtCue = (text) =>
+      momentAt(timeline, sceneOf(timeline, { kind: "cue", text }).start).progress;
+    [0, 0.5, 1].forEach((progress, cue) => expect(progressAtCue(squat.cues[cue])).toBeCloseTo(progress));
+  });
+
+  it("keeps the true tempo, and breathes out on the effort", () => {
+    const timeline = withFilm({ tempo: { rest: 0.5, out: 2, pause: 0.5, back: 1 }, effort: "back" });
+    const at = (seconds) => momentAt(timeline, chapter(timeline, "lift").start + seconds);
+    expect([0.4, 1.5, 2.7, 3.5, 5.5].map((seconds) => at(seconds).progress.toFixed(2))).toEqual([
+      "0.00",
+      "0.50",
+      "1.00",
+      "0.50",
+      "0.50",
+    ]);
+    expect([at(1.5).breath, at(3.5).breath]).toEqual(["in", "out"]);
+  });
+
+  it("keeps a hold in position through both angles", () => {
+    const timeline = withFilm({ play: "hold", tempo: { rest: 0.5, out: 1.5, pause: 3, back: 1 } });
+    const held = every(0.5, chapter(timeline, "lift").start + 2.1, chapter(timeline, "angle").end - 1);
+    expect(new Set(held.map((seconds) => momentAt(timeline, seconds).progress))).toEqual(new Set([1]));
+  });
+
+  it("runs a cycle at an even pace", () => {
+    const cycle = { ...squat.film, play: "cycle", tempo: { rest: 1, out: 4, pause: 1, back: 1 } };
+    expect([repSeconds(cycle), progressAt(cycle, 1), progressAt(cycle, 7)]).toEqual([4, peakOf(cycle), 0.75]);
+  });
+
+  it("uses only the film's own cameras under reduced motion", () => {
+    const timeline = timelineOf(squat);
+    const cameras = [...squat.film.views, ...Object.values(squat.film.mistakes).map(({ view }) => view)];
+    for (const seconds of every(0.3, 0, timeline.seconds))
+      expect(cameras).toContain(momentAt(timeline, seconds, true).view);
+  });
+});
