@@ -76,7 +76,9 @@ function waitWhileOutOfSight(): void {
 }
 
 async function loadAthlete(): Promise<void> {
-  const response = await fetch(byId<HTMLLinkElement>("athlete").href);
+  // The poster is painted first: setting up WebGL would hold it back.
+  const painted = new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+  const [response] = await Promise.all([fetch(byId<HTMLLinkElement>("athlete").href), painted]);
   if (!response.ok) throw new Error(`The athlete's file answered ${response.status}.`);
   screen = new Screen(script, unpackParts(new Uint8Array(await response.arrayBuffer())), requestFrame);
   requestFrame();
