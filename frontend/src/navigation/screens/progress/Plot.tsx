@@ -21,6 +21,8 @@ interface Props {
 
 const BAR_SHARE = 0.62;
 const MOST_DOTS = 30;
+/** Keeps a level line off the floor, and half a kilogram from looking like a leap. */
+const LINE_MARGIN = 0.02;
 
 export function Plot({ kind, points, selected, onSelect }: Props) {
   const { colors, size, space, border, type } = useTheme();
@@ -28,7 +30,9 @@ export function Plot({ kind, points, selected, onSelect }: Props) {
   const [width, setWidth] = useState(0);
   const height = kind === "line" ? size.chart : size.barChart;
   const values = points.map(({ value }) => value);
-  const grid = gridValues(kind === "line" ? Math.min(...values) : 0, Math.max(...values));
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const grid =
+    kind === "line" ? gridValues(low * (1 - LINE_MARGIN), high * (1 + LINE_MARGIN)) : gridValues(0, high);
   const [floor, ceiling] = [Math.min(...grid), Math.max(...grid)];
 
   const edge = space.sm;

@@ -50,12 +50,13 @@ export const Trends = memo(function Trends({ unit }: { unit: Unit }) {
 
 function Totals({ weeks }: Pick<Charts, "weeks">) {
   const workouts = weeks.reduce((sum, week) => sum + week.workouts, 0);
+  const activeWeeks = weeks.filter((week) => week.workouts > 0).length;
   const hours = weeks.reduce((sum, week) => sum + week.activeSec, 0) / 3600;
   return (
     <Card>
       <Stack row>
-        <Metric label="Workouts" value={workouts} />
-        <Metric label="Active weeks" value={weeks.filter((week) => week.workouts > 0).length} />
+        <Metric label={workouts === 1 ? "Workout" : "Workouts"} value={workouts} />
+        <Metric label={activeWeeks === 1 ? "Week" : "Weeks"} value={activeWeeks} />
         <Metric label="Hours" value={hours.toFixed(hours < 10 ? 1 : 0)} />
       </Stack>
     </Card>

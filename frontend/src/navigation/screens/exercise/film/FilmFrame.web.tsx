@@ -1,10 +1,14 @@
-import { useEffect, useImperativeHandle, useRef } from "react";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import type { FrameProps } from "./frame";
 
-/** An iframe reports no errors: a page that fails simply never answers. */
-export function FilmFrame({ ref, url, title, onMessage }: FrameProps) {
+/** An iframe loads an error page like any other. Ours speaks before it has loaded, so silence is the error. */
+const SILENCE_MS = 1000;
+
+export function FilmFrame({ ref, url, title, onMessage, onError }: FrameProps) {
   const frame = useRef<HTMLIFrameElement>(null);
   const { origin } = new URL(url);
+  const [hasLoaded, setLoaded] = useState(false);
+  const [hasSpoken, setSpoken] = useState(false);
 
   useImperativeHandle(
     ref,
@@ -14,11 +18,27 @@ export function FilmFrame({ ref, url, title, onMessage }: FrameProps) {
 
   useEffect(() => {
     const receive = (event: MessageEvent) => {
-      if (event.origin === origin && event.source === frame.current?.contentWindow) onMessage(event.data);
+      if (event.origin !== origin || event.source !== frame.current?.contentWindow) return;
+      setSpoken(true);
+      onMessage(event.data);
     };
     window.addEventListener("message", receive);
     return () => window.removeEventListener("message", receive);
   }, [origin, onMessage]);
 
-  return <iframe ref={frame} src={url} title={title} style={{ width: "100%", height: "100%", border: 0 }} />;
+  useEffect(() => {
+    if (!hasLoaded || hasSpoken) return;
+    const timer = setTimeout(onError, SILENCE_MS);
+    return () => clearTimeout(timer);
+  }, [hasLoaded, hasSpoken, onError]);
+
+  return (
+    <iframe
+      ref={frame}
+      src={url}
+      title={title}
+      onLoad={() => setLoaded(true)}
+      style={{ width: "100%", height: "100%", border: 0 }}
+    />
+  );
 }

@@ -80,6 +80,8 @@ export function useFilm() {
 
   useEffect(() => (isReady ? () => void say(null) : undefined), [isReady]);
 
+  const fail = useCallback(() => report("failed"), [report]);
+
   const leaveFullScreen = useCallback(() => {
     setFullScreen(false);
     send({ type: "settings", fullScreen: false });
@@ -95,7 +97,7 @@ export function useFilm() {
     leaveFullScreen,
     seek: (to: FilmLine) => send({ type: "seek", line: to }),
     receive,
-    fail: () => report("failed"),
+    fail,
     retry: () => report("reset"),
   } as const;
 }

@@ -1,0 +1,149 @@
+import type { Page } from "@playwright/test";
+import { exerciseNamed } from "./support/catalog";
+import { openExercise } from "./support/library";
+import { onboard, tapButton } from "./support/onboarding";
+import { buyPremium } from "./support/premium";
+import { expect, test } from "./support/test";
+import { expectSetsLogged, finishWorkout, logSet, setCounts, startWorkout } from "./support/workout";
+
+const BENCH = exerciseNamed("Barbell Bench Press");
+const FIRST_FRAME = { timeout: 60_000 };
+
+const film = (page: Page) => page.frameLocator("iframe").first();
+const control = (page: Page, name: string) => film(page).getByRole("button", { name, exact: true });
+const seconds = async (page: Page) => Number(await film(page).getByRole("slider").inputValue());
+const line = (page: Page, text: string) => page.getByRole("button", { name: text });
+const notice = (page: Page) => page.getByText("Video needs a connection");
+
+/** The cues become buttons with the film's first frame. */
+const expectFilmReady = (page: Page) => expect(line(page, BENCH.cues[0])).toBeVisible(FIRST_FRAME);
+
+async function subscribe(page: Page) {
+  await onboard(page, { gender: "Female" });
+  await buyPremium(page);
+}
+
+async function watchBench(page: Page) {
+  await subscribe(page);
+  await openExercise(page, BENCH.name);
+  await expectFilmReady(page);
+}
+
+test("a film plays, seeks to a tapped fault, and turns", async ({ page }) => {
+  await watchBench(page);
+  await expect.poll(() => seconds(page)).toBeGreaterThan(0.5);
+
+  await line(page, BENCH.faults[1]).click();
+  await expect(line(page, BENCH.faults[1])).toHaveAttribute("aria-current", "true");
+  await expect(film(page).getByRole("slider")).toHaveAttribute("aria-valuetext", new RegExp(BENCH.faults[1]));
+  await expect(page.locator("iframe")).toBeInViewport({ ratio: 1 });
+
+  await control(page, "Pause").click();
+  await film(page).getByRole("slider").fill("1");
+  await expect(line(page, BENCH.setup[0])).toHaveAttribute("aria-current", "true");
+  await expect(line(page, BENCH.faults[1])).toHaveAttribute("aria-current", "false");
+
+  const picture = film(page).getByRole("img", { name: /in 3D/ });
+  const still = await picture.screenshot();
+  expect((await picture.screenshot()).equals(still)).toBe(true);
+  await picture.dragTo(picture, { sourcePosition: { x: 60, y: 150 }, targetPosition: { x: 240, y: 150 } });
+  await expect.poll(async () => (await picture.screenshot()).equals(still)).toBe(false);
+  expect(await seconds(page)).toBeCloseTo(1, 0);
+});
+
+test("full screen grows the same film, and leaving the screen pauses it", async ({ page }) => {
+  await watchBench(page);
+  await line(page, BENCH.faults[0]).click();
+  await expect(line(page, BENCH.faults[0])).toHaveAttribute("aria-current", "true");
+  const before = await seconds(page);
+
+  await control(page, "Full screen").click();
+  await expect
+    .poll(() => page.locator("iframe").boundingBox())
+    .toEqual({ x: 0, y: 0, width: 390, height: 844 });
+  await control(page, "Full screen").click();
+  await expect(page.getByRole("heading", { name: "Cues" })).toBeVisible();
+  expect(await seconds(page)).toBeGreaterThanOrEqual(before);
+
+  await page
+    .getByRole("button", { name: /, Easier/ })
+    .last()
+    .press("Enter");
+  await expect(page.getByRole("heading", { name: BENCH.name, exact: true })).toBeHidden();
+  await tapButton(page, "Back");
+  await expect(control(page, "Play")).toBeVisible();
+});
+
+test("the demonstrator follows the profile, the voice waits to be asked, and both are remembered", async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.spoken = [];
+    speechSynthesis.speak = ({ text }) => window.spoken.push(text);
+  });
+  await page.reload();
+  await watchBench(page);
+  const spoken = () => page.evaluate(() => window.spoken.join(" "));
+  await line(page, BENCH.faults[0]).click();
+  await control(page, "Chapters and options").click();
+  await expect(control(page, "Female")).toHaveAttribute("aria-pressed", "true");
+  expect(await spoken()).toBe("");
+
+  await control(page, "Spoken cues").click();
+  await control(page, "Male").click();
+  await line(page, BENCH.cues[0]).click();
+  await expect.poll(spoken).toContain(BENCH.cues[0]);
+
+  await page.reload();
+  await openExercise(page, BENCH.name);
+  await expectFilmReady(page);
+  await control(page, "Chapters and options").click();
+  for (const name of ["Male", "Spoken cues"])
+    await expect(control(page, name)).toHaveAttribute("aria-pressed", "true");
+});
+
+test("acceptance 10: offline, a full session is logged and a video asks for a connection", async ({
+  page,
+  context,
+}) => {
+  await onboard(page);
+  await context.setOffline(true);
+  await startWorkout(page);
+  await logSet(page);
+
+  await page.getByRole("button", { name: /video/i }).click();
+  await expect(notice(page)).toBeVisible();
+  await expect(page.getByText("with Premium")).toHaveCount(0);
+  const cues = await page.getByRole("heading", { name: "Cues" }).boundingBox();
+  expect((await notice(page).boundingBox())!.y).toBeLessThan(cues!.y);
+  await tapButton(page, "Back");
+
+  const { total } = await setCounts(page);
+  for (let set = 1; set < total; set++) await logSet(page);
+  await expectSetsLogged(page, total);
+  await finishWorkout(page);
+});
+
+test("a film comes back by itself after no network, an error or ten silent seconds", async ({
+  page,
+  context,
+}) => {
+  test.slow();
+  await subscribe(page);
+  await context.setOffline(true);
+  await openExercise(page, BENCH.name);
+  await expect(notice(page)).toBeVisible();
+  await context.setOffline(false);
+  await expectFilmReady(page);
+
+  for (const trouble of [(route) => route.fulfill({ status: 503, body: "Down" }), () => undefined]) {
+    await tapButton(page, "Back");
+    await page.route("**/videos/*", trouble);
+    await openExercise(page, BENCH.name);
+    await expect(notice(page)).toBeVisible();
+    await expect(page.getByText(BENCH.cues[0])).toBeVisible();
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+    await expectFilmReady(page);
+    await expect(notice(page)).toBeHidden();
+  }
+});
