@@ -8,3 +8,15 @@ export interface Database {
   ready: Promise<Queries>;
   close(): Promise<void>;
 }
+
+/** An unnamed statement is safe behind a connection pooler. */
+const UNNAMED = "";
+
+/** Builds the SQL of a frequent query once, on first use. */
+export function prepared<Query>(
+  ready: Database["ready"],
+  build: (db: Queries) => { prepare(name: string): Query },
+): () => Promise<Query> {
+  let query: Promise<Query> | undefined;
+  return () => (query ??= ready.then((db) => build(db).prepare(UNNAMED)));
+}

@@ -1,15 +1,13 @@
 import { eq, lte, sql } from "drizzle-orm";
-import type { Database } from "../db/database";
+import { prepared, type Database } from "../db/database";
 import { rateCounters } from "../db/schema";
 
-export const rateCounterRepository = ({ ready }: Database) => ({
-  /** Counts one more in the key's window, or opens a window that lasts until `resetsAt`. */
-  async increment(keyHash: string, now: Date, resetsAt: Date) {
-    const db = await ready;
-    const isOver = lte(rateCounters.resetsAt, now);
-    const [counter] = await db
+export function rateCounterRepository({ ready }: Database) {
+  const isOver = lte(rateCounters.resetsAt, sql.placeholder("now"));
+  const upsert = prepared(ready, (db) =>
+    db
       .insert(rateCounters)
-      .values({ keyHash, count: 1, resetsAt })
+      .values({ keyHash: sql.placeholder("keyHash"), count: 1, resetsAt: sql.placeholder("resetsAt") })
       .onConflictDoUpdate({
         target: rateCounters.keyHash,
         set: {
@@ -17,20 +15,28 @@ export const rateCounterRepository = ({ ready }: Database) => ({
           resetsAt: sql`case when ${isOver} then excluded.resets_at else ${rateCounters.resetsAt} end`,
         },
       })
-      .returning({ count: rateCounters.count, resetsAt: rateCounters.resetsAt });
-    if (!counter) throw new Error("The rate counter's upsert returned no row.");
-    return counter;
-  },
+      .returning({ count: rateCounters.count, resetsAt: rateCounters.resetsAt }),
+  );
 
-  async remove(keyHash: string) {
-    const db = await ready;
-    await db.delete(rateCounters).where(eq(rateCounters.keyHash, keyHash));
-  },
+  return {
+    /** Counts one more in the key's window, or opens a window that lasts until `resetsAt`. */
+    async increment(keyHash: string, now: Date, resetsAt: Date) {
+      const query = await upsert();
+      const [counter] = await query.execute({ keyHash, now, resetsAt });
+      if (!counter) throw new Error("The rate counter's upsert returned no row.");
+      return counter;
+    },
 
-  async removeExpired(now: Date) {
-    const db = await ready;
-    await db.delete(rateCounters).where(lte(rateCounters.resetsAt, now));
-  },
-});
+    async remove(keyHash: string) {
+      const db = await ready;
+      await db.delete(rateCounters).where(eq(rateCounters.keyHash, keyHash));
+    },
+
+    async removeExpired(now: Date) {
+      const db = await ready;
+      await db.delete(rateCounters).where(lte(rateCounters.resetsAt, now));
+    },
+  };
+}
 
 export type RateCounterRepository = ReturnType<typeof rateCounterRepository>;

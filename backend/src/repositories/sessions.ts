@@ -1,31 +1,42 @@
-import { and, eq, gt, lte } from "drizzle-orm";
-import type { Database } from "../db/database";
+import { and, eq, gt, lte, sql } from "drizzle-orm";
+import { prepared, type Database } from "../db/database";
 import { sessions } from "../db/schema";
 
-export const sessionRepository = ({ ready }: Database) => ({
-  async create(session: typeof sessions.$inferInsert) {
-    const db = await ready;
-    await db.insert(sessions).values(session);
-  },
-
-  async findAccountId(tokenHash: string, now: Date) {
-    const db = await ready;
-    const [session] = await db
+export function sessionRepository({ ready }: Database) {
+  const findLive = prepared(ready, (db) =>
+    db
       .select({ accountId: sessions.accountId })
       .from(sessions)
-      .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now)));
-    return session?.accountId;
-  },
+      .where(
+        and(
+          eq(sessions.tokenHash, sql.placeholder("tokenHash")),
+          gt(sessions.expiresAt, sql.placeholder("now")),
+        ),
+      ),
+  );
 
-  async remove(tokenHash: string) {
-    const db = await ready;
-    await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
-  },
+  return {
+    async create(session: typeof sessions.$inferInsert) {
+      const db = await ready;
+      await db.insert(sessions).values(session);
+    },
 
-  async removeExpired(now: Date) {
-    const db = await ready;
-    await db.delete(sessions).where(lte(sessions.expiresAt, now));
-  },
-});
+    async findAccountId(tokenHash: string, now: Date) {
+      const query = await findLive();
+      const [session] = await query.execute({ tokenHash, now });
+      return session?.accountId;
+    },
+
+    async remove(tokenHash: string) {
+      const db = await ready;
+      await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+    },
+
+    async removeExpired(now: Date) {
+      const db = await ready;
+      await db.delete(sessions).where(lte(sessions.expiresAt, now));
+    },
+  };
+}
 
 export type SessionRepository = ReturnType<typeof sessionRepository>;
