@@ -1,4 +1,4 @@
-// The audit restates every number from the training rules and takes only types from the planner,
+// The audit restates every number of the training rules and borrows none from the planner,
 // so that a mistake in the generator cannot excuse itself.
 import { exerciseById, type Exercise, type Muscle } from "../catalog";
 import type { Cycle, Phase, PlanItem, PlanSession } from "../plan";

@@ -3,10 +3,10 @@ import type { Profile } from "../profile";
 import { draftCycle } from "./draft";
 import { isCompound } from "./muscles";
 import { isDeloadWeek } from "./phases";
-import { startProgramme } from "./programme";
+import { forecast, startProgramme } from "./programme";
 import { plannedId } from "./queue";
 import { estimatedMinutes } from "./time";
-import type { Phase, PlanItem, PlanSession, Programme } from "./types";
+import { PHASES, type Phase, type PlanItem, type PlanSession, type Programme } from "./types";
 import { MUSCLE_GROUPS, setCredit, weeklyTarget, type MuscleGroup } from "./volume";
 
 export interface MuscleVolume {
@@ -73,12 +73,14 @@ export function explainPlan({ cycle, memory }: Programme): PlanExplanation {
   };
 }
 
-/** By how many minutes focus work takes the longest session of a cycle past the chosen length. */
+/** By how many minutes focus work takes the longest session of any phase past the chosen length. */
 export function focusOverrunMinutes(profile: Profile): number {
   if (profile.focusAreas.length === 0) return 0;
   // A session's length does not depend on its date or ids.
-  const { cycle } = startProgramme({ profile, today: "2001-01-01", newId: () => "" });
-  const minutes = cycle.sessions.map((session) => estimatedMinutes(session, cycle.phase, profile));
+  const context = { profile, today: "2001-01-01", newId: () => "" };
+  const minutes = forecast(startProgramme(context), PHASES.length, context).flatMap(({ cycle }) =>
+    cycle.sessions.map((session) => estimatedMinutes(session, cycle.phase, profile)),
+  );
   return Math.max(0, Math.max(...minutes) - profile.sessionMinutes);
 }
 

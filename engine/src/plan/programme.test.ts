@@ -201,9 +201,11 @@ describe("focus", () => {
 
   it("says by how much it overruns the chosen length", () => {
     const profile = { ...PROFILE, sessionMinutes: 30, focusAreas: ["glutes", "arms"] };
-    const longest = Math.max(
-      ...planFor(profile).cycle.sessions.map((session) => estimatedMinutes(session, "hypertrophy", profile)),
+    const first = planFor(profile);
+    const minutes = [first, nextCycle(first), nextCycle(nextCycle(first))].flatMap(({ cycle }) =>
+      cycle.sessions.map((session) => estimatedMinutes(session, cycle.phase, profile)),
     );
+    const longest = Math.max(...minutes);
     expect(longest).toBeGreaterThan(30);
     expect(focusOverrunMinutes(profile)).toBe(longest - 30);
     expect(focusOverrunMinutes(PROFILE)).toBe(0);

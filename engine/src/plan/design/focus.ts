@@ -1,6 +1,6 @@
 import type { Exercise, Movement, Muscle } from "../../catalog";
 import { FOCUS_MUSCLES, type FocusArea } from "../../profile";
-import { areAntagonists, isCompound } from "../muscles";
+import { areAntagonists, isBigLift, isCompound } from "../muscles";
 import { WEEKS_PER_CYCLE } from "../phases";
 import type { FocusMoves, SessionKind } from "../types";
 import { FEWEST_SETS, MOST_BLOCKS, movesOf, type Block, type Day } from "./model";
@@ -111,7 +111,9 @@ function placementIn(day: Day, rota: Rota, taken: ReadonlySet<Exercise>, brief: 
 /** A light move that opposes the whole rotation: no near-twin of the session's if there is one, else any. */
 function partnerFor(rotation: Exercise[], role: Role, session: Exercise[], brief: Brief) {
   const accepts = (exercise: Exercise) =>
-    !session.includes(exercise) && rotation.every((move) => areAntagonists(move, exercise));
+    !isBigLift(exercise) &&
+    !session.includes(exercise) &&
+    rotation.every((move) => areAntagonists(move, exercise));
   const opening = { place: "", role, partner: rotation[0], accepts };
   return bestFor({ ...opening, session }, brief) ?? bestFor({ ...opening, session: [] }, brief);
 }

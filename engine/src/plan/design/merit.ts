@@ -63,22 +63,32 @@ function phaseFit(exercise: Exercise, phase: Phase): number {
   return (POOR_WHEN_HEAVY[exercise.movement] ?? 0) - (exercise.unilateral ? 14 : 0);
 }
 
+const MACHINE_WORK: readonly Movement[] = ["leg_curl", "leg_extension", "hip_abduction", "hip_adduction"];
+
+/** A home version of something that this trainee has the machine for. */
+const isMakeshift = (exercise: Exercise, { profile }: Setting) =>
+  profile.equipment === "full_gym" && MACHINE_WORK.includes(exercise.movement) && !isFixed(exercise);
+
 /** How gladly a coach would give this trainee the exercise, wherever it stands. */
 export const meritOf = (exercise: Exercise, setting: Setting): number =>
   TIER[exercise.tier] +
   DIFFICULTY[exercise.difficulty] +
+  (isMakeshift(exercise, setting) ? -14 : 0) +
   (SCARCE_TOOLS[exercise.equipment[0]] ?? 0) +
   levelFit(exercise, setting) +
   phaseFit(exercise, setting.phase) -
   (exercise.unilateral && setting.profile.sessionMinutes === 30 ? 7 : 0);
 
-/** What a compound lift gains or loses by leading its block. It must last through all three phases. */
+/** What a compound lift gains or loses by leading its block. One that suits the strength phase to come can stay. */
 export function mainLiftMerit(exercise: Exercise, { profile, phase }: Setting): number {
   if (!canLead(exercise, phase)) return -300;
   const [tool] = exercise.equipment;
-  const eased = profile.experience === "beginner" && profile.goal !== "strength";
+  // A bar is more than a beginner needs, or anyone on one leg.
+  const eased = exercise.unilateral || (profile.experience === "beginner" && profile.goal !== "strength");
   const style = eased && tool === "barbell" ? -6 : (MAIN_LIFT_TOOLS[profile.goal][tool] ?? 0);
-  return style - (exercise.heavy ? 0 : 40);
+  // A press is paired with a pulldown or row, which needs a station of its own.
+  const station = exercise.pattern === "push" && isFixed(exercise) ? -5 : 0;
+  return style + station - (exercise.heavy || phase === "endurance" ? 0 : 40);
 }
 
 const isFixed = ({ equipment: [tool] }: Exercise) =>
@@ -94,12 +104,12 @@ export function crowdingMerit(
 ): number {
   if (profile.goal === "strength" || !needsBarbell(exercise)) return 0;
   const backIsTired = exercise.loadsSpine && session.some(({ loadsSpine }) => loadsSpine);
-  return backIsTired || session.filter(needsBarbell).length >= 2 ? -9 : 0;
+  return backIsTired || session.filter(needsBarbell).length >= 2 ? -6 : 0;
 }
 
 /** A pair should not hold two stations of a busy gym, and slot B is no place for a rack. */
 export function partnerMerit(b: Exercise, a: Exercise): number {
   if (needsBarbell(b)) return isFixed(a) ? -30 : isCompound(b) ? -22 : -4;
   if (!isFixed(b)) return 0;
-  return isFixed(a) ? -14 : needsBarbell(a) ? -7 : 0;
+  return isFixed(a) ? -20 : needsBarbell(a) ? -7 : 0;
 }

@@ -53,9 +53,9 @@ export const ROLES = {
   hamstringHinge: role(["hamstrings"], ["romanian_deadlift"], ["good_morning", "leg_curl"]),
   legCurl:        role(["hamstrings"], ["leg_curl", "hip_extension"], ["romanian_deadlift"]),
   hamstringWork:  role(["hamstrings"], ["leg_curl", "romanian_deadlift"], ["hip_extension"]),
-  deadlift:       role(["glutes"], ["deadlift"], ["hip_thrust"]),
+  deadlift:       role(["glutes"], ["deadlift", "swing"], ["hip_thrust"]),
   hipThrust:      role(["glutes"], ["hip_thrust"], ["deadlift"]),
-  lightGlutes:    role(["glutes"], ["hip_abduction", "hip_extension", "hip_thrust"]),
+  lightGlutes:    role(["glutes"], ["hip_abduction", "hip_extension"], ["hip_thrust"]),
   lightHips:      role(["hamstrings", "glutes"], ["leg_curl", "hip_extension", "hip_abduction"]),
   calves:         role(["calves"], ["calf_raise", "seated_calf_raise"]),
   shins:          role(["tibialis", ...CORE], ["toe_raise"], ["plank", "crunch"]),
@@ -64,7 +64,7 @@ export const ROLES = {
   abs:            role(CORE, ["crunch", "leg_raise", "rollout", "rotation"], ["plank", "dead_bug"]),
   brace:          role(CORE, ["plank", "anti_rotation", "rollout", "side_plank", "dead_bug"], ["crunch"]),
   coreCarry:      role(CORE, ["carry"], ["side_plank", "anti_rotation"]),
-  lowerBack:      role(["lower_back", "glutes"], ["back_extension", "back_raise", "hip_thrust", "hip_abduction"], ["hip_extension"]),
+  lowerBack:      role(["lower_back", "glutes"], ["back_extension", "back_raise", "hip_abduction"], ["hip_thrust", "hip_extension"]),
 } satisfies Record<string, Role>;
 
 export type RoleName = keyof typeof ROLES;

@@ -12,7 +12,7 @@ const LENGTH = { least: 0.55, wanted: 1.02, most: 1.1 };
 
 /** Beyond these, time is left unused rather than padded. */
 const ENOUGH_SETS: Record<Profile["experience"], { session: number; week: number }> = {
-  beginner: { session: 22, week: 102 },
+  beginner: { session: 22, week: 108 },
   intermediate: { session: 28, week: 138 },
   advanced: { session: 32, week: 174 },
 };
@@ -24,7 +24,7 @@ function wantedSets(block: Block, move: Move, { kind, blocks }: Day, { profile }
   if ((themed && !leads) || move.exercise.movement === "toe_raise") return 2;
   const big = isBigLift(move.exercise);
   const position = blocks.indexOf(block);
-  if (!big && themed && position < 2) return 3;
+  if (!big && position < 2 && (themed || experience !== "beginner")) return 3;
   if (experience === "beginner") return big ? 3 : 2;
   if (!big) return goal === "build_muscle" || experience === "advanced" ? 3 : 2;
   const heavyBlocks = (goal === "strength" ? 2 : 0) + (experience === "advanced" ? 2 : 0);
@@ -116,6 +116,8 @@ function growAsWanted(week: Workload, setting: Setting, room: Room) {
   raise(4, compound);
   addBlocks(MOST_BLOCKS);
   raise(3, () => true);
+  // A press that was held back for balance may have room by now.
+  raise(4, compound);
 }
 
 /** A long slot that is barely used would feel like a mistake. */

@@ -58,7 +58,7 @@ const FULL_BODY_3: DayTemplate = {
     ["singleLeg", "legCurl", FITNESS],
     ["deadlift", "brace", FAT_LOSS],
     ["flatPress", "verticalPull"],
-    ["secondSquat", "legCurl", FAT_LOSS],
+    ["squat", "legCurl", FAT_LOSS],
     ["hamstringHinge", "quadWork", STRENGTH],
     ["deadlift", "brace", FITNESS],
     ["lateralRaise", "rearDelts", MUSCLE],
@@ -93,8 +93,8 @@ const UPPER_2: DayTemplate = {
     ["row", "inclinePress", STRENGTH],
     ["lateralRaise", "facePull"],
     ["secondTriceps", "secondCurl"],
-    ["abs", "lowerBack", MUSCLE, STRENGTH],
-    ["gripCarry", "triceps", FITNESS, FAT_LOSS],
+    ["curl", "triceps", MUSCLE],
+    ["gripCarry", "triceps", STRENGTH, FITNESS, FAT_LOSS],
   ],
 };
 
@@ -116,13 +116,13 @@ const LOWER_2: DayTemplate = {
   pairs: [
     ["deadlift", "brace", STRENGTH, FAT_LOSS],
     ["secondSquat", "hamstringHinge", MUSCLE, FITNESS],
-    ["secondSquat", "legCurl", STRENGTH, FAT_LOSS],
-    ["hipThrust", "abs", MUSCLE, FITNESS],
-    ["hipThrust", "legExtension", STRENGTH],
+    ["squat", "legCurl", STRENGTH, FAT_LOSS],
+    ["hipThrust", "abs", FITNESS],
+    ["hipThrust", "legExtension", MUSCLE, STRENGTH],
     ["singleLeg", "hamstringHinge", FAT_LOSS],
-    ["singleLeg", "legCurl", FITNESS],
-    ["legExtension", "legCurl", MUSCLE],
+    ["singleLeg", "legCurl", MUSCLE, FITNESS],
     ["calves", "shins"],
+    ["abs", "lowerBack", MUSCLE],
     ["coreCarry", "lowerBack", FITNESS],
   ],
 };
@@ -158,8 +158,8 @@ const PULL_1: DayTemplate = {
   pairs: [
     ["row", "lateralRaise"],
     ["verticalPull", "lightChest"],
-    ["rearDelts", "lightShoulders"],
     ["curl", "secondTriceps"],
+    ["rearDelts", "lightShoulders"],
     ["secondCurl", "triceps", MUSCLE],
     ["gripCarry", "triceps", STRENGTH, FITNESS, FAT_LOSS],
   ],
@@ -170,8 +170,8 @@ const PULL_2: DayTemplate = {
   pairs: [
     ["verticalPull", "lateralRaise"],
     ["row", "lightChest"],
-    ["rearDelts", "lightShoulders"],
     ["curl", "triceps"],
+    ["rearDelts", "lightShoulders"],
     ["shrug", "lightChest", MUSCLE, STRENGTH],
     ["abs", "lowerBack", FITNESS, FAT_LOSS],
   ],
