@@ -4,14 +4,14 @@ import { Text, Touchable } from "@/components/ui";
 import type { ColorName } from "@/constants/theme";
 import { themedStyles } from "@/hooks/useTheme";
 
-export type DayTone = "bare" | "training" | "done" | "solid" | "between" | "skipped";
+export type DayTone = "bare" | "training" | "done" | "solid" | "skipped";
 
 const TEXT_COLORS: Record<DayTone, ColorName> = {
   bare: "muted",
   training: "ink",
   done: "live",
   solid: "onInk",
-  between: "ink",
+
   skipped: "muted",
 };
 
@@ -75,13 +75,13 @@ export function DayCircle({ text, label, tone, isToday, above, below, onPress, s
   );
 }
 
-/** Seven days across. It reaches into the gutter so that each stays thumb-sized on a small phone. */
+/** Seven days across. On a small phone it reaches into the gutter, so that each stays thumb-sized. */
 export function DayRow({ children }: { children: ReactNode }) {
   return <View style={useStyles().row}>{children}</View>;
 }
 
 const useStyles = themedStyles(({ colors, space, size, radius, border }) => ({
-  row: { flexDirection: "row", marginHorizontal: -space.md - space.xxs },
+  row: { flexDirection: "row", alignSelf: "center", width: "100%", minWidth: 7 * size.target },
   day: {
     flex: 1,
     alignItems: "center",
@@ -99,7 +99,7 @@ const useStyles = themedStyles(({ colors, space, size, radius, border }) => ({
   bare: {},
   skipped: {},
   training: { backgroundColor: colors.hairline },
-  between: { backgroundColor: colors.outline },
+
   done: { backgroundColor: colors.liveTint },
   solid: { backgroundColor: colors.ink },
   today: { borderWidth: border.outline, borderColor: colors.ink },

@@ -5,7 +5,8 @@ import { haptics } from "@/services/haptics";
 
 interface Props<Value> {
   label: string;
-  options: readonly { value: Value; title: string; label?: string; icon?: IconName }[];
+  /** An icon or a hint goes under the title. */
+  options: readonly { value: Value; title: string; label?: string; hint?: string; icon?: IconName }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -17,7 +18,7 @@ export function Segments<Value extends string | number>({ label, options, value,
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
-        const color = isSelected ? "onInk" : "ink";
+        const quiet = isSelected ? "onInkMuted" : "muted";
         return (
           <Touchable
             key={option.value}
@@ -30,10 +31,15 @@ export function Segments<Value extends string | number>({ label, options, value,
             }}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            {option.icon && <Icon name={option.icon} size="small" color={color} />}
-            <Text variant="chip" color={color} centered>
+            <Text variant="chip" color={isSelected ? "onInk" : "ink"} centered>
               {option.title}
             </Text>
+            {option.icon && <Icon name={option.icon} size="small" color={quiet} />}
+            {option.hint ? (
+              <Text variant="caption" color={quiet}>
+                {option.hint}
+              </Text>
+            ) : null}
           </Touchable>
         );
       })}
@@ -45,12 +51,8 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
   track: { flexDirection: "row", borderRadius: radius.button, backgroundColor: colors.fill },
   segment: {
     flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    alignContent: "center",
-    columnGap: space.xs,
-    padding: space.xxs,
+    paddingVertical: space.sm,
     borderRadius: radius.button,
   },
   selected: { backgroundColor: colors.ink },

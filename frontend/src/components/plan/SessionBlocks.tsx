@@ -67,6 +67,6 @@ const Block = memo(function Block({ a, b, isFocus, date, onSwap }: BlockProps) {
 });
 
 const useStyles = themedStyles(({ colors, space, border }) => ({
-  link: { flexDirection: "row", alignItems: "center", gap: space.sm, marginVertical: -space.xs },
+  link: { flexDirection: "row", alignItems: "center", gap: space.sm, marginVertical: -space.xxs },
   rule: { flex: 1, height: border.hairline, backgroundColor: colors.hairline },
 }));

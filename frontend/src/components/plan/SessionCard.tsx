@@ -33,7 +33,7 @@ export function SessionCard({ programme, session }: { programme: Programme; sess
       <Card>
         <Stack row>
           <Stack grow gap="xxs">
-            <Text variant="overline">{shortDate(session.date)}</Text>
+            <Text variant="overline">{`Day ${session.dayNo} · ${shortDate(session.date)}`}</Text>
             <Text variant="metric" color={state === "skipped" ? "muted" : "ink"}>
               {kind}
             </Text>

@@ -1,24 +1,30 @@
+import { formatLoad, type RepRange } from "@workout/engine/progression";
 import type { Alternative } from "@workout/engine/swaps";
 import { ExerciseRow } from "@/components/plan/ExerciseRow";
 import { IconButton, Text } from "@/components/ui";
-import { EQUIPMENT_LABELS } from "@/constants/labels";
+import { useAdvice } from "@/hooks/useAdvice";
+import { useToday } from "@/stores/today";
 
 interface Props {
   alternative: Alternative;
+  range: RepRange;
   onPick: () => void;
   onInspect: () => void;
 }
 
-export function AlternativeRow({ alternative: { exercise, reasons }, onPick, onInspect }: Props) {
-  const equipment = exercise.equipment.map((piece) => EQUIPMENT_LABELS[piece]).join(", ");
+export function AlternativeRow({ alternative: { exercise, reasons }, range, onPick, onInspect }: Props) {
+  const today = useToday((state) => state.today);
+  const { advice, request } = useAdvice({ ...range, exerciseId: exercise.id }, today);
+  const load = advice.weight && `Your weight: ${formatLoad(exercise, advice.weight, request.unit)}`;
   return (
     <ExerciseRow
       exercise={exercise}
-      label={[`Swap in ${exercise.name}`, ...reasons, equipment].join(", ")}
+      label={[`Swap in ${exercise.name}`, ...reasons, load].filter(Boolean).join(", ")}
       onPress={onPick}
       action={<IconButton icon="info" variant="plain" label={`About ${exercise.name}`} onPress={onInspect} />}
     >
-      <Text variant="hint">{[...reasons, equipment].join(" · ")}</Text>
+      <Text variant="hint">{reasons.join(" · ")}</Text>
+      {load ? <Text variant="chip">{load}</Text> : null}
     </ExerciseRow>
   );
 }

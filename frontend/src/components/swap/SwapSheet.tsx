@@ -117,6 +117,7 @@ function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProp
             <AlternativeRow
               key={alternative.exercise.id}
               alternative={alternative}
+              range={item}
               onPick={() => void swapTo(alternative.exercise, scope)}
               onInspect={() => navigation.navigate("ExerciseDetail", { exerciseId: alternative.exercise.id })}
             />

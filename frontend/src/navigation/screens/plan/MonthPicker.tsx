@@ -39,8 +39,7 @@ export function MonthPicker({ opensOn, allowed, picked, sessions, onPick }: Prop
   const first = localDateOf(month);
 
   function toneOf(date: LocalDate): DayTone {
-    if (date === picked?.from || date === picked?.until) return "solid";
-    if (isWithin(picked, date)) return "between";
+    if (isWithin(picked, date)) return "solid";
     const status = sessionOn(sessions, date)?.status;
     return status === "done" ? "done" : status && status !== "skipped" ? "training" : "bare";
   }

@@ -41,7 +41,7 @@ export function MoveSheet({ programme, session, onClose }: Props) {
         <>
           <Text variant="hint" centered aria-live="polite">
             {!date
-              ? "Sessions keep their order. Shaded days have one."
+              ? "Sessions keep their order."
               : pushed > 0
                 ? `${counted(pushed, "later session")} will move to make way.`
                 : "No other session moves."}
@@ -57,7 +57,7 @@ export function MoveSheet({ programme, session, onClose }: Props) {
       <MonthPicker
         opensOn={session.date > earliest ? session.date : earliest}
         allowed={{ from: earliest, until: latest }}
-        picked={date ? { from: date, until: date } : null}
+        picked={{ from: date ?? session.date, until: date ?? session.date }}
         sessions={programme.cycle.sessions}
         onPick={setChoice}
       />

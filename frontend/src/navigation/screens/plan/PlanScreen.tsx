@@ -11,6 +11,7 @@ import { Row, RowGroup, Screen, Section, Stack } from "@/components/ui";
 import { counted } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
 import { usePlan } from "@/stores/plan";
+import { dayAndMonth } from "@/utils/dateLabels";
 import { PhaseTimeline } from "./PhaseTimeline";
 import { PlanActions } from "./PlanActions";
 
@@ -59,9 +60,10 @@ function Weeks({ programme, currentWeek }: { programme: Programme; currentWeek: 
   const weeks = Array.from({ length: cycle.weeks }, (_, at) => {
     const weekNo = at + 1;
     const title = `Week ${weekNo}`;
+    const first = cycle.sessions.find((session) => session.weekNo === weekNo);
     return gate.isWeekLocked(weekNo)
       ? { value: weekNo, title, label: `${title}, locked`, icon: "lock" as const }
-      : { value: weekNo, title };
+      : { value: weekNo, title, hint: isDeloadWeek(weekNo) ? "Deload" : first && dayAndMonth(first.date) };
   });
   return (
     <>

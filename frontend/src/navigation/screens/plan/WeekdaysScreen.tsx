@@ -52,7 +52,7 @@ function Weekdays({ programme }: { programme: Programme }) {
       onBack={navigation.goBack}
       footer={<Button title="Save days" disabled={!isChanged} busy={isSaving} onPress={() => void save()} />}
     >
-      <Text color="muted">{`Choose the ${builtFor.daysPerWeek} days that suit you. To train more or less often, change your days per week in Settings.`}</Text>
+      <Text color="muted">{`Choose the ${builtFor.daysPerWeek} days that suit you. To train more or less often, change your days a week in Settings.`}</Text>
       <DayRow>
         {MONDAY_FIRST.map((day) => (
           <DayCircle
@@ -68,7 +68,9 @@ function Weekdays({ programme }: { programme: Programme }) {
       {warning ? <Notice icon="alert-triangle" title="Little time to recover" message={warning} /> : null}
       {lacking !== 0 && (
         <Text variant="row" centered aria-live="polite">
-          {lacking > 0 ? `Choose ${counted(lacking, "more day")}.` : `Take ${counted(-lacking, "day")} off.`}
+          {lacking > 0
+            ? `Choose ${counted(lacking, "more day")}.`
+            : `That is ${counted(-lacking, "day")} too many.`}
         </Text>
       )}
       {lacking === 0 && upcoming.length > 0 && (

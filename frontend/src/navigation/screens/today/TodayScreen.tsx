@@ -47,8 +47,8 @@ function wording(
   if (isLocked) return { headline: `Week ${session.weekNo} is ready.`, detail: place };
   if (state === "missed") {
     return {
-      headline: `${kind} is waiting.`,
-      detail: `You missed it on ${longDate(session.date)}. Do it today, or skip it.`,
+      headline: "Still to do.",
+      detail: `${kind}, missed on ${longDate(session.date)}.`,
     };
   }
   return { headline: state === "due" ? `${kind} today.` : `${kind}, under way.`, detail: place };

@@ -1,0 +1,15 @@
+import { readdirSync, readFileSync } from "node:fs";
+import type { Exercise } from "@workout/engine/catalog";
+
+const FAMILIES = new URL("../../engine/src/catalog/families/", import.meta.url);
+
+// Playwright's loader refuses the engine's own JSON imports.
+const catalog: Exercise[] = readdirSync(FAMILIES).flatMap((file) =>
+  JSON.parse(readFileSync(new URL(file, FAMILIES), "utf8")),
+);
+
+export function exerciseNamed(name: string): Exercise {
+  const exercise = catalog.find((entry) => entry.name === name);
+  if (!exercise) throw new Error(`No exercise is named "${name}".`);
+  return exercise;
+}

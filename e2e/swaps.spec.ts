@@ -1,0 +1,147 @@
+import type { Page } from "@playwright/test";
+import { exerciseNamed } from "./support/catalog";
+import { choose, onboard, tapButton } from "./support/onboarding";
+import {
+  alternatives,
+  alternativesShown,
+  exerciseRows,
+  exercisesOfWeek,
+  exercisesShown,
+  headline,
+  openSession,
+  skipAhead,
+} from "./support/plan";
+import { buyPremium, purchase } from "./support/premium";
+import { expect, openTab, test } from "./support/test";
+import { finishWorkout, logSet, showExercise, startWorkout, weightField } from "./support/workout";
+
+const FREE_WEIGHTS = ["dumbbell", "barbell", "kettlebell", "bench", "bodyweight"];
+
+async function openSwap(page: Page, name: string): Promise<string[]> {
+  await tapButton(page, `Swap ${name}`);
+  return alternativesShown(page);
+}
+
+const firstExercise = async (page: Page) => (await exercisesShown(page))[0]!;
+
+const expectFirstExercise = (page: Page, name: string) =>
+  expect(exerciseRows(page).first()).toHaveAccessibleName(new RegExp(`^${name}, `));
+
+test("acceptance 5: a squat's alternatives are squats that fit the equipment, and a cycle swap changes future sessions", async ({
+  page,
+}) => {
+  await onboard(page, { equipment: "Free weights only" });
+  await buyPremium(page);
+  const squat = await firstExercise(page);
+  expect(exerciseNamed(squat).pattern).toBe("squat");
+  expect(await exercisesOfWeek(page, 2)).toContain(squat);
+
+  await openTab(page, "Today");
+  const offered = await openSwap(page, squat);
+  expect(offered.length).toBeLessThanOrEqual(8);
+  for (const { pattern, equipment } of offered.map(exerciseNamed)) {
+    expect(pattern).toBe("squat");
+    expect(FREE_WEIGHTS).toEqual(expect.arrayContaining([...equipment]));
+  }
+  await expect(alternatives(page).filter({ hasText: "Same squat pattern" })).toHaveCount(offered.length);
+
+  await choose(page, "Whole cycle");
+  await alternatives(page).last().click();
+  await expectFirstExercise(page, offered.at(-1)!);
+  await page.reload();
+  for (const weekNo of [2, 4]) {
+    const exercises = await exercisesOfWeek(page, weekNo);
+    expect(exercises).toContain(offered.at(-1));
+    expect(exercises).not.toContain(squat);
+  }
+});
+
+test("a locked swap opens after a purchase, changes one session only, and can be taken back", async ({
+  page,
+}) => {
+  await onboard(page);
+  const original = await firstExercise(page);
+  await tapButton(page, `Swap ${original}`);
+  await purchase(page, "Monthly");
+
+  const [best] = await openSwap(page, original);
+  await alternatives(page).first().click();
+  await expectFirstExercise(page, best!);
+  await expect(exerciseRows(page).first()).toContainText(`In place of ${original}`);
+  expect((await exercisesOfWeek(page, 2))[0]).toBe(original);
+
+  await openTab(page, "Today");
+  await openSwap(page, best!);
+  await tapButton(page, `Back to ${original}`);
+  await expectFirstExercise(page, original);
+  await expect(exerciseRows(page).first()).not.toContainText("In place of");
+});
+
+test("in the player, done sets keep their exercise and the new one starts from its own history", async ({
+  page,
+}) => {
+  await onboard(page);
+  await buyPremium(page);
+  const original = await firstExercise(page);
+  await startWorkout(page);
+  await logSet(page, { weight: 80, reps: 9 });
+  await showExercise(page, original);
+  await tapButton(page, "Swap");
+  const offered = await alternativesShown(page);
+  const loaded = offered.find((name) => exerciseNamed(name).loadType === "external")!;
+  await alternatives(page).nth(offered.indexOf(loaded)).click();
+
+  await expect(headline(page, loaded)).toBeVisible();
+  await expect(weightField(page)).toHaveValue("");
+  await logSet(page, { weight: 30, reps: 10 });
+  await finishWorkout(page);
+  await tapButton(page, "Done");
+  await page.getByRole("button", { name: /^See what you lifted/ }).click();
+  await expect(page.getByRole("button", { name: new RegExp(`^${original}`) })).toBeVisible();
+  await expect(page.getByRole("button", { name: new RegExp(`^${loaded}`) })).toBeVisible();
+  await expect(page.getByText("9 × 80 kg")).toBeVisible();
+  await expect(page.getByText("10 × 30 kg")).toBeVisible();
+});
+
+test("with every match excluded, the sheet says that none fits", async ({ page }) => {
+  await onboard(page, { experience: "Beginner", equipment: "Free weights only" });
+  await buyPremium(page);
+  await startWorkout(page);
+  await showExercise(page, "Dumbbell Pullover");
+  await tapButton(page, "Swap");
+  const none = page.getByText("No alternative with your equipment.");
+  await expect(alternatives(page).first()).toBeVisible();
+  while (!(await none.isVisible())) {
+    await page
+      .getByRole("button", { name: /^About / })
+      .first()
+      .click();
+    const never = page.getByRole("switch", { name: "Never give me this exercise" });
+    await never.click();
+    await expect(never).toBeChecked();
+    await tapButton(page, "Back");
+    await expect(page.getByRole("dialog")).toBeVisible();
+  }
+  await expect(alternatives(page)).toHaveCount(0);
+});
+
+test("an excluded exercise stays out of the next cycle, until it is allowed again", async ({ page }) => {
+  await onboard(page, { days: 2 });
+  await buyPremium(page);
+  const unwanted = await firstExercise(page);
+  await openSwap(page, unwanted);
+  await tapButton(page, "Never give me this exercise");
+  await tapButton(page, "Exclude it");
+  await expect.poll(() => exercisesShown(page)).not.toContain(unwanted);
+
+  await skipAhead(page, 8);
+  await expect(page.getByText("Strength · Week 1 of 4").last()).toBeVisible();
+  expect(await exercisesOfWeek(page, 1)).not.toContain(unwanted);
+
+  await page.getByRole("button", { name: /^Excluded exercises/ }).click();
+  await tapButton(page, `Allow ${unwanted}`);
+  await expect(page.getByText("Nothing is excluded")).toBeVisible();
+  await page.reload();
+  await openSession(page, 1, 0);
+  expect(await openSwap(page, await firstExercise(page))).toContain(unwanted);
+});
