@@ -4,16 +4,9 @@ import { localDateSchema } from "../src/dates";
 import { UNITS } from "../src/profile";
 import { advise, countOf, MOST_REPS, standingOf, type Performance } from "../src/progression";
 import { MOST_KG, ownEquipmentSchema, shownValue, weightOf } from "../src/weights";
+import { objectMessage, whole } from "./fields";
 
 const MOST_SETS = 50;
-
-function whole(field: string, least: number, most: number) {
-  const message = `${field} must be a whole number from ${least} to ${most}.`;
-  return v.pipe(v.number(message), v.integer(message), v.minValue(least, message), v.maxValue(most, message));
-}
-
-const objectMessage = (name: string) => (issue: v.ObjectIssue) =>
-  issue.path ? `${String(issue.path[0].key)} is missing.` : `${name} must be an object.`;
 
 const WEIGHT_MESSAGE = `weight must be a number from 0 to ${MOST_KG} kg.`;
 const RANGE_MESSAGE = "repLow must not be above repHigh.";

@@ -4,6 +4,9 @@ import type { Advised } from "@/hooks/useAdvice";
 import { attempt } from "@/stores/attempt";
 import { editExercise } from "@/stores/exercises";
 
+/** Keeps a line from breaking between a number and its unit. */
+const withUnitsAttached = (text: string) => text.replace(/(\d) (kg|lb|s)\b/g, "$1\u00a0$2");
+
 interface Props extends Advised {
   /** False once the weight for today is settled. */
   offersAlternatives?: boolean;
@@ -15,8 +18,8 @@ export function AdviceNote({ advice, request, offersAlternatives = true, onChoos
   const { reason, nextStep, alternatives, easierExerciseId } = advice;
   return (
     <Stack gap="xs">
-      <Text>{reason}</Text>
-      <Text variant="hint">{nextStep}</Text>
+      <Text>{withUnitsAttached(reason)}</Text>
+      <Text variant="hint">{withUnitsAttached(nextStep)}</Text>
       {easierExerciseId && (
         <Text variant="hint">The easier step is {exerciseById(easierExerciseId).name}.</Text>
       )}

@@ -1,5 +1,5 @@
 import type { WorkoutSet } from "@workout/engine/workout";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import { randomUUID } from "expo-crypto";
 import type { Db } from "../database";
 import { planItems } from "../schema/plan";
@@ -18,7 +18,12 @@ const ofSession = (db: Db, sessionId: string) =>
 export async function loadOpenWorkout(db: Db): Promise<{ open: OpenWorkout | null; sets: WorkoutSet[] }> {
   const [open] = await db.select().from(openWorkouts);
   if (!open) return { open: null, sets: [] };
-  const sets = await db.select().from(setLogs).where(ofSession(db, open.sessionId)).orderBy(setLogs.loggedAt);
+  // In the order of logging, which a change of the clock cannot disturb.
+  const sets = await db
+    .select()
+    .from(setLogs)
+    .where(ofSession(db, open.sessionId))
+    .orderBy(sql`rowid`);
   return { open, sets };
 }
 

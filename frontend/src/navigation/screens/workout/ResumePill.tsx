@@ -23,9 +23,7 @@ export function ResumePill() {
   const workout = useOpenWorkout();
   const isCovered = !useIsFocused();
   // Today has its own way back.
-  const isOnToday = useNavigationState(
-    ({ routes }) => !routes.find(({ name }) => name === "Tabs")?.state?.index,
-  );
+  const isOnToday = useNavigationState(({ routes, index }) => routes[index]?.name === "Today");
   if (!workout || isCovered || isOnToday) return null;
   const { open, sets, setCount, station } = workout;
   const place = [

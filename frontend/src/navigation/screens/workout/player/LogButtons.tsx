@@ -41,7 +41,7 @@ export function LogButtons({ advice, request, place, entry: { set }, setsToday, 
   const numbers = set ? formatSet(exercise, set, unit) : null;
   return (
     <Stack row>
-      <Button title="Skip" label={`Skip set ${place.setNo}`} variant="secondary" onPress={skip} />
+      <Button title="Skip set" label={`Skip set ${place.setNo}`} variant="secondary" onPress={skip} />
       <Button
         title={`Log ${numbers ?? `set ${place.setNo}`}`}
         label={`Log set ${place.setNo}${numbers ? `: ${numbers}` : ""}`}

@@ -20,7 +20,7 @@ export function RestBar({ endsAt, lengthSec }: { endsAt: number; lengthSec: numb
     <View style={[styles.bar, left === 0 && styles.over]}>
       <View style={[styles.remaining, { width: `${(100 * left) / lengthSec}%` }]} />
       <Stack row style={styles.content}>
-        <Stack row grow>
+        <View style={styles.time}>
           {left > 0 ? (
             <Text variant="timer" role="timer" aria-label={`Rest, ${left} seconds left`}>
               {clockTime(left)}
@@ -30,13 +30,18 @@ export function RestBar({ endsAt, lengthSec }: { endsAt: number; lengthSec: numb
               Rest is over
             </Text>
           )}
-        </Stack>
+          {left > 0 && (
+            <Text variant="overline" color="ink" numberOfLines={1} style={styles.word}>
+              Rest
+            </Text>
+          )}
+        </View>
         <Chip
           title={`+${MORE_SEC} s`}
           label={`Rest ${MORE_SEC} seconds longer`}
           onPress={() => attempt(() => lengthenRest(MORE_SEC))}
         />
-        {left > 0 && <Chip title="Skip rest" onPress={() => attempt(skipRest)} />}
+        {left > 0 && <Chip title="Skip" label="Skip rest" onPress={() => attempt(skipRest)} />}
       </Stack>
     </View>
   );
@@ -44,6 +49,8 @@ export function RestBar({ endsAt, lengthSec }: { endsAt: number; lengthSec: numb
 
 const useStyles = themedStyles(({ colors, space, radius }) => ({
   bar: { borderRadius: radius.button, backgroundColor: colors.fill, overflow: "hidden" },
+  time: { flex: 1, flexDirection: "row", alignItems: "baseline", gap: space.sm },
+  word: { flexShrink: 1 },
   over: { backgroundColor: colors.liveTint },
   remaining: { position: "absolute", top: 0, bottom: 0, backgroundColor: colors.liveTint },
   content: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.xs },
