@@ -15,8 +15,11 @@ const seconds = async (page: Page) => Number(await film(page).getByRole("slider"
 const line = (page: Page, text: string) => page.getByRole("button", { name: text });
 const notice = (page: Page) => page.getByText("Video needs a connection");
 
-/** The cues become buttons with the film's first frame. */
-const expectFilmReady = (page: Page) => expect(line(page, BENCH.cues[0])).toBeVisible(FIRST_FRAME);
+/** The cues become buttons, and the first 3D frame takes the poster's place. */
+async function expectFilmReady(page: Page) {
+  await expect(line(page, BENCH.cues[0])).toBeVisible(FIRST_FRAME);
+  await expect(film(page).locator("#poster")).toHaveCount(0, FIRST_FRAME);
+}
 
 async function subscribe(page: Page) {
   await onboard(page, { gender: "Female" });

@@ -1,14 +1,16 @@
 import { daysBetween, localDateOf, plusDays, startOfLocalDate, type LocalDate } from "@workout/engine/dates";
+import { exerciseById } from "@workout/engine/catalog";
+import { estimatedMaxKg } from "@workout/engine/stats";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { read } from "@/db/database";
 import {
-  chartedLifts,
   estimatedMaxes,
   latestWorkouts,
   resultsOf,
   weeklyTotals,
   workoutById,
 } from "@/db/repositories/progress";
+import { useExercises } from "./exercises";
 
 /** All of the history still shows this many weeks, so that one workout is not one wide bar. */
 const FEWEST_WEEKS = 12;
@@ -33,13 +35,23 @@ function everyWeek(trained: Week[], from: LocalDate, to: LocalDate): Week[] {
   });
 }
 
+/** The exercises that have an estimated 1RM: the latest trained first, and of those the heaviest. */
+const chartedLifts = () =>
+  Object.values(useExercises.getState())
+    .flatMap((state) => {
+      if (!state?.track.standing) return [];
+      const bestKg = estimatedMaxKg(exerciseById(state.id), state.track.bests);
+      return bestKg === null ? [] : [{ exerciseId: state.id, bestKg, date: state.track.standing.last.date }];
+    })
+    .sort((a, b) => (a.date === b.date ? b.bestKg - a.bestKg : a.date < b.date ? 1 : -1));
+
 /** Weeks start on Monday. Without a chosen lift, charts the latest. */
 export function loadCharts(span: Span, today: LocalDate, chosenLift: string | null) {
   const thisMonday = localDateOf(startOfISOWeek(startOfLocalDate(today)));
   const firstShown = weeksBack(thisMonday, span === "all" ? FEWEST_WEEKS : span);
   const from = span === "all" ? "" : firstShown;
   return read(async (db) => {
-    const lifts = await chartedLifts(db);
+    const lifts = chartedLifts();
     const liftId = chosenLift ?? lifts[0]?.exerciseId;
     return {
       weeks: everyWeek(await weeklyTotals(db, from), firstShown, thisMonday),

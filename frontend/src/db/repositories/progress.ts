@@ -1,5 +1,5 @@
 import type { LocalDate } from "@workout/engine/dates";
-import { and, count, desc, eq, gte, isNotNull, max, sql } from "drizzle-orm";
+import { and, count, desc, eq, gte, isNotNull, sql } from "drizzle-orm";
 import type { Db } from "../database";
 import { cardioBlocks, planSessions } from "../schema/plan";
 import { exerciseResults, workoutRecords } from "../schema/workouts";
@@ -19,18 +19,6 @@ export const weeklyTotals = (db: Db, from: LocalDate) =>
     .where(gte(workoutRecords.date, from))
     .groupBy(monday)
     .orderBy(monday);
-
-/** The exercises that have an estimated 1RM: the latest trained first, and of those the heaviest. */
-export const chartedLifts = (db: Db) =>
-  db
-    .select({
-      exerciseId: exerciseResults.exerciseId,
-      bestKg: sql<number>`max(${exerciseResults.estimatedMaxKg})`,
-    })
-    .from(exerciseResults)
-    .where(isNotNull(exerciseResults.estimatedMaxKg))
-    .groupBy(exerciseResults.exerciseId)
-    .orderBy(desc(max(exerciseResults.date)), desc(max(exerciseResults.estimatedMaxKg)));
 
 /** Oldest first. */
 export const estimatedMaxes = (db: Db, exerciseId: string, from: LocalDate) =>

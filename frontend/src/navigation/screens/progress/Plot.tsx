@@ -41,7 +41,9 @@ export function Plot({ kind, points, selected, onSelect }: Props) {
   const y = (value: number) => edge + ((ceiling - value) / (ceiling - floor)) * (height - 2 * edge);
   const spot = ({ at, value }: PlotPoint) => `${x(at).toFixed(1)} ${y(value).toFixed(1)}`;
   const bar = (point: PlotPoint) => `M${spot(point)}V${y(floor)}`;
-  const barWidth = ((plotWidth - 2 * edge) / points.length) * BAR_SHARE;
+  const slot = (plotWidth - 2 * edge) / points.length;
+  // Gaps thinner than a point would shimmer, so crowded bars merge into one shape.
+  const barWidth = slot < space.xs ? slot + border.hairline : slot * BAR_SHARE;
   const chosen = points[selected];
 
   function selectNearest({ nativeEvent }: GestureResponderEvent) {

@@ -9,6 +9,7 @@ import { SESSION_KIND_LABELS } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
 import { useLoaded } from "@/hooks/useLoaded";
 import { themedStyles } from "@/hooks/useTheme";
+import { useExercises } from "@/stores/exercises";
 import { useProfile } from "@/stores/profile";
 import { loadWorkouts, type PastWorkout } from "@/stores/progress";
 import { useToday } from "@/stores/today";
@@ -23,10 +24,12 @@ export function ProgressScreen() {
   const styles = useStyles();
   const unit = useProfile((state) => state.profile?.unit ?? "kg");
   const isLocked = useGate().isLocked("charts");
+  // Known at once, so the charts need not wait for the list.
+  const hasLifted = useExercises((states) => Object.values(states).some((state) => state?.track.standing));
   const [limit, setLimit] = useState(FIRST_WORKOUTS);
   const { value: workouts, retry } = useLoaded(useCallback(() => loadWorkouts(limit), [limit]));
 
-  if (!workouts?.length) {
+  if (retry || !(workouts ? workouts.length > 0 : hasLifted)) {
     return (
       <Screen title="Progress">
         {retry && <Unreadable onRetry={retry} />}
@@ -49,7 +52,8 @@ export function ProgressScreen() {
       <FlatList
         data={workouts}
         renderItem={({ item }) => <WorkoutRow workout={item} unit={unit} />}
-        onEndReached={() => workouts.length === limit && setLimit(2 * limit)}
+        onEndReached={() => workouts?.length === limit && setLimit(2 * limit)}
+        initialNumToRender={6}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Stack gap="md">
@@ -75,7 +79,7 @@ const WorkoutRow = memo(function WorkoutRow({ workout, unit }: { workout: PastWo
     <Card variant="flush" style={styles.workout}>
       <Row
         title={SESSION_KIND_LABELS[workout.kind]}
-        subtitle={`${historyDate(workout.date, today)} · ${wholeMinutes(workout.activeSec)} min`}
+        subtitle={`${historyDate(workout.date, today)} · ${wholeMinutes(workout.activeSec)}\u00a0min`}
         value={formatVolume(workout.volumeKg, unit)}
         onPress={() => navigation.navigate("PastWorkout", { workoutId: workout.id })}
       />

@@ -26,7 +26,7 @@ export function useFilm() {
   const { report, ...load } = useFilmLoad(isWanted);
   const [line, setLine] = useState<FilmLine | null>(null);
   const [isFullScreen, setFullScreen] = useState(false);
-  const isReady = isWanted && load.stage === "ready";
+  const isReady = isWanted && !load.isTroubled && load.stage !== "requested";
 
   const send = useCallback(
     (message: MessageToPage) => frame.current?.postMessage(writeFilmMessage(message)),

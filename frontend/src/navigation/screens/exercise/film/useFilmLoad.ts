@@ -2,8 +2,6 @@ import { useEffect, useReducer } from "react";
 
 const PATIENCE_MS = 10_000;
 const RETRY_MS = 5_000;
-/** A page that has answered is on a slow line or a slow phone, and starting over would only set it back. */
-const RETRY_SLOW_PAGE_MS = 50_000;
 
 interface Load {
   /** Each attempt is a fresh web view. */
@@ -34,7 +32,8 @@ function advance(load: Load, event: LoadEvent): Load {
 export function useFilmLoad(isWanted: boolean) {
   const [load, report] = useReducer(advance, { attempt: 0, stage: "requested", isTroubled: false });
   const { attempt, stage, isTroubled } = load;
-  const isWaiting = isWanted && stage !== "ready";
+  // A page that has answered reports its own failures. Its first frame waits until it is in sight.
+  const isWaiting = isWanted && (stage === "requested" || stage === "failed");
 
   useEffect(() => (isWanted ? () => report("reset") : undefined), [isWanted]);
 
@@ -46,8 +45,7 @@ export function useFilmLoad(isWanted: boolean) {
 
   useEffect(() => {
     if (!isWaiting || !isTroubled) return;
-    const wait = stage === "failed" ? RETRY_MS : stage === "answered" ? RETRY_SLOW_PAGE_MS : PATIENCE_MS;
-    const timer = setTimeout(report, wait, "retry");
+    const timer = setTimeout(report, stage === "failed" ? RETRY_MS : PATIENCE_MS, "retry");
     return () => clearTimeout(timer);
   }, [isWaiting, isTroubled, stage, attempt]);
 
