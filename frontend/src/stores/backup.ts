@@ -12,11 +12,11 @@ import { hydrateStores } from "./hydrate";
 import { useProfile } from "./profile";
 
 /** Several times what ten years of training fill, and little enough for a phone to hold in memory. */
-const LARGEST_MB = 150;
+const LARGEST_MB = 100;
 
 const FAULTS: Record<BackupFault | "oversized" | "unreadable", string> = {
   foreign: "is not a backup from this app. Choose a file made by Save a backup.",
-  incomplete: "is cut off. Copy or download it again.",
+  incomplete: "is cut off or damaged. Copy or download it again.",
   newer: "was saved by a newer version of the app. Update the app, then try again.",
   damaged: "was damaged or edited after it was saved. Try another copy.",
   oversized: `is too large to be a backup: the limit is ${LARGEST_MB} MB.`,

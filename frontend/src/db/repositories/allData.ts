@@ -10,6 +10,11 @@ export interface TableDump {
 }
 
 const ROWS_PER_INSERT = 5000;
+/** Ids are random, so with SQLite's usual cache nearly every row would read and write an index page again. */
+const BULK_CACHE_KB = 64_000;
+const USUAL_CACHE_KB = 2000;
+
+const setCacheKb = (db: Db, kb: number) => db.run(sql.raw(`PRAGMA cache_size = -${kb}`));
 
 const listOf = (names: string[]) =>
   sql.join(
@@ -49,10 +54,13 @@ async function insertRows(db: Db, { name, columns, rows }: TableDump): Promise<v
 /** Empties every personal table and fills it from `dumps`. References are checked at the commit. */
 export async function replacePersonalData(db: Db, dumps: TableDump[]): Promise<void> {
   await db.run(sql`PRAGMA defer_foreign_keys = ON`);
-  for (const { name } of await personalTables(db)) {
-    await db.run(sql`DELETE FROM ${sql.identifier(name)}`);
+  await setCacheKb(db, BULK_CACHE_KB);
+  try {
+    for (const { name } of await personalTables(db)) await db.run(sql`DELETE FROM ${sql.identifier(name)}`);
+    for (const dump of dumps) await insertRows(db, dump);
+  } finally {
+    await setCacheKb(db, USUAL_CACHE_KB);
   }
-  for (const dump of dumps) await insertRows(db, dump);
 }
 
 /** Whether this database has a personal table and column for everything in `dumps`. */
