@@ -30,10 +30,12 @@ export const continuity: Check = function* ({ unfocused, previous }) {
   if (4 * fresh.length < now.others.length)
     yield `only ${fresh.length} of ${now.others.length} accessories change`;
 
+  const gone = before.others.filter((exercise) => !now.all.has(exercise));
+  if (4 * gone.length < before.others.length)
+    yield `only ${gone.length} of ${before.others.length} accessories leave`;
+
   // A worse move is an oddity in the place of a sound one that the phase still allows.
-  const dropped = before.others.filter(
-    (old) => !now.all.has(old) && old.tier !== "variant" && phaseAllows(old, unfocused.phase),
-  );
+  const dropped = gone.filter((old) => old.tier !== "variant" && phaseAllows(old, unfocused.phase));
   for (const exercise of fresh.filter(({ tier }) => tier === "variant")) {
     const old = dropped.find(({ movement }) => movement === exercise.movement);
     if (old) yield `${old.id} gives way to the oddity ${exercise.id}`;

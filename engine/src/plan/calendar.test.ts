@@ -59,6 +59,10 @@ describe("the queue", () => {
     expect(datesOf(catchUp(plan, on("2027-01-13")), 4)).toEqual(january(4, 13, 15, 18));
   });
 
+  it("leaves a rest day after a full-body comeback", () => {
+    expect(datesOf(catchUp(planFor(), on("2027-01-19")), 3)).toEqual(january(19, 22, 25));
+  });
+
   it("moves a session, and those it overtakes", () => {
     const plan = planFor();
     const { id } = plan.cycle.sessions[1];

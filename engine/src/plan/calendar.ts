@@ -52,7 +52,13 @@ export function catchUp(programme: Programme, { today }: Day): Programme {
   if (!isPlanned(next) || daysBetween(next.date, today) < GAP_DAYS) return programme;
   const free = firstFreeDay(programme, today);
   const first = isAway(programme.memory, free) ? nextTrainingDay(programme.memory, free) : free;
-  return withSessions(programme, laidOutFrom(programme.cycle.sessions, first, programme.memory));
+  const { memory } = programme;
+  const sessions = laidOutFrom(programme.cycle.sessions, first, memory);
+  const caughtUp = withSessions(programme, sessions);
+  // Coming back on the eve of a training day must not give two full-body sessions in a row.
+  const second = sessions.filter(isPlanned)[1];
+  if (second?.kind !== "full_body" || second.date !== plusDays(first, 1)) return caughtUp;
+  return withoutClashes(withSession(caughtUp, onDate(second, nextTrainingDay(memory, second.date))));
 }
 
 /** The first and last day that a session can move to. The queue keeps its order. */

@@ -9,16 +9,16 @@ const SET_SECONDS: Record<Phase, number> = { hypertrophy: 40, strength: 25, endu
 const SETUP_SECONDS = 60;
 const CHANGEOVER_SECONDS = 30;
 
-export const warmUpSeconds = (phase: Phase, { sessionMinutes }: Length): number =>
+const warmUpSeconds = (phase: Phase, { sessionMinutes }: Length): number =>
   (sessionMinutes === 30 ? 180 : 300) + (phase === "strength" ? 120 : 0);
 
-export const setSeconds = (exercise: Exercise, phase: Phase): number =>
+const setSeconds = (exercise: Exercise, phase: Phase): number =>
   SET_SECONDS[phase] * (exercise.unilateral ? 2 : 1);
 
 export const cardioSeconds = ({ rounds, workSec, restSec }: Intervals): number =>
   SETUP_SECONDS + rounds * workSec + (rounds - 1) * restSec;
 
-export interface TimedMove {
+interface TimedMove {
   exercise: Exercise;
   sets: number;
   restSec: number;

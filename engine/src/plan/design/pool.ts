@@ -10,7 +10,7 @@ const EARNED = 6;
 const byMovement = new Map(MOVEMENTS.map((movement) => [movement, [] as Exercise[]]));
 for (const exercise of catalog) byMovement.get(exercise.movement)?.push(exercise);
 
-export interface Candidate {
+interface Candidate {
   exercise: Exercise;
   merit: number;
 }

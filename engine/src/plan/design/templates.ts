@@ -8,7 +8,7 @@ type Goal = Profile["goal"];
 type Pair = readonly [a: RoleName, b: RoleName, ...goals: Goal[]];
 
 /** Blocks in the order they are trained. Every session has the first three; time decides the rest. */
-export interface DayTemplate {
+interface DayTemplate {
   kind: SessionKind;
   pairs: readonly Pair[];
 }

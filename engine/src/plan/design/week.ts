@@ -59,11 +59,13 @@ function lineupOf(days: readonly Day[]): Lineup {
 /** Whether enough of a lineup's accessories are new beside another. */
 function isFresh(lineup: Lineup, other: Lineup): boolean {
   const old = new Set(Object.values(other));
-  if (old.size === 0) return true;
   const mains = new Set(Object.values(only(lineup, isMainLift)));
   const accessories = [...new Set(Object.values(lineup))].filter((id) => !mains.has(id));
   return accessories.filter((id) => !old.has(id)).length >= accessories.length * LEAST_CHANGE;
 }
+
+const hasMovedOn = (lineup: Lineup, from: Lineup) =>
+  Object.keys(from).length === 0 || (isFresh(lineup, from) && isFresh(from, lineup));
 
 /** The lineup as it stands, with a swap made permanent wherever its original was excluded. */
 function standingLineup({ lineup, cycleSwaps, excluded }: PlanMemory): Lineup {
@@ -105,7 +107,7 @@ export function designWeek(index: number, memory: PlanMemory, rejected: Lineup):
     const selected = selectWeek({ ...brief, pinned, stale, variant: memory.variant });
     days = sizeWeek(selected, setting, new Set(Object.values(staying)));
     const lineup = lineupOf(days);
-    if (isFresh(lineup, memory.previousLineup) && isFresh(lineup, rejected)) break;
+    if (hasMovedOn(lineup, memory.previousLineup) && hasMovedOn(lineup, rejected)) break;
   }
   for (const progression of arriving) bringIn(progression, days);
   const lineup = lineupOf(days);
