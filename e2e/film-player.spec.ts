@@ -106,11 +106,11 @@ test("a film hears a phone's web view, and says so when WebGL is missing", async
   }
 });
 
-test("a film keeps its poster and tells the app when the athlete cannot be loaded", async ({
+test("a film keeps its poster and tells the app when the athlete never arrives", async ({
   page,
   baseURL,
 }) => {
-  await page.route("**/*.bin", (route) => route.abort());
+  await page.route("**/*.bin", () => {});
   const { film, hears } = await embedFilm(page, baseURL);
   await hears({ type: "failed", reason: "network" });
   await expect(film.getByRole("alert")).toContainText("connection");

@@ -35,7 +35,6 @@ function stillOf({ exercise, film }: Subject, place: number): Picture {
 }
 
 const moduleFor = (ids: string[]) => `// Written by \`npm run films:stills\`.
-/* eslint-disable @typescript-eslint/no-require-imports */
 export const stills: Record<string, number | undefined> = {
 ${ids.map((id) => `  "${id}": require("./${id}.webp"),`).join("\n")}
 };

@@ -30,7 +30,7 @@ async function playerScript(): Promise<Uint8Array> {
     entryPoints: ["src/player/main.ts"],
     alias: { three: THREE_SOURCE },
     plugins: [withoutStockShaders],
-    target: ["safari16", "chrome100"],
+    target: ["safari16", "chrome103"],
     bundle: true,
     minify: true,
     write: false,

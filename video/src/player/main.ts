@@ -11,6 +11,7 @@ import { QualityGovernor } from "./quality";
 import { Screen } from "./screen";
 import { bindTurning } from "./turning";
 
+const LOAD_MS = 10_000;
 const FAILURES = {
   network: "The film could not be loaded. Check your connection.",
   webgl: "This device cannot draw the 3D film, because WebGL is missing or turned off.",
@@ -78,9 +79,13 @@ function waitWhileOutOfSight(): void {
 async function loadAthlete(): Promise<void> {
   // The poster is painted first: setting up WebGL would hold it back.
   const painted = new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-  const [response] = await Promise.all([fetch(byId<HTMLLinkElement>("athlete").href), painted]);
+  const response = await fetch(byId<HTMLLinkElement>("athlete").href, {
+    signal: AbortSignal.timeout(LOAD_MS),
+  });
   if (!response.ok) throw new Error(`The athlete's file answered ${response.status}.`);
-  screen = new Screen(script, unpackParts(new Uint8Array(await response.arrayBuffer())), requestFrame);
+  const file = new Uint8Array(await response.arrayBuffer());
+  await painted;
+  screen = new Screen(script, unpackParts(file), requestFrame);
   requestFrame();
 }
 

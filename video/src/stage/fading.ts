@@ -7,7 +7,7 @@ import { boxOf } from "./bounds";
 import type { Take } from "./take";
 import { towardsCamera } from "./framing";
 
-const FADED = 0.14;
+const FADED = 0.12;
 /** Views are judged this many degrees apart, and blended in between. */
 const STEP = 6;
 const CAMERA_DISTANCE = 7;

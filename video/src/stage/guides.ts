@@ -39,6 +39,13 @@ function bodyLine(bones: Skeleton): Mark[] {
   return [reference(base, shoulder), line(base, hip, shoulder), dot(hip)];
 }
 
+function hips(bones: Skeleton): Mark[] {
+  const hip = middle(bones, "thigh");
+  const thighsAgree = axisOf(bones.thighL, Y).setX(0).angleTo(axisOf(bones.thighR, Y).setX(0)) < 0.2;
+  const hipAngle = thighsAgree ? [reference(middle(bones, "shin"), hip, middle(bones, "upperArm"))] : [];
+  return [...hipAngle, across(bones, "thigh", 0.75), ring(hip, 0.11)];
+}
+
 const bothSides = (marks: (bones: Skeleton, side: Side) => Mark[]) => (bones: Skeleton) =>
   SIDES.flatMap((side) => marks(bones, side));
 
@@ -61,7 +68,7 @@ const BODY_GUIDES: Record<Exclude<Guide, "path">, (bones: Skeleton) => Mark[]> =
     ]),
   ],
   bodyLine,
-  hips: (bones) => [across(bones, "thigh", 0.75), ring(middle(bones, "thigh"), 0.11)],
+  hips,
   shoulders: (bones) => [
     across(bones, "upperArm", 0),
     ...SIDES.map((side) => ring(joint(bones, "upperArm", side), 0.075)),

@@ -11,7 +11,7 @@ export function drawMarks(
   box: Box,
   colour: string,
 ): void {
-  const weight = Math.max(2, Math.sqrt(box.width * box.height) / 115);
+  const weight = Math.max(2.2, Math.min(box.width, box.height) / 105);
   const onScreen = (point: Vector3) => {
     const { x, y } = point.clone().project(camera);
     return [box.x + ((x + 1) / 2) * box.width, box.y + ((1 - y) / 2) * box.height] as const;

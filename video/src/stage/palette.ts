@@ -2,8 +2,8 @@ import type { Finish } from "../motion/types";
 
 /** The studio is dark in both of the app's themes, like any film. */
 export const COLOURS = {
-  backdropCentre: "#58595d",
-  backdropEdge: "#1a1a1c",
+  backdropCentre: "#646569",
+  backdropEdge: "#2e2e31",
   skin: "#c9c9cb",
   cloth: "#2b2b2f",
   trim: "#77777c",
@@ -11,6 +11,7 @@ export const COLOURS = {
   shoe: "#f6f6f6",
   sole: "#8d8d92",
   muscle: "#f01616",
+  ghost: "#ffffff",
   guide: "#ffffff",
   correct: "#3ddc97",
   mistake: "#ff6b6b",
@@ -18,7 +19,7 @@ export const COLOURS = {
 
 export const FINISHES: Record<Finish, { colour: string; gloss: number }> = {
   steel: { colour: "#b4b6bb", gloss: 0.7 },
-  frame: { colour: "#7c7e84", gloss: 0.12 },
+  frame: { colour: "#92949a", gloss: 0.12 },
   pad: { colour: "#222225", gloss: 0.05 },
   rubber: { colour: "#28282b", gloss: 0.07 },
   iron: { colour: "#303034", gloss: 0.2 },

@@ -112,11 +112,15 @@ export const SKIN_FRAGMENT = `${LIT}
     pixel = vec4(lit(albedo, .05, mix(.3, 1., smoothstep(.25, 1., surface.x))), 1);
   }`;
 
+/** A shape pales as it fades and keeps its edges, like glass, so that it can still be made out. */
 export const PROP_VERTEX = `${PLACE_PROP}${SEEN_BY_CAMERA}
   in vec4 finish; in float opacity;
   out vec4 paint; out float alpha;
-  void main() { show(); paint = finish; alpha = opacity; }`;
+  void main() { show(); paint = vec4(mix(${colour("ghost")}, finish.rgb, opacity), finish.a); alpha = opacity; }`;
 
 export const PROP_FRAGMENT = `${LIT}
   in vec4 paint; in float alpha;
-  void main() { pixel = vec4(lit(paint.rgb, paint.a, 1.), alpha); }`;
+  void main() {
+    float edge = 1. - abs(normalize(facing).z);
+    pixel = vec4(lit(paint.rgb, paint.a, 1.), mix(alpha, 1., .3 * edge * edge));
+  }`;
