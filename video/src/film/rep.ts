@@ -10,6 +10,9 @@ export function repSeconds({ play, tempo }: Rhythm): number {
   return play === "cycle" ? tempo.out : tempo.rest + tempo.out + tempo.pause + tempo.back;
 }
 
+/** How often a cue's moment comes round. A cycle works each side in turn, so it has each moment twice. */
+export const beatSeconds = (rhythm: Rhythm) => repSeconds(rhythm) / (rhythm.play === "cycle" ? 2 : 1);
+
 export function progressAt(rhythm: Rhythm, seconds: number): number {
   const { rest, out, pause, back } = rhythm.tempo;
   const within = seconds % repSeconds(rhythm);
@@ -29,7 +32,7 @@ export function secondsToMoment(rhythm: Rhythm, peak: number, moment: number): n
   if (moment === 0) return 0;
   if (moment <= 1) return secondsTo(rhythm, moment * peak);
   const { play, tempo } = rhythm;
-  return repSeconds(rhythm) - (2 - moment) * (play === "cycle" ? (1 - peak) * tempo.out : tempo.back);
+  return beatSeconds(rhythm) - (2 - moment) * (play === "cycle" ? (0.5 - peak) * tempo.out : tempo.back);
 }
 
 /** The breath goes out on the effort, and in for the rest of the rep. */

@@ -1,7 +1,7 @@
 /** Cuts a script into scenes: set-up, the lift with its cues, a second angle, each mistake, and a recap. */
 import type { FilmLine } from "@workout/engine/film";
 import { peakOf } from "../motion/frame";
-import { repSeconds, secondsToMoment, type Rhythm } from "./rep";
+import { beatSeconds, repSeconds, secondsToMoment, type Rhythm } from "./rep";
 import type { Script } from "./script";
 import { CHAPTER_TITLES, secondAngleCaption } from "./wording";
 
@@ -59,15 +59,16 @@ function rhythmFor(film: Rhythm, seconds: number): Rhythm {
 /** Each cue appears at its moment in a rep, in the first rep that leaves time to read the cue before it. */
 function cueLengths({ film, cues }: Script, reading: (text: string) => number): number[] {
   const moments = film.cueMoments ?? USUAL_CUE_MOMENTS;
-  const rep = repSeconds(film);
   let start = 0;
   return cues.map((cue, index) => {
     const from = start;
     const read = from + reading(cue);
     // After the last cue comes the next chapter, at the start of a rep.
-    const moment = index + 1 < cues.length ? (moments[index + 1] ?? 1) : 0;
+    const last = index === cues.length - 1;
+    const moment = last ? 0 : (moments[index + 1] ?? 1);
+    const every = last ? repSeconds(film) : beatSeconds(film);
     const due = secondsToMoment(film, peakOf(film), film.play === "hold" ? Math.min(1, moment) : moment);
-    start = film.play === "hold" ? Math.max(read, due) : due + Math.ceil((read - due) / rep) * rep;
+    start = film.play === "hold" ? Math.max(read, due) : due + Math.ceil((read - due) / every) * every;
     return start - from;
   });
 }

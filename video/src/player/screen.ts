@@ -21,7 +21,8 @@ export interface Look {
 export class Screen {
   private readonly takes: Takes;
   private readonly guides = byId<HTMLCanvasElement>("guides");
-  private readonly pen = this.guides.getContext("2d")!;
+  // The hint keeps these few strokes off the GPU, where they cost a slow device as much as the athlete does.
+  private readonly pen = this.guides.getContext("2d", { willReadFrequently: true })!;
   private readonly labels = [byId("mistake"), byId("correct")];
   private readonly divider = byId("divider");
   private stage?: Stage;
