@@ -24,6 +24,8 @@ export const sessionCards = (page: Page) => page.getByRole("button", { name: /^[
 export async function showWeek(page: Page, weekNo: number) {
   await openTab(page, "Plan");
   await page.getByRole("radio", { name: `Week ${weekNo}` }).click();
+  // The last part of the page to be drawn.
+  await expect(headline(page, "Phases")).toBeVisible();
 }
 
 /** Checks a week's cards, each given as "Monday 4 January, Done" or any start of that. */

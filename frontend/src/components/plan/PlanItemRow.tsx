@@ -12,6 +12,8 @@ const TRENDS = {
   decrease: { icon: "arrow-down-right", color: "muted", words: "a step back" },
 } as const;
 
+const WRAPPING = { flexWrap: "wrap", rowGap: 0 } as const;
+
 interface Props {
   item: PlanItem;
   date: LocalDate;
@@ -46,7 +48,7 @@ export function PlanItemRow({ item, date, isFocus, onSwap }: Props) {
         )
       }
     >
-      <Stack row gap="xs" style={{ flexWrap: "wrap" }}>
+      <Stack row gap="xs" style={WRAPPING}>
         <Text variant="hint">{load ? `${target} ·` : target}</Text>
         {load ? (
           <Stack row gap="xxs">

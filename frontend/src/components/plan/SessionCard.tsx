@@ -1,7 +1,7 @@
 import { exerciseById } from "@workout/engine/catalog";
-import { estimatedMinutes, type PlanSession, type Programme } from "@workout/engine/plan";
+import { estimatedMinutes, isOpen, type PlanSession, type Programme } from "@workout/engine/plan";
 import { ExerciseStill } from "@/components/ExerciseStill";
-import { PremiumBadge } from "@/components/premium/PremiumLock";
+
 import { Card, Icon, Stack, Text, Touchable } from "@/components/ui";
 import { CARDIO_LABELS, counted, SESSION_KIND_LABELS } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
@@ -23,7 +23,7 @@ export function SessionCard({ programme, session }: { programme: Programme; sess
     ...(session.cardio ? [CARDIO_LABELS[session.cardio.type]] : []),
   ];
   const status = isLocked ? "Locked" : SESSION_STATE_LABELS[state];
-  const isClosed = state === "done" || state === "skipped";
+  const isClosed = !isOpen(session);
   const showsLifts = !isLocked && !isClosed;
   return (
     <Touchable
@@ -39,8 +39,14 @@ export function SessionCard({ programme, session }: { programme: Programme; sess
             </Text>
             {!isClosed && <Text variant="hint">{size.join(" · ")}</Text>}
           </Stack>
-          {isLocked ? <PremiumBadge /> : <SessionBadge state={state} />}
-          <Icon name="chevron-right" size="small" color="muted" />
+          {isLocked ? (
+            <Icon name="lock" color="premium" />
+          ) : (
+            <>
+              <SessionBadge state={state} />
+              <Icon name="chevron-right" size="small" color="muted" />
+            </>
+          )}
         </Stack>
         {showsLifts && (
           <Stack row gap="md">

@@ -22,7 +22,7 @@ export function WeekGrid({ programme, dates }: { programme: Programme; dates: re
   const next = nextSession(programme);
   return (
     <Stack>
-      {weekRows(dates, programme.memory.weekdays[0] ?? 1).map((days) => (
+      {weekRows(dates, programme.memory.weekdays[0] ?? 1).map((days, row) => (
         <DayRow key={days[0]}>
           {days.map((date) => {
             const session = sessionOn(programme.cycle.sessions, date);
@@ -36,7 +36,7 @@ export function WeekGrid({ programme, dates }: { programme: Programme; dates: re
             return (
               <DayCircle
                 key={date}
-                above={shortWeekday(weekdayOf(date))}
+                above={row === 0 ? shortWeekday(weekdayOf(date)) : undefined}
                 text={dayOfMonth(date)}
                 below={kind?.split(" ")[0] ?? (isAway ? "Away" : undefined)}
                 label={`${longDate(date)}, ${what}`}

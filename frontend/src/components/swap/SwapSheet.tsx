@@ -83,7 +83,7 @@ function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProp
       subtitle={
         isExcluded
           ? "It is out of your future sessions. Pick one for today."
-          : `Best match first.${isUnderWay ? " Sets you have done stay as they are." : ""}`
+          : `Best match first.${isUnderWay ? " Your done sets are kept." : ""}`
       }
       onClose={onClose}
       footer={

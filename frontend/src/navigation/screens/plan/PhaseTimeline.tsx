@@ -1,4 +1,4 @@
-import { PHASES, phaseOfCycle, type Cycle } from "@workout/engine/plan";
+import { isOpen, PHASES, phaseOfCycle, type Cycle } from "@workout/engine/plan";
 import { View } from "react-native";
 import { repsOfPhase } from "@/components/plan/sessionFacts";
 import { Card, ProgressBar, Section, Stack, Text } from "@/components/ui";
@@ -10,7 +10,7 @@ import { dayAndMonth } from "@/utils/dateLabels";
 export function PhaseTimeline({ cycle }: { cycle: Cycle }) {
   const styles = useStyles();
   const { sessions } = cycle;
-  const closed = sessions.filter(({ status }) => status === "done" || status === "skipped").length;
+  const closed = sessions.filter((session) => !isOpen(session)).length;
   const lastDay = sessions.reduce((last, { date }) => (date > last ? date : last), cycle.startDate);
   return (
     <Section

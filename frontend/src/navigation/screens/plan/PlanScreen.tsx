@@ -15,6 +15,8 @@ import { dayAndMonth } from "@/utils/dateLabels";
 import { PhaseTimeline } from "./PhaseTimeline";
 import { PlanActions } from "./PlanActions";
 
+const CARDS_IN_FIRST_PAINT = 2;
+
 export function PlanScreen() {
   const programme = usePlan((state) => state.programme);
   return programme ? <Plan programme={programme} /> : <NoPlan title="Plan" />;
@@ -24,12 +26,12 @@ function Plan({ programme }: { programme: Programme }) {
   const navigation = useNavigation();
   const { cycle } = programme;
   const { weekNo } = nextSession(programme);
-  // What lies below the fold is drawn after the first paint.
+  // The lower part of the page is drawn after the first paint, so that the tab opens at once.
   const isSettled = useDeferredValue(true, false);
   return (
     <Screen title="Plan" overline={placeInCycle(cycle, weekNo)}>
       {/* It turns to the new week when the plan does. */}
-      <Weeks key={`${cycle.id}.${weekNo}`} programme={programme} currentWeek={weekNo} />
+      <Weeks key={`${cycle.id}.${weekNo}`} programme={programme} currentWeek={weekNo} isSettled={isSettled} />
       {isSettled && (
         <>
           <RowGroup>
@@ -51,7 +53,13 @@ function Plan({ programme }: { programme: Programme }) {
   );
 }
 
-function Weeks({ programme, currentWeek }: { programme: Programme; currentWeek: number }) {
+interface WeeksProps {
+  programme: Programme;
+  currentWeek: number;
+  isSettled: boolean;
+}
+
+function Weeks({ programme, currentWeek, isSettled }: WeeksProps) {
   const gate = useGate();
   const [shown, setShown] = useState(currentWeek);
   const { cycle } = programme;
@@ -79,7 +87,7 @@ function Weeks({ programme, currentWeek }: { programme: Programme; currentWeek: 
             : counted(sessions.length, "session")
         }
       >
-        {sessions.map((session) => (
+        {(isSettled ? sessions : sessions.slice(0, CARDS_IN_FIRST_PAINT)).map((session) => (
           <SessionCard key={session.id} programme={programme} session={session} />
         ))}
       </Section>

@@ -52,7 +52,7 @@ function Weekdays({ programme }: { programme: Programme }) {
       onBack={navigation.goBack}
       footer={<Button title="Save days" disabled={!isChanged} busy={isSaving} onPress={() => void save()} />}
     >
-      <Text color="muted">{`Choose the ${builtFor.daysPerWeek} days that suit you. To train more or less often, change your days a week in Settings.`}</Text>
+      <Text color="muted">{`Choose the ${builtFor.daysPerWeek} days that suit you. To train more or less often, go to Settings.`}</Text>
       <DayRow>
         {MONDAY_FIRST.map((day) => (
           <DayCircle

@@ -51,7 +51,7 @@ function wording(
       detail: `${kind}, missed on ${longDate(session.date)}.`,
     };
   }
-  return { headline: state === "due" ? `${kind} today.` : `${kind}, under way.`, detail: place };
+  return { headline: state === "due" ? `${kind} today.` : `${kind}, under\u00a0way.`, detail: place };
 }
 
 function Today({ programme }: { programme: Programme }) {
@@ -94,7 +94,7 @@ function Today({ programme }: { programme: Programme }) {
         <PremiumLock
           feature="plan"
           title="Keep your plan going"
-          message="Your free week is over. Premium opens the rest of this cycle and every one after it."
+          message="Premium opens the rest of this cycle and every one after it. What you have logged stays yours."
         />
       )}
       {pendingProgressions(programme).map((earned) => (
