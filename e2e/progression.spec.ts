@@ -62,7 +62,7 @@ test("acceptance 4: two sessions below 8 reps with 60 kg suggest 54 kg", async (
     await expect(nextTime(page, BENCH).getByText(suggestion, { exact: true })).toBeVisible();
   }
 
-  await nextTime(page, BENCH).getByRole("checkbox", { name: "52.5 kg" }).click();
+  await nextTime(page, BENCH).getByRole("checkbox", { name: "Load 52.5 kg" }).click();
   await expect(nextTime(page, BENCH)).toContainText("52.5 kg is the nearest real load");
   await reachBenchPress(page, 13);
   await expect(weightField(page)).toHaveValue("52.5");

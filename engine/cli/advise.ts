@@ -17,7 +17,7 @@ const setSchema = v.pipe(
     {
       /** On a timed move, 5 seconds each, like the range. */
       reps: v.nullish(whole("reps", 0, MOST_REPS)),
-      weight: v.nullish(v.pipe(v.number(WEIGHT_MESSAGE), v.minValue(0, WEIGHT_MESSAGE)), 0),
+      weight: v.nullish(v.pipe(v.number(WEIGHT_MESSAGE), v.minValue(0, WEIGHT_MESSAGE))),
       status: v.optional(v.picklist(["done", "skipped"], "status must be done or skipped."), "done"),
     },
     objectMessage("A set"),
@@ -71,8 +71,19 @@ export const adviseRequestSchema = v.pipe(
   ),
   v.check(
     ({ history, unit }) =>
-      history.every(({ sets }) => sets.every(({ weight }) => weightOf(weight, unit).weightKg <= MOST_KG)),
+      history.every(({ sets }) =>
+        sets.every(({ weight }) => weightOf(weight ?? 0, unit).weightKg <= MOST_KG),
+      ),
     WEIGHT_MESSAGE,
+  ),
+  v.check(
+    ({ history, exerciseId }) =>
+      !isExerciseId(exerciseId) ||
+      exerciseById(exerciseId).loadType === "bodyweight" ||
+      history.every(({ sets }) =>
+        sets.every((set) => set.status === "skipped" || typeof set.weight === "number"),
+      ),
+    "weight is missing.",
   ),
 );
 
@@ -84,7 +95,7 @@ export function answerAdvice(request: v.InferOutput<typeof adviseRequestSchema>)
     sets: session.sets.map(({ reps, weight, status }) => ({
       reps: countOf(exercise, reps ?? 0),
       status,
-      ...weightOf(weight, unit),
+      ...weightOf(weight ?? 0, unit),
     })),
   }));
   const advice = advise({ ...request, exercise, standing: standingOf(exercise, history) });

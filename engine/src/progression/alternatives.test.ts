@@ -13,7 +13,7 @@ describe("alternatives", () => {
 
   it("offers the nearest loads, remembers the way chosen and lets it go again", () => {
     const advice = adviceAfter(BENCH, twoMisses(60));
-    expect(advice).toMatchObject({ shown: 54, offered: ["52.5 kg", "55 kg"] });
+    expect(advice).toMatchObject({ shown: 54, offered: ["Load 52.5 kg", "Load 55 kg"] });
     const lighter = adviceAfter(BENCH, twoMisses(60), tap(advice, "lighter"));
     expect(lighter.shown).toBe(52.5);
     expect(adviceAfter(BENCH, twoMisses(80), tap(advice, "lighter")).shown).toBe(70);

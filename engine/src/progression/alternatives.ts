@@ -18,7 +18,7 @@ function labelOf({ exercise, unit }: Lift, kind: Alternative["kind"], on: Propos
     case "exact":
       return `Exactly ${load}`;
     default:
-      return load;
+      return `Load ${load}`;
   }
 }
 

@@ -1,5 +1,5 @@
 export { advise } from "./advise";
-export { countOf, doneSets, isHarder, isSameRange, isUnloaded, maxFactor, MOST_REPS } from "./effort";
+export { countOf, doneSets, isHarder, isSameRange, maxFactor, MOST_REPS } from "./effort";
 export { hasOutgrown, standingAfter, standingOf } from "./standing";
 export * from "./types";
 export * from "./wording";

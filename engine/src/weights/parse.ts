@@ -26,7 +26,7 @@ const tidy = (text: string): string =>
 function parseNumber(text: string, name: string): Parsed<number> {
   if (text.length > LONGEST_ENTRY) return refuse("That number is too long.");
   if (/^[-\u2212\u2013]/.test(text)) return refuse(`${name} can't be negative.`);
-  if (/^[1-9]\d{0,2}[.,]000$|^[1-9]\d{0,2},\d{3}$/.test(text)) {
+  if (/^[1-9]\d{0,2}[.,]000$|^[12][.,]\d{3}$/.test(text)) {
     return refuse(
       `“${text}” could mean thousands or decimals. Leave out the separator, or use two decimals.`,
     );

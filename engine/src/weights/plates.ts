@@ -48,7 +48,7 @@ export function sideTotals(plates: Plates): number[] {
 }
 
 /** The plates for one side, heaviest first, in the barbell's unit; null if they cannot make the weight. */
-export function platesPerSide(weight: Weight, barbell: Barbell): number[] | null {
+function platesPerSide(weight: Weight, barbell: Barbell): number[] | null {
   const plates = [...barbell.plates].sort((a, b) => b.weight - a.weight);
   const deadEnds = new Set<string>();
 

@@ -28,6 +28,7 @@ describe("typing a weight", () => {
   it.each([
     ["1,000", /thousands or decimals/],
     ["1.000", /thousands or decimals/],
+    ["1.200", /thousands or decimals/],
     ["1e3", /without letters/],
     ["-5", /negative/],
     ["1001", /between 0 and 1000 kg/],

@@ -2,6 +2,7 @@ import type { Exercise } from "../catalog";
 import {
   countOf,
   doneSets,
+  isSameRange,
   MOST_REPS,
   type Advice,
   type AdviceRequest,
@@ -17,22 +18,19 @@ const JUMP_TO_CONFIRM = 0.5;
  * that set; at another weight or range they are the bottom of the range, and then follow today's last set.
  */
 export function prefill(
-  { exercise, standing, repLow, repHigh, unit }: AdviceRequest,
+  request: AdviceRequest,
   advice: Advice,
   setNo: number,
   setsToday: readonly LoggedSet[],
 ): { reps: number; weight: Weight | null } {
+  const { exercise, standing, repLow, unit } = request;
   const previous = doneSets(setsToday).pop();
   const bodyweight = exercise.loadType === "bodyweight" ? weightOf(0, unit) : null;
   const weight = previous
     ? { weightKg: previous.weightKg, unit: previous.unit }
     : (advice.weight ?? bodyweight);
   const unchanged =
-    standing &&
-    weight &&
-    isSameWeight(weight, standing.working) &&
-    standing.last.repLow === repLow &&
-    standing.last.repHigh === repHigh;
+    standing && weight && isSameWeight(weight, standing.working) && isSameRange(standing.last, request);
   const sameSet = unchanged ? standing.last.sets[setNo - 1] : undefined;
   const lastTime = sameSet?.status === "done" ? sameSet : undefined;
   return { weight, reps: (lastTime ?? previous)?.reps ?? countOf(exercise, repLow) };

@@ -1,18 +1,19 @@
 import * as notifications from "expo-notifications";
 import { beforeEach, expect, test, vi } from "vitest";
-import { scheduleAlerts } from "./restAlert";
 
-const phone = vi.hoisted(() => ({ pending: [], status: "undetermined", answer: true }));
+const phone = vi.hoisted(() => ({ pending: [], granted: false, answer: true }));
 
 vi.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: "timeInterval" },
   setNotificationChannelAsync: async () => null,
-  getPermissionsAsync: async () => ({ status: phone.status, granted: phone.status === "granted" }),
-  requestPermissionsAsync: vi.fn(async () => {
-    phone.status = phone.answer ? "granted" : "denied";
-    return { granted: phone.answer };
+  // As on Android 13, which reports "denied" before it has asked.
+  getPermissionsAsync: async () => ({
+    status: phone.granted ? "granted" : "denied",
+    granted: phone.granted,
+    canAskAgain: true,
   }),
+  requestPermissionsAsync: vi.fn(async () => ({ granted: (phone.granted = phone.answer) })),
   cancelAllScheduledNotificationsAsync: async () => void (phone.pending = []),
   scheduleNotificationAsync: async ({ trigger }) => void phone.pending.push(trigger.seconds),
 }));
@@ -20,9 +21,13 @@ vi.mock("expo-notifications", () => ({
 const restOf = (seconds) => [{ at: Date.now() + seconds * 1000, title: "Rest is over", body: "" }];
 const settled = () => new Promise(setImmediate);
 
-beforeEach(() => {
-  Object.assign(phone, { pending: [], status: "undetermined", answer: true });
+let scheduleAlerts;
+
+beforeEach(async () => {
+  Object.assign(phone, { pending: [], granted: false, answer: true });
   vi.clearAllMocks();
+  vi.resetModules();
+  ({ scheduleAlerts } = await import("./restAlert"));
 });
 
 test("a 2:00 rest leaves one alert, at 2:00, in place of any earlier one", async () => {

@@ -17,14 +17,19 @@ export interface TimerAlert {
 
 const CHANNEL = "timers";
 
+let hasAsked = false;
+
 async function mayNotify(): Promise<boolean> {
   // Android 13 asks for the permission only once a channel exists. Elsewhere this does nothing.
   await setNotificationChannelAsync(CHANNEL, {
     name: "Rest and interval timers",
     importance: AndroidImportance.HIGH,
   });
-  const { granted, status } = await getPermissionsAsync();
-  return granted || (status === "undetermined" && (await requestPermissionsAsync()).granted);
+  // Its status is "denied" before it has ever asked, so only canAskAgain tells the two apart.
+  const { granted, canAskAgain } = await getPermissionsAsync();
+  if (granted || !canAskAgain || hasAsked) return granted;
+  hasAsked = true;
+  return (await requestPermissionsAsync()).granted;
 }
 
 async function replaceAlerts(alerts: TimerAlert[]): Promise<void> {

@@ -10,18 +10,20 @@ import { sessionOf, useWorkout, type OpenWorkout } from "./workout";
 /** A timer that fires later than this was asleep with the phone, and the notification has told the trainee. */
 const STALE_MS = 2000;
 
-function alertsOf({ rest, itemId, intervals }: OpenWorkout, { items, cardio }: PlanSession): TimerAlert[] {
-  if (cardio && intervals.runningSince !== null) {
-    const origin = intervals.runningSince - intervals.bankedMs;
-    return intervalPhases(cardio).map(({ endsAtSec }, index, phases) => {
-      const next = phases[index + 1];
-      return {
-        at: origin + endsAtSec * 1000,
-        title: next ? (next.kind === "work" ? "Go" : "Ease off") : "Intervals done",
-        body: next ? `Round ${next.round} of ${cardio.rounds}: ${next.lengthSec} s` : "Finish your workout.",
-      };
-    });
-  }
+function intervalAlerts({ intervals }: OpenWorkout, { cardio }: PlanSession): TimerAlert[] {
+  if (!cardio || intervals.runningSince === null) return [];
+  const origin = intervals.runningSince - intervals.bankedMs;
+  return intervalPhases(cardio).map(({ endsAtSec }, index, phases) => {
+    const next = phases[index + 1];
+    return {
+      at: origin + endsAtSec * 1000,
+      title: next ? (next.kind === "work" ? "Go" : "Ease off") : "Intervals done",
+      body: next ? `Round ${next.round} of ${cardio.rounds}: ${next.lengthSec} s` : "Back to your workout.",
+    };
+  });
+}
+
+function restAlerts({ rest, itemId }: OpenWorkout, { items }: PlanSession): TimerAlert[] {
   if (!rest) return [];
   const item = items.find(({ id }) => id === itemId);
   const body = item ? `Next: ${exerciseById(item.exerciseId).name}` : "Back to your workout.";
@@ -34,7 +36,8 @@ let armed: string | undefined;
 function armAlerts(): void {
   const { open } = useWorkout.getState();
   const session = sessionOf(usePlan.getState().programme, open);
-  const alerts = (open && session ? alertsOf(open, session) : []).filter(({ at }) => at > now());
+  const deadlines = open && session ? [...restAlerts(open, session), ...intervalAlerts(open, session)] : [];
+  const alerts = deadlines.filter(({ at }) => at > now());
   const wanted = JSON.stringify(alerts);
   if (wanted === armed) return;
   armed = wanted;

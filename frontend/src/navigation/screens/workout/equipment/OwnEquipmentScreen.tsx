@@ -33,21 +33,20 @@ export function OwnEquipmentScreen() {
         List what you own, and each suggestion becomes a load that you can make. Leave a section empty if you
         have a full rack.
       </Text>
-      {!hasList && (
-        <Section title="Marked in">
-          <ChipRow>
-            {UNITS.map((option) => (
-              <Chip
-                key={option}
-                role="radio"
-                title={UNIT_LABELS[option]}
-                selected={option === unit}
-                onPress={() => setFirstUnit(option)}
-              />
-            ))}
-          </ChipRow>
-        </Section>
-      )}
+      <Section title="Marked in">
+        <ChipRow>
+          {UNITS.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              title={UNIT_LABELS[option]}
+              selected={option === unit}
+              disabled={hasList && option !== unit}
+              onPress={() => setFirstUnit(option)}
+            />
+          ))}
+        </ChipRow>
+      </Section>
       <WeightPicker
         name="Bar"
         unit={unit}

@@ -96,7 +96,7 @@ export function BigStepper({
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius, size, type }) => ({
+const useStyles = themedStyles(({ colors, space, radius, size, type, border }) => ({
   field: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.xxs },
   labels: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: space.sm },
   input: {
@@ -117,6 +117,8 @@ const useStyles = themedStyles(({ colors, space, radius, size, type }) => ({
     height: size.button,
     alignItems: "center",
     borderRadius: radius.pill,
+    borderWidth: border.hairline,
+    borderColor: colors.hairline,
     backgroundColor: colors.fill,
   },
 }));

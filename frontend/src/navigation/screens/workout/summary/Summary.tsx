@@ -5,7 +5,7 @@ import { doneSets } from "@workout/engine/progression";
 import { describeRecord } from "@workout/engine/stats";
 import { formatVolume } from "@workout/engine/weights";
 import { Badge, Button, Metric, Row, RowGroup, Screen, Section, Stack, Text } from "@/components/ui";
-import { counted, PHASE_LABELS, SESSION_KIND_LABELS } from "@/constants/labels";
+import { PHASE_LABELS, SESSION_KIND_LABELS } from "@/constants/labels";
 import { currentProgramme } from "@/stores/plan";
 import { currentProfile } from "@/stores/profile";
 import type { WorkoutSummary } from "@/stores/workout";
@@ -48,6 +48,7 @@ export function Summary({ summary }: { summary: WorkoutSummary }) {
           {SESSION_KIND_LABELS[session.kind]} · {longDate(record.date)}
         </Text>
         <Text variant="hero">Workout complete.</Text>
+        {record.kcalEstimate > 0 && <Text color="muted">About {record.kcalEstimate} kcal.</Text>}
       </Stack>
       <Stack row>
         <Metric label="Volume" value={formatVolume(record.volumeKg, unit)} />
@@ -77,10 +78,7 @@ export function Summary({ summary }: { summary: WorkoutSummary }) {
       ))}
       {startedNewCycle && <NewCycle />}
       {results.length > 0 && (
-        <Section
-          title="Next time"
-          footer={`${counted(results.length, "exercise")}, about ${record.kcalEstimate} kcal.`}
-        >
+        <Section title="Next time">
           {results.map(({ exerciseId }) => (
             <NextTimeCard key={exerciseId} exerciseId={exerciseId} />
           ))}
