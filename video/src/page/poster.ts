@@ -108,5 +108,5 @@ export function posterOf(film: Film): string {
       const opacity = (stroke.opacity ?? 1) < 1 ? ` opacity="${stroke.opacity!.toFixed(2)}"` : "";
       return `<path d="M${stroke.points.map(pixel).join(" ")}z" color="${stroke.colour}" stroke-width="${Math.ceil(width)}"${opacity}/>`;
     });
-  return `<svg id="poster" viewBox="0 0 ${BOX.width} ${BOX.height}" fill="currentColor" stroke="currentColor" stroke-linejoin="round" stroke-linecap="round" opacity=".6">${paths.join("")}</svg>`;
+  return `<svg id="poster" viewBox="0 0 ${BOX.width} ${BOX.height}" fill="currentColor" stroke="currentColor" stroke-linejoin="round" stroke-linecap="round">${paths.join("")}</svg>`;
 }
