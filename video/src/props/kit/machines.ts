@@ -98,9 +98,8 @@ export function fixedHandles(root: Spot, end: "thumb" | "little" = "little"): Pr
   );
 }
 
-/** A footplate at `slope` on a loaded sled, which runs on two rails. */
-export function sled(slope: number): Prop {
-  const soles = skin(["toe", "foot"], -slope);
+/** A footplate at `slope` on a loaded sled, which runs on two rails. Its lower edge is 0.32 below `soles`. */
+export function sled(slope: number, soles = skin(["toe", "foot"], -slope)): Prop {
   return group(
     {},
     group(
