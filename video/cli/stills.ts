@@ -35,6 +35,7 @@ function stillOf({ exercise, film }: Subject, place: number): Picture {
 }
 
 const moduleFor = (ids: string[]) => `// Written by \`npm run films:stills\`.
+// prettier-ignore
 export const stills: Record<string, number | undefined> = {
 ${ids.map((id) => `  "${id}": require("./${id}.webp"),`).join("\n")}
 };
