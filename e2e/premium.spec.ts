@@ -98,7 +98,11 @@ test("a workout finishes under the premium that it started with", async ({ page 
   await openTab(page, "Today");
   await startWorkout(page);
   await tapSwap(page);
+  const label = await alternatives(page).first().getAttribute("aria-label");
   await alternatives(page).first().click();
+  const swappedIn = new RegExp(`^${label.replace(/^Swap in |[,.:].*/g, "")}$`);
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByRole("heading", { name: swappedIn })).toBeVisible();
   await logSet(page);
   await finishWorkout(page);
   await tapButton(page, "Done");

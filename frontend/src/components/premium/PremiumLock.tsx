@@ -1,4 +1,3 @@
-import type { StyleProp, ViewStyle } from "react-native";
 import { Badge, Stack, Text, Touchable } from "@/components/ui";
 import { FEATURE_WORDING } from "@/constants/premium";
 import { useGate } from "@/hooks/useGate";
@@ -13,11 +12,10 @@ interface Props {
   /** In place of the feature's own name and pitch. */
   title?: string;
   message?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A card that stands in the place of locked content, and opens the paywall. */
-export function PremiumLock({ feature, title, message, style }: Props) {
+export function PremiumLock({ feature, title, message }: Props) {
   const { openPaywall } = useGate();
   const styles = useStyles();
   const { name, pitch } = FEATURE_WORDING[feature];
@@ -25,7 +23,7 @@ export function PremiumLock({ feature, title, message, style }: Props) {
     <Touchable
       label={`${title ?? name}, unlock with Premium`}
       onPress={() => openPaywall(feature)}
-      style={[styles.card, style]}
+      style={styles.card}
     >
       <PremiumBadge />
       <Stack gap="xs">
