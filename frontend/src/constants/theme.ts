@@ -83,7 +83,7 @@ export type TextVariant = keyof typeof type;
 const scales = {
   type,
   space: { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 },
-  radius: { small: 8, row: 12, button: 14, card: 16, hero: 20, feature: 24, pill: 999 },
+  radius: { row: 12, button: 14, card: 16, hero: 20, pill: 999 },
   border: { hairline: 1, outline: 1.5, strong: 2.5 },
   size: {
     target: 44,
@@ -100,10 +100,12 @@ const scales = {
     wheel: 216,
     figure: 240,
     mark: 160,
+    /** The least that leaves room for the picture over its caption and controls. */
+    film: 440,
     dialog: 340,
     column: 430,
   },
-  icon: { small: 16, regular: 20, large: 24, hero: 32 },
+  icon: { small: 16, regular: 20, large: 24 },
   opacity: { pressed: 0.7, disabled: 0.4 },
   motion: { fadeMs: 220, dragToClose: 80 },
 } as const;

@@ -7,7 +7,7 @@ interface Props {
   icon: IconName;
   label: string;
   onPress: () => void;
-  variant?: "outlined" | "solid" | "plain";
+  variant?: "outlined" | "plain";
   disabled?: boolean;
 }
 
@@ -16,7 +16,7 @@ export function IconButton({ icon, variant = "outlined", ...rest }: Props) {
   return (
     <Touchable style={styles.target} {...rest}>
       <View style={[styles.circle, styles[variant]]}>
-        <Icon name={icon} color={variant === "solid" ? "onInk" : "ink"} />
+        <Icon name={icon} />
       </View>
     </Touchable>
   );
@@ -32,6 +32,5 @@ const useStyles = themedStyles(({ colors, size, radius, border }) => ({
     justifyContent: "center",
   },
   outlined: { backgroundColor: colors.card, borderWidth: border.hairline, borderColor: colors.outline },
-  solid: { backgroundColor: colors.ink },
   plain: {},
 }));

@@ -128,6 +128,6 @@ const useStyles = themedStyles(({ colors, space, size, radius, border }) => ({
   separator: { height: border.hairline, marginLeft: space.lg, backgroundColor: colors.hairline },
   track: { width: size.row, padding: space.xxs, borderRadius: radius.pill, backgroundColor: colors.outline },
   trackOn: { backgroundColor: colors.ink, alignItems: "flex-end" },
-  thumb: { width: size.tick, height: size.tick, borderRadius: radius.pill, backgroundColor: colors.card },
+  thumb: { width: size.tick, height: size.tick, borderRadius: radius.pill, backgroundColor: colors.muted },
   thumbOn: { backgroundColor: colors.onInk },
 }));

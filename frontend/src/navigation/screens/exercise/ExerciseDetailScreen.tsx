@@ -22,7 +22,7 @@ export function ExerciseDetailScreen({ route }: StaticScreenProps<{ exerciseId: 
 
   function watch(line: FilmLine) {
     film.seek(line);
-    scroller.current?.scrollTo({ y: 0 });
+    scroller.current?.scrollTo({ y: 0, animated: false });
   }
 
   return (

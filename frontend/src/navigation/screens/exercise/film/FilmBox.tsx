@@ -9,8 +9,6 @@ import { themedStyles } from "@/hooks/useTheme";
 import { FilmFrame } from "./FilmFrame";
 import type { Film } from "./useFilm";
 
-const FILM_SHAPE = 4 / 5;
-
 export function FilmBox({ exercise, film }: { exercise: Exercise; film: Film }) {
   const styles = useStyles();
   const { openPaywall } = useGate();
@@ -71,13 +69,13 @@ export function FilmBox({ exercise, film }: { exercise: Exercise; film: Film }) 
   );
 }
 
-const useStyles = themedStyles(({ colors, radius, border }) => ({
+const useStyles = themedStyles(({ colors, radius, size, border }) => ({
   box: { overflow: "hidden" },
   fullScreen: { flex: 1 },
   film: { overflow: "hidden", backgroundColor: colors.film },
   inline: {
     width: "100%",
-    aspectRatio: FILM_SHAPE,
+    height: size.film,
     borderRadius: radius.hero,
     borderWidth: border.hairline,
     borderColor: colors.hairline,
