@@ -1,0 +1,102 @@
+import {
+  ARMS_CROSSED,
+  at,
+  atStart,
+  BACK_ARCHES,
+  BACK_ROUNDS,
+  block,
+  dumbbellAt,
+  fixed,
+  floorRail,
+  LIFT_FIRST,
+  LOWER_FIRST,
+  machine,
+  post,
+  rollerLever,
+  romanChair,
+  seated,
+  SIDE,
+  skin,
+  stackFor,
+  standingPad,
+  stopsShort,
+  type Films,
+  type Setup,
+} from "../kit";
+
+const HOOKED_IN: Setup = {
+  support: { on: "foot", height: 0.18 },
+  legs: "plumb",
+  hip: -45,
+  knee: 2,
+  hipOut: 1,
+};
+
+const OVER_THE_PAD = {
+  ...LOWER_FIRST,
+  keys: [{ pitch: 45 }, { pitch: 122 }],
+  views: [[50, 6], SIDE],
+  guide: "spine",
+  focus: "chest",
+} as const;
+
+const RISES_PAST_THE_LINE = atStart({ ...BACK_ARCHES, end: { spine: -32, pitch: -8 } });
+
+const FOOTPLATE = fixed(skin("foot", "bottom"), { tilt: -30, x: 0, local: [0, -0.014, 0] });
+
+const backExtensionMachine = () =>
+  machine(
+    standingPad("hips", 0, { size: [0.4, 0.36], shift: 0.04 }),
+    rollerLever("hips", "chest", "back", -0.36),
+    block(FOOTPLATE, [0.5, 0.026, 0.32], { finish: "rubber" }),
+    post(at(FOOTPLATE, { local: [0, -0.03, 0] })),
+    floorRail(FOOTPLATE, [0, 0, 0]),
+    stackFor("chest", [-0.66, 0]),
+  );
+
+export const BACK_EXTENSIONS: Films = {
+  "back-extension": {
+    ...OVER_THE_PAD,
+    setup: { ...HOOKED_IN, ...ARMS_CROSSED },
+    props: [romanChair()],
+    mistakes: {
+      "Lower back arches": RISES_PAST_THE_LINE,
+      "Stopping short": stopsShort({ name: "hipFlexion", below: 50 }, "spine", 0.3),
+    },
+  },
+  "dumbbell-back-extension": {
+    ...OVER_THE_PAD,
+    setup: {
+      ...HOOKED_IN,
+      arms: { by: "reach", from: "chest", hold: "free" },
+      palm: -70,
+      handOut: 0.05,
+      handUp: -0.06,
+      handForward: 0.33,
+      flare: 5,
+    },
+    props: [romanChair(), dumbbellAt("hand")],
+    mistakes: {
+      "Lower back arches": RISES_PAST_THE_LINE,
+      "Back rounds": { ...BACK_ROUNDS, end: { spine: 48, hunch: 18, pitch: -26 } },
+    },
+  },
+  "machine-back-extension": {
+    ...LIFT_FIRST,
+    setup: { ...seated(0.56), ...ARMS_CROSSED, stance: 0.14, toeOut: 4, footY: 0.18, footZ: 0.62, slope: 30 },
+    keys: [{ pitch: 32 }, { pitch: -24 }],
+    props: [backExtensionMachine()],
+    views: [[55, 10], SIDE],
+    guide: "spine",
+    focus: "chest",
+    mistakes: {
+      "Lower back arches": { ...BACK_ARCHES, end: { round: -36, pitch: -10, neck: -14 } },
+      "Hips lift off the pad": {
+        end: { hipY: 0.11, hipZ: 0.06, pitch: -22 },
+        view: SIDE,
+        guide: "hips",
+        measure: { name: "offset", of: "hips", axis: "y", above: 50 },
+      },
+    },
+  },
+};

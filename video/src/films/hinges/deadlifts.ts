@@ -1,0 +1,197 @@
+import {
+  atStart,
+  BACK_ROUNDS,
+  BAR_HANGING,
+  barbell,
+  BELL_HANGING,
+  block,
+  dumbbells,
+  FRONT,
+  kettlebell,
+  KNEES_CAVE,
+  LIFT_FIRST,
+  OPEN_HANDS,
+  rack,
+  SIDE,
+  STANDING,
+  touch,
+  trapBar,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Mistake,
+  type Pose,
+  type Setup,
+} from "../kit";
+import { LEANS_BACK, loadDrifts, SQUATS_THE_HINGE } from "./mistakes";
+
+/** How high full plates hold the bar. */
+const BAR_ON_FLOOR = 0.225;
+const RACK_PINS = 0.45;
+const DEFICIT = 0.07;
+
+const AT_THE_BAR: Setup = { ...STANDING, ...BAR_HANGING, handOut: 0.27, hunch: -4 };
+const AT_THE_KNEES: Pose = { knee: 36, pitch: 58, neck: -10, retract: -4, handForward: -0.14 };
+const LOCKED_OUT: Pose = { knee: 4 };
+
+/** The knees bend until the hands are at `height`. */
+const reachingDown = (height: number, pose: Pose, hand: "hand" | "handL" = "hand"): Pose => ({
+  knee: 78,
+  neck: -14,
+  retract: -8,
+  handForward: -0.16,
+  ...pose,
+  settle: [touch(hand, height, "knee")],
+});
+
+const STARTS_ROUNDED = atStart(BACK_ROUNDS);
+const HIPS_RISE_FIRST: Mistake = {
+  middle: { knee: -14, pitch: 30, handForward: -0.1 },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "torsoLean", at: "middle", above: 72 },
+};
+
+export const DEADLIFTS: Films = {
+  "kettlebell-deadlift": {
+    ...LIFT_FIRST,
+    setup: { ...STANDING, ...BELL_HANGING, stance: 0.23, toeOut: 15 },
+    keys: [reachingDown(0.265, { pitch: 70, handForward: -0.28 }), { ...LOCKED_OUT, handForward: 0.3 }],
+    props: [kettlebell("both")],
+    views: [[35, 8], SIDE],
+    guide: "path",
+    mistakes: {
+      "Back rounds": STARTS_ROUNDED,
+      "Squatting the hinge": atStart({
+        ...SQUATS_THE_HINGE,
+        end: { pitch: -28, handForward: 0.15 },
+        measure: { name: "kneeBend", above: 95 },
+      }),
+    },
+  },
+  "dumbbell-deadlift": {
+    ...LIFT_FIRST,
+    setup: { ...STANDING, ...WEIGHTS_IN_HANDS, handOut: 0.28, handUp: -1, toeOut: 4, hunch: -4 },
+    keys: [
+      reachingDown(0.3, { pitch: 60, handForward: -0.2 }),
+      { ...AT_THE_KNEES, knee: 42, pitch: 46 },
+      LOCKED_OUT,
+    ],
+    props: [dumbbells()],
+    views: [[40, 8], SIDE],
+    guide: "path",
+    mistakes: {
+      "Back rounds": STARTS_ROUNDED,
+      "Weight drifts from the body": { ...loadDrifts("middle"), middle: { handForward: 0.7 } },
+    },
+  },
+  "kettlebell-suitcase-deadlift": {
+    ...LIFT_FIRST,
+    setup: {
+      ...STANDING,
+      ...OPEN_HANDS,
+      armL: WEIGHTS_IN_HANDS.arms,
+      handOutL: 0.32,
+      handUpL: -1,
+      spreadR: 26,
+      toeOut: 4,
+    },
+    keys: [reachingDown(0.265, { pitch: 62, raiseR: 45, handForward: -0.2 }, "handL"), LOCKED_OUT],
+    props: [kettlebell("L")],
+    views: [[25, 8], SIDE],
+    guide: "path",
+    focus: "handL",
+    mistakes: {
+      "Torso leans sideways": {
+        end: { sideBend: 26, roll: 4, hipX: -0.04, handOutL: -0.05 },
+        view: FRONT,
+        guide: "shoulders",
+        measure: { name: "shoulderTilt", above: 12 },
+      },
+      "Back rounds": STARTS_ROUNDED,
+    },
+  },
+  "barbell-deadlift": {
+    ...LIFT_FIRST,
+    setup: AT_THE_BAR,
+    keys: [reachingDown(BAR_ON_FLOOR, { pitch: 70 }), AT_THE_KNEES, LOCKED_OUT],
+    props: [barbell()],
+    views: [[40, 8], SIDE],
+    guide: "path",
+    mistakes: {
+      "Back rounds": STARTS_ROUNDED,
+      "Bar drifts from the legs": loadDrifts("middle"),
+      "Hips rise first": HIPS_RISE_FIRST,
+    },
+  },
+  "sumo-deadlift": {
+    ...LIFT_FIRST,
+    setup: { ...AT_THE_BAR, handOut: 0.18, stance: 0.42, toeOut: 38, kneeOut: 6 },
+    keys: [
+      reachingDown(BAR_ON_FLOOR, { pitch: 55, handForward: -0.1 }),
+      { ...AT_THE_KNEES, knee: 46, pitch: 42, handForward: -0.1 },
+      LOCKED_OUT,
+    ],
+    props: [barbell()],
+    views: [
+      [15, 8],
+      [65, 6],
+    ],
+    cueMoments: [0, 0.1, 0.6],
+    guide: "path",
+    mistakes: {
+      "Knees cave in": { ...KNEES_CAVE, end: undefined, middle: { kneeOut: -58, knee: 8 } },
+      "Hips rise first": { ...HIPS_RISE_FIRST, middle: { knee: -24, pitch: 42, handForward: -0.14 } },
+      "Back rounds": STARTS_ROUNDED,
+    },
+  },
+  "trap-bar-deadlift": {
+    ...LIFT_FIRST,
+    setup: {
+      ...STANDING,
+      arms: { by: "reach", from: "world", hold: "rails" },
+      handOut: 0.31,
+      handUp: -1,
+      stance: 0.18,
+    },
+    keys: [reachingDown(0.305, { pitch: 56, retract: 0 }), LOCKED_OUT],
+    props: [trapBar()],
+    views: [[35, 16], SIDE],
+    guide: "path",
+    mistakes: {
+      "Back rounds": STARTS_ROUNDED,
+      "Knees cave in": atStart({ ...KNEES_CAVE, end: { kneeOut: -24 } }),
+    },
+  },
+  "rack-pull": {
+    ...LIFT_FIRST,
+    setup: AT_THE_BAR,
+    keys: [{ ...AT_THE_KNEES, knee: 38, settle: [touch("hand", RACK_PINS, "pitch")] }, LOCKED_OUT],
+    props: [barbell(), rack({ z: -0.42, hooks: 1.45, safeties: RACK_PINS })],
+    views: [
+      [35, 10],
+      [70, 6],
+    ],
+    guide: "path",
+    mistakes: {
+      "Back rounds": { ...STARTS_ROUNDED, view: [80, 4] },
+      "Leaning back": { ...LEANS_BACK, end: { ...LEANS_BACK.end, handForward: 0.45 }, view: [80, 4] },
+    },
+  },
+  "deficit-deadlift": {
+    ...LIFT_FIRST,
+    setup: { ...AT_THE_BAR, footY: DEFICIT, handOut: 0.26 },
+    keys: [
+      reachingDown(BAR_ON_FLOOR, { knee: 92, pitch: 62, retract: -12 }),
+      { ...AT_THE_KNEES, knee: 42 },
+      LOCKED_OUT,
+    ],
+    props: [barbell(), block([0, DEFICIT / 2, 0.06], [0.8, DEFICIT, 0.56])],
+    views: [[35, 10], SIDE],
+    cueMoments: [0, 0.1, 0.6],
+    guide: "path",
+    mistakes: {
+      "Back rounds": STARTS_ROUNDED,
+      "Hips rise first": { ...HIPS_RISE_FIRST, middle: { knee: -20, pitch: 32, handForward: -0.1 } },
+    },
+  },
+};

@@ -1,0 +1,168 @@
+import {
+  ARMS_HANGING,
+  BACK_ROUNDS,
+  BAR_HANGING,
+  BAR_ON_BACK,
+  barbell,
+  BELL_HANGING,
+  dumbbell,
+  dumbbells,
+  HANDS_BEHIND_HEAD,
+  keep,
+  kettlebell,
+  LOWER_FIRST,
+  onOneLeg,
+  OPEN_HANDS,
+  ruled,
+  SIDE,
+  smithMachine,
+  STANDING,
+  STRIDING,
+  type Film,
+  type Films,
+  type Mistake,
+  type Pose,
+  type Setup,
+} from "../kit";
+import { loadDrifts, SQUATS_THE_HINGE } from "./mistakes";
+
+const TALL: Pose = { knee: 8, pitch: 1 };
+const HINGED: Pose = { knee: 28, pitch: 76, neck: -14 };
+const HINGE = { ...LOWER_FIRST, views: [[45, 8], SIDE], guide: "path" } as const;
+const FROM_THE_RIGHT = [-90, 4] as const;
+
+/** They slide down the front of the legs. */
+const DUMBBELLS_IN_FRONT = {
+  ...BAR_HANGING,
+  arms: { by: "reach", from: "world", hold: "free", stop: "front", clearance: 0.058 },
+  handOut: 0.19,
+  hunch: -4,
+} as const;
+
+const SQUATS_WITH_LOAD: Mistake = { ...SQUATS_THE_HINGE, end: { knee: 52, pitch: -32, handForward: 0.4 } };
+
+const ON_LEFT_LEG: Setup = { ...onOneLeg("L"), ...OPEN_HANDS, kneeL: 14 };
+const ONE_LEG_TALL: Pose = { hipR: -12, kneeR: 38, ankleR: -10 };
+const ONE_LEG_HINGED: Pose = { pitch: 78, kneeL: 24, hipR: 2, kneeR: 6, neck: -8 };
+const ONE_LEG_HINGE: Film = {
+  ...LOWER_FIRST,
+  setup: { ...ON_LEFT_LEG, spread: 62 },
+  keys: [ONE_LEG_TALL, ONE_LEG_HINGED],
+  props: [],
+  views: [[-50, 8], FROM_THE_RIGHT],
+  guide: "spine",
+  focus: "chest",
+  mistakes: {
+    "Hip rolls open": {
+      end: { hipTwist: -38 },
+      view: [175, 12],
+      guide: "hips",
+      measure: { name: "hipTilt", above: 18 },
+    },
+    "Back rounds": { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, hipR: 14 }, view: FROM_THE_RIGHT },
+  },
+};
+
+const GOOD_MORNING = {
+  ...HINGE,
+  guide: "spine",
+  focus: "chest",
+  mistakes: { "Back rounds": BACK_ROUNDS, "Squatting the hinge": SQUATS_THE_HINGE },
+} as const;
+
+export const ROMANIAN_DEADLIFTS: Films = {
+  "kettlebell-romanian-deadlift": {
+    ...HINGE,
+    setup: { ...STANDING, ...BELL_HANGING, stance: 0.14, hunch: -4 },
+    keys: [
+      { ...TALL, handForward: 0.32 },
+      { ...HINGED, knee: 24, pitch: 72, handForward: -0.14 },
+    ],
+    props: [kettlebell("both")],
+    mistakes: {
+      "Back rounds": BACK_ROUNDS,
+      "Squatting the hinge": { ...SQUATS_THE_HINGE, end: { knee: 52, pitch: -34, handForward: 0.42 } },
+    },
+  },
+  "dumbbell-romanian-deadlift": {
+    ...HINGE,
+    setup: { ...STANDING, ...DUMBBELLS_IN_FRONT },
+    keys: [TALL, { ...HINGED, handForward: -0.24 }],
+    props: [dumbbells()],
+    mistakes: { "Back rounds": BACK_ROUNDS, "Weight drifts from the body": loadDrifts("peak") },
+  },
+  "barbell-romanian-deadlift": {
+    ...HINGE,
+    setup: { ...STANDING, ...BAR_HANGING, hunch: -4 },
+    keys: [TALL, { ...HINGED, handForward: -0.24 }],
+    props: [barbell()],
+    mistakes: {
+      "Back rounds": BACK_ROUNDS,
+      "Bar drifts from the legs": loadDrifts("peak"),
+      "Squatting the hinge": SQUATS_WITH_LOAD,
+    },
+  },
+  "staggered-stance-romanian-deadlift": {
+    ...HINGE,
+    setup: { ...STRIDING, ...DUMBBELLS_IN_FRONT, footZR: -0.36, heelR: 45, toeOut: 4 },
+    keys: [
+      { kneeL: 12, pitch: 3, hipZ: -0.02 },
+      { kneeL: 26, pitch: 72, neck: -14, hipZ: -0.23, handForward: -0.2 },
+    ],
+    props: [dumbbells()],
+    views: [[-55, 8], FROM_THE_RIGHT],
+    mistakes: {
+      "Back rounds": BACK_ROUNDS,
+      "Squatting the hinge": {
+        ...SQUATS_THE_HINGE,
+        end: { kneeL: 50, pitch: -36, hipZ: 0.06, heelR: 14, handForward: 0.45 },
+        measure: { name: "kneeBend", side: "L", above: 60 },
+      },
+    },
+  },
+  "single-leg-romanian-deadlift": ONE_LEG_HINGE,
+  "dumbbell-single-leg-romanian-deadlift": {
+    ...ONE_LEG_HINGE,
+    setup: { ...ON_LEFT_LEG, armR: ARMS_HANGING.arms, spreadL: 50, spreadR: 10, elbowR: 5 },
+    keys: [ONE_LEG_TALL, { ...ONE_LEG_HINGED, pitch: 82, raiseR: -14, spreadR: 0 }],
+    props: [dumbbell("R")],
+    focus: "handR",
+  },
+  "smith-machine-romanian-deadlift": {
+    ...HINGE,
+    setup: { ...ruled(STANDING, keep("hand", "z", "handForward")), ...BAR_HANGING, hunch: -4 },
+    keys: [
+      { ...TALL, handForward: 0.22 },
+      { ...HINGED, handForward: -0.2 },
+    ],
+    props: [smithMachine()],
+    views: [
+      [35, 8],
+      [70, 6],
+    ],
+    mistakes: {
+      "Back rounds": { ...BACK_ROUNDS, view: [75, 4] },
+      "Standing too far from the bar": {
+        always: { footZ: -0.26 },
+        view: [75, 4],
+        guide: "path",
+        measure: { name: "offset", of: "hand", from: "ankle", axis: "z", above: 250 },
+      },
+    },
+  },
+  "bodyweight-good-morning": {
+    ...GOOD_MORNING,
+    setup: { ...STANDING, ...HANDS_BEHIND_HEAD, hunch: -4 },
+    keys: [TALL, { ...HINGED, knee: 24, pitch: 78, neck: -6 }],
+    props: [],
+  },
+  "barbell-good-morning": {
+    ...GOOD_MORNING,
+    setup: { ...STANDING, ...BAR_ON_BACK, stance: 0.14, hunch: -4 },
+    keys: [
+      { ...TALL, pitch: 7 },
+      { ...HINGED, pitch: 74 },
+    ],
+    props: [barbell({ plates: "small" })],
+  },
+};

@@ -1,0 +1,88 @@
+import {
+  atStart,
+  BACK_ROUNDS,
+  BELL_HANGING,
+  cableStation,
+  kettlebell,
+  LOWER_FIRST,
+  OPEN_HANDS,
+  SIDE,
+  STANDING,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Pose,
+  type Setup,
+} from "../kit";
+import { DEGREE } from "../../rig/math";
+import { LEANS_BACK, SQUATS_THE_HINGE } from "./mistakes";
+
+/** A straight arm, so many degrees forwards from hanging. It overreaches, so as to stay straight between keys. */
+function armAt(degrees: number): Pose {
+  const radians = degrees * DEGREE;
+  return { handUp: -1.2 * Math.cos(radians), handForward: 1.2 * Math.sin(radians) };
+}
+
+const WIDE_STANCE: Setup = {
+  ...STANDING,
+  ...BELL_HANGING,
+  stance: 0.26,
+  toeOut: 16,
+  kneeOut: 6,
+  retract: -4,
+};
+
+/** The arms stay on the body until the hips have finished. */
+const SWING_KEYS: Pose[] = [
+  { knee: 42, pitch: 68, neck: -18, ...armAt(-43) },
+  { knee: 34, pitch: 40, neck: -10, ...armAt(-8) },
+  { knee: 10, pitch: 6, ...armAt(38) },
+  { knee: 3, pitch: -1, ...armAt(84) },
+];
+
+const SWING = {
+  tempo: { out: 0.8, pause: 0.1, back: 0.8, rest: 0.05 },
+  effort: "out",
+  views: [[35, 8], SIDE],
+  guide: "path",
+} as const;
+
+const SQUATS_THE_SWING = atStart({
+  ...SQUATS_THE_HINGE,
+  end: { knee: 50, pitch: -32, handForward: 0.72, handUp: -0.25 },
+  measure: { name: "kneeBend", above: 70 },
+});
+
+export const SWINGS: Films = {
+  "kettlebell-swing": {
+    ...SWING,
+    setup: WIDE_STANCE,
+    keys: SWING_KEYS,
+    props: [kettlebell("both", "inline")],
+    mistakes: { "Squatting the hinge": SQUATS_THE_SWING, "Leaning back": LEANS_BACK },
+  },
+  "single-arm-kettlebell-swing": {
+    ...SWING,
+    setup: { ...WIDE_STANCE, handOutL: 0.02, armR: OPEN_HANDS.arms, spreadR: 38, palmR: 0, elbowR: 16 },
+    keys: SWING_KEYS.map((key, index) => ({ ...key, raiseR: index * 12 - 20 })),
+    props: [kettlebell("L", "inline")],
+    views: [[20, 8], SIDE],
+    focus: "handL",
+    mistakes: { "Back rounds": atStart(BACK_ROUNDS), "Squatting the hinge": SQUATS_THE_SWING },
+  },
+  "cable-pull-through": {
+    ...LOWER_FIRST,
+    setup: { ...WIDE_STANCE, ...WEIGHTS_IN_HANDS, handOut: 0.05, palm: 50 },
+    keys: [
+      { knee: 6, pitch: 4, ...armAt(13) },
+      { knee: 24, pitch: 40, neck: -8, ...armAt(-12) },
+      { knee: 36, pitch: 74, neck: -14, ...armAt(-36) },
+    ],
+    props: [cableStation({ pulley: [0, 0.14, -0.95], attachment: "rope" })],
+    views: [[28, 10], SIDE],
+    guide: "spine",
+    mistakes: {
+      "Squatting the hinge": { ...SQUATS_THE_HINGE, end: { knee: 56, pitch: -36, handForward: 0.55 } },
+      "Back rounds": BACK_ROUNDS,
+    },
+  },
+};
