@@ -1,150 +1,16 @@
-import {
-  at,
-  BACK_ARCHES,
-  barbell,
-  BENCH_HEIGHT,
-  BRACED,
-  bridging,
-  cableStation,
-  fixed,
-  fixedHandles,
-  flatBench,
-  HANDS_ON_HIPS,
-  HOLDING_ON,
-  LIFT_FIRST,
-  OPEN_HANDS,
-  ruled,
-  SIDE,
-  SIDE_LYING,
-  stopsShort,
-  touch,
-  withPalmsOnFloor,
-  type Films,
-  type Mistake,
-} from "../kit";
-
-const HIPS_STAY_LOW = stopsShort({ name: "hipFlexion", above: 25 }, "hips");
-const FEET_TOO_FAR: Mistake = {
-  always: { footZ: 0.22 },
-  view: SIDE,
-  guide: "knees",
-  measure: { name: "shinTilt", at: "peak", above: 24 },
-};
+import type { Films } from "../kit";
+import { BRIDGES } from "./bridges";
+import { HIP_MACHINES } from "./machines";
+import { KICKBACKS } from "./kickbacks";
+import { SIDE_LYING_HIPS } from "./sideLying";
+import { STANDING_HIPS } from "./standing";
+import { THRUSTS } from "./thrusts";
 
 export const BRIDGES_AND_HIPS: Films = {
-  "barbell-hip-thrust": {
-    ...LIFT_FIRST,
-    setup: {
-      ...bridging(BENCH_HEIGHT - 0.03),
-      arms: { by: "reach", from: "hips", hold: "bar", stop: "front" },
-      palm: 90,
-      handOut: 0.34,
-      handUp: 0.04,
-      handForward: 0.1,
-      flare: 60,
-      footZ: 0.54,
-    },
-    keys: [
-      { pitch: -48, neck: 8 },
-      { pitch: -90, neck: 32 },
-    ],
-    props: [
-      barbell(),
-      flatBench({ under: at("chest", { offset: [0, 0, -0.17] }), across: true, height: BENCH_HEIGHT - 0.03 }),
-    ],
-    views: [[45, 16], SIDE],
-    guide: "path",
-    mistakes: {
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -30, pitch: -6, neck: -4 } },
-      "Hips stay low": HIPS_STAY_LOW,
-      "Feet too far out": FEET_TOO_FAR,
-    },
-  },
-  "glute-bridge": {
-    ...LIFT_FIRST,
-    setup: { ...withPalmsOnFloor(ruled(bridging(0), touch("head", 0, "neck"))), stance: 0.13, footZ: 0.46 },
-    keys: [
-      { pitch: -90, settle: [touch("hips", 0, "pitch")] },
-      { pitch: -117, neck: 30 },
-    ],
-    props: [],
-    views: [[50, 18], SIDE],
-    guide: "hips",
-    mistakes: { "Hips stay low": HIPS_STAY_LOW, "Feet too far out": { ...FEET_TOO_FAR, end: { pitch: 8 } } },
-  },
-  "side-lying-hip-abduction": {
-    ...LIFT_FIRST,
-    setup: {
-      ...SIDE_LYING,
-      ...HANDS_ON_HIPS,
-      armL: OPEN_HANDS.arms,
-      raiseL: 168,
-      spreadL: -4,
-      elbowL: 20,
-      shrugL: 22,
-      palmL: 0,
-      wristL: 0,
-      hipL: 35,
-      kneeL: 75,
-    },
-    keys: [{ hipOutR: -2 }, { hipOutR: 42 }],
-    props: [],
-    views: [
-      [20, 16],
-      [0, 6],
-    ],
-    guide: "path",
-    focus: "ankleR",
-    mistakes: {
-      "Leg drifts forward": {
-        end: { hipR: 40 },
-        view: [-60, 35],
-        guide: "knees",
-        measure: { name: "hipFlexion", side: "R", above: 20 },
-      },
-      "Hips roll back": {
-        end: { hipTwist: -28, twist: 16, hipTurnR: 25, hipTurnL: 24 },
-        view: [-60, 25],
-        guide: "hips",
-        measure: { name: "hipTurn", above: 15 },
-      },
-    },
-  },
-  "cable-glute-kickback": {
-    ...LIFT_FIRST,
-    setup: {
-      ...BRACED,
-      ...HOLDING_ON,
-      legL: "plumb",
-      stanceR: 0.08,
-      kneeR: 16,
-      hipZ: -0.06,
-      pitch: 32,
-      handOut: 0.075,
-      handUp: -0.3,
-      handForward: 0.66,
-      flare: 25,
-    },
-    keys: [
-      { hipL: 22, kneeL: 50, ankleL: 12 },
-      { hipL: -12, kneeL: 36, ankleL: 14 },
-      { hipL: -42, kneeL: 8, ankleL: -5 },
-    ],
-    props: [
-      cableStation({ pulley: [0.02, 0.12, 0.6], attachment: "cuff", side: "L" }),
-      fixedHandles(fixed("hand", { x: 0, z: 0.73 })),
-    ],
-    views: [[120, 10], SIDE],
-    guide: "path",
-    focus: "ankleL",
-    mistakes: {
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -32, hipL: -18 } },
-      "Hip rolls open": {
-        end: { hipTwist: 28, twist: -22, hipOutL: 14, hipTurnL: 30 },
-        view: [170, 14],
-        guide: "hips",
-        measure: { name: "hipTurn", above: 14 },
-      },
-    },
-  },
+  ...BRIDGES,
+  ...THRUSTS,
+  ...KICKBACKS,
+  ...SIDE_LYING_HIPS,
+  ...STANDING_HIPS,
+  ...HIP_MACHINES,
 };

@@ -1,0 +1,104 @@
+import {
+  keep,
+  LIFT_FIRST,
+  ruled,
+  SIDE,
+  stopsShort,
+  touch,
+  withPalmsOnFloor,
+  type Films,
+  type Mistake,
+  type Rule,
+} from "../kit";
+import {
+  BAR_ON_HIPS,
+  DUMBBELL_ON_HIPS,
+  dumbbellOnHips,
+  FEET_TOO_FAR,
+  HIPS_DOWN,
+  HIPS_STAY_LOW,
+  HIPS_UP,
+  KNEES_FALL_IN,
+  ONE_HIP_DROPS,
+  paddedBarbell,
+  SHOULDERS_ON_FLOOR,
+} from "./bridging";
+
+const BRIDGE = {
+  ...LIFT_FIRST,
+  keys: [HIPS_DOWN, HIPS_UP],
+  props: [],
+  views: [[55, 22], SIDE],
+  guide: "hips",
+} as const;
+const FEET_TOO_FAR_ON_FLOOR: Mistake = { ...FEET_TOO_FAR, end: { pitch: 8 } };
+
+const HEELS_TOGETHER: Rule = { align: ["heelL", "heelR"], axis: "x", gap: 0.085, vary: "hipOut" };
+
+export const BRIDGES: Films = {
+  "glute-bridge": {
+    ...BRIDGE,
+    setup: withPalmsOnFloor(SHOULDERS_ON_FLOOR),
+    mistakes: { "Hips stay low": HIPS_STAY_LOW, "Feet too far out": FEET_TOO_FAR_ON_FLOOR },
+  },
+  "single-leg-glute-bridge": {
+    ...BRIDGE,
+    setup: { ...withPalmsOnFloor(SHOULDERS_ON_FLOOR), legR: "plumb", stance: 0.1 },
+    keys: [
+      { ...HIPS_DOWN, hipR: 138 },
+      { ...HIPS_UP, hipR: 112 },
+    ],
+    views: [[-55, 20], SIDE],
+    mistakes: {
+      "One hip drops": {
+        ...ONE_HIP_DROPS,
+        end: { ...ONE_HIP_DROPS.end, hipR: -8, hipOutR: 10, hipTurnR: 30 },
+      },
+      "Hips stay low": HIPS_STAY_LOW,
+    },
+  },
+  "dumbbell-glute-bridge": {
+    ...BRIDGE,
+    setup: { ...SHOULDERS_ON_FLOOR, ...DUMBBELL_ON_HIPS, stance: 0.18 },
+    props: [dumbbellOnHips()],
+    views: [[70, 30], SIDE],
+    mistakes: { "Hips stay low": HIPS_STAY_LOW, "Knees cave in": KNEES_FALL_IN },
+  },
+  "barbell-glute-bridge": {
+    ...BRIDGE,
+    setup: { ...SHOULDERS_ON_FLOOR, ...BAR_ON_HIPS, stance: 0.16 },
+    props: paddedBarbell(),
+    mistakes: { "Hips stay low": HIPS_STAY_LOW, "Feet too far out": FEET_TOO_FAR_ON_FLOOR },
+  },
+  "frog-pump": {
+    ...BRIDGE,
+    setup: {
+      ...withPalmsOnFloor(
+        ruled(SHOULDERS_ON_FLOOR, touch("foot", 0.004, "hip"), HEELS_TOGETHER, keep("heel", "z", "knee")),
+      ),
+      legs: "plumb",
+      handOut: 0.42,
+      hip: 115,
+      hipOut: 40,
+      knee: 122,
+      ankle: -26,
+    },
+    keys: [
+      { ...HIPS_DOWN, hipTurn: 70 },
+      { ...HIPS_UP, pitch: -110, hip: 90, hipTurn: 56 },
+    ],
+    views: [
+      [25, 32],
+      [75, 12],
+    ],
+    mistakes: {
+      "Hips stay low": stopsShort({ name: "offset", of: "hips", axis: "y", below: 100 }, "hips", 0.25),
+      "Knees close up": {
+        end: { hipTurn: -42 },
+        view: [10, 30],
+        guide: "knees",
+        measure: { name: "kneeWidth", below: 400 },
+      },
+    },
+  },
+};

@@ -1,0 +1,68 @@
+import {
+  at,
+  barbell,
+  bridging,
+  crossbar,
+  dumbbellAt,
+  KNEES_CAVE,
+  PADDED,
+  ruled,
+  SIDE,
+  stopsShort,
+  touch,
+  type Mistake,
+  type Pose,
+  type Setup,
+} from "../kit";
+/** What bridges and thrusts share. */
+
+const BAR_PAD_RADIUS = 0.035;
+
+export const SHOULDERS_ON_FLOOR: Setup = {
+  ...ruled(bridging(0), touch("head", 0, "neck")),
+  stance: 0.13,
+  footZ: 0.46,
+};
+export const HIPS_DOWN: Pose = { pitch: -90, settle: [touch("hips", 0, "pitch")] };
+export const HIPS_UP: Pose = { pitch: -117, neck: 30 };
+
+export const BAR_ON_HIPS = {
+  arms: { by: "reach", from: "hips", hold: "bar", stop: "front", clearance: BAR_PAD_RADIUS },
+  palm: 90,
+  handOut: 0.34,
+  handUp: 0.04,
+  handForward: 0.1,
+  flare: 60,
+} as const;
+export const paddedBarbell = () => [barbell(), crossbar("hand", 0.2, BAR_PAD_RADIUS, PADDED)];
+
+/** A hand closes over each head of the dumbbell, which lies in the crease of the hips. */
+export const DUMBBELL_ON_HIPS = {
+  arms: { by: "reach", from: "hips", hold: "free", stop: "front", clearance: 0.09 },
+  palm: 70,
+  wrist: -20,
+  handOut: 0.125,
+  handUp: 0.02,
+  handForward: 0.1,
+  flare: 45,
+} as const;
+export const dumbbellOnHips = () => dumbbellAt(at("hand", { aim: "hips", local: [0, 0.035, 0] }));
+
+export const HIPS_STAY_LOW = stopsShort({ name: "hipFlexion", side: "L", above: 22 }, "hips");
+
+export const FEET_TOO_FAR: Mistake = {
+  always: { footZ: 0.22 },
+  view: SIDE,
+  guide: "knees",
+  measure: { name: "shinTilt", at: "peak", above: 24 },
+};
+
+export const KNEES_FALL_IN: Mistake = { ...KNEES_CAVE, end: { kneeOut: -30 }, view: [8, 24] };
+
+/** The right hip, while the shoulders stay flat. */
+export const ONE_HIP_DROPS: Mistake = {
+  end: { hipTwist: -36, twist: 36, pitch: 4 },
+  view: [-165, 24],
+  guide: "hips",
+  measure: { name: "hipTilt", above: 14 },
+};

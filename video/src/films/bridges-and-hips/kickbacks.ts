@@ -1,0 +1,105 @@
+import {
+  ALL_FOURS,
+  BACK_ARCHES,
+  BENCH_HEIGHT,
+  flatBench,
+  flush,
+  LIFT_FIRST,
+  SIDE,
+  stopsShort,
+  type Films,
+  type Mistake,
+  type PoseChange,
+} from "../kit";
+import { AT_THE_TOWER, GRIPPING_BENCH, towerAhead } from "./stations";
+
+const ON_ALL_FOURS = {
+  ...LIFT_FIRST,
+  setup: { ...ALL_FOURS, flare: 20 },
+  props: [],
+  focus: "kneeL",
+} as const;
+
+const leftHipOpens = (leg: PoseChange): Mistake => ({
+  end: { hipTwist: 30, twist: -24, hipY: 0.035, elbow: 26, ...leg },
+  view: [165, 16],
+  guide: "hips",
+  measure: { name: "hipTilt", above: 14 },
+});
+
+export const KICKBACKS: Films = {
+  "donkey-kick": {
+    ...ON_ALL_FOURS,
+    keys: [{}, { hipL: -42, kneeL: 92, ankleL: -20 }, { hipL: -86, kneeL: 90, ankleL: 0 }],
+    views: [[125, 14], SIDE],
+    guide: "spine",
+    mistakes: {
+      "Lower back arches": { ...BACK_ARCHES, end: { round: -36, hipL: -26, neck: -20 } },
+      "Hip rolls open": leftHipOpens({ hipOutL: 22, hipTurnL: 38 }),
+    },
+  },
+  "fire-hydrant": {
+    ...ON_ALL_FOURS,
+    keys: [{}, { hipOutL: 66, ankleL: -30 }],
+    views: [
+      [160, 16],
+      [35, 16],
+    ],
+    guide: "path",
+    mistakes: {
+      "Hip rolls open": leftHipOpens({ hipOutL: 28 }),
+      "Elbows bend": {
+        end: { elbow: 75, flare: 25, twist: 10 },
+        view: [45, 12],
+        guide: "elbows",
+        measure: { name: "elbowBend", above: 45 },
+      },
+    },
+  },
+  "bench-reverse-hyperextension": {
+    ...LIFT_FIRST,
+    setup: {
+      support: { on: "waist", height: BENCH_HEIGHT, rules: [flush("waist", "chest", 0, "pitch")] },
+      ...GRIPPING_BENCH,
+      legs: "plumb",
+      pitch: 90,
+      hipOut: 0,
+      ankle: -25,
+    },
+    keys: [
+      { hip: -16, knee: 84 },
+      { hip: -55, knee: 46 },
+      { hip: -89, knee: 4 },
+    ],
+    props: [flatBench({ under: [0, 0, 0.7] })],
+    views: [[125, 16], SIDE],
+    guide: "bodyLine",
+    focus: "ankle",
+    mistakes: {
+      "Legs swing too high": { ...BACK_ARCHES, end: { round: -28, hip: -30 } },
+      "Stopping short": stopsShort({ name: "hipFlexion", above: 20 }, "bodyLine", 0.35),
+    },
+  },
+  "cable-glute-kickback": {
+    ...LIFT_FIRST,
+    setup: { ...AT_THE_TOWER, kneeR: 16, hipZ: -0.06, pitch: 32 },
+    keys: [
+      { hipL: 22, kneeL: 50, ankleL: 12 },
+      { hipL: -12, kneeL: 36, ankleL: 14 },
+      { hipL: -42, kneeL: 8, ankleL: -5 },
+    ],
+    props: towerAhead(0.6),
+    views: [[120, 10], SIDE],
+    guide: "path",
+    focus: "ankleL",
+    mistakes: {
+      "Lower back arches": { ...BACK_ARCHES, end: { round: -38, hipL: -22, neck: -14 } },
+      "Hip rolls open": {
+        end: { hipTwist: 38, twist: -22, hipOutL: 24, hipTurnL: 45 },
+        view: [160, 14],
+        guide: "hips",
+        measure: { name: "hipTurn", above: 14 },
+      },
+    },
+  },
+};
