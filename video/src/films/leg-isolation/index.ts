@@ -1,70 +1,7 @@
-import {
-  HOLDING_ON,
-  legExtension,
-  LIFT_FIRST,
-  lyingLegCurl,
-  reclined,
-  SIDE,
-  stopsShort,
-  type Films,
-} from "../kit";
+import type { Films } from "../kit";
+import { HAMSTRING_BRIDGES } from "./hamstringBridges";
+import { KNEE_EXTENSIONS } from "./kneeExtensions";
+import { LEANS } from "./leans";
+import { LEG_CURLS } from "./legCurls";
 
-export const LEG_ISOLATION: Films = {
-  "leg-extension": {
-    ...LIFT_FIRST,
-    setup: {
-      ...reclined(78, 0.56),
-      ...HOLDING_ON,
-      legs: "plumb",
-      hip: 88,
-      hipOut: 3,
-      handOut: 0.27,
-      handUp: -0.83,
-      handForward: 0.3,
-    },
-    keys: [{ knee: 92 }, { knee: 4 }],
-    props: [legExtension(78)],
-    views: [[45, 10], SIDE],
-    guide: "knees",
-    focus: "ankle",
-    mistakes: {
-      "Stopping short": stopsShort({ name: "kneeBend", above: 25 }, "knees", 0.55),
-      "Hips lift off the pad": {
-        end: { hipY: 0.065, hipZ: 0.03, hip: -9, pitch: -3 },
-        view: SIDE,
-        guide: "hips",
-        measure: { name: "offset", of: "hips", axis: "y", above: 35 },
-      },
-    },
-  },
-  "lying-leg-curl": {
-    ...LIFT_FIRST,
-    setup: {
-      support: { on: "thigh", height: 0.66, pivot: "knee" },
-      ...HOLDING_ON,
-      legs: "plumb",
-      pitch: 100,
-      hip: -78,
-      neck: -20,
-      ankle: -5,
-      handOut: 0.24,
-      handUp: -0.55,
-      handForward: 0.4,
-      flare: 20,
-    },
-    keys: [{ knee: 10 }, { knee: 118 }],
-    props: [lyingLegCurl()],
-    views: [[125, 16], SIDE],
-    guide: "knees",
-    focus: "ankle",
-    mistakes: {
-      "Hips lift off the pad": {
-        end: { hip: 14, pitch: 13, round: -16 },
-        view: SIDE,
-        guide: "spine",
-        measure: { name: "offset", of: "hips", axis: "y", above: 45 },
-      },
-      "Stopping short": stopsShort({ name: "kneeBend", below: 90 }, "knees"),
-    },
-  },
-};
+export const LEG_ISOLATION: Films = { ...KNEE_EXTENSIONS, ...LEANS, ...LEG_CURLS, ...HAMSTRING_BRIDGES };

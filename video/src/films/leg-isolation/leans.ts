@@ -1,0 +1,152 @@
+import {
+  ARMS_CROSSED,
+  at,
+  BACK_ARCHES,
+  barbell,
+  BENCH_HEIGHT,
+  block,
+  crossbar,
+  fixed,
+  group,
+  HANDS_ON_HIPS,
+  HOLDING_ON,
+  KNEELING,
+  KNEES_CAVE,
+  LOWER_FIRST,
+  PADDED,
+  pair,
+  placing,
+  post,
+  ruled,
+  SIDE,
+  STANDING,
+  touch,
+  tube,
+  type Films,
+  type Mistake,
+  type Pose,
+  type PoseChange,
+  type Prop,
+  type Setup,
+} from "../kit";
+/** Lifts in which the body stays straight from the knees up, and tips about them. */
+
+const MAT = 0.015;
+/** The knees are on a mat, and the feet at `feet`. */
+const onMat = (feet: number): Setup => ({
+  ...KNEELING,
+  support: { on: "knee", height: MAT, rules: [touch("foot", feet, "knee")] },
+});
+const mat = (z: number, length: number) => block([0, MAT / 2, z], [0.7, MAT, length], PADDED);
+
+const LEAN = { ...LOWER_FIRST, props: [], views: [[50, 8], SIDE], guide: "spine", focus: "chest" } as const;
+
+const bendsAtHips = (end: PoseChange): Mistake => ({
+  end,
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "hipFlexion", above: 30 },
+});
+
+const ON_TIPTOE: Pose = { knee: 8, heel: 26 };
+const BENCH_TOP = 1.2;
+
+/** A bench with its back raised, whose top is under the right hand. */
+const raisedBench = () =>
+  group(
+    { equipment: "bench", at: fixed("handR", { y: 0, offset: [-0.1, 0, 0] }), mayFade: true },
+    block(at([0, 0.795, 0.07], { spin: [-10, 0, 0] }), [0.28, 0.74, 0.06], PADDED),
+    block([0, BENCH_HEIGHT - 0.03, 0.33], [0.3, 0.06, 0.34], PADDED),
+    tube([
+      [0, 0.85, 0.01],
+      [0, 0.34, -0.25],
+      [0, 0.34, 0.45],
+    ]),
+    post([0, 0.34, -0.25], [0.32, 0.08]),
+    post([0, 0.35, 0.42], [0.32, 0.08]),
+  );
+
+/** A padded bar over the ankles, with a chock on each side of its plates. */
+function anchoredBar(): Prop[] {
+  const bar = fixed("ankle", { y: 0.225 });
+  const chock = (z: number) => block(at(bar, { x: 0.712, y: 0.03, offset: [0, 0, z] }), [0.14, 0.06, 0.1]);
+  return [barbell({ on: bar }), crossbar(bar, 0.22, 0.035, PADDED), pair(chock(0.2), chock(-0.2))];
+}
+
+export const LEANS: Films = {
+  "supported-sissy-squat": {
+    ...LEAN,
+    setup: {
+      ...ruled(STANDING, placing(touch("handR", BENCH_TOP, "handUpR"))),
+      ...HANDS_ON_HIPS,
+      armR: HOLDING_ON.arms,
+      handOutR: 0.45,
+      handUpR: -0.5,
+      handForwardR: 0.2,
+      flareR: 20,
+      palmR: 80,
+      wristR: 0,
+      stance: 0.15,
+    },
+    keys: [ON_TIPTOE, { knee: 88, heel: 46, pitch: -35, neck: 18 }],
+    props: [raisedBench()],
+    mistakes: {
+      "Bending at the hips": bendsAtHips({ pitch: 58, neck: -22, heel: -14 }),
+      "Knees cave in": { ...KNEES_CAVE, end: { kneeOut: -24 } },
+    },
+  },
+  "sissy-squat": {
+    ...LEAN,
+    setup: {
+      ...STANDING,
+      arms: { by: "angles", from: "world", hold: "open" },
+      raise: 86,
+      spread: 0,
+      palm: 90,
+    },
+    keys: [ON_TIPTOE, { knee: 108, heel: 56, pitch: -43, neck: 22 }],
+    mistakes: {
+      "Bending at the hips": bendsAtHips({ pitch: 62, neck: -26, heel: -18 }),
+      "Lower back arches": { ...BACK_ARCHES, end: { round: -38, pitch: -6, neck: -24 } },
+    },
+  },
+  "reverse-nordic-curl": {
+    ...LEAN,
+    setup: { ...onMat(MAT), ...ARMS_CROSSED, ankle: -62 },
+    keys: [{}, { hip: 42, pitch: -42, neck: 18 }],
+    props: [mat(-0.25, 1.1)],
+    mistakes: {
+      "Bending at the hips": bendsAtHips({ pitch: 44, hip: 10, neck: -16 }),
+      "Lower back arches": { ...BACK_ARCHES, end: { round: -38, hip: -12, neck: -24 } },
+    },
+  },
+  "nordic-hamstring-curl": {
+    ...LEAN,
+    tempo: { out: 3, pause: 0.3, back: 1.4, rest: 0.6 },
+    setup: {
+      ...onMat(0),
+      arms: { by: "reach", from: "world", hold: "flat" },
+      ankle: 8,
+      toeBend: 60,
+      handOut: 0.26,
+      flare: 20,
+    },
+    keys: [
+      { handUp: -0.12, handForward: 0.45, handTilt: 75 },
+      { hip: -36, pitch: 36, handUp: -0.4, handForward: 0.4, handTilt: 40 },
+      {
+        hip: -68,
+        pitch: 68,
+        neck: -8,
+        handUp: -0.65,
+        handForward: 0.12,
+        settle: [touch("hand", MAT, "handUp")],
+      },
+    ],
+    props: [mat(0.55, 1.5), ...anchoredBar()],
+    mistakes: {
+      "Bending at the hips": bendsAtHips({ hip: 52, pitch: 14 }),
+      "Lower back arches": { ...BACK_ARCHES, end: { round: -38, pitch: -10, hip: -4, neck: -12 } },
+    },
+  },
+};

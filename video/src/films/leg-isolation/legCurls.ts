@@ -1,0 +1,160 @@
+import {
+  at,
+  BENCH_HEIGHT,
+  block,
+  fixed,
+  flatBench,
+  flush,
+  HANDS_ON_HIPS,
+  HOLDING_ON,
+  LIFT_FIRST,
+  lyingLegCurl,
+  machine,
+  onOneLeg,
+  padBack,
+  PADDED,
+  placing,
+  roller,
+  rollerAxle,
+  rollerLever,
+  seatWithBack,
+  SIDE,
+  stackFor,
+  stopsShort,
+  tube,
+  type Films,
+  type Mistake,
+  type Prop,
+} from "../kit";
+import {
+  AT_THE_TOWER,
+  GRIPPING_BENCH,
+  inMachineSeat,
+  seatHandles,
+  towerAhead,
+} from "../bridges-and-hips/stations";
+import { dumbbellBetweenFeet } from "./dumbbell";
+
+const CURL = { ...LIFT_FIRST, views: [[125, 16], SIDE], guide: "knees", focus: "ankle" } as const;
+const curlStopsShort = (side?: "L") =>
+  stopsShort({ name: "kneeBend", below: 70, ...(side && { side }) }, "knees");
+
+const HIPS_LIFT: Mistake = {
+  end: { hip: 17, pitch: 16, round: -18 },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "offset", of: "hips", axis: "y", above: 45 },
+};
+
+const KNEE_DRIFTS: Mistake = {
+  end: { hipL: 42 },
+  view: SIDE,
+  guide: "knees",
+  measure: { name: "offset", of: "kneeL", from: "kneeR", axis: "z", above: 150 },
+};
+
+const INCLINE = 72;
+/** It lets the working foot hang clear, and the cable pull from below. */
+const STEP = 0.15;
+
+/** The roller is behind the ankles, and a second one clamps the thighs. */
+function seatedLegCurl(): Prop {
+  const clamp = at(rollerAxle("thigh", "front"), { when: 0, local: [0, -0.002, -0.09] });
+  return machine(
+    seatWithBack(INCLINE, 0.7),
+    block(fixed(padBack("hips", 0), { offset: [0, 0.03, 0.2] }), [0.32, 0.06, 0.14], PADDED),
+    rollerLever("knee", "ankle", "back", -0.32),
+    roller(clamp, 0.24),
+    tube([clamp, at(clamp, { x: -0.38 }), fixed("knee", { x: -0.38 })], 0.02),
+    seatHandles(),
+    stackFor("ankle", [-0.62, 0.1]),
+  );
+}
+
+export const LEG_CURLS: Films = {
+  "lying-leg-curl": {
+    ...CURL,
+    setup: {
+      support: { on: "thigh", height: 0.66, pivot: "knee" },
+      ...HOLDING_ON,
+      legs: "plumb",
+      pitch: 100,
+      hip: -78,
+      neck: -20,
+      ankle: -5,
+      handOut: 0.24,
+      handUp: -0.55,
+      handForward: 0.4,
+      flare: 20,
+    },
+    keys: [{ knee: 10 }, { knee: 118 }],
+    props: [lyingLegCurl()],
+    mistakes: { "Hips lift off the pad": HIPS_LIFT, "Stopping short": curlStopsShort() },
+  },
+  "seated-leg-curl": {
+    ...CURL,
+    setup: inMachineSeat(INCLINE),
+    keys: [{ knee: 6 }, { knee: 108 }],
+    props: [seatedLegCurl()],
+    views: [[50, 12], SIDE],
+    mistakes: {
+      "Stopping short": curlStopsShort(),
+      "Hips slide forward": {
+        end: { hipZ: 0.11, pitch: -13, round: 16, neck: 10 },
+        view: SIDE,
+        guide: "hips",
+        measure: { name: "offset", of: "hips", axis: "z", above: 50 },
+      },
+    },
+  },
+  "dumbbell-leg-curl": {
+    ...CURL,
+    setup: {
+      support: {
+        on: "thigh",
+        height: BENCH_HEIGHT,
+        pivot: "knee",
+        rules: [placing(flush("thigh", "chest", 0, "pitch"))],
+      },
+      ...GRIPPING_BENCH,
+      legs: "plumb",
+      pitch: 86,
+      hip: -85,
+      hipOut: -1.5,
+      ankle: -12,
+    },
+    keys: [{ knee: 16 }, { knee: 92 }],
+    props: [flatBench({ under: [0, 0, 0.25] }), dumbbellBetweenFeet("soles")],
+    mistakes: { "Hips lift off the pad": HIPS_LIFT, "Stopping short": curlStopsShort() },
+  },
+  "standing-leg-curl": {
+    ...CURL,
+    setup: { ...onOneLeg("R"), ...HANDS_ON_HIPS, legL: "plumb", pitch: 2 },
+    keys: [
+      { hipL: 9, kneeL: 30, ankleL: 22 },
+      { hipL: -3, kneeL: 128, ankleL: -10 },
+    ],
+    props: [],
+    focus: "ankleL",
+    mistakes: {
+      "Knee drifts forward": KNEE_DRIFTS,
+      "Torso leans forward": {
+        end: { pitch: 32 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "torsoLean", above: 15 },
+      },
+    },
+  },
+  "cable-leg-curl": {
+    ...CURL,
+    setup: { ...AT_THE_TOWER, footYR: STEP, pitch: 12, handForward: 0.66 },
+    keys: [
+      { hipL: 3, kneeL: 8, hipOutL: 3 },
+      { hipL: 3, hipTurnL: 8, kneeL: 97, ankleL: 0 },
+    ],
+    props: [...towerAhead(0.52, 0.18), block([-0.2, STEP / 2, 0.05], [0.4, STEP, 0.36])],
+    focus: "ankleL",
+    mistakes: { "Knee drifts forward": KNEE_DRIFTS, "Stopping short": curlStopsShort("L") },
+  },
+};
