@@ -7,6 +7,7 @@ import {
   finishWorkout,
   logButton,
   logSet,
+  logWholeWorkout,
   repsField,
   startWorkout,
   weightField,
@@ -139,6 +140,24 @@ test.describe("in a workout", () => {
     await expect(page.getByText("Minutes", { exact: true }).locator("..")).toHaveText(/^2[01]Minutes/);
   });
 
+  test("a set that cannot be stored is not shown as done, and can be retried", async ({ page }) => {
+    await weightField(page).fill("60");
+    await expect(logButton(page)).toHaveText("Log 8 × 60 kg");
+    // The database lives in a worker: its next request fails.
+    await page.evaluate(() => {
+      const { postMessage } = Worker.prototype;
+      Worker.prototype.postMessage = () => {
+        Worker.prototype.postMessage = postMessage;
+        throw new Error("The disk is full.");
+      };
+    });
+    await logButton(page).click();
+    await expect(page.getByText("That could not be saved")).toBeVisible();
+    await expectSetsLogged(page, 0);
+    await tapButton(page, "Retry");
+    await expect(loggedSet(page, "8 × 60 kg")).toBeVisible();
+  });
+
   test("finishing with nothing logged records nothing", async ({ page }) => {
     await tapButton(page, "Whole workout");
     await tapButton(page, "Finish workout");
@@ -158,4 +177,27 @@ test("the interval timer runs on through a locked screen", async ({ page }) => {
   await lockFor(page, 30 * 60);
   await expect(page.getByText("Intervals done")).toBeVisible();
   await finishWorkout(page);
+});
+
+test("a whole workout leads to Summary, and Exercise detail then knows it", async ({ page }) => {
+  await onboard(page);
+  await logWholeWorkout(page);
+  const first = await page
+    .getByRole("group", { name: /^Next time/ })
+    .first()
+    .getAttribute("aria-label");
+  const name = first?.replace("Next time: ", "") ?? "";
+  await tapButton(page, "Done");
+  await expect(page.getByText("Done for today.")).toBeVisible();
+  await openTab(page, "Library");
+  await page
+    .getByRole("textbox", { name: /^Search/ })
+    .or(page.getByRole("searchbox"))
+    .fill(name);
+  await page
+    .getByRole("button", { name: new RegExp(`^${name}`) })
+    .first()
+    .click();
+  await expect(page.getByText("in the range, so keep the weight")).toBeVisible();
+  await expect(page.getByText(/^Mon 4 Jan · estimated 1RM 25.5 kg$/)).toBeVisible();
 });

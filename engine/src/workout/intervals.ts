@@ -2,7 +2,7 @@ import type { CardioBlock } from "../plan";
 
 export type Intervals = Pick<CardioBlock, "rounds" | "workSec" | "restSec">;
 
-export interface IntervalPhase {
+interface IntervalPhase {
   kind: "work" | "rest";
   round: number;
   lengthSec: number;

@@ -41,7 +41,7 @@ export const blockOf = (stations: readonly Station[], blockNo: number): Station[
 const isOpen = (station: Station) => station.openSetNo !== null;
 
 /** Whose turn it is in a block: A and B alternate, and the one with more sets finishes alone. */
-export function turnIn(block: readonly Station[]): Station | null {
+function turnIn(block: readonly Station[]): Station | null {
   return block
     .filter(isOpen)
     .reduce<Station | null>(

@@ -2,7 +2,7 @@ import type { Exercise } from "../catalog";
 import type { PlanItem } from "../plan";
 import { isHeavier, loadAtLeast, loadAtMost, usesBarbell, type Rack, type Weight } from "../weights";
 
-export interface WarmUpSet extends Weight {
+interface WarmUpSet extends Weight {
   reps: number;
 }
 

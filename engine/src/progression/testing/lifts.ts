@@ -8,7 +8,7 @@ export const SQUAT = "barbell-back-squat";
 export const STRENGTH = { repLow: 4, repHigh: 6 };
 export const HYPERTROPHY = { repLow: 8, repHigh: 12 };
 export const ENDURANCE = { repLow: 12, repHigh: 20 };
-export const LAST_DAY = "2027-01-04";
+const LAST_DAY = "2027-01-04";
 
 /** Sets at one weight, or at one each. A null is a skipped set. */
 export const setsOf = (weight, reps, unit = "kg") =>

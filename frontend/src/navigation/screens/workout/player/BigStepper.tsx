@@ -55,7 +55,7 @@ export function BigStepper({
   children,
 }: Props) {
   const styles = useStyles();
-  const { colors, scheme, type } = useTheme();
+  const { scheme, type } = useTheme();
   const { height } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
   const largest = Math.min(type.entry.fontSize, height * HEIGHT_SHARE);
@@ -83,10 +83,13 @@ export function BigStepper({
           returnKeyType="done"
           selectTextOnFocus
           allowFontScaling={false}
-          placeholder="–"
-          placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
-          style={[styles.input, { fontSize, height: largest * LINE_HEIGHT }, !!error && styles.invalid]}
+          style={[
+            styles.input,
+            { fontSize, height: largest * LINE_HEIGHT },
+            text === "" && styles.empty,
+            !!error && styles.invalid,
+          ]}
         />
         <StepButton icon="minus" {...less} />
         <StepButton icon="plus" {...more} />
@@ -97,7 +100,7 @@ export function BigStepper({
 }
 
 const useStyles = themedStyles(({ colors, space, radius, size, type, border }) => ({
-  field: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.xxs },
+  field: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.xs },
   labels: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: space.sm },
   input: {
     flex: 1,
@@ -110,6 +113,12 @@ const useStyles = themedStyles(({ colors, space, radius, size, type, border }) =
     color: colors.ink,
     outlineStyle: "solid",
     outlineWidth: 0,
+  },
+  empty: {
+    borderRadius: radius.row,
+    borderWidth: border.outline,
+    borderColor: colors.outline,
+    backgroundColor: colors.fill,
   },
   invalid: { color: colors.destructive },
   step: {
