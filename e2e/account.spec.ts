@@ -154,8 +154,8 @@ test("no request carries plan or log data", async ({ page, context }) => {
       expiresAt: expect.any(String),
     },
   });
-  // A phone has the exercises' stills in its bundle; only the browser build fetches them, by name.
-  const address = (request) => decodeURIComponent(request.url()).replace(/\/stills\/[\w.-]+\.webp/, "");
-  const addressesAndHeaders = JSON.stringify(sent.map((request) => [address(request), request.headers()]));
+  const addressesAndHeaders = JSON.stringify(
+    sent.map((request) => [decodeURIComponent(request.url()), request.headers()]),
+  );
   expect(addressesAndHeaders).not.toMatch(/female|glutes|bike|build.muscle|intermediate|61\.25|squat/i);
 });

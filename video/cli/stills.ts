@@ -17,6 +17,7 @@ const FOLDER = join(VIDEO_ROOT, "../frontend/assets/stills");
 /** 56 points on the densest phone screens. */
 const PIXELS = 168;
 const MOST_BYTES = 1_000_000;
+const SHEET = { columns: 18, tilePixels: 112 };
 /** Well into the rep, where a lift looks most like itself. */
 const TELLING_PROGRESS = 0.7;
 
@@ -40,6 +41,17 @@ export const stills: Record<string, number | undefined> = {
 ${ids.map((id) => `  "${id}": require("./${id}.webp"),`).join("\n")}
 };
 `;
+
+/** Every still in one image, row by row, for the browser. */
+async function sheetOf(images: Buffer[]): Promise<Buffer> {
+  const tiles = await Promise.all(
+    images.map((image) => sharp(image).resize(SHEET.tilePixels).png().toBuffer()),
+  );
+  return sharp(tiles, { join: { across: SHEET.columns } })
+    .removeAlpha()
+    .webp({ quality: 80, effort: 6 })
+    .toBuffer();
+}
 
 runCommand("npm run films:stills", async () => {
   const images = new Map<string, Buffer>();
@@ -66,5 +78,10 @@ runCommand("npm run films:stills", async () => {
   mkdirSync(FOLDER, { recursive: true });
   for (const [id, image] of images) writeFileSync(join(FOLDER, `${id}.webp`), image);
   writeFileSync(join(FOLDER, "index.ts"), moduleFor([...images.keys()]));
+  writeFileSync(join(FOLDER, "sheet.webp"), await sheetOf([...images.values()]));
+  writeFileSync(
+    join(FOLDER, "sheet.json"),
+    JSON.stringify({ columns: SHEET.columns, ids: [...images.keys()] }, null, 2) + "\n",
+  );
   console.log(`Drew ${images.size} stills for ${catalog.length} exercises, in ${bytes} bytes.`);
 });

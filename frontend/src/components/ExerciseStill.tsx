@@ -1,19 +1,14 @@
-import { Image, View } from "react-native";
-import { themedStyles } from "@/hooks/useTheme";
-import { stills } from "../../assets/stills";
-import { Icon } from "./ui";
+import { View } from "react-native";
+import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { StillImage } from "./still/StillImage";
 
 /** The small picture on an exercise's row. Decoration: the row names the exercise. */
 export function ExerciseStill({ exerciseId }: { exerciseId: string }) {
   const styles = useStyles();
-  const still = stills[exerciseId];
+  const { size } = useTheme();
   return (
     <View aria-hidden style={styles.ground}>
-      {still === undefined ? (
-        <Icon name="activity" color="muted" />
-      ) : (
-        <Image source={still} style={styles.still} />
-      )}
+      <StillImage exerciseId={exerciseId} size={size.still} />
     </View>
   );
 }
@@ -22,11 +17,8 @@ const useStyles = themedStyles(({ colors, size, radius }) => ({
   ground: {
     width: size.still,
     height: size.still,
-    alignItems: "center",
-    justifyContent: "center",
     overflow: "hidden",
     borderRadius: radius.row,
     backgroundColor: colors.fill,
   },
-  still: { width: size.still, height: size.still },
 }));

@@ -8,7 +8,6 @@ import { exerciseRoutes } from "./screens/exercise/routes";
 import { planRoutes } from "./screens/plan/routes";
 import { premiumRoutes } from "./screens/premium/routes";
 import { progressRoutes } from "./screens/progress/routes";
-import { settingsRoutes } from "./screens/settings/routes";
 import { workoutRoutes } from "./screens/workout/routes";
 import { Tabs } from "./Tabs";
 
@@ -21,7 +20,6 @@ const RootStack = createNativeStackNavigator({
     ...planRoutes,
     ...premiumRoutes,
     ...progressRoutes,
-    ...settingsRoutes,
     ...workoutRoutes,
   },
 });
