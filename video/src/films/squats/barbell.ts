@@ -1,0 +1,139 @@
+import {
+  at,
+  BACK_ROUNDS,
+  BAR_IN_HANDS,
+  BAR_ON_BACK,
+  BAR_ON_FRONT,
+  barbell,
+  BRACED,
+  HEELS_LIFT,
+  keep,
+  landmine,
+  orbit,
+  ruled,
+  SIDE,
+  smithMachine,
+  type Films,
+} from "../kit";
+import { KNEES_KNOCK, ONTO_THE_TOES, SQUAT, SQUAT_STANCE } from "./squatting";
+
+const CROOKS_OF_ELBOWS = at("elbow", { local: [0, -0.08, 0.058] });
+const LANDMINE_HINGE = [0, 0.07, 2.15] as const;
+
+export const BARBELL_SQUATS: Films = {
+  "barbell-back-squat": {
+    ...SQUAT,
+    setup: { ...SQUAT_STANCE, ...BAR_ON_BACK },
+    keys: [
+      { knee: 5, pitch: 8 },
+      { knee: 120, pitch: 37, neck: -16, kneeOut: 4 },
+    ],
+    props: [barbell()],
+    views: [[40, 8], SIDE],
+    mistakes: { "Knees cave in": KNEES_KNOCK, "Heels lift": ONTO_THE_TOES, "Back rounds": BACK_ROUNDS },
+  },
+  "barbell-front-squat": {
+    ...SQUAT,
+    setup: { ...SQUAT_STANCE, ...BAR_ON_FRONT },
+    keys: [
+      { knee: 5, pitch: -2 },
+      { knee: 120, pitch: 22, hunch: -6, neck: -10, kneeOut: 4 },
+    ],
+    props: [barbell()],
+    mistakes: {
+      "Elbows drop": {
+        end: { flare: 45, wrist: -30, hunch: 10, pitch: 4 },
+        view: SIDE,
+        guide: "elbows",
+        measure: { name: "offset", of: "elbow", from: "shoulder", axis: "y", below: -240 },
+      },
+      "Heels lift": ONTO_THE_TOES,
+      "Knees cave in": KNEES_KNOCK,
+    },
+  },
+  "zercher-squat": {
+    ...SQUAT,
+    setup: {
+      ...SQUAT_STANCE,
+      arms: { by: "angles", from: "chest", hold: "free" },
+      stance: 0.24,
+      spread: 0,
+      rotate: -26,
+      elbow: 112,
+      palm: -30,
+    },
+    keys: [
+      { knee: 5, pitch: -2, raise: 20 },
+      { knee: 118, pitch: 26, neck: -14, kneeOut: 6, raise: 36 },
+    ],
+    props: [barbell({ on: CROOKS_OF_ELBOWS })],
+    focus: "elbow",
+    mistakes: {
+      "Back rounds": { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, raise: 34, knee: -22 } },
+      "Knees cave in": KNEES_KNOCK,
+    },
+  },
+  "overhead-squat": {
+    ...SQUAT,
+    setup: { ...SQUAT_STANCE, ...BAR_IN_HANDS, stance: 0.22, handOut: 0.5, handUp: 1, shrug: 22, flare: 60 },
+    keys: [
+      { knee: 5, pitch: 2 },
+      { knee: 120, pitch: 28, hunch: -8, neck: -10, kneeOut: 4, handForward: -0.04 },
+    ],
+    props: [barbell({ plates: "small" })],
+    mistakes: {
+      "Bar drifts forward": {
+        end: { handForward: 0.7, handUp: -0.15, pitch: 5, hunch: 12 },
+        view: SIDE,
+        guide: "path",
+        measure: { name: "offset", of: "hand", from: "shoulder", axis: "z", above: 180 },
+      },
+      "Heels lift": ONTO_THE_TOES,
+    },
+  },
+  "landmine-squat": {
+    ...SQUAT,
+    setup: {
+      ...SQUAT_STANCE,
+      ...ruled(BRACED, orbit("hand", LANDMINE_HINGE, "hipZ")),
+      arms: { by: "reach", from: "chest", hold: "free" },
+      handOut: 0.04,
+      handUp: -0.1,
+      handForward: 0.36,
+      flare: 12,
+    },
+    keys: [
+      { knee: 5, pitch: 15, hipZ: 0.18 },
+      { knee: 114, pitch: 22, neck: -10, kneeOut: 6, hipZ: -0.2 },
+    ],
+    props: [landmine(LANDMINE_HINGE, "hand")],
+    views: [[35, 12], SIDE],
+    mistakes: {
+      "Back rounds": { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -12 } },
+      "Heels lift": { ...HEELS_LIFT, end: { heel: 38, knee: 6, pitch: -12 } },
+    },
+  },
+  "smith-machine-squat": {
+    ...SQUAT,
+    setup: {
+      ...ruled(BRACED, keep("hand", "z", "hipZ")),
+      ...BAR_ON_BACK,
+      stance: 0.19,
+      toeOut: 18,
+      footZ: 0.08,
+    },
+    keys: [
+      { knee: 6, pitch: 3 },
+      { knee: 108, pitch: 26, neck: -12 },
+    ],
+    props: [smithMachine()],
+    views: [
+      [30, 8],
+      [75, 6],
+    ],
+    mistakes: {
+      "Heels lift": { ...HEELS_LIFT, end: { heel: 38, knee: 18, pitch: -14 } },
+      "Back rounds": BACK_ROUNDS,
+    },
+  },
+};

@@ -1,0 +1,63 @@
+/** Squats to a bench. The keys give `hipZ`, so that rocking back can leave the balance point. */
+import {
+  BACK_ROUNDS,
+  BAR_ON_BACK,
+  barbell,
+  KNEES_CAVE,
+  SIDE,
+  STRIDING,
+  type Film,
+  type Films,
+  type Mistake,
+  type Pose,
+  type Setup,
+} from "../kit";
+import {
+  ARMS_AHEAD,
+  BENCH_BEHIND,
+  DUMBBELL_AT_CHEST,
+  GOBLET_DUMBBELL,
+  ON_THE_BENCH,
+  ROCKS_BACK,
+  SQUAT,
+  SQUAT_STANCE,
+} from "./squatting";
+
+const BOX_SQUAT = {
+  ...SQUAT,
+  views: [[50, 10], SIDE],
+  guide: "spine",
+  cueMoments: [0, 0.7, 1.1],
+} satisfies Partial<Film>;
+const STANCE: Setup = { ...SQUAT_STANCE, ...STRIDING };
+
+const KNEES_CAVE_ON_BENCH: Mistake = { ...KNEES_CAVE, end: { kneeOut: -36 } };
+
+const sittingBack = (standing: number, seated: number): Pose[] => [
+  { knee: 5, pitch: standing, hipZ: 0.02 },
+  { knee: 98, pitch: seated, hipZ: -0.21, neck: -18, kneeOut: 4, settle: ON_THE_BENCH },
+];
+
+export const BOX_SQUATS: Films = {
+  "bodyweight-box-squat": {
+    ...BOX_SQUAT,
+    setup: { ...STANCE, ...ARMS_AHEAD },
+    keys: sittingBack(0, 38),
+    props: [BENCH_BEHIND],
+    mistakes: { "Knees cave in": KNEES_CAVE_ON_BENCH, "Back rounds": BACK_ROUNDS },
+  },
+  "goblet-box-squat": {
+    ...BOX_SQUAT,
+    setup: { ...STANCE, ...DUMBBELL_AT_CHEST },
+    keys: sittingBack(0, 38),
+    props: [GOBLET_DUMBBELL, BENCH_BEHIND],
+    mistakes: { "Rocking back on the bench": ROCKS_BACK, "Knees cave in": KNEES_CAVE_ON_BENCH },
+  },
+  "barbell-box-squat": {
+    ...BOX_SQUAT,
+    setup: { ...STANCE, ...BAR_ON_BACK, stance: 0.25 },
+    keys: sittingBack(8, 42),
+    props: [barbell(), BENCH_BEHIND],
+    mistakes: { "Rocking back on the bench": ROCKS_BACK, "Back rounds": BACK_ROUNDS },
+  },
+};

@@ -1,0 +1,194 @@
+/** Squats with empty hands, dumbbells or kettlebells. */
+import {
+  ARMS_HANGING,
+  at,
+  BACK_ROUNDS,
+  block,
+  box,
+  cuppedDumbbell,
+  dumbbells,
+  FRONT,
+  group,
+  kettlebell,
+  KNEES_CAVE,
+  PADDED,
+  SIDE,
+  STANDING,
+  type Films,
+  type Pose,
+} from "../kit";
+import {
+  ARMS_AHEAD,
+  CHEST_DROPS,
+  DUMBBELL_AT_CHEST,
+  GOBLET_DUMBBELL,
+  HALF_SQUAT,
+  KNEES_KNOCK,
+  ONTO_THE_TOES,
+  SQUAT,
+  SQUAT_STANCE,
+} from "./squatting";
+
+const UPRIGHT_SQUAT: Pose[] = [{ knee: 5 }, { knee: 122, pitch: 27, neck: -12, kneeOut: 6 }];
+const FISTS_AT_CHEST = { by: "reach", from: "chest", hold: "free" } as const;
+const RACKED = { handOut: 0.08, handUp: 0.02, handForward: 0.335, flare: 10, palm: 15, wrist: 12 };
+
+const ON_WEDGE = { slope: -20, footY: 0.095 };
+const WEDGE = group(
+  PADDED,
+  block(at([0, ON_WEDGE.footY, 0], { tilt: -ON_WEDGE.slope, local: [0, -0.006, 0.07] }), [0.52, 0.012, 0.36]),
+  box([0, 0, -0.08], [0.52, 0.115, 0.03]),
+  box([0, 0, 0.06], [0.52, 0.064, 0.03]),
+  box([0, 0, 0.07], [0.52, 0.012, 0.33]),
+);
+
+export const HANDHELD_SQUATS: Films = {
+  "bodyweight-squat": {
+    ...SQUAT,
+    setup: { ...SQUAT_STANCE, ...ARMS_AHEAD },
+    keys: [{ knee: 5 }, { knee: 120, pitch: 33, neck: -18, kneeOut: 4 }],
+    props: [],
+    guide: "knees",
+    mistakes: { "Knees cave in": KNEES_KNOCK, "Heels lift": ONTO_THE_TOES },
+  },
+  "goblet-squat": {
+    ...SQUAT,
+    setup: { ...SQUAT_STANCE, ...DUMBBELL_AT_CHEST },
+    keys: UPRIGHT_SQUAT,
+    props: [GOBLET_DUMBBELL],
+    mistakes: { "Chest drops forward": CHEST_DROPS, "Knees cave in": KNEES_KNOCK },
+  },
+  "kettlebell-goblet-squat": {
+    ...SQUAT,
+    setup: {
+      ...SQUAT_STANCE,
+      arms: FISTS_AT_CHEST,
+      handOut: 0.09,
+      handUp: -0.14,
+      handForward: 0.4,
+      flare: 22,
+    },
+    keys: UPRIGHT_SQUAT,
+    props: [kettlebell("both", "byHorns")],
+    mistakes: {
+      "Weight drifts from the body": {
+        end: { handForward: 0.45, handUp: 0.12, pitch: 6 },
+        view: SIDE,
+        guide: "path",
+        measure: { name: "offset", of: "hand", from: "shoulder", axis: "z", above: 350 },
+      },
+      "Heels lift": ONTO_THE_TOES,
+    },
+  },
+  "heels-elevated-goblet-squat": {
+    ...SQUAT,
+    setup: { ...STANDING, ...DUMBBELL_AT_CHEST, ...ON_WEDGE, stance: 0.13, toeOut: 10 },
+    keys: [{ knee: 5 }, { knee: 136, pitch: 14, neck: -6, kneeOut: 8 }],
+    props: [GOBLET_DUMBBELL, WEDGE],
+    views: [[50, 8], SIDE],
+    mistakes: {
+      "Hips rise first": {
+        middle: { pitch: 52, knee: -14 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "torsoLean", above: 35 },
+      },
+      "Stopping short": HALF_SQUAT,
+    },
+  },
+  "dumbbell-squat": {
+    ...SQUAT,
+    setup: { ...STANDING, ...ARMS_HANGING, stance: 0.14, toeOut: 10, spread: 12 },
+    keys: [{ knee: 5 }, { knee: 116, pitch: 36, neck: -18, spread: 14 }],
+    props: [dumbbells()],
+    mistakes: {
+      "Back rounds": { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -14, pitch: 8 } },
+      "Heels lift": ONTO_THE_TOES,
+    },
+  },
+  "dumbbell-front-squat": {
+    ...SQUAT,
+    setup: {
+      ...SQUAT_STANCE,
+      arms: { by: "angles", from: "chest", hold: "free" },
+      raise: 68,
+      spread: 0,
+      elbow: 145,
+    },
+    keys: [{ knee: 5 }, { knee: 120, pitch: 25, neck: -12, kneeOut: 4, raise: 74, elbow: 142 }],
+    props: [dumbbells()],
+    mistakes: {
+      "Elbows drop": {
+        end: { raise: -55, elbow: -2, hunch: 8, pitch: 2 },
+        view: SIDE,
+        guide: "elbows",
+        measure: { name: "armRaise", below: 40 },
+      },
+      "Knees cave in": KNEES_KNOCK,
+    },
+  },
+  "dumbbell-sumo-squat": {
+    ...SQUAT,
+    setup: {
+      ...STANDING,
+      arms: { by: "reach", from: "world", hold: "open" },
+      stance: 0.38,
+      toeOut: 40,
+      handOut: 0.06,
+      handUp: -1,
+      flare: 60,
+      retract: -8,
+    },
+    keys: [
+      { knee: 6, pitch: 4, handForward: 0.3 },
+      { knee: 104, pitch: 24, neck: -14, kneeOut: 6, handForward: 0.1 },
+    ],
+    props: [cuppedDumbbell()],
+    views: [
+      [15, 8],
+      [65, 6],
+    ],
+    guide: "knees",
+    mistakes: {
+      "Knees cave in": { ...KNEES_CAVE, end: { kneeOut: -62, knee: -14 } },
+      "Chest drops forward": { ...CHEST_DROPS, end: { pitch: 42, round: 10, knee: -34 } },
+    },
+  },
+  "single-arm-kettlebell-front-squat": {
+    ...SQUAT,
+    setup: {
+      ...SQUAT_STANCE,
+      ...RACKED,
+      armL: FISTS_AT_CHEST,
+      armR: ARMS_AHEAD.arms,
+      planeR: 70,
+      raiseR: 65,
+      spreadR: 0,
+      palmR: 60,
+    },
+    keys: UPRIGHT_SQUAT,
+    props: [kettlebell("L", "racked")],
+    views: [
+      [15, 8],
+      [75, 6],
+    ],
+    guide: "shoulders",
+    mistakes: {
+      "Torso leans sideways": {
+        end: { sideBend: 26, roll: 6, knee: -14, pitch: -5 },
+        view: FRONT,
+        guide: "shoulders",
+        measure: { name: "shoulderTilt", above: 12 },
+      },
+      "Chest drops forward": { ...CHEST_DROPS, end: { ...CHEST_DROPS.end, knee: -30 } },
+    },
+  },
+  "double-kettlebell-front-squat": {
+    ...SQUAT,
+    setup: { ...SQUAT_STANCE, ...RACKED, arms: FISTS_AT_CHEST },
+    keys: UPRIGHT_SQUAT,
+    props: [kettlebell("each", "racked")],
+    views: [[20, 8], SIDE],
+    mistakes: { "Back rounds": BACK_ROUNDS, "Knees cave in": KNEES_KNOCK },
+  },
+};

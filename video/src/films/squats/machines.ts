@@ -1,0 +1,122 @@
+import {
+  BRACED,
+  group,
+  keep,
+  KNEES_CAVE,
+  legPress,
+  LIFT_FIRST,
+  LOWER_FIRST,
+  ruled,
+  SIDE,
+  sled,
+  stopsShort,
+  type Film,
+  type Films,
+} from "../kit";
+import { HALF_SQUAT } from "./squatting";
+import {
+  HACK_SQUAT,
+  HACK_TILT,
+  IN_LEG_PRESS,
+  IN_SEATED_PRESS,
+  legPressWith,
+  ON_HACK_PLATFORM,
+  SEATED_PRESS,
+  SLED_SLOPE,
+  UNDER_YOKE,
+} from "./stations";
+
+const SLED_PRESS = {
+  ...LOWER_FIRST,
+  keys: [{ knee: 14 }, { knee: 92 }],
+  views: [[125, 22], SIDE],
+  guide: "knees",
+} satisfies Partial<Film>;
+const OVER_THE_HEAD = [180, 55] as const;
+
+export const MACHINE_SQUATS: Films = {
+  "hack-squat": {
+    ...LOWER_FIRST,
+    setup: {
+      ...ruled(BRACED, keep("hips", HACK_TILT, "hipZ")),
+      ...UNDER_YOKE,
+      ...ON_HACK_PLATFORM,
+      pitch: -HACK_TILT,
+      stance: 0.18,
+      toeOut: 14,
+      neck: 8,
+    },
+    keys: [
+      { knee: 12, hipZ: -0.7 },
+      { knee: 108, hipZ: -0.47 },
+    ],
+    props: [HACK_SQUAT],
+    views: [[45, 12], SIDE],
+    guide: "knees",
+    mistakes: {
+      "Heels lift": {
+        end: { heel: 38, knee: 10 },
+        view: SIDE,
+        guide: "heels",
+        measure: { name: "offset", of: "heel", axis: "y", above: 30 },
+      },
+      "Stopping short": HALF_SQUAT,
+    },
+  },
+  "leg-press": {
+    ...SLED_PRESS,
+    setup: IN_LEG_PRESS,
+    props: [legPress(30, SLED_SLOPE)],
+    focus: "foot",
+    mistakes: {
+      "Hips lift off the pad": {
+        end: { knee: 13, hipY: 0.1, pitch: -12, round: 26, neck: 6 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "offset", of: "hips", axis: "y", above: 35 },
+      },
+      "Knees cave in": { ...KNEES_CAVE, view: OVER_THE_HEAD },
+    },
+  },
+  "single-leg-leg-press": {
+    ...SLED_PRESS,
+    setup: {
+      ...IN_LEG_PRESS,
+      stanceL: 0.11,
+      toeOutL: 6,
+      legR: "planted",
+      slopeR: 0,
+      stanceR: 0.16,
+      footZR: 0.5,
+    },
+    props: [legPressWith(group({ side: "L" }, sled(SLED_SLOPE)))],
+    focus: "footL",
+    mistakes: {
+      "Knee caves in": { ...KNEES_CAVE, end: { kneeOutL: -32 }, view: OVER_THE_HEAD },
+      "Stopping short": stopsShort({ name: "kneeBend", side: "L", below: 60 }, "knees", 0.35),
+    },
+  },
+  "seated-leg-press": {
+    ...LIFT_FIRST,
+    setup: IN_SEATED_PRESS,
+    keys: [{ knee: 92 }, { knee: 14 }],
+    props: [SEATED_PRESS],
+    views: [[120, 15], SIDE],
+    guide: "knees",
+    focus: "foot",
+    mistakes: {
+      "Stopping short": {
+        range: [0.6, 1],
+        view: SIDE,
+        guide: "knees",
+        measure: { name: "kneeBend", at: "start", below: 65 },
+      },
+      "Heels lift": {
+        start: { heel: 36, knee: 8 },
+        view: SIDE,
+        guide: "heels",
+        measure: { name: "offset", of: "heel", from: "toe", axis: "z", below: -60 },
+      },
+    },
+  },
+};
