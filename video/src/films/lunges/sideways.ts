@@ -1,0 +1,67 @@
+import {
+  alternating,
+  BACK_ROUNDS,
+  bend,
+  cycleOf,
+  STANDING,
+  type Film,
+  type Films,
+  type Mistake,
+  type Setup,
+} from "../kit";
+import { ARMS_AHEAD, DUMBBELL_AT_CHEST, GOBLET_DUMBBELL } from "../squats/squatting";
+import { HANDS_CLASPED, HEEL_LIFTS, KNEE_CAVES, LUNGE, STEPPED_LUNGE } from "./lunging";
+
+/** The hips go as far over the bent leg as leaves the other one straight. */
+const OTHER_LEG_LONG = [bend("knee", "hipX", "R")];
+const VIEWS = [
+  [0, 8],
+  [55, 8],
+] as const;
+
+const FEET_TOGETHER: Setup = { ...STANDING, stance: 0.08, toeOut: 5 };
+const SIDE_STEP = {
+  ...STEPPED_LUNGE,
+  keys: [
+    {},
+    { hipX: 0.02, kneeR: 8, stanceL: 0.24, footYL: 0.09, pitch: 4 },
+    { hipX: 0.18, kneeR: 8, stanceL: 0.62, footYL: 0.07, pitch: 8 },
+    { hipX: 0.42, kneeL: 45, stanceL: 0.85, pitch: 18, neck: -8, settle: OTHER_LEG_LONG },
+    { hipX: 0.62, kneeL: 102, stanceL: 0.85, pitch: 38, neck: -20, kneeOutL: 6, settle: OTHER_LEG_LONG },
+  ],
+  views: VIEWS,
+} satisfies Partial<Film>;
+
+const BENT_LEG_HEEL_LIFTS: Mistake = {
+  ...HEEL_LIFTS,
+  end: { heelL: 38, kneeL: 8, pitch: -10 },
+  view: [80, 4],
+};
+
+export const SIDE_LUNGES: Films = {
+  "lateral-lunge": {
+    ...SIDE_STEP,
+    setup: { ...FEET_TOGETHER, ...HANDS_CLASPED },
+    props: [],
+    mistakes: { "Back rounds": BACK_ROUNDS, "Bent leg's heel lifts": BENT_LEG_HEEL_LIFTS },
+  },
+  "goblet-lateral-lunge": {
+    ...SIDE_STEP,
+    setup: { ...FEET_TOGETHER, ...DUMBBELL_AT_CHEST },
+    props: [GOBLET_DUMBBELL],
+    mistakes: { "Knee caves in": { ...KNEE_CAVES, end: { kneeOutL: -52 } }, "Back rounds": BACK_ROUNDS },
+  },
+  "cossack-squat": {
+    ...LUNGE,
+    ...cycleOf(7.6),
+    ...alternating(
+      { knee: 5 },
+      { hipX: 0.15, kneeL: 76, pitch: 18, neck: -8, toeOutR: 34, toesR: 12, settle: OTHER_LEG_LONG },
+      { hipX: 0.33, kneeL: 128, pitch: 34, neck: -18, toeOutR: 58, toesR: 58, settle: OTHER_LEG_LONG },
+    ),
+    setup: { ...STANDING, ...ARMS_AHEAD, stance: 0.48, toeOut: 22 },
+    props: [],
+    views: VIEWS,
+    mistakes: { "Bent leg's heel lifts": BENT_LEG_HEEL_LIFTS, "Back rounds": BACK_ROUNDS },
+  },
+};

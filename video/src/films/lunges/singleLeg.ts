@@ -1,0 +1,111 @@
+/** Step-ups, and squats with the other foot in the air. */
+import {
+  balance,
+  BENCH_HEIGHT,
+  dumbbells,
+  flatBench,
+  HANDS_ON_HIPS,
+  KNEES_CAVE,
+  LIFT_FIRST,
+  onOneLeg,
+  ruled,
+  SIDE,
+  stopsShort,
+  STRIDING,
+  touch,
+  type Film,
+  type Films,
+  type Mistake,
+  type Setup,
+} from "../kit";
+import { ARMS_AHEAD, BENCH_BEHIND, ON_THE_BENCH, ROCKS_BACK } from "../squats/squatting";
+import { CHEST_FALLS, DUMBBELLS_AT_SIDES, HEEL_LIFTS, LUNGE, ON_TWO_TRACKS } from "./lunging";
+
+const FOOT_ON_TOP: Setup = { ...ON_TWO_TRACKS, footYL: BENCH_HEIGHT, footZL: 0.4 };
+const STEP_UP = {
+  ...LUNGE,
+  ...LIFT_FIRST,
+  keys: [
+    { hipZ: 0.1, pitch: 14 },
+    { hipZ: 0.26, pitch: 22, kneeL: 88, heelR: 40, footYR: 0.06 },
+    { hipZ: 0.37, pitch: 14, kneeL: 45, heelR: 30, footYR: 0.48, footZR: 0.04 },
+    { hipZ: 0.44, footYR: BENCH_HEIGHT + 0.003, footZR: 0.4 },
+  ],
+} satisfies Partial<Film>;
+const BENCH_AHEAD = flatBench({ under: [0, 0, 0.47], across: true });
+const TOP_KNEE_CAVES: Mistake = { ...KNEES_CAVE, end: undefined, middle: { kneeOutL: -38 } };
+
+const ON_LEFT_LEG: Setup = { ...onOneLeg("L"), ...ARMS_AHEAD, legR: "plumb", hipOutR: 6, toeOut: 4 };
+/** The free leg swings aside, as it does when the standing knee falls in towards it. */
+const STANDING_KNEE_CAVES: Mistake = { ...KNEES_CAVE, end: { kneeOutL: -30, kneeL: -12, hipOutR: 16 } };
+
+export const SINGLE_LEG_SQUATS: Films = {
+  "step-up": {
+    ...STEP_UP,
+    setup: { ...FOOT_ON_TOP, ...HANDS_ON_HIPS },
+    props: [BENCH_AHEAD],
+    mistakes: {
+      "Knee caves in": TOP_KNEE_CAVES,
+      "Stopping short": {
+        end: { knee: 55, pitch: 22, hipZ: -0.16 },
+        view: SIDE,
+        guide: "knees",
+        measure: { name: "kneeBend", at: "peak", above: 30 },
+      },
+    },
+  },
+  "dumbbell-step-up": {
+    ...STEP_UP,
+    setup: { ...FOOT_ON_TOP, ...DUMBBELLS_AT_SIDES },
+    props: [dumbbells(), BENCH_AHEAD],
+    mistakes: {
+      "Chest drops forward": {
+        ...CHEST_FALLS,
+        end: undefined,
+        start: { pitch: 20 },
+        middle: { pitch: 32, round: 8, hipZ: -0.06 },
+      },
+      "Knee caves in": TOP_KNEE_CAVES,
+    },
+  },
+  "single-leg-box-squat": {
+    ...LUNGE,
+    setup: { ...ON_LEFT_LEG, ...ruled(STRIDING, balance("hipX", "x")) },
+    keys: [
+      { knee: 5, hipZ: 0.01, hipR: 25 },
+      { knee: 98, hipZ: -0.22, pitch: 38, neck: -20, hipR: 74, kneeR: 8, settle: ON_THE_BENCH },
+    ],
+    props: [BENCH_BEHIND],
+    mistakes: {
+      "Knee caves in": { ...KNEES_CAVE, end: { kneeOutL: -26, hipOutR: 16 } },
+      "Rocking back on the bench": ROCKS_BACK,
+    },
+  },
+  "skater-squat": {
+    ...LUNGE,
+    setup: { ...ON_LEFT_LEG, ankleR: -20 },
+    keys: [
+      { kneeL: 6, pitch: 4, hipR: -4, kneeR: 80 },
+      { kneeL: 110, pitch: 48, neck: -26, hipR: -14, kneeR: 105, settle: [touch("kneeR", 0.05, "kneeL")] },
+    ],
+    props: [],
+    mistakes: {
+      "Knee caves in": STANDING_KNEE_CAVES,
+      "Stopping short": stopsShort({ name: "kneeBend", side: "L", below: 75 }, "knees", 0.45),
+    },
+  },
+  "pistol-squat": {
+    ...LUNGE,
+    setup: ON_LEFT_LEG,
+    keys: [
+      { kneeL: 5, hipR: 35 },
+      { kneeL: 78, pitch: 26, neck: -12, hipR: 60 },
+      { kneeL: 136, pitch: 38, round: 18, neck: -26, hipR: 86 },
+    ],
+    props: [],
+    mistakes: {
+      "Standing heel lifts": { ...HEEL_LIFTS, end: { heelL: 38, kneeL: 6, pitch: -14 } },
+      "Knee caves in": STANDING_KNEE_CAVES,
+    },
+  },
+};

@@ -1,0 +1,77 @@
+import {
+  BAR_ON_BACK,
+  barbell,
+  BENCH_HEIGHT,
+  dumbbells,
+  flatBench,
+  HANDS_ON_HIPS,
+  type Films,
+  type Pose,
+  type Setup,
+} from "../kit";
+import {
+  BACK_KNEE_HOVERS,
+  CHEST_FALLS,
+  DUMBBELLS_AT_SIDES,
+  HEEL_LIFTS,
+  KNEE_CAVES,
+  LUNGE,
+  ON_TWO_TRACKS,
+  STAYS_HIGH,
+} from "./lunging";
+
+const SPLIT: Setup = { ...ON_TWO_TRACKS, footZL: 0.42, footZR: -0.43 };
+const SPLIT_KEYS: Pose[] = [
+  { hipZ: 0.04, knee: 16, heelR: 45, pitch: 4 },
+  { hipZ: 0.05, kneeL: 98, heelR: 62, pitch: 7, settle: BACK_KNEE_HOVERS },
+];
+
+const FOOT_ON_BENCH: Setup = {
+  ...ON_TWO_TRACKS,
+  footZL: 0.3,
+  footZR: -0.78,
+  footYR: BENCH_HEIGHT,
+  heelR: 135,
+};
+const BULGARIAN_KEYS: Pose[] = [
+  { kneeL: 16, hipZ: 0.03, pitch: 12 },
+  { kneeL: 104, hipZ: -0.04, pitch: 20, heelR: 158 },
+];
+const REAR_BENCH = flatBench({ under: [0, 0, -0.68], across: true });
+
+export const SPLIT_SQUATS: Films = {
+  "split-squat": {
+    ...LUNGE,
+    setup: { ...SPLIT, ...HANDS_ON_HIPS },
+    keys: SPLIT_KEYS,
+    props: [],
+    mistakes: { "Knee caves in": KNEE_CAVES, "Front heel lifts": HEEL_LIFTS },
+  },
+  "dumbbell-split-squat": {
+    ...LUNGE,
+    setup: { ...SPLIT, ...DUMBBELLS_AT_SIDES },
+    keys: SPLIT_KEYS,
+    props: [dumbbells()],
+    mistakes: { "Stopping short": STAYS_HIGH, "Knee caves in": KNEE_CAVES },
+  },
+  "bulgarian-split-squat": {
+    ...LUNGE,
+    setup: { ...FOOT_ON_BENCH, ...DUMBBELLS_AT_SIDES },
+    keys: BULGARIAN_KEYS,
+    props: [dumbbells(), REAR_BENCH],
+    mistakes: {
+      "Front heel lifts": { ...HEEL_LIFTS, end: { heelL: 38, kneeL: 14, hipZ: 0.17 } },
+      "Knee caves in": KNEE_CAVES,
+    },
+  },
+  "barbell-bulgarian-split-squat": {
+    ...LUNGE,
+    setup: { ...FOOT_ON_BENCH, ...BAR_ON_BACK },
+    keys: BULGARIAN_KEYS,
+    props: [barbell(), REAR_BENCH],
+    mistakes: {
+      "Chest drops forward": { ...CHEST_FALLS, end: { pitch: 30, round: 8 } },
+      "Knee caves in": KNEE_CAVES,
+    },
+  },
+};
