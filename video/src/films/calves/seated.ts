@@ -1,0 +1,115 @@
+import {
+  at,
+  block,
+  crossbar,
+  dumbbellAt,
+  flatBench,
+  floorRail,
+  group,
+  handle,
+  handleEnd,
+  level,
+  lever,
+  machine,
+  over,
+  PADDED,
+  pair,
+  plate,
+  ruled,
+  seat,
+  seated,
+  SIDE,
+  sled,
+  STEEL,
+  stopsShort,
+  tube,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Mistake,
+  type Setup,
+  type Spot,
+} from "../kit";
+import { IN_LEG_PRESS, legPressWith, SLED_SLOPE } from "../squats/stations";
+import { CALF_RAISE, FROM_A_STRETCH, HEELS_STAY_LEVEL, KNEES_BEND, STEP_HEIGHT, stepAt } from "./raising";
+
+const FOOT_Z = 0.42;
+/** The hands ride on whatever lies on the thighs, so far `above` and `behind` the knees. */
+const seatedWithHands = (above: number, behind: number): Setup => ({
+  ...ruled(seated(), level("hand", "knee", "handUp", above), over("hand", "knee", "handForward", -behind)),
+  stance: 0.13,
+  toeOut: 4,
+  footY: STEP_HEIGHT,
+  footZ: FOOT_Z,
+  pitch: 4,
+  handUp: -0.3,
+  handForward: 0.5,
+  flare: 20,
+});
+const fromKnees = (x: number, y: number, z: number) => at("knee", { tilt: 0, offset: [x, y, z] });
+
+const LEANS_BACK: Mistake = {
+  end: { pitch: -28, neck: 12 },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "torsoLean", below: -14 },
+};
+
+const PIVOT: Spot = [0, 0.3, 0.01];
+const UNDER_KNEES = fromKnees(0, -0.24, -0.04);
+const PAD_BACK = fromKnees(0, 0.135, -0.07);
+/** A knee pad on a stem, rising from a lever that is hinged under the seat and loaded at its far end. */
+const SEATED_CALF_MACHINE = machine(
+  seat(),
+  stepAt(FOOT_Z),
+  floorRail([0, 0, 0], [0, 0, FOOT_Z + 0.2]),
+  block(fromKnees(0, 0.098, -0.07), [0.42, 0.06, 0.15], PADDED),
+  tube([UNDER_KNEES, fromKnees(0, 0.135, -0.04)], 0.02),
+  crossbar(PAD_BACK, 0.16, 0.014),
+  group({ at: PAD_BACK }, pair(tube([[0.16, 0, 0], handleEnd("little")], 0.012), handle())),
+  group(
+    { at: at(PIVOT, { aim: UNDER_KNEES }) },
+    lever([0, 0, 0], [0, 0.88, 0]),
+    crossbar([0, 0.88, 0], 0.24, 0.024, STEEL),
+    pair(plate([0.12, 0.88, 0], 0.16)),
+  ),
+);
+
+export const SEATED_CALF_RAISES: Films = {
+  "seated-dumbbell-calf-raise": {
+    ...CALF_RAISE,
+    setup: {
+      ...seatedWithHands(0.345, 0.11),
+      arms: { by: "reach", from: "world", hold: "flat" },
+      handOut: 0.125,
+      flare: 10,
+    },
+    keys: FROM_A_STRETCH,
+    props: [
+      pair(dumbbellAt(at(fromKnees(0, 0.208, -0.07), { spin: [0, 0, 90] }))),
+      flatBench({ under: [0, 0, -0.02], across: true }),
+      stepAt(FOOT_Z),
+    ],
+    views: [[50, 8], SIDE],
+    mistakes: { "Heels barely rise": HEELS_STAY_LEVEL, "Leaning back": LEANS_BACK },
+  },
+  "machine-seated-calf-raise": {
+    ...CALF_RAISE,
+    setup: { ...seatedWithHands(0.22, 0.08), ...WEIGHTS_IN_HANDS, handOut: 0.16 },
+    keys: FROM_A_STRETCH,
+    props: [SEATED_CALF_MACHINE],
+    views: [[60, 12], SIDE],
+    mistakes: { "Heels barely rise": HEELS_STAY_LEVEL, "Leaning back": LEANS_BACK },
+  },
+  "leg-press-calf-raise": {
+    ...CALF_RAISE,
+    setup: { ...IN_LEG_PRESS, stance: 0.12, toeOut: 3, footZ: -0.06, knee: 8 },
+    keys: FROM_A_STRETCH,
+    props: [legPressWith(sled(SLED_SLOPE, at("toe", { tilt: -SLED_SLOPE, local: [0, -0.016, 0.29] })))],
+    views: [[125, 18], SIDE],
+    focus: "toe",
+    mistakes: {
+      "Knees bend": { ...KNEES_BEND, end: { knee: 55 } },
+      "Stopping short": stopsShort({ name: "ankleFlexion", above: -10 }, "heels", 0.25),
+    },
+  },
+};

@@ -1,0 +1,155 @@
+import {
+  ARMS_HANGING,
+  at,
+  BACKDROP,
+  BAR_ON_BACK,
+  barbell,
+  BENCH_HEIGHT,
+  bend,
+  block,
+  BRACED,
+  dumbbell,
+  dumbbells,
+  fixed,
+  flatBench,
+  floorRail,
+  group,
+  HANDS_ON_HIPS,
+  machine,
+  onOneLeg,
+  pair,
+  placing,
+  ruled,
+  SIDE,
+  STANDING,
+  STEEL,
+  touch,
+  tube,
+  wall,
+  weightStack,
+  type Films,
+  type Mistake,
+  type Setup,
+} from "../kit";
+import { shoulderYoke, UNDER_YOKE } from "../squats/stations";
+import {
+  CALF_RAISE,
+  FROM_A_STRETCH,
+  HEELS_STAY_LEVEL,
+  HEELS_STAY_LOW,
+  KNEES_BEND,
+  STEP_HEIGHT,
+  stepAt,
+} from "./raising";
+
+const FEET_PARALLEL: Setup = { ...STANDING, toeOut: 3 };
+const RIGHT_FOOT_UP = { legR: "plumb", hipR: 2, kneeR: 80, ankleR: -20, stance: 0.06, toeOut: 3 } as const;
+
+const PALM_ON_WALL = { by: "reach", from: "pinned", hold: "flat" } as const;
+const REACHING_THE_WALL = { handOut: 0.22, handUp: -0.05, handForward: 0.78, handTilt: 90, flare: 15 };
+const WALL_AT_HAND = group({ at: fixed("handR", { x: 0, y: 0 }) }, wall(0.001));
+
+const STANDING_KNEE_BENDS: Mistake = { ...KNEES_BEND, end: { kneeL: 50 } };
+const LEANS_FORWARD: Mistake = {
+  end: { pitch: 28 },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "torsoLean", above: 18 },
+};
+
+const COLUMN_Z = 0.62;
+/** The shoulder pads ride up two guide rods in front of the athlete, and lift the stack beyond them. */
+const CALF_MACHINE = machine(
+  stepAt(0),
+  group(
+    { at: at("hips", { tilt: 0 }) },
+    shoulderYoke(0.45),
+    block(at([0, 0.665, 0], { z: COLUMN_Z }), [0.5, 0.12, 0.12], { mayFade: true }),
+  ),
+  group(
+    BACKDROP,
+    pair(
+      tube(
+        [
+          [0.2, 0.03, COLUMN_Z],
+          [0.2, 2.05, COLUMN_Z],
+        ],
+        0.02,
+        STEEL,
+      ),
+      tube([
+        [0.2, 2.05, COLUMN_Z],
+        [0.2, 2.05, COLUMN_Z + 0.2],
+      ]),
+      floorRail([0.2, 0, 0.3], [0.2, 0, COLUMN_Z + 0.2]),
+    ),
+  ),
+  weightStack([0, 0, COLUMN_Z + 0.2], ["hips", [0, -9, 0]], 2.05),
+);
+
+export const STANDING_CALF_RAISES: Films = {
+  "standing-calf-raise": {
+    ...CALF_RAISE,
+    setup: { ...FEET_PARALLEL, ...HANDS_ON_HIPS },
+    props: [],
+    mistakes: { "Heels barely rise": HEELS_STAY_LOW, "Knees bend": KNEES_BEND },
+  },
+  "dumbbell-calf-raise": {
+    ...CALF_RAISE,
+    setup: { ...FEET_PARALLEL, ...ARMS_HANGING, spread: 12 },
+    props: [dumbbells()],
+    mistakes: { "Heels barely rise": HEELS_STAY_LOW, "Knees bend": KNEES_BEND },
+  },
+  "barbell-calf-raise": {
+    ...CALF_RAISE,
+    setup: { ...FEET_PARALLEL, ...BAR_ON_BACK, pitch: 5 },
+    props: [barbell()],
+    mistakes: { "Knees bend": KNEES_BEND, "Torso leans forward": LEANS_FORWARD },
+  },
+  "single-leg-calf-raise": {
+    ...CALF_RAISE,
+    setup: { ...onOneLeg("L"), ...RIGHT_FOOT_UP, ...REACHING_THE_WALL, arms: PALM_ON_WALL },
+    props: [WALL_AT_HAND],
+    mistakes: { "Knee bends": STANDING_KNEE_BENDS, "Torso leans forward": LEANS_FORWARD },
+  },
+  "single-leg-dumbbell-calf-raise": {
+    ...CALF_RAISE,
+    setup: {
+      ...BRACED,
+      ...RIGHT_FOOT_UP,
+      ...REACHING_THE_WALL,
+      armL: ARMS_HANGING.arms,
+      armR: PALM_ON_WALL,
+      spreadL: 12,
+      footY: STEP_HEIGHT,
+      hipX: 0.03,
+      hipZ: 0.09,
+    },
+    keys: FROM_A_STRETCH,
+    props: [dumbbell("L"), stepAt(0), WALL_AT_HAND],
+    mistakes: { "Heels barely rise": HEELS_STAY_LEVEL, "Knee bends": STANDING_KNEE_BENDS },
+  },
+  "machine-standing-calf-raise": {
+    ...CALF_RAISE,
+    setup: { ...BRACED, ...UNDER_YOKE, toeOut: 3, footY: STEP_HEIGHT, hipZ: 0.09 },
+    keys: FROM_A_STRETCH,
+    props: [CALF_MACHINE],
+    mistakes: { "Heels barely rise": HEELS_STAY_LEVEL, "Knees bend": KNEES_BEND },
+  },
+  "donkey-calf-raise": {
+    ...CALF_RAISE,
+    setup: {
+      ...ruled(BRACED, placing(touch("hand", BENCH_HEIGHT, "pitch")), bend("elbow", "pitch")),
+      arms: { by: "reach", from: "pinned", hold: "flat" },
+      handOut: 0.21,
+      handUp: -0.96,
+      handForward: 0.26,
+      pitch: 82,
+      toeOut: 3,
+      neck: -10,
+    },
+    props: [flatBench({ under: at("hand", { offset: [0, 0, 0.03] }), across: true })],
+    views: [[120, 10], SIDE],
+    mistakes: { "Knees bend": { ...KNEES_BEND, end: { knee: 55 } }, "Heels barely rise": HEELS_STAY_LOW },
+  },
+};
