@@ -1,9 +1,8 @@
-import type { Page } from "@playwright/test";
+import { expect, test, type Page } from "@playwright/test";
 import { exerciseNamed } from "./support/catalog";
 import { openExercise } from "./support/library";
 import { onboard, tapButton } from "./support/onboarding";
 import { buyPremium } from "./support/premium";
-import { expect, test } from "./support/test";
 import { expectSetsLogged, finishWorkout, logSet, setCounts, startWorkout } from "./support/workout";
 
 const BENCH = exerciseNamed("Barbell Bench Press");
@@ -31,6 +30,10 @@ async function watchBench(page: Page) {
   await openExercise(page, BENCH.name);
   await expectFilmReady(page);
 }
+
+// These run on the real clock. A set one also fakes animation frames, which then outrun a software GPU and stall it.
+test.beforeEach(({ page }) => page.goto("/"));
+test.afterEach(async ({ page }) => expect(await page.pageErrors()).toEqual([]));
 
 test("a film plays, seeks to a tapped fault, and turns", async ({ page }) => {
   await watchBench(page);

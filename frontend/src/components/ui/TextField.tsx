@@ -32,7 +32,7 @@ export function TextField({ label, hideLabel, error, hint, icon, trailing, style
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
-          style={styles.input}
+          style={[styles.input, input.multiline && styles.lines]}
           {...input}
         />
         {trailing}
@@ -61,6 +61,7 @@ const useStyles = themedStyles(({ colors, space, radius, size, border, type }) =
     borderColor: colors.fill,
     backgroundColor: colors.fill,
   },
+  lines: { paddingVertical: space.md, verticalAlign: "top" },
   invalid: { borderColor: colors.destructive },
   input: {
     flex: 1,
