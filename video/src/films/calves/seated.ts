@@ -78,14 +78,14 @@ export const SEATED_CALF_RAISES: Films = {
   "seated-dumbbell-calf-raise": {
     ...CALF_RAISE,
     setup: {
-      ...seatedWithHands(0.345, 0.11),
+      ...seatedWithHands(0.336, 0.085),
       arms: { by: "reach", from: "world", hold: "flat" },
       handOut: 0.125,
       flare: 10,
     },
     keys: FROM_A_STRETCH,
     props: [
-      pair(dumbbellAt(at(fromKnees(0, 0.208, -0.07), { spin: [0, 0, 90] }))),
+      pair(dumbbellAt(at(fromKnees(0, 0.199, -0.045), { spin: [0, 0, 90] }))),
       flatBench({ under: [0, 0, -0.02], across: true }),
       stepAt(FOOT_Z),
     ],

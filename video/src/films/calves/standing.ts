@@ -127,7 +127,7 @@ export const STANDING_CALF_RAISES: Films = {
     },
     keys: FROM_A_STRETCH,
     props: [dumbbell("L"), stepAt(0), WALL_AT_HAND],
-    mistakes: { "Heels barely rise": HEELS_STAY_LEVEL, "Knee bends": STANDING_KNEE_BENDS },
+    mistakes: { "Heel barely rises": HEELS_STAY_LEVEL, "Knee bends": STANDING_KNEE_BENDS },
   },
   "machine-standing-calf-raise": {
     ...CALF_RAISE,

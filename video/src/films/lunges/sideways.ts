@@ -49,7 +49,10 @@ export const SIDE_LUNGES: Films = {
     ...SIDE_STEP,
     setup: { ...FEET_TOGETHER, ...DUMBBELL_AT_CHEST },
     props: [GOBLET_DUMBBELL],
-    mistakes: { "Knee caves in": { ...KNEE_CAVES, end: { kneeOutL: -52 } }, "Back rounds": BACK_ROUNDS },
+    mistakes: {
+      "Knee caves in": { ...KNEE_CAVES, end: { kneeOutL: -52 } },
+      "Back rounds": { ...BACK_ROUNDS, end: { round: 36, hunch: 12 } },
+    },
   },
   "cossack-squat": {
     ...LUNGE,
