@@ -2,7 +2,8 @@
 import { cpSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { buildSync } from "esbuild";
-import { exportApp, ROOT, run } from "./run";
+import { exportApp } from "./expo";
+import { ROOT, run } from "./run";
 
 // `npm ci` runs this as the prepare script, which only a pack or an install from git needs.
 if (process.env.npm_command === "ci") process.exit();

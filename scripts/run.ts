@@ -17,19 +17,3 @@ export function run(
     env: { ...process.env, ...EXPO_ENV, ...env },
   });
 }
-
-interface Export {
-  mode: "local" | "release";
-  platforms: ("web" | "ios" | "android")[];
-  folder: string;
-}
-
-/** Bundles the app for production: Hermes bytecode for the phones, a static site for the browser. */
-export function exportApp({ mode, platforms, folder }: Export): void {
-  const flags = platforms.map((platform) => `--platform ${platform}`).join(" ");
-  run(`npx expo export ${flags} --output-dir "${folder}"`, {
-    cwd: "frontend",
-    // A local build talks to the server that serves it, whatever frontend/.env says.
-    env: { APP_MODE: mode, ...(mode === "local" && { EXPO_NO_DOTENV: "1" }) },
-  });
-}

@@ -1,0 +1,32 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { run } from "./run";
+
+type Phone = "ios" | "android";
+
+interface Export {
+  mode: "local" | "release";
+  platforms: readonly (Phone | "web")[];
+  folder: string;
+}
+
+/** Bundles the app for production: Hermes bytecode for the phones, a static site for the browser. */
+export function exportApp({ mode, platforms, folder }: Export): void {
+  const flags = platforms.map((platform) => `--platform ${platform}`).join(" ");
+  run(`npx expo export ${flags} --output-dir "${folder}"`, {
+    cwd: "frontend",
+    // A local build talks to the server that serves it, whatever frontend/.env says.
+    env: { APP_MODE: mode, ...(mode === "local" && { EXPO_NO_DOTENV: "1" }) },
+  });
+}
+
+interface Metadata {
+  fileMetadata: Record<Phone, { bundle: string; assets: { path: string }[] }>;
+}
+
+/** The paths of one phone's files in an export. */
+export function phoneBundle(folder: string, phone: Phone) {
+  const metadata = JSON.parse(readFileSync(join(folder, "metadata.json"), "utf8")) as Metadata;
+  const { bundle, assets } = metadata.fileMetadata[phone];
+  return { bytecode: join(folder, bundle), assets: assets.map(({ path }) => join(folder, path)) };
+}

@@ -1,0 +1,54 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { exportApp, phoneBundle } from "./expo";
+
+const PLATFORMS = ["ios", "android", "web"];
+const HERMES_MAGIC = "c61fbc03c103191f";
+const STAND_INS = [
+  "local-mode",
+  "Local mode",
+  "/local/stand-in",
+  "local@example.com",
+  "local-password",
+  "Recorded writes",
+  "nextPurchase",
+  "daysAhead",
+];
+const FIXED_TOKEN = "local-stand-in-token";
+
+const folder = mkdtempSync(join(tmpdir(), "workout-export-"));
+
+function codeOf(mode, platform) {
+  const scripts = join(folder, mode, "_expo/static/js", platform);
+  return Buffer.concat(readdirSync(scripts).map((name) => readFileSync(join(scripts, name))));
+}
+
+// Hermes stores a string as UTF-16 when it is not all ASCII.
+const holds = (code) => (text) => code.includes(text) || code.includes(text, 0, "utf16le");
+
+// In this order and with one cache, which is how a stand-in would leak into a release.
+beforeAll(() => {
+  for (const mode of ["local", "release"])
+    exportApp({ mode, platforms: PLATFORMS, folder: join(folder, mode) });
+}, 1_200_000);
+
+afterAll(() => rmSync(folder, { recursive: true }));
+
+describe.each(PLATFORMS)("%s", (platform) => {
+  test("a local bundle has the test store and its switches", () => {
+    expect(STAND_INS.filter(holds(codeOf("local", platform)))).toEqual(STAND_INS);
+  });
+
+  test("a release bundle has no test store, switch or fixed token", () => {
+    const code = codeOf("release", platform);
+    expect(holds(code)("Enter your working weight.")).toBe(true);
+    expect([...STAND_INS, FIXED_TOKEN].filter(holds(code))).toEqual([]);
+  });
+});
+
+test.each(["ios", "android"])("the %s release is Hermes bytecode", (phone) => {
+  const { bytecode } = phoneBundle(join(folder, "release"), phone);
+  expect(readFileSync(bytecode).toString("hex", 0, 8)).toBe(HERMES_MAGIC);
+});
