@@ -1,0 +1,121 @@
+import {
+  at,
+  BAR_HANGING,
+  barbell,
+  between,
+  dumbbells,
+  GRIPPED,
+  handle,
+  handleEnd,
+  landmine,
+  LIFT_FIRST,
+  orbit,
+  pair,
+  ruled,
+  SIDE,
+  STANDING,
+  touch,
+  tube,
+  WEIGHTS_IN_HANDS,
+  type Films,
+} from "../kit";
+import { BACK_STAYS_ROUND, halfPull, leansBack } from "./shared";
+
+const HANG = { handUp: -1, retract: -10 };
+const T_BAR_HINGE = [0, 0.07, -1.3] as const;
+const UNDER_HANDS = at(between("handL", "handR"), { tilt: 0, offset: [0, -0.13, 0] });
+
+/** A close-grip handle is hooked under the bar, just behind the plate. */
+const T_BAR = [
+  landmine(T_BAR_HINGE, at(UNDER_HANDS, { aim: T_BAR_HINGE, local: [0, -0.52, 0] })),
+  pair(handle(), tube([handleEnd("thumb"), UNDER_HANDS, handleEnd("little")], 0.008, GRIPPED)),
+];
+
+export const BENT_OVER_ROWS: Films = {
+  "barbell-row": {
+    ...LIFT_FIRST,
+    setup: { ...STANDING, ...BAR_HANGING, handOut: 0.29, stance: 0.14, knee: 32, pitch: 62, neck: -10 },
+    keys: [
+      { ...HANG, flare: 30 },
+      { handUp: -0.43, handForward: -0.27, retract: 16, flare: 32 },
+    ],
+    props: [barbell({ plates: "small" })],
+    views: [[48, 10], SIDE],
+    guide: "path",
+    mistakes: {
+      "Back rounds": BACK_STAYS_ROUND,
+      "Torso swings": leansBack({ pitch: -36, knee: -14, handUp: -0.1, handForward: 0.32 }, 40),
+      "Half range of motion": halfPull([65, 6], 0.25),
+    },
+  },
+  "underhand-barbell-row": {
+    ...LIFT_FIRST,
+    setup: { ...STANDING, ...BAR_HANGING, palm: -90, handOut: 0.23, knee: 26, pitch: 47, neck: -6 },
+    keys: [
+      { ...HANG, flare: 0 },
+      { handUp: -0.6, handForward: -0.27, retract: 16, flare: 10 },
+    ],
+    props: [barbell({ plates: "small" })],
+    views: [[38, 6], SIDE],
+    guide: "path",
+    mistakes: {
+      "Back rounds": BACK_STAYS_ROUND,
+      "Torso swings": leansBack({ pitch: -36, knee: -12, handForward: 0.38 }, 28),
+    },
+  },
+  "pendlay-row": {
+    ...LIFT_FIRST,
+    tempo: { out: 0.9, pause: 0.2, back: 1.4, rest: 1 },
+    setup: { ...STANDING, ...BAR_HANGING, handOut: 0.34, stance: 0.16, knee: 40, pitch: 84, neck: -14 },
+    keys: [
+      { ...HANG, settle: [touch("hand", 0.226, "knee")] },
+      { handUp: -0.28, handForward: -0.27, retract: 16, flare: 50 },
+    ],
+    props: [barbell()],
+    views: [[40, 12], SIDE],
+    guide: "path",
+    mistakes: {
+      "Back rounds": { ...BACK_STAYS_ROUND, always: { ...BACK_STAYS_ROUND.always, pitch: -8 } },
+      "Torso swings": leansBack({ pitch: -38, handUp: -0.14, handForward: 0.2 }, 62),
+    },
+  },
+  "bent-over-dumbbell-row": {
+    ...LIFT_FIRST,
+    setup: { ...STANDING, ...WEIGHTS_IN_HANDS, knee: 30, pitch: 62, neck: -10 },
+    keys: [
+      { ...HANG, handOut: 0.23 },
+      { handUp: -0.42, handForward: -0.34, handOut: 0.27, retract: 18, flare: 14 },
+    ],
+    props: [dumbbells()],
+    views: [[45, 10], SIDE],
+    guide: "path",
+    mistakes: {
+      "Back rounds": BACK_STAYS_ROUND,
+      "Torso swings": leansBack({ pitch: -38, knee: -14, handUp: -0.12, handForward: 0.25 }, 40),
+    },
+  },
+  "t-bar-row": {
+    ...LIFT_FIRST,
+    setup: {
+      ...ruled(STANDING, orbit("hand", T_BAR_HINGE, "handForward")),
+      ...WEIGHTS_IN_HANDS,
+      handOut: 0.075,
+      stance: 0.26,
+      toeOut: 14,
+      knee: 40,
+      pitch: 52,
+      neck: -8,
+    },
+    keys: [
+      { handUp: -0.99, handForward: 0.08, retract: -10, flare: 20 },
+      { handUp: -0.56, handForward: -0.1, retract: 16, flare: 38 },
+    ],
+    props: T_BAR,
+    views: [[68, 14], SIDE],
+    guide: "path",
+    mistakes: {
+      "Back rounds": BACK_STAYS_ROUND,
+      "Torso swings": leansBack({ pitch: -26, knee: -8, handUp: -0.18 }, 36),
+    },
+  },
+};

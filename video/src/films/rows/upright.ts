@@ -1,0 +1,132 @@
+/** Rows on a cable or a machine, sitting or standing tall. */
+import {
+  atStart,
+  BACK_ROUNDS,
+  BAR_IN_HANDS,
+  cableStation,
+  LIFT_FIRST,
+  seated,
+  seatedRow,
+  SIDE,
+  STANDING,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Mistake,
+  type Setup,
+} from "../kit";
+import { highRowMachine, rowMachine } from "./machines";
+import { halfPull, leansBack, RIGHT_HAND_RESTS, SHRUGS_TO_EARS, torsoTwists } from "./shared";
+
+const FEET_ON_PLATES: Setup = {
+  ...seated(0.36),
+  stance: 0.15,
+  toeOut: 4,
+  slope: 65,
+  footY: 0.27,
+  footZ: 0.86,
+};
+const AT_CHEST_PAD: Setup = { ...seated(0.46), ...WEIGHTS_IN_HANDS, pitch: 6, stance: 0.22, footZ: 0.46 };
+
+const ROW = { ...LIFT_FIRST, views: [[125, 14], SIDE], guide: "path", focus: "hand" } as const;
+
+const ROCKS: Mistake = {
+  ...leansBack({ pitch: -28, handUp: 0.28, handForward: 0.2 }, -18),
+  start: { pitch: 14, handUp: 0.1 },
+};
+
+export const UPRIGHT_ROWS: Films = {
+  "seated-cable-row": {
+    ...ROW,
+    setup: { ...FEET_ON_PLATES, ...WEIGHTS_IN_HANDS, handOut: 0.075 },
+    keys: [
+      { pitch: 8, handUp: -0.42, handForward: 0.91, retract: -12, flare: 15 },
+      { pitch: -4, handUp: -0.5, handForward: 0.36, retract: 18, hunch: -6, flare: 32 },
+    ],
+    props: [seatedRow()],
+    views: [[55, 20], SIDE],
+    mistakes: { "Torso swings": ROCKS, "Back rounds": atStart(BACK_ROUNDS) },
+  },
+  "wide-grip-cable-row": {
+    ...ROW,
+    setup: { ...FEET_ON_PLATES, ...BAR_IN_HANDS, handOut: 0.4, flare: 62 },
+    keys: [
+      { pitch: 8, handUp: -0.34, handForward: 0.94, retract: -12 },
+      { pitch: -4, handUp: -0.26, handForward: 0.3, retract: 18, hunch: -6 },
+    ],
+    props: [seatedRow("wideBar")],
+    views: [
+      [135, 24],
+      [60, 14],
+    ],
+    mistakes: {
+      "Shoulders shrug up": SHRUGS_TO_EARS,
+      "Torso swings": { ...ROCKS, end: { pitch: -28, handUp: 0.16, handForward: 0.1 } },
+    },
+  },
+  "one-arm-seated-cable-row": {
+    ...ROW,
+    setup: {
+      ...FEET_ON_PLATES,
+      ...RIGHT_HAND_RESTS,
+      armL: WEIGHTS_IN_HANDS.arms,
+      handUpR: -0.595,
+      handForwardR: 0.36,
+      handTiltR: 10,
+    },
+    keys: [
+      { handOutL: 0.14, handUpL: -0.38, handForwardL: 0.93, retractL: -16 },
+      { handOutL: 0.21, handUpL: -0.5, handForwardL: 0.2, retractL: 18, flareL: 12 },
+    ],
+    props: [seatedRow("handle", "L")],
+    views: [[50, 20], SIDE],
+    focus: "handL",
+    mistakes: {
+      "Torso twists": torsoTwists({ twist: 44, handOutL: 0.05 }, [85, 24]),
+      "Torso leans back": leansBack(
+        { pitch: -28, handUpL: 0.16, handForwardL: 0.2, handForwardR: -0.1 },
+        -18,
+      ),
+    },
+  },
+  "standing-cable-row": {
+    ...ROW,
+    setup: { ...STANDING, ...WEIGHTS_IN_HANDS, handOut: 0.075, stance: 0.18, knee: 36, pitch: 12 },
+    keys: [
+      { handUp: -0.48, handForward: 0.88, retract: -12, flare: 15 },
+      { handUp: -0.52, handForward: 0.26, retract: 18, hunch: -6, flare: 34 },
+    ],
+    props: [cableStation({ pulley: [0, 1.02, 0.95], attachment: "closeGrip" })],
+    views: [[120, 10], SIDE],
+    mistakes: {
+      "Torso leans back": leansBack({ pitch: -32, round: -10, handUp: 0.2, handForward: 0.28 }, -10),
+      "Shoulders shrug up": SHRUGS_TO_EARS,
+    },
+  },
+  "machine-row": {
+    ...ROW,
+    setup: { ...AT_CHEST_PAD, handOut: 0.26, flare: 18 },
+    keys: [
+      { handUp: -0.36, handForward: 0.93, retract: -14 },
+      { handUp: -0.38, handForward: 0.2, retract: 18 },
+    ],
+    props: [rowMachine()],
+    mistakes: {
+      "Chest lifts off the pad": leansBack({ pitch: -26, handUp: 0.04, handForward: 0.3 }, -10),
+      "Shoulders shrug up": { ...SHRUGS_TO_EARS, end: { ...SHRUGS_TO_EARS.end, handUp: -0.12 } },
+    },
+  },
+  "machine-high-row": {
+    ...ROW,
+    setup: { ...AT_CHEST_PAD, handOut: 0.3, palm: 60, flare: 28 },
+    keys: [
+      { handUp: 0.66, handForward: 0.75, retract: -12, shrug: 16 },
+      { handUp: 0.14, handForward: 0.58, shrug: 4 },
+      { handUp: -0.27, handForward: 0.22, retract: 18 },
+    ],
+    props: [highRowMachine()],
+    mistakes: {
+      "Chest lifts off the pad": leansBack({ pitch: -26, handUp: 0.04, handForward: 0.3 }, -10),
+      "Half range of motion": halfPull(SIDE, 0.33),
+    },
+  },
+};
