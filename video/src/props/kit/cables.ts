@@ -55,7 +55,7 @@ export function weightStack(base: Spot, pull: readonly [Spot, Spot], height = 1.
   );
 }
 
-export type Attachment = "handle" | "closeGrip" | "bar" | "wideBar" | "rope" | "cuff";
+export type Attachment = "handle" | "closeGrip" | "bar" | "wideBar" | "rope" | "curlRope" | "cuff";
 
 /** What is held, and the spot where the cable clips to it. */
 function attach(attachment: Attachment, pulley: Spot): [hook: Spot, ...parts: Prop[]] {
@@ -87,10 +87,13 @@ function attach(attachment: Attachment, pulley: Spot): [hook: Spot, ...parts: Pr
         group({ at: at("hand", { tilt: 0 }), ...GRIPPED }, crossbar([0, 0, 0], 0.48, BAR_RADIUS), ends),
       ];
     }
-    case "rope": {
+    case "rope":
+    case "curlRope": {
+      const [knotted, leading] =
+        attachment === "rope" ? (["little", "thumb"] as const) : (["thumb", "little"] as const);
       const hook = towardsPulley(bothHands, 0.24);
-      const knot = ball(handleEnd("little"), 0.022, { finish: "rubber", role: "handle" });
-      return [hook, pair(handle(), knot, tube([handleEnd("thumb"), hook], 0.012, STRAP))];
+      const knot = ball(handleEnd(knotted), 0.022, { finish: "rubber", role: "handle" });
+      return [hook, pair(handle(), knot, tube([handleEnd(leading), hook], 0.012, STRAP))];
     }
     case "cuff": {
       const ring = Array.from({ length: 9 }, (_, index): Triple => {
