@@ -1,0 +1,190 @@
+import {
+  alternating,
+  at,
+  band,
+  cycleOf,
+  fixed,
+  flush,
+  hanging,
+  keep,
+  LIFT_FIRST,
+  pullUpBar,
+  ruled,
+  type Films,
+  type Mistake,
+  type Pose,
+  type Setup,
+  type Spot,
+} from "../kit";
+import { halfPull } from "../rows/shared";
+import { assistMachine } from "./machines";
+
+/** From a dead hang to the chin over the bar. The elbows point out by `flare`, and close in as they bend. */
+const pullUp = (flare: number, ahead = 0.2): Pose[] => [
+  { handUp: 1, handForward: 0.03, shrug: 26, flare },
+  { handUp: 0.55, handForward: ahead + 0.04, shrug: 8, pitch: -9, neck: -8, flare: flare * 0.8 },
+  { handUp: 0.08, handForward: ahead, shrug: -3, retract: 10, pitch: -14, neck: -10, flare: flare * 0.4 },
+];
+
+const HANGING: Setup = { ...hanging(), legs: "plumb", hip: 10, knee: 10 };
+const UNDERHAND = { palm: -90, handOut: 0.21 };
+/** The knees stay over the same spot with the shins level, as the pad needs. */
+const ON_KNEE_PAD: Setup = {
+  ...ruled(hanging("bar", 2.2), keep("knee", "z", "hip"), flush("knee", "shin", 0, "knee")),
+  legs: "plumb",
+  knee: 92,
+  ankle: -45,
+};
+
+const PULL_UP = {
+  ...LIFT_FIRST,
+  props: [pullUpBar()],
+  views: [
+    [155, 6],
+    [40, 6],
+  ],
+  guide: "elbows",
+} as const;
+
+const LEGS_KICK: Mistake = {
+  end: { hip: 65, knee: 55, pitch: -8 },
+  view: [75, 4],
+  guide: "bodyLine",
+  measure: { name: "hipFlexion", above: 35 },
+};
+const LEGS_SWING: Mistake = { ...LEGS_KICK, start: { hip: -25, knee: 35, round: -14 } };
+const HALF_REP = halfPull([160, 6]);
+const HALF_REP_FROM_SIDE = halfPull([65, 4]);
+const HIPS_FOLD: Mistake = {
+  end: { pitch: 29, handUp: 0.04, handForward: 0.06, neck: -16 },
+  view: [95, 4],
+  guide: "spine",
+  measure: { name: "hipFlexion", above: 35 },
+};
+
+/** One strand of a band: from the bar, down the front of the chest, to a side of the left foot. */
+const strand = (x: number): Spot[] => [
+  fixed("hand", { x: 0.13 }),
+  at("chest", { local: [0.12 + x / 3, -0.03, 0.135] }),
+  at("footL", { local: [x, -0.008, 0] }),
+];
+
+export const PULL_UPS: Films = {
+  "pull-up": {
+    ...PULL_UP,
+    setup: { ...HANGING, handOut: 0.3 },
+    keys: pullUp(50),
+    mistakes: { "Legs swing": LEGS_SWING, "Half range of motion": HALF_REP },
+  },
+  "chin-up": {
+    ...PULL_UP,
+    setup: { ...HANGING, ...UNDERHAND },
+    keys: pullUp(6, 0.3),
+    views: [
+      [35, 6],
+      [120, 6],
+    ],
+    mistakes: { "Legs swing": LEGS_SWING, "Half range of motion": HALF_REP_FROM_SIDE },
+  },
+  "neutral-grip-pull-up": {
+    ...PULL_UP,
+    setup: { ...HANGING, arms: hanging("rails").arms, handOut: 0.24 },
+    keys: pullUp(14, 0.3),
+    props: [pullUpBar("rails")],
+    views: [
+      [140, 16],
+      [50, 14],
+    ],
+    mistakes: { "Legs swing": LEGS_SWING, "Half range of motion": HALF_REP_FROM_SIDE },
+  },
+  "wide-grip-pull-up": {
+    ...PULL_UP,
+    setup: { ...HANGING, handOut: 0.46 },
+    keys: pullUp(70),
+    views: [
+      [170, 6],
+      [30, 6],
+    ],
+    mistakes: {
+      "Half range of motion": HALF_REP,
+      "Legs swing": LEGS_SWING,
+    },
+  },
+  "assisted-pull-up": {
+    ...PULL_UP,
+    setup: { ...ON_KNEE_PAD, handOut: 0.33 },
+    keys: pullUp(55),
+    props: [assistMachine()],
+    views: [
+      [150, 8],
+      [85, 4],
+    ],
+    mistakes: { "Half range of motion": HALF_REP, "Hips sit back": HIPS_FOLD },
+  },
+  "assisted-chin-up": {
+    ...PULL_UP,
+    setup: { ...ON_KNEE_PAD, ...UNDERHAND },
+    keys: pullUp(6, 0.3),
+    props: [assistMachine()],
+    views: [
+      [140, 8],
+      [60, 6],
+    ],
+    mistakes: { "Half range of motion": halfPull([110, 4]), "Hips sit back": HIPS_FOLD },
+  },
+  "band-assisted-pull-up": {
+    ...PULL_UP,
+    setup: { ...HANGING, handOut: 0.3, hipL: 14, kneeL: 3, ankleL: -5, hipR: 12, kneeR: 35 },
+    keys: pullUp(50),
+    props: [pullUpBar(), band(...strand(0.055), ...strand(-0.055).reverse())],
+    views: [
+      [35, 6],
+      [80, 4],
+    ],
+    mistakes: {
+      "Legs swing": { ...LEGS_KICK, end: { hip: 48, pitch: -10 } },
+      "Half range of motion": halfPull([25, 6]),
+    },
+  },
+  "l-sit-pull-up": {
+    ...PULL_UP,
+    setup: { ...HANGING, handOut: 0.25, hip: 90, knee: 0, round: 10 },
+    keys: pullUp(35, 0.28),
+    views: [
+      [50, 8],
+      [100, 4],
+    ],
+    mistakes: {
+      "Legs drop": {
+        always: { hip: -18 },
+        end: { hip: -32, knee: 16 },
+        view: [80, 4],
+        guide: "bodyLine",
+        measure: { name: "hipFlexion", below: 50 },
+      },
+      "Half range of motion": HALF_REP_FROM_SIDE,
+    },
+  },
+  "archer-pull-up": {
+    ...PULL_UP,
+    ...cycleOf(7),
+    ...alternating(
+      { handUp: 1, handForward: 0.03, shrug: 22, flare: 65 },
+      { handAcross: -0.15, handUp: 0.82, handForward: 0.36, shrug: 10, pitch: -6, flareL: 40, flareR: 65 },
+      { handAcross: -0.26, handUp: 0.33, handForward: 0.9, pitch: -10, neck: -10, flareL: 15, flareR: 65 },
+    ),
+    // The long arm's wrist rolls over the bar, so the fists follow the forearms.
+    setup: { ...HANGING, arms: { by: "reach", from: "world", hold: "free" }, handOut: 0.54 },
+    views: [
+      [172, 6],
+      [15, 6],
+    ],
+    mistakes: {
+      "Legs swing": { ...LEGS_KICK, view: [60, 4] },
+      "Half range of motion": {
+        ...HALF_REP,
+        measure: { name: "elbowBend", below: 110, at: "peak", side: "L" },
+      },
+    },
+  },
+};

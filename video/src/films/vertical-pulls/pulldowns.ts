@@ -1,0 +1,155 @@
+import {
+  BACK_ROUNDS,
+  BAR_IN_HANDS,
+  cableStation,
+  halfKneeling,
+  KNEELING,
+  latPulldown,
+  LIFT_FIRST,
+  seated,
+  SIDE,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Mistake,
+  type Setup,
+} from "../kit";
+import {
+  halfPull,
+  leansBack,
+  RIGHT_HAND_ON_HIP,
+  RIGHT_HAND_RESTS,
+  SHRUGS_TO_EARS,
+  torsoTwists,
+} from "../rows/shared";
+import { pulldownMachine } from "./machines";
+
+const UNDER_PADS: Setup = { ...seated(), stance: 0.16 };
+const STRETCH = { pitch: -6, handUp: 1, handForward: 0.22, shrug: 24 };
+const CHEST_UP = { pitch: -14, shrug: -3, retract: 12, hunch: -8, neck: -8 };
+
+const PULLDOWN = { ...LIFT_FIRST, views: [[140, 10], SIDE], guide: "elbows", focus: "hand" } as const;
+
+const LIES_BACK = leansBack({ pitch: -28, handUp: 0.12, handForward: 0.08, flare: 10 }, -30);
+const HALF_REP = halfPull([160, 8]);
+const SHRUGS: Mistake = {
+  ...SHRUGS_TO_EARS,
+  end: { shrug: 39, retract: -16, neck: 16, hunch: 10 },
+  measure: { name: "shrug", above: 18, at: "peak" },
+};
+
+export const PULLDOWNS: Films = {
+  "lat-pulldown": {
+    ...PULLDOWN,
+    setup: { ...UNDER_PADS, ...BAR_IN_HANDS, handOut: 0.38 },
+    keys: [
+      { ...STRETCH, flare: 55 },
+      { ...CHEST_UP, handUp: 0.03, handForward: 0.22, flare: 15 },
+    ],
+    props: [latPulldown()],
+    mistakes: { "Torso leans back": LIES_BACK, "Half range of motion": HALF_REP },
+  },
+  "close-grip-lat-pulldown": {
+    ...PULLDOWN,
+    setup: { ...UNDER_PADS, ...WEIGHTS_IN_HANDS, handOut: 0.075 },
+    keys: [
+      { ...STRETCH, handForward: 0.3, flare: 22 },
+      { ...CHEST_UP, handUp: -0.04, handForward: 0.38, flare: 22 },
+    ],
+    props: [latPulldown("closeGrip")],
+    views: [[45, 10], SIDE],
+    mistakes: {
+      "Torso leans back": LIES_BACK,
+      "Back rounds": {
+        ...BACK_ROUNDS,
+        end: { round: 38, hunch: 22, pitch: 4, neck: 6, retract: -22, handForward: 0.1 },
+      },
+    },
+  },
+  "reverse-grip-lat-pulldown": {
+    ...PULLDOWN,
+    setup: { ...UNDER_PADS, ...BAR_IN_HANDS, palm: -90, handOut: 0.22, flare: 6 },
+    keys: [STRETCH, { ...CHEST_UP, handUp: 0.02, handForward: 0.32 }],
+    props: [latPulldown("bar")],
+    views: [
+      [40, 10],
+      [115, 8],
+    ],
+    mistakes: { "Torso leans back": LIES_BACK, "Shoulders shrug up": SHRUGS },
+  },
+  "one-arm-lat-pulldown": {
+    ...PULLDOWN,
+    setup: {
+      ...UNDER_PADS,
+      ...RIGHT_HAND_RESTS,
+      armL: WEIGHTS_IN_HANDS.arms,
+      pitch: -4,
+      handUpR: -0.56,
+      handForwardR: 0.55,
+    },
+    keys: [
+      { handOutL: 0.16, handUpL: 1, handForwardL: 0.24, shrugL: 26, flareL: 15 },
+      { handOutL: 0.23, handUpL: -0.04, handForwardL: 0.32, shrugL: -4, retractL: 12, flareL: 10 },
+    ],
+    props: [latPulldown("handle", "L")],
+    views: [
+      [50, 10],
+      [135, 10],
+    ],
+    guide: "path",
+    focus: "handL",
+    mistakes: {
+      "Torso leans sideways": {
+        end: { sideBend: 30, roll: 3, handOutL: 0.03 },
+        view: [180, 8],
+        guide: "spine",
+        measure: { name: "sideBend", above: 15 },
+      },
+      "Torso twists": torsoTwists({ twist: 46, handOutL: 0.05 }, [100, 16]),
+    },
+  },
+  "half-kneeling-one-arm-pulldown": {
+    ...PULLDOWN,
+    setup: { ...halfKneeling("L"), ...RIGHT_HAND_ON_HIP, armL: WEIGHTS_IN_HANDS.arms, pitch: 6 },
+    keys: [
+      { handOutL: 0.19, handUpL: 0.74, handForwardL: 0.68, shrugL: 20, retractL: -10 },
+      { handOutL: 0.24, handUpL: -0.24, handForwardL: 0.32, shrugL: -4, retractL: 14, flareL: 10 },
+    ],
+    props: [cableStation({ pulley: [0.19, 2.05, 1.05], attachment: "handle", side: "L" })],
+    views: [[55, 10], SIDE],
+    guide: "path",
+    focus: "handL",
+    mistakes: {
+      "Torso twists": torsoTwists({ twist: 46, handOutL: 0.05 }, [100, 14]),
+      "Torso leans back": leansBack({ pitch: -24, round: -12, handUpL: 0.14, handForwardL: 0.08 }, -10),
+    },
+  },
+  "kneeling-rope-pulldown": {
+    ...PULLDOWN,
+    setup: { ...KNEELING, ...WEIGHTS_IN_HANDS },
+    keys: [
+      { pitch: 4, handOut: 0.07, handUp: 0.88, handForward: 0.48, shrug: 22, flare: 20 },
+      { ...CHEST_UP, pitch: -3, handOut: 0.22, handUp: -0.12, handForward: 0.3, flare: 18 },
+    ],
+    props: [cableStation({ pulley: [0, 2.05, 0.7], attachment: "rope" })],
+    views: [[50, 10], SIDE],
+    mistakes: {
+      "Torso leans back": leansBack({ pitch: -24, hip: 20, handUp: 0.16, handForward: 0.04 }, -16),
+      "Shoulders shrug up": SHRUGS,
+    },
+  },
+  "machine-pulldown": {
+    ...PULLDOWN,
+    setup: { ...UNDER_PADS, ...WEIGHTS_IN_HANDS, palm: 90, handOut: 0.37, pitch: -3 },
+    keys: [
+      { handUp: 1, handForward: 0.14, shrug: 24, flare: 55 },
+      { handUp: 0.58, handForward: 0.24, shrug: 8, retract: 4, flare: 40 },
+      { handUp: 0.06, handForward: 0.22, shrug: -3, retract: 12, hunch: -6, flare: 20 },
+    ],
+    props: [pulldownMachine()],
+    views: [[50, 10], SIDE],
+    mistakes: {
+      "Torso leans back": leansBack({ pitch: -26, handUp: 0.08, handForward: 0.32 }, -18),
+      "Half range of motion": { ...HALF_REP, view: [40, 8] },
+    },
+  },
+};
