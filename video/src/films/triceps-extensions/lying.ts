@@ -1,0 +1,104 @@
+/** Extensions on a bench, face up or leaning on it. */
+import {
+  BAR_SWUNG,
+  barbell,
+  BENCH_HEIGHT,
+  dumbbells,
+  ezBar,
+  fixed,
+  flatBench,
+  HIPS_SAG,
+  inclineBench,
+  LOWER_FIRST,
+  onHands,
+  SIDE,
+  stopsShort,
+  supine,
+  throughout,
+  type Films,
+} from "../kit";
+import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./shared";
+
+const SKULL_CRUSHER = { ...LOWER_FIRST, views: [[50, 18], SIDE], guide: "elbows" } as const;
+const FROM_THE_FEET = [8, 35] as const;
+
+const BAR_FLARES = elbowsFlare({ flare: 42 }, FROM_THE_FEET);
+const BECOMES_PULLOVER = upperArmsMove({ end: { raise: 42, elbow: -48 } }, { name: "armRaise", above: 148 });
+
+export const LYING_EXTENSIONS: Films = {
+  "ez-bar-skull-crusher": {
+    ...SKULL_CRUSHER,
+    setup: { ...supine(), ...BAR_SWUNG, palm: 65, handOut: 0.17 },
+    keys: [
+      { raise: 108, elbow: 8 },
+      { raise: 118, elbow: 98 },
+    ],
+    props: [ezBar("overhand"), flatBench()],
+    views: [[35, 22], SIDE],
+    mistakes: { "Elbows flare out": BAR_FLARES, "Upper arms swing": BECOMES_PULLOVER },
+  },
+  "incline-barbell-skull-crusher": {
+    ...SKULL_CRUSHER,
+    setup: { ...supine(30), ...BAR_SWUNG, palm: 90, handOut: 0.2, shrug: 8 },
+    keys: [
+      { raise: 122, elbow: 8 },
+      { raise: 132, elbow: 98 },
+    ],
+    props: [barbell({ plates: "small" }), inclineBench(30)],
+    mistakes: {
+      "Elbows flare out": { ...BAR_FLARES, view: [8, 20] },
+      "Upper arms swing": { ...BECOMES_PULLOVER, end: { raise: 38, elbow: -50 } },
+    },
+  },
+  "dumbbell-skull-crusher": {
+    ...SKULL_CRUSHER,
+    setup: { ...supine(), arms: FISTS_SWUNG, handOut: 0.2 },
+    keys: [
+      { raise: 94, elbow: 8 },
+      { raise: 98, elbow: 118 },
+    ],
+    props: [dumbbells(), flatBench()],
+    mistakes: {
+      "Elbows flare out": elbowsFlare({ flare: 48, handOut: 0.03 }, FROM_THE_FEET),
+      "Upper arms swing": upperArmsMove({ end: { raise: -62, elbow: 6 } }, { name: "armRaise", below: 60 }),
+    },
+  },
+  "tate-press": {
+    ...LOWER_FIRST,
+    setup: { ...supine(), raise: 84, rotate: -90 },
+    keys: [
+      { spread: 16, elbow: 8 },
+      { spread: 42, elbow: 70 },
+      { spread: 48, elbow: 124 },
+    ],
+    props: [dumbbells(), flatBench()],
+    views: [
+      [25, 28],
+      [170, 24],
+    ],
+    guide: "elbows",
+    mistakes: {
+      "Elbows drop": elbowsFlare({ spread: 50, elbow: -18 }, [5, 22], 70),
+      "Half range of motion": { ...stopsShort({ name: "elbowBend", below: 90 }, "elbows"), view: [5, 22] },
+    },
+  },
+  "bodyweight-triceps-extension": {
+    ...LOWER_FIRST,
+    setup: {
+      ...onHands({ hands: BENCH_HEIGHT }),
+      pitch: 58,
+      handOut: 0.17,
+      handUp: -0.62,
+      handForward: 0.785,
+    },
+    keys: [{ elbow: 8 }, { elbow: 112, shrug: 10 }],
+    props: [flatBench({ under: fixed("hand", { offset: [0, 0, 0.1] }), across: true })],
+    views: [[60, 14], SIDE],
+    guide: "bodyLine",
+    focus: "head",
+    mistakes: {
+      "Hips sag": throughout(HIPS_SAG),
+      "Elbows flare out": elbowsFlare({ flare: 60, handTurn: -25 }, [10, 35]),
+    },
+  },
+};

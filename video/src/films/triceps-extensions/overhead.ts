@@ -1,0 +1,110 @@
+import {
+  at,
+  atStart,
+  BACK_ARCHES,
+  cableStation,
+  dumbbell,
+  dumbbellAt,
+  flatBench,
+  LIFT_FIRST,
+  LOWER_FIRST,
+  seated,
+  SIDE,
+  STANDING,
+  STRIDING,
+  throughout,
+  type Films,
+  type Mistake,
+} from "../kit";
+import { RIGHT_HAND_ON_HIP } from "../rows/shared";
+import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./shared";
+
+/** Upright, with its top head resting on both palms. */
+const ON_PALMS = at("hand", { tilt: 0, offset: [0, -0.066, -0.015], spin: [0, 0, 90] });
+
+const ARCHES: Mistake = { ...throughout(BACK_ARCHES), always: { round: -36, pitch: -8 } };
+
+export const OVERHEAD_EXTENSIONS: Films = {
+  "overhead-cable-triceps-extension": {
+    ...LIFT_FIRST,
+    setup: {
+      ...STRIDING,
+      arms: FISTS_SWUNG,
+      footZL: 0.32,
+      footZR: -0.36,
+      heelR: 25,
+      kneeL: 34,
+      pitch: 32,
+      neck: 6,
+      shrug: 18,
+      raise: 160,
+      flare: 14,
+    },
+    keys: [
+      { elbow: 115, handOut: 0.08 },
+      { elbow: 8, handOut: 0.17 },
+    ],
+    props: [cableStation({ pulley: [0, 1.85, -0.8], attachment: "rope" })],
+    views: [[55, 8], SIDE],
+    guide: "elbows",
+    focus: "hand",
+    mistakes: {
+      "Elbows flare out": atStart(elbowsFlare({ flare: 60, handOut: 0.05 }, [10, 6])),
+      "Lower back arches": { ...ARCHES, always: { round: -38, pitch: -14 } },
+    },
+  },
+  "seated-overhead-dumbbell-extension": {
+    ...LOWER_FIRST,
+    setup: {
+      ...seated(),
+      arms: { ...FISTS_SWUNG, hold: "open" },
+      handOut: 0.06,
+      palm: 90,
+      shrug: 22,
+      neck: 8,
+    },
+    keys: [
+      { raise: 172, elbow: 8, wrist: 78 },
+      { raise: 170, elbow: 126, flare: 14, wrist: -20 },
+    ],
+    props: [dumbbellAt(ON_PALMS), flatBench()],
+    views: [[130, 10], SIDE],
+    guide: "elbows",
+    mistakes: {
+      "Elbows flare out": elbowsFlare({ flare: 62, handOut: 0.03 }, [10, 8]),
+      "Lower back arches": ARCHES,
+    },
+  },
+  "one-arm-overhead-dumbbell-extension": {
+    ...LOWER_FIRST,
+    setup: {
+      ...STANDING,
+      ...RIGHT_HAND_ON_HIP,
+      stance: 0.17,
+      raiseL: 172,
+      spreadL: 2,
+      rotateL: -35,
+      shrugL: 22,
+    },
+    keys: [{ elbowL: 6 }, { elbowL: 120 }],
+    props: [dumbbell("L")],
+    views: [
+      [150, 8],
+      [75, 6],
+    ],
+    guide: "path",
+    focus: "handL",
+    mistakes: {
+      "Torso leans sideways": {
+        always: { sideBend: -28, hipX: 0.04 },
+        view: [180, 6],
+        guide: "spine",
+        measure: { name: "sideBend", above: 15 },
+      },
+      "Elbows drop": upperArmsMove(
+        { end: { raiseL: -62, rotateL: 35, spreadL: 8, shrugL: -14, elbowL: 10 } },
+        { name: "armRaise", below: 135, side: "L" },
+      ),
+    },
+  },
+};

@@ -1,0 +1,173 @@
+/** Extensions with the elbows low: pushdowns, kickbacks and the machine. */
+import {
+  at,
+  balance,
+  BAR_SWUNG,
+  cableStation,
+  dumbbell,
+  fixed,
+  floorRail,
+  group,
+  handle,
+  handleEnd,
+  lever,
+  LIFT_FIRST,
+  machine,
+  placing,
+  post,
+  preacherPad,
+  ruled,
+  seated,
+  SIDE,
+  stackFor,
+  STANDING,
+  stopsShort,
+  STRIDING,
+  throughout,
+  type Films,
+  type Prop,
+  type Setup,
+} from "../kit";
+import {
+  BENCH_UNDER_KNEE,
+  KNEE_ON_BENCH,
+  leansBack,
+  RIGHT_HAND_ON_HIP,
+  RIGHT_HAND_RESTS,
+  torsoTwists,
+} from "../rows/shared";
+import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./shared";
+
+const AT_STACK: Setup = { ...STANDING, knee: 16, pitch: 14 };
+const EXTENSION = { ...LIFT_FIRST, guide: "elbows", focus: "hand" } as const;
+const LEFT_ARM_EXTENSION = { ...LIFT_FIRST, guide: "path", focus: "handL" } as const;
+const NO_LOCKOUT = stopsShort({ name: "elbowBend", above: 35 }, "elbows");
+
+const KICKBACK_ELBOW_DROPS = upperArmsMove(
+  { always: { raiseL: 48 } },
+  { name: "armForward", above: 15, side: "L" },
+);
+
+/** An arm pad, and a handle on each side that turns about the elbows. */
+function tricepsMachine(): Prop {
+  const pivot = fixed("elbow", { x: 0.36 });
+  const column = at(pivot, { offset: [0.06, 0, 0] });
+  return machine(
+    preacherPad(),
+    group(
+      { side: "both", mayFade: true },
+      handle(),
+      lever(pivot, at(handleEnd("little"), { x: 0.36 }), handleEnd("little")),
+      post(column, [0.08, 0.4]),
+      floorRail(column, at(column, { x: 0 })),
+    ),
+    stackFor("hand", [-0.72, 0.3]),
+  );
+}
+
+export const PUSHDOWNS: Films = {
+  "cable-pushdown": {
+    ...EXTENSION,
+    setup: { ...AT_STACK, ...BAR_SWUNG, palm: 90, handOut: 0.19, flare: 12 },
+    keys: [
+      { elbow: 108, raise: 16 },
+      { elbow: 8, raise: 22 },
+    ],
+    props: [cableStation({ pulley: [0, 2, 0.62], attachment: "bar" })],
+    views: [
+      [52, 10],
+      [105, 6],
+    ],
+    mistakes: {
+      "Elbows drift forward": upperArmsMove(
+        { start: { raise: 50, elbow: -8 } },
+        { name: "armForward", above: 40 },
+      ),
+      "Torso leans forward": {
+        end: { pitch: 20, round: 10, raise: 30, neck: -14 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "torsoLean", above: 26 },
+      },
+    },
+  },
+  "rope-pushdown": {
+    ...EXTENSION,
+    setup: { ...AT_STACK, arms: FISTS_SWUNG, flare: 14 },
+    keys: [
+      { elbow: 105, raise: 20, handOut: 0.08 },
+      { elbow: 8, raise: 24, handOut: 0.2, palm: 30 },
+    ],
+    props: [cableStation({ pulley: [0, 2, 0.6], attachment: "rope" })],
+    views: [[-50, 8], SIDE],
+    mistakes: {
+      "Elbows flare out": throughout(elbowsFlare({ flare: 45, handOut: 0.04 }, [180, 8], 18)),
+      "Half range of motion": NO_LOCKOUT,
+    },
+  },
+  "one-arm-reverse-grip-pushdown": {
+    ...LEFT_ARM_EXTENSION,
+    setup: { ...AT_STACK, ...RIGHT_HAND_ON_HIP, armL: FISTS_SWUNG, pitch: 8, palmL: -90, handOutL: 0.23 },
+    keys: [
+      { elbowL: 108, raiseL: 10 },
+      { elbowL: 8, raiseL: 14 },
+    ],
+    props: [cableStation({ pulley: [0.2, 2, 0.62], attachment: "handle", side: "L" })],
+    views: [[55, 12], SIDE],
+    mistakes: {
+      "Elbows drift forward": upperArmsMove(
+        { start: { raiseL: 52, elbowL: -8 } },
+        { name: "armForward", above: 40, side: "L" },
+      ),
+      "Torso twists": torsoTwists({ twist: -40, sideBend: 10, raiseL: 8 }, [95, 12]),
+    },
+  },
+  "dumbbell-triceps-kickback": {
+    ...LEFT_ARM_EXTENSION,
+    setup: { ...KNEE_ON_BENCH, raiseL: -14, spreadL: 17 },
+    keys: [{ elbowL: 92 }, { elbowL: 4 }],
+    props: [dumbbell("L"), BENCH_UNDER_KNEE],
+    views: [[65, 14], SIDE],
+    mistakes: {
+      "Elbows drop": { ...KICKBACK_ELBOW_DROPS, always: { raiseL: 48, spreadL: 8 } },
+      "Torso twists": torsoTwists({ twist: 38 }, [10, 12]),
+    },
+  },
+  "cable-triceps-kickback": {
+    ...LEFT_ARM_EXTENSION,
+    setup: {
+      ...ruled(STRIDING, placing(balance("hipZ"))),
+      ...RIGHT_HAND_RESTS,
+      knee: 40,
+      pitch: 64,
+      neck: -8,
+      handOutR: 0.13,
+      handUpR: -0.7,
+      handForwardR: -0.33,
+      handTiltR: -58,
+      raiseL: -12,
+      spreadL: 11,
+    },
+    keys: [{ elbowL: 95 }, { elbowL: 4 }],
+    props: [cableStation({ pulley: [0.3, 0.35, 0.75], attachment: "handle", side: "L" })],
+    views: [[60, 10], SIDE],
+    mistakes: {
+      "Elbows drop": KICKBACK_ELBOW_DROPS,
+      "Torso swings": leansBack({ pitch: -32, raiseL: -8, handUpR: 0.14, handForwardR: -0.07 }, 45),
+    },
+  },
+  "machine-triceps-extension": {
+    ...EXTENSION,
+    setup: { ...seated(0.46), pitch: 8, raise: 70, spread: 0, footZ: 0.5 },
+    keys: [{ elbow: 118 }, { elbow: 8 }],
+    props: [tricepsMachine()],
+    views: [[50, 14], SIDE],
+    mistakes: {
+      "Elbows lift off the pad": upperArmsMove(
+        { end: { raise: 21, shrug: 4, pitch: -3 } },
+        { name: "offset", of: "elbow", axis: "y", above: 60 },
+      ),
+      "Half range of motion": NO_LOCKOUT,
+    },
+  },
+};
