@@ -105,9 +105,10 @@ test.describe("in a workout", () => {
   test("the rest timer is right after a locked screen and after a kill", async ({ page }) => {
     await logSet(page);
     await logSet(page);
+    const planned = await secondsLeft(page);
     await tapButton(page, "Rest 30 seconds longer");
     await tapButton(page, "Rest 30 seconds longer");
-    await expect.poll(() => secondsLeft(page)).toBeGreaterThan(100);
+    await expect.poll(() => secondsLeft(page)).toBeGreaterThan(planned + 30);
     const before = await secondsLeft(page);
     await lockFor(page, 45);
     await page.reload();

@@ -37,9 +37,17 @@ export async function logSet(page: Page, given: { weight?: number | string; reps
   await expectSetsLogged(page, logged + 1);
 }
 
+/** Waits for the sheet to slide in: on a busy machine a stalled frame can look as if it had stopped. */
+async function openOverview(page: Page) {
+  await tapButton(page, "Whole workout");
+  await expect(page.getByRole("dialog").getByRole("button", { name: "Finish workout" })).toBeInViewport({
+    ratio: 0.99,
+  });
+}
+
 /** Goes to an exercise of the open workout. */
 export async function showExercise(page: Page, name: string) {
-  await tapButton(page, "Whole workout");
+  await openOverview(page);
   await page
     .getByRole("dialog")
     .getByRole("button", { name: new RegExp(`^${name},`) })
@@ -64,7 +72,7 @@ export async function logExercise(page: Page, name: string, set: Parameters<type
 /** Finishes, with sets left or not, and waits for Summary. */
 export async function finishWorkout(page: Page) {
   const { logged, total } = await setCounts(page);
-  await tapButton(page, "Whole workout");
+  await openOverview(page);
   await page.getByRole("dialog").getByRole("button", { name: "Finish workout" }).click();
   if (logged < total) await tapButton(page, "Finish now");
   await expect(page.getByText("Workout complete.")).toBeVisible();
