@@ -1,0 +1,111 @@
+import {
+  BACK_ROUNDS,
+  BAR_IN_HANDS,
+  barbell,
+  inclineBench,
+  rack,
+  ruled,
+  seated,
+  SIDE,
+  STANDING,
+  touch,
+  type Films,
+  type Pose,
+} from "../kit";
+import {
+  AGAINST_PAD,
+  ARCHES_OFF_PAD,
+  BACKREST,
+  DRIFTS_FORWARD,
+  LEANS_BACK,
+  NO_LOCKOUT,
+  PRESS,
+  STAYS_HIGH,
+} from "./pressing";
+
+const GRIP = { ...BAR_IN_HANDS, handOut: 0.29, wrist: 12 };
+const BAR = barbell({ plates: "small" });
+
+const AT_COLLARBONES: Pose = { handUp: 0.08, handForward: 0.2, neck: -10, flare: 12 };
+const PAST_THE_FACE: Pose = { handUp: 0.5, handForward: 0.2, neck: -10, shrug: 8, flare: 28 };
+const LOCKED_OUT: Pose = { handUp: 1, handForward: 0.02, neck: 4, shrug: 24, flare: 55 };
+const ON_SHOULDERS: Pose = { ...AT_COLLARBONES, flare: 0, retract: -6 };
+
+export const BARBELL_PRESSES: Films = {
+  "barbell-overhead-press": {
+    ...PRESS,
+    setup: { ...STANDING, ...GRIP },
+    keys: [
+      { ...AT_COLLARBONES, pitch: -4 },
+      { ...PAST_THE_FACE, pitch: -4 },
+      { ...LOCKED_OUT, pitch: 2 },
+    ],
+    props: [BAR],
+    mistakes: {
+      "Torso leans back": LEANS_BACK,
+      "Weight drifts forward": DRIFTS_FORWARD,
+      "Half range of motion": NO_LOCKOUT,
+    },
+  },
+  "seated-barbell-overhead-press": {
+    ...PRESS,
+    setup: { ...AGAINST_PAD, ...GRIP },
+    keys: [
+      { ...AT_COLLARBONES, neck: 0 },
+      { ...PAST_THE_FACE, neck: 0 },
+      { ...LOCKED_OUT, handForward: 0.06 },
+    ],
+    props: [BAR, inclineBench(BACKREST), rack({ z: 0.42, hooks: 1.4, safeties: 0.92 })],
+    views: [
+      [22, 8],
+      [70, 6],
+    ],
+    mistakes: { "Lower back arches": ARCHES_OFF_PAD, "Half range of motion": STAYS_HIGH },
+  },
+  "push-press": {
+    ...PRESS,
+    tempo: { out: 1.5, pause: 0.6, back: 2.4, rest: 0.5 },
+    setup: { ...STANDING, ...GRIP, stance: 0.15, toeOut: 14 },
+    keys: [
+      { ...ON_SHOULDERS, pitch: -3 },
+      { ...ON_SHOULDERS, pitch: -2, knee: 30 },
+      { ...ON_SHOULDERS, knee: 60 },
+      { ...PAST_THE_FACE, pitch: -4, heel: 12 },
+      { ...LOCKED_OUT, pitch: 2 },
+    ],
+    props: [barbell()],
+    cueMoments: [0, 0.5, 1],
+    mistakes: {
+      "Torso leans forward": {
+        middle: { pitch: 32, handUp: -0.12, handForward: 0.05 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "torsoLean", above: 15 },
+      },
+      "Torso leans back": LEANS_BACK,
+    },
+  },
+  "z-press": {
+    ...PRESS,
+    setup: {
+      ...ruled(seated(0.003), touch("leg", 0.003, "hip")),
+      ...GRIP,
+      legs: "plumb",
+      hip: 88,
+      hipOut: 14,
+      knee: 8,
+    },
+    keys: [AT_COLLARBONES, PAST_THE_FACE, { ...LOCKED_OUT, pitch: 3 }],
+    props: [BAR, rack({ z: -0.42, hooks: 1, safeties: 0.44 })],
+    views: [[35, 12], SIDE],
+    mistakes: {
+      "Back rounds": { ...BACK_ROUNDS, end: { round: 36, hunch: 14, chin: 10, handForward: 0.3 } },
+      "Torso leans back": {
+        end: { pitch: -26, round: -8 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "torsoLean", below: -15 },
+      },
+    },
+  },
+};

@@ -1,0 +1,110 @@
+import {
+  BACK_ARCHES,
+  dumbbell,
+  dumbbells,
+  FRONT,
+  halfKneeling,
+  inclineBench,
+  SIDE,
+  STANDING,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Pose,
+} from "../kit";
+import { RIGHT_HAND_ON_HIP } from "../rows/shared";
+import {
+  AGAINST_PAD,
+  ARCHES_OFF_PAD,
+  BACKREST,
+  DRIFTS_WIDE,
+  LEANS_BACK,
+  LEANS_SIDEWAYS,
+  NO_LOCKOUT,
+  ONE_ARM_PATH,
+  PRESS,
+  STAYS_HIGH,
+} from "./pressing";
+
+const HALF_WAY: Pose = { handOut: 0.41, handUp: 0.6, handForward: 0.2, shrug: 9, flare: 30, palm: 85 };
+const OVERHEAD: Pose = { handOut: 0.21, handUp: 1, handForward: 0.05, shrug: 22, flare: 60, palm: 85 };
+const PALMS_FORWARD: Pose[] = [
+  { handOut: 0.38, handUp: 0.18, handForward: 0.19, flare: 12, palm: 80 },
+  HALF_WAY,
+  OVERHEAD,
+];
+
+const ON_BENCH = {
+  ...PRESS,
+  setup: { ...AGAINST_PAD, ...WEIGHTS_IN_HANDS, neck: 4 },
+  props: [dumbbells(), inclineBench(BACKREST)],
+  views: [[40, 8], FRONT],
+  focus: "handL",
+} as const;
+
+export const DUMBBELL_PRESSES: Films = {
+  "seated-dumbbell-shoulder-press": {
+    ...ON_BENCH,
+    keys: PALMS_FORWARD,
+    mistakes: { "Lower back arches": ARCHES_OFF_PAD, "Half range of motion": STAYS_HIGH },
+  },
+  "standing-dumbbell-shoulder-press": {
+    ...PRESS,
+    setup: { ...STANDING, ...WEIGHTS_IN_HANDS },
+    keys: PALMS_FORWARD,
+    props: [dumbbells()],
+    views: [[40, 8], FRONT],
+    focus: "handL",
+    mistakes: { "Torso leans back": LEANS_BACK, "Weights drift wide": DRIFTS_WIDE },
+  },
+  "arnold-press": {
+    ...ON_BENCH,
+    tempo: { ...PRESS.tempo, out: 1.7 },
+    keys: [
+      { handOut: 0.155, handUp: 0.14, handForward: 0.4, flare: -4, palm: -85 },
+      { ...HALF_WAY, handOut: 0.37, handUp: 0.46, handForward: 0.3, flare: 24, palm: 15 },
+      OVERHEAD,
+    ],
+    mistakes: {
+      "Lower back arches": ARCHES_OFF_PAD,
+      "Half range of motion": { ...NO_LOCKOUT, view: [20, 6] },
+    },
+  },
+  "seated-neutral-grip-dumbbell-press": {
+    ...ON_BENCH,
+    keys: [
+      { handOut: 0.23, handUp: 0.16, handForward: 0.3, flare: 4 },
+      { handOut: 0.23, handUp: 0.6, handForward: 0.36, shrug: 8, flare: 8 },
+      { handOut: 0.2, handUp: 1, handForward: 0.07, shrug: 22, flare: 18 },
+    ],
+    mistakes: {
+      "Elbows flare out": {
+        start: { flare: 32, handOut: 0.13, handForward: -0.18, handUp: 0.16 },
+        middle: { flare: 36, handOut: 0.06, handForward: -0.14 },
+        view: FRONT,
+        guide: "elbows",
+        measure: { name: "elbowFlare", above: 45 },
+      },
+      "Lower back arches": ARCHES_OFF_PAD,
+    },
+  },
+  "one-arm-dumbbell-shoulder-press": {
+    ...PRESS,
+    setup: { ...STANDING, ...RIGHT_HAND_ON_HIP, armL: WEIGHTS_IN_HANDS.arms, stance: 0.17 },
+    keys: ONE_ARM_PATH,
+    props: [dumbbell("L")],
+    focus: "handL",
+    mistakes: { "Torso leans sideways": LEANS_SIDEWAYS, "Torso leans back": LEANS_BACK },
+  },
+  "half-kneeling-dumbbell-press": {
+    ...PRESS,
+    setup: { ...halfKneeling("L"), ...RIGHT_HAND_ON_HIP, armL: WEIGHTS_IN_HANDS.arms },
+    keys: ONE_ARM_PATH,
+    props: [dumbbell("L")],
+    views: [[40, 8], SIDE],
+    focus: "handL",
+    mistakes: {
+      "Lower back arches": { ...BACK_ARCHES, end: { round: -38, pitch: -13, hipL: -8 } },
+      "Torso leans sideways": LEANS_SIDEWAYS,
+    },
+  },
+};

@@ -1,0 +1,68 @@
+import {
+  FRONT,
+  kettlebell,
+  OPEN_HANDS,
+  SIDE,
+  STANDING,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Setup,
+} from "../kit";
+import { DRIFTS_FORWARD, DRIFTS_WIDE, LEANS_BACK, LEANS_SIDEWAYS, PRESS } from "./pressing";
+
+const BELL_PRESS = { ...PRESS, views: [[35, 8], SIDE], focus: "handL" } as const;
+const ONE_BELL: Setup = { ...STANDING, armL: WEIGHTS_IN_HANDS.arms, stance: 0.17 };
+
+export const KETTLEBELL_PRESSES: Films = {
+  "one-arm-kettlebell-press": {
+    ...BELL_PRESS,
+    setup: { ...ONE_BELL, spreadR: 24 },
+    keys: [
+      { handOutL: 0.14, handUpL: 0.02, handForwardL: 0.33, flareL: 8, palmL: 0 },
+      { handOutL: 0.28, handUpL: 0.5, handForwardL: 0.3, shrugL: 8, flareL: 22, palmL: 25 },
+      { handOutL: 0.21, handUpL: 1, handForwardL: 0.02, shrugL: 22, flareL: 45, palmL: 70 },
+    ],
+    props: [kettlebell("L", "racked")],
+    mistakes: { "Torso leans sideways": LEANS_SIDEWAYS, "Weight drifts forward": DRIFTS_FORWARD },
+  },
+  "double-kettlebell-press": {
+    ...BELL_PRESS,
+    setup: { ...STANDING, ...WEIGHTS_IN_HANDS, stance: 0.18 },
+    keys: [
+      { handOut: 0.12, handUp: 0.02, handForward: 0.33, flare: 10 },
+      { handOut: 0.31, handUp: 0.5, handForward: 0.28, shrug: 8, flare: 24, palm: 25 },
+      { handOut: 0.22, handUp: 1, handForward: 0.02, shrug: 22, flare: 45, palm: 70 },
+    ],
+    props: [kettlebell("each", "racked")],
+    views: [[45, 8], FRONT],
+    mistakes: { "Torso leans back": LEANS_BACK, "Weights drift wide": DRIFTS_WIDE },
+  },
+  "bottoms-up-kettlebell-press": {
+    ...BELL_PRESS,
+    tempo: { ...PRESS.tempo, out: 1.8 },
+    setup: {
+      ...ONE_BELL,
+      armR: OPEN_HANDS.arms,
+      raiseR: 22,
+      elbowR: 105,
+      rotateR: -25,
+      palmR: -20,
+      neckTurn: 14,
+    },
+    keys: [
+      { handOutL: 0.25, handUpL: 0.13, handForwardL: 0.27, flareL: 2 },
+      { handOutL: 0.28, handUpL: 0.6, handForwardL: 0.42, shrugL: 8, flareL: 6, neck: -10 },
+      { handOutL: 0.21, handUpL: 1, handForwardL: 0.04, shrugL: 22, flareL: 25, neck: -18 },
+    ],
+    props: [kettlebell("L", "inline")],
+    mistakes: {
+      "Elbows flare out": {
+        middle: { flareL: 48, handOutL: 0.1, handForwardL: -0.2 },
+        view: FRONT,
+        guide: "elbows",
+        measure: { name: "elbowFlare", above: 45, side: "L" },
+      },
+      "Torso leans sideways": LEANS_SIDEWAYS,
+    },
+  },
+};
