@@ -1,0 +1,135 @@
+import {
+  ARMS_HANGING,
+  BENCH_HEIGHT,
+  dumbbells,
+  flatBench,
+  OPEN_HANDS,
+  prone,
+  proneBench,
+  SIDE,
+  type Films,
+  type Mistake,
+  type Setup,
+} from "../kit";
+import { elbowsBend, FLY_ARMS, RAISE } from "./shared";
+
+const INCLINE = 30;
+const ON_INCLINE: Setup = {
+  ...prone(INCLINE, 0.64),
+  legs: "planted",
+  stance: 0.2,
+  footZ: -0.58,
+  heel: 55,
+  neck: 0,
+};
+const FACE_DOWN = { ...RAISE, props: [dumbbells(), proneBench(INCLINE)] };
+
+const CHEST_LIFTS: Mistake = {
+  end: { spine: -28, hunch: -8 },
+  view: [100, 4],
+  guide: "spine",
+  measure: { name: "spineFlexion", below: -18 },
+};
+const HEAD_CRANES: Mistake = {
+  end: { neck: -57, hunch: -6 },
+  view: [70, 10],
+  guide: "neck",
+  measure: { name: "neckFlexion", below: -30 },
+};
+
+export const PRONE_RAISES: Films = {
+  "chest-supported-reverse-fly": {
+    ...FACE_DOWN,
+    setup: { ...ON_INCLINE, ...FLY_ARMS, raise: 64 },
+    keys: [
+      { spread: 10, retract: -10 },
+      { spread: 88, retract: 12 },
+    ],
+    views: [
+      [55, 16],
+      [5, 16],
+    ],
+    mistakes: { "Chest lifts off the pad": CHEST_LIFTS, "Elbows bend too much": elbowsBend([15, 16]) },
+  },
+  "incline-y-raise": {
+    ...FACE_DOWN,
+    setup: { ...ON_INCLINE, elbow: 8 },
+    keys: [
+      { raise: 58, spread: 6, retract: -8 },
+      { raise: 168, spread: 36, shrug: 14, retract: 8 },
+    ],
+    views: [
+      [50, 16],
+      [170, 45],
+    ],
+    mistakes: {
+      "Chest lifts off the pad": CHEST_LIFTS,
+      "Elbows bend too much": elbowsBend([160, 45], { elbow: 75, spread: 36, rotate: -70 }),
+    },
+  },
+  "prone-t-raise": {
+    ...RAISE,
+    setup: { ...prone(0, BENCH_HEIGHT), raise: 90, spread: 0, elbow: 6, palm: -65, neck: 0, ankle: -35 },
+    keys: [
+      { plane: 54, rotate: 55, retract: -8 },
+      { plane: 96, rotate: 100, retract: 18 },
+    ],
+    props: [dumbbells(), flatBench({ under: [0, 0, -0.1] })],
+    views: [
+      [45, 24],
+      [5, 30],
+    ],
+    mistakes: {
+      "Head cranes up": { ...HEAD_CRANES, view: [55, 16] },
+      "Arms sweep toward the hips": {
+        end: { raise: -52, rotate: -30 },
+        view: [20, 55],
+        guide: "elbows",
+        measure: { name: "armRaise", below: 60 },
+      },
+    },
+  },
+  "prone-w-raise": {
+    ...RAISE,
+    setup: {
+      ...prone(0, 0.004),
+      ...OPEN_HANDS,
+      raise: 58,
+      spread: 0,
+      elbow: 100,
+      palm: 75,
+      neck: 0,
+      hunch: -5,
+    },
+    keys: [
+      { plane: 74, rotate: 80, retract: -4 },
+      { plane: 99, rotate: 104, retract: 20 },
+    ],
+    props: [],
+    views: [
+      [25, 42],
+      [20, 12],
+    ],
+    mistakes: {
+      "Head cranes up": { ...HEAD_CRANES, view: [50, 8] },
+      "Lower back arches": { ...CHEST_LIFTS, end: { spine: -38, neck: 14 }, view: [90, 8] },
+    },
+  },
+  "kelso-shrug": {
+    ...FACE_DOWN,
+    setup: { ...ON_INCLINE, ...ARMS_HANGING, spread: 6 },
+    keys: [
+      { retract: -26, hunch: 3 },
+      { retract: 28, shrug: 8, hunch: -3 },
+    ],
+    views: [
+      [70, 12],
+      [150, 35],
+    ],
+    guide: "shoulders",
+    mistakes: {
+      "Elbows bend too much": elbowsBend(SIDE, { elbow: 80, raise: -55 }),
+      "Chest lifts off the pad": CHEST_LIFTS,
+    },
+  },
+};

@@ -1,0 +1,157 @@
+import {
+  BAR_SWUNG,
+  barbell,
+  cableStation,
+  dumbbell,
+  dumbbells,
+  flatBench,
+  FRONT,
+  OPEN_HANDS,
+  reclined,
+  seated,
+  SHOULDERS_SHRUG,
+  SIDE,
+  STANDING,
+  stopsShort,
+  type Films,
+  type Mistake,
+  type Pose,
+  type Setup,
+} from "../kit";
+import { RIGHT_HAND_ON_HIP } from "../rows/shared";
+import { lateralRaiseMachine, sidewaysInclineBench } from "./machines";
+import { elbowsBend, HEAVES, HITCHES_UP, RAISE } from "./shared";
+
+const MACHINE_BACKREST = 88;
+const TO_THE_SIDES = { plane: 72, spread: 0, elbow: 16 };
+const TO_SHOULDER_HEIGHT: Pose[] = [{ raise: 13 }, { raise: 86, shrug: 5 }];
+const FORWARDS = { ...RAISE, views: [[45, 8], SIDE] } as const;
+const SIDEWAYS = { ...RAISE, views: [[30, 8], FRONT] } as const;
+const LEFT_ARM_WORKS: Setup = { ...STANDING, ...RIGHT_HAND_ON_HIP, ...TO_THE_SIDES, stance: 0.16 };
+
+const LEFT_HITCHES_UP: Mistake = { ...SHOULDERS_SHRUG, end: { shrugL: 34, shrugR: 12, neck: 6 } };
+const TIPS_AWAY: Mistake = {
+  end: { sideBend: -24, roll: -5, raiseL: -18 },
+  view: FRONT,
+  guide: "spine",
+  measure: { name: "sideBend", above: 12 },
+};
+
+export const RAISES: Films = {
+  "dumbbell-front-raise": {
+    ...FORWARDS,
+    setup: { ...STANDING, palm: 85, spread: 2, elbow: 10 },
+    keys: [{ raise: 11 }, { raise: 86, shrug: 4 }],
+    props: [dumbbells()],
+    mistakes: {
+      "Torso swings": { ...HEAVES, start: { ...HEAVES.start, raise: 18 } },
+      "Shoulders shrug up": { ...HITCHES_UP, view: [165, 8] },
+    },
+  },
+  "barbell-front-raise": {
+    ...FORWARDS,
+    setup: { ...STANDING, ...BAR_SWUNG, palm: 90, handOut: 0.24, elbow: 10, flare: 45 },
+    keys: [{ raise: 4 }, { raise: 86, shrug: 4 }],
+    props: [barbell({ plates: "small" })],
+    mistakes: {
+      "Torso swings": HEAVES,
+      "Elbows bend too much": elbowsBend([70, 6], { elbow: 80, raise: -40, flare: -15 }),
+    },
+  },
+  "cable-front-raise": {
+    ...FORWARDS,
+    setup: { ...LEFT_ARM_WORKS, stance: 0.12, plane: 0, spreadL: 10, palmL: 85, elbow: 10 },
+    keys: [{ raiseL: -4 }, { raiseL: 86, shrugL: 4, spreadL: 6 }],
+    props: [cableStation({ pulley: [0.33, 0.15, -0.6], attachment: "handle", side: "L" })],
+    views: [[50, 8], SIDE],
+    mistakes: { "Torso swings": HEAVES, "Shoulders shrug up": { ...LEFT_HITCHES_UP, view: [-12, 8] } },
+  },
+  "dumbbell-lateral-raise": {
+    ...SIDEWAYS,
+    setup: { ...STANDING, ...TO_THE_SIDES, pitch: 4 },
+    keys: TO_SHOULDER_HEIGHT,
+    props: [dumbbells()],
+    mistakes: { "Shoulders shrug up": HITCHES_UP, "Torso swings": HEAVES },
+  },
+  "seated-lateral-raise": {
+    ...SIDEWAYS,
+    setup: { ...seated(), ...TO_THE_SIDES, plane: 78, stance: 0.09, toeOut: 4, pitch: 4 },
+    keys: TO_SHOULDER_HEIGHT,
+    props: [dumbbells(), flatBench()],
+    mistakes: {
+      "Shoulders shrug up": HITCHES_UP,
+      "Elbows bend too much": elbowsBend([25, 20], { elbow: 88 }),
+    },
+  },
+  "one-arm-dumbbell-lateral-raise": {
+    ...SIDEWAYS,
+    setup: LEFT_ARM_WORKS,
+    keys: [{ raiseL: 14 }, { raiseL: 87, shrugL: 5 }],
+    props: [dumbbell("L")],
+    mistakes: { "Torso leans sideways": TIPS_AWAY, "Shoulders shrug up": LEFT_HITCHES_UP },
+  },
+  "incline-side-lying-lateral-raise": {
+    ...SIDEWAYS,
+    setup: {
+      ...seated(),
+      roll: 36,
+      sideBend: 4,
+      stanceL: -0.1,
+      stanceR: 0.36,
+      footZL: 0.42,
+      footZR: 0.3,
+      toeOutL: -15,
+      toeOutR: 20,
+      armL: OPEN_HANDS.arms,
+      retractL: -18,
+      raiseL: 28,
+      spreadL: -4,
+      rotateL: -72,
+      elbowL: 78,
+      planeR: 78,
+      spreadR: 0,
+      elbowR: 14,
+    },
+    keys: [
+      { raiseR: 11, planeR: 60 },
+      { raiseR: 90, shrugR: 5 },
+    ],
+    props: [dumbbell("R"), sidewaysInclineBench()],
+    views: [[-25, 12], FRONT],
+    focus: "handR",
+    mistakes: {
+      "Torso twists": {
+        end: { twist: -50, neckTurn: -12, raiseR: 10 },
+        view: [10, 10],
+        guide: "shoulders",
+        measure: { name: "spineTwist", above: 20 },
+      },
+      "Elbows bend too much": {
+        ...elbowsBend([-45, 10], { elbowR: 85, rotateR: -20 }),
+        measure: { name: "elbowBend", side: "R", above: 50 },
+      },
+    },
+  },
+  "cable-lateral-raise": {
+    ...SIDEWAYS,
+    setup: LEFT_ARM_WORKS,
+    keys: [
+      { raiseL: 17, planeL: -5, rotateL: -35 },
+      { raiseL: 48, planeL: 62, rotateL: -10 },
+      { raiseL: 87, shrugL: 5 },
+    ],
+    props: [cableStation({ pulley: [-0.62, 0.15, 0.26], attachment: "handle", side: "L" })],
+    mistakes: { "Shoulders shrug up": LEFT_HITCHES_UP, "Torso leans sideways": TIPS_AWAY },
+  },
+  "machine-lateral-raise": {
+    ...SIDEWAYS,
+    setup: { ...reclined(MACHINE_BACKREST), plane: 88, spread: 0, elbow: 88, stance: 0.16 },
+    keys: [{ raise: 14 }, { raise: 86, shrug: 4 }],
+    props: [lateralRaiseMachine(MACHINE_BACKREST)],
+    focus: "elbowL",
+    mistakes: {
+      "Shoulders shrug up": { ...HITCHES_UP, end: { ...HITCHES_UP.end, raise: -6 } },
+      "Half range of motion": { ...stopsShort({ name: "armRaise", below: 60 }, "elbows"), view: FRONT },
+    },
+  },
+};

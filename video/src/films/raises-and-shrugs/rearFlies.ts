@@ -1,0 +1,203 @@
+import {
+  BACK_ARCHES,
+  BACK_ROUNDS,
+  band,
+  BENCH_HEIGHT,
+  cableStation,
+  dumbbell,
+  dumbbells,
+  flatBench,
+  flush,
+  OPEN_HANDS,
+  placing,
+  seated,
+  SIDE,
+  SIDE_LYING,
+  STANDING,
+  throughout,
+  touch,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Mistake,
+  type Pose,
+  type PoseChange,
+  type Setup,
+} from "../kit";
+import { rearDeltMachine } from "./machines";
+import { elbowsBend, FLY_ARMS, HITCHES_UP, RAISE } from "./shared";
+
+const OPEN: Pose = { spread: 88, retract: 12 };
+
+const risesUp = (end: PoseChange, below: number): Mistake => ({
+  end,
+  view: [70, 6],
+  guide: "spine",
+  measure: { name: "torsoLean", below },
+});
+
+const LYING_ON_BENCH: Setup = {
+  ...SIDE_LYING,
+  support: {
+    on: "hips",
+    height: BENCH_HEIGHT,
+    rules: [placing(flush("hips", "shoulderL", 0, "roll")), touch("legL", BENCH_HEIGHT, "hipOutL")],
+  },
+  hip: 18,
+  knee: 55,
+  hipOutR: 0,
+  armL: OPEN_HANDS.arms,
+  raiseL: 162,
+  spreadL: -5,
+  elbowL: 14,
+  shrugL: 22,
+};
+
+export const REAR_FLIES: Films = {
+  "bent-over-reverse-fly": {
+    ...RAISE,
+    setup: { ...STANDING, ...FLY_ARMS, pitch: 74, knee: 30, raise: 76, stance: 0.14 },
+    keys: [{ spread: 5, retract: -10 }, OPEN],
+    props: [dumbbells()],
+    views: [
+      [55, 14],
+      [5, 14],
+    ],
+    mistakes: {
+      "Torso swings": risesUp({ pitch: -42, knee: -14 }, 50),
+      "Back rounds": {
+        ...throughout(BACK_ROUNDS),
+        always: { round: 40, hunch: 18, neck: 12, raise: 36 },
+        view: [110, 4],
+      },
+    },
+  },
+  "seated-reverse-fly": {
+    ...RAISE,
+    setup: {
+      ...seated(BENCH_HEIGHT + 0.012),
+      ...FLY_ARMS,
+      pitch: 50,
+      spine: 16,
+      stance: 0.09,
+      footZ: 0.56,
+      toeOut: 3,
+      raise: 58,
+    },
+    keys: [{ spread: 13, retract: -8 }, OPEN],
+    props: [dumbbells(), flatBench({ under: [0, 0, -0.52] })],
+    views: [
+      [55, 14],
+      [5, 14],
+    ],
+    mistakes: {
+      "Torso swings": risesUp({ pitch: -32, spine: -16 }, 35),
+      "Elbows bend too much": elbowsBend([15, 14]),
+    },
+  },
+  "side-lying-rear-delt-raise": {
+    ...RAISE,
+    setup: { ...LYING_ON_BENCH, raiseR: 86, rotateR: -90, elbowR: 12 },
+    keys: [
+      { spreadR: -22, retractR: -14 },
+      { spreadR: 86, retractR: 10 },
+    ],
+    props: [dumbbell("R"), flatBench({ under: [0.24, 0, 0.01], across: true })],
+    views: [
+      [25, 18],
+      [65, 14],
+    ],
+    focus: "handR",
+    mistakes: {
+      "Torso twists": {
+        end: { twist: -42, planeL: 30, spreadL: 14 },
+        view: [60, 18],
+        guide: "shoulders",
+        measure: { name: "spineTwist", above: 20 },
+      },
+      "Elbows bend too much": {
+        ...elbowsBend([60, 14], { elbowR: 82 }),
+        measure: { name: "elbowBend", side: "R", above: 50 },
+      },
+    },
+  },
+  "reverse-pec-deck": {
+    ...RAISE,
+    setup: { ...seated(), ...FLY_ARMS, raise: 87, spread: 0, pitch: 3, stance: 0.24, footZ: 0.36 },
+    keys: [
+      { plane: 4, rotate: -86, retract: -6 },
+      { plane: 90, rotate: 0, retract: 8 },
+    ],
+    props: [rearDeltMachine()],
+    views: [
+      [125, 14],
+      [175, 24],
+    ],
+    mistakes: {
+      "Chest lifts off the pad": {
+        ...risesUp({ pitch: -18, plane: -8, rotate: -8, raise: -10, elbow: -8, retract: -14 }, -10),
+        middle: { plane: 14, rotate: 14 },
+        view: [105, 6],
+      },
+      "Shoulders shrug up": { ...HITCHES_UP, end: { shrug: 34, raise: -9, neck: 8 }, view: [178, 8] },
+    },
+  },
+  "cable-reverse-fly": {
+    ...RAISE,
+    setup: { ...STANDING, ...FLY_ARMS, raise: 88, stance: 0.16, knee: 8 },
+    keys: [{ spread: 1, retract: -8 }, OPEN],
+    props: [cableStation({ pulley: [-0.55, 1.46, 1.05], attachment: "handle", side: "both" })],
+    views: [
+      [145, 22],
+      [0, 20],
+    ],
+    mistakes: {
+      "Elbows bend too much": elbowsBend([170, 35], { elbow: 80 }),
+      "Torso leans back": { ...risesUp({ pitch: -20, round: -18, knee: 8 }, -12), view: [100, 4] },
+    },
+  },
+  "band-pull-apart": {
+    ...RAISE,
+    setup: { ...STANDING, raise: 82, rotate: -90, elbow: 10 },
+    keys: [
+      { spread: 6, retract: -8 },
+      { spread: 76, retract: 14 },
+    ],
+    props: [band("handL", "handR")],
+    views: [
+      [30, 14],
+      [160, 16],
+    ],
+    guide: "shoulders",
+    mistakes: {
+      "Shoulders shrug up": HITCHES_UP,
+      "Lower back arches": { ...BACK_ARCHES, end: { round: -40, pitch: -10, spread: -6 } },
+    },
+  },
+  "face-pull": {
+    ...RAISE,
+    setup: { ...STANDING, ...WEIGHTS_IN_HANDS, stance: 0.16, knee: 10, palm: 60 },
+    keys: [
+      { handOut: 0.09, handUp: 0.24, handForward: 0.97, flare: 70, retract: -10 },
+      { handOut: 0.19, handUp: 0.29, handForward: 0.58, flare: 75, retract: 2 },
+      { handOut: 0.31, handUp: 0.4, handForward: 0.17, flare: 72, retract: 16, shrug: 5 },
+    ],
+    props: [cableStation({ pulley: [0, 1.72, 1.2], attachment: "rope" })],
+    views: [
+      [55, 10],
+      [140, 14],
+    ],
+    guide: "elbows",
+    mistakes: {
+      "Elbows drop": {
+        end: { flare: -62, handUp: -0.38, handOut: -0.07, handForward: 0.14 },
+        view: [130, 8],
+        guide: "elbows",
+        measure: { name: "armRaise", at: "peak", below: 55 },
+      },
+      "Torso leans back": {
+        ...risesUp({ pitch: -20, round: -16, knee: 8, handForward: 0.06 }, -12),
+        view: SIDE,
+      },
+    },
+  },
+};

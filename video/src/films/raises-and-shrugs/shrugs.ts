@@ -1,0 +1,109 @@
+import {
+  ARMS_HANGING,
+  BAR_HANGING,
+  BAR_IN_HANDS,
+  barbell,
+  dumbbells,
+  FRONT,
+  LIFT_FIRST,
+  SIDE,
+  STANDING,
+  trapBar,
+  type Films,
+  type Mistake,
+  type Pose,
+} from "../kit";
+import { elbowsBend, HEAVES, RAISE } from "./shared";
+
+const SHRUG = {
+  ...LIFT_FIRST,
+  tempo: { out: 1, pause: 0.9, back: 1.6, rest: 0.5 },
+  keys: [{ shrug: -9 }, { shrug: 36 }],
+  views: [
+    [25, 8],
+    [175, 8],
+  ],
+  guide: "shoulders",
+} as const;
+
+const HEAD_POKES: Mistake = {
+  end: { chin: 36, hunch: 12, neck: -4 },
+  view: SIDE,
+  guide: "neck",
+  measure: { name: "neckCrane", above: 20 },
+};
+const KNEES_BOUNCE: Mistake = {
+  start: { knee: 50, pitch: 8 },
+  end: { heel: 14 },
+  view: [65, 6],
+  guide: "knees",
+  measure: { name: "kneeBend", above: 25 },
+};
+
+const UPRIGHT_ROW = { ...RAISE, views: [[40, 8], FRONT], guide: "elbows" } as const;
+const TO_THE_CHEST: Pose[] = [
+  { handUp: -0.98, handForward: 0.2, flare: 60 },
+  { handUp: -0.64, handForward: 0.27, flare: 85, shrug: 3, wrist: -8 },
+  { handUp: -0.31, handForward: 0.3, flare: 96, shrug: 8, wrist: -20 },
+];
+const ELBOWS_TOO_HIGH: Mistake = {
+  end: { handUp: 0.31, flare: 24, shrug: 16, wrist: -15 },
+  view: FRONT,
+  guide: "elbows",
+  measure: { name: "armRaise", above: 100 },
+};
+
+export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
+  "barbell-upright-row": {
+    ...UPRIGHT_ROW,
+    setup: { ...STANDING, ...BAR_IN_HANDS, handOut: 0.33 },
+    keys: TO_THE_CHEST,
+    props: [barbell({ plates: "small" })],
+    mistakes: { "Elbows pull too high": ELBOWS_TOO_HIGH, "Torso swings": HEAVES },
+  },
+  "dumbbell-upright-row": {
+    ...UPRIGHT_ROW,
+    setup: {
+      ...STANDING,
+      arms: { by: "reach", from: "world", hold: "free", stop: "front", clearance: 0.06 },
+      palm: 90,
+    },
+    keys: TO_THE_CHEST.map((key, index) => ({ ...key, handOut: 0.22 + 0.045 * index })),
+    props: [dumbbells()],
+    mistakes: { "Elbows pull too high": ELBOWS_TOO_HIGH, "Torso swings": HEAVES },
+  },
+  "dumbbell-shrug": {
+    ...SHRUG,
+    setup: { ...STANDING, ...ARMS_HANGING },
+    props: [dumbbells()],
+    mistakes: {
+      "Elbows bend too much": elbowsBend([60, 6], { elbow: 75, raise: -32, spread: 6 }),
+      "Head pokes forward": HEAD_POKES,
+    },
+  },
+  "barbell-shrug": {
+    ...SHRUG,
+    setup: { ...STANDING, ...BAR_HANGING, handForward: 0.1 },
+    props: [barbell()],
+    mistakes: { "Knees bounce": KNEES_BOUNCE, "Head pokes forward": HEAD_POKES },
+  },
+  "trap-bar-shrug": {
+    ...SHRUG,
+    setup: {
+      ...STANDING,
+      arms: { by: "reach", from: "world", hold: "rails" },
+      handOut: 0.31,
+      handUp: -1,
+      flare: 20,
+    },
+    props: [trapBar()],
+    views: [
+      [25, 16],
+      [175, 10],
+    ],
+    mistakes: {
+      "Elbows bend too much": elbowsBend([50, 10], { handUp: 0.2, flare: 15 }),
+      "Knees bounce": KNEES_BOUNCE,
+    },
+  },
+};
