@@ -1,33 +1,177 @@
-import { ARMS_HANGING, cycleOf, dumbbells, SIDE, STRIDING, walking, type Films } from "../kit";
+import {
+  ARMS_HANGING,
+  cycleOf,
+  dumbbell,
+  dumbbells,
+  FRONT,
+  kettlebell,
+  SIDE,
+  STRIDING,
+  trapBar,
+  walking,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Mistake,
+  type Setup,
+} from "../kit";
+
+const WALK = {
+  ...cycleOf(1.4),
+  ...walking(
+    0.5,
+    [
+      { hipZ: 0.03, footZL: 0, footZR: 0, footYL: 0.05, heelL: 12, knee: 8 },
+      { hipZ: 0.2, footZL: 0.5, footZR: 0, toesL: 14, heelR: 4, knee: 8 },
+      { hipZ: 0.37, footZL: 0.5, footZR: 0, heelR: 30, knee: 12 },
+    ],
+    1,
+  ),
+  views: [[35, 8], SIDE],
+  guide: "spine",
+} as const;
+const SLOW_WALK = { ...WALK, ...cycleOf(1.8) };
+
+const UPRIGHT: Setup = { ...STRIDING, stance: 0.09, toeOut: 5 };
+const AT_THE_SIDES: Setup = { ...UPRIGHT, ...ARMS_HANGING, retract: 6, spread: 12 };
+const LEFT_ARM_OVERHEAD: Setup = {
+  ...UPRIGHT,
+  ...ARMS_HANGING,
+  armL: WEIGHTS_IN_HANDS.arms,
+  handOutL: 0.21,
+  handUpL: 1,
+  handForwardL: 0.02,
+  shrugL: 22,
+  flareL: 45,
+  palmL: 70,
+  spreadR: 15,
+};
+
+/** The hips stay under the body, which tells it from a lean. */
+const SLUMPS: Mistake = {
+  always: { hunch: 36, retract: -28, chin: 14, neck: 6, pitch: -9, round: 6 },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "retraction", below: -8 },
+};
+const LEANS_FORWARD: Mistake = {
+  always: { pitch: 28, hipZ: -0.07, neck: -20 },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "torsoLean", above: 12 },
+};
+const LEANS_BACK: Mistake = {
+  always: { pitch: -15, round: -22, hipZ: 0.04, neck: 16 },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "torsoLean", below: -10 },
+};
+const leansTo = (side: 1 | -1): Mistake => ({
+  always: { sideBend: 24 * side, roll: 4 * side },
+  view: FRONT,
+  guide: "spine",
+  measure: { name: "sideBend", above: 12 },
+});
 
 export const CARRIES: Films = {
   "farmers-carry": {
-    ...cycleOf(1.4),
-    ...walking(
-      0.5,
-      [
-        { hipZ: 0.03, footZL: 0, footZR: 0, footYL: 0.05, heelL: 12, knee: 8 },
-        { hipZ: 0.2, footZL: 0.5, footZR: 0, toesL: 14, heelR: 4, knee: 8 },
-        { hipZ: 0.37, footZL: 0.5, footZR: 0, heelR: 30, knee: 12 },
-      ],
-      1,
-    ),
-    setup: { ...STRIDING, ...ARMS_HANGING, stance: 0.09, toeOut: 5, retract: 6, spread: 12 },
+    ...WALK,
+    setup: AT_THE_SIDES,
     props: [dumbbells()],
-    views: [[40, 8], SIDE],
-    guide: "spine",
+    mistakes: { "Shoulders slump forward": SLUMPS, "Torso leans forward": LEANS_FORWARD },
+  },
+  "trap-bar-carry": {
+    ...WALK,
+    ...cycleOf(1.2),
+    setup: {
+      ...UPRIGHT,
+      arms: { by: "reach", from: "world", hold: "rails" },
+      handOut: 0.31,
+      handUp: -1,
+      handForward: 0.04,
+      retract: 6,
+    },
+    props: [trapBar()],
+    views: [[30, 16], SIDE],
+    mistakes: { "Shoulders slump forward": SLUMPS, "Torso leans forward": LEANS_FORWARD },
+  },
+  "suitcase-carry": {
+    ...WALK,
+    setup: { ...AT_THE_SIDES, armR: { by: "angles", from: "world", hold: "open" }, spreadR: 15, elbowR: 14 },
+    props: [dumbbell("L")],
+    views: [[40, 8], FRONT],
     mistakes: {
-      "Shoulders slump forward": {
-        always: { hunch: 26, retract: -24, chin: 12 },
-        view: SIDE,
-        guide: "spine",
-        measure: { name: "retraction", below: -8 },
+      "Torso leans sideways": { ...leansTo(1), always: { ...leansTo(1).always, spreadL: -6, spreadR: 16 } },
+      "Shoulders slump forward": SLUMPS,
+    },
+  },
+  "goblet-carry": {
+    ...WALK,
+    setup: {
+      ...UPRIGHT,
+      arms: { by: "reach", from: "chest", hold: "free" },
+      handOut: 0.09,
+      handUp: -0.04,
+      handForward: 0.37,
+      flare: 16,
+    },
+    props: [kettlebell("both", "byHorns")],
+    mistakes: {
+      "Leaning back": { ...LEANS_BACK, always: { ...LEANS_BACK.always, handForward: 0.08, handUp: -0.12 } },
+      "Weight sinks": {
+        always: { handUp: -0.54, handForward: 0.12, flare: 12 },
+        view: [65, 6],
+        guide: "elbows",
+        measure: { name: "offset", of: "hand", from: "shoulder", axis: "y", below: -220 },
       },
-      "Torso leans forward": {
-        always: { pitch: 22, hipZ: -0.06 },
+    },
+  },
+  "kettlebell-front-rack-carry": {
+    ...WALK,
+    setup: {
+      ...UPRIGHT,
+      arms: { by: "reach", from: "chest", hold: "free" },
+      handOut: 0.09,
+      handUp: -0.03,
+      handForward: 0.29,
+      flare: 14,
+    },
+    props: [kettlebell("each", "racked")],
+    mistakes: {
+      "Leaning back": LEANS_BACK,
+      "Elbows flare": {
+        always: { flare: 48, handOut: 0.1, handUp: 0.04 },
+        view: FRONT,
+        guide: "elbows",
+        measure: { name: "elbowFlare", above: 35 },
+      },
+    },
+  },
+  "waiters-carry": {
+    ...SLOW_WALK,
+    setup: { ...LEFT_ARM_OVERHEAD, armR: { by: "angles", from: "world", hold: "open" }, elbowR: 14 },
+    props: [kettlebell("L", "racked")],
+    mistakes: {
+      "Elbow bends": {
+        always: { handUpL: -0.26, handOutL: 0.1, handForwardL: 0.1, shrugL: -10 },
+        view: [15, 6],
+        guide: "elbows",
+        measure: { name: "elbowBend", side: "L", above: 45 },
+      },
+      "Torso leans sideways": leansTo(-1),
+    },
+  },
+  "cross-body-carry": {
+    ...SLOW_WALK,
+    setup: LEFT_ARM_OVERHEAD,
+    props: [kettlebell("L", "racked"), kettlebell("R")],
+    views: [[-25, 8], SIDE],
+    mistakes: {
+      "Torso leans sideways": leansTo(-1),
+      "Top arm drifts forward": {
+        always: { handForwardL: 0.7, shrugL: -6 },
         view: SIDE,
-        guide: "spine",
-        measure: { name: "torsoLean", above: 12 },
+        guide: "elbows",
+        measure: { name: "offset", of: "handL", from: "shoulderL", axis: "z", above: 200 },
       },
     },
   },
