@@ -1,0 +1,219 @@
+import {
+  atStart,
+  declineBench,
+  dumbbell,
+  dumbbells,
+  flatBench,
+  HANDS_ON_HIPS,
+  inclineBench,
+  kettlebell,
+  LIFT_FIRST,
+  LOWER_FIRST,
+  ruled,
+  SIDE,
+  touch,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Mistake,
+  type Pose,
+  type PoseChange,
+} from "../kit";
+import {
+  ARMS_LAND,
+  BACK_LIFTS,
+  elbowsFlare,
+  elbowsWing,
+  HALF_REPS,
+  HIPS_LEAVE_SEAT,
+  ON_DECLINE,
+  ON_FLAT,
+  ON_FLOOR,
+  ON_INCLINE,
+} from "./lying";
+
+const OVERHAND = { ...WEIGHTS_IN_HANDS, palm: 80 };
+const NEUTRAL = { ...WEIGHTS_IN_HANDS, palm: 0 };
+const PRESS = { ...LOWER_FIRST, views: [[35, 28], SIDE], guide: "path" } as const;
+
+/** Each path keeps the weights over the elbows. */
+const WIDE_PATH = [
+  { handOut: 0.2, handUp: 1, handForward: 0.04, flare: 52 },
+  { handOut: 0.39, handUp: 0.7, handForward: 0.24, flare: 52 },
+  { handOut: 0.4, handUp: 0.27, handForward: 0.26, flare: 52 },
+] as const;
+const TUCKED_PATH = [
+  { handOut: 0.19, handUp: 1, handForward: 0.04, flare: 22 },
+  { handOut: 0.26, handUp: 0.68, handForward: 0.29, flare: 22 },
+  { handOut: 0.29, handUp: 0.24, handForward: 0.33, flare: 22 },
+] as const;
+
+/** Against an incline, the same elbows sit further round from the ribs. */
+const inclined = (path: readonly Pose[]) =>
+  path.map(({ flare = 0, handForward = 0, ...key }) => ({
+    ...key,
+    flare: flare * 0.87,
+    handForward: handForward * 0.9,
+  }));
+
+const FROM_WIDE = { handForward: -0.26, handOut: 0.05, flare: 36 };
+const FROM_TUCKED = { handForward: -0.33, handOut: 0.16, flare: 64 };
+
+const twistsToWeight = (end: PoseChange): Mistake => ({
+  end,
+  view: [180, 16],
+  guide: "shoulders",
+  measure: { name: "shoulderTilt", above: 12 },
+});
+
+const leftArmOnly = (path: readonly Pose[]): Pose[] =>
+  path.map(({ handOut, handUp, handForward, flare, settle }) => ({
+    handOutL: handOut,
+    handUpL: handUp,
+    handForwardL: handForward,
+    flareL: flare,
+    settle,
+  }));
+
+export const DUMBBELL_PRESSES: Films = {
+  "dumbbell-bench-press": {
+    ...PRESS,
+    setup: { ...ON_FLAT, ...OVERHAND },
+    keys: WIDE_PATH,
+    props: [dumbbells(), flatBench()],
+    mistakes: { "Elbows flare out": elbowsFlare(FROM_WIDE), "Half range of motion": HALF_REPS },
+  },
+  "incline-dumbbell-press": {
+    ...PRESS,
+    setup: { ...ON_INCLINE, ...OVERHAND },
+    keys: inclined(WIDE_PATH),
+    props: [dumbbells(), inclineBench(30)],
+    mistakes: {
+      "Elbows flare out": elbowsFlare(FROM_WIDE, [0, 50]),
+      "Hips lift off the bench": HIPS_LEAVE_SEAT,
+    },
+  },
+  "decline-dumbbell-press": {
+    ...PRESS,
+    setup: { ...ON_DECLINE, ...OVERHAND },
+    keys: WIDE_PATH,
+    props: [dumbbells(), declineBench(15)],
+    views: [[62, 18], SIDE],
+    mistakes: {
+      "Elbows flare out": elbowsFlare(FROM_WIDE, [180, 65]),
+      "Weights drift wide": {
+        end: { handOut: 0.26, handUp: -0.02 },
+        view: [180, 20],
+        guide: "elbows",
+        measure: { name: "gripWidth", above: 1000 },
+      },
+    },
+  },
+  "dumbbell-floor-press": {
+    ...PRESS,
+    setup: { ...ON_FLOOR, ...OVERHAND },
+    keys: [
+      WIDE_PATH[0],
+      { ...WIDE_PATH[1], handOut: 0.35, handUp: 0.82, handForward: 0.21 },
+      { handOut: 0.41, handUp: 0.5, handForward: 0.3, flare: 50, settle: ARMS_LAND },
+    ],
+    props: [dumbbells()],
+    mistakes: {
+      "Elbows flare out": elbowsFlare({ ...FROM_WIDE, handForward: -0.3 }),
+      "Lower back arches": atStart(BACK_LIFTS),
+    },
+  },
+  "neutral-grip-dumbbell-bench-press": {
+    ...PRESS,
+    setup: { ...ON_FLAT, ...NEUTRAL },
+    keys: TUCKED_PATH,
+    props: [dumbbells(), flatBench()],
+    mistakes: { "Elbows flare out": elbowsFlare(FROM_TUCKED), "Half range of motion": HALF_REPS },
+  },
+  "incline-neutral-grip-dumbbell-press": {
+    ...PRESS,
+    setup: { ...ON_INCLINE, ...NEUTRAL },
+    keys: inclined(TUCKED_PATH),
+    props: [dumbbells(), inclineBench(30)],
+    mistakes: {
+      "Elbows flare out": elbowsFlare(FROM_TUCKED, [0, 50]),
+      "Hips lift off the bench": HIPS_LEAVE_SEAT,
+    },
+  },
+  "one-arm-dumbbell-bench-press": {
+    ...PRESS,
+    setup: {
+      ...ON_FLAT,
+      ...OVERHAND,
+      stance: 0.34,
+      armR: HANDS_ON_HIPS.arms,
+      handOutR: 0.04,
+      handUpR: 0.24,
+      handForwardR: 0.235,
+      wristR: -24,
+      flareR: 70,
+      palmR: 0,
+    },
+    keys: leftArmOnly(WIDE_PATH),
+    props: [dumbbell("L"), flatBench()],
+    focus: "handL",
+    mistakes: {
+      "Torso twists": twistsToWeight({ twist: 20, hipTwist: 6 }),
+      "Elbows flare out": elbowsFlare({ handForwardL: -0.26, handOutL: 0.05, flareL: 36 }),
+    },
+  },
+  "dumbbell-squeeze-press": {
+    ...PRESS,
+    setup: { ...ON_FLAT, ...NEUTRAL, handOut: 0.056, flare: 32 },
+    keys: [
+      { handUp: 1, handForward: 0.1 },
+      { handUp: 0.42, handForward: 0.3 },
+    ],
+    props: [dumbbells(), flatBench()],
+    views: [[18, 32], SIDE],
+    mistakes: {
+      "Weights drift wide": {
+        end: { handOut: 0.18 },
+        view: [0, 40],
+        guide: "wrists",
+        measure: { name: "gripWidth", above: 250 },
+      },
+      "Elbows flare out": elbowsWing({ handForward: -0.17, flare: 52 }),
+    },
+  },
+  "one-arm-kettlebell-floor-press": {
+    ...PRESS,
+    ...LIFT_FIRST,
+    setup: {
+      ...ruled(ON_FLOOR, touch("armR", 0.008, "raiseR")),
+      armL: WEIGHTS_IN_HANDS.arms,
+      armR: { by: "angles", from: "chest", hold: "open" },
+      elbowR: 2,
+      wristR: 8,
+      spreadR: 40,
+      palmR: 90,
+      palmL: 30,
+    },
+    keys: leftArmOnly([
+      {
+        handOut: 0.33,
+        handUp: 0.48,
+        handForward: 0.39,
+        flare: 30,
+        settle: [touch("armL", 0.004, "handUpL")],
+      },
+      { handOut: 0.29, handUp: 0.8, handForward: 0.28, flare: 30 },
+      { handOut: 0.2, handUp: 1, handForward: 0.03, flare: 30 },
+    ]),
+    props: [kettlebell("L", "racked")],
+    focus: "handL",
+    mistakes: {
+      "Elbows flare out": {
+        start: { handForwardL: -0.39, handOutL: 0.14, flareL: 58 },
+        view: [0, 72],
+        guide: "elbows",
+        measure: { name: "elbowFlare", side: "L", above: 60 },
+      },
+      "Torso twists": twistsToWeight({ twist: -26, retractL: -16 }),
+    },
+  },
+};

@@ -1,0 +1,126 @@
+/** Presses from a machine's seat, and standing at the cables. */
+import {
+  cableStation,
+  chestPress,
+  handLevers,
+  HANDS_ON_HIPS,
+  LIFT_FIRST,
+  machine,
+  reclined,
+  seatWithBack,
+  SIDE,
+  stackFor,
+  STRIDING,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Mistake,
+  type PoseChange,
+} from "../kit";
+
+const PRESS = { ...LIFT_FIRST, views: [[40, 10], SIDE], guide: "path", focus: "hand" } as const;
+const SPLIT_STANCE = { ...STRIDING, footZL: -0.28, footZR: 0.26, knee: 16, hipZ: 0, pitch: 8 };
+
+const backLeavesPad = (hands: PoseChange): Mistake => ({
+  end: { spine: 16, hunch: 14, retract: -18, ...hands },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "spineFlexion", above: 15 },
+});
+
+const elbowsRise = (always: PoseChange): Mistake => ({
+  always,
+  view: [10, 10],
+  guide: "elbows",
+  measure: { name: "offset", of: "elbow", from: "shoulder", axis: "y", at: "start", above: -90 },
+});
+
+const TORSO_LEANS: Mistake = {
+  end: { pitch: 28, round: 10, hipZ: -0.05, knee: 8 },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "torsoLean", above: 22 },
+};
+
+export const UPRIGHT_PRESSES: Films = {
+  "machine-chest-press": {
+    ...PRESS,
+    setup: { ...reclined(80), ...WEIGHTS_IN_HANDS, palm: 90, retract: 6 },
+    keys: [
+      { handOut: 0.36, handUp: -0.17, handForward: 0.3, flare: 45 },
+      { handOut: 0.33, handUp: -0.1, handForward: 0.995, flare: 50 },
+    ],
+    props: [chestPress(80)],
+    mistakes: {
+      "Back leaves the pad": backLeavesPad({ handForward: -0.2, handUp: 0.04 }),
+      "Elbows flare out": elbowsRise({ flare: 55, shrug: 8, handUp: 0.02 }),
+    },
+  },
+  "incline-machine-press": {
+    ...PRESS,
+    setup: { ...reclined(58), ...WEIGHTS_IN_HANDS, palm: 90, retract: 6, flare: 42 },
+    keys: [
+      { handOut: 0.37, handUp: 0.1, handForward: 0.27 },
+      { handOut: 0.33, handUp: 0.72, handForward: 0.69 },
+    ],
+    props: [
+      machine(
+        seatWithBack(58),
+        handLevers({ towards: [0, 0.7, -1], length: 0.8, width: 0.55 }),
+        stackFor("hand", [0, -1]),
+      ),
+    ],
+    mistakes: {
+      "Back leaves the pad": backLeavesPad({ spine: 20, handForward: -0.22, handUp: -0.06, retract: -10 }),
+      "Half range of motion": {
+        range: [0.62, 1],
+        view: SIDE,
+        guide: "elbows",
+        measure: { name: "elbowBend", at: "start", below: 100 },
+      },
+    },
+  },
+  "standing-cable-chest-press": {
+    ...PRESS,
+    setup: { ...SPLIT_STANCE, ...WEIGHTS_IN_HANDS, palm: 85, flare: 48 },
+    keys: [
+      { handOut: 0.37, handUp: -0.14, handForward: 0.3, retract: 10 },
+      { handOut: 0.1, handUp: -0.12, handForward: 0.99, retract: -8 },
+    ],
+    props: [cableStation({ pulley: [0.8, 1.28, -0.55], attachment: "handle", side: "both" })],
+    views: [
+      [32, 10],
+      [70, 8],
+    ],
+    mistakes: {
+      "Torso leans forward": { ...TORSO_LEANS, view: [70, 4] },
+      "Elbows flare out": elbowsRise({ flare: 50, handUp: 0.08, shrug: 8 }),
+    },
+  },
+  "one-arm-cable-chest-press": {
+    ...PRESS,
+    setup: {
+      ...SPLIT_STANCE,
+      ...HANDS_ON_HIPS,
+      armL: WEIGHTS_IN_HANDS.arms,
+      palmL: 80,
+      wristL: 0,
+      flareL: 38,
+    },
+    keys: [
+      { handOutL: 0.33, handUpL: -0.16, handForwardL: 0.3, retractL: 10 },
+      { handOutL: 0.19, handUpL: -0.1, handForwardL: 0.99, retractL: -8 },
+    ],
+    props: [cableStation({ pulley: [0.55, 1.38, -0.75], attachment: "handle", side: "L" })],
+    views: [[-32, 10], SIDE],
+    focus: "handL",
+    mistakes: {
+      "Torso twists": {
+        start: { twist: 40, hipTwist: 16, neckTurn: -40, handOutL: 0.03, flareL: -8 },
+        view: [0, 14],
+        guide: "shoulders",
+        measure: { name: "shoulderTurn", above: 20 },
+      },
+      "Torso leans forward": TORSO_LEANS,
+    },
+  },
+};
