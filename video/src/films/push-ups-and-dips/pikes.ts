@@ -1,0 +1,37 @@
+import { BENCH_HEIGHT, onHands, SIDE, type Films, type Mistake } from "../kit";
+import { BENCH_UNDER_TOES, elbowsFlare, PUSH_UP } from "./pushing";
+
+const PIKE = { ...PUSH_UP, views: [[60, 12], SIDE], guide: "spine", focus: "head" } as const;
+const HANDS = { handOut: 0.27, handTurn: 8, flare: 20 };
+const ELBOWS_FLARE = elbowsFlare({ handOut: 0.12, handTurn: -30 }, 49, [0, 30]);
+
+/** The hands are too far from the feet, which flattens the V. */
+const hipsDrop = (hip: number, handForward: number): Mistake => ({
+  always: { hip, handForward },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "hipFlexion", below: 70 },
+});
+
+// Each `pitch` is a low first guess, from which a flattened V too settles above the floor.
+export const PIKE_PUSH_UPS: Films = {
+  "pike-push-up": {
+    ...PIKE,
+    setup: { ...onHands(), ...HANDS, handUp: -0.9, handForward: 0.44 },
+    keys: [
+      { elbow: 8, pitch: 110, hip: 104, shrug: 20, ankle: 4, toeBend: 28 },
+      { elbow: 100, pitch: 100, hip: 76, shrug: 8, ankle: 0, toeBend: 46, neck: -12 },
+    ],
+    mistakes: { "Hips drop": hipsDrop(-48, 0.42), "Elbows flare out": ELBOWS_FLARE },
+  },
+  "feet-elevated-pike-push-up": {
+    ...PIKE,
+    setup: { ...onHands({ feet: BENCH_HEIGHT }), ...HANDS, handUp: -0.99, handForward: 0.14 },
+    keys: [
+      { elbow: 8, pitch: 125, hip: 110, shrug: 22, ankle: -10, toeBend: 60 },
+      { elbow: 88, pitch: 120, hip: 90, shrug: 10, ankle: -4, toeBend: 68, neck: -14 },
+    ],
+    props: [BENCH_UNDER_TOES],
+    mistakes: { "Hips drop": hipsDrop(-54, 0.56), "Elbows flare out": ELBOWS_FLARE },
+  },
+};

@@ -1,0 +1,129 @@
+import {
+  at,
+  BENCH_HEIGHT,
+  dumbbellAt,
+  fixed,
+  flatBench,
+  HIPS_PIKE,
+  onHands,
+  pair,
+  SIDE,
+  type Films,
+  type Mistake,
+} from "../kit";
+import { BENCH_UNDER_TOES, downTo, elbowsFlare, HALF_REPS, HANDS, hipsSag, PUSH_UP } from "./pushing";
+
+const HANDS_TOO_HIGH = { handForward: 0.16, handOut: 0.06, handTurn: -25 };
+/** From the front, where the hands' spacing is plain. */
+const HAND_VIEWS = [[15, 20], SIDE] as const;
+
+const HEAD_POKES: Mistake = {
+  always: { chin: 38, neck: 26 },
+  end: { elbow: -30 },
+  view: SIDE,
+  guide: "neck",
+  measure: { name: "neckCrane", above: 20 },
+};
+
+export const PUSH_UPS: Films = {
+  "push-up": {
+    ...PUSH_UP,
+    setup: { ...onHands(), ...HANDS },
+    keys: downTo(116),
+    mistakes: { "Hips sag": hipsSag(26), "Elbows flare out": elbowsFlare(HANDS_TOO_HIGH, 40) },
+  },
+  "incline-push-up": {
+    ...PUSH_UP,
+    setup: {
+      ...onHands({ hands: BENCH_HEIGHT }),
+      ...HANDS,
+      handForward: 0.22,
+      pitch: 52,
+      ankle: 10,
+      toeBend: 46,
+    },
+    keys: downTo(112),
+    props: [flatBench({ under: at("hand", { offset: [0, 0, 0.07] }), across: true })],
+    views: [[60, 16], SIDE],
+    mistakes: {
+      "Hips sag": hipsSag(10),
+      "Elbows flare out": elbowsFlare({ ...HANDS_TOO_HIGH, handForward: 0.1 }, 40),
+    },
+  },
+  "knee-push-up": {
+    ...PUSH_UP,
+    setup: {
+      ...onHands(),
+      ...HANDS,
+      support: { ...onHands().support, on: "knee", height: 0.003 },
+      pitch: 60,
+      knee: 70,
+      ankle: -35,
+      toeBend: 0,
+      handForward: 0,
+      hip: 3,
+    },
+    keys: downTo(111),
+    mistakes: {
+      "Hips pike up": {
+        ...HIPS_PIKE,
+        always: { hip: 30, handForward: -0.06 },
+        end: { hip: 32, elbow: -14, neck: -20 },
+        measure: { name: "hipFlexion", above: 25 },
+        guide: "spine",
+      },
+      "Head pokes forward": HEAD_POKES,
+    },
+    guide: "spine",
+  },
+  "decline-push-up": {
+    ...PUSH_UP,
+    setup: {
+      ...onHands({ feet: BENCH_HEIGHT }),
+      ...HANDS,
+      pitch: 90,
+      ankle: 18,
+      toeBend: 70,
+      neck: -14,
+      handForward: -0.14,
+    },
+    keys: downTo(108),
+    props: [BENCH_UNDER_TOES],
+    mistakes: { "Hips sag": hipsSag(10), "Half range of motion": HALF_REPS },
+  },
+  "deficit-push-up": {
+    ...PUSH_UP,
+    setup: {
+      ...onHands({ hands: 0.056 }),
+      ...HANDS,
+      arms: { by: "reach", from: "pinned", hold: "rails" },
+      palm: 90,
+      handOut: 0.3,
+      handForward: 0,
+      flare: 32,
+    },
+    keys: downTo(133),
+    props: [pair(dumbbellAt(fixed("hand", { spin: [0, 90, 0] })))],
+    mistakes: { "Hips sag": hipsSag(38), "Half range of motion": HALF_REPS },
+  },
+  "wide-push-up": {
+    ...PUSH_UP,
+    setup: { ...onHands(), ...HANDS, handOut: 0.44, handTurn: 28, flare: 62 },
+    keys: downTo(102),
+    views: HAND_VIEWS,
+    mistakes: { "Hips sag": hipsSag(30), "Head pokes forward": HEAD_POKES },
+  },
+  "diamond-push-up": {
+    ...PUSH_UP,
+    setup: { ...onHands(), handOut: 0.08, handForward: -0.1, handTurn: -26, flare: 28 },
+    keys: downTo(112),
+    views: HAND_VIEWS,
+    mistakes: {
+      "Elbows flare out": {
+        ...elbowsFlare({ handForward: 0.14, handTurn: -20 }, 52),
+        measure: { name: "elbowFlare", above: 30 },
+      },
+      "Hips sag": hipsSag(),
+    },
+  },
+};
