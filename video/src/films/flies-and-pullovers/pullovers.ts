@@ -1,0 +1,108 @@
+import { BACK_LIFTS, ON_FLOOR } from "../chest-presses/lying";
+import {
+  at,
+  BAR_SWUNG,
+  barbell,
+  cableStation,
+  dumbbellAt,
+  flatBench,
+  kettlebell,
+  LIFT_FIRST,
+  LOWER_FIRST,
+  SIDE,
+  STANDING,
+  supine,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Mistake,
+  type PoseChange,
+} from "../kit";
+
+const PULLOVER = { ...LOWER_FIRST, views: [[55, 24], SIDE], guide: "path", focus: "hand" } as const;
+/** It ends at the crown, so that the weight can pass behind it. */
+const BENCH = flatBench({ under: [0, 0, -0.3] });
+const SWUNG = { by: "swing", from: "world" } as const;
+const BY_HORNS = { ...kettlebell("both"), at: at("hand", { spin: [-65, 0, 0], local: [0, 0.06, 0] }) };
+
+const elbowsBend = (end: PoseChange): Mistake => ({
+  end,
+  view: SIDE,
+  guide: "elbows",
+  measure: { name: "elbowBend", above: 55 },
+});
+
+export const PULLOVERS: Films = {
+  "dumbbell-pullover": {
+    ...PULLOVER,
+    setup: { ...supine(), arms: { ...SWUNG, hold: "open" }, handOut: 0.06, palm: 80, elbow: 24, flare: 25 },
+    keys: [
+      { raise: 156, wrist: 80 },
+      { raise: 252, wrist: 5, shrug: 18 },
+    ],
+    props: [dumbbellAt(at("hand", { tilt: 0, offset: [0, -0.06, -0.02], spin: [0, 0, 90] })), BENCH],
+    mistakes: {
+      "Lower back arches": BACK_LIFTS,
+      "Elbows bend too much": elbowsBend({ elbow: 56, raise: -24, wrist: -30 }),
+    },
+  },
+  "kettlebell-floor-pullover": {
+    ...PULLOVER,
+    setup: { ...ON_FLOOR, ...WEIGHTS_IN_HANDS, handOut: 0.0833, flare: 25 },
+    keys: [
+      { handUp: 0.975, handForward: 0.14 },
+      { handUp: 0.93, handForward: -0.33, shrug: 6 },
+      { handUp: 0.67, handForward: -0.72, shrug: 12 },
+      { handUp: 0.25, handForward: -0.95, shrug: 18 },
+    ],
+    props: [BY_HORNS],
+    mistakes: {
+      "Lower back arches": BACK_LIFTS,
+      "Elbows bend too much": elbowsBend({ handForward: 0.26, handUp: 0.03 }),
+    },
+  },
+  "barbell-pullover": {
+    ...PULLOVER,
+    setup: { ...supine(), arms: { ...SWUNG, hold: "bar" }, handOut: 0.23, palm: 90, elbow: 20 },
+    keys: [{ raise: 166 }, { raise: 252, shrug: 18 }],
+    props: [barbell({ plates: "small" }), BENCH],
+    mistakes: {
+      "Lower back arches": BACK_LIFTS,
+      "Arms drop too low": {
+        end: { raise: 32, shrug: 6 },
+        view: SIDE,
+        guide: "elbows",
+        measure: { name: "offset", of: "hand", from: "shoulder", axis: "y", below: -100 },
+      },
+    },
+  },
+  "straight-arm-pulldown": {
+    ...PULLOVER,
+    ...LIFT_FIRST,
+    setup: {
+      ...STANDING,
+      ...BAR_SWUNG,
+      stance: 0.15,
+      knee: 22,
+      pitch: 30,
+      handOut: 0.23,
+      palm: 90,
+      elbow: 12,
+    },
+    keys: [
+      { raise: 158, shrug: 16 },
+      { raise: 8, retract: 8, shrug: -4 },
+    ],
+    props: [cableStation({ pulley: [0, 2.1, 1], attachment: "bar" })],
+    views: [[62, 8], SIDE],
+    mistakes: {
+      "Elbows bend too much": { ...elbowsBend({ elbow: 78, raise: -8 }), middle: { elbow: 30, raise: -25 } },
+      "Torso swings": {
+        start: { pitch: -18 },
+        end: { pitch: 22, round: 20, knee: 10, raise: 52, neck: -20 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "torsoLean", above: 45 },
+      },
+    },
+  },
+};
