@@ -44,6 +44,18 @@ describe("the camera", () => {
     expect(Math.max(...reaches)).toBeGreaterThan(0.75);
   });
 
+  it.each([
+    ["cable-crossover", [0, 6]],
+    ["straight-arm-pulldown", [90, 4]],
+  ])("shows the pulleys of %s", (videoId, view) => {
+    const timeline = timelineOf(scripts.get(videoId));
+    const [shot] = shotsFor(new Takes(timeline.script.film), { ...momentAt(timeline, 0), view }, PHONE);
+    const pulleys = shot.take.samples[0].shapes.filter(({ kind }) => kind === "plate");
+    const places = pulleys.map(({ from }) => from.clone().project(cameraOf(shot)));
+    expect(places).not.toEqual([]);
+    expect(Math.max(...places.flatMap(({ x, y }) => [Math.abs(x), Math.abs(y)]))).toBeLessThan(1);
+  });
+
   it("sets a standing comparison side by side, and a lying one above the other", () => {
     expect(firstComparison("barbell-back-squat", [90, 4]).map(({ box }) => box.x)).toEqual([0, 175]);
     const [mistake, correct] = firstComparison("plank", [90, 4]);

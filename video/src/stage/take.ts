@@ -1,36 +1,39 @@
 /** A film's motion, correct or with one mistake, and what the camera needs to know about all of it. */
 import { Box3, Sphere, type Vector3 } from "three";
+import type { WorkingSides } from "../athlete/tint";
 import { frameAt } from "../motion/frame";
-import type { Film, Frame } from "../motion/types";
-import { toWorld, vec, type Triple } from "../rig/math";
-import { SIDES, type Bone, type Skeleton } from "../rig/skeleton";
+import type { Film, Frame, Shape } from "../motion/types";
+import { vec } from "../rig/math";
 import { boxOf, cornersOf } from "./bounds";
+import { placeBalls, REGIONS, WHOLE_BODY, type Ball, type Region } from "./regions";
+import { workingSides } from "./working";
 
 const STEPS = 12;
 /** The camera makes room for equipment up to this far from the athlete, who would otherwise be small. */
 const EQUIPMENT_MARGIN = 0.24;
+/** Round a pulley or a hinge, enough to show what it is fixed to. */
+const ANCHOR_ROOM = 0.13;
+/** Round the region of a close-up. */
+const REGION_MARGIN = 0.05;
+const LONG_BAR = 1;
 
-type Ball = readonly [bone: Bone, centre: Triple, radius: number];
+/** The fixed ends of the cables, bands and landmine bars that are pulled; a stack's own wire stands still. */
+function anchorsOf(samples: readonly Frame[]): Vector3[] {
+  return samples[0]!.shapes.flatMap((shape, index) => {
+    if (shape.kind !== "rod" || !(shape.mayCrop || shape.role === "cable")) return [];
+    const fixedEnds = (["from", "to"] as const).filter((end) =>
+      samples.every(({ shapes }) => {
+        const later = shapes[index]!;
+        return later.kind === "rod" && later[end].distanceTo(shape[end]) < 1e-3;
+      }),
+    );
+    return fixedEnds.length === 1 ? [shape[fixedEnds[0]!]] : [];
+  });
+}
 
-/** Balls that hold either build between them. */
-const ENVELOPE: readonly Ball[] = [
-  ["pelvis", [0, 0, -0.01], 0.19],
-  ["midBack", [0, 0, 0.02], 0.16],
-  ["chest", [0, 0.08, 0.03], 0.18],
-  ["head", [0, 0.08, -0.005], 0.15],
-  ...SIDES.flatMap((side): Ball[] => [
-    [`upperArm${side}`, [0, 0, 0], 0.09],
-    [`forearm${side}`, [0, 0, 0], 0.07],
-    [`hand${side}`, [0, -0.09, 0.01], 0.1],
-    [`thigh${side}`, [0, -0.2, 0], 0.11],
-    [`shin${side}`, [0, 0, 0], 0.08],
-    [`foot${side}`, [0, -0.03, -0.01], 0.07],
-    [`toe${side}`, [0, 0, 0.03], 0.05],
-  ]),
-];
-
-const envelopeOf = (bones: Skeleton) =>
-  ENVELOPE.map(([bone, centre, radius]) => new Sphere(toWorld(bones[bone], vec(...centre)), radius));
+const isOfBarbell = (shape: Shape) =>
+  shape.kind === "plate" ||
+  (shape.kind === "rod" && shape.role === "handle" && shape.from.distanceTo(shape.to) > LONG_BAR);
 
 /** A cycle holds two reps. */
 function wholeMotion({ play }: Film): number[] {
@@ -45,30 +48,57 @@ export class Take {
   readonly athlete: Sphere[];
   /** What a shot of this take alone keeps in view: the athlete, and the equipment near them. */
   readonly subject: Sphere[];
+  /** The pulleys and hinges that the load pulls towards, which a shot shows if it can. */
+  readonly anchors: Sphere[];
+  readonly working: WorkingSides;
   /** The middle of the athlete's ground. */
   readonly centre: Vector3;
+  private readonly regions = new Map<Region, Sphere[]>();
   private latest?: { progress: number; frame: Frame };
 
   constructor(
     readonly film: Film,
     readonly fault?: string,
-    moments = wholeMotion(film),
+    private readonly moments = wholeMotion(film),
   ) {
     this.samples = moments.map((progress) => frameAt(film, progress, fault));
-    const athlete = this.samples.flatMap(({ bones }, step) =>
-      envelopeOf(bones).map((ball) => ball.translate(this.travelAt(moments[step]!).negate())),
-    );
+    this.working = workingSides(film, fault);
+    const athlete = this.sweep(WHOLE_BODY);
     const room = new Box3().setFromPoints(athlete.map(({ center }) => center));
     this.centre = room.getCenter(vec()).setY(0);
-    room.expandByScalar(EQUIPMENT_MARGIN + 0.1).expandByPoint(this.centre);
+    const near = room
+      .clone()
+      .expandByScalar(EQUIPMENT_MARGIN + 0.1)
+      .expandByPoint(this.centre);
+    // The ends of a barbell may crop, but not the top or bottom of its plates.
+    const narrow = new Box3(near.min.clone().setX(room.min.x), near.max.clone().setX(room.max.x));
     const equipment = this.samples.flatMap(({ shapes }, step) =>
       shapes
         .filter((shape) => !shape.mayCrop && step % (STEPS / 2) === 0)
-        .flatMap((shape) => cornersOf(boxOf(shape)))
-        .map((corner) => new Sphere(corner.sub(this.travelAt(moments[step]!)).clamp(room.min, room.max), 0)),
+        .flatMap((shape) => {
+          const { min, max } = isOfBarbell(shape) ? narrow : near;
+          const travel = this.travelAt(moments[step]!);
+          return cornersOf(boxOf(shape)).map((corner) => new Sphere(corner.sub(travel).clamp(min, max), 0));
+        }),
     );
     this.athlete = [...athlete, new Sphere(this.centre, 0.03)];
     this.subject = [...this.athlete, ...equipment];
+    this.anchors = anchorsOf(this.samples).map((anchor) => new Sphere(anchor, ANCHOR_ROOM));
+  }
+
+  private sweep(balls: readonly Ball[], margin?: number): Sphere[] {
+    return this.samples.flatMap(({ bones }, step) =>
+      placeBalls(balls, bones, margin).map((ball) =>
+        ball.translate(this.travelAt(this.moments[step]!).negate()),
+      ),
+    );
+  }
+
+  /** The room that one region of the athlete takes up. */
+  region(region: Region): Sphere[] {
+    const room = this.regions.get(region) ?? this.sweep(REGIONS[region](this.working), REGION_MARGIN);
+    this.regions.set(region, room);
+    return room;
   }
 
   travelAt(progress: number): Vector3 {
