@@ -1,0 +1,94 @@
+import { BAR_SWUNG, cableStation, FRONT, HANDS_ON_HIPS, SIDE, STANDING, STRIDING, type Films } from "../kit";
+import { CURL, ELBOWS_DRIFT, HEAVES } from "./curling";
+
+const LOW_PULLEY = [0, 0.16, 0.72] as const;
+const FACING_THE_STACK = { ...CURL, views: [[52, 8], SIDE] } as const;
+
+export const CABLE_CURLS: Films = {
+  "cable-curl": {
+    ...FACING_THE_STACK,
+    setup: { ...STANDING, ...BAR_SWUNG, palm: -90, handOut: 0.22, knee: 8 },
+    keys: [
+      { elbow: 12, raise: 8 },
+      { elbow: 132, raise: 10 },
+    ],
+    props: [cableStation({ pulley: LOW_PULLEY, attachment: "bar" })],
+    mistakes: {
+      "Torso leans back": {
+        ...HEAVES,
+        start: {},
+        always: { pitch: -10 },
+        end: { pitch: -10, round: -16, knee: 8 },
+      },
+      "Elbows drift forward": ELBOWS_DRIFT,
+    },
+  },
+  "rope-hammer-curl": {
+    ...FACING_THE_STACK,
+    setup: { ...STANDING, arms: { by: "swing", from: "chest", hold: "free" }, knee: 8 },
+    keys: [
+      { elbow: 16, raise: 14, handOut: 0.11 },
+      { elbow: 128, raise: 12, handOut: 0.14 },
+    ],
+    props: [cableStation({ pulley: LOW_PULLEY, attachment: "curlRope" })],
+    mistakes: { "Torso swings": HEAVES, "Elbows drift forward": ELBOWS_DRIFT },
+  },
+  "bayesian-cable-curl": {
+    ...CURL,
+    setup: {
+      ...STRIDING,
+      ...HANDS_ON_HIPS,
+      armL: { by: "angles", from: "chest", hold: "free" },
+      footZL: -0.3,
+      footZR: 0.26,
+      hipZ: 0,
+      kneeR: 22,
+      heelL: 18,
+      pitch: 10,
+      spreadL: 14,
+      palmL: -85,
+      wristL: 0,
+    },
+    keys: [
+      { elbowL: 8, raiseL: -30 },
+      { elbowL: 138, raiseL: -16 },
+    ],
+    props: [cableStation({ pulley: [0.5, 0.2, -0.9], attachment: "handle", side: "L" })],
+    views: [[42, 8], SIDE],
+    focus: "handL",
+    mistakes: {
+      "Elbows drift forward": {
+        ...ELBOWS_DRIFT,
+        end: { raiseL: 62, rotateL: 22 },
+        measure: { name: "armForward", side: "L", above: 10 },
+      },
+      "Torso twists": {
+        start: { twist: 44, hipTwist: 10, spreadL: 12, raiseL: 10 },
+        view: [12, 12],
+        guide: "shoulders",
+        measure: { name: "shoulderTurn", above: 20 },
+      },
+    },
+  },
+  "high-cable-curl": {
+    ...CURL,
+    setup: { ...STANDING, stance: 0.18, plane: 84, raise: 94, spread: 0, rotate: 84, palm: -85, shrug: 6 },
+    keys: [{ elbow: 10 }, { elbow: 128 }],
+    props: [cableStation({ pulley: [1.25, 1.68, 0.1], attachment: "handle", side: "both" })],
+    views: [[22, 8], FRONT],
+    mistakes: {
+      "Elbows drop": {
+        end: { raise: -48, shrug: -6 },
+        view: FRONT,
+        guide: "elbows",
+        measure: { name: "armRaise", below: 65 },
+      },
+      "Head pokes forward": {
+        end: { chin: 38, hunch: 20, neck: -10, rotate: 14 },
+        view: [62, 6],
+        guide: "neck",
+        measure: { name: "neckCrane", above: 18 },
+      },
+    },
+  },
+};

@@ -1,0 +1,140 @@
+import {
+  ARMS_HANGING,
+  at,
+  block,
+  BRACED,
+  crossbar,
+  dumbbell,
+  ezBar,
+  fixed,
+  floorRail,
+  GRIPPED,
+  HANDS_ON_HIPS,
+  lever,
+  machine,
+  PADDED,
+  padBack,
+  pair,
+  post,
+  preacherBench,
+  preacherPad,
+  seated,
+  SIDE,
+  stackFor,
+  tagged,
+  tube,
+  type Films,
+  type Mistake,
+  type Prop,
+  type Setup,
+} from "../kit";
+import { CURL, HALF_RANGE } from "./curling";
+
+const AT_THE_PAD: Setup = {
+  ...seated(),
+  arms: { by: "swing", from: "world", hold: "bar" },
+  handOut: 0.19,
+  pitch: 16,
+  raise: 54,
+  retract: -16,
+  stance: 0.28,
+};
+
+const ELBOWS_LIFT: Mistake = {
+  end: { raise: 36, pitch: -8, elbow: -15 },
+  view: SIDE,
+  guide: "elbows",
+  measure: { name: "offset", of: "elbow", axis: "y", above: 50 },
+};
+
+const PREACHER_CURL = {
+  ...CURL,
+  keys: [{ elbow: 16 }, { elbow: 118 }],
+  views: [[40, 10], SIDE],
+  mistakes: { "Elbows lift off the pad": ELBOWS_LIFT, "Half range of motion": HALF_RANGE },
+} as const;
+
+/** The handle swings on two levers, whose pivots are in line with the elbows. */
+function curlMachine(): Prop {
+  const pivot = fixed("elbow", { x: 0.36 });
+  const column = at(pivot, { offset: [0.05, 0, 0] });
+  return machine(
+    preacherPad(),
+    crossbar("hand", 0.36, 0.014, GRIPPED),
+    pair(
+      lever(pivot, at("hand", { x: 0.36 })),
+      post(column, [0.08, 0.3]),
+      floorRail(column, at(column, { z: 0 }), [0, 0, 0]),
+    ),
+    stackFor("hand", [-0.7, 0.1]),
+  );
+}
+
+/** An incline bench seen from behind: its back pad runs down from under the left arm to its seat. */
+function benchUnderArm(): Prop {
+  const along = (distance: number, lift = 0) =>
+    at(padBack(["upperArmL", "elbowL"], "back"), { local: [0.04, lift, distance] });
+  const seat = at(along(0.8), { tilt: 0, offset: [0, 0, 0.2] });
+  const underSeat = at(seat, { offset: [0, -0.05, 0] });
+  return tagged(
+    "bench",
+    block(along(0.37, 0.03), [0.26, 0.06, 0.8], PADDED),
+    block(seat, [0.3, 0.06, 0.3], PADDED),
+    tube([along(0.15, -0.02), along(0.82, -0.02), underSeat]),
+    post(along(0.4, -0.03), [0.3, 0.08]),
+    post(underSeat),
+    floorRail(along(0.4, -0.03), seat),
+  );
+}
+
+export const PREACHER_CURLS: Films = {
+  "ez-bar-preacher-curl": {
+    ...PREACHER_CURL,
+    setup: { ...AT_THE_PAD, palm: -68 },
+    props: [ezBar("underhand"), preacherBench()],
+  },
+  "machine-preacher-curl": {
+    ...PREACHER_CURL,
+    setup: { ...AT_THE_PAD, palm: -90, stance: 0.22 },
+    props: [curlMachine()],
+    mistakes: {
+      ...PREACHER_CURL.mistakes,
+      // The hands stay on the levers' arc.
+      "Elbows lift off the pad": { ...ELBOWS_LIFT, end: { raise: 20, pitch: -23, elbow: -62 } },
+    },
+  },
+  "one-arm-dumbbell-preacher-curl": {
+    ...CURL,
+    setup: {
+      ...BRACED,
+      ...HANDS_ON_HIPS,
+      armL: ARMS_HANGING.arms,
+      footZL: -0.3,
+      footZR: 0.16,
+      hipZ: -0.1,
+      stance: 0.15,
+      knee: 30,
+      heelL: 15,
+      pitch: 34,
+      neck: -8,
+      raiseL: 32,
+      spreadL: 0,
+      retractL: -14,
+      palmL: -88,
+      wristL: 0,
+    },
+    keys: [{ elbowL: 16 }, { elbowL: 122 }],
+    props: [dumbbell("L"), benchUnderArm()],
+    views: [[50, 10], SIDE],
+    focus: "handL",
+    mistakes: {
+      "Torso twists": {
+        end: { twist: 40, hipTwist: 6, hipZ: 0.05, hipX: -0.06, raiseL: 8, rotateL: 20, elbowL: -14 },
+        view: [35, 12],
+        guide: "shoulders",
+        measure: { name: "spineTwist", above: 20 },
+      },
+      "Half range of motion": { ...HALF_RANGE, measure: { ...HALF_RANGE.measure, side: "L" } },
+    },
+  },
+};

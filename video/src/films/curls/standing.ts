@@ -1,0 +1,103 @@
+import {
+  alternating,
+  BAR_SWUNG,
+  barbell,
+  cycleOf,
+  dumbbells,
+  ezBar,
+  FRONT,
+  SHOULDERS_SHRUG,
+  STANDING,
+  type Films,
+} from "../kit";
+import { CURL, ELBOWS_DRIFT, HALF_RANGE, HEAVES } from "./curling";
+
+const DUMBBELL_CURL = {
+  ...CURL,
+  keys: [
+    { elbow: 10, raise: 6 },
+    { elbow: 135, raise: 10 },
+  ],
+  props: [dumbbells()],
+  mistakes: { "Torso swings": HEAVES, "Elbows drift forward": ELBOWS_DRIFT },
+};
+
+const BAR_CURL = {
+  ...CURL,
+  keys: [
+    { elbow: 12, raise: 2 },
+    { elbow: 132, raise: 10 },
+  ],
+  props: [barbell({ plates: "small" })],
+};
+
+export const STANDING_CURLS: Films = {
+  "dumbbell-curl": { ...DUMBBELL_CURL, setup: { ...STANDING, palm: -85, spread: 13 } },
+  "hammer-curl": {
+    ...DUMBBELL_CURL,
+    setup: { ...STANDING, spread: 10 },
+    keys: [
+      { elbow: 8, raise: 0 },
+      { elbow: 128, raise: 10 },
+    ],
+  },
+  "cross-body-hammer-curl": {
+    ...cycleOf(6),
+    ...alternating(
+      {},
+      { elbowL: 68, raiseL: 18, rotateL: -42, spreadL: 6 },
+      { elbowL: 110, raiseL: 36, rotateL: -60, spreadL: -4 },
+    ),
+    setup: { ...STANDING, spread: 10, raise: 5, elbow: 10 },
+    props: [dumbbells()],
+    views: [[-20, 8], FRONT],
+    guide: "elbows",
+    focus: "handL",
+    mistakes: {
+      "Torso twists": {
+        end: { twist: -38, hipTwist: -12 },
+        view: [0, 14],
+        guide: "shoulders",
+        measure: { name: "shoulderTurn", above: 20 },
+      },
+      "Shoulders shrug up": { ...SHOULDERS_SHRUG, end: { shrug: 32, spreadL: 12 } },
+    },
+  },
+  "barbell-curl": {
+    ...BAR_CURL,
+    setup: { ...STANDING, ...BAR_SWUNG, palm: -90, handOut: 0.24 },
+    mistakes: DUMBBELL_CURL.mistakes,
+  },
+  "ez-bar-curl": {
+    ...BAR_CURL,
+    setup: {
+      ...STANDING,
+      arms: { by: "swing", from: "chest", hold: "bar", stop: "front", clearance: 0.04 },
+      palm: -65,
+      handOut: 0.21,
+    },
+    props: [ezBar("underhand")],
+    views: [
+      [20, 12],
+      [65, 6],
+    ],
+    mistakes: { "Torso swings": HEAVES, "Half range of motion": { ...HALF_RANGE, view: [65, 6] } },
+  },
+  "reverse-barbell-curl": {
+    ...BAR_CURL,
+    setup: { ...STANDING, ...BAR_SWUNG, palm: 90, handOut: 0.23 },
+    views: [
+      [25, 10],
+      [65, 6],
+    ],
+    mistakes: {
+      "Elbows flare out": {
+        end: { flare: 44 },
+        view: FRONT,
+        guide: "elbows",
+        measure: { name: "elbowFlare", above: 28 },
+      },
+      "Torso swings": HEAVES,
+    },
+  },
+};

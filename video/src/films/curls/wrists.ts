@@ -1,0 +1,102 @@
+import {
+  barbell,
+  dumbbells,
+  flatBench,
+  LIFT_FIRST,
+  seated,
+  SHOULDERS_SHRUG,
+  SIDE,
+  STANDING,
+  type Films,
+  type Mistake,
+  type Setup,
+} from "../kit";
+
+const FOREARMS_ON_THIGHS: Setup = {
+  ...seated(0.44),
+  arms: { by: "angles", from: "world", hold: "free" },
+  stance: 0.19,
+  toeOut: 6,
+  pitch: 38,
+  spine: 8,
+  raise: -18,
+  spread: -5,
+  rotate: 6,
+  elbow: 96,
+};
+
+const WRIST_CURL = {
+  ...LIFT_FIRST,
+  props: [dumbbells(), flatBench()],
+  views: [
+    [18, 24],
+    [62, 10],
+  ],
+  guide: "wrists",
+} as const;
+
+const FOREARMS_LIFT: Mistake = {
+  end: { elbow: 36, raise: 12 },
+  view: SIDE,
+  guide: "elbows",
+  measure: { name: "elbowBend", above: 112 },
+};
+
+export const WRIST_CURLS: Films = {
+  "dumbbell-wrist-curl": {
+    ...WRIST_CURL,
+    setup: { ...FOREARMS_ON_THIGHS, palm: -88 },
+    keys: [{ wrist: 50 }, { wrist: -60 }],
+    mistakes: {
+      "Forearms lift off the thighs": FOREARMS_LIFT,
+      "Torso swings": {
+        end: { pitch: -34, spine: -8, raise: 22, elbow: -26 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "torsoLean", below: 22 },
+      },
+    },
+  },
+  "reverse-wrist-curl": {
+    ...WRIST_CURL,
+    setup: { ...FOREARMS_ON_THIGHS, palm: 88 },
+    keys: [{ wrist: -50 }, { wrist: 55 }],
+    mistakes: {
+      "Forearms lift off the thighs": FOREARMS_LIFT,
+      "Elbows flare out": {
+        end: { spread: 40, rotate: -34, palm: -30 },
+        view: [10, 14],
+        guide: "elbows",
+        measure: { name: "elbowFlare", above: 20 },
+      },
+    },
+  },
+  "behind-the-back-wrist-curl": {
+    ...LIFT_FIRST,
+    setup: {
+      ...STANDING,
+      arms: { by: "swing", from: "chest", hold: "bar" },
+      palm: 90,
+      handOut: 0.25,
+      raise: -17,
+      elbow: 8,
+      retract: 10,
+    },
+    keys: [{ wrist: 0 }, { wrist: -68 }],
+    props: [barbell({ plates: "small" })],
+    views: [
+      [140, 8],
+      [112, 6],
+    ],
+    guide: "wrists",
+    mistakes: {
+      "Elbows bend too much": {
+        end: { raise: -42, elbow: 68, wrist: 30 },
+        view: [112, 6],
+        guide: "elbows",
+        measure: { name: "elbowBend", above: 40 },
+      },
+      "Shoulders shrug up": { ...SHOULDERS_SHRUG, end: { shrug: 32, raise: -3 }, view: [170, 6] },
+    },
+  },
+};
