@@ -1,0 +1,59 @@
+import {
+  abWheel,
+  BACK_ARCHES,
+  barbell,
+  KNEELING,
+  LOWER_FIRST,
+  ruled,
+  SIDE,
+  touch,
+  type Film,
+  type Films,
+  type Prop,
+} from "../kit";
+
+/** The hands roll along at the height of the `axle`. */
+const rollout = (roller: Prop, axle: number, handOut: number): Film => ({
+  ...LOWER_FIRST,
+  setup: {
+    ...ruled(KNEELING, touch("hand", axle, "pitch")),
+    arms: { by: "swing", from: "world", hold: "bar" },
+    palm: 90,
+    handOut,
+    pitch: 75,
+    flare: 30,
+    round: 10,
+  },
+  keys: [
+    { hip: -5, raise: 0 },
+    { hip: -62, raise: 58, knee: 35, shrug: 14 },
+  ],
+  props: [roller],
+  views: [[55, 14], SIDE],
+  guide: "spine",
+  focus: "hand",
+  mistakes: {
+    "Hips sag": {
+      ...BACK_ARCHES,
+      end: { round: -42, hip: -9, raise: -4 },
+      measure: { name: "spineFlexion", below: -12 },
+    },
+    "Hips stay back": {
+      end: { hip: 66 },
+      view: SIDE,
+      guide: "spine",
+      measure: { name: "hipFlexion", at: "peak", above: 60 },
+    },
+  },
+});
+
+export const ROLLOUTS: Films = {
+  "ab-wheel-rollout": rollout(abWheel(), 0.09, 0.11),
+  "barbell-rollout": {
+    ...rollout(barbell({ plates: "small" }), 0.14, 0.23),
+    views: [
+      [40, 16],
+      [78, 6],
+    ],
+  },
+};
