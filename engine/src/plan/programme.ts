@@ -86,7 +86,10 @@ export function startProgramme(context: PlanContext): Programme {
 export function rollOver({ cycle, memory }: Programme, context: PlanContext): Programme {
   const builtFor = checkedProfile(context);
   const yesterday = plusDays(context.today, -1);
-  const after = cycle.sessions.reduce((last, { date }) => laterOf(last, date), yesterday);
+  // A workout logged while the clock ran ahead must not hold every later cycle there.
+  const after = cycle.sessions
+    .filter(({ status, date }) => status !== "done" || date <= context.today)
+    .reduce((last, { date }) => laterOf(last, date), yesterday);
   const weekOpens = nextTrainingDay({ ...memory, weekdays: memory.weekdays.slice(0, 1) }, after);
   const startDate =
     daysBetween(after, weekOpens) <= LONGEST_WAIT_DAYS ? weekOpens : nextTrainingDay(memory, after);

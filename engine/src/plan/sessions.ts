@@ -17,7 +17,8 @@ export function startSession(
   const session = nextSession(dated);
   if (session.status === "in_progress") return dated;
   const items = session.items.map((item) => ({ ...item, suggestedWeight: suggestKg(item) }));
-  return withSession(dated, { ...session, status: "in_progress", items });
+  // After a clock is set back, the queue alone would date it behind a workout that now lies in the future.
+  return withSession(dated, { ...session, date: context.today, status: "in_progress", items });
 }
 
 /** Puts the session in progress back in the plan, with any edits that it was spared. */
