@@ -1,92 +1,14 @@
-import {
-  alternating,
-  BACK_ROUNDS,
-  cycleOf,
-  dumbbellAt,
-  HANDS_BEHIND_HEAD,
-  LIFT_FIRST,
-  ON_BACK,
-  OPEN_HANDS,
-  prone,
-  seated,
-  SIDE,
-  stopsShort,
-  throughout,
-  type Films,
-} from "../kit";
+import type { Films } from "../kit";
+import { CRUNCHES } from "./crunches";
+import { LEG_RAISES } from "./legRaises";
+import { LOADED_CRUNCHES } from "./loadedCrunches";
+import { PRONE_LIFTS } from "./prone";
+import { TWISTS } from "./twists";
 
 export const TRUNK_MOVES: Films = {
-  "russian-twist": {
-    ...cycleOf(3.6),
-    ...alternating({}, { twist: 48, neckTurn: 10, handUp: -0.55 }),
-    setup: {
-      ...seated(0),
-      arms: { by: "reach", from: "chest", hold: "open" },
-      pitch: -38,
-      neck: 14,
-      stance: 0.11,
-      footZ: 0.68,
-      toes: 25,
-      handOut: 0.137,
-      handUp: -0.4,
-      handForward: 0.5,
-      flare: 30,
-    },
-    props: [dumbbellAt("hand")],
-    views: [
-      [30, 18],
-      [0, 22],
-    ],
-    guide: "shoulders",
-    mistakes: {
-      "Back rounds": throughout({ ...BACK_ROUNDS, end: { round: 34, hunch: 14, handUp: 0.22 } }),
-      "Only the arms move": {
-        end: { twist: -44, handAcross: 0.24, handForward: -0.05 },
-        view: [0, 22],
-        guide: "shoulders",
-        measure: { name: "spineTwist", at: "peak", below: 20 },
-      },
-    },
-  },
-  crunch: {
-    ...LIFT_FIRST,
-    setup: { ...ON_BACK, ...HANDS_BEHIND_HEAD },
-    keys: [{}, { spine: 24, hunch: 16, neck: 8 }],
-    props: [],
-    views: [[50, 18], SIDE],
-    guide: "spine",
-    focus: "chest",
-    mistakes: {
-      "Pulling on the neck": {
-        end: { neck: 42, flare: -45, handUp: 0.04, spine: -8 },
-        view: SIDE,
-        guide: "neck",
-        measure: { name: "neckFlexion", above: 30 },
-      },
-      "Stopping short": stopsShort({ name: "spineFlexion", below: 22 }, "spine", 0.3),
-    },
-  },
-  superman: {
-    ...LIFT_FIRST,
-    setup: { ...prone(), ...OPEN_HANDS, spread: 12, palm: 90, shrug: 20, hipOut: 4 },
-    keys: [{ raise: 170 }, { raise: 176, spine: -22, hip: -16, neck: -4 }],
-    props: [],
-    views: [[50, 18], SIDE],
-    guide: "spine",
-    focus: "hand",
-    mistakes: {
-      "Head cranes up": {
-        end: { neck: -48 },
-        view: SIDE,
-        guide: "neck",
-        measure: { name: "neckFlexion", below: -30 },
-      },
-      "Knees bend": {
-        end: { knee: 60, hip: 8 },
-        view: SIDE,
-        guide: "knees",
-        measure: { name: "kneeBend", above: 30 },
-      },
-    },
-  },
+  ...CRUNCHES,
+  ...LOADED_CRUNCHES,
+  ...LEG_RAISES,
+  ...TWISTS,
+  ...PRONE_LIFTS,
 };

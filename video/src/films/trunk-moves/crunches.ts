@@ -1,0 +1,166 @@
+import {
+  alternating,
+  ARMS_CROSSED,
+  BACK_ARCHES,
+  cycleOf,
+  dumbbellAt,
+  HANDS_BEHIND_HEAD,
+  LIFT_FIRST,
+  ON_BACK,
+  OPEN_HANDS,
+  SIDE,
+  stopsShort,
+  type Films,
+  type Mistake,
+} from "../kit";
+
+const CRUNCH = { ...LIFT_FIRST, props: [], views: [[50, 18], SIDE], guide: "spine", focus: "chest" } as const;
+const CURLED = { spine: 22, hunch: 20, neck: 8 };
+
+const PULLS_NECK: Mistake = {
+  end: { neck: 46, flare: -50, handUp: 0.04, spine: -8 },
+  view: SIDE,
+  guide: "neck",
+  measure: { name: "neckFlexion", above: 30 },
+};
+const BARELY_CURLS = stopsShort({ name: "spineFlexion", below: 22 }, "spine", 0.25);
+
+export const CRUNCHES: Films = {
+  crunch: {
+    ...CRUNCH,
+    setup: { ...ON_BACK, ...HANDS_BEHIND_HEAD },
+    keys: [{}, CURLED],
+    mistakes: { "Pulling on the neck": PULLS_NECK, "Stopping short": BARELY_CURLS },
+  },
+  "sit-up": {
+    ...CRUNCH,
+    tempo: { out: 1.7, pause: 0.3, back: 2.2, rest: 0.4 },
+    setup: { ...ON_BACK, ...ARMS_CROSSED, footZ: 0.62 },
+    keys: [{}, { pitch: -72, spine: 34, hunch: 12, neck: 14 }, { pitch: -22, spine: 24, hunch: 6, neck: 4 }],
+    mistakes: {
+      "Feet lift": {
+        middle: { footY: 0.1, toes: 20 },
+        end: { footY: 0.24, footZ: 0.08, toes: 45, pitch: -16 },
+        view: SIDE,
+        guide: "heels",
+        measure: { name: "offset", of: "heel", axis: "y", above: 80 },
+      },
+      "Arms throw forward": {
+        middle: { rotate: 20, spread: 14 },
+        end: { raiseL: 62, raiseR: 50, rotate: 72, elbow: -110, spread: 8 },
+        view: SIDE,
+        guide: "elbows",
+        measure: { name: "elbowBend", below: 60 },
+      },
+    },
+  },
+  "dumbbell-crunch": {
+    ...CRUNCH,
+    setup: {
+      ...ON_BACK,
+      arms: { by: "reach", from: "world", hold: "open" },
+      handOut: 0.137,
+      handUp: 1,
+      handForward: 0.08,
+      flare: 40,
+    },
+    keys: [{}, { ...CURLED, retract: -10 }],
+    props: [dumbbellAt("hand")],
+    mistakes: {
+      "Arms swing to the knees": {
+        end: { handUp: -0.55, handForward: 0.82 },
+        view: SIDE,
+        guide: "elbows",
+        measure: { name: "forearmTilt", above: 35 },
+      },
+      "Stopping short": BARELY_CURLS,
+    },
+  },
+  "v-up": {
+    ...CRUNCH,
+    setup: { ...ON_BACK, ...OPEN_HANDS, legs: "plumb", hipOut: -1, knee: 0, ankle: -35, spread: 4 },
+    keys: [
+      { hip: 89, raise: 170, shrug: 20 },
+      { hip: 150, pitch: -58, spine: 28, hunch: 8, neck: 4, raise: 100, retract: -14 },
+    ],
+    views: [[60, 14], SIDE],
+    focus: "hand",
+    mistakes: {
+      "Knees bend": {
+        end: { knee: 85, hip: 6, spread: 10 },
+        view: SIDE,
+        guide: "knees",
+        measure: { name: "kneeBend", above: 35 },
+      },
+      "Only the legs lift": {
+        end: { pitch: -28, spine: -28, hunch: -8, neck: 0, raise: 62, shrug: 18, retract: 14, hip: 15 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "torsoLean", at: "peak", below: -70 },
+      },
+    },
+  },
+  "bicycle-crunch": {
+    ...cycleOf(4),
+    ...alternating({}, { twist: 40, spine: 34, hipL: 200, kneeL: 105, hipR: 114, kneeR: 6 }),
+    setup: {
+      ...ON_BACK,
+      ...HANDS_BEHIND_HEAD,
+      ...CURLED,
+      legs: "plumb",
+      hip: 175,
+      knee: 90,
+      ankle: -25,
+      support: { on: "hips" },
+      pitch: -90,
+    },
+    props: [],
+    views: [[55, 24], SIDE],
+    guide: "spine",
+    focus: "elbowR",
+    mistakes: {
+      "Pulling on the neck": {
+        ...PULLS_NECK,
+        end: { neck: 48, flare: -55, handUp: 0.04, twist: -28, spine: -8 },
+      },
+      "Lower back arches": {
+        ...BACK_ARCHES,
+        end: { spine: -30, hunch: -12, round: -46, pitch: 8, twist: -28, hipR: -18, hipL: -30, neck: 20 },
+        measure: { name: "spineFlexion", below: -10 },
+      },
+    },
+  },
+  "heel-touch": {
+    ...cycleOf(3.2),
+    ...alternating({}, { sideBend: 32, spreadL: -8, spreadR: 26, shrugL: -10 }),
+    setup: {
+      ...ON_BACK,
+      support: { on: "hips" },
+      pitch: -90,
+      arms: { by: "angles", from: "world", hold: "open" },
+      spine: 20,
+      hunch: 14,
+      neck: 12,
+      stance: 0.16,
+      footZ: 0.42,
+      raise: 77,
+      elbow: 4,
+    },
+    props: [],
+    views: [
+      [60, 30],
+      [10, 62],
+    ],
+    guide: "shoulders",
+    focus: "handL",
+    mistakes: {
+      "Shoulders drop to the floor": {
+        always: { spine: -19, hunch: -13, neck: -14, raise: 12 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "spineFlexion", below: 14 },
+      },
+      "Stopping short": { ...stopsShort({ name: "sideBend", below: 14 }, "shoulders", 0.25), view: [40, 55] },
+    },
+  },
+};

@@ -1,0 +1,148 @@
+import {
+  BACK_ARCHES,
+  balance,
+  dipBars,
+  flush,
+  hanging,
+  LIFT_FIRST,
+  pullUpBar,
+  ruled,
+  SIDE,
+  stopsShort,
+  supine,
+  withPalmsOnFloor,
+  type Films,
+  type Mistake,
+  type Setup,
+} from "../kit";
+
+const RAISE = { ...LIFT_FIRST, props: [], views: [[50, 12], SIDE], guide: "spine", focus: "knee" } as const;
+const LEGS_TOGETHER = { legs: "plumb", hipOut: -1, ankle: -25 } as const;
+
+const FROM_THE_BAR: Setup = {
+  ...ruled(hanging(), balance("handForward")),
+  ...LEGS_TOGETHER,
+  handUp: 1,
+  handOut: 0.26,
+  shrug: 18,
+  flare: 50,
+};
+
+const BODY_SWINGS: Mistake = {
+  start: { handForward: 0.22, pitch: 20, round: -18, hip: -36, knee: 25 },
+  end: { handForward: -0.25, pitch: -16 },
+  view: SIDE,
+  guide: "bodyLine",
+  measure: { name: "offset", of: "ankle", axis: "z", below: -250 },
+};
+const KNEES_STAY_LOW = stopsShort(
+  { name: "offset", of: "knee", from: "hips", axis: "y", below: -100 },
+  "knees",
+  0.42,
+);
+
+export const LEG_RAISES: Films = {
+  "reverse-crunch": {
+    ...RAISE,
+    setup: withPalmsOnFloor({
+      support: { on: "chest", rules: [flush("head", "chest", 0, "neck")] },
+      ...LEGS_TOGETHER,
+      pitch: -90,
+      knee: 95,
+    }),
+    keys: [
+      { hip: 178, settle: [flush("hips", "chest", 0, "pitch")] },
+      { hip: 244, pitch: -142, spine: 44 },
+    ],
+    focus: "hips",
+    mistakes: {
+      "Legs kick for momentum": {
+        start: { hip: -50, knee: -55 },
+        end: { hip: -40, knee: -85 },
+        view: SIDE,
+        guide: "knees",
+        measure: { name: "kneeBend", below: 55 },
+      },
+      "Hips stay low": {
+        end: { pitch: 47, spine: -41, hip: -36 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "offset", of: "hips", axis: "y", at: "peak", below: 50 },
+      },
+    },
+  },
+  "lying-leg-raise": {
+    ...RAISE,
+    setup: { ...withPalmsOnFloor(supine(0, 0)), ...LEGS_TOGETHER, knee: 3 },
+    keys: [{ hip: 100 }, { hip: 178 }],
+    focus: "ankle",
+    mistakes: {
+      "Lower back arches": { ...BACK_ARCHES, end: {}, start: { round: -46, hip: -6 }, view: [90, 10] },
+      "Head cranes up": {
+        always: { neck: 52, chin: 10 },
+        view: SIDE,
+        guide: "neck",
+        measure: { name: "neckFlexion", above: 28 },
+      },
+    },
+  },
+  "dip-bar-knee-raise": {
+    ...RAISE,
+    setup: {
+      ...ruled(hanging("rails", 1.25), balance("handForward")),
+      ...LEGS_TOGETHER,
+      handOut: 0.27,
+      handUp: -1,
+      shrug: -4,
+      flare: 12,
+    },
+    keys: [
+      { hip: 2, knee: 8, pitch: 3 },
+      { hip: 110, knee: 108, round: 20, pitch: 0 },
+    ],
+    props: [dipBars()],
+    mistakes: {
+      "Stopping short": KNEES_STAY_LOW,
+      "Body swings": {
+        ...BODY_SWINGS,
+        start: { pitch: 24, round: -14, hip: -34, knee: 25 },
+        end: { pitch: -22, knee: -30 },
+      },
+    },
+  },
+  "hanging-knee-raise": {
+    ...RAISE,
+    setup: FROM_THE_BAR,
+    keys: [
+      { hip: 3, knee: 6 },
+      { hip: 128, knee: 118, round: 30, pitch: -16, neck: 6 },
+    ],
+    props: [pullUpBar()],
+    views: [
+      [40, 8],
+      [72, 4],
+    ],
+    mistakes: { "Body swings": BODY_SWINGS, "Stopping short": KNEES_STAY_LOW },
+  },
+  "hanging-leg-raise": {
+    ...RAISE,
+    tempo: { out: 1.5, pause: 0.4, back: 2.2, rest: 0.5 },
+    setup: { ...FROM_THE_BAR, knee: 3 },
+    keys: [{ hip: 3 }, { hip: 110, round: 28, pitch: -20, neck: 8 }],
+    props: [pullUpBar()],
+    views: [
+      [40, 8],
+      [72, 4],
+    ],
+    focus: "ankle",
+    mistakes: {
+      "Body swings": BODY_SWINGS,
+      "Knees bend": {
+        end: { knee: 80 },
+        view: SIDE,
+        guide: "knees",
+        measure: { name: "kneeBend", above: 35 },
+      },
+    },
+  },
+};

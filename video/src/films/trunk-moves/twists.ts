@@ -1,0 +1,252 @@
+import {
+  alternating,
+  ARMS_HANGING,
+  BACK_ROUNDS,
+  bend,
+  cableStation,
+  cycleOf,
+  dumbbell,
+  dumbbellAt,
+  FRONT,
+  HANDS_BEHIND_HEAD,
+  HIPS_PIKE,
+  kettlebell,
+  LIFT_FIRST,
+  LOWER_FIRST,
+  onHands,
+  placing,
+  seated,
+  STANDING,
+  throughout,
+  touch,
+  type Films,
+  type Mistake,
+  type Setup,
+} from "../kit";
+import { PELVIS_ROLLS } from "../planks/front";
+
+/** Both fists close round one handle, in front of the breastbone. */
+const CLASPING: Setup = {
+  ...STANDING,
+  arms: { by: "reach", from: "chest", hold: "free" },
+  handOut: 0.035,
+  retract: -8,
+  flare: 25,
+};
+
+/** The heel of the trailing foot lifts, and its knee turns in with the hips. */
+const LEFT_FOOT_PIVOTS = { heelL: 34, toeOutL: -20, kneeOutL: -14 };
+
+const armsOnly = (change: Pick<Mistake, "start" | "middle" | "end">): Mistake => ({
+  ...change,
+  view: FRONT,
+  guide: "shoulders",
+  measure: { name: "shoulderTurn", at: "peak", below: 25 },
+});
+
+export const TWISTS: Films = {
+  "russian-twist": {
+    ...cycleOf(3.6),
+    ...alternating({}, { twist: 48, neckTurn: 10, handUp: -0.55 }),
+    setup: {
+      ...seated(0),
+      arms: { by: "reach", from: "chest", hold: "open" },
+      pitch: -38,
+      neck: 14,
+      stance: 0.11,
+      footZ: 0.68,
+      toes: 25,
+      handOut: 0.137,
+      handUp: -0.4,
+      handForward: 0.5,
+      flare: 30,
+    },
+    props: [dumbbellAt("hand")],
+    views: [
+      [30, 18],
+      [0, 22],
+    ],
+    guide: "shoulders",
+    mistakes: {
+      "Back rounds": throughout({ ...BACK_ROUNDS, end: { round: 44, hunch: 18, handUp: 0.32 } }),
+      "Only the arms move": {
+        end: { twist: -44, handAcross: 0.24, handForward: -0.05 },
+        view: [0, 22],
+        guide: "shoulders",
+        measure: { name: "spineTwist", at: "peak", below: 20 },
+      },
+    },
+  },
+  "cable-woodchop": {
+    ...LIFT_FIRST,
+    setup: { ...CLASPING, stance: 0.29, toeOut: 12 },
+    keys: [
+      { hipTwist: 16, twist: 36, knee: 10, handUp: 0.55, handForward: 0.82, shrug: 10, hipX: 0.04 },
+      { hipTwist: -8, knee: 20, pitch: 5, handUp: -0.15, handForward: 0.97 },
+      {
+        hipTwist: -32,
+        twist: -28,
+        knee: 32,
+        pitch: 12,
+        handUp: -0.72,
+        handForward: 0.68,
+        hipX: -0.05,
+        ...LEFT_FOOT_PIVOTS,
+      },
+    ],
+    props: [cableStation({ pulley: [1.05, 2.05, 1], attachment: "handle", side: "L" })],
+    views: [
+      [18, 8],
+      [5, 6],
+    ],
+    guide: "path",
+    focus: "hand",
+    mistakes: {
+      "Only the arms move": armsOnly({
+        start: { hipTwist: -16, twist: -32, handAcross: 0.3 },
+        middle: { hipTwist: -8, twist: 2 },
+        end: { hipTwist: 32, twist: 26, handAcross: -0.36, knee: -16, hipX: 0.05, handForward: 0.1 },
+      }),
+      "Back rounds": {
+        ...BACK_ROUNDS,
+        end: { round: 36, hunch: 18, pitch: 20, knee: -12, handUp: 0.45, handForward: 0.25, twist: 10 },
+        view: [-110, 6],
+      },
+    },
+  },
+  "dumbbell-woodchop": {
+    ...LIFT_FIRST,
+    setup: { ...CLASPING, stance: 0.28, toeOut: 12 },
+    keys: [
+      { hipTwist: 14, twist: 40, knee: 62, pitch: 34, handUp: -0.6, handForward: 0.8 },
+      { hipTwist: -6, twist: 6, knee: 30, pitch: 12, handUp: -0.15, handForward: 0.97 },
+      {
+        hipTwist: -30,
+        twist: -30,
+        knee: 8,
+        handUp: 0.7,
+        handForward: 0.7,
+        shrug: 14,
+        hipX: -0.05,
+        ...LEFT_FOOT_PIVOTS,
+      },
+    ],
+    props: [dumbbell("L")],
+    views: [[20, 8], FRONT],
+    guide: "path",
+    focus: "hand",
+    mistakes: {
+      "Back rounds": {
+        ...BACK_ROUNDS,
+        end: {},
+        start: { round: 40, hunch: 18, pitch: 18, knee: -40, handUp: 0.25 },
+        view: [100, 6],
+      },
+      "Only the arms move": armsOnly({
+        start: { hipTwist: -14, twist: -36, handAcross: 0.3, knee: -36, pitch: -22 },
+        end: { hipTwist: 30, twist: 28, handAcross: -0.3, hipX: 0.05 },
+      }),
+    },
+  },
+  "pallof-press": {
+    ...LIFT_FIRST,
+    tempo: { out: 1.4, pause: 1.5, back: 1.6, rest: 0.4 },
+    setup: { ...CLASPING, stance: 0.22, knee: 22, pitch: 5 },
+    keys: [
+      { handUp: -0.24, handForward: 0.36 },
+      { handUp: -0.14, handForward: 0.99 },
+    ],
+    props: [cableStation({ pulley: [0.95, 1.25, 0.35], attachment: "handle", side: "L" })],
+    views: [
+      [-35, 10],
+      [10, 24],
+    ],
+    guide: "shoulders",
+    mistakes: {
+      "Torso turns to the cable": {
+        end: { twist: 32, hipTwist: 12 },
+        view: [0, 22],
+        guide: "shoulders",
+        measure: { name: "shoulderTurn", above: 20 },
+      },
+      "Torso leans sideways": {
+        end: { sideBend: -20, roll: -8, hipX: 0.05 },
+        view: FRONT,
+        guide: "spine",
+        measure: { name: "torsoSideLean", above: 10 },
+      },
+    },
+  },
+  "kettlebell-plank-drag": {
+    ...LIFT_FIRST,
+    tempo: { out: 1.6, pause: 0.4, back: 1.6, rest: 0.4 },
+    setup: {
+      ...onHands(),
+      support: {
+        on: "toe",
+        rules: [
+          placing(touch("handR", 0, "pitch")),
+          placing(touch("handL", 0.265, "handUpL")),
+          bend("elbow", "pitch", "R"),
+        ],
+      },
+      armL: { by: "reach", from: "pinned", hold: "rails" },
+      hip: 4,
+      hipOut: 11,
+      flare: 20,
+      handUpL: -0.6,
+      handForwardL: -0.3,
+    },
+    keys: [
+      { handOutL: -0.08, retractL: -18, flareL: 60 },
+      { handOutL: 0.46, flareL: 30 },
+    ],
+    props: [kettlebell("L")],
+    views: [
+      [25, 12],
+      [70, 12],
+    ],
+    guide: "hips",
+    focus: "handL",
+    mistakes: {
+      "Hips twist": {
+        end: { ...PELVIS_ROLLS, twist: -8 },
+        view: [150, 20],
+        guide: "hips",
+        measure: { name: "hipTilt", above: 14 },
+      },
+      "Hips pike up": { ...HIPS_PIKE, end: { hip: 38, flareL: 20, handForwardL: -0.12 } },
+    },
+  },
+  "dumbbell-side-bend": {
+    ...LOWER_FIRST,
+    setup: {
+      ...STANDING,
+      ...HANDS_BEHIND_HEAD,
+      armL: ARMS_HANGING.arms,
+      palmL: 0,
+      wristL: 0,
+      shrugL: 0,
+      elbowL: 5,
+    },
+    keys: [{ spreadL: 9 }, { sideBend: 32, spreadL: -3 }],
+    props: [dumbbell("L")],
+    views: [[25, 8], FRONT],
+    guide: "spine",
+    focus: "handL",
+    mistakes: {
+      "Torso leans forward": {
+        end: { pitch: 22, spine: 18, spreadL: 3 },
+        view: [75, 6],
+        guide: "spine",
+        measure: { name: "torsoLean", above: 15 },
+      },
+      "Hips shift sideways": {
+        end: { hipX: -0.19, roll: 8, sideBend: -10, spreadL: 6 },
+        view: FRONT,
+        guide: "hips",
+        measure: { name: "offset", of: "hips", axis: "x", below: -70 },
+      },
+    },
+  },
+};
