@@ -23,16 +23,19 @@ function Screens() {
 
   if (isWaiting) return null;
   if (launch.status === "failed") return <Breakdown title="The app cannot start" message={launch.reason} />;
-  return <Navigation key={generation} />;
+  // Inside, so that the splash screen still goes when the very first screen fails.
+  return (
+    <ErrorBoundary>
+      <Navigation key={generation} />
+    </ErrorBoundary>
+  );
 }
 
 export function App() {
   return (
     <SafeAreaProvider>
       <PhoneColumn>
-        <ErrorBoundary>
-          <Screens />
-        </ErrorBoundary>
+        <Screens />
         <ToastHost />
       </PhoneColumn>
       <StatusBar />

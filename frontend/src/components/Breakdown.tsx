@@ -1,11 +1,23 @@
 import { Component, type ReactNode } from "react";
 import { restartApp } from "@/services/restart";
+import { attempt } from "@/stores/attempt";
+import { saveBackup } from "@/stores/backup";
 import { Button, EmptyState, Screen } from "./ui";
 
-export function Breakdown({ title, message }: { title: string; message: string }) {
+export function Breakdown({
+  title,
+  message,
+  children,
+}: {
+  title: string;
+  message: string;
+  children?: ReactNode;
+}) {
   return (
     <Screen footer={<Button title="Reload" onPress={restartApp} />}>
-      <EmptyState icon="alert-circle" title={title} message={message} />
+      <EmptyState icon="alert-circle" title={title} message={message}>
+        {children}
+      </EmptyState>
     </Screen>
   );
 }
@@ -21,7 +33,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
   render() {
     if (!this.state.hasFailed) return this.props.children;
     return (
-      <Breakdown title="Something went wrong" message="Everything you logged is saved. Reload to carry on." />
+      <Breakdown title="Something went wrong" message="Everything you logged is saved. Reload to carry on.">
+        {/* If the fault comes back at every launch, Settings is out of reach. */}
+        <Button title="Save a backup" variant="secondary" compact onPress={() => void attempt(saveBackup)} />
+      </Breakdown>
     );
   }
 }

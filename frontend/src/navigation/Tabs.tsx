@@ -4,7 +4,7 @@ import {
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
 import { View } from "react-native";
-import { Icon, Text, type IconName } from "@/components/ui";
+import { Icon, TapShield, Text, type IconName } from "@/components/ui";
 import { themes } from "@/constants/theme";
 import { LibraryScreen } from "./screens/library/LibraryScreen";
 import { PlanScreen } from "./screens/plan/PlanScreen";
@@ -22,6 +22,7 @@ export const Tabs = createBottomTabNavigator({
     <View>
       <ResumePill />
       <BottomTabBar {...props} />
+      <TapShield />
     </View>
   ),
   screenOptions: ({ route }) => ({

@@ -34,9 +34,10 @@ export const signUp = entering(postSignUp);
 
 /** Works offline: a token that the backend was not told about expires by itself. */
 export async function signOut(): Promise<void> {
-  const session = await currentSession();
-  await forgetSession();
+  // A token that cannot be read must not stand in the way of removing it, or of Delete all data.
+  const session = await currentSession().catch(() => null);
   if (session) postSignOut(session.token).catch(() => undefined);
+  await forgetSession();
 }
 
 export async function removeAccount(): Promise<Refusal | null> {

@@ -1,7 +1,7 @@
 import { localDateOf } from "@workout/engine/dates";
 import { getTableName } from "drizzle-orm";
 import { readBackup, writeBackup, type Backup, type BackupFault } from "@/db/backupFormat";
-import { read, write } from "@/db/database";
+import { read } from "@/db/database";
 import { dumpPersonalData, hasRoomFor, replacePersonalData } from "@/db/repositories/allData";
 import { workoutRecords } from "@/db/schema/workouts";
 import { discardCopies, offerFile, pickFile, type PickedFile } from "@/services/backupFiles";
@@ -53,8 +53,7 @@ export async function chooseBackup(): Promise<ChosenBackup | { refusal: string }
 }
 
 export async function restoreBackup({ tables }: Backup): Promise<void> {
-  await write(({ db }) => replacePersonalData(db, tables));
-  await hydrateStores();
+  await hydrateStores((db) => replacePersonalData(db, tables));
   // The permission belonged to the phone that saved the backup.
   if (useProfile.getState().profile?.healthSync) setHealthSync(true).catch(console.warn);
 }
@@ -63,6 +62,5 @@ export async function restoreBackup({ tables }: Backup): Promise<void> {
 export async function deleteAllData(): Promise<void> {
   await signOut();
   discardCopies();
-  await write(({ db }) => replacePersonalData(db, []));
-  await hydrateStores();
+  await hydrateStores((db) => replacePersonalData(db, []));
 }

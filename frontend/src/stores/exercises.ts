@@ -3,7 +3,7 @@ import type { LocalDate } from "@workout/engine/dates";
 import { advise, type AdviceRequest, type RepRange } from "@workout/engine/progression";
 import { noOwnEquipment, type OwnEquipment } from "@workout/engine/weights";
 import { create } from "zustand";
-import { write, type Db, type Transaction } from "@/db/database";
+import { write, type Transaction } from "@/db/database";
 import { loadExerciseStates, saveExerciseStates, type ExerciseState } from "@/db/repositories/workout";
 import { definePreference } from "./preferences";
 import { currentProfile } from "./profile";
@@ -17,20 +17,12 @@ export const useExercises = create<States>(() => ({}));
 
 export const ownEquipment = definePreference<OwnEquipment>("ownEquipment", noOwnEquipment("kg"));
 
-let lastEdit = Promise.resolve();
-
-/** Each edit waits for the one before, so that quick taps build on each other. */
-export function editOwnEquipment(edit: (own: OwnEquipment) => OwnEquipment): Promise<void> {
-  const save = () => ownEquipment.set(edit(ownEquipment.get()));
-  lastEdit = lastEdit.then(save, save);
-  return lastEdit;
-}
-
 const byId = (states: ExerciseState[]): States =>
   Object.fromEntries(states.map((state) => [state.id, state]));
 
-export async function hydrateExercises(db: Db): Promise<void> {
-  useExercises.setState(byId(await loadExerciseStates(db)), true);
+export async function hydrateExercises({ db, afterCommit }: Transaction): Promise<void> {
+  const states = await loadExerciseStates(db);
+  afterCommit(() => useExercises.setState(byId(states), true));
 }
 
 export const stateOf = (id: string): ExerciseState =>

@@ -1,4 +1,3 @@
-import { localDateOf } from "@workout/engine/dates";
 import { finishSession, isDeloadWeek, markCardio, replan } from "@workout/engine/plan";
 import { DEFAULT_BODY_MASS_KG, kcalEstimate } from "@workout/engine/stats";
 import { intervalsProgress, outcomesOf, withEarnedSteps, workoutSpan } from "@workout/engine/workout";
@@ -21,7 +20,7 @@ function recordOf({ open, sets, session }: WorkoutInHand, volumeKg: number, time
   return {
     id: randomUUID(),
     sessionId: session.id,
-    date: localDateOf(open.start),
+    date: session.date,
     start: open.start,
     end,
     activeSec,
@@ -40,7 +39,7 @@ export async function finishWorkout(): Promise<void> {
   await writeWorkout(async (workout, transaction) => {
     const { open, sets, session } = workout;
     const time = now();
-    const date = localDateOf(open.start);
+    const { date } = session;
     const deload = isDeloadWeek(session.weekNo);
     const outcomes = outcomesOf({ date, deload, items: session.items, sets }, (id) => stateOf(id).track);
     const record = recordOf(

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { read } from "@/db/database";
+import { write, type Db } from "@/db/database";
 import { hydratePlan, refreshPlan } from "./plan";
 import { attempt } from "./attempt";
 import { hydratePreferences } from "./preferences";
@@ -11,12 +11,16 @@ import { hydrateWorkout } from "./workout";
 /** Counts the times that the app's state was read afresh. The screens start over with each. */
 export const useHydration = create(() => ({ generation: 0 }));
 
-/** Reads every store from the database: at launch, and after all data is deleted or restored. */
-export async function hydrateStores(): Promise<void> {
+/**
+ * Reads every store from the database. A restore or a deletion goes in `replaceData`, in the same transaction:
+ * a change that slipped in between would write the old state over the new.
+ */
+export async function hydrateStores(replaceData?: (db: Db) => Promise<void>): Promise<void> {
   refreshToday();
-  await read(async (db) => {
+  await write(async (transaction) => {
+    await replaceData?.(transaction.db);
     for (const hydrate of [hydratePreferences, hydrateProfile, hydratePremium, hydratePlan, hydrateWorkout]) {
-      await hydrate(db);
+      await hydrate(transaction);
     }
   });
   // A full disk must not keep the trainee from reading what is stored.

@@ -8,12 +8,13 @@ import { hydrateStores } from "./hydrate";
 import { useNetwork, watchNetwork } from "./network";
 import { syncWithOutside } from "./outside";
 import { refreshPlan } from "./plan";
-import { usePremium } from "./premium";
 import { refreshToday, useToday } from "./today";
+import { followClock } from "./workout";
 import { watchWorkoutAlerts } from "./workoutAlerts";
 
 const DATE_CHECK_MS = 30_000;
-const UNREADABLE = "Your data could not be opened. It has not been changed or deleted.";
+const UNREADABLE =
+  "Your data could not be opened. It has not been changed or deleted. Check that the phone has free space, then reload.";
 
 type Launch = { status: "opening" | "ready" } | { status: "failed"; reason: string };
 
@@ -22,19 +23,19 @@ export const useLaunch = create<Launch>(() => ({ status: "opening" }));
 function keepUpToDate(): void {
   const replan = () => void attempt(refreshPlan);
   const sync = () => void syncWithOutside();
+  const comeForward = () => {
+    refreshToday();
+    followClock().catch(console.warn);
+    sync();
+  };
   watchNetwork();
   watchWorkoutAlerts();
   setInterval(refreshToday, DATE_CHECK_MS);
   useToday.subscribe(replan);
   useToday.subscribe(sync);
-  usePremium.subscribe((state, before) => state.isPremium !== before.isPremium && replan());
   useNetwork.subscribe((state, before) => state.isOnline && !before.isOnline && sync());
-  AppState.addEventListener("change", (state) => {
-    if (state !== "active") return;
-    refreshToday();
-    sync();
-  });
-  sync();
+  AppState.addEventListener("change", (state) => state === "active" && comeForward());
+  comeForward();
 }
 
 export async function launch(): Promise<void> {

@@ -1,9 +1,18 @@
 import { localDateOf } from "@workout/engine/dates";
-import { catchUp, replan, type PlanContext, type Programme, type SessionOutcome } from "@workout/engine/plan";
+import {
+  catchUp,
+  nextSession,
+  PlanError,
+  replan,
+  skipSession,
+  type PlanContext,
+  type Programme,
+  type SessionOutcome,
+} from "@workout/engine/plan";
 import type { Profile } from "@workout/engine/profile";
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
-import { write, type Db, type Transaction } from "@/db/database";
+import { write, type Transaction } from "@/db/database";
 import { loadProgramme, saveCycle, saveProgramme } from "@/db/repositories/plan";
 import { now } from "@/services/clock";
 import { usePremium } from "./premium";
@@ -15,8 +24,9 @@ export type PlanTransition = (programme: Programme, context: PlanContext) => Pro
 /** Null until onboarding ends. */
 export const usePlan = create<{ programme: Programme | null }>(() => ({ programme: null }));
 
-export async function hydratePlan(db: Db): Promise<void> {
-  usePlan.setState({ programme: await loadProgramme(db) });
+export async function hydratePlan({ db, afterCommit }: Transaction): Promise<void> {
+  const programme = await loadProgramme(db);
+  afterCommit(() => usePlan.setState({ programme }));
 }
 
 export function currentProgramme(): Programme {
@@ -26,8 +36,8 @@ export function currentProgramme(): Programme {
 }
 
 /** Without premium, focus areas and cardio stay in the profile but out of the plan. */
-export const planContext = (profile: Profile): PlanContext => ({
-  profile: usePremium.getState().isPremium ? profile : { ...profile, focusAreas: [], cardioType: "none" },
+export const planContext = (profile: Profile, isPremium = usePremium.getState().isPremium): PlanContext => ({
+  profile: isPremium ? profile : { ...profile, focusAreas: [], cardioType: "none" },
   today: localDateOf(now()),
   newId: randomUUID,
 });
@@ -56,8 +66,21 @@ export const changePlan = (transition: PlanTransition): Promise<SessionOutcome> 
   write((transaction) => changePlanIn(transaction, transition));
 
 /** Brings the plan up to date with the day and with premium. */
-export const refreshPlan = (): Promise<void> =>
-  write(async (transaction) => {
-    if (!usePlan.getState().programme) return;
-    await changePlanIn(transaction, (programme, context) => catchUp(replan(programme, context), context));
+export async function refreshPlanIn(transaction: Transaction, isPremium?: boolean): Promise<void> {
+  const { programme } = usePlan.getState();
+  if (!programme) return;
+  const context = planContext(currentProfile(), isPremium);
+  await storeProgramme(transaction, catchUp(replan(programme, context), context));
+}
+
+export const refreshPlan = (): Promise<void> => write(refreshPlanIn);
+
+/** A late Retry must not skip a session that was started meanwhile: its workout could never be closed. */
+export const skipPlannedSession = (sessionId: string): Promise<SessionOutcome> =>
+  changePlan((programme, context) => {
+    const { id, status } = nextSession(programme);
+    if (id === sessionId && status === "in_progress") {
+      throw new PlanError("That session is under way. Finish or discard it instead.");
+    }
+    return skipSession(programme, sessionId, context);
   });

@@ -50,7 +50,7 @@ export const correctSet = (corrected: WorkoutSet): Promise<void> =>
     await store(
       transaction,
       open,
-      sets.map((set) => (isAt(corrected)(set) ? corrected : set)),
+      sets.map((set) => (isAt(corrected)(set) ? { ...corrected, loggedAt: set.loggedAt } : set)),
     );
   });
 

@@ -1,23 +1,29 @@
 import { create } from "zustand";
-import { write, type Db } from "@/db/database";
+import { write, type Transaction } from "@/db/database";
 import { loadPreferences, savePreference } from "@/db/repositories/preferences";
 
 const usePreferences = create<Record<string, unknown>>(() => ({}));
 
-export async function hydratePreferences(db: Db): Promise<void> {
-  usePreferences.setState(await loadPreferences(db), true);
+export async function hydratePreferences({ db, afterCommit }: Transaction): Promise<void> {
+  const values = await loadPreferences(db);
+  afterCommit(() => usePreferences.setState(values, true));
 }
 
 /** A small stored JSON value. Its name and shape are part of the stored format. */
 export function definePreference<Value extends NonNullable<unknown>>(name: string, initial: Value) {
   const select = (values: Record<string, unknown>) => (values[name] as Value | undefined) ?? initial;
+  const get = (): Value => select(usePreferences.getState());
+  /** Each edit sees the one before, so that quick taps build on each other. */
+  const edit = (change: (value: Value) => Value): Promise<void> =>
+    write(async ({ db, afterCommit }) => {
+      const value = change(get());
+      await savePreference(db, name, value);
+      afterCommit(() => usePreferences.setState({ [name]: value }));
+    });
   return {
     useValue: (): Value => usePreferences(select),
-    get: (): Value => select(usePreferences.getState()),
-    set: (value: Value): Promise<void> =>
-      write(async ({ db, afterCommit }) => {
-        await savePreference(db, name, value);
-        afterCommit(() => usePreferences.setState({ [name]: value }));
-      }),
+    get,
+    edit,
+    set: (value: Value) => edit(() => value),
   };
 }

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { Db, Transaction } from "@/db/database";
+import type { Transaction } from "@/db/database";
 import { loadProfile, saveProfile, type StoredProfile } from "@/db/repositories/profile";
 
 export type { StoredProfile };
@@ -7,8 +7,9 @@ export type { StoredProfile };
 /** Null until onboarding ends. */
 export const useProfile = create<{ profile: StoredProfile | null }>(() => ({ profile: null }));
 
-export async function hydrateProfile(db: Db): Promise<void> {
-  useProfile.setState({ profile: await loadProfile(db) });
+export async function hydrateProfile({ db, afterCommit }: Transaction): Promise<void> {
+  const profile = await loadProfile(db);
+  afterCommit(() => useProfile.setState({ profile }));
 }
 
 export function currentProfile(): StoredProfile {

@@ -1,7 +1,7 @@
 import { NO_ENTITLEMENT } from "@workout/engine/account";
 import { create } from "zustand";
 import { secrets } from "@/services/secrets";
-import { recordEntitlement } from "./premium";
+import { recordEntitlement } from "./entitlements";
 
 const SECRET = "session";
 

@@ -4,7 +4,7 @@ import { getEntitlement, postProof } from "@/api/entitlement";
 import { billing } from "@/services/billing";
 import type { BillingFailure, BillingResult, StoreEntitlement } from "@/services/billingService";
 import { isConnected } from "@/services/connection";
-import { ageEntitlements, recordEntitlement } from "./premium";
+import { ageEntitlements, recordEntitlement } from "./entitlements";
 import { currentSession, forgetSession, useSession } from "./session";
 import { showToast } from "./toast";
 

@@ -6,7 +6,7 @@ import { scheduleAlerts } from "@/services/restAlert";
 import { haptics } from "@/services/haptics";
 import { ANSWERS, freshApp } from "@/testing/app";
 import { disk } from "@/testing/sqlite";
-import { editExercise, editOwnEquipment, ownEquipment, stateOf, suggestedKg } from "./exercises";
+import { editExercise, ownEquipment, stateOf, suggestedKg } from "./exercises";
 import { finishWorkout } from "./finishWorkout";
 import { changePlan, currentProgramme, refreshPlan } from "./plan";
 import {
@@ -244,7 +244,7 @@ test("a locked week cannot be started", async () => {
 
 test("quick edits of the trainee's own weights build on each other", async () => {
   await Promise.all(
-    [8, 12].map((weight) => editOwnEquipment((own) => ({ ...own, dumbbells: [...own.dumbbells, weight] }))),
+    [8, 12].map((weight) => ownEquipment.edit((own) => ({ ...own, dumbbells: [...own.dumbbells, weight] }))),
   );
   expect(ownEquipment.get().dumbbells).toEqual([8, 12]);
 });

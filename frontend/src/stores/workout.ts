@@ -9,9 +9,10 @@ import {
 } from "@workout/engine/plan";
 import type { WorkoutSet } from "@workout/engine/workout";
 import { create } from "zustand";
-import { write, type Db, type Transaction } from "@/db/database";
+import { write, type Transaction } from "@/db/database";
 import type { FinishedWorkout } from "@/db/repositories/history";
 import {
+  backdateSets,
   closeOpenWorkout,
   deleteSetsOfSession,
   loadOpenWorkout,
@@ -46,15 +47,42 @@ export const useWorkout = create<WorkoutState>(() => ({ open: null, sets: [], su
 export const sessionOf = (programme: Programme | null, open: OpenWorkout | null): PlanSession | undefined =>
   programme?.cycle.sessions.find(({ id }) => id === open?.sessionId);
 
-export async function hydrateWorkout(db: Db): Promise<void> {
-  await hydrateExercises(db);
-  useWorkout.setState({ ...(await loadOpenWorkout(db)), summary: null });
+export async function hydrateWorkout(transaction: Transaction): Promise<void> {
+  await hydrateExercises(transaction);
+  const stored = await loadOpenWorkout(transaction.db);
+  transaction.afterCommit(() => useWorkout.setState({ ...stored, summary: null }));
 }
 
 export interface WorkoutInHand {
   open: OpenWorkout;
   sets: WorkoutSet[];
   session: PlanSession;
+}
+
+/** After the clock is set back, moves the workout back with it, so that its timers and its length stay true. */
+async function onCurrentClock(
+  workout: WorkoutInHand,
+  { db, afterCommit }: Transaction,
+): Promise<WorkoutInHand> {
+  const { start, rest, intervals } = workout.open;
+  const { runningSince, stoppedAt } = intervals;
+  const aheadMs = Math.max(start, stoppedAt ?? 0, ...workout.sets.map(({ loggedAt }) => loggedAt)) - now();
+  if (aheadMs <= 0) return workout;
+  const open = {
+    ...workout.open,
+    start: start - aheadMs,
+    rest: rest && { ...rest, endsAt: rest.endsAt - aheadMs },
+    intervals: {
+      ...intervals,
+      runningSince: runningSince && runningSince - aheadMs,
+      stoppedAt: stoppedAt && stoppedAt - aheadMs,
+    },
+  };
+  const sets = workout.sets.map((set) => ({ ...set, loggedAt: set.loggedAt - aheadMs }));
+  await saveOpenWorkout(db, open);
+  await backdateSets(db, open.sessionId, aheadMs);
+  afterCommit(() => useWorkout.setState({ open, sets }));
+  return { ...workout, open, sets };
 }
 
 /** Queues a change to the open workout. If that has closed meanwhile, as on a second tap, nothing happens. */
@@ -64,8 +92,11 @@ export const writeWorkout = (
   write(async (transaction) => {
     const { open, sets } = useWorkout.getState();
     const session = sessionOf(usePlan.getState().programme, open);
-    if (open && session) await change({ open, sets, session }, transaction);
+    if (open && session)
+      await change(await onCurrentClock({ open, sets, session }, transaction), transaction);
   });
+
+export const followClock = (): Promise<void> => writeWorkout(() => Promise.resolve());
 
 /** Starts the next session today. With a workout already open, it does nothing. */
 export const startWorkout = (): Promise<void> =>
@@ -97,6 +128,6 @@ export const discardWorkout = (): Promise<void> =>
   writeWorkout(async ({ session }, transaction) => {
     await deleteSetsOfSession(transaction.db, session.id);
     await closeOpenWorkout(transaction.db);
-    await changePlanIn(transaction, (plan, context) => replan(abandonSession(plan), context));
+    await changePlanIn(transaction, (plan, context) => replan(abandonSession(plan, context), context));
     transaction.afterCommit(() => useWorkout.setState({ open: null, sets: [] }));
   });

@@ -1,4 +1,5 @@
 import { openDatabase } from "@/db/database";
+import { recordEntitlement } from "@/stores/entitlements";
 import { hydrateStores } from "@/stores/hydrate";
 import { insertDisk } from "./sqlite";
 
@@ -21,3 +22,6 @@ export async function freshApp(file?: Uint8Array) {
   await openDatabase();
   await hydrateStores();
 }
+
+export const subscribe = () =>
+  recordEntitlement("store", { premium: true, productId: "premium_yearly", expiresAt: null });

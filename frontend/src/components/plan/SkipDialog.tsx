@@ -1,7 +1,7 @@
-import { skipSession, type PlanSession } from "@workout/engine/plan";
+import type { PlanSession } from "@workout/engine/plan";
 import { Dialog } from "@/components/ui";
 import { attempt } from "@/stores/attempt";
-import { changePlan } from "@/stores/plan";
+import { skipPlannedSession } from "@/stores/plan";
 import { longDate } from "@/utils/dateLabels";
 
 interface Props {
@@ -15,8 +15,7 @@ export function SkipDialog({ session, onClose, onSkipped }: Props) {
   if (!session) return null;
   const skip = async () => {
     onClose();
-    if (await attempt(() => changePlan((plan, context) => skipSession(plan, session.id, context))))
-      onSkipped?.();
+    if (await attempt(() => skipPlannedSession(session.id))) onSkipped?.();
   };
   return (
     <Dialog

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
 import { themedStyles } from "@/hooks/useTheme";
+import { ToastHost } from "./ToastHost";
 
 interface Props {
   label: string;
@@ -25,6 +26,7 @@ export function Overlay({ label, onDismiss, scrimOpacity, children }: Props) {
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onDismiss} style={styles.column}>
         {children}
+        <ToastHost />
       </KeyboardAvoidingView>
     </Modal>
   );

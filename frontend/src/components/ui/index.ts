@@ -16,6 +16,7 @@ export { Screen } from "./Screen";
 export { Section } from "./Section";
 export { Sheet } from "./Sheet";
 export { Stack } from "./Stack";
+export { TapShield } from "./TapShield";
 export { Text } from "./Text";
 export { InlineError, TextField } from "./TextField";
 export { ToastHost } from "./ToastHost";

@@ -1,4 +1,4 @@
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, sql } from "drizzle-orm";
 import type { Db } from "../database";
 import { exerciseResults, workoutRecords } from "../schema/workouts";
 
@@ -16,11 +16,11 @@ export async function saveFinishedWorkout(db: Db, { record, results }: FinishedW
   if (results.length > 0) await db.insert(exerciseResults).values(results);
 }
 
-/** Newest first. */
+/** The last trained first, whatever the clock said. */
 export const recentResults = (db: Db, exerciseId: string, limit: number): Promise<ExerciseResult[]> =>
   db
     .select()
     .from(exerciseResults)
     .where(eq(exerciseResults.exerciseId, exerciseId))
-    .orderBy(desc(exerciseResults.date))
+    .orderBy(desc(sql`rowid`))
     .limit(limit);

@@ -48,8 +48,11 @@ const workouts = (db: Db) =>
     .innerJoin(planSessions, eq(planSessions.id, workoutRecords.sessionId))
     .leftJoin(cardioBlocks, eq(cardioBlocks.sessionId, workoutRecords.sessionId));
 
+/** The last trained first, whatever the clock said. */
 export const latestWorkouts = (db: Db, limit: number) =>
-  workouts(db).orderBy(desc(workoutRecords.date), desc(workoutRecords.start)).limit(limit);
+  workouts(db)
+    .orderBy(desc(sql`${workoutRecords}.rowid`))
+    .limit(limit);
 
 export const workoutById = (db: Db, id: string) => workouts(db).where(eq(workoutRecords.id, id)).get();
 

@@ -50,6 +50,13 @@ export async function saveSet(db: Db, set: WorkoutSet): Promise<void> {
     });
 }
 
+export async function backdateSets(db: Db, sessionId: string, byMs: number): Promise<void> {
+  await db
+    .update(setLogs)
+    .set({ loggedAt: sql`${setLogs.loggedAt} - ${byMs}` })
+    .where(ofSession(db, sessionId));
+}
+
 export async function deleteSet(db: Db, { planItemId, setNo }: WorkoutSet): Promise<void> {
   await db.delete(setLogs).where(and(eq(setLogs.planItemId, planItemId), eq(setLogs.setNo, setNo)));
 }

@@ -47,7 +47,7 @@ export const workoutRecords = sqliteTable(
       .notNull()
       .unique()
       .references(() => planSessions.id),
-    /** The local date of its start. */
+    /** The day that it was started on. */
     date: text().notNull(),
     start: integer().notNull(),
     end: integer().notNull(),

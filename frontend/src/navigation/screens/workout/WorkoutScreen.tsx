@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
+import { TapShield } from "@/components/ui";
 import { useWorkout } from "@/stores/workout";
 import { Player } from "./player/Player";
 import { Summary } from "./summary/Summary";
@@ -16,6 +17,10 @@ export function WorkoutScreen() {
     if (isDiscarded) navigation.goBack();
   }, [isDiscarded, navigation]);
 
-  if (workout) return <Player workout={workout} />;
-  return summary && <Summary summary={summary} />;
+  return (
+    <>
+      {workout ? <Player workout={workout} /> : summary && <Summary summary={summary} />}
+      <TapShield key={workout ? "player" : "summary"} />
+    </>
+  );
 }

@@ -5,7 +5,7 @@ import { useState } from "react";
 import { Button, Chip, ChipRow, Dialog, Screen, Section, Text } from "@/components/ui";
 import { UNIT_LABELS } from "@/constants/labels";
 import { attempt } from "@/stores/attempt";
-import { editOwnEquipment, ownEquipment } from "@/stores/exercises";
+import { ownEquipment } from "@/stores/exercises";
 import { useProfile } from "@/stores/profile";
 import { PlateCounts } from "./PlateCounts";
 import { COMMON_SIZES } from "./sizes";
@@ -25,7 +25,7 @@ export function OwnEquipmentScreen() {
   const sizes = COMMON_SIZES[unit];
 
   const change = (edit: (own: OwnEquipment) => Partial<OwnEquipment>) =>
-    attempt(() => editOwnEquipment((own) => ({ ...own, ...edit(own), unit })));
+    attempt(() => ownEquipment.edit((own) => ({ ...own, ...edit(own), unit })));
 
   return (
     <Screen title="Your weights" onBack={navigation.goBack}>

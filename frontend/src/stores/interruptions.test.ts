@@ -1,0 +1,216 @@
+import { nextSession } from "@workout/engine/plan";
+import { beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
+import { read } from "@/db/database";
+import { dumpPersonalData, replacePersonalData } from "@/db/repositories/allData";
+import { ANSWERS, freshApp, subscribe } from "@/testing/app";
+import { countStatements, damage, failAfter, fillDisk, killAfter } from "@/testing/faults";
+import { trainFor } from "@/testing/history";
+import { contents, disk, rows } from "@/testing/sqlite";
+import { logNextSession } from "@/testing/training";
+import { attempt } from "./attempt";
+import { ownEquipment, useExercises } from "./exercises";
+import { finishWorkout } from "./finishWorkout";
+import { hydrateStores } from "./hydrate";
+import { changePlan, currentProgramme, skipPlannedSession, usePlan } from "./plan";
+import { usePremium } from "./premium";
+import { useProfile } from "./profile";
+import { completeOnboarding, editProfile } from "./profileEdits";
+import { hideToast, useToast } from "./toast";
+import { discardWorkout, startWorkout, useWorkout } from "./workout";
+
+// The same work then writes the same rows, however often it is tried.
+const ids = vi.hoisted(() => ({ run: 0, next: 0 }));
+vi.mock("expo-crypto", () => ({ randomUUID: () => `id-${ids.run}-${ids.next++}` }));
+
+const MONDAY = "2027-01-04T09:00:00";
+const PROFILE = { ...ANSWERS, daysPerWeek: 2, focusAreas: ["arms"], cardioType: "bike" };
+const BEFORE_LAST_SESSION = 7;
+
+const shown = () => ({
+  ...useProfile.getState(),
+  ...usePlan.getState(),
+  ...usePremium.getState(),
+  exercises: useExercises.getState(),
+  open: useWorkout.getState().open,
+  sets: useWorkout.getState().sets.map(({ planItemId, setNo, reps }) => [planItemId, setNo, reps]),
+});
+
+async function trained(workouts: number) {
+  await subscribe();
+  await completeOnboarding(PROFILE);
+  await trainFor(workouts);
+}
+
+async function inWorkout(earlier: number) {
+  await trained(earlier);
+  await logNextSession();
+}
+
+let backup;
+const restore = () => hydrateStores((db) => replacePersonalData(db, backup));
+const skipNext = () => skipPlannedSession(nextSession(currentProgramme()).id);
+
+/** What leads up to a change, and the change. */
+const CHANGES = {
+  "Start my plan": [async () => undefined, () => completeOnboarding(PROFILE)],
+  "a purchase": [() => completeOnboarding(PROFILE), subscribe],
+  Start: [() => completeOnboarding(PROFILE), startWorkout],
+  Discard: [() => inWorkout(1), discardWorkout],
+  Finish: [() => inWorkout(1), finishWorkout],
+  "a Finish that rolls the cycle over": [() => inWorkout(BEFORE_LAST_SESSION), finishWorkout],
+  "a Skip that rolls the cycle over": [() => trained(BEFORE_LAST_SESSION), skipNext],
+  "a change of days": [() => trained(1), () => editProfile({ daysPerWeek: 4 })],
+  "a restore": [() => inWorkout(1), restore],
+};
+
+async function install() {
+  ids.run++;
+  vi.setSystemTime(MONDAY);
+  await freshApp();
+}
+
+beforeAll(async () => {
+  vi.spyOn(console, "warn").mockImplementation(() => undefined);
+  await install();
+  await inWorkout(3);
+  backup = await read(dumpPersonalData);
+});
+
+describe.each(Object.entries(CHANGES))("%s", (name, [prepare, change]) => {
+  let file, before, after, statements;
+
+  const run = () => {
+    ids.next = 0;
+    return change();
+  };
+
+  beforeAll(async () => {
+    await install();
+    await prepare();
+    ids.run++;
+    file = disk.database.export();
+    await freshApp(file);
+    before = { stored: contents(), shown: shown() };
+    statements = await countStatements(run);
+    // A restore ends by checking the plan, in a transaction of its own that here has nothing to write.
+    if (change === restore) statements -= 2;
+    after = { stored: contents(), shown: shown() };
+    expect(after.stored).not.toEqual(before.stored);
+    expect(after.stored.cycles.length > 1).toBe(name.includes("rolls"));
+  });
+
+  test("changes nothing when any one statement fails, and Retry then stores it whole", async () => {
+    for (let skipped = 0; skipped < statements; skipped++) {
+      await freshApp(file);
+      hideToast();
+      failAfter(skipped);
+      expect(await attempt(run)).toBe(false);
+      expect({ stored: contents(), shown: shown() }).toEqual(before);
+
+      useToast.getState().action.onPress();
+      await read(async () => undefined);
+      expect({ stored: contents(), shown: shown() }).toEqual(after);
+    }
+  });
+
+  test("is all there or not at all after a kill at any statement", async () => {
+    for (let skipped = 0; skipped <= statements; skipped++) {
+      await freshApp(file);
+      await freshApp(await killAfter(skipped, run));
+      expect({ stored: contents(), shown: shown() }).toEqual(skipped < statements ? before : after);
+    }
+    expect(damage()).toEqual([]);
+  });
+});
+
+describe("on a full disk", () => {
+  beforeEach(install);
+
+  test("Finish says so and keeps the workout through a relaunch, and works once there is space", async () => {
+    await inWorkout(BEFORE_LAST_SESSION);
+    const freeSpace = fillDisk();
+    const before = { stored: contents(), shown: shown() };
+    expect(await attempt(finishWorkout)).toBe(false);
+    expect(useToast.getState().message).toMatch(/free space/);
+    await hydrateStores();
+    expect({ stored: contents(), shown: shown() }).toEqual(before);
+
+    freeSpace();
+    expect(await attempt(finishWorkout)).toBe(true);
+    expect(rows("SELECT count(*) FROM workout_records")).toEqual([[BEFORE_LAST_SESSION + 1]]);
+    expect(currentProgramme().cycle.index).toBe(2);
+    expect(damage()).toEqual([]);
+  });
+
+  test("a launch that cannot bring the plan up to date still shows what is stored", async () => {
+    await trained(1);
+    const before = shown();
+    vi.setSystemTime("2027-03-01T09:00:00");
+    disk.failOn = /^insert/;
+    hideToast();
+    await hydrateStores();
+    expect(shown()).toEqual(before);
+    expect(useToast.getState().action.title).toBe("Retry");
+  });
+});
+
+describe("at the same moment", () => {
+  beforeEach(install);
+
+  test("a second Start my plan, Start, Finish and Skip each change nothing", async () => {
+    const twice = (change) => Promise.all([change(), change()]);
+    await subscribe();
+    await twice(() => completeOnboarding(PROFILE));
+    await twice(startWorkout);
+    await logNextSession();
+    await twice(finishWorkout);
+    const { id } = nextSession(currentProgramme());
+    await twice(() => skipPlannedSession(id));
+    const { profiles, cycles, workout_records, open_workouts } = contents();
+    expect([profiles, cycles, workout_records, open_workouts].map(({ length }) => length)).toEqual([
+      1, 1, 1, 0,
+    ]);
+    expect(rows("SELECT status FROM plan_sessions ORDER BY position LIMIT 3").flat()).toEqual([
+      "done",
+      "skipped",
+      "planned",
+    ]);
+  });
+
+  test("a Skip that arrives after Start is refused, and the workout can be finished", async () => {
+    await inWorkout(BEFORE_LAST_SESSION);
+    await expect(skipNext()).rejects.toThrow("under way");
+    await finishWorkout();
+    expect(useWorkout.getState().summary.startedNewCycle).toBe(true);
+  });
+
+  test("a change queued behind a restore builds on the restored data", async () => {
+    await trained(1);
+    await Promise.all([restore(), editProfile({ sessionMinutes: 60 }), changePlan((plan) => plan)]);
+    const { id, sessionMinutes } = useProfile.getState().profile;
+    expect(rows("SELECT id, session_minutes FROM profiles")).toEqual([[id, sessionMinutes]]);
+    expect([id]).toEqual(backup.find(({ name }) => name === "profiles").rows.map(([first]) => first));
+    expect(sessionMinutes).toBe(60);
+    expect(damage()).toEqual([]);
+  });
+
+  test("a change queued behind Delete all data brings nothing back", async () => {
+    await trained(1);
+    await ownEquipment.edit((own) => ({ ...own, dumbbells: [8] }));
+    await Promise.allSettled([
+      hydrateStores((db) => replacePersonalData(db, [])),
+      editProfile({ unit: "lb" }),
+    ]);
+    const { entitlements: _kept, ...personal } = contents();
+    expect(Object.values(personal).flat()).toEqual([]);
+  });
+
+  test("a purchase shows with its plan, whose items then keep their ids", async () => {
+    await completeOnboarding(PROFILE);
+    await subscribe();
+    const programme = currentProgramme();
+    expect(nextSession(programme).cardio.type).toBe("bike");
+    await hydrateStores();
+    expect(currentProgramme()).toEqual(programme);
+  });
+});
