@@ -59,7 +59,7 @@ export const PRONE_RAISES: Films = {
       { raise: 168, spread: 36, shrug: 14, retract: 8 },
     ],
     views: [
-      [50, 16],
+      [65, 14],
       [170, 45],
     ],
     mistakes: {
@@ -103,13 +103,14 @@ export const PRONE_RAISES: Films = {
     },
     keys: [
       { plane: 74, rotate: 80, retract: -4 },
-      { plane: 99, rotate: 104, retract: 20 },
+      { plane: 100, rotate: 92, retract: 20 },
     ],
     props: [],
     views: [
       [25, 42],
-      [20, 12],
+      [15, 20],
     ],
+    guide: "elbows",
     mistakes: {
       "Head cranes up": { ...HEAD_CRANES, view: [50, 8] },
       "Lower back arches": { ...CHEST_LIFTS, end: { spine: -38, neck: 14 }, view: [90, 8] },

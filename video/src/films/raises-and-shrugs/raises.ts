@@ -127,7 +127,7 @@ export const RAISES: Films = {
         measure: { name: "spineTwist", above: 20 },
       },
       "Elbows bend too much": {
-        ...elbowsBend([-45, 10], { elbowR: 85, rotateR: -20 }),
+        ...elbowsBend([-15, 10], { elbowR: 80, rotateR: -60 }),
         measure: { name: "elbowBend", side: "R", above: 50 },
       },
     },

@@ -103,7 +103,7 @@ export const REAR_FLIES: Films = {
     ],
     props: [dumbbell("R"), flatBench({ under: [0.24, 0, 0.01], across: true })],
     views: [
-      [25, 18],
+      [-35, 16],
       [65, 14],
     ],
     focus: "handR",
