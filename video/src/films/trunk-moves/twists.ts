@@ -2,28 +2,21 @@ import {
   alternating,
   ARMS_HANGING,
   BACK_ROUNDS,
-  bend,
   cableStation,
   cycleOf,
   dumbbell,
   dumbbellAt,
   FRONT,
   HANDS_BEHIND_HEAD,
-  HIPS_PIKE,
-  kettlebell,
   LIFT_FIRST,
   LOWER_FIRST,
-  onHands,
-  placing,
   seated,
   STANDING,
   throughout,
-  touch,
   type Films,
   type Mistake,
   type Setup,
 } from "../kit";
-import { PELVIS_ROLLS } from "../planks/front";
 
 /** Both fists close round one handle, in front of the breastbone. */
 const CLASPING: Setup = {
@@ -175,47 +168,6 @@ export const TWISTS: Films = {
         guide: "spine",
         measure: { name: "torsoSideLean", above: 10 },
       },
-    },
-  },
-  "kettlebell-plank-drag": {
-    ...LIFT_FIRST,
-    tempo: { out: 1.6, pause: 0.4, back: 1.6, rest: 0.4 },
-    setup: {
-      ...onHands(),
-      support: {
-        on: "toe",
-        rules: [
-          placing(touch("handR", 0, "pitch")),
-          placing(touch("handL", 0.265, "handUpL")),
-          bend("elbow", "pitch", "R"),
-        ],
-      },
-      armL: { by: "reach", from: "pinned", hold: "rails" },
-      hip: 4,
-      hipOut: 11,
-      flare: 20,
-      handUpL: -0.6,
-      handForwardL: -0.3,
-    },
-    keys: [
-      { handOutL: -0.08, retractL: -18, flareL: 60 },
-      { handOutL: 0.46, flareL: 30 },
-    ],
-    props: [kettlebell("L")],
-    views: [
-      [25, 12],
-      [70, 12],
-    ],
-    guide: "hips",
-    focus: "handL",
-    mistakes: {
-      "Hips twist": {
-        end: { ...PELVIS_ROLLS, twist: -8 },
-        view: [150, 20],
-        guide: "hips",
-        measure: { name: "hipTilt", above: 14 },
-      },
-      "Hips pike up": { ...HIPS_PIKE, end: { hip: 38, flareL: 20, handForwardL: -0.12 } },
     },
   },
   "dumbbell-side-bend": {
