@@ -1,10 +1,10 @@
 import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
-import sharp from "sharp";
 import * as v from "valibot";
 import { buildFlag, runCommand } from "./command";
 import { inDarkroom } from "./darkroom";
+import { saveStacked } from "./darkroom/stack";
 import { FILMS_PER_SHEET, SHEET_SIZE, stripOf } from "./strips";
 import { findSubjects } from "./subjects";
 
@@ -30,15 +30,6 @@ const flags = v.object(
   },
   "--out is missing.",
 );
-
-async function saveSheet(strips: Buffer[], stripHeight: number, path: string): Promise<void> {
-  await sharp({
-    create: { width: SHEET_SIZE, height: stripHeight * strips.length, channels: 3, background: "#000" },
-  })
-    .composite(strips.map((input, at) => ({ input, left: 0, top: at * stripHeight })))
-    .png({ compressionLevel: 3 })
-    .toFile(path);
-}
 
 runCommand(USAGE, async () => {
   const text = { type: "string" } as const;
@@ -66,7 +57,7 @@ runCommand(USAGE, async () => {
       if (!strips.size) continue;
       const ids = [...strips.keys()];
       const path = join(out, `${ids[0]}.png`);
-      await saveSheet([...strips.values()], SHEET_SIZE / perSheet, path);
+      await saveStacked([...strips.values()], { width: SHEET_SIZE, height: SHEET_SIZE / perSheet }, path);
       console.log(`${path}: ${ids.join(", ")}`);
     }
   });

@@ -1,8 +1,10 @@
 /** Lays one film out as a strip of a contact sheet. */
 import type { Build } from "@workout/engine/film";
 import { musclesOf } from "../src/athlete/tint";
+import { closeUpOf } from "../src/film/moment";
 import { peakOf, worstMoment } from "../src/motion/frame";
 import type { Film, View } from "../src/motion/types";
+import { framingOf } from "../src/stage/stage";
 import { Take } from "../src/stage/take";
 import { pixelsPerMetre, type Box } from "../src/stage/framing";
 import { COLOURS } from "../src/stage/palette";
@@ -46,19 +48,37 @@ export function grid(count: number, columns: number, area: Box): Box[] {
   }));
 }
 
+/** The layout, a box for each cell, that shows the athlete largest. */
+export function roomiest(film: Film, cells: UnplacedCell[], layouts: Box[][]): Box[] {
+  const take = new Take(film);
+  const athleteSize = ([box]: Box[]) =>
+    cells.reduce(
+      (sum, { view, closeUp }) => sum + Math.log(pixelsPerMetre(framingOf([take], closeUp), view, box!)),
+      0,
+    );
+  return layouts.reduce((best, layout) => (athleteSize(layout) > athleteSize(best) ? layout : best));
+}
+
 function cellsOf(film: Film, { large, view, moments }: StripOptions): UnplacedCell[] {
   const closeSteps = film.play === "cycle" ? [0, 0.17, 0.33, 0.5, 0.67, 0.83] : [0, 0.2, 0.4, 0.6, 0.8, 1];
   const chosen = moments ?? (large ? closeSteps : undefined);
   const [first, second] = chosen ? [chosen, chosen] : keyMoments(film);
   return [
     ...first.map((progress) => ({ progress, view: view ?? film.views[0], tint: 1 })),
-    ...second.map((progress) => ({ progress, view: film.views[1], tint: 1, guide: film.guide })),
+    ...second.map((progress) => ({
+      progress,
+      view: film.views[1],
+      tint: 1,
+      guide: film.guide,
+      closeUp: closeUpOf(film),
+    })),
     ...Object.entries(film.mistakes).flatMap(([fault, mistake]) => {
       const shared = {
         fault,
         progress: worstMoment(film, fault),
         view: view ?? mistake.view,
         guide: mistake.guide,
+        closeUp: closeUpOf(film, fault),
       };
       return [true, false].map((mistaken) => ({ ...shared, mistaken, tint: 0 }));
     }),
@@ -77,13 +97,10 @@ export function stripOf({ exercise, film }: Subject, options: StripOptions): Pic
   const height = options.large ? SHEET_SIZE : SHEET_SIZE / FILMS_PER_SHEET;
   const area = { x: 0, y: TITLE_HEIGHT, width: SHEET_SIZE, height: height - TITLE_HEIGHT };
   const cells = cellsOf(film, options);
-  const { subject } = new Take(film);
   const belowNote = (box: Box) => ({ ...box, y: box.y + NOTE_HEIGHT, height: box.height - NOTE_HEIGHT });
-  const athleteSize = ([box]: Box[]) =>
-    cells.reduce((sum, { view }) => sum + pixelsPerMetre(subject, view, box!), 0);
   // An even number of columns keeps each mistake beside its correct form.
   const layouts = [2, 4, 6, cells.length].map((columns) => grid(cells.length, columns, area).map(belowNote));
-  const boxes = layouts.reduce((best, layout) => (athleteSize(layout) > athleteSize(best) ? layout : best));
+  const boxes = roomiest(film, cells, layouts);
 
   const title = `${exercise.videoId}   (${exercise.equipment.join(", ")}; ${options.build})`;
   return {

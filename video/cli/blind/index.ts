@@ -5,8 +5,9 @@ import { parseArgs } from "node:util";
 import * as v from "valibot";
 import { runCommand } from "../command";
 import { inDarkroom } from "../darkroom";
+import { saveStacked } from "../darkroom/stack";
 import { findSubjects } from "../subjects";
-import { exercisePapers, mistakePapers } from "./papers";
+import { exercisePapers, mistakePapers, numbered, QUESTIONS_PER_IMAGE, STRIP } from "./papers";
 import { mark, type AnswerKey, type Question } from "./quiz";
 
 const USAGE = `npm run -s films:blind -- exercises|mistakes [video ids or families] --out <folder> --key <file>
@@ -18,14 +19,16 @@ const KINDS = {
   exercises: {
     papers: exercisePapers,
     instructions:
-      "Each image shows one exercise: three moments from left to right, with a row for each of two cameras. " +
-      'Choose its name from the options. Answer as JSON: {"001.png": {"choice": "<an option>"}, ...}',
+      "Each numbered strip shows one exercise in six pictures, in reading order: three moments from one camera, " +
+      "then more from a second, and last a close look at the grip if the hands hold something. Worked muscles are red. " +
+      'Choose its name from the options. Answer as JSON, by number: {"1": {"choice": "<an option>"}, ...}',
   },
   mistakes: {
     papers: mistakePapers,
     instructions:
-      "Each image shows an exercise twice, at three moments from left to right. One row is correct and the other " +
-      'has one fault. Answer as JSON: {"001.png": {"row": "<top or bottom: the faulty one>", "choice": "<an option>"}, ...}',
+      "Each numbered strip shows an exercise twice, in its left and its right half, at the same three moments in " +
+      "reading order. One half is correct and the other has one fault. " +
+      'Answer as JSON, by number: {"1": {"side": "<left or right: the faulty one>", "choice": "<an option>"}, ...}',
   },
 };
 
@@ -50,7 +53,7 @@ const scoringFlags = v.object(
 );
 const answersSchema = v.record(
   v.string(),
-  v.object({ choice: v.optional(v.string()), row: v.optional(v.string()) }),
+  v.object({ choice: v.optional(v.string()), side: v.optional(v.string()) }),
 );
 
 const readJson = (path: string): unknown => JSON.parse(readFileSync(path, "utf8"));
@@ -58,16 +61,21 @@ const writeJson = (path: string, value: unknown) => writeFileSync(path, JSON.str
 
 async function setReview(kind: keyof typeof KINDS, names: string[], flags: unknown): Promise<void> {
   const { out, key, seed, count } = v.parse(settingFlags, flags);
-  const papers = KINDS[kind].papers(await findSubjects(names.length ? names : ["all"]), seed).slice(0, count);
+  const papers = KINDS[kind].papers(await findSubjects(names.length ? names : ["all"]), seed, count);
   const questions: Question[] = [];
   const answerKey: AnswerKey = {};
   mkdirSync(out, { recursive: true });
   await inDarkroom(async (develop) => {
-    for (const [at, { picture, question, answer }] of papers.entries()) {
-      const image = `${String(at + 1).padStart(3, "0")}.png`;
-      writeFileSync(join(out, image), await develop(picture));
-      questions.push({ image, ...question });
-      answerKey[image] = answer;
+    for (let first = 0; first < papers.length; first += QUESTIONS_PER_IMAGE) {
+      const image = `${String(first / QUESTIONS_PER_IMAGE + 1).padStart(3, "0")}.png`;
+      const strips: Buffer[] = [];
+      for (const { picture, question, answer } of papers.slice(first, first + QUESTIONS_PER_IMAGE)) {
+        const number = questions.length + 1;
+        strips.push(await develop(numbered(picture, number)));
+        questions.push({ number, image, ...question });
+        answerKey[number] = answer;
+      }
+      await saveStacked(strips, STRIP, join(out, image));
     }
   });
   writeJson(join(out, "questions.json"), { instructions: KINDS[kind].instructions, questions });
@@ -83,10 +91,10 @@ function score(flags: unknown): void {
     readJson(key) as AnswerKey,
     v.parse(answersSchema, readJson(answers)),
   );
-  const said = (answer?: { choice?: string; row?: string }) =>
-    answer ? [answer.choice, answer.row].filter(Boolean).join(", ") : "nothing";
-  for (const { image, expected, given } of misses)
-    console.log(`${image} ${expected.videoId}: is ${said(expected)}; answered ${said(given)}`);
+  const said = (answer?: { choice?: string; side?: string }) =>
+    answer ? [answer.choice, answer.side].filter(Boolean).join(", ") : "nothing";
+  for (const { number, expected, given } of misses)
+    console.log(`${number} ${expected.videoId}: is ${said(expected)}; answered ${said(given)}`);
   console.log(`${right} of ${asked} right (${((100 * right) / asked).toFixed(1)}%)`);
 }
 

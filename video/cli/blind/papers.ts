@@ -2,55 +2,86 @@
 import { catalog } from "@workout/engine/catalog";
 import { BUILDS } from "@workout/engine/film";
 import { musclesOf } from "../../src/athlete/tint";
+import { closeUpOf } from "../../src/film/moment";
 import { peakOf, worstMoment } from "../../src/motion/frame";
-import type { Picture } from "../darkroom/picture";
-import { grid, keyMoments, type UnplacedCell } from "../strips";
+import type { Film } from "../../src/motion/types";
+import { gripOf } from "../../src/stage/grip";
+import type { Cell, Picture } from "../darkroom/picture";
+import { grid, keyMoments, roomiest, type UnplacedCell } from "../strips";
 import type { Subject } from "../subjects";
 import { closestNeighbours, shuffled, type AnswerKey, type Question } from "./quiz";
 
-const AREA = { x: 0, y: 0, width: 1140, height: 800 };
-const COLUMNS = 3;
+/** One question's strip. Three of them make a square, which loses least when it is shrunk. */
+export const STRIP = { width: 1200, height: 400 };
+export const QUESTIONS_PER_IMAGE = 3;
+/** The question's number stands above its pictures. */
+const HEADING = 28;
+const AREA = { x: 0, y: HEADING, width: STRIP.width, height: STRIP.height - HEADING };
+const HALF_WIDTH = 588;
+const HALVES = {
+  left: { ...AREA, width: HALF_WIDTH },
+  right: { ...AREA, x: STRIP.width - HALF_WIDTH, width: HALF_WIDTH },
+};
 
 export interface Paper {
   picture: Picture;
-  question: Omit<Question, "image">;
+  question: Omit<Question, "number" | "image">;
   answer: AnswerKey[string];
 }
 
 const shuffledText = <Text extends string>(texts: readonly Text[], seed: string) =>
   shuffled(texts, seed, String);
 
-function pictureOf({ exercise, film }: Subject, cells: UnplacedCell[], seed: string): Picture {
-  const boxes = grid(cells.length, COLUMNS, AREA);
-  return {
+function placed(film: Film, cells: UnplacedCell[], area: typeof AREA, columns: number[]): Cell[] {
+  const boxes = roomiest(
     film,
-    muscles: musclesOf(exercise),
-    build: shuffledText(BUILDS, `${seed}/${exercise.id}`)[0]!,
-    width: AREA.width,
-    height: AREA.height,
-    cells: cells.map((cell, at) => ({ ...cell, box: boxes[at]! })),
-    labels: [],
-  };
+    cells,
+    columns.map((count) => grid(cells.length, count, area)),
+  );
+  return cells.map((cell, at) => ({ ...cell, box: boxes[at]! }));
 }
 
-/** A row from each camera, tinted as the film is. */
-export function exercisePapers(subjects: Subject[], seed: string): Paper[] {
-  return shuffled(subjects, seed, ({ exercise }) => exercise.id).map((subject) => {
-    const { exercise, film } = subject;
-    const cells = keyMoments(film).flatMap((moments, camera) =>
-      moments.map((progress) => ({ progress, view: film.views[camera]!, tint: 1 })),
-    );
-    const names = [exercise, ...closestNeighbours(exercise, catalog)].map(({ name }) => name);
-    return {
-      picture: pictureOf(subject, cells, seed),
-      question: { options: shuffledText(names, `${seed}/${exercise.id}`) },
-      answer: { videoId: exercise.videoId, choice: exercise.name },
-    };
-  });
+function pictureOf({ exercise, film }: Subject, cells: Cell[], seed: string): Picture {
+  const build = shuffledText(BUILDS, `${seed}/${exercise.id}`)[0]!;
+  return { ...STRIP, film, muscles: musclesOf(exercise), build, cells, labels: [] };
 }
 
-/** A row with the mistake and a row without, at the same moments and from the same camera. */
-export function mistakePapers(subjects: Subject[], seed: string): Paper[] {
+export const numbered = (picture: Picture, number: number): Picture => ({
+  ...picture,
+  labels: [{ text: String(number), x: 4, y: HEADING - 5, colour: "#fff", size: HEADING - 4 }],
+});
+
+/** Both cameras as the film has them. The look at the grip takes the place of the second one's middle moment. */
+function liftCells(film: Film): UnplacedCell[] {
+  const [first, second] = keyMoments(film);
+  const grip = gripOf(film);
+  const cells: Omit<UnplacedCell, "tint">[] = [
+    ...first.map((progress) => ({ progress, view: film.views[0] })),
+    ...second
+      .filter((_, at) => !grip || at !== 1)
+      .map((progress) => ({ progress, view: film.views[1], closeUp: closeUpOf(film) })),
+  ];
+  if (grip) cells.push({ progress: 0, view: grip.view, closeUp: { on: "grip", share: 1 } });
+  return cells.map((cell) => ({ ...cell, tint: 1 }));
+}
+
+export function exercisePapers(subjects: Subject[], seed: string, count?: number): Paper[] {
+  return shuffled(subjects, seed, ({ exercise }) => exercise.id)
+    .slice(0, count)
+    .map((subject) => {
+      const { exercise, film } = subject;
+      const cells = placed(film, liftCells(film), AREA, [3, 6]);
+      const names = [exercise, ...closestNeighbours(exercise, catalog)].map(({ name }) => name);
+      return {
+        picture: pictureOf(subject, cells, seed),
+        question: { options: shuffledText(names, `${seed}/${exercise.id}`) },
+        answer: { videoId: exercise.videoId, choice: exercise.name },
+      };
+    });
+}
+
+/** One half with the mistake and one without, at the same moments and from the same camera. */
+export function mistakePapers(subjects: Subject[], seed: string, count?: number): Paper[] {
   const mistakes = subjects.flatMap((subject) =>
     Object.keys(subject.film.mistakes).map((fault) => ({
       subject,
@@ -58,20 +89,28 @@ export function mistakePapers(subjects: Subject[], seed: string): Paper[] {
       name: `${subject.exercise.id}/${fault}`,
     })),
   );
-  return shuffled(mistakes, seed, ({ name }) => name).map(({ subject, fault, name }) => {
-    const { exercise, film } = subject;
-    const row = shuffledText(["top", "bottom"] as const, `${seed}/${name}`)[0]!;
-    const worst = worstMoment(film, fault);
-    const peak = peakOf(film);
-    const moments = [0, worst > 0 && worst < peak ? worst : peak / 2, peak];
-    const { view } = film.mistakes[fault]!;
-    const cells = ["top", "bottom"].flatMap((at) =>
-      moments.map((progress) => ({ progress, view, fault, mistaken: at === row, tint: 0 })),
-    );
-    return {
-      picture: pictureOf(subject, cells, seed),
-      question: { exercise: exercise.name, options: shuffledText(exercise.faults, `${seed}/${name}`) },
-      answer: { videoId: exercise.videoId, choice: fault, row },
-    };
-  });
+  return shuffled(mistakes, seed, ({ name }) => name)
+    .slice(0, count)
+    .map(({ subject, fault, name }) => {
+      const { exercise, film } = subject;
+      const side = shuffledText(["left", "right"] as const, `${seed}/${name}`)[0]!;
+      const worst = worstMoment(film, fault);
+      const peak = peakOf(film);
+      const moments = [0, worst > 0 && worst < peak ? worst : peak / 2, peak];
+      const { view } = film.mistakes[fault]!;
+      const shared = { view, fault, closeUp: closeUpOf(film, fault), tint: 0 };
+      const cells = Object.entries(HALVES).flatMap(([half, area]) =>
+        placed(
+          film,
+          moments.map((progress) => ({ ...shared, progress, mistaken: half === side })),
+          area,
+          [1, 2, 3],
+        ),
+      );
+      return {
+        picture: pictureOf(subject, cells, seed),
+        question: { exercise: exercise.name, options: shuffledText(exercise.faults, `${seed}/${name}`) },
+        answer: { videoId: exercise.videoId, choice: fault, side },
+      };
+    });
 }

@@ -1,7 +1,7 @@
 import { catalog, exerciseById } from "@workout/engine/catalog";
 import { describe, expect, it } from "vitest";
 import { findSubjects } from "../subjects";
-import { exercisePapers, mistakePapers } from "./papers";
+import { exercisePapers, mistakePapers, STRIP } from "./papers";
 import { closestNeighbours, mark } from "./quiz";
 
 const subjects = await findSubjects(["squats", "chest-presses", "hinges"]);
@@ -26,28 +26,35 @@ describe("a blind review", () => {
     );
   });
 
-  it("shows a mistake in the row that its key says, with no word, guide or tint", () => {
+  it("shows the grip from close by, as the film does", () => {
+    const paper = exercisePapers(subjects, "a").find(
+      ({ answer }) => answer.videoId === "barbell-bench-press",
+    );
+    expect(paper.picture.cells.map(({ closeUp }) => closeUp?.on)).toEqual([...Array(5), "grip"]);
+  });
+
+  it("shows a mistake on the side that its key says, with no word, guide or tint", () => {
     const papers = mistakePapers(subjects, "a");
-    expect(new Set(papers.map(({ answer }) => answer.row))).toEqual(new Set(["top", "bottom"]));
+    expect(new Set(papers.map(({ answer }) => answer.side))).toEqual(new Set(["left", "right"]));
     for (const { picture, answer } of papers) {
       expect(picture.labels).toEqual([]);
       for (const { box, mistaken, guide, tint } of picture.cells) {
-        expect(mistaken).toBe((box.y === 0) === (answer.row === "top"));
+        expect(mistaken).toBe(box.x < STRIP.width / 2 === (answer.side === "left"));
         expect([guide, tint]).toEqual([undefined, 0]);
       }
     }
   });
 
-  it("marks a wrong row, a wrong choice and silence as misses", () => {
-    const answer = { videoId: "squat", choice: "Heels lift", row: "top" };
+  it("marks a wrong side, a wrong choice and silence as misses", () => {
+    const answer = { videoId: "squat", choice: "Heels lift", side: "left" };
     const { right, misses } = mark(
       { a: answer, b: answer, c: answer, d: answer },
       {
-        a: { choice: " heels lift", row: "Top" },
-        b: { choice: "Heels lift", row: "bottom" },
-        c: { choice: "Back rounds", row: "top" },
+        a: { choice: " heels lift", side: "Left" },
+        b: { choice: "Heels lift", side: "right" },
+        c: { choice: "Back rounds", side: "left" },
       },
     );
-    expect([right, misses.map(({ image }) => image)]).toEqual([1, ["b", "c", "d"]]);
+    expect([right, misses.map(({ number }) => number)]).toEqual([1, ["b", "c", "d"]]);
   });
 });

@@ -5,6 +5,7 @@ import type { Exercise } from "@workout/engine/catalog";
 const NEIGHBOURS = 5;
 
 export interface Question {
+  number: number;
   image: string;
   /** Given only with a mistake, whose question is what goes wrong in it. */
   exercise?: string;
@@ -13,10 +14,11 @@ export interface Question {
 
 export interface Answer {
   choice: string;
-  /** The row that shows the mistake. */
-  row?: "top" | "bottom";
+  /** The half that shows the mistake. */
+  side?: "left" | "right";
 }
 
+/** By question number. */
 export type AnswerKey = Record<string, Answer & { videoId: string }>;
 
 /** The same seed and names always give the same order. */
@@ -55,12 +57,13 @@ export function closestNeighbours(exercise: Exercise, catalog: readonly Exercise
 
 const same = (one = "", other = "") => one.trim().toLowerCase() === other.trim().toLowerCase();
 
-/** A question without an answer is a miss, and a mistake needs both its row and its fault. */
-export function mark(key: AnswerKey, answers: Partial<Record<string, { choice?: string; row?: string }>>) {
-  const misses = Object.entries(key).flatMap(([image, expected]) => {
-    const given = answers[image];
-    const right = same(given?.choice, expected.choice) && (!expected.row || same(given?.row, expected.row));
-    return right ? [] : [{ image, expected, given }];
+/** A question without an answer is a miss, and a mistake needs both its side and its fault. */
+export function mark(key: AnswerKey, answers: Partial<Record<string, { choice?: string; side?: string }>>) {
+  const misses = Object.entries(key).flatMap(([number, expected]) => {
+    const given = answers[number];
+    const right =
+      same(given?.choice, expected.choice) && (!expected.side || same(given?.side, expected.side));
+    return right ? [] : [{ number, expected, given }];
   });
   const asked = Object.keys(key).length;
   return { asked, right: asked - misses.length, misses };

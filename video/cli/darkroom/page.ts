@@ -28,7 +28,7 @@ globalThis.develop = ({ film, muscles, build, width, height, framedAt, cells, la
     return { ...cell, take: mistaken ? mistake : correct, framed: [correct, mistake] };
   });
 
-  stage.cast(athletes[build], muscles);
+  stage.cast(athletes[build], muscles, correct.working);
   stage.resize(width, height, 1);
   stage.draw(shots);
   Object.assign(paper, { width, height });

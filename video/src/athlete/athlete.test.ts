@@ -40,7 +40,9 @@ describe.each(BUILDS)("the %s build", async (build) => {
 
   it.each(MUSCLES)("shows its %s, strongly only when primary", (muscle) => {
     const inside = (muscles, channel) =>
-      muscleDepths(athlete, muscles).filter((depth, at) => at % 2 === channel && depth > 0).length;
+      muscleDepths(athlete, muscles, { arms: ["L", "R"], legs: ["L", "R"] }).filter(
+        (depth, at) => at % 2 === channel && depth > 0,
+      ).length;
     expect(inside({ primary: [muscle], secondary: [] }, 0)).toBeGreaterThan(40);
     expect(inside({ primary: [], secondary: [muscle] }, 1)).toBeGreaterThan(40);
     expect(inside({ primary: [], secondary: [muscle] }, 0)).toBe(0);

@@ -2,6 +2,9 @@
 import { MathUtils } from "three";
 import { worstMoment } from "../motion/frame";
 import type { Film, Guide, View } from "../motion/types";
+import { gripOf } from "../stage/grip";
+import type { CloseUp } from "../stage/stage";
+import { regionOf } from "./closeUps";
 import { breathAt, progressAt, secondsTo, type Breath } from "./rep";
 import { FREEZE_SECONDS, sceneAt, type Scene, type Timeline } from "./timeline";
 
@@ -15,6 +18,7 @@ export interface Moment {
   view: View;
   tint: number;
   guide?: Guide;
+  closeUp?: CloseUp;
   breath?: Breath;
   /** Acted out beside the correct form. */
   fault?: string;
@@ -28,9 +32,25 @@ function drifting([azimuth, elevation]: View, share: number): View {
 }
 
 function between(from: View, to: View, share: number): View {
-  const eased = MathUtils.smoothstep(share, 0, 1);
+  if (share === 1) return to;
   const shortestTurn = MathUtils.euclideanModulo(to[0] - from[0] + 180, 360) - 180;
-  return [from[0] + shortestTurn * eased, MathUtils.lerp(from[1], to[1], eased)];
+  return [from[0] + shortestTurn * share, MathUtils.lerp(from[1], to[1], share)];
+}
+
+/** The whole of the close-up that a mistake, or without one the lift, calls for. */
+export function closeUpOf(film: Film, fault?: string): CloseUp | undefined {
+  const on = regionOf(film, fault);
+  return on && { on, share: 1 };
+}
+
+/** How far a camera move has got after so many seconds. A still camera cuts. */
+const moved = (seconds: number, stillCamera: boolean) =>
+  stillCamera ? Number(seconds >= 0) : MathUtils.smoothstep(seconds, 0, CAMERA_MOVE_SECONDS);
+
+function setupCamera(film: Film, scene: Scene, seconds: number, roaming: View, stillCamera: boolean) {
+  if (!scene.showsGrip) return { view: roaming };
+  const share = moved(Math.min(seconds - scene.start, scene.end - seconds), stillCamera);
+  return { view: between(roaming, gripOf(film)!.view, share), closeUp: { on: "grip", share } as const };
 }
 
 const worstMoments = new WeakMap<Scene, number>();
@@ -41,7 +61,8 @@ function mistakeAt(film: Film, scene: Scene, elapsed: number): Moment {
   const worst = worstMoments.get(scene) ?? worstMoment(film, fault);
   worstMoments.set(scene, worst);
   const frozen = MathUtils.clamp(elapsed - secondsTo(reps.rhythm, worst), 0, FREEZE_SECONDS);
-  return { scene, progress: progressAt(reps.rhythm, elapsed - frozen), view, guide, fault, tint: 0 };
+  const progress = progressAt(reps.rhythm, elapsed - frozen);
+  return { scene, progress, view, guide, fault, tint: 0, closeUp: closeUpOf(film, fault) };
 }
 
 /** With `stillCamera`, for reduced motion, the camera cuts from view to view and never drifts. */
@@ -54,13 +75,19 @@ export function momentAt(timeline: Timeline, seconds: number, stillCamera = fals
 
   const [first, second] = film.views;
   const roaming = stillCamera ? first : drifting(first, elapsed / (end - start));
-  if (kind === "setup") return { scene, progress: 0, tint: 1, view: roaming };
+  if (kind === "setup")
+    return { scene, progress: 0, tint: 1, ...setupCamera(film, scene, seconds, roaming, stillCamera) };
   const performed = Math.max(0, seconds - reps.from);
   const moving = { scene, progress: progressAt(reps.rhythm, performed), tint: 1 };
   if (kind === "recap") return { ...moving, view: roaming };
 
   const breath = breathAt(reps.rhythm, performed);
-  if (kind === "lift") return { ...moving, breath, view: first };
-  const view = stillCamera ? second : between(first, second, elapsed / CAMERA_MOVE_SECONDS);
-  return { ...moving, breath, view, guide: film.guide };
+  // A small lift is seen whole for its first cue, and from close by after that.
+  const firstCue = timeline.scenes.find(({ line }) => line?.kind === "cue")!;
+  const share = moved(seconds - firstCue.end, stillCamera);
+  const on = regionOf(film);
+  const closeUp = on && share > 0 ? { on, share } : undefined;
+  if (kind === "lift") return { ...moving, breath, closeUp, view: first };
+  const view = between(first, second, moved(elapsed, stillCamera));
+  return { ...moving, breath, closeUp, view, guide: film.guide };
 }

@@ -2,7 +2,7 @@
 import { MathUtils } from "three";
 import type { Film, View } from "../motion/types";
 import { pixelsPerMetre, type Box } from "../stage/framing";
-import { subjectOf, type Shot } from "../stage/stage";
+import { framingOf, type Shot } from "../stage/stage";
 import { Take } from "../stage/take";
 import type { Moment } from "./moment";
 
@@ -33,15 +33,15 @@ export class Takes {
 
 /** `turn` is how far the viewer has dragged the camera. A comparison gives the mistake first. */
 export function shotsFor(takes: Takes, moment: Moment, screen: Box, turn: View = [0, 0]): Shot[] {
-  const { progress, tint, guide, fault } = moment;
+  const { progress, tint, guide, closeUp, fault } = moment;
   const view = [
     moment.view[0] + turn[0],
     MathUtils.clamp(moment.view[1] + turn[1], ...ELEVATION_RANGE),
   ] as const;
-  const shared = { progress, tint, guide, view };
+  const shared = { progress, tint, guide, closeUp, view };
   const correct = takes.of();
   if (fault === undefined)
-    return [{ ...shared, take: correct, framed: [correct], box: inset(screen, MARGIN) }];
+    return [{ ...shared, take: correct, framed: [correct], box: inset(screen, MARGIN), headroom: MARGIN }];
 
   const framed = [correct, takes.of(fault)] as const;
   const { width, height } = screen;
@@ -52,7 +52,14 @@ export function shotsFor(takes: Takes, moment: Moment, screen: Box, turn: View =
     inset({ ...screen, y: (at * height) / 2, height: height / 2 }, LABEL_HEIGHT),
   );
   // Judged from the film's own camera, so that the layout stays put while the viewer turns it.
-  const size = ([box]: Box[]) => pixelsPerMetre(subjectOf(framed), moment.view, box!);
+  const framing = framingOf(framed, closeUp);
+  const size = ([box]: Box[]) => pixelsPerMetre(framing, moment.view, box!);
   const boxes = size(stacked) > size(beside) ? stacked : beside;
-  return boxes.map((box, at) => ({ ...shared, take: at === 0 ? framed[1] : correct, framed, box }));
+  return boxes.map((box, at) => ({
+    ...shared,
+    take: at === 0 ? framed[1] : correct,
+    framed,
+    box,
+    headroom: LABEL_HEIGHT,
+  }));
 }

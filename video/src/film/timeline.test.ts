@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { peakOf, worstMoment } from "../motion/frame";
 import { allScripts } from "../page/scripts";
+import { gripOf } from "../stage/grip";
 import { momentAt } from "./moment";
 import { progressAt, repSeconds } from "./rep";
 import { sceneAt, sceneOf, timelineOf } from "./timeline";
@@ -58,6 +59,40 @@ describe("a timeline", () => {
     expect(scenes.at(-1).caption).toEqual(squat.cues);
   });
 
+  it("ends the set-up with a close look at the grip, unless the hands are empty or only hold on", () => {
+    const closeUpAtEndOfSetup = (videoId) => {
+      const timeline = timelineOf(scripts.get(videoId));
+      return momentAt(timeline, chapter(timeline, "setup").end - 1.8).closeUp;
+    };
+    expect(["chin-up", "hammer-curl", "plank", "leg-extension"].map(closeUpAtEndOfSetup)).toEqual([
+      { on: "grip", share: 1 },
+      { on: "grip", share: 1 },
+      undefined,
+      undefined,
+    ]);
+  });
+
+  it("moves in on a small lift after its first cue, and on a small fault", () => {
+    const regions = (videoId) => {
+      const timeline = timelineOf(scripts.get(videoId));
+      return [chapter(timeline, "lift"), chapter(timeline, "angle")].map(
+        ({ start }) => momentAt(timeline, start).closeUp?.on,
+      );
+    };
+    expect(
+      ["standing-calf-raise", "dumbbell-wrist-curl", "barbell-shrug", "barbell-back-squat"].map(regions),
+    ).toEqual([
+      [undefined, "feet"],
+      [undefined, "forearms"],
+      [undefined, "shoulders"],
+      [undefined, undefined],
+    ]);
+    const timeline = timelineOf(squat);
+    const regionOfFault = (text) =>
+      momentAt(timeline, sceneOf(timeline, { kind: "fault", text }).start).closeUp?.on;
+    expect(["Heels lift", "Back rounds"].map(regionOfFault)).toEqual(["feet", undefined]);
+  });
+
   it("shows each cue at its moment in the rep", () => {
     const timeline = withFilm({ cueMoments: [0, 0.5, 1] });
     const progressAtCue = (text) =>
@@ -92,6 +127,7 @@ describe("a timeline", () => {
   it("uses only the film's own cameras under reduced motion", () => {
     const timeline = timelineOf(squat);
     const cameras = [...squat.film.views, ...Object.values(squat.film.mistakes).map(({ view }) => view)];
+    cameras.push(gripOf(squat.film).view);
     for (const seconds of every(0.3, 0, timeline.seconds))
       expect(cameras).toContain(momentAt(timeline, seconds, true).view);
   });

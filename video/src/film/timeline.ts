@@ -1,9 +1,10 @@
 /** Cuts a script into scenes: set-up, the lift with its cues, a second angle, each mistake, and a recap. */
 import type { FilmLine } from "@workout/engine/film";
 import { peakOf } from "../motion/frame";
+import { gripOf } from "../stage/grip";
 import { beatSeconds, repSeconds, secondsToMoment, type Rhythm } from "./rep";
 import type { Script } from "./script";
-import { CHAPTER_TITLES, secondAngleCaption } from "./wording";
+import { CHAPTER_TITLES, GRIP_WORDS, secondAngleCaption } from "./wording";
 
 export const SHORTEST_FILM = 45;
 export const LONGEST_FILM = 75;
@@ -12,6 +13,8 @@ export const FREEZE_SECONDS = 1.6;
 
 const CHARACTERS_PER_SECOND = 16;
 const SECOND_ANGLE_SECONDS = 5;
+/** The close look at the grip, with the moves in and out. */
+const GRIP_SECONDS = 3.6;
 const RECAP_SECONDS = 5;
 /** Reading times are stretched by the first of these that brings the film within its limits. */
 const PACES = Array.from({ length: 15 }, (_, step) => [1 + step * 0.1, 1 - (step + 1) * 0.05]).flat();
@@ -34,6 +37,8 @@ export interface Scene extends Span {
   heading: string;
   caption: string[];
   line: FilmLine | null;
+  /** The close look at the grip, which ends the set-up. */
+  showsGrip?: boolean;
 }
 
 export interface Timeline {
@@ -43,7 +48,7 @@ export interface Timeline {
   seconds: number;
 }
 
-type Words = Pick<Scene, "heading" | "caption" | "line"> & { seconds: number };
+type Words = Pick<Scene, "heading" | "caption" | "line" | "showsGrip"> & { seconds: number };
 type Draft = Pick<Chapter, "kind" | "title"> & { words: Words[] };
 
 const total = (parts: { seconds: number }[]) => parts.reduce((sum, { seconds }) => sum + seconds, 0);
@@ -97,11 +102,12 @@ function draftChapters(script: Script, pace: number): Draft[] {
     const line = { kind: "fault", text: fault } as const;
     return { kind: "mistake", title: fault, words: [{ heading: fault, caption: [fix], line, seconds }] };
   };
+  const grip = gripOf(film) ? [{ ...GRIP_WORDS, line: null, showsGrip: true, seconds: GRIP_SECONDS }] : [];
   return [
     {
       kind: "setup",
       title: CHAPTER_TITLES.setup,
-      words: numbered("setup", "Set-up", setup, setup.map(reading)),
+      words: [...numbered("setup", "Set-up", setup, setup.map(reading)), ...grip],
     },
     {
       kind: "lift",

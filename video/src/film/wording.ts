@@ -5,6 +5,8 @@ import type { Script } from "./script";
 
 export const CHAPTER_TITLES = { setup: "Set-up", lift: "Technique", angle: "Second angle", recap: "Recap" };
 
+export const GRIP_WORDS = { heading: "The grip", caption: ["See which way the palms face."] };
+
 export const BREATH_LABELS: Record<Breath, string> = {
   in: "Breathe in",
   out: "Breathe out",

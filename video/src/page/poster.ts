@@ -7,6 +7,7 @@ import { cornersOf } from "../stage/bounds";
 import { opacities } from "../stage/fading";
 import { cameraFor } from "../stage/framing";
 import { COLOURS, FINISHES } from "../stage/palette";
+import { framingOf } from "../stage/stage";
 import { Take } from "../stage/take";
 
 /** The picture's usual size in the app. */
@@ -91,7 +92,7 @@ function shapeStrokes(shape: Shape, opacity: number): Stroke[] {
 export function posterOf(film: Film): string {
   const take = new Take(film);
   const [view] = film.views;
-  const camera = cameraFor(take.subject, view, BOX);
+  const camera = cameraFor(framingOf([take]), view, BOX);
   camera.updateMatrixWorld();
   const { bones, shapes } = take.samples[0]!;
   const faded = opacities([take], view);

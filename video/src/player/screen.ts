@@ -60,7 +60,8 @@ export class Screen {
     const { build, quality, turn, width, height } = look;
     const stage = this.stageFor(quality);
     const { shown, guides, pen } = this;
-    if (shown?.build !== build) stage.cast(assembleAthlete(this.parts, build), this.script.muscles);
+    if (shown?.build !== build)
+      stage.cast(assembleAthlete(this.parts, build), this.script.muscles, this.takes.of().working);
     if (shown?.width !== width || shown.height !== height || shown.quality !== quality) {
       stage.resize(width, height, quality.pixelRatio);
       guides.width = width * quality.pixelRatio;

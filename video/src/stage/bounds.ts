@@ -1,6 +1,6 @@
-import type { Vector3 } from "three";
+import { Box3, Ray, type Vector3 } from "three";
 import type { Shape } from "../motion/types";
-import { chain, toWorld, vec, Y, type Transform } from "../rig/math";
+import { chain, toLocal, toWorld, vec, Y, type Transform } from "../rig/math";
 
 type PlacedBox = Transform & { size: Vector3 };
 
@@ -16,6 +16,22 @@ export function boxOf(shape: Shape): PlacedBox {
     position: shape.from.clone().lerp(shape.to, 0.5),
     rotation: chain().setFromUnitVectors(Y, along.divideScalar(length)).normalize(),
     size: vec(width, length, width),
+  };
+}
+
+/** A placed box in its own space, with a margin all round. */
+export const boundsOf = ({ size }: PlacedBox, margin = 0) =>
+  new Box3().setFromCenterAndSize(vec(), size).expandByScalar(margin);
+
+/** Gives a test of whether the box hides one of `points`, by its index, from a far camera in some direction. */
+export function blocks(box: PlacedBox, points: readonly Vector3[]) {
+  const bounds = boundsOf(box);
+  const undo = box.rotation.clone().invert();
+  const rays = points.map((point) => new Ray(toLocal(box, point)));
+  return (at: number, direction: Vector3): boolean => {
+    const ray = rays[at]!;
+    ray.direction.copy(direction).applyQuaternion(undo);
+    return !bounds.containsPoint(ray.origin) && ray.intersectsBox(bounds);
   };
 }
 

@@ -1,9 +1,9 @@
 /** Fades the equipment that hides the athlete. It judges a whole take, so nothing flickers during a rep. */
-import { Box3, MathUtils, Ray } from "three";
-import type { Frame, View } from "../motion/types";
+import { MathUtils, Ray, type Vector3 } from "three";
+import type { Frame, Shape, View } from "../motion/types";
 import { toLocal, toWorld, vec } from "../rig/math";
-import { SIDES, TRUNK_BONES, type Skeleton } from "../rig/skeleton";
-import { boxOf } from "./bounds";
+import { GRIP, SIDES, TRUNK_BONES, type Skeleton } from "../rig/skeleton";
+import { boundsOf, boxOf } from "./bounds";
 import type { Take } from "./take";
 import { towardsCamera } from "./framing";
 
@@ -15,6 +15,8 @@ const CAMERA_DISTANCE = 7;
 const HIDDEN_LANDMARKS = 2;
 /** A shape also hides the flesh round a landmark. */
 const FLESH = 0.025;
+/** How far above a surface the middle of a bar that rests on it may be. */
+const RESTING = 0.04;
 
 function landmarksOf(bones: Skeleton) {
   const limbs = SIDES.flatMap((side) => [
@@ -30,18 +32,36 @@ function landmarksOf(bones: Skeleton) {
 function hidersIn({ bones, shapes }: Frame, view: View): boolean[] {
   const camera = towardsCamera(view).multiplyScalar(CAMERA_DISTANCE).add(bones.pelvis.position);
   const landmarks = landmarksOf(bones);
+  const hands = SIDES.map((side) => toWorld(bones[`hand${side}`], GRIP));
   return shapes.map((shape) => {
     if (!shape.mayFade) return false;
     const box = boxOf(shape);
-    const bounds = new Box3().setFromCenterAndSize(vec(), box.size).expandByScalar(FLESH);
+    const bounds = boundsOf(box, FLESH);
     const eye = toLocal(box, camera);
-    const hidden = landmarks.filter((landmark) => {
+    const isHidden = (landmark: Vector3) => {
       const from = toLocal(box, landmark);
       return (
         !bounds.containsPoint(from) && new Ray(from, eye.clone().sub(from).normalize()).intersectsBox(bounds)
       );
-    });
-    return hidden.length >= HIDDEN_LANDMARKS;
+    };
+    // A load goes with the hands, so it would hide one for the whole rep.
+    return (
+      (shape.role === "load" && hands.some(isHidden)) || landmarks.filter(isHidden).length >= HIDDEN_LANDMARKS
+    );
+  });
+}
+
+/** A level arm that a bar rests on stays solid, or the bar would seem to float. */
+function bearsBar(shape: Shape, shapes: readonly Shape[]): boolean {
+  if (shape.kind !== "box" || shape.role !== "frame" || shape.size.y > shape.size.z) return false;
+  const top = boundsOf(shape);
+  top.min.y = top.max.y;
+  top.max.y += RESTING;
+  return shapes.some((bar) => {
+    if (bar.kind !== "rod" || bar.role !== "handle") return false;
+    const [from, to] = [toLocal(shape, bar.from), toLocal(shape, bar.to)];
+    const met = new Ray(from, to.clone().sub(from).normalize()).intersectBox(top, vec());
+    return met !== null && met.distanceTo(from) <= from.distanceTo(to);
   });
 }
 
@@ -52,10 +72,13 @@ function hiders(take: Take, view: View): boolean[] {
   judged.set(take, byView);
   const key = view.join();
   if (!byView.has(key)) {
-    const moments = take.samples.filter((_, step) => step % 4 === 0).map((frame) => hidersIn(frame, view));
+    const frames = take.samples.filter((_, step) => step % 4 === 0);
+    const moments = frames.map((frame) => hidersIn(frame, view));
+    const fades = (at: number) =>
+      moments.some((moment) => moment[at]) && !frames.some(({ shapes }) => bearsBar(shapes[at]!, shapes));
     byView.set(
       key,
-      moments[0]!.map((_, shape) => moments.some((moment) => moment[shape])),
+      moments[0]!.map((_, at) => fades(at)),
     );
   }
   return byView.get(key)!;

@@ -2,7 +2,7 @@
 import { BufferAttribute, BufferGeometry, type Mesh, type Scene } from "three";
 import { BONES_PER_VERTEX, type Athlete, type SkinMesh } from "../athlete/mesh";
 import { dualQuaternions } from "../athlete/skinning";
-import { muscleDepths, type WorkedMuscles } from "../athlete/tint";
+import { muscleDepths, type WorkedMuscles, type WorkingSides } from "../athlete/tint";
 import type { Frame, HandShape } from "../motion/types";
 import { BIND, SIDES, type Side } from "../rig/skeleton";
 import { unculledMesh, type Floor } from "./floor";
@@ -49,14 +49,14 @@ export class Figure {
     scene.add(this.body, ...this.hands.map(({ mesh }) => mesh));
   }
 
-  dress(athlete: Athlete, muscles: WorkedMuscles): void {
+  dress(athlete: Athlete, muscles: WorkedMuscles, working: WorkingSides): void {
     const swap = (mesh: Mesh, geometry: BufferGeometry) => {
       mesh.geometry.dispose();
       mesh.geometry = geometry;
     };
     const { body, hands } = athlete;
     const drawn = (mesh: SkinMesh) => (this.coarse ? mesh.lighter.coarse : mesh.indices);
-    swap(this.body, geometryOf(body, drawn(body), muscleDepths(athlete, muscles)));
+    swap(this.body, geometryOf(body, drawn(body), muscleDepths(athlete, muscles, working)));
     swap(this.shadow, geometryOf(body, body.lighter.outline));
     for (const { side, shape, mesh } of this.hands)
       swap(mesh, geometryOf(hands[side][shape], drawn(hands[side][shape])));

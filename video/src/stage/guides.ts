@@ -1,5 +1,6 @@
 /** What each guide draws over the athlete, as marks in the world. */
 import { CatmullRomCurve3, type Vector3 } from "three";
+import type { WorkingSides } from "../athlete/tint";
 import type { Frame, Guide } from "../motion/types";
 import { axisOf, toWorld, vec, Y } from "../rig/math";
 import { GRIP, SIDES, type Bone, type LimbBone, type Side, type Skeleton } from "../rig/skeleton";
@@ -46,10 +47,14 @@ function hips(bones: Skeleton): Mark[] {
   return [...hipAngle, across(bones, "thigh", 0.75), ring(hip, 0.11)];
 }
 
-const bothSides = (marks: (bones: Skeleton, side: Side) => Mark[]) => (bones: Skeleton) =>
-  SIDES.flatMap((side) => marks(bones, side));
+type BodyGuide = Exclude<Guide, "path">;
 
-const BODY_GUIDES: Record<Exclude<Guide, "path">, (bones: Skeleton) => Mark[]> = {
+const onWorking =
+  (limbs: keyof WorkingSides, marks: (bones: Skeleton, side: Side) => Mark[]) =>
+  (bones: Skeleton, working: WorkingSides) =>
+    working[limbs].flatMap((side) => marks(bones, side));
+
+const BODY_GUIDES: Record<BodyGuide, (bones: Skeleton, working: WorkingSides) => Mark[]> = {
   spine: (bones) => [
     curve([
       on(bones, "pelvis", 0.02, -0.135),
@@ -73,11 +78,11 @@ const BODY_GUIDES: Record<Exclude<Guide, "path">, (bones: Skeleton) => Mark[]> =
     across(bones, "upperArm", 0),
     ...SIDES.map((side) => ring(joint(bones, "upperArm", side), 0.075)),
   ],
-  elbows: bothSides((bones, side) => [
+  elbows: onWorking("arms", (bones, side) => [
     line(joint(bones, "upperArm", side), joint(bones, "forearm", side), joint(bones, "hand", side)),
     dot(joint(bones, "forearm", side)),
   ]),
-  wrists: bothSides((bones, side) => [
+  wrists: onWorking("arms", (bones, side) => [
     line(
       joint(bones, "forearm", side),
       joint(bones, "hand", side),
@@ -85,7 +90,7 @@ const BODY_GUIDES: Record<Exclude<Guide, "path">, (bones: Skeleton) => Mark[]> =
     ),
     ring(joint(bones, "hand", side), 0.07),
   ]),
-  knees: bothSides((bones, side) => {
+  knees: onWorking("legs", (bones, side) => {
     const [knee, toe] = [joint(bones, "shin", side), joint(bones, "toe", side)];
     const planted = toe.y < 0.06 && knee.y > 0.25;
     return [
@@ -94,13 +99,14 @@ const BODY_GUIDES: Record<Exclude<Guide, "path">, (bones: Skeleton) => Mark[]> =
       dot(knee),
     ];
   }),
-  heels: bothSides((bones, side) => [ring(on(bones, `foot${side}`, -0.055, -0.03), 0.07)]),
+  heels: onWorking("legs", (bones, side) => [ring(on(bones, `foot${side}`, -0.055, -0.03), 0.07)]),
 };
 
 /** A path that strays less than this from the vertical is judged against a plumb line. */
 const PLUMB_TOLERANCE = 0.06;
 
-function pathMarks(frame: Frame, own: Frame[], correct: Frame[]): Mark[] {
+/** `own` and `correct` are the samples of the take on show and of the correct form. */
+export function pathMarks(frame: Frame, own: Frame[], correct: Frame[]): Mark[] {
   const ideal = correct.map(({ focus }) => focus);
   const { x, z } = ideal.at(-1)!;
   const vertical = ideal.every((point) => Math.hypot(point.x - x, point.z - z) < PLUMB_TOLERANCE);
@@ -112,7 +118,5 @@ function pathMarks(frame: Frame, own: Frame[], correct: Frame[]): Mark[] {
   ];
 }
 
-/** `own` and `correct` are the samples of the take on show and of the correct form. */
-export function guideMarks(guide: Guide, frame: Frame, own: Frame[], correct: Frame[]): Mark[] {
-  return guide === "path" ? pathMarks(frame, own, correct) : BODY_GUIDES[guide](frame.bones);
-}
+export const bodyMarks = (guide: BodyGuide, bones: Skeleton, working: WorkingSides) =>
+  BODY_GUIDES[guide](bones, working);

@@ -1,7 +1,7 @@
 /** Draws shots of a film: the 3D picture on a clear WebGL canvas, and the guides on a 2D one. */
 import { Scene, WebGLRenderer, type PerspectiveCamera } from "three";
 import type { Athlete } from "../athlete/mesh";
-import type { WorkedMuscles } from "../athlete/tint";
+import type { WorkedMuscles, WorkingSides } from "../athlete/tint";
 import type { Guide, View } from "../motion/types";
 import { DEGREE } from "../rig/math";
 import type { Take } from "./take";
@@ -9,12 +9,20 @@ import { Equipment } from "./equipment";
 import { opacities } from "./fading";
 import { Figure } from "./figure";
 import { Floor } from "./floor";
-import { cameraFor, type Box } from "./framing";
-import { guideMarks } from "./guides";
+import { cameraFor, type Box, type Framing } from "./framing";
+import { gripOf } from "./grip";
+import { bodyMarks, pathMarks } from "./guides";
 import { drawMarks } from "./overlay";
 import { COLOURS } from "./palette";
+import type { Region } from "./regions";
 
 const FLOOR_MARK_SPACING = 0.5;
+
+export interface CloseUp {
+  on: Region | "grip";
+  /** How far the camera has moved in, from 0 to 1. */
+  share: number;
+}
 
 export interface Shot {
   take: Take;
@@ -23,17 +31,28 @@ export interface Shot {
   progress: number;
   view: View;
   box: Box;
+  /** Pixels above the box that are drawn too, though the camera puts nothing there that matters. */
+  headroom?: number;
   /** How strongly the worked muscles are tinted, from 0 to 1. */
   tint: number;
   guide?: Guide;
+  closeUp?: CloseUp;
 }
 
-/** A comparison has half the room, so it gives all of that to the athlete. */
-export const subjectOf = (framed: Shot["framed"]) =>
-  framed.length > 1 ? framed.flatMap(({ athlete }) => athlete) : framed[0].subject;
+export function framingOf(framed: Shot["framed"], closeUp?: CloseUp): Framing {
+  const [correct, ...mistakes] = framed;
+  // A comparison has half the room, so it gives all of that to the athlete.
+  const wide = mistakes.length
+    ? { subject: framed.flatMap(({ athlete }) => athlete) }
+    : { subject: correct.subject, wanted: correct.anchors };
+  if (!closeUp) return wide;
+  const { on, share } = closeUp;
+  const subject = on === "grip" ? gripOf(correct.film)!.subject : framed.flatMap((take) => take.region(on));
+  return { ...wide, detail: { subject, share } };
+}
 
-export function cameraOf({ take, framed, progress, view, box }: Shot): PerspectiveCamera {
-  const camera = cameraFor(subjectOf(framed), view, box);
+export function cameraOf({ take, framed, progress, view, box, closeUp }: Shot): PerspectiveCamera {
+  const camera = cameraFor(framingOf(framed, closeUp), view, box);
   camera.position.add(take.travelAt(progress));
   camera.updateMatrixWorld();
   return camera;
@@ -65,8 +84,8 @@ export class Stage {
     return this.renderer.domElement;
   }
 
-  cast(athlete: Athlete, muscles: WorkedMuscles): void {
-    this.figure.dress(athlete, muscles);
+  cast(athlete: Athlete, muscles: WorkedMuscles, working: WorkingSides): void {
+    this.figure.dress(athlete, muscles, working);
   }
 
   resize(width: number, height: number, pixelRatio: number): void {
@@ -78,14 +97,16 @@ export class Stage {
     const { renderer } = this;
     renderer.clear();
     for (const shot of shots) {
-      const { take, framed, progress, view, box } = shot;
+      const { take, framed, progress, view, box, headroom = 0 } = shot;
       const frame = take.frameAt(progress);
       this.figure.pose(frame, shot.tint);
       this.equipment.arrange(frame.shapes, opacities(framed, view));
       const centre = take.travelAt(progress).add(framed[0].centre);
       this.floor.castShadows(renderer, centre, view[0] * DEGREE, markSpacing(take.film.travel));
-      renderer.setViewport(box.x, this.height - box.y - box.height, box.width, box.height);
-      renderer.render(this.scene, cameraOf(shot));
+      const camera = cameraOf(shot);
+      camera.setViewOffset(box.width, box.height, 0, -headroom, box.width, box.height + headroom);
+      renderer.setViewport(box.x, this.height - box.y - box.height, box.width, box.height + headroom);
+      renderer.render(this.scene, camera);
     }
   }
 
@@ -99,7 +120,12 @@ export function drawGuides(pen: CanvasRenderingContext2D, shots: readonly Shot[]
   for (const shot of shots) {
     const { take, framed, guide } = shot;
     if (!guide) continue;
-    const marks = guideMarks(guide, take.frameAt(shot.progress), take.samples, framed[0].samples);
+    const frame = take.frameAt(shot.progress);
+    // Both halves of a comparison mark the limbs that the mistake is about.
+    const marks =
+      guide === "path"
+        ? pathMarks(frame, take.samples, framed[0].samples)
+        : bodyMarks(guide, frame.bones, framed.at(-1)!.working);
     drawMarks(pen, marks, cameraOf(shot), shot.box, take.fault ? COLOURS.mistake : COLOURS.correct);
   }
 }
