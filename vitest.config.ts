@@ -14,7 +14,7 @@ export default defineConfig({
     alias: [
       { find: /^@\//, replacement: `${app}/` },
       { find: /^expo-sqlite$/, replacement: `${app}/testing/sqlite.ts` },
-      { find: /^expo-crypto$/, replacement: "node:crypto" },
+      { find: /^expo-crypto$/, replacement: `${app}/testing/crypto.ts` },
       { find: /^expo$/, replacement: `${app}/testing/nativeModules.ts` },
     ],
   },

@@ -3,7 +3,7 @@ import { weightOf } from "@workout/engine/weights";
 import { beforeEach, describe, expect, test, vi } from "vitest";
 import { writeBackup } from "@/db/backupFormat";
 import { ANSWERS, freshApp } from "@/testing/app";
-import { disk } from "@/testing/sqlite";
+import { contents, disk, rows } from "@/testing/sqlite";
 import { logNextSession, trainNextSession } from "@/testing/training";
 import { chooseBackup, deleteAllData, restoreBackup, saveBackup } from "./backup";
 import { recordEntitlement } from "./entitlements";
@@ -18,10 +18,6 @@ import { storeSession } from "./session";
 import { useWorkout } from "./workout";
 
 const phone = vi.hoisted(() => ({ saved: "", picked: null, keychain: new Map() }));
-vi.mock("expo-crypto", async (nodeCrypto) => {
-  const { randomUUID, hash } = await nodeCrypto();
-  return { randomUUID, digestStringAsync: hash, CryptoDigestAlgorithm: { SHA256: "sha256" } };
-});
 vi.mock("@/services/backupFiles", () => ({
   offerFile: async (_name, text) => (phone.saved = text),
   pickFile: async () => phone.picked,
@@ -40,14 +36,10 @@ vi.mock("@/services/secrets", () => ({
 const PREMIUM = { premium: true, productId: "premium_yearly", expiresAt: null };
 const motto = definePreference("motto", "");
 
-const rows = (query) => disk.database.exec(query)[0]?.values ?? [];
-const stored = () =>
-  Object.fromEntries(
-    rows("SELECT name FROM sqlite_master WHERE type = 'table' AND name <> 'entitlements'").map(([name]) => [
-      name,
-      rows(`SELECT * FROM ${name} ORDER BY rowid`),
-    ]),
-  );
+function stored() {
+  const { entitlements: _cache, ...personal } = contents();
+  return personal;
+}
 
 function shown() {
   const { items, date } = nextSession(currentProgramme());

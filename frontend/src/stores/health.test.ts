@@ -1,7 +1,7 @@
 import { beforeEach, expect, test, vi } from "vitest";
 import { healthService } from "@/services/healthService";
 import { ANSWERS, freshApp } from "@/testing/app";
-import { disk } from "@/testing/sqlite";
+import { disk, rows } from "@/testing/sqlite";
 import { logNextSession, trainNextSession } from "@/testing/training";
 import { healthStore } from "../../modules/health-store";
 import { finishWorkout } from "./finishWorkout";
@@ -17,7 +17,6 @@ vi.mock("../../modules/health-store", () => ({
   },
 }));
 
-const rows = (query) => disk.database.exec(query)[0]?.values ?? [];
 const states = () => rows("SELECT health_sync_state FROM workout_records ORDER BY start").flat();
 
 async function trainAndSync() {

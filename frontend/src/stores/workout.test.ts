@@ -5,7 +5,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { scheduleAlerts } from "@/services/restAlert";
 import { haptics } from "@/services/haptics";
 import { ANSWERS, freshApp } from "@/testing/app";
-import { disk } from "@/testing/sqlite";
+import { disk, rows } from "@/testing/sqlite";
 import { editExercise, ownEquipment, stateOf, suggestedKg } from "./exercises";
 import { finishWorkout } from "./finishWorkout";
 import { changePlan, currentProgramme, refreshPlan } from "./plan";
@@ -29,7 +29,6 @@ vi.mock("@/services/haptics", () => ({ haptics: { success: vi.fn() } }));
 vi.mock("./health", () => ({ syncHealth: async () => undefined }));
 
 const MINUTE = 60_000;
-const rows = (sql) => disk.database.exec(sql)[0]?.values ?? [];
 const count = (table) => rows(`SELECT count(*) FROM ${table}`)[0][0];
 const session = () => nextSession(currentProgramme());
 const state = () => useWorkout.getState();

@@ -1,0 +1,17 @@
+/** Renders the app as each phone's bundle would resolve it. The unit tests, `*.test.ts`, are vitest's. */
+function phone(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ["<rootDir>/src/**/*.test.tsx"],
+    setupFilesAfterEnv: ["<rootDir>/src/testing/phoneSetup.ts"],
+    transform: { ...preset.transform, "\\.sql$": "<rootDir>/src/testing/sqlAsText.js" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      "^expo-sqlite$": "<rootDir>/src/testing/sqlite.ts",
+    },
+  };
+}
+
+module.exports = { projects: [phone("ios"), phone("android")], testTimeout: 120_000 };

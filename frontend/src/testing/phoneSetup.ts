@@ -1,0 +1,28 @@
+// Stand-ins for the native side, where jest-expo has none or one that answers nothing.
+
+jest.mock("expo-crypto", () => require("./crypto"));
+jest.mock("expo-splash-screen", () => ({ hide: jest.fn(), preventAutoHideAsync: async () => true }));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ measurementSystem: "metric", regionCode: "GB" }],
+}));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: "timeInterval" },
+  getPermissionsAsync: async () => ({ granted: true }),
+  setNotificationChannelAsync: async () => null,
+  cancelAllScheduledNotificationsAsync: async () => undefined,
+  scheduleNotificationAsync: jest.fn(async () => "id"),
+}));
+jest.mock("react-native-webview/lib/NativeRNCWebViewModule", () => ({}));
+jest.mock("react-native-webview/lib/RNCWebViewNativeComponent", () => ({
+  __esModule: true,
+  default: "RNCWebView",
+  Commands: { postMessage: jest.fn() },
+}));
