@@ -1,5 +1,5 @@
 /** Finds a clear, close look at how the hands hold what they lift. */
-import { Ray, type Sphere } from "three";
+import { Ray, Sphere } from "three";
 import { frameAt, peakOf } from "../motion/frame";
 import type { Film, Frame, View } from "../motion/types";
 import { axisOf, toWorld, vec, X, Y } from "../rig/math";
@@ -21,10 +21,22 @@ const VIEWS = [5, 25, 45].flatMap((elevation) =>
 const TELLING_POINTS = [GRIP, vec(0.04, -0.07, 0), vec(-0.04, -0.07, 0), vec(), vec(0, 0.1, 0)];
 /** Hands nearer together than this are shown together. */
 const TOGETHER = 0.45;
+/** A hand this far above the head is shown with it. */
+const RAISED = 0.25;
 /** A hand and shoulder that move less than this only steady the athlete. */
 const STEADYING = 0.03;
+/** A hand that hangs by the hips is better seen against the room than against them. */
+const HIPS_RADIUS = 0.13;
 /** What a view loses for each thing wrong with it, at its worst. */
-const COST = { hidden: 4, behindGlass: 1, alongHandle: 1.5, alongArm: 1.5, turned: 0.6, raised: 0.2 };
+const COST = {
+  hidden: 4,
+  behindGlass: 1,
+  alongHandle: 1.5,
+  alongArm: 1.5,
+  againstHips: 1,
+  turned: 0.6,
+  raised: 0.2,
+};
 
 const upperArm = (side: Side): Ball => [`upperArm${side}`, [0, -0.15, 0], 0.06];
 
@@ -40,6 +52,7 @@ function viewsOf({ bones, shapes }: Frame, side: Side, first: View) {
       hides: blocks(boxOf(shape), points),
       cost: shape.mayFade ? COST.behindGlass : COST.hidden,
     }));
+  const hips = new Sphere(bones.pelvis.position, HIPS_RADIUS);
   return VIEWS.map((view) => {
     const back = towardsCamera(view);
     const hidden = points.map((point, at) =>
@@ -49,6 +62,7 @@ function viewsOf({ bones, shapes }: Frame, side: Side, first: View) {
     );
     const cost =
       hidden.reduce((sum, each) => sum + each) / points.length +
+      COST.againstHips * Number(new Ray(hand.position, back.clone().negate()).intersectsSphere(hips)) +
       COST.alongHandle * back.dot(axisOf(hand, X)) ** 4 +
       COST.alongArm * back.dot(axisOf(hand, Y)) ** 2 +
       (COST.turned * back.angleTo(towardsCamera(first))) / (Math.PI / 2) +
@@ -74,6 +88,9 @@ function findGrip(film: Film): Grip | undefined {
     [`hand${each}`, [0, -0.06, 0.01], 0.15],
     [`forearm${each}`, [0, -0.06, 0], 0.05],
   ]);
+  // A raised hand alone does not tell which way the athlete faces.
+  if (bones[`hand${side}`].position.y > bones.head.position.y + RAISED)
+    balls.push(["head", [0, 0.08, 0.02], 0.09]);
   return { view, subject: placeBalls(balls, bones) };
 }
 

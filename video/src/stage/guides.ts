@@ -104,13 +104,17 @@ const BODY_GUIDES: Record<BodyGuide, (bones: Skeleton, working: WorkingSides) =>
 
 /** A path that strays less than this from the vertical is judged against a plumb line. */
 const PLUMB_TOLERANCE = 0.06;
+/** A path that rises less than this is an arc about a joint, however little it strays. */
+const PLUMB_RISE = 0.2;
 
 /** `own` and `correct` are the samples of the take on show and of the correct form. */
 export function pathMarks(frame: Frame, own: Frame[], correct: Frame[]): Mark[] {
   const ideal = correct.map(({ focus }) => focus);
   const { x, z } = ideal.at(-1)!;
-  const vertical = ideal.every((point) => Math.hypot(point.x - x, point.z - z) < PLUMB_TOLERANCE);
-  const top = Math.max(...ideal.map(({ y }) => y)) + 0.12;
+  const heights = ideal.map(({ y }) => y);
+  const rises = Math.max(...heights) - Math.min(...heights) > PLUMB_RISE;
+  const vertical = rises && ideal.every((point) => Math.hypot(point.x - x, point.z - z) < PLUMB_TOLERANCE);
+  const top = Math.max(...heights) + 0.12;
   return [
     vertical ? reference(vec(x, 0, z), vec(x, top, z)) : reference(...ideal),
     curve(own.map(({ focus }) => focus)),
