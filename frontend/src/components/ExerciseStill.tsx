@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useIsCramped } from "@/components/ui";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { StillImage } from "./still/StillImage";
 
@@ -6,6 +7,7 @@ import { StillImage } from "./still/StillImage";
 export function ExerciseStill({ exerciseId }: { exerciseId: string }) {
   const styles = useStyles();
   const { size } = useTheme();
+  if (useIsCramped()) return null;
   return (
     <View aria-hidden style={styles.ground}>
       <StillImage exerciseId={exerciseId} size={size.still} />

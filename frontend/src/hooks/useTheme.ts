@@ -1,7 +1,14 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { Appearance, StyleSheet } from "react-native";
+import { create } from "zustand";
 import { themes, type Theme } from "@/constants/theme";
 
-export const useTheme = (): Theme => themes[useColorScheme() === "dark" ? "dark" : "light"];
+const systemTheme = (): Theme => themes[Appearance.getColorScheme() === "dark" ? "dark" : "light"];
+
+// One listener for the app. In a browser `useColorScheme` adds one for each text, and misses a change that comes during a render.
+const useSystemTheme = create(systemTheme);
+Appearance.addChangeListener(() => useSystemTheme.setState(systemTheme(), true));
+
+export const useTheme = (): Theme => useSystemTheme();
 
 /** Makes a hook for a file's styles. Each scheme's sheet is built once, on first use. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles) {

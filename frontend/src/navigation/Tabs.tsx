@@ -21,7 +21,11 @@ export const Tabs = createBottomTabNavigator({
   tabBar: (props) => (
     <View>
       <ResumePill />
-      <BottomTabBar {...props} />
+      {/* With no home bar under them, the labels would touch the screen's edge. */}
+      <BottomTabBar
+        {...props}
+        insets={{ ...props.insets, bottom: Math.max(props.insets.bottom, themes.light.space.sm) }}
+      />
       <TapShield />
     </View>
   ),

@@ -1,7 +1,6 @@
 import { exerciseById } from "@workout/engine/catalog";
 import { estimatedMinutes, isOpen, type PlanSession, type Programme } from "@workout/engine/plan";
 import { ExerciseStill } from "@/components/ExerciseStill";
-
 import { Card, Icon, Stack, Text, Touchable } from "@/components/ui";
 import { CARDIO_LABELS, counted, SESSION_KIND_LABELS } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
@@ -11,12 +10,16 @@ import { SessionBadge } from "./SessionBadge";
 import { pairsOf, SESSION_STATE_LABELS, sessionStateOn, totalSets } from "./sessionFacts";
 import { useOpenSession } from "./useOpenSession";
 
+const LIFTS_SHOWN = 2;
+
 export function SessionCard({ programme, session }: { programme: Programme; session: PlanSession }) {
   const openSession = useOpenSession();
   const isLocked = useGate().isSessionLocked(session);
   const state = useToday(({ today }) => sessionStateOn(session, today));
   const kind = SESSION_KIND_LABELS[session.kind];
-  const leads = pairsOf(session).map(([a]) => exerciseById(a.exerciseId));
+  const leads = pairsOf(session)
+    .slice(0, LIFTS_SHOWN)
+    .map(([a]) => exerciseById(a.exerciseId));
   const size = [
     `${estimatedMinutes(session, programme.cycle.phase, programme.memory.builtFor)} min`,
     counted(totalSets(session), "set"),
@@ -51,13 +54,13 @@ export function SessionCard({ programme, session }: { programme: Programme; sess
         {showsLifts && (
           <Stack row gap="md">
             <Stack row gap="xs">
-              {leads.slice(0, 2).map(({ id }) => (
+              {leads.map(({ id }) => (
                 <ExerciseStill key={id} exerciseId={id} />
               ))}
             </Stack>
             <Stack grow>
-              <Text variant="hint" numberOfLines={3}>
-                {leads.map(({ name }) => name).join(", ")}
+              <Text variant="hint">
+                {`${leads.map(({ name }) => name).join(", ")} and\u00a0${session.items.length - leads.length}\u00a0more`}
               </Text>
             </Stack>
           </Stack>

@@ -1,11 +1,16 @@
-import { Badge, Stack, Text, Touchable } from "@/components/ui";
+import { Badge, Icon, Stack, Text, Touchable, useIsCramped } from "@/components/ui";
 import { FEATURE_WORDING } from "@/constants/premium";
 import { useGate } from "@/hooks/useGate";
 import { themedStyles } from "@/hooks/useTheme";
 import type { PremiumFeature } from "@/stores/gate";
 
 /** Marks a row or button whose tap opens the paywall. */
-export const PremiumBadge = () => <Badge title="Premium" tone="premium" icon="lock" />;
+export const PremiumBadge = () =>
+  useIsCramped() ? (
+    <Icon name="lock" color="premium" />
+  ) : (
+    <Badge title="Premium" tone="premium" icon="lock" />
+  );
 
 interface Props {
   feature: PremiumFeature;

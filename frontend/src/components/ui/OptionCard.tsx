@@ -4,6 +4,7 @@ import { haptics } from "@/services/haptics";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useIsCramped } from "./useIsCramped";
 
 interface Props {
   title: string;
@@ -17,6 +18,7 @@ interface Props {
 /** One of a few exclusive choices. Put them in a view with the radiogroup role. */
 export function OptionCard({ title, hint, icon, selected, onPress, disabled }: Props) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const color = selected ? "onInk" : "ink";
   return (
     <Touchable
@@ -30,7 +32,7 @@ export function OptionCard({ title, hint, icon, selected, onPress, disabled }: P
       }}
       style={[styles.card, selected && styles.selected]}
     >
-      {icon && <Icon name={icon} size="large" color={color} />}
+      {icon && !isCramped && <Icon name={icon} size="large" color={color} />}
       <View style={styles.words}>
         <Text variant="label" color={color}>
           {title}

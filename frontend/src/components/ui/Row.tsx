@@ -7,6 +7,7 @@ import { Icon, type IconName } from "./Icon";
 import { Section, type SectionProps } from "./Section";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useIsCramped } from "./useIsCramped";
 
 interface ContentProps {
   title: string;
@@ -21,6 +22,7 @@ interface ContentProps {
 
 function RowContent({ title, subtitle, value, icon, leading, trailing, destructive }: ContentProps) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const color = destructive ? "destructive" : "ink";
   return (
     <>
@@ -30,8 +32,9 @@ function RowContent({ title, subtitle, value, icon, leading, trailing, destructi
           {title}
         </Text>
         {subtitle ? <Text variant="hint">{subtitle}</Text> : null}
+        {value && isCramped ? <Text color="muted">{value}</Text> : null}
       </View>
-      {value ? (
+      {value && !isCramped ? (
         <Text color="muted" style={styles.value}>
           {value}
         </Text>
@@ -128,6 +131,12 @@ const useStyles = themedStyles(({ colors, space, size, radius, border }) => ({
   separator: { height: border.hairline, marginLeft: space.lg, backgroundColor: colors.hairline },
   track: { width: size.row, padding: space.xxs, borderRadius: radius.pill, backgroundColor: colors.outline },
   trackOn: { backgroundColor: colors.ink, alignItems: "flex-end" },
-  thumb: { width: size.tick, height: size.tick, borderRadius: radius.pill, backgroundColor: colors.muted },
-  thumbOn: { backgroundColor: colors.onInk },
+  thumb: {
+    width: size.tick,
+    height: size.tick,
+    borderRadius: radius.pill,
+    backgroundColor: colors.muted,
+    transform: [{ scale: 0.7 }],
+  },
+  thumbOn: { backgroundColor: colors.onInk, transform: [{ scale: 1 }] },
 }));

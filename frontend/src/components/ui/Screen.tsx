@@ -3,6 +3,7 @@ import { useContext, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/hooks/useTheme";
+import { Footer, useOverflow } from "./Footer";
 import { IconButton } from "./IconButton";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
@@ -42,6 +43,7 @@ export function Screen(props: Props) {
   } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { overflows, measuring } = useOverflow();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const hasBar = !props.immersive && !!(onBack || header || headerRight);
   const closes = backIcon === "close";
@@ -78,6 +80,7 @@ export function Screen(props: Props) {
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            {...measuring}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
@@ -94,7 +97,7 @@ export function Screen(props: Props) {
             {children}
           </View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer isRuled={overflows}>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -114,5 +117,4 @@ const useStyles = themedStyles(({ colors, space }) => ({
   content: { flexGrow: 1, gap: space.xl, padding: space.gutter },
   underBar: { paddingTop: space.sm },
   fixedHeading: { padding: space.gutter, paddingBottom: space.md },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.lg },
 }));

@@ -1,12 +1,22 @@
 import { useEffect, useMemo, useState, type ReactNode } from "react";
-import { Animated, PanResponder, ScrollView, useWindowDimensions, View } from "react-native";
+import {
+  Animated,
+  Easing,
+  PanResponder,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { Footer, useOverflow } from "./Footer";
 import { IconButton } from "./IconButton";
 import { NATIVE_DRIVER } from "./nativeDriver";
 import { Overlay } from "./Overlay";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
+import { useIsCramped } from "./useIsCramped";
 
 interface Props {
   visible: boolean;
@@ -31,13 +41,23 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<Props, "
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { overflows, measuring } = useOverflow();
+  const isCramped = useIsCramped();
+  const hint = subtitle ? <Text variant="hint">{subtitle}</Text> : null;
   const [drop] = useState(() => new Animated.Value(height));
-  const [isLeaving, setLeaving] = useState(false);
-  const leave = () => setLeaving(true);
+  const [phase, setPhase] = useState<"arriving" | "open" | "leaving">("arriving");
+  const isLeaving = phase === "leaving";
+  const leave = () => setPhase("leaving");
 
   useEffect(() => {
-    if (!isLeaving) Animated.spring(drop, SPRING).start();
-  }, [drop, isLeaving]);
+    if (phase !== "arriving") return;
+    Animated.timing(drop, {
+      toValue: 0,
+      duration: motion.fadeMs,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: NATIVE_DRIVER,
+    }).start(() => setPhase((now) => (now === "arriving" ? "open" : now)));
+  }, [drop, phase, motion]);
 
   useEffect(() => {
     if (!isLeaving) return;
@@ -46,7 +66,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<Props, "
         if (!finished) return;
         onClose();
         // An owner that keeps it open, to ask about unsaved text, gets it back.
-        setLeaving(false);
+        setPhase("arriving");
       },
     );
   }, [drop, isLeaving, height, motion, onClose]);
@@ -56,7 +76,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<Props, "
     return PanResponder.create({
       onStartShouldSetPanResponder: () => true,
       onPanResponderMove: (_, { dy }) => drop.setValue(Math.max(0, dy)),
-      onPanResponderRelease: (_, { dy }) => (dy > motion.dragToClose ? setLeaving(true) : settle()),
+      onPanResponderRelease: (_, { dy }) => (dy > motion.dragToClose ? setPhase("leaving") : settle()),
       onPanResponderTerminate: settle,
     });
   }, [drop, motion]);
@@ -75,17 +95,27 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<Props, "
           <View style={styles.handle} />
           <Stack row>
             <Stack grow gap="xxs">
-              <Text variant="heading">{title}</Text>
-              {subtitle ? <Text variant="hint">{subtitle}</Text> : null}
+              <Text variant={isCramped ? "row" : "heading"} role="heading">
+                {title}
+              </Text>
+              {!isCramped && hint}
             </Stack>
             <IconButton icon="x" label="Close" variant="plain" onPress={leave} />
           </Stack>
         </View>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          {...measuring}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {isCramped && hint}
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer isRuled={overflows}>{footer}</Footer> : null}
       </Animated.View>
+      {/* A tap at a moving sheet would land on the scrim, or on the wrong row. */}
+      {phase !== "open" && <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} />}
     </Overlay>
   );
 }
@@ -114,6 +144,5 @@ const useStyles = themedStyles(({ colors, space, radius, size, border }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.outline,
   },
-  content: { gap: space.lg, padding: space.gutter, paddingTop: space.xs },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.lg },
+  content: { gap: space.lg, padding: space.gutter, paddingTop: space.sm },
 }));

@@ -1,6 +1,7 @@
 import { Text as NativeText, type TextProps } from "react-native";
-import { MAX_FONT_SCALE, type ColorName, type TextVariant } from "@/constants/theme";
+import { MAX_DISPLAY_SCALE, MAX_FONT_SCALE, type ColorName, type TextVariant } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
+import { scaledFont } from "./fontScale";
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -11,15 +12,18 @@ interface Props extends TextProps {
 
 const MUTED: TextVariant[] = ["hint", "overline", "caption"];
 const HEADINGS: TextVariant[] = ["hero", "title", "heading"];
+const DISPLAY: TextVariant[] = ["hero", "title", "timer", "metric"];
 
 export function Text({ variant = "body", color, centered, style, ...rest }: Props) {
   const { type, colors } = useTheme();
   const tint = colors[color ?? (MUTED.includes(variant) ? "muted" : "ink")];
+  const usualLimit = DISPLAY.includes(variant) ? MAX_DISPLAY_SCALE : MAX_FONT_SCALE;
+  const limit = rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? usualLimit);
   return (
     <NativeText
       role={HEADINGS.includes(variant) ? "heading" : undefined}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[type[variant], { color: tint }, centered && { textAlign: "center" }, style]}
+      maxFontSizeMultiplier={limit}
+      style={[scaledFont(type[variant], limit), { color: tint }, centered && { textAlign: "center" }, style]}
       {...rest}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from "react";
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 import { MAX_FONT_SCALE } from "@/constants/theme";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { scaledFont } from "./fontScale";
 import { Icon, type IconName } from "./Icon";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
@@ -58,7 +59,7 @@ const useStyles = themedStyles(({ colors, space, radius, size, border, type }) =
     paddingHorizontal: space.md,
     borderRadius: radius.row,
     borderWidth: border.outline,
-    borderColor: colors.fill,
+    borderColor: colors.hairline,
     backgroundColor: colors.fill,
   },
   lines: { paddingVertical: space.md, verticalAlign: "top" },
@@ -67,7 +68,7 @@ const useStyles = themedStyles(({ colors, space, radius, size, border, type }) =
     flex: 1,
     minWidth: 0,
     minHeight: size.target,
-    fontSize: type.input.fontSize,
+    fontSize: scaledFont(type.input, MAX_FONT_SCALE).fontSize,
     color: colors.ink,
     // The caret shows the focus; a browser's ring would sit inside the box.
     outlineStyle: "solid",

@@ -1,6 +1,6 @@
 import type { Profile } from "@workout/engine/profile";
 import { useState } from "react";
-import { Button, Sheet } from "@/components/ui";
+import { Button, Sheet, useIsCramped } from "@/components/ui";
 import { AnswerControl, AnswerNote } from "./AnswerControl";
 import { QUESTIONS } from "./questions";
 
@@ -22,6 +22,8 @@ function OpenQuestion({ field, profile, onSave, onClose }: Props & { field: keyo
   const [change, setChange] = useState<Partial<Profile>>({});
   const answers = { ...profile, ...change };
   const takesOneTap = control === "cards";
+  const pinsNote = !useIsCramped() && !takesOneTap;
+  const note = <AnswerNote field={field} answers={answers} />;
 
   function save(answer: Partial<Profile>) {
     onClose();
@@ -35,13 +37,16 @@ function OpenQuestion({ field, profile, onSave, onClose }: Props & { field: keyo
       subtitle={hint}
       onClose={onClose}
       footer={
-        <>
-          <AnswerNote field={field} answers={answers} />
-          {!takesOneTap && <Button title="Save" onPress={() => save(change)} />}
-        </>
+        !takesOneTap && (
+          <>
+            {pinsNote && note}
+            <Button title="Save" onPress={() => save(change)} />
+          </>
+        )
       }
     >
       <AnswerControl field={field} answers={answers} onChange={takesOneTap ? save : setChange} />
+      {!pinsNote && note}
     </Sheet>
   );
 }

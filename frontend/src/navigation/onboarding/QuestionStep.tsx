@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { Button, ProgressBar, Screen, Stack, Text } from "@/components/ui";
+import { Button, ProgressBar, Screen, Stack, Text, useIsCramped } from "@/components/ui";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import type { Answers } from "@/stores/onboarding";
 import { AnswerControl, AnswerNote } from "./AnswerControl";
@@ -28,7 +28,8 @@ export function QuestionStep({ field, answers, progress, onAnswer, onNext, onBac
     return () => clearTimeout(advance);
   }, [isChosen, onNext, fadeMs]);
 
-  // It stays in view beside the button. Cards have none, so there it comes before them.
+  // It stays in view beside the button. With no button or no room, it comes before the choices.
+  const pinsNote = !useIsCramped() && !takesOneTap;
   const note = <AnswerNote field={field} answers={answers} />;
 
   return (
@@ -38,7 +39,7 @@ export function QuestionStep({ field, answers, progress, onAnswer, onNext, onBac
       footer={
         !takesOneTap && (
           <>
-            {note}
+            {pinsNote && note}
             <Button title="Continue" onPress={onNext} />
           </>
         )
@@ -49,7 +50,7 @@ export function QuestionStep({ field, answers, progress, onAnswer, onNext, onBac
         <Text color="muted">{hint}</Text>
       </Stack>
       <Stack gap="md" style={styles.answer}>
-        {takesOneTap && note}
+        {!pinsNote && note}
         <AnswerControl
           field={field}
           answers={answers}

@@ -33,7 +33,7 @@ export function WelcomeStep({ onStart, onLookAround }: Props) {
           {"Always know\nwhat to lift next."}
         </Text>
         <Text color="muted" centered>
-          Your own plan, the right weight for each set, and a coach to show you how.
+          Your own plan, the right weight for each set, and a video to show you how.
         </Text>
       </Stack>
     </Screen>

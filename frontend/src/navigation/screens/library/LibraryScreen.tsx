@@ -3,7 +3,7 @@ import type { Exercise } from "@workout/engine/catalog";
 import { memo, useDeferredValue, useState } from "react";
 import { SectionList, View } from "react-native";
 import { ExerciseStill } from "@/components/ExerciseStill";
-import { Button, Card, EmptyState, Row, Screen, Text } from "@/components/ui";
+import { Button, Card, EmptyState, Row, Screen, Text, useIsCramped } from "@/components/ui";
 import { EQUIPMENT_LABELS, MUSCLE_LABELS } from "@/constants/labels";
 import { themedStyles } from "@/hooks/useTheme";
 import { FilterBar } from "./FilterBar";
@@ -13,8 +13,10 @@ export function LibraryScreen() {
   const [filter, setFilter] = useState(NO_FILTER);
   // The field shows each key at once, and the list follows.
   const listed = useDeferredValue(filter);
+  // The title is pinned, and would leave no room for results above a keyboard.
+  const isCramped = useIsCramped();
   return (
-    <Screen title="Library" scroll={false}>
+    <Screen title={isCramped ? undefined : "Library"} scroll={false}>
       <FilterBar filter={filter} onChange={setFilter} />
       {/* A new list for each filter starts at the top. */}
       <Exercises key={JSON.stringify(listed)} filter={listed} onChange={setFilter} />

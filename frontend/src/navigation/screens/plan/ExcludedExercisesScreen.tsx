@@ -22,7 +22,7 @@ export function ExcludedExercisesScreen() {
         <EmptyState
           icon="slash"
           title="Nothing is excluded"
-          message="To keep an exercise out of every cycle, open its Swap and choose “Never give me this exercise”."
+          message="To keep an exercise out of every cycle, open it in the Library and switch on “Never give me this exercise”."
         />
       ) : (
         <RowGroup footer="An exercise that you allow is offered in swaps at once. The plan can use it from the next cycle, or when you regenerate.">

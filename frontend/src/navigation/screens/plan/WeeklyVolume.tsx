@@ -48,9 +48,11 @@ export function WeeklyVolume({ volume, gender }: { volume: MuscleVolume[]; gende
             >
               <Stack row>
                 <Stack grow>
-                  <Text variant="row">{GROUP_LABELS[group]}</Text>
+                  <Text variant="row">
+                    {GROUP_LABELS[group]}
+                    {aim && <Text variant="hint">{` · ${aim}`}</Text>}
+                  </Text>
                 </Stack>
-                {aim && <Text variant="hint">{aim}</Text>}
                 <Text variant="row">{sets}</Text>
               </Stack>
               <View style={styles.track}>
@@ -72,7 +74,7 @@ export function WeeklyVolume({ volume, gender }: { volume: MuscleVolume[]; gende
 }
 
 const useStyles = themedStyles(({ colors, space, size, radius }) => ({
-  legend: { flexDirection: "row", justifyContent: "center", gap: space.lg },
+  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: space.lg },
   swatch: { width: size.dot, height: size.dot, borderRadius: radius.pill },
   met: { backgroundColor: colors.muscleWorked },
   trained: { backgroundColor: colors.muscleAssisting },

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation, useNavigationState } from "@react-navigation/native";
 import { exerciseById } from "@workout/engine/catalog";
 import { View } from "react-native";
-import { Icon, Stack, Text, Touchable } from "@/components/ui";
+import { Icon, Stack, Text, Touchable, useIsCramped } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { themedStyles } from "@/hooks/useTheme";
 import { clockTime, secondsUntil } from "@/utils/timeLabels";
@@ -21,6 +21,7 @@ export function ResumePill() {
   const styles = useStyles();
   const navigation = useNavigation();
   const workout = useOpenWorkout();
+  const isCramped = useIsCramped();
   const isCovered = !useIsFocused();
   // Today has its own way back.
   const isOnToday = useNavigationState(({ routes, index }) => routes[index]?.name === "Today");
@@ -40,11 +41,13 @@ export function ResumePill() {
         <Icon name="play" color="onInk" />
         <Stack grow gap="xxs">
           <Text variant="row" color="onInk">
-            Back to your workout
+            {isCramped ? "Workout" : "Back to your workout"}
           </Text>
-          <Text variant="hint" color="onInkMuted" numberOfLines={1}>
-            {place.join(" · ")}
-          </Text>
+          {!isCramped && (
+            <Text variant="hint" color="onInkMuted">
+              {place.join(" · ")}
+            </Text>
+          )}
         </Stack>
         {open.rest && <RestLeft endsAt={open.rest.endsAt} />}
       </Touchable>

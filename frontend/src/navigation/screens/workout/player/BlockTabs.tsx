@@ -1,7 +1,7 @@
 import { exerciseById } from "@workout/engine/catalog";
 import type { Station } from "@workout/engine/workout";
 import { View } from "react-native";
-import { Text, Touchable } from "@/components/ui";
+import { Text, Touchable, useIsCramped } from "@/components/ui";
 import { themedStyles } from "@/hooks/useTheme";
 import { attempt } from "@/stores/attempt";
 import { goTo } from "@/stores/player";
@@ -9,6 +9,7 @@ import { goTo } from "@/stores/player";
 /** The block's two exercises, and how far each has got. */
 export function BlockTabs({ block, current }: { block: Station[]; current: Station }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <View role="tablist" style={styles.tabs}>
       {block.map(({ item, logged, setCount }) => {
@@ -23,11 +24,12 @@ export function BlockTabs({ block, current }: { block: Station[]; current: Stati
             onPress={() => attempt(() => goTo(item.id))}
             style={[styles.tab, selected && styles.selected]}
           >
-            <Text variant="chip" color={selected ? "onInk" : "ink"} numberOfLines={1}>
-              {name}
+            <Text variant="chip" color={selected ? "onInk" : "ink"}>
+              {isCramped ? `Exercise ${item.slot}` : name}
             </Text>
             <Text variant="caption" color={selected ? "onInkMuted" : "muted"}>
-              {item.slot} · {logged.length} of {setCount} sets
+              {!isCramped && `${item.slot} · `}
+              {logged.length} of {setCount} sets
             </Text>
           </Touchable>
         );

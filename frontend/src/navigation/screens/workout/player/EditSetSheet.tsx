@@ -25,16 +25,13 @@ export function EditSetSheet({ set, unit, onClose }: { set: WorkoutSet; unit: Un
       subtitle={exercise.name}
       onClose={onClose}
       footer={
-        <>
-          {isDone && (
-            <Button
-              title="Save set"
-              disabled={!entry.set}
-              onPress={() => closeAfter(() => correctSet({ ...set, ...entry.set }))}
-            />
-          )}
-          <Button title="Undo this set" variant="secondary" onPress={() => closeAfter(() => undoSet(set))} />
-        </>
+        isDone && (
+          <Button
+            title="Save set"
+            disabled={!entry.set}
+            onPress={() => closeAfter(() => correctSet({ ...set, ...entry.set }))}
+          />
+        )
       }
     >
       {isDone ? (
@@ -48,6 +45,12 @@ export function EditSetSheet({ set, unit, onClose }: { set: WorkoutSet; unit: Un
       ) : (
         <Text color="muted">You skipped this set. Undo that to do it after all.</Text>
       )}
+      <Button
+        title="Undo this set"
+        variant="secondary"
+        compact
+        onPress={() => closeAfter(() => undoSet(set))}
+      />
     </Sheet>
   );
 }

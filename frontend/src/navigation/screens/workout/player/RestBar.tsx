@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Chip, Stack, Text } from "@/components/ui";
+import { Chip, Stack, Text, useIsCramped } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { themedStyles } from "@/hooks/useTheme";
 import { attempt } from "@/stores/attempt";
@@ -12,6 +12,7 @@ const LINGER_MS = 5 * 60_000;
 
 export function RestBar({ endsAt, lengthSec }: { endsAt: number; lengthSec: number }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const time = useNow();
   // A rest that has just begun can be newer than the last tick.
   const left = Math.min(lengthSec, secondsUntil(endsAt, time));
@@ -30,8 +31,8 @@ export function RestBar({ endsAt, lengthSec }: { endsAt: number; lengthSec: numb
               Rest is over
             </Text>
           )}
-          {left > 0 && (
-            <Text variant="overline" color="ink" numberOfLines={1} style={styles.word}>
+          {left > 0 && !isCramped && (
+            <Text variant="overline" color="ink">
               Rest
             </Text>
           )}
@@ -50,7 +51,6 @@ export function RestBar({ endsAt, lengthSec }: { endsAt: number; lengthSec: numb
 const useStyles = themedStyles(({ colors, space, radius }) => ({
   bar: { borderRadius: radius.button, backgroundColor: colors.fill, overflow: "hidden" },
   time: { flex: 1, flexDirection: "row", alignItems: "baseline", gap: space.sm },
-  word: { flexShrink: 1 },
   over: { backgroundColor: colors.liveTint },
   remaining: { position: "absolute", top: 0, bottom: 0, backgroundColor: colors.liveTint },
   content: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.xs },
