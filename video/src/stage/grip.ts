@@ -27,6 +27,8 @@ const RAISED = 0.25;
 const STEADYING = 0.03;
 /** A hand that hangs by the hips is better seen against the room than against them. */
 const HIPS_RADIUS = 0.13;
+/** A lying athlete is not to be seen from between the knees. */
+const PAST_HIPS = 0.4;
 /** What a view loses for each thing wrong with it, at its worst. */
 const COST = {
   hidden: 4,
@@ -34,6 +36,7 @@ const COST = {
   alongHandle: 1.5,
   alongArm: 1.5,
   againstHips: 1,
+  pastHips: 1,
   turned: 0.6,
   raised: 0.2,
 };
@@ -63,6 +66,7 @@ function viewsOf({ bones, shapes }: Frame, side: Side, first: View) {
     const cost =
       hidden.reduce((sum, each) => sum + each) / points.length +
       COST.againstHips * Number(new Ray(hand.position, back.clone().negate()).intersectsSphere(hips)) +
+      COST.pastHips * Number(new Ray(bones.head.position, back).distanceToPoint(hips.center) < PAST_HIPS) +
       COST.alongHandle * back.dot(axisOf(hand, X)) ** 4 +
       COST.alongArm * back.dot(axisOf(hand, Y)) ** 2 +
       (COST.turned * back.angleTo(towardsCamera(first))) / (Math.PI / 2) +
