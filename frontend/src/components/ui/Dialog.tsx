@@ -4,6 +4,7 @@ import { themedStyles } from "@/hooks/useTheme";
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
 import { Stack } from "./Stack";
+import { useShieldOnClose } from "./TapShield";
 import { Text } from "./Text";
 
 interface Props {
@@ -34,6 +35,7 @@ export function Dialog(props: Props) {
     busy,
   } = props;
   const styles = useStyles();
+  useShieldOnClose(visible);
   if (!visible) return null;
   return (
     <Overlay label={title} onDismiss={onCancel}>
