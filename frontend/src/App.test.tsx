@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { scheduleNotificationAsync } from "expo-notifications";
 import { hide } from "expo-splash-screen";
 import { BackHandler, Platform } from "react-native";
+import { billing } from "./services/billing";
 import { launch } from "./stores/launch";
 import { currentProgramme, usePlan } from "./stores/plan";
 import { completeOnboarding } from "./stores/profileEdits";
@@ -110,6 +111,19 @@ test("a Finish that cannot be stored says so above its dialog, and Retry stores 
   disk.failOn = null;
   await tap("Retry");
   expectText("Workout complete.");
+});
+
+test("a double tap on Purchase asks the store once", async () => {
+  jest
+    .spyOn(billing, "getProducts")
+    .mockResolvedValue([
+      { productId: "premium_yearly", displayPrice: "£40", price: 40, currencyCode: "GBP" },
+    ]);
+  const purchase = jest.spyOn(billing, "purchase").mockReturnValue(new Promise(() => undefined));
+  await completeOnboarding(ANSWERS);
+  await showApp();
+  for (const label of ["Settings", /^Get Premium/, /^Purchase for/, /^Purchase for/]) await tap(label);
+  expect(purchase.mock.calls).toEqual([["premium_yearly"]]);
 });
 
 test("a first screen that fails to draw takes the splash screen away and shows a way back", async () => {
