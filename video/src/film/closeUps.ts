@@ -37,6 +37,7 @@ const MEASURED_REGIONS: Partial<Record<Mistake["measure"]["name"], Region>> = {
 function liftRegion(film: Film): Region | undefined {
   const [start, peak] = [frameAt(film, 0), frameAt(film, peakOf(film))];
   if (film.play === "hold" || difference(start, peak) > SMALL_LIFT) return undefined;
+  if (film.guide === "elbows") return "upperBody";
   const turns = SMALL_JOINTS.map(([region, joint]) => ({
     region,
     degrees: Math.max(...SIDES.map((side) => turning(joint(side), start.bones, peak.bones))),

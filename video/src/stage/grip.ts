@@ -20,7 +20,7 @@ const VIEWS = [5, 25, 45].flatMap((elevation) =>
 /** The knuckles, both edges of the hand, the wrist and the forearm, in the hand's space. */
 const TELLING_POINTS = [GRIP, vec(0.04, -0.07, 0), vec(-0.04, -0.07, 0), vec(), vec(0, 0.1, 0)];
 /** Hands nearer together than this are shown together. */
-const TOGETHER = 0.45;
+const TOGETHER = 0.3;
 /** A hand this far above the head is shown with it. */
 const RAISED = 0.25;
 /** A hand and shoulder that move less than this only steady the athlete. */

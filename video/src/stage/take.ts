@@ -44,7 +44,7 @@ function wholeMotion({ play }: Film): number[] {
 export class Take {
   /** One for each of the moments that it is framed by. */
   readonly samples: Frame[];
-  /** The room that the athlete takes up, as seen by a camera that travels along. */
+  /** The room that the athlete and any kettlebell take up, as seen by a camera that travels along. */
   readonly athlete: Sphere[];
   /** What a shot of this take alone keeps in view: the athlete, and the equipment near them. */
   readonly subject: Sphere[];
@@ -81,7 +81,14 @@ export class Take {
           return cornersOf(boxOf(shape)).map((corner) => new Sphere(corner.sub(travel).clamp(min, max), 0));
         }),
     );
-    this.athlete = [...athlete, new Sphere(this.centre, 0.03)];
+    const bells = this.samples.flatMap(({ shapes }, step) =>
+      shapes.flatMap((shape) =>
+        shape.kind === "ball" && shape.role === "load"
+          ? new Sphere(shape.position.clone().sub(this.travelAt(moments[step]!)), shape.radius)
+          : [],
+      ),
+    );
+    this.athlete = [...athlete, ...bells, new Sphere(this.centre, 0.03)];
     this.subject = [...this.athlete, ...equipment];
     this.anchors = anchorsOf(this.samples).map((anchor) => new Sphere(anchor, ANCHOR_ROOM));
   }
