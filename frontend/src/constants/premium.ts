@@ -7,7 +7,7 @@ export const PLAN_LABELS: Record<ProductId, string> = {
 };
 
 export const FEATURE_WORDING: Record<PremiumFeature, { name: string; pitch: string }> = {
-  plan: { name: "Continuing plans", pitch: "Keep training past the first week, cycle after cycle." },
+  plan: { name: "Your full plan", pitch: "Keep training past the first week, cycle after cycle." },
   videos: { name: "Technique videos", pitch: "See every exercise done right, and its common mistakes." },
   swaps: {
     name: "Exercise swaps",

@@ -56,8 +56,8 @@ const darkColors: Record<ColorName, string> = {
 
 export const SERIF_FONT = "LibreCaslonText_400Regular";
 export const MAX_FONT_SCALE = 1.5;
-/** Type that is already large grows less, as the systems' own titles do. */
-export const MAX_DISPLAY_SCALE = 1.2;
+/** For type that is already large, or has a seventh or a quarter of the width. */
+export const MAX_TIGHT_SCALE = 1.2;
 
 const font = (fontSize: number, lineHeight: number, fontWeight: TextStyle["fontWeight"], letterSpacing = 0) =>
   ({ fontSize, lineHeight, fontWeight, letterSpacing }) satisfies TextStyle;

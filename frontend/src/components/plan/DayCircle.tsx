@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text, Touchable } from "@/components/ui";
-import type { ColorName } from "@/constants/theme";
+import { MAX_TIGHT_SCALE, type ColorName } from "@/constants/theme";
 import { themedStyles } from "@/hooks/useTheme";
 
 export type DayTone = "bare" | "training" | "done" | "solid" | "skipped";
@@ -11,7 +11,6 @@ const TEXT_COLORS: Record<DayTone, ColorName> = {
   training: "ink",
   done: "live",
   solid: "onInk",
-
   skipped: "muted",
 };
 
@@ -33,7 +32,7 @@ export function DayCircle({ text, label, tone, isToday, above, below, onPress, s
   const content = (
     <>
       {above ? (
-        <Text variant="caption" color={isToday ? "ink" : "muted"}>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_TIGHT_SCALE} color={isToday ? "ink" : "muted"}>
           {above}
         </Text>
       ) : null}
@@ -41,14 +40,14 @@ export function DayCircle({ text, label, tone, isToday, above, below, onPress, s
         <Text
           variant="row"
           color={TEXT_COLORS[tone]}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={MAX_TIGHT_SCALE}
           style={tone === "skipped" && styles.struck}
         >
           {text}
         </Text>
       </View>
       {below ? (
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_TIGHT_SCALE}>
           {below}
         </Text>
       ) : null}
@@ -99,7 +98,6 @@ const useStyles = themedStyles(({ colors, space, size, radius, border }) => ({
   bare: {},
   skipped: {},
   training: { backgroundColor: colors.hairline },
-
   done: { backgroundColor: colors.liveTint },
   solid: { backgroundColor: colors.ink },
   today: { borderWidth: border.outline, borderColor: colors.ink },

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { Icon, Text, Touchable, type IconName } from "@/components/ui";
+import { MAX_FONT_SCALE, MAX_TIGHT_SCALE } from "@/constants/theme";
 import { themedStyles } from "@/hooks/useTheme";
 import { haptics } from "@/services/haptics";
 
@@ -14,6 +15,7 @@ interface Props<Value> {
 /** A few exclusive choices, side by side on one track. */
 export function Segments<Value extends string | number>({ label, options, value, onChange }: Props<Value>) {
   const styles = useStyles();
+  const fontLimit = options.length > 2 ? MAX_TIGHT_SCALE : MAX_FONT_SCALE;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -31,12 +33,17 @@ export function Segments<Value extends string | number>({ label, options, value,
             }}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="chip" color={isSelected ? "onInk" : "ink"} centered>
+            <Text
+              variant="chip"
+              maxFontSizeMultiplier={fontLimit}
+              color={isSelected ? "onInk" : "ink"}
+              centered
+            >
               {option.title}
             </Text>
             {option.icon && <Icon name={option.icon} size="small" color={quiet} />}
             {option.hint ? (
-              <Text variant="caption" color={quiet}>
+              <Text variant="caption" maxFontSizeMultiplier={fontLimit} color={quiet}>
                 {option.hint}
               </Text>
             ) : null}

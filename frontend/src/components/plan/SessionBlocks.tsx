@@ -57,7 +57,11 @@ const Block = memo(function Block({ a, b, isFocus, date, onSwap }: BlockProps) {
         <PlanItemRow item={a} isFocus={isFocus} date={date} onSwap={onSwap} />
         <View style={styles.link}>
           <View style={styles.rule} />
-          <Text variant="caption">{`Alternate · rest ${a.restSec} s, then ${b.restSec} s`}</Text>
+          <Text
+            variant="caption"
+            centered
+            style={styles.rests}
+          >{`Alternate · rest ${a.restSec} s, then ${b.restSec} s`}</Text>
           <View style={styles.rule} />
         </View>
         <PlanItemRow item={b} date={date} onSwap={onSwap} />
@@ -68,5 +72,6 @@ const Block = memo(function Block({ a, b, isFocus, date, onSwap }: BlockProps) {
 
 const useStyles = themedStyles(({ colors, space, border }) => ({
   link: { flexDirection: "row", alignItems: "center", gap: space.sm, marginVertical: -space.xxs },
+  rests: { flexShrink: 1 },
   rule: { flex: 1, height: border.hairline, backgroundColor: colors.hairline },
 }));

@@ -1,7 +1,7 @@
 import { exerciseById } from "@workout/engine/catalog";
 import { estimatedMinutes, isOpen, type PlanSession, type Programme } from "@workout/engine/plan";
 import { ExerciseStill } from "@/components/ExerciseStill";
-import { Card, Icon, Stack, Text, Touchable } from "@/components/ui";
+import { Card, Icon, Stack, Text, Touchable, useIsCramped } from "@/components/ui";
 import { CARDIO_LABELS, counted, SESSION_KIND_LABELS } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
 import { useToday } from "@/stores/today";
@@ -14,6 +14,7 @@ const LIFTS_SHOWN = 2;
 
 export function SessionCard({ programme, session }: { programme: Programme; session: PlanSession }) {
   const openSession = useOpenSession();
+  const isCramped = useIsCramped();
   const isLocked = useGate().isSessionLocked(session);
   const state = useToday(({ today }) => sessionStateOn(session, today));
   const kind = SESSION_KIND_LABELS[session.kind];
@@ -27,7 +28,7 @@ export function SessionCard({ programme, session }: { programme: Programme; sess
   ];
   const status = isLocked ? "Locked" : SESSION_STATE_LABELS[state];
   const isClosed = !isOpen(session);
-  const showsLifts = !isLocked && !isClosed;
+  const showsLifts = !isLocked && !isClosed && !isCramped;
   return (
     <Touchable
       label={[`${kind} session`, longDate(session.date), status, ...(isClosed ? [] : size)].join(", ")}
@@ -41,12 +42,17 @@ export function SessionCard({ programme, session }: { programme: Programme; sess
               {kind}
             </Text>
             {!isClosed && <Text variant="hint">{size.join(" · ")}</Text>}
+            {isCramped && !isLocked && (
+              <Stack row>
+                <SessionBadge state={state} />
+              </Stack>
+            )}
           </Stack>
           {isLocked ? (
             <Icon name="lock" color="premium" />
           ) : (
             <>
-              <SessionBadge state={state} />
+              {!isCramped && <SessionBadge state={state} />}
               <Icon name="chevron-right" size="small" color="muted" />
             </>
           )}

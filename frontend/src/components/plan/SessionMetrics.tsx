@@ -1,14 +1,14 @@
 import { estimatedMinutes, type PlanSession, type Programme } from "@workout/engine/plan";
-import { Metric, Stack } from "@/components/ui";
+import { Metric, MetricRow } from "@/components/ui";
 import { pairsOf, totalSets } from "./sessionFacts";
 
 export function SessionMetrics({ programme, session }: { programme: Programme; session: PlanSession }) {
   const minutes = estimatedMinutes(session, programme.cycle.phase, programme.memory.builtFor);
   return (
-    <Stack row>
+    <MetricRow>
       <Metric label="Estimated" value={minutes} unit="min" />
       <Metric label="Paired blocks" value={pairsOf(session).length} />
       <Metric label="Sets" value={totalSets(session)} />
-    </Stack>
+    </MetricRow>
   );
 }

@@ -4,7 +4,7 @@ import { excludeExercise, type PlanItem, type Programme, type SwapScope } from "
 import { alternativesFor, NO_ALTERNATIVE } from "@workout/engine/swaps";
 import { useState } from "react";
 import { Segments } from "@/components/plan/Segments";
-import { Button, Dialog, EmptyState, Row, RowGroup, Sheet } from "@/components/ui";
+import { Button, Dialog, EmptyState, Row, RowGroup, Sheet, useIsCramped } from "@/components/ui";
 import { haptics } from "@/services/haptics";
 import { attempt } from "@/stores/attempt";
 import { changePlan, usePlan } from "@/stores/plan";
@@ -50,6 +50,7 @@ function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProp
   const navigation = useNavigation();
   // The sheet steps aside while an alternative's page is open, and comes back as it was.
   const isFocused = useIsFocused();
+  const isCramped = useIsCramped();
   const [scope, setScope] = useState<SwapScope>("session");
   const [isAsking, setAsking] = useState(false);
   const { excluded } = programme.memory;
@@ -76,6 +77,16 @@ function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProp
     if (saved && !isUnderWay) showToast(`${current.name} is out of your plan.`);
   }
 
+  const exclusion = !isExcluded && (
+    <Button
+      title="Never give me this exercise"
+      icon="slash"
+      variant="plain"
+      compact
+      onPress={() => setAsking(true)}
+    />
+  );
+
   return (
     <Sheet
       visible={isFocused}
@@ -86,17 +97,7 @@ function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProp
           : `Best match first.${isUnderWay ? " Your done sets are kept." : ""}`
       }
       onClose={onClose}
-      footer={
-        !isExcluded && (
-          <Button
-            title="Never give me this exercise"
-            icon="slash"
-            variant="plain"
-            compact
-            onPress={() => setAsking(true)}
-          />
-        )
-      }
+      footer={!isCramped && exclusion}
     >
       {alternatives.length > 0 && (
         <Segments label="Swap for" options={SCOPES} value={scope} onChange={setScope} />
@@ -130,6 +131,7 @@ function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProp
           message="You can keep this exercise, or skip its sets."
         />
       )}
+      {isCramped && exclusion}
       <Dialog
         visible={isAsking}
         title={`Never plan ${current.name}?`}

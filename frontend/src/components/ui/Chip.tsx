@@ -60,7 +60,7 @@ export function ChipRow({ scrolls, children }: { scrolls?: boolean; children: Re
 }
 
 const useStyles = themedStyles(({ colors, space, radius, border }) => ({
-  target: { maxWidth: "100%" },
+  target: { maxWidth: "100%", paddingVertical: space.xxs },
   pill: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,4 +1,6 @@
-import { Stack } from "./Stack";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { themedStyles } from "@/hooks/useTheme";
 import { Text } from "./Text";
 
 interface Props {
@@ -7,15 +9,25 @@ interface Props {
   unit?: string;
 }
 
-/** A figure over its name. Shares a row equally with its siblings. */
+/** A figure over its name. */
 export function Metric({ label, value, unit }: Props) {
   return (
-    <Stack grow gap="xxs" accessible>
+    <View accessible style={useStyles().metric}>
       <Text variant="metric">
         {value}
         {unit ? <Text variant="chip" color="muted">{` ${unit}`}</Text> : null}
       </Text>
       <Text variant="hint">{label}</Text>
-    </Stack>
+    </View>
   );
 }
+
+/** Figures side by side, which wrap before their words would. */
+export function MetricRow({ children }: { children: ReactNode }) {
+  return <View style={useStyles().row}>{children}</View>;
+}
+
+const useStyles = themedStyles(({ space }) => ({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  metric: { flexGrow: 1, gap: space.xxs },
+}));

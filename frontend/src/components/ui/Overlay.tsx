@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
 import { themedStyles } from "@/hooks/useTheme";
-import { ToastHost } from "./ToastHost";
+import { Toast } from "./ToastHost";
+import { useIsCovered } from "./useIsCovered";
 
 interface Props {
   label: string;
@@ -13,12 +14,14 @@ interface Props {
 /** The modal layer under sheets and dialogs: a scrim, and a column that keeps clear of the keyboard. */
 export function Overlay({ label, onDismiss, scrimOpacity, children }: Props) {
   const styles = useStyles();
+  const isCovered = useIsCovered();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onDismiss}
     >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, { opacity: scrimOpacity }]}>
@@ -26,7 +29,7 @@ export function Overlay({ label, onDismiss, scrimOpacity, children }: Props) {
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onDismiss} style={styles.column}>
         {children}
-        <ToastHost />
+        {!isCovered && <Toast />}
       </KeyboardAvoidingView>
     </Modal>
   );

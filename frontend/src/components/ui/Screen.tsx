@@ -116,5 +116,5 @@ const useStyles = themedStyles(({ colors, space }) => ({
   },
   content: { flexGrow: 1, gap: space.xl, padding: space.gutter },
   underBar: { paddingTop: space.sm },
-  fixedHeading: { padding: space.gutter, paddingBottom: space.md },
+  fixedHeading: { padding: space.gutter, paddingBottom: 0 },
 }));

@@ -144,5 +144,5 @@ const useStyles = themedStyles(({ colors, space, radius, size, border }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.outline,
   },
-  content: { gap: space.lg, padding: space.gutter, paddingTop: space.sm },
+  content: { gap: space.lg, padding: space.gutter, paddingTop: space.xs },
 }));

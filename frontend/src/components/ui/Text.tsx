@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps } from "react-native";
-import { MAX_DISPLAY_SCALE, MAX_FONT_SCALE, type ColorName, type TextVariant } from "@/constants/theme";
+import { MAX_FONT_SCALE, MAX_TIGHT_SCALE, type ColorName, type TextVariant } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { scaledFont } from "./fontScale";
 
@@ -17,7 +17,7 @@ const DISPLAY: TextVariant[] = ["hero", "title", "timer", "metric"];
 export function Text({ variant = "body", color, centered, style, ...rest }: Props) {
   const { type, colors } = useTheme();
   const tint = colors[color ?? (MUTED.includes(variant) ? "muted" : "ink")];
-  const usualLimit = DISPLAY.includes(variant) ? MAX_DISPLAY_SCALE : MAX_FONT_SCALE;
+  const usualLimit = DISPLAY.includes(variant) ? MAX_TIGHT_SCALE : MAX_FONT_SCALE;
   const limit = rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? usualLimit);
   return (
     <NativeText

@@ -1,32 +1,21 @@
-import { useEffect, useId } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { create } from "zustand";
 import { themedStyles } from "@/hooks/useTheme";
 import { hideToast, useToast } from "@/stores/toast";
 import { Text } from "./Text";
 import { TopLayer } from "./TopLayer";
 import { Touchable } from "./Touchable";
+import { useIsCovered } from "./useIsCovered";
 
-/** In the order of mounting, which is the order of their layers. */
-const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+/** Mounted after the navigator. An overlay would cover it, so that shows the toast itself. */
+export const ToastHost = () => (useIsCovered() ? null : <Toast />);
 
-function useIsTopmost(): boolean {
-  const id = useId();
-  useEffect(() => {
-    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
-  return useHosts(({ ids }) => ids.at(-1) === id);
-}
-
-/** Mounted after the navigator and in each overlay, which would otherwise cover it. Only its action takes a tap. */
-export function ToastHost() {
-  const isTopmost = useIsTopmost();
+/** Only its action takes a tap. */
+export function Toast() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { message, action } = useToast();
-  if (message === null || !isTopmost) return null;
+  if (message === null) return null;
   return (
     <TopLayer announcement={message}>
       <View style={[styles.toast, { top }]}>

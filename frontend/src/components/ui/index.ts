@@ -7,7 +7,7 @@ export { EmptyState } from "./EmptyState";
 export { FONTS } from "./fonts";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
-export { Metric } from "./Metric";
+export { Metric, MetricRow } from "./Metric";
 export { OptionCard } from "./OptionCard";
 export { PhoneColumn } from "./PhoneColumn";
 export { ProgressBar } from "./ProgressBar";

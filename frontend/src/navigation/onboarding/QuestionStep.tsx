@@ -28,8 +28,8 @@ export function QuestionStep({ field, answers, progress, onAnswer, onNext, onBac
     return () => clearTimeout(advance);
   }, [isChosen, onNext, fadeMs]);
 
-  // It stays in view beside the button. With no button or no room, it comes before the choices.
-  const pinsNote = !useIsCramped() && !takesOneTap;
+  // It stays in view beside the button. Cards have none, so there it comes before them.
+  const isCramped = useIsCramped();
   const note = <AnswerNote field={field} answers={answers} />;
 
   return (
@@ -39,7 +39,7 @@ export function QuestionStep({ field, answers, progress, onAnswer, onNext, onBac
       footer={
         !takesOneTap && (
           <>
-            {pinsNote && note}
+            {!isCramped && note}
             <Button title="Continue" onPress={onNext} />
           </>
         )
@@ -50,7 +50,7 @@ export function QuestionStep({ field, answers, progress, onAnswer, onNext, onBac
         <Text color="muted">{hint}</Text>
       </Stack>
       <Stack gap="md" style={styles.answer}>
-        {!pinsNote && note}
+        {takesOneTap && note}
         <AnswerControl
           field={field}
           answers={answers}
@@ -59,6 +59,7 @@ export function QuestionStep({ field, answers, progress, onAnswer, onNext, onBac
             setChosen(takesOneTap);
           }}
         />
+        {!takesOneTap && isCramped && note}
       </Stack>
     </Screen>
   );

@@ -1,17 +1,28 @@
-import { exerciseById } from "@workout/engine/catalog";
 import { startOfLocalDate } from "@workout/engine/dates";
 import { estimatedMinutes, explainPlan, REP_RANGES, startProgramme } from "@workout/engine/plan";
 import type { Profile } from "@workout/engine/profile";
 import { format } from "date-fns/format";
 import { useMemo, useState } from "react";
 import { PremiumBadge } from "@/components/premium/PremiumLock";
-import { Button, Card, Metric, ProgressBar, Row, RowGroup, Screen, Stack, Text } from "@/components/ui";
+import {
+  Button,
+  Card,
+  Metric,
+  MetricRow,
+  ProgressBar,
+  Row,
+  RowGroup,
+  Screen,
+  Stack,
+  Text,
+} from "@/components/ui";
 import { PHASE_LABELS, SESSION_KIND_LABELS } from "@/constants/labels";
 import { planContext } from "@/stores/plan";
 import { usePremium } from "@/stores/premium";
 import { AnswerNote } from "./AnswerControl";
 import { QuestionSheet } from "./QuestionSheet";
 import { answerLabel, QUESTIONS } from "./questions";
+import { SessionGlimpse } from "./SessionGlimpse";
 
 interface Props {
   profile: Profile;
@@ -45,20 +56,20 @@ export function RevealStep({ profile, onAnswer, onDone, onBack }: Props) {
         <Text color="muted">{split}</Text>
       </Stack>
       <Card>
-        <Stack row>
+        <MetricRow>
           <Metric label="Days a week" value={profile.daysPerWeek} />
           <Metric label="Weeks" value={cycle.weeks} />
           <Metric label="Reps a set" value={`${repLow}–${repHigh}`} />
-        </Stack>
+        </MetricRow>
       </Card>
       <RowGroup title="Your first week" footer={pairings}>
         {cycle.sessions
           .filter(({ weekNo }) => weekNo === 1)
           .map((session, position) => (
-            <Row
+            <SessionGlimpse
               key={session.id}
-              title={`${position === 0 ? "Today" : format(startOfLocalDate(session.date), "EEEE")} · ${SESSION_KIND_LABELS[session.kind]} · ${estimatedMinutes(session, cycle.phase, profile)} min`}
-              subtitle={session.items.map(({ exerciseId }) => exerciseById(exerciseId).name).join(", ")}
+              title={`${position === 0 ? "Today" : format(startOfLocalDate(session.date), "EEEE")} · ${SESSION_KIND_LABELS[session.kind]} · ${estimatedMinutes(session, cycle.phase, profile)}\u00a0min`}
+              session={session}
             />
           ))}
       </RowGroup>

@@ -4,7 +4,7 @@ import type { FilmLine } from "@workout/engine/film";
 import { memo, useRef } from "react";
 import type { ScrollView } from "react-native";
 import { ExerciseProgress } from "@/components/progression/ExerciseProgress";
-import { Screen, Text } from "@/components/ui";
+import { Screen, Text, useIsCramped } from "@/components/ui";
 import { Anatomy } from "./Anatomy";
 import { Chain } from "./Chain";
 import { Coaching } from "./Coaching";
@@ -16,6 +16,7 @@ export function ExerciseDetailScreen({ route }: StaticScreenProps<{ exerciseId: 
   const navigation = useNavigation();
   const exercise = exerciseById(route.params.exerciseId);
   const scroller = useRef<ScrollView>(null);
+  const isCramped = useIsCramped();
   const film = useFilm();
 
   usePreventRemove(film.isFullScreen, film.leaveFullScreen);
@@ -28,7 +29,11 @@ export function ExerciseDetailScreen({ route }: StaticScreenProps<{ exerciseId: 
   return (
     <Screen
       onBack={navigation.goBack}
-      header={<Text variant="heading">{exercise.name}</Text>}
+      header={
+        <Text variant={isCramped ? "row" : "heading"} role="heading">
+          {exercise.name}
+        </Text>
+      }
       scrollRef={scroller}
       immersive={film.isFullScreen}
     >

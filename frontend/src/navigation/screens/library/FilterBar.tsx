@@ -79,4 +79,6 @@ export function FilterBar({ filter, onChange }: Props) {
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({ bar: { paddingHorizontal: space.gutter } }));
+const useStyles = themedStyles(({ space }) => ({
+  bar: { paddingHorizontal: space.gutter, paddingTop: space.md },
+}));

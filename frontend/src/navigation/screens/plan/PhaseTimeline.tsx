@@ -1,7 +1,7 @@
 import { isOpen, PHASES, phaseOfCycle, type Cycle } from "@workout/engine/plan";
 import { View } from "react-native";
 import { repsOfPhase } from "@/components/plan/sessionFacts";
-import { Card, ProgressBar, Section, Stack, Text } from "@/components/ui";
+import { Card, ProgressBar, Section, Stack, Text, useIsCramped } from "@/components/ui";
 import { PHASE_LABELS } from "@/constants/labels";
 import { themedStyles } from "@/hooks/useTheme";
 import { dayAndMonth } from "@/utils/dateLabels";
@@ -9,6 +9,7 @@ import { dayAndMonth } from "@/utils/dateLabels";
 /** The cycle in hand, and those that follow until every phase has had its turn. */
 export function PhaseTimeline({ cycle }: { cycle: Cycle }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const { sessions } = cycle;
   const closed = sessions.filter((session) => !isOpen(session)).length;
   const lastDay = sessions.reduce((last, { date }) => (date > last ? date : last), cycle.startDate);
@@ -30,8 +31,8 @@ export function PhaseTimeline({ cycle }: { cycle: Cycle }) {
                 {!isLast && <View style={styles.line} />}
               </View>
               <Stack grow style={!isLast && styles.spaced}>
-                <Stack row accessible>
-                  <Stack grow gap="xxs">
+                <Stack row={!isCramped} gap="xxs" accessible>
+                  <Stack grow={!isCramped} gap="xxs">
                     <Text variant="row">{PHASE_LABELS[phase]}</Text>
                     <Text variant="hint">{`Cycle ${cycle.index + ahead}, ${when}`}</Text>
                   </Stack>

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { Card, Icon, Stack, Text } from "@/components/ui";
 import { FEATURE_WORDING } from "@/constants/premium";
+import { MAX_TIGHT_SCALE } from "@/constants/theme";
 import { themedStyles } from "@/hooks/useTheme";
 import { PREMIUM_FEATURES } from "@/stores/gate";
 
@@ -17,10 +18,22 @@ export function TierTable() {
   return (
     <Card>
       <Stack row aria-hidden style={styles.head}>
-        <Text variant="chip" color="muted" centered style={styles.free}>
+        <Text
+          variant="chip"
+          color="muted"
+          maxFontSizeMultiplier={MAX_TIGHT_SCALE}
+          centered
+          style={styles.free}
+        >
           Free
         </Text>
-        <Text variant="chip" color="premium" centered style={styles.premium}>
+        <Text
+          variant="chip"
+          color="premium"
+          maxFontSizeMultiplier={MAX_TIGHT_SCALE}
+          centered
+          style={styles.premium}
+        >
           Premium
         </Text>
       </Stack>
@@ -49,5 +62,5 @@ const useStyles = themedStyles(() => ({
   head: { justifyContent: "flex-end" },
   name: { flex: 1 },
   free: { width: "16%", alignItems: "center" },
-  premium: { width: "28%", alignItems: "center" },
+  premium: { width: "29%", alignItems: "center" },
 }));

@@ -6,7 +6,7 @@ import { describeRecord } from "@workout/engine/stats";
 import { formatVolume } from "@workout/engine/weights";
 import { useCallback } from "react";
 import { ExerciseStill } from "@/components/ExerciseStill";
-import { Badge, Card, Metric, Row, RowGroup, Screen, Stack, Text } from "@/components/ui";
+import { Badge, Card, Metric, MetricRow, Row, RowGroup, Screen, Stack, Text } from "@/components/ui";
 import { CARDIO_LABELS, counted, SESSION_KIND_LABELS } from "@/constants/labels";
 import type { ExerciseResult } from "@/db/repositories/history";
 import { useLoaded } from "@/hooks/useLoaded";
@@ -33,10 +33,10 @@ export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: stri
       title={SESSION_KIND_LABELS[workout.kind]}
     >
       <Card>
-        <Stack row>
+        <MetricRow>
           <Metric label="Volume" value={formatVolume(workout.volumeKg, unit)} />
           <Metric label="Time" value={`${wholeMinutes(workout.activeSec)} min`} />
-        </Stack>
+        </MetricRow>
       </Card>
       <Stack gap="md">
         {workout.results.map((result) => (

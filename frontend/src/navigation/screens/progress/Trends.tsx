@@ -1,7 +1,8 @@
 import type { Unit } from "@workout/engine/profile";
 import { exactValue, formatVolume } from "@workout/engine/weights";
 import { memo, useCallback, useMemo, useState } from "react";
-import { Card, Chip, ChipRow, Metric, Section, Stack } from "@/components/ui";
+import { Segments } from "@/components/plan/Segments";
+import { Card, Metric, MetricRow, Section, Stack } from "@/components/ui";
 import { counted } from "@/constants/labels";
 import { useLoaded } from "@/hooks/useLoaded";
 import { loadCharts, type Charts, type Span } from "@/stores/progress";
@@ -10,10 +11,10 @@ import { Chart } from "./Chart";
 import { LiftChart } from "./LiftChart";
 import { Unreadable } from "./Unreadable";
 
-const SPANS: [Span, string][] = [
-  [12, "12 weeks"],
-  [52, "1 year"],
-  ["all", "All time"],
+const SPANS: { value: Span; title: string }[] = [
+  { value: 12, title: "12 weeks" },
+  { value: 52, title: "1 year" },
+  { value: "all", title: "All time" },
 ];
 
 export const Trends = memo(function Trends({ unit }: { unit: Unit }) {
@@ -29,17 +30,7 @@ export const Trends = memo(function Trends({ unit }: { unit: Unit }) {
   return (
     <Stack gap="xl">
       <Stack>
-        <ChipRow>
-          {SPANS.map(([value, title]) => (
-            <Chip
-              key={title}
-              role="radio"
-              title={title}
-              selected={value === span}
-              onPress={() => setSpan(value)}
-            />
-          ))}
-        </ChipRow>
+        <Segments label="Period" options={SPANS} value={span} onChange={setSpan} />
         <Totals weeks={charts.weeks} />
       </Stack>
       <LiftChart {...charts} unit={unit} onChoose={setLift} />
@@ -54,11 +45,11 @@ function Totals({ weeks }: Pick<Charts, "weeks">) {
   const hours = weeks.reduce((sum, week) => sum + week.activeSec, 0) / 3600;
   return (
     <Card>
-      <Stack row>
+      <MetricRow>
         <Metric label={workouts === 1 ? "Workout" : "Workouts"} value={workouts} />
         <Metric label={activeWeeks === 1 ? "Week" : "Weeks"} value={activeWeeks} />
         <Metric label="Hours" value={hours.toFixed(hours < 10 ? 1 : 0)} />
-      </Stack>
+      </MetricRow>
     </Card>
   );
 }

@@ -27,7 +27,7 @@ export function PremiumSection() {
         <Row
           icon="unlock"
           title="Get Premium"
-          subtitle="Continuing plans, videos, swaps and charts"
+          subtitle="Your full plan, videos, swaps and charts"
           onPress={() => navigation.navigate("Paywall", {})}
         />
       )}

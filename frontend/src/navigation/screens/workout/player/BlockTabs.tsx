@@ -25,12 +25,13 @@ export function BlockTabs({ block, current }: { block: Station[]; current: Stati
             style={[styles.tab, selected && styles.selected]}
           >
             <Text variant="chip" color={selected ? "onInk" : "ink"}>
-              {isCramped ? `Exercise ${item.slot}` : name}
+              {isCramped ? `${item.slot} · ${logged.length} of ${setCount}` : name}
             </Text>
-            <Text variant="caption" color={selected ? "onInkMuted" : "muted"}>
-              {!isCramped && `${item.slot} · `}
-              {logged.length} of {setCount} sets
-            </Text>
+            {!isCramped && (
+              <Text variant="caption" color={selected ? "onInkMuted" : "muted"}>
+                {item.slot} · {logged.length} of {setCount} sets
+              </Text>
+            )}
           </Touchable>
         );
       })}

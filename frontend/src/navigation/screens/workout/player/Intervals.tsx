@@ -31,20 +31,13 @@ export function Intervals({ workout, cardio }: { workout: Workout; cardio: Cardi
     <PlayerFrame
       workout={workout}
       footer={
-        <>
-          {!isRunning && !completed && <FinishButton workout={workout} variant="secondary" />}
-          {completed ? (
-            <FinishButton workout={workout} />
-          ) : isRunning ? (
-            <Button icon="pause" title="Pause" onPress={control("pause")} />
-          ) : (
-            <Button
-              icon="play"
-              title={doneMs > 0 ? "Carry on" : "Start intervals"}
-              onPress={control("run")}
-            />
-          )}
-        </>
+        completed ? (
+          <FinishButton workout={workout} />
+        ) : isRunning ? (
+          <Button icon="pause" title="Pause" onPress={control("pause")} />
+        ) : (
+          <Button icon="play" title={doneMs > 0 ? "Carry on" : "Start intervals"} onPress={control("run")} />
+        )
       }
     >
       <Stack gap="xs">
@@ -57,7 +50,7 @@ export function Intervals({ workout, cardio }: { workout: Workout; cardio: Cardi
       <Card variant="hero">
         <Stack row>
           <Stack grow>
-            <Text variant="heading" aria-live="polite">
+            <Text variant="metric" role="heading" aria-live="polite">
               {phase ? `Round ${phase.round} of ${cardio.rounds}` : "Intervals done"}
             </Text>
           </Stack>
@@ -86,13 +79,16 @@ export function Intervals({ workout, cardio }: { workout: Workout; cardio: Cardi
         )}
       </Card>
       {!isRunning && !completed && (
-        <Button
-          compact
-          variant="plain"
-          title="I timed them myself"
-          icon="check"
-          onPress={control("complete")}
-        />
+        <Stack>
+          <Button
+            compact
+            variant="plain"
+            title="I timed them myself"
+            icon="check"
+            onPress={control("complete")}
+          />
+          <FinishButton workout={workout} variant="secondary" />
+        </Stack>
       )}
     </PlayerFrame>
   );

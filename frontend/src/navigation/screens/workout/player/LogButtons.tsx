@@ -3,7 +3,7 @@ import { weightOf } from "@workout/engine/weights";
 import { isSuspiciousJump, type WorkoutSet } from "@workout/engine/workout";
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { Button, Dialog, Stack, useIsCramped } from "@/components/ui";
+import { Button, Dialog, Stack } from "@/components/ui";
 import type { Advised } from "@/hooks/useAdvice";
 import { themedStyles } from "@/hooks/useTheme";
 import { haptics } from "@/services/haptics";
@@ -20,7 +20,6 @@ interface Props extends Advised {
 
 export function LogButtons({ advice, request, place, entry: { set }, setsToday, onInvalid }: Props) {
   const styles = useStyles();
-  const isCramped = useIsCramped();
   const [isConfirming, setConfirming] = useState(false);
   const { exercise, unit, standing } = request;
   const lastWeight = doneSets(setsToday).pop() ?? standing?.working ?? null;
@@ -42,14 +41,9 @@ export function LogButtons({ advice, request, place, entry: { set }, setsToday, 
   const numbers = set ? formatSet(exercise, set, unit) : null;
   return (
     <Stack row>
+      <Button title="Skip set" label={`Skip set ${place.setNo}`} variant="secondary" onPress={skip} />
       <Button
-        title={isCramped ? "Skip" : "Skip set"}
-        label={`Skip set ${place.setNo}`}
-        variant="secondary"
-        onPress={skip}
-      />
-      <Button
-        title={numbers && !isCramped ? `Log ${numbers}` : `Log set ${place.setNo}`}
+        title={`Log ${numbers ?? `set ${place.setNo}`}`}
         label={`Log set ${place.setNo}${numbers ? `: ${numbers}` : ""}`}
         onPress={log}
         style={styles.main}

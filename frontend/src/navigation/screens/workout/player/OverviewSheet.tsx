@@ -88,7 +88,7 @@ export function OverviewSheet({ workout, onClose }: { workout: Workout; onClose:
         visible={isDiscarding}
         destructive
         title="Discard this workout?"
-        message={`It goes back into your plan, without the ${counted(sets.length, "set")} that you logged.`}
+        message={`It goes back into your plan${sets.length > 0 ? `, without the ${counted(sets.length, "set")} that you logged` : ""}.`}
         confirmTitle="Discard"
         cancelTitle="Keep training"
         onConfirm={() => attempt(discardWorkout)}
