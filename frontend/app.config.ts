@@ -24,7 +24,7 @@ const config: ExpoConfig = {
   },
   web: { output: "single", name: "Personalised Workout Plan", favicon: "./assets/favicon.png" },
   plugins: [
-    isDevelopment ? "./modules/without-native-code.ts" : "./modules/health-store/plugin.ts",
+    isDevelopment ? "./modules/withoutNativeCode.ts" : "./modules/health-store/plugin.ts",
     "expo-font",
     "expo-localization",
     "expo-secure-store",

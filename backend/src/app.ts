@@ -6,13 +6,13 @@ import * as v from "valibot";
 import type { Config } from "./config";
 import type { Database } from "./db/database";
 import { logFailure, notFound, sendError } from "./http/errors";
-import { useRateLimits } from "./http/rate-limits";
+import { useRateLimits } from "./http/rateLimits";
 import { jsonAnswer, useSchemas } from "./http/schemas";
-import { addStandIn } from "./local/stand-in";
+import { addStandIn } from "./local/standIn";
 import { accountRoutes } from "./routes/accounts";
 import { entitlementRoutes } from "./routes/entitlement";
 import { videoRoutes } from "./routes/videos";
-import { webAppRoutes } from "./routes/web-app";
+import { webAppRoutes } from "./routes/webApp";
 import { createServices } from "./services";
 
 const BODY_BYTES = 2 * 1024;

@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { rootCause } from "./api-error";
+import { rootCause } from "./apiError";
 import { readConfig } from "./config";
 import { startServer } from "./server";
 

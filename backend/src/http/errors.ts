@@ -1,6 +1,6 @@
 import { API_ERROR_STATUS, type ApiErrorBody } from "@workout/engine/account";
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from "fastify";
-import { ApiError, rootCause } from "../api-error";
+import { ApiError, rootCause } from "../apiError";
 
 /** Logs the stack alone: the other properties of a database error quote the row. */
 export const logFailure = (log: FastifyBaseLogger, error: unknown) =>

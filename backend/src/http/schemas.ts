@@ -3,7 +3,7 @@ import { toJsonSchema } from "@valibot/to-json-schema";
 import { API_ERROR_STATUS, apiErrorSchema, type ApiErrorCode } from "@workout/engine/account";
 import type { FastifyInstance, FastifyTypeProvider } from "fastify";
 import * as v from "valibot";
-import { ApiError } from "../api-error";
+import { ApiError } from "../apiError";
 
 type OutputOf<Schema> = Schema extends v.GenericSchema ? v.InferOutput<Schema> : unknown;
 

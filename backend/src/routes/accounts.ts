@@ -1,7 +1,7 @@
 import { sessionSchema, signInSchema, signUpSchema } from "@workout/engine/account";
 import type { FastifyInstance } from "fastify";
 import { bearerToken } from "../http/bearer";
-import { limitedAs } from "../http/rate-limits";
+import { limitedAs } from "../http/rateLimits";
 import { BEARER, emptyAnswer, jsonAnswer, refusals, typed } from "../http/schemas";
 import type { Services } from "../services";
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { NO_ENTITLEMENT } from "@workout/engine/account";
 import { describe, expect, it } from "vitest";
-import { fakeAppStore } from "../testing/app-store";
+import { fakeAppStore } from "../testing/appStore";
 import { DAY, MINUTE, newEmail, useDatabase } from "../testing/backend";
 import { temporaryFolder } from "../testing/database";
 import { fakePlay } from "../testing/play";

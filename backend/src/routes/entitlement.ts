@@ -2,7 +2,7 @@ import { entitlementSchema, storeProofSchema } from "@workout/engine/account";
 import type { FastifyInstance } from "fastify";
 import * as v from "valibot";
 import { bearerToken } from "../http/bearer";
-import { limitedAs } from "../http/rate-limits";
+import { limitedAs } from "../http/rateLimits";
 import { BEARER, emptyAnswer, jsonAnswer, refusals, typed } from "../http/schemas";
 import type { Services } from "../services";
 

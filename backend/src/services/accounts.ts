@@ -1,8 +1,8 @@
 import type { Credentials } from "@workout/engine/account";
-import { ApiError } from "../api-error";
+import { ApiError } from "../apiError";
 import type { AccountRepository } from "../repositories/accounts";
 import type { SessionRepository } from "../repositories/sessions";
-import { MINUTE_MS, tooManyAttempts, type RateLimitService } from "./rate-limits";
+import { MINUTE_MS, tooManyAttempts, type RateLimitService } from "./rateLimits";
 import { digest, hashPassword, newToken, passwordMatches } from "./secrets";
 
 const SESSION_MS = 90 * 24 * 60 * MINUTE_MS;
@@ -62,5 +62,3 @@ export function accountService({ accounts, sessions, rateLimits, now }: Dependen
     remove: (accountId: string) => accounts.remove(accountId),
   };
 }
-
-export type AccountService = ReturnType<typeof accountService>;

@@ -1,7 +1,7 @@
 import { NO_ENTITLEMENT, type Entitlement, type StoreProof } from "@workout/engine/account";
-import { ApiError } from "../api-error";
+import { ApiError } from "../apiError";
 import type { PurchaseRepository } from "../repositories/purchases";
-import type { AppStore } from "../stores/app-store";
+import type { AppStore } from "../stores/appStore";
 import type { PlayStore } from "../stores/play";
 import { ONLY_PERIOD, proofRejected, storeUnavailable, type Statement } from "../stores/statement";
 
@@ -110,5 +110,3 @@ export function entitlementService(dependencies: Dependencies) {
     },
   };
 }
-
-export type EntitlementService = ReturnType<typeof entitlementService>;

@@ -2,13 +2,13 @@ import type { Config } from "../config";
 import type { Database } from "../db/database";
 import { accountRepository } from "../repositories/accounts";
 import { purchaseRepository } from "../repositories/purchases";
-import { rateCounterRepository } from "../repositories/rate-counters";
+import { rateCounterRepository } from "../repositories/rateCounters";
 import { sessionRepository } from "../repositories/sessions";
-import { appStore } from "../stores/app-store";
+import { appStore } from "../stores/appStore";
 import { playStore } from "../stores/play";
 import { accountService } from "./accounts";
 import { entitlementService } from "./entitlements";
-import { rateLimitService } from "./rate-limits";
+import { rateLimitService } from "./rateLimits";
 
 interface Dependencies {
   config: Config;

@@ -1,5 +1,5 @@
 import type { ProductId, StoreProof } from "@workout/engine/account";
-import { ApiError } from "../api-error";
+import { ApiError } from "../apiError";
 
 /** A store's verified word on one subscription at one moment. */
 export interface Statement {

@@ -51,8 +51,7 @@ export const FULL_WEEKS = [1, 2, 3];
 
 export const placeOf = ({ weekNo, dayNo }: PlanSession): string => `week ${weekNo} day ${dayNo}`;
 
-export const isCompound = ({ pattern }: Exercise): boolean =>
-  ["push", "pull", "squat", "hinge"].includes(pattern);
+const isCompound = ({ pattern }: Exercise): boolean => ["push", "pull", "squat", "hinge"].includes(pattern);
 
 export const isMainLift = (move: Move): boolean => move.slot === "A" && isCompound(move.exercise);
 

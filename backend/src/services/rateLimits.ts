@@ -1,5 +1,5 @@
-import { ApiError } from "../api-error";
-import type { RateCounterRepository } from "../repositories/rate-counters";
+import { ApiError } from "../apiError";
+import type { RateCounterRepository } from "../repositories/rateCounters";
 import { digest } from "./secrets";
 
 export const MINUTE_MS = 60_000;

@@ -1,6 +1,6 @@
 import rateLimit, { type FastifyRateLimitStore } from "@fastify/rate-limit";
 import type { FastifyInstance } from "fastify";
-import { MINUTE_MS, tooManyAttempts, type RateLimitService } from "../services/rate-limits";
+import { MINUTE_MS, tooManyAttempts, type RateLimitService } from "../services/rateLimits";
 
 /** Requests a minute from one address. Generous, since a gym or a mobile carrier puts many phones behind one. */
 const PER_MINUTE = { signUps: 30, signIns: 30, proofs: 60, others: 600 };

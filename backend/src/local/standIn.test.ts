@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { NO_ENTITLEMENT } from "@workout/engine/account";
 import { describe, expect, it } from "vitest";
 import { newEmail, useDatabase } from "../testing/backend";
-import { STAND_IN } from "./stand-in";
+import { STAND_IN } from "./standIn";
 
 const world = useDatabase();
 const LOCAL = { APP_MODE: "local" };
