@@ -101,6 +101,13 @@ describe("with --json", () => {
     const untidy = await coach(["plan", "--json"], `\uFEFF${line.slice(0, 9)}`, `${line.slice(9)}\r\n\r\n`);
     expect(untidy).toBe(await coach(["plan", "--json"], line));
   });
+
+  it("takes words in any case, with spaces round them", async () => {
+    const untidy = planLine({ profile: { ...PROFILE, unit: " KG", focusAreas: ["Glutes "] } });
+    const clean = planLine({ profile: { ...PROFILE, unit: "kg", focusAreas: ["glutes"] } });
+    const answers = parsed(await coach(["plan", "--json"], `${untidy}\n${clean}`));
+    expect(answers).toEqual([{ cycles: expect.any(Array) }, answers[0]]);
+  });
 });
 
 describe("with flags", () => {
@@ -125,6 +132,14 @@ describe("with flags", () => {
     expect(await coach(args)).toMatch(/^65 kg \(increase\)/);
   });
 
+  it.each([
+    ["barbell-bench-press", "2027-01-04: 62,5 KG x 12, 62,5kg×12", "2027-01-04 62.5x12 62.5x12"],
+    ["push-up", "2027-01-04 12, 11", "2027-01-04 0x12 0x11"],
+  ])("reads a session of %s written as %j", async (id, untidy, clean) => {
+    const adviceAfter = (session) => coach(["advise", "--exercise", id, "--session", session]);
+    expect(await adviceAfter(untidy)).toBe(await adviceAfter(clean));
+  });
+
   it("prints the catalog and its own usage", async () => {
     expect((await coach(["catalog"])).trimEnd().split("\n")).toHaveLength(catalog.length + 1);
     expect(await coach(["--help"])).toContain("Usage");
@@ -136,6 +151,9 @@ describe("with flags", () => {
     [["plan", "--json", "--days", "3"], "no other flag"],
     [["advise"], "--exercise"],
     [["advise", "--exercise", "push-up", "--session", "2027-01-04 lots"], "60x12"],
+    [["advise", "--exercise", "barbell-curl", "--session", "2027-01-04 12 12"], "weight is missing"],
+    [["advise", "--exercise", "push-up", "--reps", "8-12-15"], "8-12"],
+    [["plan", "--reps", "4-6"], "--reps is not a flag of plan"],
     [["train"], "catalog, plan or advise"],
   ])("refuses %j", async (args, cause) => {
     await expect(coach(args)).rejects.toThrow(cause);

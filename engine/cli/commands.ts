@@ -2,7 +2,15 @@ import * as v from "valibot";
 import { catalog } from "../src/catalog";
 import { adviseRequestSchema, answerAdvice, formatAdvice } from "./advise";
 import { formatCatalog } from "./catalog";
-import { adviseRequestOf, planRequestOf, readArguments, USAGE, UsageError, type Flags } from "./flags";
+import {
+  adviseRequestOf,
+  planRequestOf,
+  readArguments,
+  refuseStrayFlags,
+  USAGE,
+  UsageError,
+  type Flags,
+} from "./flags";
 import { linesOf, LONGEST_LINE_BYTES } from "./lines";
 import { answerPlan, formatPlan, planRequestSchema } from "./plan";
 
@@ -25,12 +33,17 @@ const COMMANDS = {
   advise: command(adviseRequestSchema, answerAdvice, formatAdvice, adviseRequestOf),
 };
 
+/** Every text in a request is a lower-case word, an id or a date. */
+const tidied = (_key: string, value: unknown) =>
+  typeof value === "string" ? value.trim().toLowerCase() : value;
+
 function answerLine(line: string | null, answerTo: (request: unknown) => unknown): unknown {
   if (line === null) return { error: `A request may be ${LONGEST_LINE_BYTES} bytes long at most.` };
   try {
-    return answerTo(JSON.parse(line.trim()));
+    return answerTo(JSON.parse(line.trim(), tidied));
   } catch (error) {
-    if (error instanceof SyntaxError) return { error: "The line is not valid JSON." };
+    if (error instanceof SyntaxError)
+      return { error: "The line is not valid JSON. Write each request on one line." };
     if (error instanceof UsageError) return { error: error.message };
     throw error;
   }
@@ -44,10 +57,12 @@ export async function* runCoach(
 ): AsyncGenerator<string> {
   const { values: flags, positionals } = readArguments(args);
   const name = positionals.join(" ");
-  if (flags.help) yield `${USAGE}\n`;
-  else if (name === "catalog") yield `${flags.json ? JSON.stringify(catalog) : formatCatalog()}\n`;
-  else if (name !== "plan" && name !== "advise")
+  if (flags.help) return yield `${USAGE}\n`;
+  if (name !== "catalog" && name !== "plan" && name !== "advise")
     throw new UsageError(`The command must be catalog, plan or advise.\n\n${USAGE}`);
+  refuseStrayFlags(name, flags);
+
+  if (name === "catalog") yield `${flags.json ? JSON.stringify(catalog) : formatCatalog()}\n`;
   else if (!flags.json) yield `${COMMANDS[name].print(flags, today)}\n`;
   else if (Object.keys(flags).length > 1)
     throw new UsageError("--json reads its requests from standard input, and takes no other flag.");

@@ -11,6 +11,7 @@ plan     --goal build_muscle  --experience intermediate  --days 3  --minutes 60
          --start 2027-01-04  --cycles 1  --regenerate 0
 advise   --exercise barbell-bench-press  --reps 8-12  --unit kg  --date 2027-01-08
          --session "2027-01-04 60x12 60x12 60x11"   (once for each session, oldest first)
+         A bodyweight set is its reps alone. On a timed move, a rep is 5 seconds.
 
 With --json, plan and advise read one JSON request a line and write one answer a line,
 and catalog writes one array.`;
@@ -20,9 +21,7 @@ export class UsageError extends Error {}
 
 const text = { type: "string" } as const;
 
-const OPTIONS = {
-  json: { type: "boolean" },
-  help: { type: "boolean", short: "h" },
+const PLAN_FLAGS = {
   goal: text,
   experience: text,
   days: text,
@@ -31,15 +30,28 @@ const OPTIONS = {
   focus: text,
   cardio: text,
   gender: text,
+  unit: text,
   start: text,
   cycles: text,
   regenerate: text,
+};
+
+const ADVISE_FLAGS = {
   exercise: text,
   reps: text,
   unit: text,
   date: text,
   session: { type: "string", multiple: true },
 } as const;
+
+const OPTIONS = {
+  json: { type: "boolean" },
+  help: { type: "boolean", short: "h" },
+  ...PLAN_FLAGS,
+  ...ADVISE_FLAGS,
+} as const;
+
+const FLAGS_OF = { catalog: {}, plan: PLAN_FLAGS, advise: ADVISE_FLAGS };
 
 export function readArguments(args: string[]) {
   try {
@@ -50,6 +62,12 @@ export function readArguments(args: string[]) {
 }
 
 export type Flags = ReturnType<typeof readArguments>["values"];
+
+/** Another command's flag would do nothing, and the answer would seem to have heeded it. */
+export function refuseStrayFlags(command: keyof typeof FLAGS_OF, flags: Flags) {
+  const stray = Object.keys(flags).find((flag) => flag !== "json" && !(flag in FLAGS_OF[command]));
+  if (stray) throw new UsageError(`--${stray} is not a flag of ${command}.`);
+}
 
 /** "Build muscle" and "build-muscle" both give build_muscle. */
 const word = (typed: string, joiner = "_") =>
@@ -80,8 +98,9 @@ export const planRequestOf = (flags: Flags, today: string): unknown => ({
 });
 
 function setOf(typed: string, unit: (typeof UNITS)[number]) {
-  const [, load = "0", reps] = /^(?:(.+)x)?(\d+)$/.exec(typed) ?? [];
+  const [, load, reps] = /^(?:(.+)x)?(\d+)$/.exec(typed) ?? [];
   if (reps === undefined) throw new UsageError(`--session: write a set as 60x12, not "${typed}".`);
+  if (load === undefined) return { reps: Number(reps) };
   const weight = parseWeight(load, unit);
   if (!weight.ok) throw new UsageError(`--session: ${weight.error}`);
   return { reps: Number(reps), weight: shownValue(weight.value, unit) };
@@ -91,12 +110,16 @@ export function adviseRequestOf(flags: Flags, today: string): unknown {
   if (flags.exercise === undefined) throw new UsageError("--exercise is missing.");
   const unit = word(flags.unit ?? "kg");
   if (!v.is(v.picklist(UNITS), unit)) throw new UsageError("--unit must be kg or lb.");
-  const [repLow, repHigh] = (flags.reps ?? "8-12").split(/[-–]/).map(Number);
+  const [, low, high = low] = /^(\d+)(?:\s*[-–]\s*(\d+))?$/.exec(flags.reps?.trim() ?? "8-12") ?? [];
+  if (low === undefined) throw new UsageError("--reps must be a range like 8-12.");
+  const [repLow, repHigh] = [Number(low), Number(high)];
   const history = (flags.session ?? []).map((typed) => {
     const [date, ...sets] = typed
       .trim()
-      .replace(/\s*[x×]\s*/gi, "x")
-      .split(/\s+/);
+      .toLowerCase()
+      .replace(/\s*(kgs?|lbs?)?\s*[x×]\s*/g, "$1x")
+      // A comma with a space after it parts two sets; one between digits is a decimal comma.
+      .split(/[,:;]?\s+/);
     return { date, repLow, repHigh, plannedSets: sets.length, sets: sets.map((set) => setOf(set, unit)) };
   });
   const date = flags.date?.trim() ?? today;
