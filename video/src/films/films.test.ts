@@ -5,6 +5,16 @@ import { FILMS } from ".";
 import { checkAgainstCatalog, checkMotion, findTwins } from "../checks";
 import { frameAt } from "../motion/frame";
 
+const videoIds = catalog.map(({ videoId }) => videoId);
+
+it("has a film for every exercise", () => {
+  expect(videoIds.filter((id) => !Object.hasOwn(FILMS, id))).toEqual([]);
+});
+
+it("has no film without an exercise", () => {
+  expect(Object.keys(FILMS).filter((id) => !videoIds.includes(id))).toEqual([]);
+});
+
 describe.each(Object.entries(FILMS))("%s", (id, film) => {
   it("agrees with its exercise", () => {
     const exercise = catalog.find(({ videoId }) => videoId === id);

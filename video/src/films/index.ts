@@ -1,3 +1,4 @@
+import type { Exercise } from "@workout/engine/catalog";
 import { BRIDGES_AND_HIPS } from "./bridges-and-hips";
 import { CALVES } from "./calves";
 import { CARRIES } from "./carries";
@@ -16,7 +17,7 @@ import { SQUATS } from "./squats";
 import { TRICEPS_EXTENSIONS } from "./triceps-extensions";
 import { TRUNK_MOVES } from "./trunk-moves";
 import { VERTICAL_PULLS } from "./vertical-pulls";
-import type { Films } from "./kit";
+import type { Film, Films } from "./kit";
 
 /** Every film, by the catalog's `videoId`. */
 export const FILMS: Films = {
@@ -39,3 +40,9 @@ export const FILMS: Films = {
   ...TRUNK_MOVES,
   ...VERTICAL_PULLS,
 };
+
+export function filmOf({ videoId }: Exercise): Film {
+  const film = FILMS[videoId];
+  if (!film) throw new Error(`The film "${videoId}" is missing: see docs/adding-an-exercise.md.`);
+  return film;
+}

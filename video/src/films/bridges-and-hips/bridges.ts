@@ -1,7 +1,10 @@
 import {
+  HIPS_DOWN,
+  HIPS_STAY_LOW,
   keep,
   LIFT_FIRST,
   ruled,
+  SHOULDERS_ON_FLOOR,
   SIDE,
   stopsShort,
   touch,
@@ -15,13 +18,10 @@ import {
   DUMBBELL_ON_HIPS,
   dumbbellOnHips,
   FEET_TOO_FAR,
-  HIPS_DOWN,
-  HIPS_STAY_LOW,
   HIPS_UP,
   KNEES_FALL_IN,
   ONE_HIP_DROPS,
   paddedBarbell,
-  SHOULDERS_ON_FLOOR,
 } from "./bridging";
 
 const BRIDGE = {

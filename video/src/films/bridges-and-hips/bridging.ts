@@ -1,29 +1,7 @@
-import {
-  at,
-  barbell,
-  bridging,
-  crossbar,
-  dumbbellAt,
-  KNEES_CAVE,
-  PADDED,
-  ruled,
-  SIDE,
-  stopsShort,
-  touch,
-  type Mistake,
-  type Pose,
-  type Setup,
-} from "../kit";
 /** What bridges and thrusts share. */
+import { at, barbell, crossbar, dumbbellAt, KNEES_CAVE, PADDED, SIDE, type Mistake, type Pose } from "../kit";
 
 const BAR_PAD_RADIUS = 0.035;
-
-export const SHOULDERS_ON_FLOOR: Setup = {
-  ...ruled(bridging(0), touch("head", 0, "neck")),
-  stance: 0.13,
-  footZ: 0.46,
-};
-export const HIPS_DOWN: Pose = { pitch: -90, settle: [touch("hips", 0, "pitch")] };
 export const HIPS_UP: Pose = { pitch: -117, neck: 30 };
 
 export const BAR_ON_HIPS = {
@@ -47,8 +25,6 @@ export const DUMBBELL_ON_HIPS = {
   flare: 45,
 } as const;
 export const dumbbellOnHips = () => dumbbellAt(at("hand", { aim: "hips", local: [0, 0.035, 0] }));
-
-export const HIPS_STAY_LOW = stopsShort({ name: "hipFlexion", side: "L", above: 22 }, "hips");
 
 export const FEET_TOO_FAR: Mistake = {
   always: { footZ: 0.22 },

@@ -1,17 +1,19 @@
 import {
   ALL_FOURS,
+  AT_THE_TOWER,
   BACK_ARCHES,
   BENCH_HEIGHT,
   flatBench,
   flush,
+  GRIPPING_BENCH,
   LIFT_FIRST,
   SIDE,
   stopsShort,
+  towerAhead,
   type Films,
   type Mistake,
   type PoseChange,
 } from "../kit";
-import { AT_THE_TOWER, GRIPPING_BENCH, towerAhead } from "./stations";
 
 const ON_ALL_FOURS = {
   ...LIFT_FIRST,

@@ -3,9 +3,11 @@ import {
   crossbar,
   fixed,
   group,
+  inMachineSeat,
   LIFT_FIRST,
   machine,
   PADDED,
+  seatHandles,
   seatWithBack,
   stackFor,
   STEEL,
@@ -16,7 +18,6 @@ import {
   type Prop,
   type Setup,
 } from "../kit";
-import { inMachineSeat, seatHandles } from "./stations";
 
 const INCLINE = 76;
 const SEATED: Setup = { ...inMachineSeat(INCLINE), knee: 88, handOut: 0.29, handForward: 0.15 };

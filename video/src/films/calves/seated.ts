@@ -8,6 +8,8 @@ import {
   group,
   handle,
   handleEnd,
+  IN_LEG_PRESS,
+  legPressWith,
   level,
   lever,
   machine,
@@ -20,6 +22,7 @@ import {
   seated,
   SIDE,
   sled,
+  SLED_SLOPE,
   STEEL,
   stopsShort,
   tube,
@@ -29,7 +32,6 @@ import {
   type Setup,
   type Spot,
 } from "../kit";
-import { IN_LEG_PRESS, legPressWith, SLED_SLOPE } from "../squats/stations";
 import { CALF_RAISE, FROM_A_STRETCH, HEELS_STAY_LEVEL, KNEES_BEND, STEP_HEIGHT, stepAt } from "./raising";
 
 const FOOT_Z = 0.42;

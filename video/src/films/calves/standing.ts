@@ -20,18 +20,19 @@ import {
   pair,
   placing,
   ruled,
+  shoulderYoke,
   SIDE,
   STANDING,
   STEEL,
   touch,
   tube,
+  UNDER_YOKE,
   wall,
   weightStack,
   type Films,
   type Mistake,
   type Setup,
 } from "../kit";
-import { shoulderYoke, UNDER_YOKE } from "../squats/stations";
 import {
   CALF_RAISE,
   FROM_A_STRETCH,

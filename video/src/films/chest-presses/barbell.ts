@@ -1,5 +1,6 @@
 import {
   atStart,
+  BACK_LIFTS,
   BAR_IN_HANDS,
   barbell,
   declineBench,
@@ -7,6 +8,10 @@ import {
   inclineBench,
   keep,
   LOWER_FIRST,
+  ON_DECLINE,
+  ON_FLAT,
+  ON_FLOOR,
+  ON_INCLINE,
   rack,
   ruled,
   SIDE,
@@ -16,19 +21,7 @@ import {
   type PoseChange,
   type Setup,
 } from "../kit";
-import {
-  ARMS_LAND,
-  BACK_LIFTS,
-  elbowsFlare,
-  elbowsWing,
-  HALF_REPS,
-  HIPS_LEAVE_BENCH,
-  HIPS_LEAVE_SEAT,
-  ON_DECLINE,
-  ON_FLAT,
-  ON_FLOOR,
-  ON_INCLINE,
-} from "./lying";
+import { ARMS_LAND, elbowsFlare, elbowsWing, HALF_REPS, HIPS_LEAVE_BENCH, HIPS_LEAVE_SEAT } from "./lying";
 
 const GRIP = { ...BAR_IN_HANDS, handOut: 0.38, wrist: 12 };
 const CLOSE_GRIP = { ...GRIP, handOut: 0.225 };

@@ -1,5 +1,6 @@
 import {
   atStart,
+  BACK_LIFTS,
   declineBench,
   dumbbell,
   dumbbells,
@@ -9,6 +10,10 @@ import {
   kettlebell,
   LIFT_FIRST,
   LOWER_FIRST,
+  ON_DECLINE,
+  ON_FLAT,
+  ON_FLOOR,
+  ON_INCLINE,
   ruled,
   SIDE,
   touch,
@@ -18,18 +23,7 @@ import {
   type Pose,
   type PoseChange,
 } from "../kit";
-import {
-  ARMS_LAND,
-  BACK_LIFTS,
-  elbowsFlare,
-  elbowsWing,
-  HALF_REPS,
-  HIPS_LEAVE_SEAT,
-  ON_DECLINE,
-  ON_FLAT,
-  ON_FLOOR,
-  ON_INCLINE,
-} from "./lying";
+import { ARMS_LAND, elbowsFlare, elbowsWing, HALF_REPS, HIPS_LEAVE_SEAT } from "./lying";
 
 const OVERHAND = { ...WEIGHTS_IN_HANDS, palm: 80 };
 const NEUTRAL = { ...WEIGHTS_IN_HANDS, palm: 0 };

@@ -1,26 +1,5 @@
-/** The ways to lie for a press or a fly, and the mistakes that they share. */
-import {
-  BACK_ARCHES,
-  SIDE,
-  stopsShort,
-  supine,
-  touch,
-  type Mistake,
-  type PoseChange,
-  type Setup,
-} from "../kit";
-
-export const ON_FLAT: Setup = { ...supine(), round: -10, retract: 8, shrug: -4 };
-export const ON_INCLINE: Setup = { ...supine(30), round: -4, retract: 8 };
-export const ON_DECLINE: Setup = {
-  ...supine(-15, 0.62),
-  legs: "angles",
-  hip: 8,
-  knee: 85,
-  hipOut: 3,
-  retract: 8,
-};
-export const ON_FLOOR: Setup = { ...supine(0, 0), round: 4, retract: 4 };
+/** What lying presses share. */
+import { SIDE, stopsShort, touch, type Mistake, type PoseChange } from "../kit";
 
 /** The upper arms come down to the floor, which ends the rep. */
 export const ARMS_LAND = [touch("arm", 0.004, "handUp")];
@@ -33,9 +12,6 @@ export const HIPS_LEAVE_BENCH: Mistake = {
 };
 
 export const HIPS_LEAVE_SEAT: Mistake = { ...HIPS_LEAVE_BENCH, end: { pitch: -19, round: -8, hipY: 0.016 } };
-
-/** The ribs rise while the hips and shoulders stay down. */
-export const BACK_LIFTS: Mistake = { ...BACK_ARCHES, end: { round: -42, hunch: -4 } };
 
 export const HALF_REPS = stopsShort({ name: "elbowBend", below: 100 }, "elbows", 0.33);
 

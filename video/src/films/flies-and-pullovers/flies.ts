@@ -1,7 +1,7 @@
-import { BACK_LIFTS, ON_DECLINE, ON_FLAT, ON_FLOOR, ON_INCLINE } from "../chest-presses/lying";
 import {
   ARMS_HANGING,
   atStart,
+  BACK_LIFTS,
   cableStation,
   declineBench,
   dumbbells,
@@ -11,6 +11,10 @@ import {
   keep,
   LIFT_FIRST,
   LOWER_FIRST,
+  ON_DECLINE,
+  ON_FLAT,
+  ON_FLOOR,
+  ON_INCLINE,
   reclined,
   ruled,
   SHOULDERS_SHRUG,

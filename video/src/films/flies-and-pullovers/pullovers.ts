@@ -1,6 +1,6 @@
-import { BACK_LIFTS, ON_FLOOR } from "../chest-presses/lying";
 import {
   at,
+  BACK_LIFTS,
   BAR_SWUNG,
   barbell,
   cableStation,
@@ -9,6 +9,7 @@ import {
   kettlebell,
   LIFT_FIRST,
   LOWER_FIRST,
+  ON_FLOOR,
   SIDE,
   STANDING,
   supine,

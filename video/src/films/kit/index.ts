@@ -10,10 +10,16 @@ export * from "../../props/kit/freeWeights";
 export * from "../../props/kit/machines";
 export * from "../../props/kit/pieces";
 export * from "../../props/kit/stations";
+export * from "./holdingOn";
 export * from "./keys";
+export * from "./legMachines";
+export * from "./lying";
 export * from "./mistakes";
+export * from "./oneArm";
+export * from "./pulling";
 export * from "./rules";
 export * from "./setups";
+export * from "./squatting";
 
 /** By the catalog's `videoId`. */
 export type Films = Readonly<Record<string, Film>>;

@@ -74,3 +74,6 @@ export const stopsShort = (measure: Mistake["measure"], guide: Mistake["guide"],
   guide,
   measure: { at: "peak", ...measure },
 });
+
+/** On wide feet, the left hip lifts while both feet stay down. */
+export const PELVIS_ROLLS = { hipTwist: 30, hipL: 8.5, hipR: -8.5, hipTurnL: -30, hipTurnR: 30 };

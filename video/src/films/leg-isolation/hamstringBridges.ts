@@ -1,8 +1,11 @@
 import {
   BENCH_HEIGHT,
   flatBench,
+  HIPS_DOWN,
+  HIPS_STAY_LOW,
   LIFT_FIRST,
   ruled,
+  SHOULDERS_ON_FLOOR,
   SIDE,
   touch,
   withPalmsOnFloor,
@@ -10,7 +13,6 @@ import {
   type Mistake,
   type Pose,
 } from "../kit";
-import { HIPS_DOWN, HIPS_STAY_LOW, SHOULDERS_ON_FLOOR } from "../bridges-and-hips/bridging";
 
 const LYING = withPalmsOnFloor(SHOULDERS_ON_FLOOR);
 

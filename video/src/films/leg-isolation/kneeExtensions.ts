@@ -6,6 +6,7 @@ import {
   flush,
   HOLD,
   HOLDING_ON,
+  inMachineSeat,
   legExtension,
   LIFT_FIRST,
   placing,
@@ -18,7 +19,6 @@ import {
   wall,
   type Films,
 } from "../kit";
-import { inMachineSeat } from "../bridges-and-hips/stations";
 import { dumbbellBetweenFeet } from "./dumbbell";
 
 const EXTENSION = { ...LIFT_FIRST, views: [[45, 10], SIDE], guide: "knees", focus: "ankle" } as const;

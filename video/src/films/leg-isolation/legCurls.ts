@@ -1,12 +1,15 @@
 import {
   at,
+  AT_THE_TOWER,
   BENCH_HEIGHT,
   block,
   fixed,
   flatBench,
   flush,
+  GRIPPING_BENCH,
   HANDS_ON_HIPS,
   HOLDING_ON,
+  inMachineSeat,
   LIFT_FIRST,
   lyingLegCurl,
   machine,
@@ -17,22 +20,17 @@ import {
   roller,
   rollerAxle,
   rollerLever,
+  seatHandles,
   seatWithBack,
   SIDE,
   stackFor,
   stopsShort,
+  towerAhead,
   tube,
   type Films,
   type Mistake,
   type Prop,
 } from "../kit";
-import {
-  AT_THE_TOWER,
-  GRIPPING_BENCH,
-  inMachineSeat,
-  seatHandles,
-  towerAhead,
-} from "../bridges-and-hips/stations";
 import { dumbbellBetweenFeet } from "./dumbbell";
 
 const CURL = { ...LIFT_FIRST, views: [[125, 16], SIDE], guide: "knees", focus: "ankle" } as const;

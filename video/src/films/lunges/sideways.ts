@@ -1,15 +1,17 @@
 import {
   alternating,
+  ARMS_AHEAD,
   BACK_ROUNDS,
   bend,
   cycleOf,
+  DUMBBELL_AT_CHEST,
+  GOBLET_DUMBBELL,
   STANDING,
   type Film,
   type Films,
   type Mistake,
   type Setup,
 } from "../kit";
-import { ARMS_AHEAD, DUMBBELL_AT_CHEST, GOBLET_DUMBBELL } from "../squats/squatting";
 import { HANDS_CLASPED, HEEL_LIFTS, KNEE_CAVES, LUNGE, STEPPED_LUNGE } from "./lunging";
 
 /** The hips go as far over the bent leg as leaves the other one straight. */

@@ -1,13 +1,17 @@
 /** Step-ups, and squats with the other foot in the air. */
 import {
+  ARMS_AHEAD,
   balance,
+  BENCH_BEHIND,
   BENCH_HEIGHT,
   dumbbells,
   flatBench,
   HANDS_ON_HIPS,
   KNEES_CAVE,
   LIFT_FIRST,
+  ON_THE_BENCH,
   onOneLeg,
+  ROCKS_BACK,
   ruled,
   SIDE,
   stopsShort,
@@ -18,7 +22,6 @@ import {
   type Mistake,
   type Setup,
 } from "../kit";
-import { ARMS_AHEAD, BENCH_BEHIND, ON_THE_BENCH, ROCKS_BACK } from "../squats/squatting";
 import { CHEST_FALLS, DUMBBELLS_AT_SIDES, HEEL_LIFTS, LUNGE, ON_TWO_TRACKS } from "./lunging";
 
 const FOOT_ON_TOP: Setup = { ...ON_TWO_TRACKS, footYL: BENCH_HEIGHT, footZL: 0.4 };

@@ -4,14 +4,15 @@ import {
   BAR_ON_BACK,
   barbell,
   cycleOf,
+  DUMBBELL_AT_CHEST,
   dumbbells,
+  GOBLET_DUMBBELL,
   HANDS_ON_HIPS,
   touch,
   walking,
   type Films,
   type Pose,
 } from "../kit";
-import { DUMBBELL_AT_CHEST, GOBLET_DUMBBELL } from "../squats/squatting";
 import {
   BACK_KNEE_HOVERS,
   CHEST_FALLS,

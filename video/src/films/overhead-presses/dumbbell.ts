@@ -5,13 +5,13 @@ import {
   FRONT,
   halfKneeling,
   inclineBench,
+  RIGHT_HAND_ON_HIP,
   SIDE,
   STANDING,
   WEIGHTS_IN_HANDS,
   type Films,
   type Pose,
 } from "../kit";
-import { RIGHT_HAND_ON_HIP } from "../rows/shared";
 import {
   AGAINST_PAD,
   ARCHES_OFF_PAD,

@@ -7,6 +7,7 @@ import {
   HOLD,
   ON_FOREARMS,
   onHands,
+  PELVIS_ROLLS,
   SIDE,
   touch,
   type Films,
@@ -22,9 +23,6 @@ const PLANK = {
 } as const;
 
 const kneesDown = (hip: number, knee: number): Pose => ({ hip, knee, settle: [touch("knee", 0, "knee")] });
-
-/** On wide feet, the left hip lifts while both feet stay down. */
-export const PELVIS_ROLLS = { hipTwist: 30, hipL: 8.5, hipR: -8.5, hipTurnL: -30, hipTurnR: 30 };
 
 export const FRONT_PLANKS: Films = {
   plank: { ...PLANK, setup: ON_FOREARMS, keys: [kneesDown(14, 30), { hip: 4 }] },

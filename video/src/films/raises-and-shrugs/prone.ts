@@ -11,7 +11,7 @@ import {
   type Mistake,
   type Setup,
 } from "../kit";
-import { elbowsBend, FLY_ARMS, RAISE } from "./shared";
+import { elbowsBend, FLY_ARMS, RAISE } from "./raising";
 
 const INCLINE = 30;
 const ON_INCLINE: Setup = {

@@ -8,6 +8,7 @@ import {
   FRONT,
   OPEN_HANDS,
   reclined,
+  RIGHT_HAND_ON_HIP,
   seated,
   SHOULDERS_SHRUG,
   SIDE,
@@ -18,9 +19,8 @@ import {
   type Pose,
   type Setup,
 } from "../kit";
-import { RIGHT_HAND_ON_HIP } from "../rows/shared";
 import { lateralRaiseMachine, sidewaysInclineBench } from "./machines";
-import { elbowsBend, HEAVES, HITCHES_UP, RAISE } from "./shared";
+import { elbowsBend, HEAVES, HITCHES_UP, RAISE } from "./raising";
 
 const MACHINE_BACKREST = 88;
 const TO_THE_SIDES = { plane: 72, spread: 0, elbow: 16 };

@@ -24,7 +24,7 @@ import {
   type Setup,
 } from "../kit";
 import { rearDeltMachine } from "./machines";
-import { elbowsBend, FLY_ARMS, HITCHES_UP, RAISE } from "./shared";
+import { elbowsBend, FLY_ARMS, HITCHES_UP, RAISE } from "./raising";
 
 const OPEN: Pose = { spread: 88, retract: 12 };
 

@@ -13,7 +13,7 @@ import {
   type Mistake,
   type Pose,
 } from "../kit";
-import { elbowsBend, HEAVES, RAISE } from "./shared";
+import { elbowsBend, HEAVES, RAISE } from "./raising";
 
 const SHRUG = {
   ...LIFT_FIRST,

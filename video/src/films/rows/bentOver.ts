@@ -1,13 +1,16 @@
 import {
   at,
+  BACK_STAYS_ROUND,
   BAR_HANGING,
   barbell,
   between,
   dumbbells,
   GRIPPED,
+  halfPull,
   handle,
   handleEnd,
   landmine,
+  leansBack,
   LIFT_FIRST,
   orbit,
   pair,
@@ -19,7 +22,6 @@ import {
   WEIGHTS_IN_HANDS,
   type Films,
 } from "../kit";
-import { BACK_STAYS_ROUND, halfPull, leansBack } from "./shared";
 
 const HANG = { handUp: -1, retract: -10 };
 const T_BAR_HINGE = [0, 0.07, -1.3] as const;

@@ -3,9 +3,11 @@ import {
   barbell,
   dumbbells,
   flatBench,
+  halfPull,
   LIFT_FIRST,
   prone,
   proneBench,
+  SHRUGS_TO_EARS,
   SIDE,
   WEIGHTS_IN_HANDS,
   type Films,
@@ -14,7 +16,6 @@ import {
   type Setup,
 } from "../kit";
 import { overhangingBench, tBarMachine } from "./machines";
-import { halfPull, SHRUGS_TO_EARS } from "./shared";
 
 const HANG = { handUp: -1, retract: -12 };
 const SEAL_BENCH_HEIGHT = 0.76;

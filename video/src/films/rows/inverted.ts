@@ -2,6 +2,7 @@ import {
   BENCH_HEIGHT,
   fixed,
   flatBench,
+  halfPull,
   HIPS_SAG,
   LIFT_FIRST,
   rackedBar,
@@ -11,7 +12,6 @@ import {
   type Films,
   type Mistake,
 } from "../kit";
-import { halfPull } from "./shared";
 
 const GRIP = { handOut: 0.34, flare: 40 };
 const HANG = { elbow: 8, retract: -8 };

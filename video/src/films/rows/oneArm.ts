@@ -2,7 +2,9 @@ import {
   alternating,
   at,
   BACK_ROUNDS,
+  BACK_STAYS_ROUND,
   balance,
+  BENCH_UNDER_KNEE,
   cycleOf,
   dumbbell,
   dumbbellAt,
@@ -10,6 +12,7 @@ import {
   HOLDING_ON,
   keep,
   kettlebell,
+  KNEE_ON_BENCH,
   landmine,
   LIFT_FIRST,
   onHands,
@@ -17,16 +20,17 @@ import {
   pair,
   placing,
   plate,
+  RIGHT_HAND_RESTS,
   ruled,
   SIDE,
   STRIDING,
   throughout,
+  torsoTwists,
   touch,
   WEIGHTS_IN_HANDS,
   type Films,
   type Setup,
 } from "../kit";
-import { BACK_STAYS_ROUND, BENCH_UNDER_KNEE, KNEE_ON_BENCH, RIGHT_HAND_RESTS, torsoTwists } from "./shared";
 
 const HANG = { handUpL: -1, retractL: -12 };
 const MEADOWS_HINGE = [2.05, 0.07, 0.35] as const;

@@ -4,18 +4,22 @@ import {
   BACK_ROUNDS,
   BAR_IN_HANDS,
   cableStation,
+  halfPull,
+  leansBack,
   LIFT_FIRST,
+  RIGHT_HAND_RESTS,
   seated,
   seatedRow,
+  SHRUGS_TO_EARS,
   SIDE,
   STANDING,
+  torsoTwists,
   WEIGHTS_IN_HANDS,
   type Films,
   type Mistake,
   type Setup,
 } from "../kit";
 import { highRowMachine, rowMachine } from "./machines";
-import { halfPull, leansBack, RIGHT_HAND_RESTS, SHRUGS_TO_EARS, torsoTwists } from "./shared";
 
 const FEET_ON_PLATES: Setup = {
   ...seated(0.36),

@@ -1,9 +1,15 @@
 /** Squats to a bench. The keys give `hipZ`, so that rocking back can leave the balance point. */
 import {
+  ARMS_AHEAD,
   BACK_ROUNDS,
   BAR_ON_BACK,
   barbell,
+  BENCH_BEHIND,
+  DUMBBELL_AT_CHEST,
+  GOBLET_DUMBBELL,
   KNEES_CAVE,
+  ON_THE_BENCH,
+  ROCKS_BACK,
   SIDE,
   STRIDING,
   type Film,
@@ -12,16 +18,7 @@ import {
   type Pose,
   type Setup,
 } from "../kit";
-import {
-  ARMS_AHEAD,
-  BENCH_BEHIND,
-  DUMBBELL_AT_CHEST,
-  GOBLET_DUMBBELL,
-  ON_THE_BENCH,
-  ROCKS_BACK,
-  SQUAT,
-  SQUAT_STANCE,
-} from "./squatting";
+import { SQUAT, SQUAT_STANCE } from "./squatting";
 
 const BOX_SQUAT = {
   ...SQUAT,

@@ -1,13 +1,16 @@
 /** Squats with empty hands, dumbbells or kettlebells. */
 import {
+  ARMS_AHEAD,
   ARMS_HANGING,
   at,
   BACK_ROUNDS,
   block,
   box,
   cuppedDumbbell,
+  DUMBBELL_AT_CHEST,
   dumbbells,
   FRONT,
+  GOBLET_DUMBBELL,
   group,
   kettlebell,
   KNEES_CAVE,
@@ -17,17 +20,7 @@ import {
   type Films,
   type Pose,
 } from "../kit";
-import {
-  ARMS_AHEAD,
-  CHEST_DROPS,
-  DUMBBELL_AT_CHEST,
-  GOBLET_DUMBBELL,
-  HALF_SQUAT,
-  KNEES_KNOCK,
-  ONTO_THE_TOES,
-  SQUAT,
-  SQUAT_STANCE,
-} from "./squatting";
+import { CHEST_DROPS, HALF_SQUAT, KNEES_KNOCK, ONTO_THE_TOES, SQUAT, SQUAT_STANCE } from "./squatting";
 
 const UPRIGHT_SQUAT: Pose[] = [{ knee: 5 }, { knee: 122, pitch: 27, neck: -12, kneeOut: 6 }];
 const FISTS_AT_CHEST = { by: "reach", from: "chest", hold: "free" } as const;

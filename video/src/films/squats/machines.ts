@@ -1,30 +1,24 @@
 import {
   BRACED,
   group,
+  IN_LEG_PRESS,
   keep,
   KNEES_CAVE,
   legPress,
+  legPressWith,
   LIFT_FIRST,
   LOWER_FIRST,
   ruled,
   SIDE,
   sled,
+  SLED_SLOPE,
   stopsShort,
+  UNDER_YOKE,
   type Film,
   type Films,
 } from "../kit";
 import { HALF_SQUAT } from "./squatting";
-import {
-  HACK_SQUAT,
-  HACK_TILT,
-  IN_LEG_PRESS,
-  IN_SEATED_PRESS,
-  legPressWith,
-  ON_HACK_PLATFORM,
-  SEATED_PRESS,
-  SLED_SLOPE,
-  UNDER_YOKE,
-} from "./stations";
+import { HACK_SQUAT, HACK_TILT, IN_SEATED_PRESS, ON_HACK_PLATFORM, SEATED_PRESS } from "./stations";
 
 const SLED_PRESS = {
   ...LOWER_FIRST,

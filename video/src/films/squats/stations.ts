@@ -1,47 +1,27 @@
-/** The leg machines, which calf raises use too. */
+/** The seated leg press and the hack squat. */
 import {
   at,
   block,
   crossbar,
   fixed,
-  fixedHandles,
   floorRail,
+  GRIPPING_THE_SEAT,
   group,
-  handle,
-  handleEnd,
-  HOLDING_ON,
   machine,
   pad,
-  PADDED,
   pair,
   plate,
   post,
   reclined,
+  seatHandles,
   seatWithBack,
+  shoulderYoke,
   skin,
   stackFor,
   STEEL,
   tube,
-  type Prop,
   type Setup,
 } from "../kit";
-
-export const SLED_SLOPE = 135;
-const GRIPPING_THE_SEAT = { ...HOLDING_ON, handOut: 0.3, legs: "pressing" } as const;
-const SIDE_HANDLES = fixedHandles(fixed("hips", { offset: [0, -0.22, 0.04] }));
-
-export const IN_LEG_PRESS: Setup = {
-  ...reclined(30, 0.4),
-  ...GRIPPING_THE_SEAT,
-  slope: SLED_SLOPE,
-  stance: 0.17,
-  footZ: 0.15,
-  neck: 12,
-  handUp: -0.5,
-  handForward: 0.72,
-};
-/** A leg press whose sled is fitted to something other than both whole feet. */
-export const legPressWith = (carriage: Prop) => machine(seatWithBack(30), carriage, SIDE_HANDLES);
 
 export const IN_SEATED_PRESS: Setup = {
   ...reclined(65, 0.48),
@@ -61,7 +41,7 @@ const TRACK_HEIGHT = 0.2;
 /** An upright footplate that slides along a level track and lifts a stack. */
 export const SEATED_PRESS = machine(
   seatWithBack(65),
-  SIDE_HANDLES,
+  seatHandles(),
   group(
     { at: FOOTPLATE },
     block([0, -0.05, 0.015], [0.56, 0.5, 0.03], { finish: "rubber", mayFade: true }),
@@ -83,31 +63,6 @@ export const SEATED_PRESS = machine(
   floorRail([0, 0, 0], [0, 0, 1.2]),
   stackFor("toe", [-0.62, 0.3]),
 );
-
-/** Fists on the handles of a `shoulderYoke`. */
-export const UNDER_YOKE = {
-  arms: { by: "reach", from: "chest", hold: "free" },
-  handOut: 0.25,
-  handUp: 0.08,
-  handForward: 0.38,
-  flare: 10,
-} satisfies Partial<Setup>;
-
-/** Two pads on the shoulders, each with a handle. Its group has the trunk's axes, and is centred on the hips. */
-export const shoulderYoke = (beamZ: number) =>
-  pair(
-    block([0.165, 0.612, 0], [0.11, 0.08, 0.24], PADDED),
-    tube(
-      [
-        [0, 0.665, beamZ],
-        [0.165, 0.665, beamZ],
-        [0.165, 0.665, Math.sign(-beamZ) * 0.1],
-      ],
-      0.02,
-    ),
-    tube([[0.165, 0.665, 0.1], [0.25, 0.665, 0.12], handleEnd("thumb")], 0.014),
-    handle(),
-  );
 
 /** Degrees back from upright. */
 export const HACK_TILT = 38;

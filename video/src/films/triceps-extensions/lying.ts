@@ -17,7 +17,7 @@ import {
   throughout,
   type Films,
 } from "../kit";
-import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./shared";
+import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./extending";
 
 const SKULL_CRUSHER = { ...LOWER_FIRST, views: [[50, 18], SIDE], guide: "elbows" } as const;
 const FROM_THE_FEET = [8, 35] as const;

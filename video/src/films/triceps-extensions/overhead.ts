@@ -8,6 +8,7 @@ import {
   flatBench,
   LIFT_FIRST,
   LOWER_FIRST,
+  RIGHT_HAND_ON_HIP,
   seated,
   SIDE,
   STANDING,
@@ -16,8 +17,7 @@ import {
   type Films,
   type Mistake,
 } from "../kit";
-import { RIGHT_HAND_ON_HIP } from "../rows/shared";
-import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./shared";
+import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./extending";
 
 /** Upright, with its top head resting on both palms. */
 const ON_PALMS = at("hand", { tilt: 0, offset: [0, -0.066, -0.015], spin: [0, 0, 90] });

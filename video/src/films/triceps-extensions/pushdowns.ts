@@ -3,6 +3,7 @@ import {
   at,
   balance,
   BAR_SWUNG,
+  BENCH_UNDER_KNEE,
   cableStation,
   dumbbell,
   fixed,
@@ -10,12 +11,16 @@ import {
   group,
   handle,
   handleEnd,
+  KNEE_ON_BENCH,
+  leansBack,
   lever,
   LIFT_FIRST,
   machine,
   placing,
   post,
   preacherPad,
+  RIGHT_HAND_ON_HIP,
+  RIGHT_HAND_RESTS,
   ruled,
   seated,
   SIDE,
@@ -24,19 +29,12 @@ import {
   stopsShort,
   STRIDING,
   throughout,
+  torsoTwists,
   type Films,
   type Prop,
   type Setup,
 } from "../kit";
-import {
-  BENCH_UNDER_KNEE,
-  KNEE_ON_BENCH,
-  leansBack,
-  RIGHT_HAND_ON_HIP,
-  RIGHT_HAND_RESTS,
-  torsoTwists,
-} from "../rows/shared";
-import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./shared";
+import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./extending";
 
 const AT_STACK: Setup = { ...STANDING, knee: 16, pitch: 14 };
 const EXTENSION = { ...LIFT_FIRST, guide: "elbows", focus: "hand" } as const;

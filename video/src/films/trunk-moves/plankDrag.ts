@@ -1,5 +1,14 @@
-import { bend, HIPS_PIKE, kettlebell, LIFT_FIRST, onHands, placing, touch, type Films } from "../kit";
-import { PELVIS_ROLLS } from "../planks/front";
+import {
+  bend,
+  HIPS_PIKE,
+  kettlebell,
+  LIFT_FIRST,
+  onHands,
+  PELVIS_ROLLS,
+  placing,
+  touch,
+  type Films,
+} from "../kit";
 
 export const PLANK_DRAG: Films = {
   "kettlebell-plank-drag": {

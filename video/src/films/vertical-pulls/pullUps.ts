@@ -5,6 +5,7 @@ import {
   cycleOf,
   fixed,
   flush,
+  halfPull,
   hanging,
   keep,
   LIFT_FIRST,
@@ -16,7 +17,6 @@ import {
   type Setup,
   type Spot,
 } from "../kit";
-import { halfPull } from "../rows/shared";
 import { assistMachine } from "./machines";
 
 /** From a dead hang to the chin over the bar. The elbows point out by `flare`, and close in as they bend. */

@@ -3,24 +3,22 @@ import {
   BAR_IN_HANDS,
   cableStation,
   halfKneeling,
+  halfPull,
   KNEELING,
   latPulldown,
+  leansBack,
   LIFT_FIRST,
+  RIGHT_HAND_ON_HIP,
+  RIGHT_HAND_RESTS,
   seated,
+  SHRUGS_TO_EARS,
   SIDE,
+  torsoTwists,
   WEIGHTS_IN_HANDS,
   type Films,
   type Mistake,
   type Setup,
 } from "../kit";
-import {
-  halfPull,
-  leansBack,
-  RIGHT_HAND_ON_HIP,
-  RIGHT_HAND_RESTS,
-  SHRUGS_TO_EARS,
-  torsoTwists,
-} from "../rows/shared";
 import { pulldownMachine } from "./machines";
 
 const UNDER_PADS: Setup = { ...seated(), stance: 0.16 };

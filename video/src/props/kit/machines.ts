@@ -143,7 +143,7 @@ export function thighRollers(): Prop {
   return group({}, roller(axle, 0.26), post(axle, [0.1, 0.08]), floorRail(axle, [0, 0, 0]));
 }
 
-const UNDER_SEAT = fixed("hips", { offset: [0, -0.22, 0.04] });
+export const seatHandles = () => fixedHandles(fixed("hips", { offset: [0, -0.22, 0.04] }));
 
 export const latPulldown = (attachment: Attachment = "wideBar", side?: "L" | "R") =>
   tagged(
@@ -176,14 +176,14 @@ export const chestPress = (incline: number) =>
   );
 
 export const legPress = (incline: number, slope: number) =>
-  machine(seatWithBack(incline), sled(slope), fixedHandles(UNDER_SEAT));
+  machine(seatWithBack(incline), sled(slope), seatHandles());
 
 export const legExtension = (incline: number) =>
   machine(
     seatWithBack(incline, 0.7),
     standingPad("thigh", "back", { size: [0.4, 0.22], shift: 0.02 }),
     rollerLever("knee", "ankle", "front", -0.32),
-    fixedHandles(UNDER_SEAT),
+    seatHandles(),
     stackFor("ankle", [-0.62, 0.1]),
   );
 

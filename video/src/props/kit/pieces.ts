@@ -84,7 +84,7 @@ export const floorRail = (...spots: Spot[]) =>
     0.025,
   );
 
-export interface PadOptions {
+interface PadOptions {
   size?: readonly [width: number, length: number];
   /** Along the pad's own Z: forwards for a seat, towards the feet for a back pad. */
   shift?: number;

@@ -75,7 +75,7 @@ export function pullUpBar(grip: "bar" | "rails" = "bar"): Prop {
 }
 
 /** Two rails through the hands of the first key. */
-export const parallelBars = () =>
+const parallelBars = () =>
   group(
     { side: "both", at: fixed("hand") },
     tube(

@@ -1,14 +1,10 @@
-import {
-  BRACED,
-  cableStation,
-  fixed,
-  fixedHandles,
-  HOLDING_ON,
-  reclined,
-  type Prop,
-  type Setup,
-} from "../kit";
-/** Ways of holding on while the legs work, which the leg isolation films use too. */
+/** Ways of holding on while the legs work. */
+import type { Setup } from "../../motion/pose";
+import { cableStation } from "../../props/kit/cables";
+import { fixedHandles } from "../../props/kit/machines";
+import { fixed } from "../../props/kit/pieces";
+import type { Prop } from "../../props/types";
+import { BRACED, HOLDING_ON, reclined } from "./setups";
 
 /** On the right leg, facing the tower with both hands on it. */
 export const AT_THE_TOWER: Setup = {
@@ -48,5 +44,3 @@ export const inMachineSeat = (incline: number): Setup => ({
   handUp: -0.83,
   handForward: 0.3,
 });
-
-export const seatHandles = () => fixedHandles(fixed("hips", { offset: [0, -0.22, 0.04] }));

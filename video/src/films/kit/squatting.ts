@@ -1,0 +1,32 @@
+/** What squats and lunges share. */
+import type { Setup } from "../../motion/pose";
+import type { Mistake } from "../../motion/types";
+import { BENCH_HEIGHT, flatBench } from "../../props/kit/benches";
+import { dumbbellAt } from "../../props/kit/freeWeights";
+import { at } from "../../props/kit/pieces";
+import { SIDE } from "./mistakes";
+import { touch } from "./rules";
+import { GOBLET } from "./setups";
+
+export const ARMS_AHEAD = {
+  arms: { by: "angles", from: "world", hold: "open" },
+  raise: 88,
+  spread: 0,
+  palm: 90,
+} satisfies Partial<Setup>;
+export const DUMBBELL_AT_CHEST = { ...GOBLET, handOut: 0.05, handUp: -0.06, handForward: 0.3 };
+/** It leans with the trunk, so that it stays against the chest. */
+export const GOBLET_DUMBBELL = dumbbellAt(
+  at(at("chest", { local: [0, -0.055, 0.194] }), { spin: [0, 0, 90] }),
+);
+
+/** Across the athlete's back, where the hips come down on its front half. */
+export const BENCH_BEHIND = flatBench({ under: [0, 0, -0.36], across: true });
+export const ON_THE_BENCH = [touch("hips", BENCH_HEIGHT + 0.004, "knee")];
+
+export const ROCKS_BACK: Mistake = {
+  end: { pitch: -54, hipZ: -0.08, toes: 16, neck: 16 },
+  view: SIDE,
+  guide: "spine",
+  measure: { name: "torsoLean", at: "peak", below: 5 },
+};
