@@ -1,6 +1,6 @@
-import type { solveFrame } from "../motion/frame";
+import type { frameAt } from "../motion/frame";
 
-export type Sample = ReturnType<typeof solveFrame> & { progress: number };
+export type Sample = ReturnType<typeof frameAt> & { progress: number };
 
 /** Millimetres, but for `turn`, which is degrees. */
 export const LIMITS = {

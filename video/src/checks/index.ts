@@ -1,6 +1,6 @@
 import type { Exercise } from "@workout/engine/catalog";
 import { loadAthlete } from "../athlete";
-import { clipFor, solveFrame } from "../motion/frame";
+import { clipFor, frameAt } from "../motion/frame";
 import type { Film } from "../motion/types";
 import { checkFlesh, checkSkin } from "./collisions";
 import { checkGrips, checkGrounding, equipmentOf } from "./equipment";
@@ -19,7 +19,7 @@ export function sampleClip(film: Film, fault?: string): Sample[] {
   const spans = film.keys.length - 1;
   const steps = spans * SKIN_EVERY * Math.max(2, Math.ceil(32 / SKIN_EVERY / spans));
   return Array.from({ length: steps + 1 }, (_, step) => ({
-    ...solveFrame(film, step / steps, fault),
+    ...frameAt(film, step / steps, fault),
     progress: step / steps,
   }));
 }
@@ -84,7 +84,7 @@ export function findTwins(films: Readonly<Record<string, Film>>): string[][] {
     typeof value === "number" ? Math.round(value * 100) : value;
   const byLook = new Map<string, string[]>();
   for (const [id, film] of Object.entries(films)) {
-    const frames = [0, 0.25, 0.75, 1].map((progress) => solveFrame(film, progress));
+    const frames = [0, 0.25, 0.75, 1].map((progress) => frameAt(film, progress));
     const look = JSON.stringify(
       frames.map(({ bones, shapes }) => [bones, shapes]),
       toCentimetres,

@@ -1,4 +1,4 @@
-import { difference, peakOf, solveFrame } from "../motion/frame";
+import { difference, frameAt, peakOf } from "../motion/frame";
 import type { Film } from "../motion/types";
 import { LIMITS, type Findings, type Sample } from "./findings";
 import { read, type Measurement } from "./measurements";
@@ -6,14 +6,14 @@ import { read, type Measurement } from "./measurements";
 const MOMENTS = { start: 0, middle: 0.5, peak: 1 };
 
 /** The reading that goes furthest towards the measurement's line, in the correct form or in a mistake. */
-export function worstReading(
+function worstReading(
   film: Film,
   fault: string | undefined,
   samples: readonly Sample[],
   measure: Measurement,
 ): number {
-  const start = solveFrame(film, 0);
-  const bodies = measure.at ? [solveFrame(film, MOMENTS[measure.at] * peakOf(film), fault)] : samples;
+  const start = frameAt(film, 0);
+  const bodies = measure.at ? [frameAt(film, MOMENTS[measure.at] * peakOf(film), fault)] : samples;
   const readings = bodies.flatMap((body) => read(measure, body, start));
   return "above" in measure ? Math.max(...readings) : Math.min(...readings);
 }

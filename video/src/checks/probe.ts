@@ -1,4 +1,4 @@
-import { peakOf, solveFrame } from "../motion/frame";
+import { frameAt, peakOf } from "../motion/frame";
 import type { Film } from "../motion/types";
 import { valueOf } from "../motion/values";
 import { pointOf, type Part } from "../rig/parts";
@@ -10,7 +10,7 @@ const LIMBS = ["shoulder", "elbow", "hand", "knee", "ankle", "toe"] as const;
 
 /** Where the joints are and what each measurement reads, at the start, half-way and the peak. */
 export function probe(film: Film, fault?: string): string {
-  const frames = [0, 0.5, 1].map((share) => solveFrame(film, share * peakOf(film), fault));
+  const frames = [0, 0.5, 1].map((share) => frameAt(film, share * peakOf(film), fault));
   const row = (label: string, cell: (frame: (typeof frames)[number]) => string) =>
     `  ${label.padEnd(16)}${frames.map((frame) => cell(frame).padEnd(20)).join("")}`.trimEnd();
   const parts: Part[] = [

@@ -4,7 +4,7 @@ import { armRig, legRig } from "../motion/pose";
 import type { Film } from "../motion/types";
 import { DEGREE } from "../rig/math";
 import type { Body } from "../rig/parts";
-import { ARM, BONES, LEG, SIDES, SIGN, type Bone } from "../rig/skeleton";
+import { ARM, LEG, SIDES, SIGN, SOLVED_BONES, type Bone } from "../rig/skeleton";
 import { LIMITS, type Findings, type Sample } from "./findings";
 import { GAUGES, type GaugeName } from "./measurements";
 
@@ -88,8 +88,6 @@ export function checkBalance(film: Film, { posture, progress }: Sample, findings
     findings.within("centreOfMass", where, outside, progress);
   }
 }
-
-const SOLVED_BONES = BONES.filter((bone) => !/^(deltoid|forearmTwist)/.test(bone));
 
 function sharpestTurn(from: Body, to: Body): [Bone, number] {
   const turns = SOLVED_BONES.map(

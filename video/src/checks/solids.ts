@@ -3,7 +3,7 @@ import type { Shape } from "../motion/types";
 import { toWorld, vec } from "../rig/math";
 
 /** Metres from a point to a shape's surface; below 0 inside it. */
-export type Distance = (x: number, y: number, z: number) => number;
+type Distance = (x: number, y: number, z: number) => number;
 
 const length = (x: number, y: number, z = 0) => Math.sqrt(x * x + y * y + z * z);
 
@@ -37,7 +37,7 @@ export function distanceTo(shape: Shape): Distance {
   };
 }
 
-export const centreOf = (shape: Shape) =>
+const centreOf = (shape: Shape) =>
   "position" in shape ? shape.position : shape.from.clone().lerp(shape.to, 0.5);
 
 /** Points that, with `reach` round each, roughly fill a shape. */

@@ -2,7 +2,7 @@ import type { Vector3 } from "three";
 import { shapesOf } from "../props/shapes";
 import { toWorld, vec } from "../rig/math";
 import { pointOf, type Body } from "../rig/parts";
-import { BONES, SIDES, twistBones } from "../rig/skeleton";
+import { SIDES, SOLVED_BONES, twistBones } from "../rig/skeleton";
 import { clipOf, peakOf, placeFilm, type Clip } from "./clip";
 import type { Posture, Setting } from "./posture";
 import type { Settled } from "./settle";
@@ -48,8 +48,8 @@ export function clipFor(film: Film, fault?: string): Clip {
   });
 }
 
-/** A frame, with what the solver knows about it. */
-export function solveFrame(film: Film, progress: number, fault?: string): Frame & Settled {
+/** The film at `progress` (0 to 1, not eased), in correct form or acting out one of its faults. */
+export function frameAt(film: Film, progress: number, fault?: string): Frame & Settled {
   const settled = clipFor(film, fault).at(Math.max(0, Math.min(1, progress)));
   const { posture } = settled;
   for (const side of SIDES) twistBones(posture.bones, side);
@@ -64,15 +64,12 @@ export function solveFrame(film: Film, progress: number, fault?: string): Frame 
   };
 }
 
-/** The film at `progress` (0 to 1, not eased), in correct form or acting out one of its faults. */
-export const frameAt: (film: Film, progress: number, fault?: string) => Frame = solveFrame;
-
 const CROWN = vec(0, 0.17, 0);
 const KNUCKLES = vec(0, -0.09, 0);
 
 /** With the ends of the head and hands, without which a bent neck or wrist would move nothing. */
 const jointsOf = ({ bones }: Body): Vector3[] => [
-  ...BONES.filter((bone) => !/^(deltoid|forearmTwist)/.test(bone)).map((bone) => bones[bone].position),
+  ...SOLVED_BONES.map((bone) => bones[bone].position),
   toWorld(bones.head, CROWN),
   ...SIDES.map((side) => toWorld(bones[`hand${side}`], KNUCKLES)),
 ];

@@ -9,7 +9,7 @@ import type { LimbValues } from "./values";
 const MOST_TOE_BEND = 65;
 const HEEL = vec(...BALLS.heelEdge[1]);
 
-export interface Footing {
+interface Footing {
   foot: Transform;
   toe: Transform;
   /** The axis that the knee bends about. */

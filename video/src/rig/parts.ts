@@ -12,7 +12,7 @@ export interface Body {
 }
 
 /** For the left side; the right is its mirror. */
-export type Ball = readonly [bone: TrunkBone | LimbBone, centre: Triple, radius: number];
+type Ball = readonly [bone: TrunkBone | LimbBone, centre: Triple, radius: number];
 
 export const BALLS = {
   seat: ["pelvis", [0.066, -0.012, -0.02], 0.11],

@@ -34,6 +34,8 @@ export const BONES: readonly Bone[] = [
   ...TRUNK_BONES,
   ...SIDES.flatMap((side) => LIMB_BONES.map((bone) => `${bone}${side}` as const)),
 ];
+/** Without the helpers that only spread a twist over the skin. */
+export const SOLVED_BONES = BONES.filter((bone) => !/^(deltoid|forearmTwist)/.test(bone));
 
 /** Every bone's joint and rotation, in world space. */
 export type Skeleton = Record<Bone, Transform>;
