@@ -85,11 +85,17 @@ export function focusOverrunMinutes(profile: Profile): number {
 }
 
 /** Whether an item is the week's added move for a focus area. */
-export function isFocusItem(item: PlanItem, { weekNo, items }: PlanSession, { memory }: Programme): boolean {
+export function isFocusItem(item: PlanItem, session: PlanSession, { memory }: Programme): boolean {
+  const { weekNo, dayNo, items } = session;
   const planned = plannedId(item);
   const { focusAreas } = memory.builtFor;
   const inAddedBlock = item.slot === "A" && item.blockNo > items.length / 2 - focusAreas.length;
-  return inAddedBlock && focusAreas.some((area) => memory.focusMoves[area]?.[weekNo] === planned);
+  // Another day may have the same exercise every week.
+  const isRegular = Object.entries(memory.lineup).some(
+    ([place, id]) => id === planned && place.startsWith(`${dayNo}.`),
+  );
+  const hasItsTurn = focusAreas.some((area) => memory.focusMoves[area]?.[weekNo] === planned);
+  return inAddedBlock && hasItsTurn && !isRegular;
 }
 
 /** How hard to push an item's sets. */

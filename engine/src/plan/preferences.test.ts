@@ -11,6 +11,7 @@ import {
   recordEarnedProgression,
   regenerate,
 } from ".";
+import { areAntagonists } from "./muscles";
 import { contextOf, itemOf, MONDAY, nextCycle, on, planFor, plannedIds } from "./testing/plans";
 
 const BENCH = "barbell-bench-press";
@@ -69,6 +70,22 @@ describe("harder progressions", () => {
     expect(arrivedProgressions(next)).toHaveLength(1);
     expect(plannedIds(regenerate(next, contextOf(next)))).toContain(harder);
     expect(plannedIds(nextCycle(next))[0]).toBe(harder);
+  });
+
+  it.each([2, 3, 4, 5, 6])("never pair a barbell squat with a barbell hinge, on %i days", (daysPerWeek) => {
+    const isBarbellLegLift = ({ equipment, pattern }) =>
+      equipment.includes("barbell") && ["squat", "hinge"].includes(pattern);
+    for (const experience of ["beginner", "intermediate"]) {
+      let plan = planFor({ experience, daysPerWeek, equipment: "free_weights", goal: "general_fitness" });
+      for (let cycle = 0; cycle < 3; cycle++) {
+        plan = nextCycle([...new Set(plannedIds(plan))].reduce(recordEarnedProgression, plan));
+        const moves = plannedIds(plan).map(exerciseById);
+        for (let a = 0; a < moves.length; a += 2) {
+          const pair = moves.slice(a, a + 2);
+          expect([pair.every(isBarbellLegLift), areAntagonists(pair[0], pair[1])]).toEqual([false, true]);
+        }
+      }
+    }
   });
 
   it("can be turned down", () => {

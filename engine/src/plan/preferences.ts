@@ -1,5 +1,7 @@
-import { exerciseById } from "../catalog";
+import { exerciseById, type Exercise } from "../catalog";
 import { DIFFICULTY_CAP, fitsEquipment } from "../profile";
+import { canShareBlock } from "./design/arrivals";
+import { isCompound } from "./muscles";
 import { rebuild } from "./programme";
 import type { EarnedProgression, PlanContext, PlanMemory, Programme } from "./types";
 
@@ -30,9 +32,22 @@ export const arrivedProgressions = ({ cycle, memory }: Programme): EarnedProgres
     ({ fromCycle, to }) => fromCycle === cycle.index && Object.values(memory.lineup).includes(to),
   );
 
+/** Whether the exercise is always paired with a main lift, which stays, that its next step could not join. */
+function isHeldBack(programme: Programme, exerciseId: string, next: Exercise): boolean {
+  const { lineup } = programme.memory;
+  const places = Object.keys(lineup).filter((place) => lineup[place] === exerciseId);
+  const blocks = (place: string) => {
+    const leadId = lineup[place.replace(/B$/, "A")] ?? exerciseId;
+    const step = pendingProgressions(programme).find(({ from, kept }) => from === leadId && !kept);
+    const lead = exerciseById(step?.to ?? leadId);
+    return leadId !== exerciseId && isCompound(lead) && !canShareBlock(lead, next);
+  };
+  return places.length > 0 && places.every(blocks);
+}
+
 /**
- * Books an exercise's next step for the next cycle. Changes nothing when there is none within
- * the trainee's equipment and one level above their difficulty cap, or it is already booked.
+ * Books an exercise's next step for the next cycle. Changes nothing when there is none within the trainee's
+ * equipment and one level above their difficulty cap, it has no safe place, or it is already booked.
  */
 export function recordEarnedProgression(programme: Programme, exerciseId: string): Programme {
   const { builtFor, excluded, progressions } = programme.memory;
@@ -43,6 +58,7 @@ export function recordEarnedProgression(programme: Programme, exerciseId: string
     fitsEquipment(next, builtFor.equipment) && next.difficulty <= DIFFICULTY_CAP[builtFor.experience] + 1;
   if (!withinReach || pendingProgressions(programme).some(({ from }) => from === exerciseId))
     return programme;
+  if (isHeldBack(programme, exerciseId, next)) return programme;
   const earned = { from: exerciseId, to, fromCycle: programme.cycle.index + 1, kept: false };
   return remember(programme, {
     progressions: [...progressions.filter(({ from }) => from !== exerciseId), earned],

@@ -10,6 +10,12 @@ const likeness = ({ exercise, place }: Move, wanted: Exercise) =>
   (isSlotA(place) && isCompound(exercise) ? 0 : 2) +
   (exercise.pattern === wanted.pattern ? 1 : 0);
 
+/** The moves that an exercise could stand in for, the most similar first. */
+export const likeliestFor = (wanted: Exercise, moves: readonly Move[]): Move[] =>
+  moves
+    .filter(({ exercise }) => leadAlike(exercise, wanted))
+    .sort((a, b) => likeness(b, wanted) - likeness(a, wanted));
+
 /**
  * The exercise that a replacement displaces: the one it names or, once the plan has moved on from
  * that, the most similar. Null when the newcomer is already there, or nothing is similar.
@@ -17,9 +23,5 @@ const likeness = ({ exercise, place }: Move, wanted: Exercise) =>
 export function displacedBy({ from, to }: Replacement, moves: readonly Move[]): string | null {
   if (moves.some(({ exercise }) => exercise.id === from)) return from;
   if (moves.some(({ exercise }) => exercise.id === to)) return null;
-  const wanted = exerciseById(to);
-  const [closest] = moves
-    .filter(({ exercise }) => leadAlike(exercise, wanted))
-    .sort((a, b) => likeness(b, wanted) - likeness(a, wanted));
-  return closest?.exercise.id ?? null;
+  return likeliestFor(exerciseById(to), moves)[0]?.exercise.id ?? null;
 }

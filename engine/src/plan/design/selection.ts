@@ -24,7 +24,7 @@ const NEXT_OTHERWISE = -15;
 const SECOND_TIME = -17;
 const MOST_SPINE_LOADS = 2;
 
-interface Opening {
+export interface Opening {
   place: string;
   role: Role;
   /** Slot A's exercise, when this is slot B. */
@@ -34,7 +34,7 @@ interface Opening {
   accepts?: (exercise: Exercise) => boolean;
 }
 
-function fitsSession(
+export function fitsSession(
   exercise: Exercise,
   { session, partner, accepts }: Opening,
   { profile }: Setting,

@@ -1,12 +1,12 @@
 import { exerciseById } from "../../catalog";
 import { isCompound } from "../muscles";
 import { phaseOfCycle } from "../phases";
-import type { FocusMoves, Lineup, PlanMemory, Replacement } from "../types";
+import type { FocusMoves, Lineup, PlanMemory } from "../types";
+import { bringIn } from "./arrivals";
 import { applyFocus } from "./focus";
 import { canLead } from "./merit";
 import { isSlotA, movesOf, type Day, type Setting } from "./model";
 import { poolFor, type Pool } from "./pool";
-import { displacedBy } from "./replacements";
 import { selectWeek, type Brief } from "./selection";
 import { sizeWeek } from "./sizing";
 
@@ -75,15 +75,6 @@ function standingLineup({ lineup, cycleSwaps, excluded }: PlanMemory): Lineup {
   return standing;
 }
 
-function bringIn(progression: Replacement, days: Day[]) {
-  const displaced = displacedBy(progression, days.flatMap(movesOf));
-  const harder = exerciseById(progression.to);
-  for (const moves of days.map(movesOf)) {
-    const move = moves.find(({ exercise }) => exercise.id === displaced);
-    if (move && !moves.some(({ exercise }) => exercise === harder)) move.exercise = harder;
-  }
-}
-
 /** The training week of cycle `index`. `rejected` is a lineup that the trainee wants changed. */
 export function designWeek(index: number, memory: PlanMemory, rejected: Lineup): WeekDesign {
   const setting = { profile: memory.builtFor, phase: phaseOfCycle(index) };
@@ -109,7 +100,7 @@ export function designWeek(index: number, memory: PlanMemory, rejected: Lineup):
     const lineup = lineupOf(days);
     if (hasMovedOn(lineup, memory.previousLineup) && hasMovedOn(lineup, rejected)) break;
   }
-  for (const progression of arriving) bringIn(progression, days);
+  for (const progression of arriving) bringIn(progression, days, brief);
   const lineup = lineupOf(days);
   const focusMoves = applyFocus(days, brief, memory.focusMoves);
   return { ...setting, days, pool, lineup, focusMoves: { ...memory.focusMoves, ...focusMoves } };
