@@ -17,10 +17,12 @@ import { plannedSetsOf } from "./standing";
 import type { Choices } from "./types";
 import { formatCount } from "./wording";
 
+export const DAYS_BEFORE_EASING = 21;
+
 /** Longest first. Each tenth off is one step of help on an assisted move. */
 const BREAKS = [
   { days: 56, tenthsOff: 2 },
-  { days: 21, tenthsOff: 1 },
+  { days: DAYS_BEFORE_EASING, tenthsOff: 1 },
 ];
 
 /** Past this a set no longer says much about strength, so the next load is due however far off it is. */

@@ -1,7 +1,7 @@
 import { rackFor } from "../weights";
 import { adjusted } from "./adjustments";
 import { alternativesTo } from "./alternatives";
-import { countOf, isSameRange } from "./effort";
+import { countOf, isSameRange, isUnloaded } from "./effort";
 import { nextStepFor } from "./nextStep";
 import { byTheRules, reasonFor, type Lift } from "./rules";
 import type { Advice, AdviceRequest } from "./types";
@@ -31,8 +31,14 @@ export function advise(request: AdviceRequest): Advice {
   const lift: Lift = { ...request, standing, rack: rackFor(exercise, unit, ownEquipment) };
   const rule = byTheRules(lift);
   const proposal = adjusted(lift, rule, choices);
+  // Someone who missed a lower range, with no weight to take off, has no hope of a higher one.
+  const isOutOfReach =
+    (standing.missed || standing.verdict === "down") &&
+    request.repLow > standing.last.repLow &&
+    isUnloaded(exercise, standing.working);
   const stuck =
-    standing.verdict === "down" && isSameRange(standing.last, request) && proposal.action === "hold";
+    isOutOfReach ||
+    (standing.verdict === "down" && isSameRange(standing.last, request) && proposal.action === "hold");
   return {
     action: proposal.action,
     weight: proposal.weight,

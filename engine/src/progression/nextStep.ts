@@ -2,7 +2,7 @@ import { exerciseById } from "../catalog";
 import { isSameWeight } from "../weights";
 import { countOf, doneSets, isHarder, isSameRange, isUnloaded } from "./effort";
 import type { Lift, Proposal } from "./rules";
-import { countForHarderStep, plannedSetsOf } from "./standing";
+import { countForHarderStep, hasOutgrown, plannedSetsOf } from "./standing";
 import { formatCount } from "./wording";
 
 /** The sets that fell short of the goal last time, when only reps were missing. */
@@ -27,8 +27,10 @@ export function nextStepFor(lift: Lift, proposal: Proposal): string {
   const unloaded = isUnloaded(exercise, proposal.weight);
   if (unloaded && lift.standing.verdict === "up" && isSameRange(lift.standing.last, lift)) {
     if (exercise.nextProgression === null) return "Beat last time on each set, or add a little weight.";
+    const harder = exerciseById(exercise.nextProgression).name;
+    if (hasOutgrown(exercise, lift.standing)) return `You have reached the mark for ${harder}.`;
     const count = formatCount(exercise, countForHarderStep(exercise, lift.repHigh));
-    return `${count} in one set is the mark for ${exerciseById(exercise.nextProgression).name}.`;
+    return `${count} in one set is the mark for ${harder}.`;
   }
   const prize = unloaded ? "the top of the range" : "the next step";
   if (missing.length === 0 || missing.length > 2) {

@@ -188,3 +188,21 @@ describe("a harder step", () => {
     expect(outgrew("push-up", [session(0, [18, 9])])).toBe(true);
   });
 });
+
+describe("light and unloaded moves", () => {
+  it("never lose weight to rounding when the range gets heavier", () => {
+    const last = [session(37.5, [8, 7], { unit: "lb" })];
+    expect(adviceAfter("goblet-squat", last, { unit: "lb", ...STRENGTH }).shown).toBe(37.5);
+    expect(adviceAfter("goblet-squat", last, { unit: "lb", ...ENDURANCE }).shown).toBe(30);
+  });
+
+  it("offer the easier step when a missed range is followed by a higher one", () => {
+    const easierAfter = (reps) =>
+      adviceAfter("decline-push-up", [session(0, reps, STRENGTH)], ENDURANCE).easierExerciseId;
+    expect([easierAfter([4, 3]), easierAfter([6, 6])]).toEqual(["push-up", null]);
+  });
+
+  it("do not ask for a mark that is already reached", () => {
+    expect(adviceAfter("push-up", [session(0, [18, 12])]).nextStep).toMatch(/^You have reached the mark/);
+  });
+});

@@ -131,7 +131,10 @@ function convert(lift: Lift): Proposal {
     ),
   );
   const kg = Math.min(maxKg / maxFactor(repsToConvertFor(lift)), working.weightKg * MOST_CONVERSION_GAIN);
-  const weight = realLoadUnder(lift, kg);
+  const real = realLoadUnder(lift, kg);
+  // Off a bar, what was lifted is a real load too: rounding must not make a heavier phase lighter.
+  const isProven = !usesBarbell(exercise) && !isHeavier(working, weightOf(kg, "kg"));
+  const weight = isProven && isHeavier(working, real) ? working : real;
   return propose(
     lift,
     "convert",

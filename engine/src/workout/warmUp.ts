@@ -1,6 +1,14 @@
 import type { Exercise } from "../catalog";
 import type { PlanItem } from "../plan";
-import { isHeavier, loadAtLeast, loadAtMost, usesBarbell, type Rack, type Weight } from "../weights";
+import {
+  isHeavier,
+  KG_TOLERANCE,
+  loadAtLeast,
+  loadAtMost,
+  usesBarbell,
+  type Rack,
+  type Weight,
+} from "../weights";
 
 interface WarmUpSet extends Weight {
   reps: number;
@@ -9,6 +17,8 @@ interface WarmUpSet extends Weight {
 const LAST_BLOCK_WITH_WARM_UP = 2;
 const HEAVY_REP_HIGH = 6;
 const BAR_REPS = 10;
+/** A share of the working weight. Any closer, and a step is not worth changing the plates for. */
+const SMALLEST_STEP = 0.1;
 const RAMP = [
   { share: 0.5, reps: 6 },
   { share: 0.75, reps: 3 },
@@ -32,9 +42,8 @@ export function warmUpSets(
 
   const sets: WarmUpSet[] = [];
   for (const { load, reps } of steps) {
-    const previous = sets[sets.length - 1];
-    if (load && isHeavier(working, load) && (!previous || isHeavier(load, previous)))
-      sets.push({ ...load, reps });
+    const leastKg = (sets[sets.length - 1]?.weightKg ?? 0) + working.weightKg * SMALLEST_STEP - KG_TOLERANCE;
+    if (load && isHeavier(working, load) && load.weightKg >= leastKg) sets.push({ ...load, reps });
   }
   return sets;
 }

@@ -100,6 +100,7 @@ describe("warm-ups", () => {
   it("climb in real loads, further for a heavy range", () => {
     expect(ramp(BENCH, 62.5, { blockNo: 1, ...HYPERTROPHY })).toEqual([20, 30, 45]);
     expect(ramp(BENCH, 100, { blockNo: 2, ...STRENGTH })).toEqual([20, 50, 75, 90]);
+    expect(ramp(BENCH, 45, { blockNo: 1, ...HYPERTROPHY })).toEqual([20, 32.5]);
   });
 
   it("are left out for the empty bar, a small move and a later block", () => {
