@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { PlanSession } from "@workout/engine/plan";
 import { useMemo } from "react";
-import { isFeatureLocked, isSessionLocked, isWeekLocked, type PremiumFeature } from "@/stores/gate";
+import { isFeatureLocked, isSessionLocked, type PremiumFeature } from "@/stores/gate";
 import { usePlan } from "@/stores/plan";
 import { usePremium } from "@/stores/premium";
 import { useWorkout } from "@/stores/workout";
 
-/** The one premium check for screens. Weeks and sessions are those of the active cycle. */
+/** The one premium check for screens. Sessions are those of the active cycle. */
 export function useGate() {
   const navigation = useNavigation();
   const isPremium = usePremium((state) => state.isPremium);
@@ -18,7 +18,6 @@ export function useGate() {
     const openPaywall = (feature?: PremiumFeature) => navigation.navigate("Paywall", { feature });
     return {
       isLocked,
-      isWeekLocked: (weekNo: number) => isWeekLocked({ index }, weekNo, isPremium),
       isSessionLocked: (session: Pick<PlanSession, "weekNo" | "status">) =>
         isSessionLocked({ index }, session, isPremium),
       openPaywall,

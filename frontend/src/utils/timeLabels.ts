@@ -10,3 +10,5 @@ export function clockTime(seconds: number): string {
 /** Whole seconds until a deadline, so that a countdown reads 0:00 only when it is over. */
 export const secondsUntil = (deadline: number, now: number): number =>
   Math.max(0, Math.ceil((deadline - now) / 1000));
+
+export const wholeMinutes = (seconds: number): number => Math.max(1, Math.round(seconds / 60));

@@ -1,21 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import type { LocalDate } from "@workout/engine/dates";
-import { WEEKS_PER_CYCLE } from "@workout/engine/plan";
 import { formatVolume } from "@workout/engine/weights";
 import { Row, RowGroup } from "@/components/ui";
 import { SESSION_KIND_LABELS } from "@/constants/labels";
-import { useLoaded } from "@/hooks/useLoaded";
 import { useProfile } from "@/stores/profile";
-import { loadWorkouts } from "@/stores/progress";
-
-/** A cycle never holds more than one workout for each of its days. */
-const loadCycleOfWorkouts = () => loadWorkouts(WEEKS_PER_CYCLE * 7);
+import { useRecentWorkouts } from "./useRecentWorkouts";
 
 /** The way from a day of the plan to what was logged on it. */
 export function LoggedWorkoutLink({ date }: { date: LocalDate }) {
   const navigation = useNavigation();
   const unit = useProfile((state) => state.profile?.unit ?? "kg");
-  const workout = useLoaded(loadCycleOfWorkouts).value?.find((logged) => logged.date === date);
+  const workout = useRecentWorkouts().find((logged) => logged.date === date);
   if (!workout) return null;
   return (
     <RowGroup>

@@ -28,6 +28,7 @@ export function PlanItemRow({ item, date, isFocus, onSwap }: Props) {
   const { exercise, unit } = request;
   const target = `${item.sets} × ${formatRange(exercise, item)}${exercise.unilateral ? " a side" : ""}`;
   const load = onSwap && advice.weight && formatLoad(exercise, advice.weight, unit);
+  const perHand = load && exercise.perHand && advice.weight?.weightKg ? " per hand" : "";
   const trend =
     load && (advice.action === "increase" || advice.action === "decrease") ? TRENDS[advice.action] : null;
   const focus = isFocus ? "This week’s focus" : null;
@@ -35,7 +36,9 @@ export function PlanItemRow({ item, date, isFocus, onSwap }: Props) {
   return (
     <ExerciseRow
       exercise={exercise}
-      label={[exercise.name, target, load, trend?.words, focus, origin].filter(Boolean).join(", ")}
+      label={[exercise.name, target, load && load + perHand, trend?.words, focus, origin]
+        .filter(Boolean)
+        .join(", ")}
       onPress={() => navigation.navigate("ExerciseDetail", { exerciseId: exercise.id })}
       action={
         onSwap && (
@@ -52,7 +55,10 @@ export function PlanItemRow({ item, date, isFocus, onSwap }: Props) {
         <Text variant="hint">{load ? `${target} ·` : target}</Text>
         {load ? (
           <Stack row gap="xxs">
-            <Text variant="chip">{load}</Text>
+            <Text variant="chip">
+              {load}
+              {perHand ? <Text variant="hint">{perHand}</Text> : null}
+            </Text>
             {trend && <Icon name={trend.icon} size="small" color={trend.color} />}
           </Stack>
         ) : null}

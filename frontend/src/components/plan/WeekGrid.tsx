@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { LocalDate } from "@workout/engine/dates";
 import { nextSession, weekdayOf, type PlanSession, type Programme } from "@workout/engine/plan";
 import { Stack } from "@/components/ui";
@@ -7,6 +8,7 @@ import { longDate } from "@/utils/dateLabels";
 import { DayCircle, DayRow, type DayTone } from "./DayCircle";
 import { SESSION_STATE_LABELS, sessionStateOn } from "./sessionFacts";
 import { useOpenSession } from "./useOpenSession";
+import { useRecentWorkouts } from "./useRecentWorkouts";
 import { dayOfMonth, isWithin, sessionOn, shortWeekday, weekRows } from "./weekRows";
 
 function toneOf(session: PlanSession | undefined, next: PlanSession): DayTone {
@@ -19,6 +21,8 @@ function toneOf(session: PlanSession | undefined, next: PlanSession): DayTone {
 export function WeekGrid({ programme, dates }: { programme: Programme; dates: readonly LocalDate[] }) {
   const today = useToday((state) => state.today);
   const openSession = useOpenSession();
+  const navigation = useNavigation();
+  const workouts = useRecentWorkouts();
   const next = nextSession(programme);
   return (
     <Stack>
@@ -26,10 +30,13 @@ export function WeekGrid({ programme, dates }: { programme: Programme; dates: re
         <DayRow key={days[0]}>
           {days.map((date) => {
             const session = sessionOn(programme.cycle.sessions, date);
-            const kind = session && SESSION_KIND_LABELS[session.kind];
+            // A day that was trained in the cycle before is known only to the history.
+            const earlier = session ? undefined : workouts.find((workout) => workout.date === date);
+            const trained = session ?? earlier;
+            const kind = trained && SESSION_KIND_LABELS[trained.kind];
             const isAway = isWithin(programme.memory.away, date);
-            const what = session
-              ? `${kind}, ${SESSION_STATE_LABELS[sessionStateOn(session, today)]}`
+            const what = trained
+              ? `${kind}, ${SESSION_STATE_LABELS[session ? sessionStateOn(session, today) : "done"]}`
               : isAway
                 ? "Away"
                 : "Rest";
@@ -40,9 +47,13 @@ export function WeekGrid({ programme, dates }: { programme: Programme; dates: re
                 text={dayOfMonth(date)}
                 below={kind?.split(" ")[0] ?? (isAway ? "Away" : undefined)}
                 label={`${longDate(date)}, ${what}`}
-                tone={toneOf(session, next)}
+                tone={earlier ? "done" : toneOf(session, next)}
                 isToday={date === today}
-                onPress={session && (() => openSession(session))}
+                onPress={
+                  earlier
+                    ? () => navigation.navigate("PastWorkout", { workoutId: earlier.id })
+                    : session && (() => openSession(session))
+                }
               />
             );
           })}

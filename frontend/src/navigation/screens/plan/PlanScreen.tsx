@@ -69,7 +69,7 @@ function Weeks({ programme, currentWeek, isSettled }: WeeksProps) {
     const weekNo = at + 1;
     const title = `Week ${weekNo}`;
     const first = cycle.sessions.find((session) => session.weekNo === weekNo);
-    return gate.isWeekLocked(weekNo)
+    return cycle.sessions.some((session) => session.weekNo === weekNo && gate.isSessionLocked(session))
       ? { value: weekNo, title, label: `${title}, locked`, icon: "lock" as const }
       : { value: weekNo, title, hint: isDeloadWeek(weekNo) ? "Deload" : first && dayAndMonth(first.date) };
   });

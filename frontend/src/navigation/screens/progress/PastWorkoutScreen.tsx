@@ -14,8 +14,9 @@ import { themedStyles } from "@/hooks/useTheme";
 import { useProfile } from "@/stores/profile";
 import { loadWorkout } from "@/stores/progress";
 import { useToday } from "@/stores/today";
+import { wholeMinutes } from "@/utils/timeLabels";
 import { Unreadable } from "./Unreadable";
-import { historyDate, wholeMinutes } from "./wording";
+import { historyDate } from "./wording";
 
 export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: string }>) {
   const { workoutId } = route.params;

@@ -13,9 +13,10 @@ import { useExercises } from "@/stores/exercises";
 import { useProfile } from "@/stores/profile";
 import { loadWorkouts, type PastWorkout } from "@/stores/progress";
 import { useToday } from "@/stores/today";
+import { wholeMinutes } from "@/utils/timeLabels";
 import { Trends } from "./Trends";
 import { Unreadable } from "./Unreadable";
-import { historyDate, wholeMinutes } from "./wording";
+import { historyDate } from "./wording";
 
 const FIRST_WORKOUTS = 20;
 

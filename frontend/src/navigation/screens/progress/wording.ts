@@ -4,5 +4,3 @@ import { format } from "date-fns/format";
 /** "6 October", with its year unless that is this one. */
 export const historyDate = (date: LocalDate, today: LocalDate): string =>
   format(startOfLocalDate(date), date.slice(0, 4) === today.slice(0, 4) ? "d MMMM" : "d MMMM yyyy");
-
-export const wholeMinutes = (seconds: number): number => Math.max(1, Math.round(seconds / 60));

@@ -1,6 +1,7 @@
 import { exerciseById } from "@workout/engine/catalog";
 import { daysBetween, type LocalDate } from "@workout/engine/dates";
 import { arrivedProgressions, isDeloadWeek, type Programme, type TodayView } from "@workout/engine/plan";
+import { DAYS_BEFORE_EASING } from "@workout/engine/progression";
 import { DeloadNotice } from "@/components/plan/CycleNotices";
 import { Notice } from "@/components/plan/Notice";
 import { repsOfPhase } from "@/components/plan/sessionFacts";
@@ -25,11 +26,11 @@ export function TodayNotices({ programme, view: { state, session }, today }: Pro
   const daysAway = memory.lastTrainedOn ? daysBetween(memory.lastTrainedOn, today) : 0;
   return (
     <>
-      {state === "due" && daysAway >= LONG_BREAK_DAYS && (
+      {(state === "due" || state === "missed") && daysAway >= LONG_BREAK_DAYS && (
         <Notice
           icon="sunrise"
           title="Welcome back"
-          message={`Your last workout was ${daysAway} days ago. The plan picks up where you left it.`}
+          message={`Your last workout was ${daysAway} days ago. The plan picks up where you left it.${daysAway >= DAYS_BEFORE_EASING ? " Lifts with a weight offer a lighter one, to ease back in." : ""}`}
         />
       )}
       {isNewCycle && (
@@ -41,7 +42,7 @@ export function TodayNotices({ programme, view: { state, session }, today }: Pro
             ...arrivedProgressions(programme).map(
               ({ from, to }) => `${exerciseById(to).name} takes over from ${exerciseById(from).name}.`,
             ),
-          ].join(" ")}
+          ].join("\n")}
         />
       )}
       {isDeloadWeek(session.weekNo) && <DeloadNotice />}

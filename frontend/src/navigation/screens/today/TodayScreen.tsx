@@ -2,6 +2,7 @@ import type { LocalDate } from "@workout/engine/dates";
 import {
   pendingProgressions,
   todayView,
+  type Cycle,
   type PlanSession,
   type Programme,
   type TodayView,
@@ -21,6 +22,7 @@ import { PremiumLock } from "@/components/premium/PremiumLock";
 import { Button, Screen, Section, Stack, Text } from "@/components/ui";
 import { SESSION_KIND_LABELS } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
+import { isWeekLocked } from "@/stores/gate";
 import { usePlan } from "@/stores/plan";
 import { useToday } from "@/stores/today";
 import { longDate, relativeDay } from "@/utils/dateLabels";
@@ -32,6 +34,11 @@ export function TodayScreen() {
   return programme ? <Today programme={programme} /> : <NoPlan title="Today" />;
 }
 
+/** Only Premium gets a trainee past the free week. */
+const hasHadPremium = (cycle: Cycle) =>
+  cycle.index > 1 ||
+  cycle.sessions.some(({ status, weekNo }) => status !== "planned" && isWeekLocked(cycle, weekNo, false));
+
 function wording(
   { cycle, memory }: Programme,
   { state, session }: TodayView,
@@ -42,13 +49,15 @@ function wording(
   const place = placeInCycle(cycle, session.weekNo);
   const next = `Next session ${relativeDay(session.date, today)}, ${longDate(session.date)}.`;
   if (state === "done") return { headline: "Done for today.", detail: next };
+  if (isLocked && hasHadPremium(cycle))
+    return { headline: "Your plan is paused.", detail: `Premium has ended.\n${place}` };
   if (state === "rest")
     return { headline: isWithin(memory.away, today) ? "Enjoy the break." : "Rest day.", detail: next };
   if (isLocked) return { headline: `Week ${session.weekNo} is ready.`, detail: place };
   if (state === "missed") {
     return {
       headline: "Still to do.",
-      detail: `${kind}, missed on ${longDate(session.date)}.`,
+      detail: `${kind}, missed on ${longDate(session.date)}.\n${place}`,
     };
   }
   return { headline: state === "due" ? `${kind} today.` : `${kind}, under\u00a0way.`, detail: place };
@@ -84,7 +93,7 @@ function Today({ programme }: { programme: Programme }) {
       {!isDayOff && !isLocked && <SessionMetrics programme={programme} session={session} />}
       {!isLocked && <TodayNotices programme={programme} view={view} today={today} />}
       {isDayOff || isLocked ? (
-        <Section title="Up next">
+        <Section title={state === "missed" ? "Where you left off" : "Up next"}>
           <SessionCard programme={programme} session={session} />
         </Section>
       ) : (

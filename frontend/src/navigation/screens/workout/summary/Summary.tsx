@@ -1,15 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
 import { exerciseById } from "@workout/engine/catalog";
-import { REP_RANGES } from "@workout/engine/plan";
+import { isDeloadWeek, REP_RANGES } from "@workout/engine/plan";
 import { doneSets } from "@workout/engine/progression";
 import { describeRecord } from "@workout/engine/stats";
 import { formatVolume } from "@workout/engine/weights";
-import { Badge, Button, Metric, Row, RowGroup, Screen, Section, Stack, Text } from "@/components/ui";
+import {
+  Badge,
+  Button,
+  Metric,
+  MetricRow,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from "@/components/ui";
 import { PHASE_LABELS, SESSION_KIND_LABELS } from "@/constants/labels";
 import { currentProgramme } from "@/stores/plan";
 import { currentProfile } from "@/stores/profile";
 import type { WorkoutSummary } from "@/stores/workout";
 import { longDate } from "@/utils/dateLabels";
+import { wholeMinutes } from "@/utils/timeLabels";
 import { HarderStep } from "./HarderStep";
 import { NextTimeCard } from "./NextTimeCard";
 
@@ -50,13 +62,11 @@ export function Summary({ summary }: { summary: WorkoutSummary }) {
         <Text variant="hero">Workout complete.</Text>
         {record.kcalEstimate > 0 && <Text color="muted">About {record.kcalEstimate} kcal.</Text>}
       </Stack>
-      <Stack row>
+      <MetricRow>
         <Metric label="Volume" value={formatVolume(record.volumeKg, unit)} />
-        <Stack row grow>
-          <Metric label="Minutes" value={Math.round(record.activeSec / 60)} />
-          <Metric label="Sets" value={setCount} />
-        </Stack>
-      </Stack>
+        <Metric label="Minutes" value={wholeMinutes(record.activeSec)} />
+        <Metric label="Sets" value={setCount} />
+      </MetricRow>
       {withRecords.length > 0 && (
         <RowGroup title="Personal records">
           {withRecords.map(({ exerciseId, records }) => {
@@ -79,6 +89,12 @@ export function Summary({ summary }: { summary: WorkoutSummary }) {
       {startedNewCycle && <NewCycle />}
       {results.length > 0 && (
         <Section title="Next time">
+          {isDeloadWeek(session.weekNo) && !startedNewCycle && (
+            <Text color="muted">
+              This is the last week of the cycle. Lifts that you next meet in the new one show their weight
+              for its rep range.
+            </Text>
+          )}
           {results.map(({ exerciseId }) => (
             <NextTimeCard key={exerciseId} exerciseId={exerciseId} />
           ))}
