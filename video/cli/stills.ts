@@ -5,7 +5,7 @@ import { catalog } from "@workout/engine/catalog";
 import { BUILDS } from "@workout/engine/film";
 import sharp from "sharp";
 import { musclesOf } from "../src/athlete/tint";
-import { FILMS } from "../src/films";
+import { filmOf } from "../src/films";
 import { peakOf } from "../src/motion/frame";
 import { VIDEO_ROOT } from "../src/sources";
 import { runCommand } from "./command";
@@ -57,9 +57,7 @@ runCommand("npm run films:stills", async () => {
   const images = new Map<string, Buffer>();
   await inDarkroom(async (develop) => {
     for (const [place, exercise] of catalog.entries()) {
-      const film = FILMS[exercise.videoId];
-      if (!film) continue;
-      const png = await develop(stillOf({ exercise, film }, place));
+      const png = await develop(stillOf({ exercise, film: filmOf(exercise) }, place));
       images.set(
         exercise.id,
         await sharp(png)
