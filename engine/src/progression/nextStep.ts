@@ -28,7 +28,8 @@ export function nextStepFor(lift: Lift, proposal: Proposal): string {
   if (unloaded && lift.standing.verdict === "up" && isSameRange(lift.standing.last, lift)) {
     if (exercise.nextProgression === null) return "Beat last time on each set, or add a little weight.";
     const harder = exerciseById(exercise.nextProgression).name;
-    if (hasOutgrown(exercise, lift.standing)) return `You have reached the mark for ${harder}.`;
+    if (hasOutgrown(exercise, lift.standing))
+      return `You have reached the mark for ${harder}, if your level and equipment allow it.`;
     const count = formatCount(exercise, countForHarderStep(exercise, lift.repHigh));
     return `${count} in one set is the mark for ${harder}.`;
   }
