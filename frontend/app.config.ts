@@ -21,13 +21,25 @@ const config: ExpoConfig = {
     },
     allowBackup: false,
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    // Expo's template asks for these. Backups go through the system's picker and share sheet, which need none.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
   },
   web: { output: "single", name: "Personalised Workout Plan", favicon: "./assets/favicon.png" },
   plugins: [
-    isDevelopment ? "./modules/withoutNativeCode.ts" : "./modules/health-store/plugin.ts",
+    // The first plugin has the last word.
+    ...(isDevelopment
+      ? ["./modules/withoutPush.ts", "./modules/withoutNativeCode.ts"]
+      : ["./modules/health-store/plugin.ts"]),
     "expo-font",
-    "expo-localization",
-    "expo-secure-store",
+    // The app is in English, so a phone set to Arabic or Hebrew must not mirror it.
+    ["expo-localization", { supportsRTL: false }],
+    // Android draws only an icon's outline, which for the launcher's would be a blank shape.
+    ["expo-notifications", { icon: "./assets/adaptive-icon.png" }],
+    ["expo-secure-store", { faceIDPermission: false }],
     "expo-sqlite",
     [
       "expo-splash-screen",

@@ -64,6 +64,22 @@ describe("a store build", () => {
     expect(project.read("android", "main/AndroidManifest.xml")).toContain('android:allowBackup="false"');
   });
 
+  it("asks for no permission that the app does not use", () => {
+    const manifest = project.read("android", "main/AndroidManifest.xml");
+    const asked = manifest.match(/<uses-permission .*/g).filter((line) => !line.includes('"remove"'));
+    expect(asked.map((line) => /permission\.(\w+)/.exec(line)[1]).sort()).toEqual([
+      "INTERNET",
+      "SCHEDULE_EXACT_ALARM",
+      "VIBRATE",
+    ]);
+    expect(project.read("ios", "/Info.plist")).not.toContain("NSFaceIDUsageDescription");
+  });
+
+  it("gives Android's alerts an icon, and keeps the layout left to right", () => {
+    expect(project.read("android", "main/AndroidManifest.xml")).toContain("@drawable/notification_icon");
+    expect(project.read("android", "values/strings.xml")).toMatch(/supportsRTL".*>false</);
+  });
+
   it("links the Swift modules", async () => {
     expect(project.read("ios", "Podfile")).toMatch(/use_expo_modules!$/m);
     expect(await project.linked("apple")).toMatchObject({
@@ -95,7 +111,7 @@ describe("the development variant", () => {
     expect(linked.filter((name) => OUR_MODULES.includes(name))).toEqual([]);
   });
 
-  it("needs no HealthKit capability to be signed", () => {
-    expect(project.read("ios", ".entitlements")).not.toContain("healthkit");
+  it("needs no HealthKit or push capability to be signed", () => {
+    expect(project.read("ios", ".entitlements")).not.toMatch(/healthkit|aps-environment/);
   });
 });
