@@ -28,6 +28,9 @@ const client = axios.create({
   transitional: { clarifyTimeoutError: true },
 });
 
+/** Joined as a request's would be, so that a slash at the end of the setting does no harm. */
+export const addressOf = (path: string): string => client.getUri({ url: path });
+
 function explain(error: unknown): RequestFailed {
   if (isAxiosError(error) && !error.response) {
     return new RequestFailed(

@@ -1,7 +1,7 @@
 import type { Exercise } from "@workout/engine/catalog";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
-import { backendUrl } from "@/api/backendUrl";
+import { filmUrl } from "@/api/videos";
 import { ExerciseStill } from "@/components/ExerciseStill";
 import { Card, Icon, IconButton, Row } from "@/components/ui";
 import { useGate } from "@/hooks/useGate";
@@ -46,7 +46,7 @@ export function FilmBox({ exercise, film }: { exercise: Exercise; film: Film }) 
           <FilmFrame
             key={film.attempt}
             ref={film.frame}
-            url={`${backendUrl}/videos/${exercise.videoId}`}
+            url={filmUrl(exercise.videoId)}
             title={`${exercise.name} video`}
             onMessage={film.receive}
             onError={film.fail}

@@ -13,7 +13,8 @@ import { useFilmLoad } from "./useFilmLoad";
 
 async function say(text: string | null) {
   await Speech.stop();
-  if (text) Speech.speak(text, { language: "en" });
+  // On iOS the app's own audio session would stop the trainee's music. The system's speaks over it.
+  if (text) Speech.speak(text, { language: "en", useApplicationAudioSession: false });
 }
 
 /** The app's side of the conversation with a film's page. */

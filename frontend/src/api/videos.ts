@@ -1,0 +1,3 @@
+import { addressOf } from "./client";
+
+export const filmUrl = (videoId: string): string => addressOf(`/videos/${videoId}`);
