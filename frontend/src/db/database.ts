@@ -1,7 +1,8 @@
-import { drizzle, type RemoteCallback, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 import { claimDatabase } from "./claim";
 import { migrate } from "./migrate";
+import { statementRunner } from "./statements";
 
 export type Db = SqliteRemoteDatabase;
 
@@ -12,21 +13,7 @@ export interface Transaction {
 }
 
 let sqlite: SQLiteDatabase;
-
-const execute: RemoteCallback = async (sql, params, method) => {
-  const statement = await sqlite.prepareAsync(sql);
-  try {
-    const result = await statement.executeForRawResultAsync(params);
-    if (method === "run") return { rows: [] };
-    const rows = await result.getAllAsync();
-    // For "get", drizzle wants the row itself, and undefined for none.
-    return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
-  } finally {
-    await statement.finalizeAsync();
-  }
-};
-
-const db = drizzle(execute, undefined, { casing: "snake_case" });
+let db: Db;
 
 // Overlapping transactions on one connection can commit work that they report as failed.
 let queue: Promise<unknown> = Promise.resolve();
@@ -41,6 +28,7 @@ export const openDatabase = (): Promise<void> =>
   enqueue(async () => {
     await claimDatabase();
     sqlite = await openDatabaseAsync("workout.db");
+    db = drizzle(statementRunner(sqlite), undefined, { casing: "snake_case" });
     // Foreign keys come on afterwards, because a migration that rebuilds a table would trip them.
     await migrate(sqlite);
     await sqlite.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
