@@ -1,16 +1,20 @@
-import { Image } from "react-native";
+import { Asset } from "expo-asset";
 import sheet from "../../../assets/stills/sheet.json";
 import type { StillImageProps } from "./StillImage";
 
 const { columns, ids } = sheet;
 const rows = Math.ceil(ids.length / columns);
+const { uri } = Asset.fromModule(require("../../../assets/stills/sheet.webp"));
 
 /** One tile of a sheet that holds them all: fetching stills by name would tell the host what is in the plan. */
 export function StillImage({ exerciseId, size }: StillImageProps) {
   const place = ids.indexOf(exerciseId);
+  // React Native Web's Image would load and decode the whole sheet again for each row.
   return (
-    <Image
-      source={require("../../../assets/stills/sheet.webp")}
+    <img
+      src={uri}
+      alt=""
+      draggable={false}
       style={{
         position: "absolute",
         width: columns * size,

@@ -1,4 +1,5 @@
 import Feather from "@expo/vector-icons/Feather";
+import { memo } from "react";
 import type { ColorName, Theme } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -11,7 +12,7 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = "regular", color = "ink" }: Props) {
+export const Icon = memo(function Icon({ name, size = "regular", color = "ink" }: Props) {
   const { icon, colors } = useTheme();
   return <Feather aria-hidden name={name} size={icon[size]} color={colors[color]} />;
-}
+});

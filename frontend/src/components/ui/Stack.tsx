@@ -1,6 +1,6 @@
-import { View, type ViewProps, type ViewStyle } from "react-native";
-import type { Theme } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { themes, type Theme } from "@/constants/theme";
+import { mapValues } from "@/utils/mapValues";
 
 interface Props extends ViewProps {
   gap?: keyof Theme["space"];
@@ -10,10 +10,9 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const ROW: ViewStyle = { flexDirection: "row", alignItems: "center" };
-const GROW: ViewStyle = { flex: 1 };
-
 export function Stack({ gap = "sm", row, grow, style, ...rest }: Props) {
-  const { space } = useTheme();
-  return <View style={[{ gap: space[gap] }, row && ROW, grow && GROW, style]} {...rest} />;
+  return <View style={[gaps[gap], row && styles.row, grow && styles.grow, style]} {...rest} />;
 }
+
+const gaps = StyleSheet.create(mapValues(themes.light.space, (gap) => ({ gap })));
+const styles = StyleSheet.create({ row: { flexDirection: "row", alignItems: "center" }, grow: { flex: 1 } });
