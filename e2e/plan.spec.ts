@@ -41,7 +41,7 @@ test("acceptance 6: with a glute focus, the glute isolation exercise changes aft
 
   await skipAhead(page, 3);
   await reopenAt(page, "2027-01-11T09:00:00Z");
-  await expect(page.getByText("Hypertrophy · Week 2 of 4")).toBeVisible();
+  await expect(page.getByText("Hypertrophy · Week 2 of 4").filter({ visible: true })).toBeVisible();
   const after = await focusMoveOf(page, 2);
 
   const gluteIsolation = { pattern: "isolation", muscles: expect.arrayContaining(["glutes"]) };
@@ -56,14 +56,14 @@ test("acceptance 7: finishing the last session of week 4 opens a cycle with the 
   await buyPremium(page);
   await skipAhead(page, 7);
   await reopenAt(page, "2027-01-28T09:00:00Z");
-  await expect(page.getByText("Hypertrophy · Week 4 of 4")).toBeVisible();
-  await expect(page.getByText("Deload week")).toBeVisible();
+  await expect(page.getByText("Hypertrophy · Week 4 of 4").filter({ visible: true })).toBeVisible();
+  await expect(page.getByText("Deload week").filter({ visible: true })).toBeVisible();
   await expect(exerciseRows(page).first()).toContainText("8–12 reps");
 
   await trainBriefly(page);
   await expect(page.getByText("New cycle: Strength").first()).toBeVisible();
   await reopenAt(page, "2027-02-01T09:00:00Z");
-  await expect(page.getByText("Strength · Week 1 of 4")).toBeVisible();
+  await expect(page.getByText("Strength · Week 1 of 4").filter({ visible: true })).toBeVisible();
   for (const row of await rowsShown(page)) expect(row).toMatch(/× (4–6 reps|20–30 s)/);
   await expectWeek(page, 1, ["Monday 1 February, Today", "Thursday 4 February, Planned"]);
   await expect(page.getByText("Cycle 2, until 25 Feb")).toBeVisible();

@@ -135,7 +135,7 @@ test("an excluded exercise stays out of the next cycle, until it is allowed agai
   await expect.poll(() => exercisesShown(page)).not.toContain(unwanted);
 
   await skipAhead(page, 8);
-  await expect(page.getByText("Strength · Week 1 of 4").last()).toBeVisible();
+  await expect(page.getByText("Strength · Week 1 of 4").filter({ visible: true })).toBeVisible();
   expect(await exercisesOfWeek(page, 1)).not.toContain(unwanted);
 
   await page.getByRole("button", { name: /^Excluded exercises/ }).click();

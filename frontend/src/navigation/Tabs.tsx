@@ -3,7 +3,10 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { useDeferredValue, type ReactNode } from "react";
 import { View } from "react-native";
+import { enableScreens } from "react-native-screens";
 import { Icon, TapShield, Text, type IconName } from "@/components/ui";
 import { themes } from "@/constants/theme";
 import { LibraryScreen } from "./screens/library/LibraryScreen";
@@ -12,6 +15,15 @@ import { ProgressScreen } from "./screens/progress/ProgressScreen";
 import { SettingsScreen } from "./screens/settings/SettingsScreen";
 import { TodayScreen } from "./screens/today/TodayScreen";
 import { ResumePill } from "./screens/workout/ResumePill";
+
+// As on a phone, a browser then takes hidden tabs out of the layout and out of the keyboard's reach.
+enableScreens();
+
+/** Builds a hidden tab after the first paint, in slices that give way to a tap, so that it opens at once. */
+function BuiltAhead({ children }: { children: ReactNode }) {
+  const isIdle = useDeferredValue(true, false);
+  return useIsFocused() || isIdle ? children : null;
+}
 
 const withIcon = (name: IconName): BottomTabNavigationOptions => ({
   tabBarIcon: ({ focused }) => <Icon name={name} size="large" color={focused ? "ink" : "muted"} />,
@@ -29,7 +41,10 @@ export const Tabs = createBottomTabNavigator({
       <TapShield />
     </View>
   ),
+  screenLayout: ({ children }) => <BuiltAhead>{children}</BuiltAhead>,
   screenOptions: ({ route }) => ({
+    // Progress reads the history when it opens, so it has nothing to build before then.
+    lazy: route.name === "Progress",
     headerShown: false,
     tabBarLabelPosition: "below-icon",
     tabBarAccessibilityLabel: route.name,
