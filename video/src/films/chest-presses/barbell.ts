@@ -1,8 +1,10 @@
 import {
+  at,
   atStart,
   BACK_LIFTS,
   BAR_IN_HANDS,
   barbell,
+  block,
   declineBench,
   flatBench,
   inclineBench,
@@ -12,6 +14,7 @@ import {
   ON_FLAT,
   ON_FLOOR,
   ON_INCLINE,
+  pair,
   rack,
   ruled,
   SIDE,
@@ -24,12 +27,25 @@ import {
 import { ARMS_LAND, elbowsFlare, elbowsWing, HALF_REPS, HIPS_LEAVE_BENCH, HIPS_LEAVE_SEAT } from "./lying";
 
 const GRIP = { ...BAR_IN_HANDS, handOut: 0.38, wrist: 12 };
-const CLOSE_GRIP = { ...GRIP, handOut: 0.225 };
+const CLOSE_GRIP = { ...GRIP, handOut: 0.19 };
+/** Winging elbows drag the hands a little wider, as the wrists can bend no further. */
+const HANDS_SPREAD = { handOut: 0.035 };
 const LOCKED_OUT = { handUp: 1, handForward: 0.02 };
 const PRESS = { ...LOWER_FIRST, views: [[42, 28], SIDE], guide: "path" } as const;
 /** From the feet, where the width of the grip is plain. */
 const GRIP_VIEWS = [[14, 34], SIDE] as const;
 const IN_RACK = [barbell(), flatBench(), rack({ z: -0.8, hooks: 1.05, safeties: 0.64 })];
+
+/** The stops sit on the rails, just under the bar's lowest point. */
+const SMITH_WITH_STOPS = [
+  smithMachine(),
+  pair(
+    block(at("hand", { when: 1, tilt: 0, offset: [0, -0.15, 0], x: 0.66 }), [0.08, 0.06, 0.12], {
+      finish: "rubber",
+      mayCrop: true,
+    }),
+  ),
+];
 
 const onRails = (setup: Setup) => ruled(setup, keep("hand", "z", "handForward"));
 /** On rails the bar lands high only when the athlete lies too far down the bench. */
@@ -87,7 +103,7 @@ export const BARBELL_PRESSES: Films = {
     props: IN_RACK,
     views: GRIP_VIEWS,
     mistakes: {
-      "Elbows flare out": elbowsWing({ handForward: -0.14, flare: 30 }),
+      "Elbows flare out": { ...elbowsWing({ handForward: -0.14, flare: 30 }), always: HANDS_SPREAD },
       "Hips lift off the bench": HIPS_LEAVE_BENCH,
     },
   },
@@ -123,7 +139,7 @@ export const BARBELL_PRESSES: Films = {
     ...PRESS,
     setup: { ...onRails(ON_FLAT), ...GRIP, flare: 55, handForward: 0.21 },
     keys: [{ handUp: 0.975 }, { handUp: 0.15 }],
-    props: [smithMachine(), flatBench()],
+    props: [...SMITH_WITH_STOPS, flatBench()],
     mistakes: {
       "Elbows flare out": { ...elbowsFlare({ flare: 33 }), always: LYING_TOO_LOW },
       "Hips lift off the bench": HIPS_LEAVE_BENCH,
@@ -133,7 +149,7 @@ export const BARBELL_PRESSES: Films = {
     ...PRESS,
     setup: { ...onRails(ON_INCLINE), ...GRIP, flare: 46, handForward: 0.15 },
     keys: [{ handUp: 0.985 }, { handUp: 0.24 }],
-    props: [smithMachine(), inclineBench(30)],
+    props: [...SMITH_WITH_STOPS, inclineBench(30)],
     views: [[42, 18], SIDE],
     mistakes: {
       "Elbows flare out": elbowsFlare({ handUp: 0.08, flare: 48 }, [0, 50]),
@@ -144,10 +160,13 @@ export const BARBELL_PRESSES: Films = {
     ...PRESS,
     setup: { ...onRails(ON_FLAT), ...CLOSE_GRIP, flare: 20, handForward: 0.29 },
     keys: [{ handUp: 0.955 }, { handUp: 0.2 }],
-    props: [smithMachine(), flatBench()],
+    props: [...SMITH_WITH_STOPS, flatBench()],
     views: GRIP_VIEWS,
     mistakes: {
-      "Elbows flare out": { ...elbowsWing({ flare: 30 }), always: { hipZ: 0.06, footZ: 0.06 } },
+      "Elbows flare out": {
+        ...elbowsWing({ flare: 30 }),
+        always: { ...HANDS_SPREAD, hipZ: 0.06, footZ: 0.06 },
+      },
       "Half range of motion": HALF_REPS,
     },
   },

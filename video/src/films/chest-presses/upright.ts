@@ -81,19 +81,19 @@ export const UPRIGHT_PRESSES: Films = {
   },
   "standing-cable-chest-press": {
     ...PRESS,
-    setup: { ...SPLIT_STANCE, ...WEIGHTS_IN_HANDS, palm: 85, flare: 48 },
+    setup: { ...SPLIT_STANCE, ...WEIGHTS_IN_HANDS, palm: 20, wrist: 15, flare: 48 },
     keys: [
       { handOut: 0.37, handUp: -0.14, handForward: 0.3, retract: 10 },
       { handOut: 0.1, handUp: -0.12, handForward: 0.99, retract: -8 },
     ],
-    props: [cableStation({ pulley: [0.8, 1.28, -0.55], attachment: "handle", side: "both" })],
+    props: [cableStation({ pulley: [1.05, 1.25, -0.3], attachment: "handle", side: "both" })],
     views: [
       [32, 10],
       [70, 8],
     ],
     mistakes: {
       "Torso leans forward": { ...TORSO_LEANS, view: [70, 4] },
-      "Elbows flare out": elbowsRise({ flare: 50, handUp: 0.08, shrug: 8 }),
+      "Elbows flare out": elbowsRise({ flare: 50, palm: -40, handUp: 0.08, shrug: 8 }),
     },
   },
   "one-arm-cable-chest-press": {
@@ -102,15 +102,15 @@ export const UPRIGHT_PRESSES: Films = {
       ...SPLIT_STANCE,
       ...HANDS_ON_HIPS,
       armL: WEIGHTS_IN_HANDS.arms,
-      palmL: 80,
-      wristL: 0,
+      palmL: 55,
+      wristL: 18,
       flareL: 38,
     },
     keys: [
       { handOutL: 0.33, handUpL: -0.16, handForwardL: 0.3, retractL: 10 },
       { handOutL: 0.19, handUpL: -0.1, handForwardL: 0.99, retractL: -8 },
     ],
-    props: [cableStation({ pulley: [0.55, 1.38, -0.75], attachment: "handle", side: "L" })],
+    props: [cableStation({ pulley: [0.72, 1.66, -0.55], attachment: "handle", side: "L" })],
     views: [[-32, 10], SIDE],
     focus: "handL",
     mistakes: {

@@ -51,15 +51,15 @@ export const CABLE_CURLS: Films = {
     },
     keys: [
       { elbowL: 8, raiseL: -30 },
-      { elbowL: 138, raiseL: -16 },
+      { elbowL: 138, raiseL: -21, wristL: 18, rotateL: 10 },
     ],
-    props: [cableStation({ pulley: [0.5, 0.2, -0.9], attachment: "handle", side: "L" })],
+    props: [cableStation({ pulley: [0.42, 0.14, -0.8], attachment: "handle", side: "L" })],
     views: [[42, 8], SIDE],
     focus: "handL",
     mistakes: {
       "Elbows drift forward": {
         ...ELBOWS_DRIFT,
-        end: { raiseL: 62, rotateL: 22 },
+        end: { raiseL: 56, elbowL: -30, rotateL: 26 },
         measure: { name: "armForward", side: "L", above: 10 },
       },
       "Torso twists": {

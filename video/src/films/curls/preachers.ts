@@ -9,12 +9,12 @@ import {
   fixed,
   floorRail,
   GRIPPED,
+  group,
   HANDS_ON_HIPS,
   lever,
   machine,
   PADDED,
   padBack,
-  pair,
   post,
   preacherBench,
   preacherPad,
@@ -54,14 +54,15 @@ const PREACHER_CURL = {
   mistakes: { "Elbows lift off the pad": ELBOWS_LIFT, "Half range of motion": HALF_RANGE },
 } as const;
 
-/** The handle swings on two levers, whose pivots are in line with the elbows. */
+/** The handle swings on a lever beside the stack, whose pivot is in line with the elbows. */
 function curlMachine(): Prop {
   const pivot = fixed("elbow", { x: 0.36 });
   const column = at(pivot, { offset: [0.05, 0, 0] });
   return machine(
     preacherPad(),
     crossbar("hand", 0.36, 0.014, GRIPPED),
-    pair(
+    group(
+      { side: "R" },
       lever(pivot, at("hand", { x: 0.36 })),
       post(column, [0.08, 0.3]),
       floorRail(column, at(column, { z: 0 }), [0, 0, 0]),

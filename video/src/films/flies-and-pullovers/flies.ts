@@ -48,7 +48,7 @@ const lyingFly = (lengthwise: Mistake["view"]) =>
   ({
     ...LOWER_FIRST,
     ...TRACED,
-    keys: [{ spread: 0 }, { spread: 86 }],
+    keys: [{ spread: 4 }, { spread: 86 }],
     views: [[55, 22], lengthwise],
     mistakes: {
       "Elbows bend too much": elbowsBend(lengthwise),
@@ -84,7 +84,7 @@ export const FLIES: Films = {
   "dumbbell-floor-fly": {
     ...lyingFly([180, 22]),
     setup: { ...ON_FLOOR, ...HUGGING },
-    keys: [{ spread: 0 }, { spread: 90, settle: [touch("arm", 0.004, "spread")] }],
+    keys: [{ spread: 4 }, { spread: 90, settle: [touch("arm", 0.004, "spread")] }],
     props: [dumbbells()],
     mistakes: {
       "Elbows bend too much": elbowsBend([180, 22]),

@@ -42,11 +42,12 @@ export const KETTLEBELL_PRESSES: Films = {
     tempo: { ...PRESS.tempo, out: 1.8 },
     setup: {
       ...ONE_BELL,
+      // The free hand waits by the breastbone, ready to catch the bell.
       armR: OPEN_HANDS.arms,
-      raiseR: 22,
-      elbowR: 105,
-      rotateR: -25,
-      palmR: -20,
+      raiseR: 12,
+      elbowR: 118,
+      rotateR: -52,
+      wristR: -15,
       neckTurn: 14,
     },
     keys: [

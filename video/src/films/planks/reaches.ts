@@ -32,7 +32,7 @@ export const REACHES: Films = {
     mistakes: {
       "Lower back arches": {
         ...BACK_ARCHES,
-        end: { round: -44, hipR: -6, hipL: -12, raiseL: -24, raiseR: -18 },
+        end: { round: -49, hipR: -6, hipL: -12, raiseL: -24, raiseR: -18 },
       },
       "Resting knee pulls in": {
         end: { hipL: 42, kneeL: 36 },

@@ -117,9 +117,9 @@ export const DIPS: Films = {
       support: { on: "hand", height: BENCH_HEIGHT + 0.004 },
       arms: { by: "reach", from: "world", hold: "flat" },
       handOut: 0.24,
-      handTurn: 15,
-      // The fingers tip down over the bench's edge.
-      handTilt: -22,
+      // Turned out, so that the fingers lie along the bench's edge.
+      handTurn: 68,
+      handTilt: -4,
       flare: 6,
       footZ: 0.66,
       stance: 0.13,
@@ -128,7 +128,7 @@ export const DIPS: Films = {
       { pitch: 4, handUp: -0.95, handForward: -0.31, retract: 10 },
       { pitch: 12, handUp: -0.56, handForward: -0.38, retract: 14, neck: -8 },
     ],
-    props: [flatBench({ under: at("hand", { offset: [0, 0, -0.12] }), across: true })],
+    props: [flatBench({ under: at("hand", { offset: [0, 0, -0.1] }), across: true })],
     mistakes: {
       "Hips drift from the bench": {
         end: { pitch: -28, handForward: -0.12, handUp: -0.1, flare: 8, neck: 20 },

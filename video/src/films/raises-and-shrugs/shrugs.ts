@@ -68,9 +68,16 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
       arms: { by: "reach", from: "world", hold: "free", stop: "front", clearance: 0.06 },
       palm: 90,
     },
-    keys: TO_THE_CHEST.map((key, index) => ({ ...key, handOut: 0.22 + 0.045 * index })),
+    keys: [
+      { handOut: 0.22, handUp: -0.98, handForward: 0.2, flare: 60 },
+      { handOut: 0.265, handUp: -0.6, handForward: 0.27, flare: 82, shrug: 3, wrist: -8 },
+      { handOut: 0.31, handUp: -0.19, handForward: 0.29, flare: 88, shrug: 8, wrist: -25 },
+    ],
     props: [dumbbells()],
-    mistakes: { "Elbows pull too high": ELBOWS_TOO_HIGH, "Torso swings": HEAVES },
+    mistakes: {
+      "Elbows pull too high": { ...ELBOWS_TOO_HIGH, end: { handUp: 0.22, flare: 30, shrug: 16, wrist: -10 } },
+      "Torso swings": HEAVES,
+    },
   },
   "dumbbell-shrug": {
     ...SHRUG,

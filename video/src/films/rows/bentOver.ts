@@ -25,7 +25,7 @@ import {
 
 const HANG = { handUp: -1, retract: -10 };
 const T_BAR_HINGE = [0, 0.07, -1.3] as const;
-const UNDER_HANDS = at(between("handL", "handR"), { tilt: 0, offset: [0, -0.13, 0] });
+const UNDER_HANDS = at(between("handL", "handR"), { tilt: 0, offset: [0, -0.19, 0] });
 
 /** A close-grip handle is hooked under the bar, just behind the plate. */
 const T_BAR = [

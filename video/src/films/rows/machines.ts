@@ -47,7 +47,7 @@ export function overhangingBench(incline: number): Prop {
 
 /** A chest pad and a footplate over one loaded lever, which has a wide handle. */
 export function tBarMachine(incline: number): Prop {
-  const neck = at(between("handL", "handR"), { tilt: 0, offset: [0, -0.16, 0] });
+  const neck = at(between("handL", "handR"), { tilt: 0, offset: [0, -0.26, 0] });
   const pivot: Spot = { pivotOf: neck, towards: [0, -0.4, -1], length: 0.85 };
   const beyond = (distance: number) => at(neck, { aim: pivot, local: [0, -distance, 0] });
   const sole = at(skin("foot", "bottom"), { when: 0, x: 0, local: [0, -0.012, 0] });

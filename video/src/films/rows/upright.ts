@@ -73,7 +73,7 @@ export const UPRIGHT_ROWS: Films = {
       ...FEET_ON_PLATES,
       ...RIGHT_HAND_RESTS,
       armL: WEIGHTS_IN_HANDS.arms,
-      handUpR: -0.595,
+      handUpR: -0.625,
       handForwardR: 0.36,
       handTiltR: 10,
     },
@@ -124,8 +124,8 @@ export const UPRIGHT_ROWS: Films = {
     setup: { ...AT_CHEST_PAD, handOut: 0.3, palm: 60, flare: 28 },
     keys: [
       { handUp: 0.66, handForward: 0.75, retract: -12, shrug: 16 },
-      { handUp: 0.14, handForward: 0.58, shrug: 4 },
-      { handUp: -0.27, handForward: 0.22, retract: 18 },
+      { handUp: 0.14, handForward: 0.55, shrug: 4, pitch: 8 },
+      { handUp: -0.27, handForward: 0.2, retract: 18, pitch: 8.2 },
     ],
     props: [highRowMachine()],
     mistakes: {

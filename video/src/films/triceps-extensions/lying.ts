@@ -28,13 +28,16 @@ const BECOMES_PULLOVER = upperArmsMove({ end: { raise: 42, elbow: -48 } }, { nam
 export const LYING_EXTENSIONS: Films = {
   "ez-bar-skull-crusher": {
     ...SKULL_CRUSHER,
-    setup: { ...supine(), ...BAR_SWUNG, palm: 65, handOut: 0.17 },
+    setup: { ...supine(), ...BAR_SWUNG, palm: 65, handOut: 0.17, round: 6, retract: 10 },
     keys: [
       { raise: 108, elbow: 8 },
       { raise: 118, elbow: 98 },
     ],
     props: [ezBar("overhand"), flatBench()],
-    views: [[35, 22], SIDE],
+    views: [
+      [35, 22],
+      [90, 14],
+    ],
     mistakes: { "Elbows flare out": BAR_FLARES, "Upper arms swing": BECOMES_PULLOVER },
   },
   "incline-barbell-skull-crusher": {

@@ -58,7 +58,7 @@ export const CRUNCHES: Films = {
     ...CRUNCH,
     setup: {
       ...ON_BACK,
-      arms: { by: "reach", from: "world", hold: "open" },
+      arms: { by: "reach", from: "world", hold: "open", cupped: true },
       handOut: 0.137,
       handUp: 1,
       handForward: 0.08,
@@ -102,7 +102,7 @@ export const CRUNCHES: Films = {
   },
   "bicycle-crunch": {
     ...cycleOf(4),
-    ...alternating({}, { twist: 40, spine: 34, hipL: 200, kneeL: 105, hipR: 114, kneeR: 6 }),
+    ...alternating({}, { twist: 40, spine: 26, hunch: 26, hipL: 200, kneeL: 105, hipR: 114, kneeR: 6 }),
     setup: {
       ...ON_BACK,
       ...HANDS_BEHIND_HEAD,
@@ -112,7 +112,7 @@ export const CRUNCHES: Films = {
       knee: 90,
       ankle: -25,
       support: { on: "hips" },
-      pitch: -90,
+      pitch: -97,
     },
     props: [],
     views: [[55, 24], SIDE],
@@ -125,7 +125,7 @@ export const CRUNCHES: Films = {
       },
       "Lower back arches": {
         ...BACK_ARCHES,
-        end: { spine: -30, hunch: -12, round: -46, pitch: 8, twist: -28, hipR: -18, hipL: -30, neck: 20 },
+        end: { spine: -22, hunch: -18, round: -46, pitch: 15, twist: -28, hipR: -18, hipL: -30, neck: 20 },
         measure: { name: "spineFlexion", below: -10 },
       },
     },

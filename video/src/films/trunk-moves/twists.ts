@@ -43,7 +43,7 @@ export const TWISTS: Films = {
     ...alternating({}, { twist: 48, neckTurn: 10, handUp: -0.55 }),
     setup: {
       ...seated(0),
-      arms: { by: "reach", from: "chest", hold: "open" },
+      arms: { by: "reach", from: "chest", hold: "open", cupped: true },
       pitch: -38,
       neck: 14,
       stance: 0.11,
@@ -77,12 +77,13 @@ export const TWISTS: Films = {
       { hipTwist: 16, twist: 36, knee: 10, handUp: 0.55, handForward: 0.82, shrug: 10, hipX: 0.04 },
       { hipTwist: -8, knee: 20, pitch: 5, handUp: -0.15, handForward: 0.97 },
       {
-        hipTwist: -32,
-        twist: -28,
+        hipTwist: -26,
+        twist: -20,
         knee: 32,
         pitch: 12,
-        handUp: -0.72,
-        handForward: 0.68,
+        handUp: -0.62,
+        handForward: 0.78,
+        wristL: 22,
         hipX: -0.05,
         ...LEFT_FOOT_PIVOTS,
       },
@@ -98,18 +99,25 @@ export const TWISTS: Films = {
       "Only the arms move": armsOnly({
         start: { hipTwist: -16, twist: -32, handAcross: 0.3 },
         middle: { hipTwist: -8, twist: 2 },
-        end: { hipTwist: 32, twist: 26, handAcross: -0.36, knee: -16, hipX: 0.05, handForward: 0.1 },
+        end: { hipTwist: 26, twist: 18, handAcross: -0.3, knee: -16, hipX: 0.05, handForward: 0.1 },
       }),
       "Back rounds": {
         ...BACK_ROUNDS,
-        end: { round: 36, hunch: 18, pitch: 20, knee: -12, handUp: 0.45, handForward: 0.25, twist: 10 },
+        end: { round: 36, hunch: 18, pitch: 20, knee: -12, handUp: 0.45, handForward: 0.15, twist: 22 },
         view: [-110, 6],
       },
     },
   },
   "dumbbell-woodchop": {
     ...LIFT_FIRST,
-    setup: { ...CLASPING, stance: 0.28, toeOut: 12 },
+    setup: {
+      ...CLASPING,
+      armR: { by: "reach", from: "chest", hold: "open", cupped: true },
+      handOutL: 0.005,
+      handOutR: 0.03,
+      stance: 0.28,
+      toeOut: 12,
+    },
     keys: [
       { hipTwist: 14, twist: 40, knee: 62, pitch: 34, handUp: -0.6, handForward: 0.8 },
       { hipTwist: -6, twist: 6, knee: 30, pitch: 12, handUp: -0.15, handForward: 0.97 },
@@ -144,12 +152,12 @@ export const TWISTS: Films = {
   "pallof-press": {
     ...LIFT_FIRST,
     tempo: { out: 1.4, pause: 1.5, back: 1.6, rest: 0.4 },
-    setup: { ...CLASPING, stance: 0.22, knee: 22, pitch: 5 },
+    setup: { ...CLASPING, stance: 0.22, knee: 22, pitch: 5, handOut: 0.005 },
     keys: [
-      { handUp: -0.24, handForward: 0.36 },
-      { handUp: -0.14, handForward: 0.99 },
+      { handUpL: -0.17, handUpR: -0.31, handForward: 0.4 },
+      { handUpL: -0.07, handUpR: -0.21, handForward: 0.975 },
     ],
-    props: [cableStation({ pulley: [0.95, 1.25, 0.35], attachment: "handle", side: "L" })],
+    props: [cableStation({ pulley: [0.95, 1.25, 0.5], attachment: "closeGrip" })],
     views: [
       [-35, 10],
       [10, 24],

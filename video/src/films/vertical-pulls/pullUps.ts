@@ -72,8 +72,8 @@ const strand = (x: number): Spot[] => [
 export const PULL_UPS: Films = {
   "pull-up": {
     ...PULL_UP,
-    setup: { ...HANGING, handOut: 0.3 },
-    keys: pullUp(50),
+    setup: { ...HANGING, handOut: 0.255 },
+    keys: pullUp(38, 0.27),
     mistakes: { "Legs swing": LEGS_SWING, "Half range of motion": HALF_REP },
   },
   "chin-up": {
@@ -93,7 +93,7 @@ export const PULL_UPS: Films = {
     props: [pullUpBar("rails")],
     views: [
       [140, 16],
-      [50, 14],
+      [68, 20],
     ],
     mistakes: { "Legs swing": LEGS_SWING, "Half range of motion": HALF_REP_FROM_SIDE },
   },
