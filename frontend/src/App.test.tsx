@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { scheduleNotificationAsync } from "expo-notifications";
 import { hide } from "expo-splash-screen";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler, Modal, Platform } from "react-native";
 import { billing } from "./services/billing";
 import { launch } from "./stores/launch";
 import { currentProgramme, usePlan } from "./stores/plan";
@@ -135,6 +135,19 @@ test("a first screen that fails to draw takes the splash screen away and shows a
   expect(hide).toHaveBeenCalled();
   for (const text of ["Something went wrong", "Reload", "Save a backup"]) expectText(text);
 });
+
+if (Platform.OS === "ios") {
+  test("a dialog over a sheet is no second modal, so that both can close at once", async () => {
+    await showToday();
+    await logFirstSet();
+    for (const label of ["Whole workout", "Discard workout"]) await tap(label);
+    expectText("Discard this workout?");
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+    await tap("Discard");
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+    expectText("Start workout");
+  });
+}
 
 if (Platform.OS === "android") {
   describe("the back button", () => {

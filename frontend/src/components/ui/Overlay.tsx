@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 import { themedStyles } from "@/hooks/useTheme";
+import { OverlayWindow } from "./OverlayWindow";
 import { Toast } from "./ToastHost";
 import { useIsCovered } from "./useIsCovered";
 
@@ -16,14 +17,7 @@ export function Overlay({ label, onDismiss, scrimOpacity, children }: Props) {
   const styles = useStyles();
   const isCovered = useIsCovered();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={isCovered}
-      onRequestClose={onDismiss}
-    >
+    <OverlayWindow label={label} isCovered={isCovered} onDismiss={onDismiss}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, { opacity: scrimOpacity }]}>
         <Pressable tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
       </Animated.View>
@@ -31,7 +25,7 @@ export function Overlay({ label, onDismiss, scrimOpacity, children }: Props) {
         {children}
         {!isCovered && <Toast />}
       </KeyboardAvoidingView>
-    </Modal>
+    </OverlayWindow>
   );
 }
 

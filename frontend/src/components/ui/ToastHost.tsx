@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/hooks/useTheme";
 import { hideToast, useToast } from "@/stores/toast";
 import { Text } from "./Text";
-import { TopLayer } from "./TopLayer";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
 import { useIsCovered } from "./useIsCovered";
 
 /** Mounted after the navigator. An overlay would cover it, so that shows the toast itself. */
@@ -15,31 +15,30 @@ export function Toast() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { message, action } = useToast();
+  useAnnouncement(message);
   if (message === null) return null;
   return (
-    <TopLayer announcement={message}>
-      <View style={[styles.toast, { top }]}>
-        <View role="alert" aria-live="polite" style={styles.message}>
-          <Text variant="row" color="onInk">
-            {message}
-          </Text>
-        </View>
-        {action && (
-          <Touchable
-            label={action.title}
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-            style={styles.action}
-          >
-            <Text variant="row" color="onInk" style={styles.actionTitle}>
-              {action.title}
-            </Text>
-          </Touchable>
-        )}
+    <View style={[styles.toast, { top }]}>
+      <View role="alert" aria-live="polite" style={styles.message}>
+        <Text variant="row" color="onInk">
+          {message}
+        </Text>
       </View>
-    </TopLayer>
+      {action && (
+        <Touchable
+          label={action.title}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text variant="row" color="onInk" style={styles.actionTitle}>
+            {action.title}
+          </Text>
+        </Touchable>
+      )}
+    </View>
   );
 }
 

@@ -1,0 +1,9 @@
+import { Modal } from "react-native";
+import type { OverlayWindowProps } from "./OverlayWindow";
+
+/** A browser's screen reader would otherwise still read the covered one. */
+export const OverlayWindow = ({ label, isCovered, onDismiss, children }: OverlayWindowProps) => (
+  <Modal transparent aria-label={label} aria-hidden={isCovered} onRequestClose={onDismiss}>
+    {children}
+  </Modal>
+);
