@@ -2,7 +2,7 @@ import { MUSCLES, type Muscle } from "@workout/engine/catalog";
 import type { Profile } from "@workout/engine/profile";
 import { View } from "react-native";
 import Body, { type Slug } from "react-native-body-highlighter";
-import { MUSCLE_LABELS } from "@/constants/labels";
+import { muscleNames } from "@/constants/labels";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 
 const SIDES = ["front", "back"] as const;
@@ -57,9 +57,8 @@ export function MuscleFigures({ gender, primary, secondary = [], height }: Props
     return Array.from(fills, ([slug, color]) => ({ slug, color }));
   }
 
-  const worked = primary.map((muscle) => MUSCLE_LABELS[muscle]).join(", ");
   return (
-    <View accessible role="img" aria-label={`Muscles worked: ${worked || "none"}`}>
+    <View accessible role="img" aria-label={`Muscles worked: ${muscleNames(primary) || "none"}`}>
       <View aria-hidden style={styles.pair}>
         {SIDES.map((side) => (
           <Body

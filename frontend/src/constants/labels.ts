@@ -24,6 +24,10 @@ export const MUSCLE_LABELS: Record<Muscle, string> = {
   tibialis: "Shins",
 };
 
+/** "Chest, Triceps". */
+export const muscleNames = (muscles: readonly Muscle[]): string =>
+  muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(", ");
+
 export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   dumbbell: "Dumbbell",
   barbell: "Barbell",

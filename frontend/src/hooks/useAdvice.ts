@@ -5,7 +5,7 @@ import { nextOutingOf } from "@workout/engine/workout";
 import { useMemo } from "react";
 import { adviceRequest, ownEquipment, useExercises, type PlannedExercise } from "@/stores/exercises";
 import { usePlan } from "@/stores/plan";
-import { useProfile } from "@/stores/profile";
+import { useUnit } from "@/stores/profile";
 import { useToday } from "@/stores/today";
 
 export interface Advised {
@@ -16,7 +16,7 @@ export interface Advised {
 /** What to lift for a planned exercise on a day, kept up to date with the log, the choices and the unit. */
 export function useAdvice({ exerciseId, repLow, repHigh }: PlannedExercise, date: LocalDate): Advised {
   const state = useExercises((states) => states[exerciseId]);
-  const unit = useProfile(({ profile }) => profile?.unit ?? "kg");
+  const unit = useUnit();
   const own = ownEquipment.useValue();
   return useMemo(() => {
     const request = adviceRequest({ exerciseId, repLow, repHigh }, state, { date, unit, ownEquipment: own });

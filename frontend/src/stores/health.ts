@@ -13,7 +13,7 @@ const REFUSALS: Record<HealthRefusal, string> = {
 };
 
 /** Resolves to whether workouts may be written. A refusal is explained in a toast. */
-export async function askHealthPermission(): Promise<boolean> {
+async function askHealthPermission(): Promise<boolean> {
   const answer = await health.requestPermission();
   if (answer !== "granted") showToast(REFUSALS[answer]);
   return answer === "granted";

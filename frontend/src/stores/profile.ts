@@ -7,6 +7,10 @@ export type { StoredProfile };
 /** Null until onboarding ends. */
 export const useProfile = create<{ profile: StoredProfile | null }>(() => ({ profile: null }));
 
+/** These two also serve someone who is looking around without a profile. */
+export const useUnit = () => useProfile(({ profile }) => profile?.unit ?? "kg");
+export const useGender = () => useProfile(({ profile }) => profile?.gender ?? "other");
+
 export async function hydrateProfile({ db, afterCommit }: Transaction): Promise<void> {
   const profile = await loadProfile(db);
   afterCommit(() => useProfile.setState({ profile }));

@@ -11,6 +11,12 @@ export const shortDate = written("EEE d MMM");
 export const dayAndMonth = written("d MMM");
 /** "January 2027". */
 export const monthAndYear = written("MMMM yyyy");
+/** "Monday". */
+export const weekdayName = written("EEEE");
+
+/** "6 October", with its year unless that is this one. */
+export const historyDate = (date: LocalDate, today: LocalDate): string =>
+  written(date.slice(0, 4) === today.slice(0, 4) ? "d MMMM" : "d MMMM yyyy")(date);
 
 /** "today", "tomorrow", "in 3 days", "yesterday" or "3 days ago". */
 export function relativeDay(date: LocalDate, today: LocalDate): string {

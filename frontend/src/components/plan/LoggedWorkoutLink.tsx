@@ -3,13 +3,13 @@ import type { LocalDate } from "@workout/engine/dates";
 import { formatVolume } from "@workout/engine/weights";
 import { Row, RowGroup } from "@/components/ui";
 import { SESSION_KIND_LABELS } from "@/constants/labels";
-import { useProfile } from "@/stores/profile";
+import { useUnit } from "@/stores/profile";
 import { useRecentWorkouts } from "./useRecentWorkouts";
 
 /** The way from a day of the plan to what was logged on it. */
 export function LoggedWorkoutLink({ date }: { date: LocalDate }) {
   const navigation = useNavigation();
-  const unit = useProfile((state) => state.profile?.unit ?? "kg");
+  const unit = useUnit();
   const workout = useRecentWorkouts().find((logged) => logged.date === date);
   if (!workout) return null;
   return (

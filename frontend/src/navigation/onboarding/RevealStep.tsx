@@ -1,7 +1,5 @@
-import { startOfLocalDate } from "@workout/engine/dates";
 import { estimatedMinutes, explainPlan, REP_RANGES, startProgramme } from "@workout/engine/plan";
 import type { Profile } from "@workout/engine/profile";
-import { format } from "date-fns/format";
 import { useMemo, useState } from "react";
 import { PremiumBadge } from "@/components/premium/PremiumLock";
 import {
@@ -19,6 +17,7 @@ import {
 import { PHASE_LABELS, SESSION_KIND_LABELS } from "@/constants/labels";
 import { planContext } from "@/stores/plan";
 import { usePremium } from "@/stores/premium";
+import { weekdayName } from "@/utils/dateLabels";
 import { AnswerNote } from "./AnswerControl";
 import { QuestionSheet } from "./QuestionSheet";
 import { answerLabel, QUESTIONS } from "./questions";
@@ -68,7 +67,7 @@ export function RevealStep({ profile, onAnswer, onDone, onBack }: Props) {
           .map((session, position) => (
             <SessionGlimpse
               key={session.id}
-              title={`${position === 0 ? "Today" : format(startOfLocalDate(session.date), "EEEE")} · ${SESSION_KIND_LABELS[session.kind]} · ${estimatedMinutes(session, cycle.phase, profile)}\u00a0min`}
+              title={`${position === 0 ? "Today" : weekdayName(session.date)} · ${SESSION_KIND_LABELS[session.kind]} · ${estimatedMinutes(session, cycle.phase, profile)}\u00a0min`}
               session={session}
             />
           ))}

@@ -4,7 +4,7 @@ import { memo, useDeferredValue, useState } from "react";
 import { SectionList, View } from "react-native";
 import { ExerciseStill } from "@/components/ExerciseStill";
 import { Button, Card, EmptyState, Row, Screen, Text, useIsCramped } from "@/components/ui";
-import { EQUIPMENT_LABELS, MUSCLE_LABELS } from "@/constants/labels";
+import { EQUIPMENT_LABELS, muscleNames } from "@/constants/labels";
 import { themedStyles } from "@/hooks/useTheme";
 import { FilterBar } from "./FilterBar";
 import { librarySections, NO_FILTER, type LibraryFilter } from "./sections";
@@ -68,13 +68,12 @@ const Exercises = memo(function Exercises({ filter, onChange }: ListProps) {
 const ExerciseRow = memo(function ExerciseRow({ exercise }: { exercise: Exercise }) {
   const navigation = useNavigation();
   const styles = useStyles();
-  const muscles = exercise.muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(", ");
   return (
     <Card variant="flush" style={styles.row}>
       <Row
         leading={<ExerciseStill exerciseId={exercise.id} />}
         title={exercise.name}
-        subtitle={`${muscles} · ${EQUIPMENT_LABELS[exercise.equipment[0]]}`}
+        subtitle={`${muscleNames(exercise.muscles)} · ${EQUIPMENT_LABELS[exercise.equipment[0]]}`}
         onPress={() => navigation.navigate("ExerciseDetail", { exerciseId: exercise.id })}
       />
     </Card>

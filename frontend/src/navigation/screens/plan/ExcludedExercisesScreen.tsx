@@ -3,7 +3,7 @@ import { exerciseById, type Exercise } from "@workout/engine/catalog";
 import { allowExercise } from "@workout/engine/plan";
 import { ExerciseRow } from "@/components/plan/ExerciseRow";
 import { Button, EmptyState, RowGroup, Screen, Text } from "@/components/ui";
-import { MUSCLE_LABELS } from "@/constants/labels";
+import { muscleNames } from "@/constants/labels";
 import { attempt } from "@/stores/attempt";
 import { changePlan, usePlan } from "@/stores/plan";
 import { showToast } from "@/stores/toast";
@@ -42,7 +42,7 @@ export function ExcludedExercisesScreen() {
                 />
               }
             >
-              <Text variant="hint">{exercise.muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(", ")}</Text>
+              <Text variant="hint">{muscleNames(exercise.muscles)}</Text>
             </ExerciseRow>
           ))}
         </RowGroup>

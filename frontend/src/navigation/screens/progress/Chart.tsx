@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { Stack, Text } from "@/components/ui";
 import { themedStyles } from "@/hooks/useTheme";
 import { useToday } from "@/stores/today";
+import { historyDate } from "@/utils/dateLabels";
 import { Plot } from "./Plot";
-import { historyDate } from "./wording";
 
 export interface Reading {
   date: LocalDate;

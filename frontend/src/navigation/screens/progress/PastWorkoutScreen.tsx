@@ -11,18 +11,18 @@ import { CARDIO_LABELS, counted, SESSION_KIND_LABELS } from "@/constants/labels"
 import type { ExerciseResult } from "@/db/repositories/history";
 import { useLoaded } from "@/hooks/useLoaded";
 import { themedStyles } from "@/hooks/useTheme";
-import { useProfile } from "@/stores/profile";
+import { useUnit } from "@/stores/profile";
 import { loadWorkout } from "@/stores/progress";
 import { useToday } from "@/stores/today";
+import { historyDate } from "@/utils/dateLabels";
 import { wholeMinutes } from "@/utils/timeLabels";
 import { Unreadable } from "./Unreadable";
-import { historyDate } from "./wording";
 
 export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: string }>) {
   const { workoutId } = route.params;
   const navigation = useNavigation();
   const today = useToday((state) => state.today);
-  const unit = useProfile((state) => state.profile?.unit ?? "kg");
+  const unit = useUnit();
   const { value: workout, retry } = useLoaded(useCallback(() => loadWorkout(workoutId), [workoutId]));
 
   if (!workout) return <Screen onBack={navigation.goBack}>{retry && <Unreadable onRetry={retry} />}</Screen>;

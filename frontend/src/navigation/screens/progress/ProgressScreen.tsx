@@ -10,20 +10,20 @@ import { useGate } from "@/hooks/useGate";
 import { useLoaded } from "@/hooks/useLoaded";
 import { themedStyles } from "@/hooks/useTheme";
 import { useExercises } from "@/stores/exercises";
-import { useProfile } from "@/stores/profile";
+import { useUnit } from "@/stores/profile";
 import { loadWorkouts, type PastWorkout } from "@/stores/progress";
 import { useToday } from "@/stores/today";
+import { historyDate } from "@/utils/dateLabels";
 import { wholeMinutes } from "@/utils/timeLabels";
 import { Trends } from "./Trends";
 import { Unreadable } from "./Unreadable";
-import { historyDate } from "./wording";
 
 const FIRST_WORKOUTS = 20;
 
 export function ProgressScreen() {
   const navigation = useNavigation();
   const styles = useStyles();
-  const unit = useProfile((state) => state.profile?.unit ?? "kg");
+  const unit = useUnit();
   const isLocked = useGate().isLocked("charts");
   // Known at once, so the charts need not wait for the list.
   const hasLifted = useExercises((states) => Object.values(states).some((state) => state?.track.standing));

@@ -7,7 +7,7 @@ import { useGate } from "@/hooks/useGate";
 import { attempt } from "@/stores/attempt";
 import { filmBuilds, filmVoice } from "@/stores/film";
 import { useNetwork } from "@/stores/network";
-import { useProfile } from "@/stores/profile";
+import { useGender } from "@/stores/profile";
 import type { FrameHandle } from "./frame";
 import { useFilmLoad } from "./useFilmLoad";
 
@@ -20,7 +20,7 @@ async function say(text: string | null) {
 /** The app's side of the conversation with a film's page. */
 export function useFilm() {
   const frame = useRef<FrameHandle>(null);
-  const gender = useProfile((state) => state.profile?.gender ?? "other");
+  const gender = useGender();
   const isOnline = useNetwork((state) => state.isOnline);
   const isLocked = useGate().isLocked("videos");
   const isWanted = isOnline && !isLocked;

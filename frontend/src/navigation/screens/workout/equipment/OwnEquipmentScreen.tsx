@@ -6,7 +6,7 @@ import { Button, Chip, ChipRow, Dialog, Screen, Section, Text } from "@/componen
 import { UNIT_LABELS } from "@/constants/labels";
 import { attempt } from "@/stores/attempt";
 import { ownEquipment } from "@/stores/exercises";
-import { useProfile } from "@/stores/profile";
+import { useUnit } from "@/stores/profile";
 import { PlateCounts } from "./PlateCounts";
 import { COMMON_SIZES } from "./sizes";
 import { WeightPicker } from "./WeightPicker";
@@ -17,7 +17,7 @@ const toggled = (list: number[], value: number) =>
 export function OwnEquipmentScreen() {
   const navigation = useNavigation();
   const stored = ownEquipment.useValue();
-  const profileUnit = useProfile(({ profile }) => profile?.unit ?? "kg");
+  const profileUnit = useUnit();
   const [firstUnit, setFirstUnit] = useState(profileUnit);
   const [isClearing, setClearing] = useState(false);
   const hasList = listsAnything(stored);

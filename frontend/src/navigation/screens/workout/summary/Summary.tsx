@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { exerciseById } from "@workout/engine/catalog";
-import { isDeloadWeek, REP_RANGES } from "@workout/engine/plan";
+import { isDeloadWeek } from "@workout/engine/plan";
 import { doneSets } from "@workout/engine/progression";
 import { describeRecord } from "@workout/engine/stats";
 import { formatVolume } from "@workout/engine/weights";
+import { repsOfPhase } from "@/components/plan/sessionFacts";
 import {
   Badge,
   Button,
@@ -27,13 +28,12 @@ import { NextTimeCard } from "./NextTimeCard";
 
 function NewCycle() {
   const { index, phase } = currentProgramme().cycle;
-  const { repLow, repHigh } = REP_RANGES[phase];
   return (
     <RowGroup title="Cycle complete">
       <Row
         icon="refresh-cw"
         title={`Cycle ${index} is ready: ${PHASE_LABELS[phase].toLowerCase()}`}
-        subtitle={`Sets are now ${repLow}–${repHigh} reps, and the weights below are converted to match.`}
+        subtitle={`Sets are now ${repsOfPhase(phase)}, and the weights below are converted to match.`}
       />
     </RowGroup>
   );
