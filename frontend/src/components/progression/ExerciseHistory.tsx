@@ -2,10 +2,10 @@ import type { Exercise } from "@workout/engine/catalog";
 import type { Unit } from "@workout/engine/profile";
 import { formatSets } from "@workout/engine/progression";
 import { formatKg } from "@workout/engine/weights";
-import { useEffect, useState } from "react";
+import { useCallback, useState } from "react";
 import { Badge, Row, RowGroup } from "@/components/ui";
-import { useExercises } from "@/stores/exercises";
-import { loadRecentResults, type ExerciseResult } from "@/stores/exerciseHistory";
+import { useLoaded } from "@/hooks/useLoaded";
+import { loadRecentResults } from "@/stores/exerciseHistory";
 import { useToday } from "@/stores/today";
 import { shortDate } from "@/utils/dateLabels";
 
@@ -13,21 +13,17 @@ const FIRST_PAGE = 5;
 const PAGE = 20;
 
 export function ExerciseHistory({ exercise, unit }: { exercise: Exercise; unit: Unit }) {
-  const track = useExercises((states) => states[exercise.id]?.track);
   const thisYear = useToday(({ today }) => today.slice(0, 4));
   const [shown, setShown] = useState(FIRST_PAGE);
-  const [tries, setTries] = useState(0);
-  const [results, setResults] = useState<ExerciseResult[] | "failed">([]);
+  // One more than is shown tells whether there are earlier ones.
+  const { value: results = [], retry } = useLoaded(
+    useCallback(() => loadRecentResults(exercise.id, shown + 1), [exercise.id, shown]),
+  );
 
-  useEffect(() => {
-    // One more than is shown tells whether there are earlier ones.
-    loadRecentResults(exercise.id, shown + 1).then(setResults, () => setResults("failed"));
-  }, [exercise.id, shown, track, tries]);
-
-  if (results === "failed") {
+  if (retry) {
     return (
       <RowGroup title="Your history">
-        <Row title="It could not be read" subtitle="Tap to try again." onPress={() => setTries(tries + 1)} />
+        <Row title="It could not be read" subtitle="Tap to try again." onPress={retry} />
       </RowGroup>
     );
   }
