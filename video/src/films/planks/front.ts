@@ -126,7 +126,11 @@ export const FRONT_PLANKS: Films = {
         guide: "hips",
         measure: { name: "hipTilt", above: 14 },
       },
-      "Hips pike up": { ...HIPS_PIKE, end: { handForwardL: -0.16, handUpL: -0.03 }, always: { hip: 36 } },
+      "Hips pike up": {
+        ...HIPS_PIKE,
+        end: { handForwardL: -0.19, handUpL: -0.04, handTurnL: -6 },
+        always: { hip: 36 },
+      },
     },
   },
 };

@@ -13,7 +13,7 @@ import {
   type Mistake,
 } from "../kit";
 
-const GRIP = { handOut: 0.34, flare: 40, hip: -2 };
+const GRIP = { handOut: 0.34, flare: 40 };
 const HANG = { elbow: 8, retract: -8 };
 const TOP = { elbow: 132, retract: 16 };
 
@@ -26,7 +26,7 @@ const INVERTED_ROW = {
   focus: "chest",
 } as const;
 
-const SAGS: Mistake = { ...throughout(HIPS_SAG), always: { hip: 32, round: 10 }, end: { elbow: -14 } };
+const SAGS: Mistake = { ...throughout(HIPS_SAG), always: { hip: 30, round: 10 }, end: { elbow: -14 } };
 
 export const INVERTED_ROWS: Films = {
   "bent-knee-inverted-row": {
