@@ -28,5 +28,7 @@ export const startOfLocalDate = (date: LocalDate): Date => parseISO(date);
 export const plusDays = (date: LocalDate, days: number): LocalDate =>
   localDateOf(addDays(parseISO(date), days));
 
+export const laterOf = (a: LocalDate, b: LocalDate): LocalDate => (a > b ? a : b);
+
 export const daysBetween = (from: LocalDate, to: LocalDate): number =>
   differenceInCalendarDays(parseISO(to), parseISO(from));

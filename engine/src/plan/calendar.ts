@@ -1,10 +1,9 @@
 import * as v from "valibot";
-import { daysBetween, localDateSchema, plusDays, type LocalDate } from "../dates";
+import { daysBetween, laterOf, localDateSchema, plusDays, type LocalDate } from "../dates";
 import { PlanError } from "./errors";
 import {
   isPlanned,
   laidOutFrom,
-  laterOf,
   nextSession,
   onDate,
   sessionById,

@@ -16,7 +16,7 @@ export * from "./preferences";
 export { forecast, regenerate, replan, startProgramme } from "./programme";
 export { isOpen, nextSession } from "./queue";
 export * from "./sessions";
-export { cardioSeconds, estimatedMinutes } from "./time";
+export { cardioSeconds, estimatedMinutes, intervalsLengthSec, type Intervals } from "./time";
 export * from "./types";
 export type { MuscleGroup } from "./volume";
 export { crowdingWarning, weekdayOf } from "./weekdays";

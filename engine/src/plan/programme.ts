@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { exerciseById, type Exercise } from "../catalog";
-import { daysBetween, localDateSchema, plusDays, type LocalDate } from "../dates";
+import { daysBetween, laterOf, localDateSchema, plusDays, type LocalDate } from "../dates";
 import { profileSchema, type Profile } from "../profile";
 import { firstFreeDay } from "./calendar";
 import { lineupToCarry, swappedPlaces } from "./design/week";
@@ -8,7 +8,7 @@ import { draftCycle, withSwap, type SessionDraft } from "./draft";
 import { PlanError } from "./errors";
 import { phaseOfCycle, WEEKS_PER_CYCLE } from "./phases";
 import { leadAlike } from "./volume";
-import { isPlanned, plannedId, laidOutFrom, laterOf, withoutClashes, withSessions } from "./queue";
+import { isPlanned, plannedId, laidOutFrom, withoutClashes, withSessions } from "./queue";
 import type { Lineup, PlanContext, PlanMemory, PlanSession, Programme } from "./types";
 import { defaultWeekdays, nextTrainingDay } from "./weekdays";
 

@@ -1,4 +1,4 @@
-import type { LocalDate } from "../dates";
+import { laterOf, type LocalDate } from "../dates";
 import { PlanError } from "./errors";
 import type { PlanItem, PlanSession, Programme } from "./types";
 import { nextTrainingDay, type Availability } from "./weekdays";
@@ -11,8 +11,6 @@ export const isOpen = (session: PlanSession): boolean =>
 /** The exercise that the generator chose for an item, before any swap. */
 export const plannedId = (item: Pick<PlanItem, "exerciseId" | "swappedFrom">): string =>
   item.swappedFrom ?? item.exerciseId;
-
-export const laterOf = (a: LocalDate, b: LocalDate): LocalDate => (a > b ? a : b);
 
 /** The session in progress, or else the first one planned. A programme always has one. */
 export function nextSession({ cycle }: Programme): PlanSession {

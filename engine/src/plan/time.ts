@@ -15,8 +15,11 @@ const warmUpSeconds = (phase: Phase, { sessionMinutes }: Length): number =>
 const setSeconds = (exercise: Exercise, phase: Phase): number =>
   SET_SECONDS[phase] * (exercise.unilateral ? 2 : 1);
 
-export const cardioSeconds = ({ rounds, workSec, restSec }: Intervals): number =>
-  SETUP_SECONDS + rounds * workSec + (rounds - 1) * restSec;
+/** No rest follows the last round. */
+export const intervalsLengthSec = ({ rounds, workSec, restSec }: Intervals): number =>
+  rounds * workSec + (rounds - 1) * restSec;
+
+export const cardioSeconds = (intervals: Intervals): number => SETUP_SECONDS + intervalsLengthSec(intervals);
 
 interface TimedMove {
   exercise: Exercise;

@@ -1,6 +1,4 @@
-import type { CardioBlock } from "../plan";
-
-export type Intervals = Pick<CardioBlock, "rounds" | "workSec" | "restSec">;
+import { intervalsLengthSec, type Intervals } from "../plan";
 
 interface IntervalPhase {
   kind: "work" | "rest";
@@ -20,9 +18,6 @@ export function intervalPhases({ rounds, workSec, restSec }: Intervals): Interva
       : { kind: "rest", round, lengthSec: restSec, endsAtSec: roundEnd };
   });
 }
-
-export const intervalsLengthSec = ({ rounds, workSec, restSec }: Intervals): number =>
-  rounds * (workSec + restSec) - restSec;
 
 /** A stopwatch made of timestamps, so that it is right after a locked screen or a kill. */
 export interface Stopwatch {

@@ -1,6 +1,6 @@
 import { exerciseById } from "../catalog";
-import type { LocalDate } from "../dates";
-import { phaseOfCycle, recordEarnedProgression, REP_RANGES, type Programme } from "../plan";
+import { laterOf, type LocalDate } from "../dates";
+import { isOpen, phaseOfCycle, recordEarnedProgression, REP_RANGES, type Programme } from "../plan";
 import { hasOutgrown, isSameRange, type RepRange, type Standing } from "../progression";
 import type { ExerciseOutcome } from "./finish";
 
@@ -11,10 +11,10 @@ export function nextOutingOf(
   standing: Standing | null,
   today: LocalDate,
 ): RepRange & { date: LocalDate } {
-  for (const { status, items, date } of cycle.sessions) {
+  for (const { items, date } of cycle.sessions.filter(isOpen)) {
     const item = items.find((candidate) => candidate.exerciseId === exerciseId);
-    if (item && (status === "planned" || status === "in_progress")) {
-      return { repLow: item.repLow, repHigh: item.repHigh, date: date > today ? date : today };
+    if (item) {
+      return { repLow: item.repLow, repHigh: item.repHigh, date: laterOf(date, today) };
     }
   }
   const range = REP_RANGES[cycle.phase];

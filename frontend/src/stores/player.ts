@@ -1,5 +1,5 @@
+import { intervalsLengthSec } from "@workout/engine/plan";
 import {
-  intervalsLengthSec,
   intervalsProgress,
   restAfter,
   stationAfter,

@@ -1,14 +1,12 @@
 import { exerciseById, type Exercise } from "../../catalog";
-import { areAntagonists, isCompound } from "../muscles";
+import { areAntagonists } from "../muscles";
 import type { Replacement } from "../types";
 import { needsBarbell } from "./merit";
-import { isSlotA, movesOf, type Day, type Move } from "./model";
+import { isMainLift, movesOf, type Day, type Move } from "./model";
 import { likeliestFor } from "./replacements";
 import { bestFor, fitsSession, type Brief, type Opening } from "./selection";
 
 type Fit = (exercise: Exercise, opening: Opening, brief: Brief) => boolean;
-
-const isMainLift = ({ place, exercise }: Move) => isSlotA(place) && isCompound(exercise);
 
 const isBarbellLegLift = (exercise: Exercise) =>
   needsBarbell(exercise) && (exercise.pattern === "squat" || exercise.pattern === "hinge");

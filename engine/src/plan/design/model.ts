@@ -1,5 +1,6 @@
 import type { Exercise } from "../../catalog";
 import type { Profile } from "../../profile";
+import { isCompound } from "../muscles";
 import type { Phase, SessionKind } from "../types";
 
 export interface Move {
@@ -40,4 +41,6 @@ export function movesOf({ blocks }: Day): Move[] {
 export const placeOf = (dayNo: number, blockNo: number, slot: "A" | "B"): string =>
   `${dayNo}.${blockNo}${slot}`;
 
-export const isSlotA = (place: string): boolean => place.endsWith("A");
+/** A compound lift in slot A. */
+export const isMainLift = ({ place, exercise }: Pick<Move, "place" | "exercise">): boolean =>
+  place.endsWith("A") && isCompound(exercise);

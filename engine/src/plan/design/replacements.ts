@@ -1,13 +1,12 @@
 import { exerciseById, type Exercise } from "../../catalog";
-import { isCompound } from "../muscles";
 import type { Replacement } from "../types";
 import { leadAlike } from "../volume";
-import { isSlotA, type Move } from "./model";
+import { isMainLift, type Move } from "./model";
 
 /** Among moves for the same muscle: the same movement first, and an accessory before a main lift. */
 const likeness = ({ exercise, place }: Move, wanted: Exercise) =>
   (exercise.movement === wanted.movement ? 4 : 0) +
-  (isSlotA(place) && isCompound(exercise) ? 0 : 2) +
+  (isMainLift({ place, exercise }) ? 0 : 2) +
   (exercise.pattern === wanted.pattern ? 1 : 0);
 
 /** The moves that an exercise could stand in for, the most similar first. */

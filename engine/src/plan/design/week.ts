@@ -1,11 +1,10 @@
 import { exerciseById } from "../../catalog";
-import { isCompound } from "../muscles";
 import { phaseOfCycle } from "../phases";
 import type { FocusMoves, Lineup, PlanMemory } from "../types";
 import { bringIn } from "./arrivals";
 import { applyFocus } from "./focus";
 import { canLead } from "./merit";
-import { isSlotA, movesOf, type Day, type Setting } from "./model";
+import { isMainLift, movesOf, type Day, type Setting } from "./model";
 import { poolFor, type Pool } from "./pool";
 import { selectWeek, type Brief } from "./selection";
 import { sizeWeek } from "./sizing";
@@ -25,7 +24,7 @@ export interface WeekDesign extends Setting {
   focusMoves: FocusMoves;
 }
 
-const isMainLift = (place: string, id: string) => isSlotA(place) && isCompound(exerciseById(id));
+const holdsMainLift = (place: string, id: string) => isMainLift({ place, exercise: exerciseById(id) });
 
 const only = (lineup: Lineup, keeps: (place: string, id: string) => boolean): Lineup =>
   Object.fromEntries(Object.entries(lineup).filter(([place, id]) => keeps(place, id)));
@@ -34,7 +33,7 @@ const only = (lineup: Lineup, keeps: (place: string, id: string) => boolean): Li
 export function lineupToCarry(index: number, { lineup, previousLineup }: PlanMemory): Lineup {
   if (phaseOfCycle(index) !== "endurance") return lineup;
   const satOut = (place: string, id: string) =>
-    isMainLift(place, id) && !canLead(exerciseById(id), "endurance");
+    holdsMainLift(place, id) && !canLead(exerciseById(id), "endurance");
   return { ...lineup, ...only(previousLineup, satOut) };
 }
 
@@ -59,7 +58,7 @@ function lineupOf(days: readonly Day[]): Lineup {
 /** Whether enough of a lineup's accessories are new beside another. */
 function isFresh(lineup: Lineup, other: Lineup): boolean {
   const old = new Set(Object.values(other));
-  const mains = new Set(Object.values(only(lineup, isMainLift)));
+  const mains = new Set(Object.values(only(lineup, holdsMainLift)));
   const accessories = [...new Set(Object.values(lineup))].filter((id) => !mains.has(id));
   return accessories.filter((id) => !old.has(id)).length >= accessories.length * LEAST_CHANGE;
 }
@@ -86,7 +85,7 @@ export function designWeek(index: number, memory: PlanMemory, rejected: Lineup):
   const staying = only(
     memory.previousLineup,
     (place, id) =>
-      (isMainLift(place, id) && canLead(exerciseById(id), setting.phase)) ||
+      (holdsMainLift(place, id) && canLead(exerciseById(id), setting.phase)) ||
       arriving.some(({ from }) => from === id),
   );
   const brief: Brief = { ...setting, pool, pinned: {}, stale: new Map(), variant: 0 };

@@ -1,5 +1,5 @@
 import { exerciseById } from "@workout/engine/catalog";
-import type { LocalDate } from "@workout/engine/dates";
+import { laterOf, type LocalDate } from "@workout/engine/dates";
 import { isFocusItem, isOpen, type PlanItem, type PlanSession, type Programme } from "@workout/engine/plan";
 import { memo } from "react";
 import { View } from "react-native";
@@ -19,7 +19,7 @@ const leadOf = ({ exerciseId }: PlanItem) => MUSCLE_LABELS[exerciseById(exercise
 export function SessionBlocks({ programme, session }: { programme: Programme; session: PlanSession }) {
   const swap = useSwapSheet();
   // A missed session is lifted today at the earliest.
-  const date = useToday(({ today }) => (session.date > today ? session.date : today));
+  const date = useToday(({ today }) => laterOf(session.date, today));
 
   return (
     <Stack gap="gutter">

@@ -1,4 +1,4 @@
-import { plusDays, type LocalDate } from "@workout/engine/dates";
+import { laterOf, plusDays, type LocalDate } from "@workout/engine/dates";
 import { cancelAway, goAway, type Programme } from "@workout/engine/plan";
 import { useState } from "react";
 import type { DateRange } from "@/components/plan/weekRows";
@@ -71,7 +71,7 @@ export function HolidaySheet({ programme, booked, onClose }: Props) {
       }
     >
       <MonthPicker
-        opensOn={booked && booked.from > today ? booked.from : today}
+        opensOn={laterOf(booked?.from ?? today, today)}
         allowed={{ from: today, until: plusDays(today, DAYS_OFFERED) }}
         picked={away ?? booked}
         sessions={programme.cycle.sessions}

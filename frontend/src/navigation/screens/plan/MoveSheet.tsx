@@ -1,4 +1,4 @@
-import type { LocalDate } from "@workout/engine/dates";
+import { laterOf, type LocalDate } from "@workout/engine/dates";
 import { movableDates, moveSession, type PlanSession, type Programme } from "@workout/engine/plan";
 import { useState } from "react";
 import { Button, Sheet, Text } from "@/components/ui";
@@ -55,7 +55,7 @@ export function MoveSheet({ programme, session, onClose }: Props) {
       }
     >
       <MonthPicker
-        opensOn={session.date > earliest ? session.date : earliest}
+        opensOn={laterOf(session.date, earliest)}
         allowed={{ from: earliest, until: latest }}
         picked={{ from: date ?? session.date, until: date ?? session.date }}
         sessions={programme.cycle.sessions}

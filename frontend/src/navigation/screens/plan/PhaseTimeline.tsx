@@ -1,3 +1,4 @@
+import { laterOf } from "@workout/engine/dates";
 import { isOpen, PHASES, phaseOfCycle, type Cycle } from "@workout/engine/plan";
 import { View } from "react-native";
 import { repsOfPhase } from "@/components/plan/sessionFacts";
@@ -12,7 +13,7 @@ export function PhaseTimeline({ cycle }: { cycle: Cycle }) {
   const isCramped = useIsCramped();
   const { sessions } = cycle;
   const closed = sessions.filter((session) => !isOpen(session)).length;
-  const lastDay = sessions.reduce((last, { date }) => (date > last ? date : last), cycle.startDate);
+  const lastDay = sessions.reduce((last, { date }) => laterOf(last, date), cycle.startDate);
   return (
     <Section
       title="Phases"

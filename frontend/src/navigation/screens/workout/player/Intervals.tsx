@@ -1,5 +1,5 @@
-import type { CardioBlock } from "@workout/engine/plan";
-import { intervalPhases, intervalsLengthSec, intervalsProgress } from "@workout/engine/workout";
+import { intervalsLengthSec, type CardioBlock } from "@workout/engine/plan";
+import { intervalPhases, intervalsProgress } from "@workout/engine/workout";
 import { Badge, Button, Card, ProgressBar, Stack, Text } from "@/components/ui";
 import { CARDIO_LABELS } from "@/constants/labels";
 import { useNow } from "@/hooks/useNow";
