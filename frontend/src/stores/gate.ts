@@ -25,3 +25,8 @@ export const isSessionLocked = (
   session: Pick<PlanSession, "weekNo" | "status">,
   isPremium: boolean,
 ): boolean => session.status === "planned" && isWeekLocked(cycle, session.weekNo, isPremium);
+
+/** Only Premium gets a trainee past the free week. */
+export const hasHadPremium = (cycle: Cycle): boolean =>
+  cycle.index > 1 ||
+  cycle.sessions.some(({ status, weekNo }) => status !== "planned" && isWeekLocked(cycle, weekNo, false));

@@ -2,7 +2,6 @@ import type { LocalDate } from "@workout/engine/dates";
 import {
   pendingProgressions,
   todayView,
-  type Cycle,
   type PlanSession,
   type Programme,
   type TodayView,
@@ -22,7 +21,7 @@ import { PremiumLock } from "@/components/premium/PremiumLock";
 import { Button, Screen, Section, Stack, Text } from "@/components/ui";
 import { SESSION_KIND_LABELS } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
-import { isWeekLocked } from "@/stores/gate";
+import { hasHadPremium } from "@/stores/gate";
 import { usePlan } from "@/stores/plan";
 import { useToday } from "@/stores/today";
 import { longDate, relativeDay } from "@/utils/dateLabels";
@@ -33,11 +32,6 @@ export function TodayScreen() {
   const programme = usePlan((state) => state.programme);
   return programme ? <Today programme={programme} /> : <NoPlan title="Today" />;
 }
-
-/** Only Premium gets a trainee past the free week. */
-const hasHadPremium = (cycle: Cycle) =>
-  cycle.index > 1 ||
-  cycle.sessions.some(({ status, weekNo }) => status !== "planned" && isWeekLocked(cycle, weekNo, false));
 
 function wording(
   { cycle, memory }: Programme,
