@@ -4,10 +4,10 @@ import { execFileSync, execSync, spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
-import { createServer, type AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 import which from "which";
+import { freePort } from "./freePort";
 
 const DEBIAN_FOLDER = "/usr/lib/postgresql";
 const isRoot = process.getuid?.() === 0;
@@ -37,14 +37,6 @@ function findOrInstallPrograms(): string {
 function unprivilegedUser() {
   const id = (flag: string) => Number(execFileSync("id", [flag, "nobody"]));
   return isRoot ? { uid: id("-u"), gid: id("-g") } : undefined;
-}
-
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
-  return port;
 }
 
 /** Starts an empty cluster, gives `use` its address, then stops and deletes it. */
