@@ -119,7 +119,7 @@ test("acceptance 10: offline, a full session is logged and a video asks for a co
 
   await page.getByRole("button", { name: /video/i }).click();
   await expect(notice(page)).toBeVisible();
-  await expect(page.getByText("with Premium")).toHaveCount(0);
+  await expect(page.getByText("with Premium").filter({ visible: true })).toHaveCount(0);
   const cues = await page.getByRole("heading", { name: "Cues" }).boundingBox();
   expect((await notice(page).boundingBox())!.y).toBeLessThan(cues!.y);
   await tapButton(page, "Back");

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { isDeloadWeek, nextSession, pendingProgressions, type Programme } from "@workout/engine/plan";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { DeloadNotice, ProgressionNotice } from "@/components/plan/CycleNotices";
 import { NoPlan } from "@/components/plan/NoPlan";
 import { Segments } from "@/components/plan/Segments";
@@ -15,8 +15,6 @@ import { dayAndMonth } from "@/utils/dateLabels";
 import { PhaseTimeline } from "./PhaseTimeline";
 import { PlanActions } from "./PlanActions";
 
-const CARDS_IN_FIRST_PAINT = 2;
-
 export function PlanScreen() {
   const programme = usePlan((state) => state.programme);
   return programme ? <Plan programme={programme} /> : <NoPlan title="Plan" />;
@@ -26,29 +24,23 @@ function Plan({ programme }: { programme: Programme }) {
   const navigation = useNavigation();
   const { cycle } = programme;
   const { weekNo } = nextSession(programme);
-  // The lower part of the page is drawn after the first paint, so that the tab opens at once.
-  const isSettled = useDeferredValue(true, false);
   return (
     <Screen title="Plan" overline={placeInCycle(cycle, weekNo)}>
       {/* It turns to the new week when the plan does. */}
-      <Weeks key={`${cycle.id}.${weekNo}`} programme={programme} currentWeek={weekNo} isSettled={isSettled} />
-      {isSettled && (
-        <>
-          <RowGroup>
-            <Row
-              icon="help-circle"
-              title="Why this plan"
-              subtitle="The split, the pairings and your weekly sets"
-              onPress={() => navigation.navigate("WhyThisPlan")}
-            />
-          </RowGroup>
-          <PhaseTimeline cycle={cycle} />
-          {pendingProgressions(programme).map((earned) => (
-            <ProgressionNotice key={earned.from} earned={earned} />
-          ))}
-          <PlanActions programme={programme} />
-        </>
-      )}
+      <Weeks key={`${cycle.id}.${weekNo}`} programme={programme} currentWeek={weekNo} />
+      <RowGroup>
+        <Row
+          icon="help-circle"
+          title="Why this plan"
+          subtitle="The split, the pairings and your weekly sets"
+          onPress={() => navigation.navigate("WhyThisPlan")}
+        />
+      </RowGroup>
+      <PhaseTimeline cycle={cycle} />
+      {pendingProgressions(programme).map((earned) => (
+        <ProgressionNotice key={earned.from} earned={earned} />
+      ))}
+      <PlanActions programme={programme} />
     </Screen>
   );
 }
@@ -56,10 +48,9 @@ function Plan({ programme }: { programme: Programme }) {
 interface WeeksProps {
   programme: Programme;
   currentWeek: number;
-  isSettled: boolean;
 }
 
-function Weeks({ programme, currentWeek, isSettled }: WeeksProps) {
+function Weeks({ programme, currentWeek }: WeeksProps) {
   const gate = useGate();
   const [shown, setShown] = useState(currentWeek);
   const { cycle } = programme;
@@ -87,7 +78,7 @@ function Weeks({ programme, currentWeek, isSettled }: WeeksProps) {
             : counted(sessions.length, "session")
         }
       >
-        {(isSettled ? sessions : sessions.slice(0, CARDS_IN_FIRST_PAINT)).map((session) => (
+        {sessions.map((session) => (
           <SessionCard key={session.id} programme={programme} session={session} />
         ))}
       </Section>
