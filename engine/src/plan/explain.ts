@@ -18,7 +18,7 @@ export interface MuscleVolume {
   target: number;
 }
 
-export interface PlanExplanation {
+interface PlanExplanation {
   split: string;
   pairings: string;
   goal: string;

@@ -10,7 +10,7 @@ const GYM_PLATES: Record<Unit, Plates> = {
   lb: plenty([45, 25, 10, 5, 2.5]),
 };
 
-export interface Barbell {
+interface Barbell {
   unit: Unit;
   bar: number;
   plates: Plates;

@@ -6,7 +6,7 @@ export type PremiumFeature = (typeof PREMIUM_FEATURES)[number];
 /** What a workout that started with premium keeps until it is finished. */
 const WORKOUT_FEATURES: PremiumFeature[] = ["videos", "swaps", "cardio"];
 
-export interface Access {
+interface Access {
   isPremium: boolean;
   /** A workout is open, and premium was active when it started. */
   isInPremiumWorkout: boolean;
@@ -16,7 +16,7 @@ export const isFeatureLocked = (feature: PremiumFeature, access: Access): boolea
   !access.isPremium && !(access.isInPremiumWorkout && WORKOUT_FEATURES.includes(feature));
 
 /** The first week of the first cycle is free. Regenerating keeps both numbers, so it does not come again. */
-export const isWeekLocked = (cycle: Pick<Cycle, "index">, weekNo: number, isPremium: boolean): boolean =>
+const isWeekLocked = (cycle: Pick<Cycle, "index">, weekNo: number, isPremium: boolean): boolean =>
   !isPremium && (cycle.index > 1 || weekNo > 1);
 
 /** A session that was started, finished or skipped is the trainee's own, whatever their tier is now. */

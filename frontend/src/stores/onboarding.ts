@@ -6,7 +6,7 @@ import { completeOnboarding } from "./profileEdits";
 
 export type Answers = Profile & { healthSync: boolean };
 
-export interface OnboardingDraft {
+interface OnboardingDraft {
   /** 0 is the welcome; the questions follow, then the plan. */
   step: number;
   answers: Partial<Answers>;

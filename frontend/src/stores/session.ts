@@ -5,7 +5,7 @@ import { recordEntitlement } from "./entitlements";
 
 const SECRET = "session";
 
-export interface Session {
+interface Session {
   email: string;
   token: string;
 }

@@ -8,8 +8,8 @@ import { ageEntitlements, recordEntitlement } from "./entitlements";
 import { currentSession, forgetSession, useSession } from "./session";
 import { showToast } from "./toast";
 
-export type PurchaseOutcome = "premium" | "pending" | BillingFailure["error"];
-export type RestoreOutcome = "premium" | "none" | "unreachable";
+type PurchaseOutcome = "premium" | "pending" | BillingFailure["error"];
+type RestoreOutcome = "premium" | "none" | "unreachable";
 
 let storeAnswers = 0;
 

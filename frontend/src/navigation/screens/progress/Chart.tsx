@@ -7,7 +7,7 @@ import { useToday } from "@/stores/today";
 import { historyDate } from "@/utils/dateLabels";
 import { Plot } from "./Plot";
 
-export interface Reading {
+interface Reading {
   date: LocalDate;
   value: number;
 }

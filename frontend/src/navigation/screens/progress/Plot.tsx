@@ -5,7 +5,7 @@ import { Text } from "@/components/ui";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { gridLabel, gridValues } from "./axis";
 
-export interface PlotPoint {
+interface PlotPoint {
   /** From 0 at the left edge to 1 at the right. */
   at: number;
   value: number;
