@@ -87,6 +87,7 @@ export function assembleAthlete(parts: Parts, build: Build): Athlete {
   const hand = (side: Side) => ({
     grip: assemble([[parts.gripHand, "hand"]], [side]),
     flat: assemble([[parts.flatHand, "hand"]], [side]),
+    cupped: assemble([[parts.cuppedHand, "hand"]], [side]),
   });
   const body = assemble(
     [

@@ -8,6 +8,7 @@ export const PART_NAMES = [
   "maleHead",
   "gripHand",
   "flatHand",
+  "cuppedHand",
   "shoe",
 ] as const;
 export type PartName = (typeof PART_NAMES)[number];

@@ -9,6 +9,10 @@ import { turning } from "../stage/working";
 const SMALL_LIFT = 0.19;
 /** A mistake of the arms that moves no joint further than this is shown from the waist up. */
 const SMALL_MISTAKE = 0.25;
+/** A wrist this far out from its shoulder would leave a close-up of the shoulders. */
+const ARM_OUT = 0.45;
+/** With both wrists of a wider span in view, a shrug would be too small to see. */
+const WIDEST_SPAN = 1.25;
 /** Degrees that a joint must turn to be what a small lift is about. */
 const LEAST_TURN = 12;
 
@@ -46,9 +50,21 @@ function liftRegion(film: Film): Region | undefined {
   return most.degrees > LEAST_TURN ? most.region : undefined;
 }
 
+/** A close-up of the shoulders would crop a hand, and there is room to show it. */
+function holdsArmOut(film: Film, fault: string): boolean {
+  const { bones } = frameAt(film, worstMoment(film, fault));
+  const reach = (side: Side) =>
+    bones[`hand${side}`].position.clone().sub(bones[`upperArm${side}`].position).setY(0).length();
+  return (
+    SIDES.some((side) => reach(side) > ARM_OUT) &&
+    bones.handL.position.distanceTo(bones.handR.position) < WIDEST_SPAN
+  );
+}
+
 function mistakeRegion(film: Film, fault: string): Region | undefined {
   const { measure, guide } = film.mistakes[fault]!;
   const measured = MEASURED_REGIONS[measure.name];
+  if (measured === "shoulders" && holdsArmOut(film, fault)) return "upperBody";
   if (measured) return measured;
   if (guide === "heels") return "feet";
   if (guide === "path") return liftRegion(film);

@@ -1,6 +1,7 @@
 import { Quaternion, type Vector3 } from "three";
 import { reachLimb, spanAt, type Limb } from "../rig/limb";
 import { axisOf, basis, chain, DEGREE, toWorld, turn, vec, X, Y, Z } from "../rig/math";
+import type { HandShape } from "../rig/parts";
 import { ARM, GRIP, PALM, shoulderOffset, SIGN, type Side, type Skeleton } from "../rig/skeleton";
 import { barStop } from "./barStop";
 import type { ArmRig } from "./pose";
@@ -27,7 +28,12 @@ interface Arm {
 
 type PosedArm = Limb & { hand: Quaternion; span: number };
 
-export const isOpen = ({ hold }: ArmRig) => hold === "open" || hold === "flat";
+const isOpen = ({ hold }: ArmRig) => hold === "open" || hold === "flat";
+
+export function handShape(rig: ArmRig): HandShape {
+  if (!isOpen(rig)) return "grip";
+  return rig.cupped ? "cupped" : "flat";
+}
 
 function handRotation({ rig, limb, side, frame, across }: Arm, forearm: Quaternion): Quaternion {
   const sign = SIGN[side];

@@ -29,6 +29,8 @@ export const TRUNK_FIELDS = {
   /** The head juts forwards, staying level. */
   chin: 0,
   neckTurn: 0,
+  /** The head tips towards the left shoulder. */
+  neckTilt: 0,
   /** Both hands move to the left together. */
   handAcross: 0,
 };
@@ -138,6 +140,8 @@ export interface ArmRig {
    * `open`: an open hand. `flat`: a palm on a surface.
    */
   hold: "free" | "bar" | "rails" | "open" | "flat";
+  /** An `open` or `flat` hand curls its fingers, as round the head of a dumbbell. */
+  cupped?: boolean;
   /** What the hands hold stops at the skin on this side of the body. */
   stop?: "front" | "back";
   /** Its radius, when it is thicker than a bar. */

@@ -2,7 +2,7 @@ import type { Vector3 } from "three";
 import { turn, vec, Y } from "../rig/math";
 import { pointOf, restingLevel, type Body } from "../rig/parts";
 import { hipOffset, SIDES, SIGN, type Side } from "../rig/skeleton";
-import { ARM_REACH, isOpen, poseArm } from "./arms";
+import { ARM_REACH, handShape, poseArm } from "./arms";
 import { bendLeg, plantedFooting, pressingFooting, reachLeg, riseFor } from "./legs";
 import { armRig, legRig, type Setup } from "./pose";
 import { bodyRotation, poseTrunk } from "./trunk";
@@ -58,7 +58,7 @@ function assemble(setting: Setting, values: Values, pelvis: Vector3, loose?: "le
     const pin = loose ? undefined : pinOf(setting, values, side);
     spans[`elbow${side}`] = poseArm(bones, values, side, armRig(setup, side), pin);
   }
-  const shape = (side: Side) => (isOpen(armRig(setup, side)) ? "flat" : "grip");
+  const shape = (side: Side) => handShape(armRig(setup, side));
   return { bones, hands: { L: shape("L"), R: shape("R") }, values, spans };
 }
 

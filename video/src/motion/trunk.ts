@@ -12,7 +12,7 @@ export const bodyRotation = ({ trunk }: Values) =>
 
 /** The spine, head and collar bones; the limbs are still to be added. */
 export function poseTrunk(values: Values, position: Vector3): Skeleton {
-  const { spine, round, hunch, sideBend, twist, neck, chin, neckTurn } = values.trunk;
+  const { spine, round, hunch, sideBend, twist, neck, chin, neckTurn, neckTilt } = values.trunk;
   const bones = {} as Skeleton;
   bones.pelvis = { position, rotation: bodyRotation(values).multiply(turn(X, -round * TUCK)) };
   let parent: TrunkBone = "pelvis";
@@ -30,8 +30,10 @@ export function poseTrunk(values: Values, position: Vector3): Skeleton {
   stack("lumbar", spinal(0.35, 0, 0.2));
   stack("midBack", spinal(0.35, 0.4, 0.4));
   stack("chest", spinal(0.3, 0.6, 0.4));
-  stack("neck", turn(X, neck / 2 + chin).multiply(turn(Y, neckTurn / 2)));
-  stack("head", turn(X, neck / 2 - chin).multiply(turn(Y, neckTurn / 2)));
+  const cervical = (jut: number) =>
+    chain(turn(X, neck / 2 + jut), turn(Y, neckTurn / 2), turn(Z, -neckTilt / 2));
+  stack("neck", cervical(chin));
+  stack("head", cervical(-chin));
   for (const side of SIDES) {
     const { retract, shrug } = values[side];
     bones[`collar${side}`] = {

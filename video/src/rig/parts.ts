@@ -4,7 +4,8 @@ import { toWorld, vec, type Transform, type Triple } from "./math";
 import { GRIP, PALM, SIDES, SIGN } from "./skeleton";
 import type { Bone, LimbBone, Side, Skeleton, TrunkBone } from "./skeleton";
 
-export type HandShape = "grip" | "flat";
+export const HAND_SHAPES = ["grip", "flat", "cupped"] as const;
+export type HandShape = (typeof HAND_SHAPES)[number];
 
 export interface Body {
   bones: Skeleton;
@@ -135,7 +136,7 @@ export function pointOf({ bones, hands }: Body, part: Part): Vector3 {
   const [shape, sides] = PARTS[part];
   const sum = vec();
   for (const side of sides) {
-    const isPalm = shape === LIMB_PARTS.hand && hands[side] === "flat";
+    const isPalm = shape === LIMB_PARTS.hand && hands[side] !== "grip";
     sum.add(isPalm ? toWorld(bones[`hand${side}`], PALM) : pointOn(bones, shape[0], shape[1], side));
   }
   return sum.divideScalar(sides.length);

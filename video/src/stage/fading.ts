@@ -17,6 +17,9 @@ const HIDDEN_LANDMARKS = 2;
 const FLESH = 0.025;
 /** How far above a surface the middle of a bar that rests on it may be. */
 const RESTING = 0.04;
+/** Hiding this alone is enough to fade. */
+const FACE = vec(0, 0.05, 0.06);
+const HEEL = vec(0, -0.05, -0.04);
 
 function landmarksOf(bones: Skeleton) {
   const limbs = SIDES.flatMap((side) => [
@@ -24,6 +27,7 @@ function landmarksOf(bones: Skeleton) {
       [0, -0.11, -0.22].map((down) => toWorld(bones[`${bone}${side}`], vec(0, down, 0))),
     ),
     bones[`foot${side}`].position,
+    toWorld(bones[`foot${side}`], HEEL),
     bones[`toe${side}`].position,
   ]);
   return [...TRUNK_BONES.map((bone) => bones[bone].position), toWorld(bones.head, vec(0, 0.1, 0)), ...limbs];
@@ -33,8 +37,9 @@ function hidersIn({ bones, shapes }: Frame, view: View): boolean[] {
   const camera = towardsCamera(view).multiplyScalar(CAMERA_DISTANCE).add(bones.pelvis.position);
   const landmarks = landmarksOf(bones);
   const hands = SIDES.map((side) => toWorld(bones[`hand${side}`], GRIP));
+  const face = toWorld(bones.head, FACE);
   return shapes.map((shape) => {
-    if (!shape.mayFade) return false;
+    if (!shape.mayFade || shape.role === "handle") return false;
     const box = boxOf(shape);
     const bounds = boundsOf(box, FLESH);
     const eye = toLocal(box, camera);
@@ -46,7 +51,9 @@ function hidersIn({ bones, shapes }: Frame, view: View): boolean[] {
     };
     // A load goes with the hands, so it would hide one for the whole rep.
     return (
-      (shape.role === "load" && hands.some(isHidden)) || landmarks.filter(isHidden).length >= HIDDEN_LANDMARKS
+      (shape.role === "load" && hands.some(isHidden)) ||
+      isHidden(face) ||
+      landmarks.filter(isHidden).length >= HIDDEN_LANDMARKS
     );
   });
 }

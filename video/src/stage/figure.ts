@@ -4,6 +4,7 @@ import { BONES_PER_VERTEX, type Athlete, type SkinMesh } from "../athlete/mesh";
 import { dualQuaternions } from "../athlete/skinning";
 import { muscleDepths, type WorkedMuscles, type WorkingSides } from "../athlete/tint";
 import type { Frame, HandShape } from "../motion/types";
+import { HAND_SHAPES } from "../rig/parts";
 import { BIND, SIDES, type Side } from "../rig/skeleton";
 import { unculledMesh, type Floor } from "./floor";
 import { PLACE_SKIN, shader, SKIN_FRAGMENT, SKIN_VERTEX } from "./shaders";
@@ -43,9 +44,7 @@ export class Figure {
     const emptyMesh = () => unculledMesh(new BufferGeometry(), material);
     this.body = emptyMesh();
     this.shadow = floor.addCaster(new BufferGeometry(), PLACE_SKIN, this.uniforms);
-    this.hands = SIDES.flatMap((side) =>
-      (["grip", "flat"] as const).map((shape) => ({ side, shape, mesh: emptyMesh() })),
-    );
+    this.hands = SIDES.flatMap((side) => HAND_SHAPES.map((shape) => ({ side, shape, mesh: emptyMesh() })));
     scene.add(this.body, ...this.hands.map(({ mesh }) => mesh));
   }
 

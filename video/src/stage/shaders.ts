@@ -76,6 +76,9 @@ export const SKIN_VERTEX = `${PLACE_SKIN}${SEEN_BY_CAMERA}
   out vec3 rest; out vec4 surface;
   void main() { show(); rest = position; surface = vec4(openness, region, muscles); }`;
 
+/** The share of a muscle's red that the sports top takes: any more and it reads as skin. */
+const TOP_DYE = 0.16;
+
 /** Clothes and hair are drawn by where a point lies in the bind pose; each function is positive inside. */
 export const SKIN_FRAGMENT = `${LIT}
   in vec3 rest; in vec4 surface;
@@ -96,20 +99,25 @@ export const SKIN_FRAGMENT = `${LIT}
   void main() {
     vec3 p = vec3(abs(rest.x), rest.yz);
     vec3 albedo = ${colour("skin")};
+    float gloss = .05;
     int region = int(surface.y + .5);
     if (region == ${REGION.body}) {
-      float clothed = inside(max(shorts(p), female > .5 ? top(p) : -1.));
-      vec3 cloth = mix(${colour("cloth")}, ${colour("trim")}, inside(.004 - abs(waistband(p) - .02)) * .4);
+      float inTop = female > .5 ? top(p) : -1.;
+      float clothed = inside(max(shorts(p), inTop));
+      float piping = max(inside(.004 - abs(waistband(p) - .02)), female * inside(min(inTop, .004 - abs(p.y - 1.245))));
+      vec3 cloth = mix(${colour("cloth")}, ${colour("trim")}, piping * .4);
       albedo = mix(albedo, cloth, clothed);
       float primary = smoothstep(-.003, .003, surface.z), worked = smoothstep(-.003, .004, surface.w);
       float faint = mix(.42, .13, clothed);
-      albedo = mix(albedo, ${colour("muscle")} * mix(1., .62, clothed), tint * max(primary, worked * faint));
+      float dye = tint * max(primary, worked * faint) * mix(1., ${TOP_DYE}, inside(inTop));
+      albedo = mix(albedo, ${colour("muscle")} * mix(1., .62, clothed), dye);
+      gloss *= 1. - inside(inTop);
     } else if (region == ${REGION.head}) {
       albedo = mix(albedo, ${colour("hair")}, inside(hair(p)));
     } else if (region == ${REGION.shoe}) {
       albedo = mix(${colour("sole")}, ${colour("shoe")}, inside(p.y - .032));
     }
-    pixel = vec4(lit(albedo, .05, mix(.3, 1., smoothstep(.25, 1., surface.x))), 1);
+    pixel = vec4(lit(albedo, gloss, mix(.3, 1., smoothstep(.25, 1., surface.x))), 1);
   }`;
 
 /** A shape pales as it fades and keeps its edges, like glass, so that it can still be made out. */

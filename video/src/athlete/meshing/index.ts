@@ -27,6 +27,7 @@ const RECIPES: Record<PartName, Recipe> = {
   maleHead: { ...head, forms: HEAD.male },
   gripHand: { ...hand, forms: HAND.grip },
   flatHand: { ...hand, forms: HAND.flat },
+  cuppedHand: { ...hand, forms: HAND.cupped },
   shoe: { cell: 0.004, triangles: 440, weigh: nearestWeights, forms: SHOE, floor: sole },
 };
 

@@ -22,7 +22,7 @@ export const pecDeck = (incline: number) =>
   machine(
     seatWithBack(incline),
     group(
-      { side: "both", mayFade: true },
+      { side: "both" },
       handle(),
       tube([HUB, at(handleEnd("thumb"), { y: TOP }), handleEnd("thumb")], 0.018),
       ball(at(handleEnd("thumb"), { y: TOP }), 0.02),

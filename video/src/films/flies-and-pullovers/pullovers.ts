@@ -13,7 +13,6 @@ import {
   SIDE,
   STANDING,
   supine,
-  WEIGHTS_IN_HANDS,
   type Films,
   type Mistake,
   type PoseChange,
@@ -23,7 +22,8 @@ const PULLOVER = { ...LOWER_FIRST, views: [[55, 24], SIDE], guide: "path", focus
 /** It ends at the crown, so that the weight can pass behind it. */
 const BENCH = flatBench({ under: [0, 0, -0.3] });
 const SWUNG = { by: "swing", from: "world" } as const;
-const BY_HORNS = { ...kettlebell("both"), at: at("hand", { spin: [-65, 0, 0], local: [0, 0.06, 0] }) };
+/** The ball lies between the palms, with the handle pointing on from the arms. */
+const CRADLED = { ...kettlebell("both"), at: at("hand", { spin: [180, 0, 0], local: [0, 0.2, 0] }) };
 
 const elbowsBend = (end: PoseChange): Mistake => ({
   end,
@@ -35,7 +35,14 @@ const elbowsBend = (end: PoseChange): Mistake => ({
 export const PULLOVERS: Films = {
   "dumbbell-pullover": {
     ...PULLOVER,
-    setup: { ...supine(), arms: { ...SWUNG, hold: "open" }, handOut: 0.06, palm: 80, elbow: 24, flare: 25 },
+    setup: {
+      ...supine(),
+      arms: { ...SWUNG, hold: "open", cupped: true },
+      handOut: 0.06,
+      palm: 80,
+      elbow: 24,
+      flare: 25,
+    },
     keys: [
       { raise: 156, wrist: 80 },
       { raise: 252, wrist: 5, shrug: 18 },
@@ -48,14 +55,19 @@ export const PULLOVERS: Films = {
   },
   "kettlebell-floor-pullover": {
     ...PULLOVER,
-    setup: { ...ON_FLOOR, ...WEIGHTS_IN_HANDS, handOut: 0.0833, flare: 25 },
+    setup: {
+      ...ON_FLOOR,
+      arms: { by: "reach", from: "world", hold: "open", cupped: true },
+      handOut: 0.082,
+      flare: 25,
+    },
     keys: [
       { handUp: 0.975, handForward: 0.14 },
       { handUp: 0.93, handForward: -0.33, shrug: 6 },
       { handUp: 0.67, handForward: -0.72, shrug: 12 },
       { handUp: 0.25, handForward: -0.95, shrug: 18 },
     ],
-    props: [BY_HORNS],
+    props: [CRADLED],
     mistakes: {
       "Lower back arches": BACK_LIFTS,
       "Elbows bend too much": elbowsBend({ handForward: 0.26, handUp: 0.03 }),

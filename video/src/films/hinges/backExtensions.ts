@@ -68,12 +68,11 @@ export const BACK_EXTENSIONS: Films = {
     ...OVER_THE_PAD,
     setup: {
       ...HOOKED_IN,
-      arms: { by: "reach", from: "chest", hold: "free" },
-      palm: -70,
-      handOut: 0.05,
-      handUp: -0.06,
+      arms: { by: "reach", from: "chest", hold: "open", cupped: true },
+      handOut: 0.137,
+      handUp: -0.1,
       handForward: 0.33,
-      flare: 5,
+      flare: 12,
     },
     props: [romanChair(), dumbbellAt("hand")],
     mistakes: {

@@ -71,13 +71,13 @@ export const SWINGS: Films = {
   },
   "cable-pull-through": {
     ...LOWER_FIRST,
-    setup: { ...WIDE_STANCE, ...WEIGHTS_IN_HANDS, handOut: 0.05, palm: 50 },
+    setup: { ...WIDE_STANCE, ...WEIGHTS_IN_HANDS, handOut: 0.05, palm: 5 },
     keys: [
       { knee: 6, pitch: 4, ...armAt(13) },
       { knee: 24, pitch: 40, neck: -8, ...armAt(-12) },
       { knee: 36, pitch: 74, neck: -14, ...armAt(-36) },
     ],
-    props: [cableStation({ pulley: [0, 0.14, -0.95], attachment: "rope" })],
+    props: [cableStation({ pulley: [0, 0.14, -0.95], attachment: "curlRope" })],
     views: [[28, 10], SIDE],
     guide: "spine",
     mistakes: {

@@ -200,12 +200,13 @@ export const HANDS_BEHIND_HEAD = arms(
 );
 /** Both hands under the top head of a `cuppedDumbbell`. */
 export const GOBLET = arms(
-  { by: "reach", from: "chest", hold: "open" },
+  { by: "reach", from: "chest", hold: "open", cupped: true },
   { handOut: 0.07, handUp: -0.08, handForward: 0.38, flare: 8, wrist: 20 },
 );
+/** The shoulders carry it. It lies slantwise in loose fingers, which lets the elbows come up. */
 export const BAR_ON_FRONT = arms(
-  { by: "reach", from: "chest", hold: "bar", stop: "front" },
-  { palm: 90, handOut: 0.31, handUp: 0.1, handForward: 0.14, retract: -14, shrug: 8, flare: -43, wrist: 65 },
+  { by: "reach", from: "chest", hold: "free", stop: "front" },
+  { palm: 90, handOut: 0.33, handUp: 0.11, handForward: 0.14, retract: -14, shrug: 8, flare: -56, wrist: 55 },
 );
 /** Both hands on one kettlebell, hanging between the legs. */
 export const BELL_HANGING = arms(

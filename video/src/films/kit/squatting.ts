@@ -14,14 +14,21 @@ export const ARMS_AHEAD = {
   spread: 0,
   palm: 90,
 } satisfies Partial<Setup>;
-export const DUMBBELL_AT_CHEST = { ...GOBLET, handOut: 0.05, handUp: -0.06, handForward: 0.3 };
+export const DUMBBELL_AT_CHEST = {
+  ...GOBLET,
+  handOut: 0.048,
+  handUp: -0.08,
+  handForward: 0.305,
+  flare: 14,
+  wrist: 28,
+};
 /** It leans with the trunk, so that it stays against the chest. */
 export const GOBLET_DUMBBELL = dumbbellAt(
   at(at("chest", { local: [0, -0.055, 0.194] }), { spin: [0, 0, 90] }),
 );
 
 /** Across the athlete's back, where the hips come down on its front half. */
-export const BENCH_BEHIND = flatBench({ under: [0, 0, -0.36], across: true });
+export const BENCH_BEHIND = flatBench({ under: [0, 0, -0.29], across: true });
 export const ON_THE_BENCH = [touch("hips", BENCH_HEIGHT + 0.004, "knee")];
 
 export const ROCKS_BACK: Mistake = {

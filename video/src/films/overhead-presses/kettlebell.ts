@@ -18,7 +18,7 @@ export const KETTLEBELL_PRESSES: Films = {
     ...BELL_PRESS,
     setup: { ...ONE_BELL, spreadR: 24 },
     keys: [
-      { handOutL: 0.14, handUpL: 0.02, handForwardL: 0.33, flareL: 8, palmL: 0 },
+      { handOutL: 0.12, handUpL: 0.04, handForwardL: 0.31, flareL: 0, palmL: -22 },
       { handOutL: 0.28, handUpL: 0.5, handForwardL: 0.3, shrugL: 8, flareL: 22, palmL: 25 },
       { handOutL: 0.21, handUpL: 1, handForwardL: 0.02, shrugL: 22, flareL: 45, palmL: 70 },
     ],
@@ -29,7 +29,7 @@ export const KETTLEBELL_PRESSES: Films = {
     ...BELL_PRESS,
     setup: { ...STANDING, ...WEIGHTS_IN_HANDS, stance: 0.18 },
     keys: [
-      { handOut: 0.12, handUp: 0.02, handForward: 0.33, flare: 10 },
+      { handOut: 0.11, handUp: 0.04, handForward: 0.31, flare: 0, palm: -22 },
       { handOut: 0.31, handUp: 0.5, handForward: 0.28, shrug: 8, flare: 24, palm: 25 },
       { handOut: 0.22, handUp: 1, handForward: 0.02, shrug: 22, flare: 45, palm: 70 },
     ],

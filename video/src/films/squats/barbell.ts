@@ -37,12 +37,12 @@ export const BARBELL_SQUATS: Films = {
     setup: { ...SQUAT_STANCE, ...BAR_ON_FRONT },
     keys: [
       { knee: 5, pitch: -2 },
-      { knee: 120, pitch: 22, hunch: -6, neck: -10, kneeOut: 4 },
+      { knee: 120, pitch: 22, hunch: -6, neck: -10, kneeOut: 4, flare: -66 },
     ],
     props: [barbell()],
     mistakes: {
       "Elbows drop": {
-        end: { flare: 45, wrist: -30, hunch: 10, pitch: 4 },
+        end: { flare: 66, wrist: -18, hunch: 10, pitch: 4 },
         view: SIDE,
         guide: "elbows",
         measure: { name: "offset", of: "elbow", from: "shoulder", axis: "y", below: -240 },

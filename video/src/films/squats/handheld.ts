@@ -24,7 +24,7 @@ import { CHEST_DROPS, HALF_SQUAT, KNEES_KNOCK, ONTO_THE_TOES, SQUAT, SQUAT_STANC
 
 const UPRIGHT_SQUAT: Pose[] = [{ knee: 5 }, { knee: 122, pitch: 27, neck: -12, kneeOut: 6 }];
 const FISTS_AT_CHEST = { by: "reach", from: "chest", hold: "free" } as const;
-const RACKED = { handOut: 0.08, handUp: 0.02, handForward: 0.335, flare: 10, palm: 15, wrist: 12 };
+const RACKED = { handOut: 0.09, handUp: 0.04, handForward: 0.31, flare: 1, palm: -24 };
 
 const ON_WEDGE = { slope: -20, footY: 0.095 };
 const WEDGE = group(
@@ -124,10 +124,10 @@ export const HANDHELD_SQUATS: Films = {
     ...SQUAT,
     setup: {
       ...STANDING,
-      arms: { by: "reach", from: "world", hold: "open" },
+      arms: { by: "reach", from: "world", hold: "open", cupped: true },
       stance: 0.38,
       toeOut: 40,
-      handOut: 0.06,
+      handOut: 0.058,
       handUp: -1,
       flare: 60,
       retract: -8,
@@ -182,6 +182,9 @@ export const HANDHELD_SQUATS: Films = {
     keys: UPRIGHT_SQUAT,
     props: [kettlebell("each", "racked")],
     views: [[20, 8], SIDE],
-    mistakes: { "Back rounds": BACK_ROUNDS, "Knees cave in": KNEES_KNOCK },
+    mistakes: {
+      "Back rounds": { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -20 } },
+      "Knees cave in": KNEES_KNOCK,
+    },
   },
 };

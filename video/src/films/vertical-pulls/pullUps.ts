@@ -62,9 +62,19 @@ const HIPS_FOLD: Mistake = {
   measure: { name: "hipFlexion", above: 35 },
 };
 
-/** One strand of a band: from the bar, down the front of the chest, to a side of the left foot. */
+const onBar = (x: number, y: number, z: number) => fixed("hand", { x, offset: [0, y, z] });
+const HITCH = onBar(0.15, -0.05, 0);
+/** One turn of the band round the bar, drawn tight under it. */
+const turnRoundBar = (x: number): Spot[] => [
+  HITCH,
+  onBar(x, 0.008, 0.02),
+  onBar(x, 0.022, 0),
+  onBar(x, 0.008, -0.02),
+];
+
+/** One strand of a band: from its hitch, down the front of the chest, to a side of the left foot. */
 const strand = (x: number): Spot[] => [
-  fixed("hand", { x: 0.13 }),
+  HITCH,
   at("chest", { local: [0.12 + x / 3, -0.03, 0.135] }),
   at("footL", { local: [x, -0.008, 0] }),
 ];
@@ -136,9 +146,12 @@ export const PULL_UPS: Films = {
     ...PULL_UP,
     setup: { ...HANGING, handOut: 0.3, hipL: 14, kneeL: 3, ankleL: -5, hipR: 12, kneeR: 35 },
     keys: pullUp(50),
-    props: [pullUpBar(), band(...strand(0.055), ...strand(-0.055).reverse())],
+    props: [
+      pullUpBar(),
+      band(...turnRoundBar(0.135), ...turnRoundBar(0.165), ...strand(0.055), ...strand(-0.055).reverse()),
+    ],
     views: [
-      [35, 6],
+      [-30, 6],
       [80, 4],
     ],
     mistakes: {

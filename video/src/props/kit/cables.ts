@@ -6,6 +6,7 @@ import {
   BACKDROP,
   ball,
   BAR_RADIUS,
+  between,
   block,
   crossbar,
   GRIPPED,
@@ -20,6 +21,7 @@ import {
 
 const STRAP: Look = { finish: "rubber", role: "cable" };
 const SLAB = 0.045;
+const ROPE_RADIUS = 0.012;
 
 /** A stack in its frame, standing on `base`. Its upper plates rise as the two spots draw apart. */
 export function weightStack(base: Spot, pull: readonly [Spot, Spot], height = 1.5): Prop {
@@ -57,6 +59,23 @@ export function weightStack(base: Spot, pull: readonly [Spot, Spot], height = 1.
 
 export type Attachment = "handle" | "closeGrip" | "bar" | "wideBar" | "rope" | "curlRope" | "cuff";
 
+/** Each half lies slantwise in its fist, leaves it at the `leading` end and curves to the hook. */
+function ropeTo(hook: Spot, leading: "thumb" | "little"): Prop {
+  const exit = between(handleEnd(leading), at("hand", { aim: hook, local: [0, 0.07, 0] }), 0.35);
+  const alongFist = (distance: number) => at("hand", { aim: exit, local: [0, distance, 0] });
+  const [knot, start, pull] = [alongFist(-0.062), alongFist(0.04), alongFist(0.095)];
+  const bends = [0.2, 0.45].map((share) =>
+    between(between(start, pull, share), between(pull, hook, share), share),
+  );
+  return group(
+    { side: "both", ...STRAP },
+    ball(knot, 0.024, { role: "handle" }),
+    tube([knot, start], ROPE_RADIUS, { role: "handle" }),
+    tube([start, ...bends, hook], ROPE_RADIUS),
+    ...[start, ...bends].map((joint) => ball(joint, ROPE_RADIUS)),
+  );
+}
+
 /** What is held, and the spot where the cable clips to it. */
 function attach(attachment: Attachment, pulley: Spot): [hook: Spot, ...parts: Prop[]] {
   const towardsPulley = (from: Spot, distance: number) => at(from, { aim: pulley, local: [0, distance, 0] });
@@ -89,11 +108,8 @@ function attach(attachment: Attachment, pulley: Spot): [hook: Spot, ...parts: Pr
     }
     case "rope":
     case "curlRope": {
-      const [knotted, leading] =
-        attachment === "rope" ? (["little", "thumb"] as const) : (["thumb", "little"] as const);
-      const hook = towardsPulley(bothHands, 0.24);
-      const knot = ball(handleEnd(knotted), 0.022, { finish: "rubber", role: "handle" });
-      return [hook, pair(handle(), knot, tube([handleEnd(leading), hook], 0.012, STRAP))];
+      const hook = towardsPulley(bothHands, 0.3);
+      return [hook, ropeTo(hook, attachment === "rope" ? "thumb" : "little")];
     }
     case "cuff": {
       const ring = Array.from({ length: 9 }, (_, index): Triple => {

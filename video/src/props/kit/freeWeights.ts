@@ -96,7 +96,7 @@ export const dumbbells = () =>
   group({ equipment: "dumbbell", kilograms: 20, side: "both", at: "hand" }, ...DUMBBELL);
 /** One dumbbell hanging upright from its top head, which both hands cup at `handOut` 0.075. */
 export const cuppedDumbbell = () =>
-  dumbbellAt(at("hand", { tilt: 0, offset: [0, -0.09, 0], spin: [0, 0, 90] }));
+  dumbbellAt(at("hand", { tilt: 0, offset: [0, -0.105, 0], spin: [0, 0, 90] }));
 
 /** `inline` goes on from the arm, as in a swing or bottoms-up; `racked` lies on the back of the forearm. */
 type Carriage = "hanging" | "inline" | "racked" | "byHorns";
@@ -106,10 +106,12 @@ export function kettlebell(hands: Side | "each" | "both", carriage: Carriage = "
   const steps: Record<Carriage, Steps> = {
     hanging: { aim: at("hand", { offset: [0, 1, 0] }) },
     inline: {},
-    racked: { spin: [116, 0, 0] },
+    racked: { spin: [133, 0, 0] },
     byHorns: { tilt: 0, offset: [0, 0.05, 0] },
   };
   const half = hands === "both" ? 0.095 : 0.068;
+  // Racked, the horns reach past the wrist, so that the bell comes to rest below it.
+  const drop = carriage === "racked" ? 0.2 : 0.177;
   return group(
     {
       equipment: "kettlebell",
@@ -120,17 +122,17 @@ export function kettlebell(hands: Side | "each" | "both", carriage: Carriage = "
     },
     tube(
       [
-        [-0.06, -0.12, 0],
+        [-0.06, 0.057 - drop, 0],
         [-half, -0.03, 0],
         [0.015 - half, 0, 0],
         [half - 0.015, 0, 0],
         [half, -0.03, 0],
-        [0.06, -0.12, 0],
+        [0.06, 0.057 - drop, 0],
       ],
       BAR_RADIUS,
       { role: "handle" },
     ),
-    ball([0, -0.17, 0], 0.095),
+    ball([0, -drop, 0], 0.088),
   );
 }
 
@@ -153,8 +155,7 @@ export const band = (...path: Spot[]) =>
 
 /** Hold it with `bar` at `handOut` 0.11, the hands 0.09 off the floor. */
 export const abWheel = () =>
-  group(
-    { equipment: "ab_wheel", at: "hand" },
-    crossbar([0, 0, 0], 0.17, BAR_RADIUS, GRIPPED),
-    plate([0, 0, 0], 0.09),
-  );
+  group({ equipment: "ab_wheel", at: "hand" }, crossbar([0, 0, 0], 0.17, BAR_RADIUS, GRIPPED), {
+    ...plate([0, 0, 0], 0.09),
+    mayFade: false,
+  });

@@ -64,11 +64,11 @@ export function handLevers({ towards, length, width = 0.5, end = "little" }: Han
   const column = at(pivot, { offset: [0.07, 0, 0] });
   const foot = at(column, { offset: [0, 0, Math.sign(towards[2] || -1) * 0.45] });
   return group(
-    { side: "both", mayFade: true },
+    { side: "both" },
     handle(),
     lever(pivot, tip, handleEnd(end)),
     group(
-      { mayCrop: true },
+      { mayFade: true, mayCrop: true },
       tube([pivot, column, foot, at(foot, { x: 0 })], 0.028),
       post(foot, [0.08, 0.5]),
       floorRail(foot, at(foot, { x: 0 }), [0, 0, 0]),
@@ -107,7 +107,8 @@ export function sled(slope: number, soles = skin(["toe", "foot"], -slope)): Prop
       block([0, -0.015, -0.06], [0.7, 0.03, 0.52], { finish: "rubber", mayFade: true }),
       block([0, -0.2, -0.2], [0.12, 0.36, 0.08]),
       crossbar([0, -0.3, -0.2], 0.62, 0.024, STEEL),
-      pair(
+      group(
+        { side: "both", mayFade: true },
         plate([0.5, -0.3, -0.2]),
         block([0.33, -0.16, -0.42], [0.07, 0.34, 0.07]),
         tube([
@@ -117,7 +118,7 @@ export function sled(slope: number, soles = skin(["toe", "foot"], -slope)): Prop
       ),
     ),
     group(
-      { at: at(soles, { when: 0, x: 0 }), mayCrop: true },
+      { at: at(soles, { when: 0, x: 0 }), mayFade: true, mayCrop: true },
       pair(
         tube(
           [
