@@ -23,7 +23,8 @@ const HEAD_ON_ARM: Setup = {
   ...SIDE_LYING,
   ...HANDS_ON_HIPS,
   armL: OPEN_HANDS.arms,
-  raiseL: 168,
+  neckTilt: 34,
+  raiseL: 172,
   spreadL: -4,
   elbowL: 20,
   shrugL: 22,
@@ -183,7 +184,7 @@ export const SIDE_LYING_HIPS: Films = {
       { sideBend: -24, hipOutR: 26, hipOutL: -5, settle: [touch("legL", 0.004, "hipOutL")] },
       { hipOutR: 0, hipOutL: 11 },
     ],
-    props: [flatBench({ under: at("footR", { offset: [-0.04, 0, 0] }) })],
+    props: [flatBench({ under: at("footR", { offset: [0.04, 0, 0] }) })],
     mistakes: {
       "Hips sag": hipsSag({ sideBend: -22, hipOutR: 24, hipOutL: -20 }),
       "Chest rolls to the floor": {

@@ -41,7 +41,7 @@ import {
 
 const LOW_BENCH = BENCH_HEIGHT - 0.03;
 const AGAINST_BENCH: Setup = { ...bridging(LOW_BENCH), footZ: 0.54 };
-const BENCH = flatBench({ under: at("chest", { offset: [0, 0, -0.17] }), across: true, height: LOW_BENCH });
+const BENCH = flatBench({ under: at("chest", { offset: [0, 0, -0.132] }), across: true, height: LOW_BENCH });
 
 const ARMS_ALONG_BENCH: Setup = {
   ...ruled(AGAINST_BENCH, touch("elbow", LOW_BENCH + 0.008, "raise"), flush("elbow", "wrist", 0, "elbow")),
@@ -120,7 +120,7 @@ export const THRUSTS: Films = {
     ...THRUST,
     setup: { ...AGAINST_BENCH, ...DUMBBELL_ON_HIPS, stance: 0.15 },
     props: [BENCH, dumbbellOnHips()],
-    views: [[55, 28], SIDE],
+    views: [[55, 18], SIDE],
     mistakes: { "Hips stay low": HIPS_STAY_LOW, "Lower back arches": ARCHES_AT_THE_TOP },
   },
   "barbell-hip-thrust": {

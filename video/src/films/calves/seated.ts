@@ -49,6 +49,10 @@ const seatedWithHands = (above: number, behind: number): Setup => ({
 });
 const fromKnees = (x: number, y: number, z: number) => at("knee", { tilt: 0, offset: [x, y, z] });
 
+/** On the thighs, which tip as the heels rise: Y runs towards the hips and Z out of the lap. */
+const onThighs = (behindKnees: number, height: number) =>
+  at("knee", { aim: "thigh", local: [0, behindKnees, height] });
+
 const LEANS_BACK: Mistake = {
   end: { pitch: -28, neck: 12 },
   view: SIDE,
@@ -64,7 +68,7 @@ const SEATED_CALF_MACHINE = machine(
   seat(),
   stepAt(FOOT_Z),
   floorRail([0, 0, 0], [0, 0, FOOT_Z + 0.2]),
-  block(fromKnees(0, 0.098, -0.07), [0.42, 0.06, 0.15], PADDED),
+  block(onThighs(0.06, 0.098), [0.42, 0.15, 0.06], PADDED),
   tube([UNDER_KNEES, fromKnees(0, 0.135, -0.04)], 0.02),
   crossbar(PAD_BACK, 0.16, 0.014),
   group({ at: PAD_BACK }, pair(tube([[0.16, 0, 0], handleEnd("little")], 0.012), handle())),
@@ -80,14 +84,14 @@ export const SEATED_CALF_RAISES: Films = {
   "seated-dumbbell-calf-raise": {
     ...CALF_RAISE,
     setup: {
-      ...seatedWithHands(0.336, 0.085),
-      arms: { by: "reach", from: "world", hold: "flat" },
+      ...seatedWithHands(0.338, 0.126),
+      arms: { by: "reach", from: "world", hold: "flat", cupped: true },
       handOut: 0.125,
       flare: 10,
     },
     keys: FROM_A_STRETCH,
     props: [
-      pair(dumbbellAt(at(fromKnees(0, 0.199, -0.045), { spin: [0, 0, 90] }))),
+      pair(dumbbellAt(at(onThighs(0.035, 0.199), { spin: [0, 90, 0] }))),
       flatBench({ under: [0, 0, -0.02], across: true }),
       stepAt(FOOT_Z),
     ],

@@ -9,7 +9,6 @@ import {
   fixed,
   group,
   HANDS_ON_HIPS,
-  HOLDING_ON,
   KNEELING,
   KNEES_CAVE,
   LOWER_FIRST,
@@ -49,12 +48,12 @@ const bendsAtHips = (end: PoseChange): Mistake => ({
 });
 
 const ON_TIPTOE: Pose = { knee: 8, heel: 26 };
-const BENCH_TOP = 1.2;
+const BENCH_TOP = 1.172;
 
 /** A bench with its back raised, whose top is under the right hand. */
 const raisedBench = () =>
   group(
-    { equipment: "bench", at: fixed("handR", { y: 0, offset: [-0.1, 0, 0] }), mayFade: true },
+    { equipment: "bench", at: fixed("handR", { y: 0, offset: [-0.04, 0, -0.012] }), mayFade: true },
     block(at([0, 0.795, 0.07], { spin: [-10, 0, 0] }), [0.28, 0.74, 0.06], PADDED),
     block([0, BENCH_HEIGHT - 0.03, 0.33], [0.3, 0.06, 0.34], PADDED),
     tube([
@@ -79,13 +78,12 @@ export const LEANS: Films = {
     setup: {
       ...ruled(STANDING, placing(touch("handR", BENCH_TOP, "handUpR"))),
       ...HANDS_ON_HIPS,
-      armR: HOLDING_ON.arms,
+      armR: { by: "reach", from: "pinned", hold: "flat", cupped: true },
       handOutR: 0.45,
       handUpR: -0.5,
       handForwardR: 0.2,
       flareR: 20,
-      palmR: 80,
-      wristR: 0,
+      handTurnR: 10,
       stance: 0.15,
     },
     keys: [ON_TIPTOE, { knee: 88, heel: 46, pitch: -35, neck: 18 }],

@@ -66,7 +66,10 @@ export const SIDE_LUNGES: Films = {
     ),
     setup: { ...STANDING, ...ARMS_AHEAD, stance: 0.48, toeOut: 22 },
     props: [],
-    views: VIEWS,
+    views: [
+      [0, 8],
+      [28, 12],
+    ],
     mistakes: { "Bent leg's heel lifts": BENT_LEG_HEEL_LIFTS, "Back rounds": BACK_ROUNDS },
   },
 };

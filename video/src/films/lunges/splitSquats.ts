@@ -31,13 +31,13 @@ const FOOT_ON_BENCH: Setup = {
   footZL: 0.3,
   footZR: -0.78,
   footYR: BENCH_HEIGHT,
-  heelR: 135,
+  heelR: 156,
 };
 const BULGARIAN_KEYS: Pose[] = [
   { kneeL: 16, hipZ: 0.03, pitch: 12 },
-  { kneeL: 104, hipZ: -0.04, pitch: 20, heelR: 158 },
+  { kneeL: 104, hipZ: -0.04, pitch: 20, heelR: 168 },
 ];
-const REAR_BENCH = flatBench({ under: [0, 0, -0.68], across: true });
+const REAR_BENCH = flatBench({ under: [0, 0, -0.62], across: true });
 
 export const SPLIT_SQUATS: Films = {
   "split-squat": {
