@@ -26,7 +26,7 @@ const boundary = (files, ...forbidden) => ({
 
 const layers = (...names) => `^(@/|(\\.\\./)+)(${names.join("|")})(/|$)`;
 const SERVER = "^@workout/(video|backend)|/(video|backend)/src/";
-const STORAGE = `^(drizzle-orm|expo-sqlite|axios)|${layers("db")}|${layers("api")}(?!backendUrl)`;
+const STORAGE = `^(drizzle-orm|expo-sqlite|axios)|${layers("db", "api")}`;
 const INTERFACE = layers("navigation", "components", "hooks");
 
 export default defineConfig(

@@ -2,6 +2,8 @@ import type { Build } from "@workout/engine/film";
 import type { Profile } from "@workout/engine/profile";
 import { definePreference } from "./preferences";
 
+export { filmUrl } from "@/api/videos";
+
 export const filmVoice = definePreference<boolean>("filmVoice", false);
 
 /** The demonstrator that the trainee switched to, kept by gender so that a changed profile is followed. */

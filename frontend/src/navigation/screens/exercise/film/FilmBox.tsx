@@ -1,11 +1,11 @@
 import type { Exercise } from "@workout/engine/catalog";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
-import { filmUrl } from "@/api/videos";
 import { ExerciseStill } from "@/components/ExerciseStill";
 import { Card, Icon, IconButton, Row } from "@/components/ui";
 import { useGate } from "@/hooks/useGate";
 import { themedStyles } from "@/hooks/useTheme";
+import { filmUrl } from "@/stores/film";
 import { FilmFrame } from "./FilmFrame";
 import type { Film } from "./useFilm";
 
