@@ -6,9 +6,9 @@ import {
 import { useIsFocused } from "@react-navigation/native";
 import { useDeferredValue, type ReactNode } from "react";
 import { View } from "react-native";
-import { enableScreens } from "react-native-screens";
 import { Icon, TapShield, Text, type IconName } from "@/components/ui";
 import { themes } from "@/constants/theme";
+import { detachHiddenTabs } from "./hiddenTabs";
 import { LibraryScreen } from "./screens/library/LibraryScreen";
 import { PlanScreen } from "./screens/plan/PlanScreen";
 import { ProgressScreen } from "./screens/progress/ProgressScreen";
@@ -16,8 +16,7 @@ import { SettingsScreen } from "./screens/settings/SettingsScreen";
 import { TodayScreen } from "./screens/today/TodayScreen";
 import { ResumePill } from "./screens/workout/ResumePill";
 
-// As on a phone, a browser then takes hidden tabs out of the layout and out of the keyboard's reach.
-enableScreens();
+detachHiddenTabs();
 
 /** Builds a hidden tab after the first paint, in slices that give way to a tap, so that it opens at once. */
 function BuiltAhead({ children }: { children: ReactNode }) {

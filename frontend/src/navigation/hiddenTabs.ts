@@ -1,0 +1,2 @@
+/** A phone detaches hidden tabs by default. */
+export const detachHiddenTabs = (): void => undefined;
