@@ -24,6 +24,8 @@ const SCHEMES = ["light", "dark"] as const;
 const WEEKS = 5;
 const TRAINING_DAYS = [0, 2, 4];
 const MS_A_SET = 110_000;
+/** In the squat's film: the bottom of the rep that shows its first fault. */
+const DEEPEST_MISTAKE_SEC = 46;
 const FRAME = { width: 468, height: 1013, gap: 24, radius: 32 };
 
 type Shot = Record<(typeof SCHEMES)[number], Buffer>;
@@ -67,8 +69,8 @@ async function filmOfAMistake(page: Page): Promise<Shot> {
   await page.getByRole("button", { name: squat.faults[0] }).click({ timeout: 60_000 });
   await expect(film.locator("#poster")).toHaveCount(0, { timeout: 60_000 });
   await film.getByRole("button", { name: "Pause" }).click();
-  await page.getByRole("button", { name: squat.faults[0] }).click();
-  await film.getByRole("button", { name: "Pause" }).click();
+  await film.getByRole("slider").fill(String(DEEPEST_MISTAKE_SEC));
+  await expect(film.locator("#caption")).toContainText(squat.faults[0]);
   await expect(page.getByRole("alert")).toBeHidden();
   return shoot(page);
 }
