@@ -46,3 +46,14 @@ test("in a wide window a sheet stays inside the phone column", async ({ page }) 
     expect(x + width).toBeLessThan((1280 + 430) / 2);
   }
 });
+
+test("a tap at a sheet that is still sliding in does not close it", async ({ page }) => {
+  const filter = page.getByRole("button", { name: /^Filter by equipment/ });
+  await filter.hover();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await filter.click();
+  await expect(page.getByText("Any equipment")).toBeAttached();
+  await page.mouse.click(200, 700);
+  await page.clock.runFor(2000);
+  await expect(sheet(page).getByRole("radio", { name: "Any equipment" })).toBeInViewport();
+});
