@@ -84,7 +84,7 @@ export const SEATED_CALF_RAISES: Films = {
   "seated-dumbbell-calf-raise": {
     ...CALF_RAISE,
     setup: {
-      ...seatedWithHands(0.338, 0.126),
+      ...seatedWithHands(0.337, 0.121),
       arms: { by: "reach", from: "world", hold: "flat", cupped: true },
       handOut: 0.125,
       flare: 10,
