@@ -33,6 +33,7 @@ export function HarderStep({ exerciseId }: { exerciseId: string }) {
         compact
         variant="secondary"
         title={kept ? "Move up after all" : "Keep current"}
+        label={kept ? `Move up after all, to ${harder}` : `Keep current, ${name}`}
         onPress={() => attempt(() => swapPlanItem(swap))}
       />
     </Notice>
