@@ -1,0 +1,29 @@
+import type { Page } from "@playwright/test";
+import { expect } from "./test";
+
+const DAY_MS = 86_400_000;
+
+/** Days are written "2027-01-04". */
+export const daysAfter = (day: string, days: number) =>
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** 0 for Monday. */
+export const weekdayOf = (day: string) => (new Date(day).getUTCDay() + 6) % 7;
+
+const written = (day: string, parts: Intl.DateTimeFormatOptions) =>
+  new Date(day).toLocaleDateString("en-GB", { ...parts, timeZone: "UTC" });
+
+/** "4 January". */
+export const dayAndMonth = (day: string) => written(day, { day: "numeric", month: "long" });
+
+/** "Monday 4 January". */
+export const longDay = (day: string) => `${written(day, { weekday: "long" })} ${dayAndMonth(day)}`;
+
+/** With Today on screen, moves the clock to a morning and waits for the running app to notice. */
+export async function wakeOn(page: Page, day: string) {
+  await page.clock.setSystemTime(`${day}T09:00:00Z`);
+  await page.clock.fastForward("01:00");
+  await expect(page.getByText(longDay(day), { exact: true })).toBeVisible();
+}

@@ -1,0 +1,21 @@
+import type { Locator, Page } from "@playwright/test";
+import { expect } from "./test";
+
+/** Text on the screen in front: the other tabs stay in the page behind it. */
+export const shown = (page: Page, text: string, options?: { exact: boolean }) =>
+  page.getByText(text, options).and(page.locator(":not([aria-hidden=true] *):visible"));
+
+export const labelsOf = (controls: Locator) =>
+  controls.evaluateAll((all) => all.map((one) => one.ariaLabel!));
+
+/** The figure over a label. */
+export const metric = (page: Page, label: string) =>
+  shown(page, label, { exact: true }).locator("xpath=../*[1]");
+
+export const expectMetric = (page: Page, label: string, value: string | number) =>
+  expect(metric(page, label), label).toHaveText(String(value));
+
+export const volumeWords = (value: number, unit: string) =>
+  `${Math.round(value + 1e-6)
+    .toLocaleString("en")
+    .replace(/,/g, "\u202f")} ${unit}`;
