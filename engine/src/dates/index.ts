@@ -32,3 +32,12 @@ export const laterOf = (a: LocalDate, b: LocalDate): LocalDate => (a > b ? a : b
 
 export const daysBetween = (from: LocalDate, to: LocalDate): number =>
   differenceInCalendarDays(parseISO(to), parseISO(from));
+
+/** Both ends count. */
+export interface DateRange {
+  from: LocalDate;
+  until: LocalDate;
+}
+
+export const isWithin = (range: DateRange | null, date: LocalDate): boolean =>
+  range !== null && range.from <= date && date <= range.until;

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { daysBetween, laterOf, localDateSchema, plusDays, type LocalDate } from "../dates";
+import { daysBetween, isWithin, laterOf, localDateSchema, plusDays, type LocalDate } from "../dates";
 import { PlanError } from "./errors";
 import {
   isPlanned,
@@ -12,7 +12,7 @@ import {
   withSessions,
 } from "./queue";
 import type { PlanContext, PlanSession, Programme, Weekday } from "./types";
-import { inTrainingOrder, isAway, nextTrainingDay } from "./weekdays";
+import { inTrainingOrder, nextTrainingDay } from "./weekdays";
 
 type Day = Pick<PlanContext, "today">;
 
@@ -50,7 +50,7 @@ export function catchUp(programme: Programme, { today }: Day): Programme {
   const next = nextSession(programme);
   if (!isPlanned(next) || daysBetween(next.date, today) < GAP_DAYS) return programme;
   const free = firstFreeDay(programme, today);
-  const first = isAway(programme.memory, free) ? nextTrainingDay(programme.memory, free) : free;
+  const first = isWithin(programme.memory.away, free) ? nextTrainingDay(programme.memory, free) : free;
   const { memory } = programme;
   const sessions = laidOutFrom(programme.cycle.sessions, first, memory);
   const caughtUp = withSessions(programme, sessions);

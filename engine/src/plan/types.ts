@@ -1,4 +1,4 @@
-import type { LocalDate } from "../dates";
+import type { DateRange, LocalDate } from "../dates";
 import type { CardioType, FocusArea, Profile } from "../profile";
 
 export const PHASES = ["hypertrophy", "strength", "endurance"] as const;
@@ -86,7 +86,7 @@ export interface PlanMemory {
   /** The first one opens the training week. */
   weekdays: Weekday[];
   /** Days that no session is put on, inclusive. */
-  away: { from: LocalDate; until: LocalDate } | null;
+  away: DateRange | null;
   lastTrainedOn: LocalDate | null;
   /** The profile that the planned sessions were made for. */
   builtFor: Profile;

@@ -1,4 +1,4 @@
-import { plusDays, startOfLocalDate, type LocalDate } from "../dates";
+import { isWithin, plusDays, startOfLocalDate, type LocalDate } from "../dates";
 import type { Profile } from "../profile";
 import type { PlanMemory, Weekday } from "./types";
 
@@ -26,15 +26,12 @@ export function defaultWeekdays(days: Days, date: LocalDate, dayNo = 1): Weekday
 
 export type Availability = Pick<PlanMemory, "weekdays" | "away">;
 
-export const isAway = ({ away }: Availability, date: LocalDate): boolean =>
-  away !== null && date >= away.from && date <= away.until;
-
 /** The first of the weekdays that falls after `date` and outside the time away. */
 export function nextTrainingDay(availability: Availability, date: LocalDate): LocalDate {
   const { weekdays, away } = availability;
   const from = weekdayOf(date);
   const next = plusDays(date, Math.min(...weekdays.map((day) => wrap(day - from) || 7)));
-  return away && isAway(availability, next) ? nextTrainingDay(availability, away.until) : next;
+  return away && isWithin(away, next) ? nextTrainingDay(availability, away.until) : next;
 }
 
 /** In training order, starting after the longest break. */

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { LocalDate } from "@workout/engine/dates";
+import { isWithin, type LocalDate } from "@workout/engine/dates";
 import { nextSession, weekdayOf, type PlanSession, type Programme } from "@workout/engine/plan";
 import { Stack } from "@/components/ui";
 import { SESSION_KIND_LABELS } from "@/constants/labels";
@@ -9,7 +9,7 @@ import { DayCircle, DayRow, type DayTone } from "./DayCircle";
 import { SESSION_STATE_LABELS, sessionStateOn } from "./sessionFacts";
 import { useOpenSession } from "./useOpenSession";
 import { useRecentWorkouts } from "./useRecentWorkouts";
-import { dayOfMonth, isWithin, sessionOn, shortWeekday, weekRows } from "./weekRows";
+import { dayOfMonth, sessionOn, shortWeekday, weekRows } from "./weekRows";
 
 function toneOf(session: PlanSession | undefined, next: PlanSession): DayTone {
   if (!session) return "bare";

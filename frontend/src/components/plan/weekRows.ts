@@ -12,14 +12,6 @@ export const WEEKDAY_NAMES = [
 ] as const;
 export const MONDAY_FIRST: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 0];
 
-export interface DateRange {
-  from: LocalDate;
-  until: LocalDate;
-}
-
-export const isWithin = (range: DateRange | null, date: LocalDate): boolean =>
-  !!range && range.from <= date && date <= range.until;
-
 export const shortWeekday = (day: Weekday): string => WEEKDAY_NAMES[day].slice(0, 3);
 export const dayOfMonth = (date: LocalDate): number => Number(date.slice(-2));
 

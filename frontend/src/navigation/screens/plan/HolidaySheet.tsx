@@ -1,7 +1,6 @@
-import { laterOf, plusDays, type LocalDate } from "@workout/engine/dates";
+import { laterOf, plusDays, type DateRange, type LocalDate } from "@workout/engine/dates";
 import { cancelAway, goAway, type Programme } from "@workout/engine/plan";
 import { useState } from "react";
-import type { DateRange } from "@/components/plan/weekRows";
 import { Button, Sheet, Text } from "@/components/ui";
 import { counted } from "@/constants/labels";
 import { attempt } from "@/stores/attempt";

@@ -1,4 +1,10 @@
-import { localDateOf, startOfLocalDate, type LocalDate } from "@workout/engine/dates";
+import {
+  isWithin,
+  localDateOf,
+  startOfLocalDate,
+  type DateRange,
+  type LocalDate,
+} from "@workout/engine/dates";
 import type { PlanSession } from "@workout/engine/plan";
 import { addMonths } from "date-fns/addMonths";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
@@ -7,15 +13,7 @@ import { startOfMonth } from "date-fns/startOfMonth";
 import { useState } from "react";
 import { View } from "react-native";
 import { DayCircle, DayRow, type DayTone } from "@/components/plan/DayCircle";
-import {
-  dayOfMonth,
-  isWithin,
-  MONDAY_FIRST,
-  sessionOn,
-  shortWeekday,
-  weekRows,
-  type DateRange,
-} from "@/components/plan/weekRows";
+import { dayOfMonth, MONDAY_FIRST, sessionOn, shortWeekday, weekRows } from "@/components/plan/weekRows";
 import { IconButton, Stack, Text } from "@/components/ui";
 import { haptics } from "@/services/haptics";
 import { useToday } from "@/stores/today";

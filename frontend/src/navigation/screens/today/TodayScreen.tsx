@@ -1,4 +1,4 @@
-import type { LocalDate } from "@workout/engine/dates";
+import { isWithin, type LocalDate } from "@workout/engine/dates";
 import {
   pendingProgressions,
   todayView,
@@ -15,7 +15,6 @@ import { SessionCard } from "@/components/plan/SessionCard";
 import { placeInCycle } from "@/components/plan/sessionFacts";
 import { SessionMetrics } from "@/components/plan/SessionMetrics";
 import { SkipDialog } from "@/components/plan/SkipDialog";
-import { isWithin } from "@/components/plan/weekRows";
 import { WeekGrid } from "@/components/plan/WeekGrid";
 import { PremiumLock } from "@/components/premium/PremiumLock";
 import { Button, Screen, Section, Stack, Text } from "@/components/ui";
