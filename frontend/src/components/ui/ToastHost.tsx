@@ -1,5 +1,7 @@
+import { useEffect, useId } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
 import { themedStyles } from "@/hooks/useTheme";
 import { hideToast, useToast } from "@/stores/toast";
 import { Text } from "./Text";
@@ -7,8 +9,19 @@ import { Touchable } from "./Touchable";
 import { useAnnouncement } from "./useAnnouncement";
 import { useIsCovered } from "./useIsCovered";
 
-/** Mounted after the navigator. An overlay would cover it, so that shows the toast itself. */
-export const ToastHost = () => (useIsCovered() ? null : <Toast />);
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** Mounted after the navigator, and again in a modal screen, which covers that one. An overlay shows the toast itself. */
+export function ToastHost() {
+  const id = useId();
+  const isNewest = useHosts(({ ids }) => ids.at(-1) === id);
+  const isCovered = useIsCovered();
+  useEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return isNewest && !isCovered ? <Toast /> : null;
+}
 
 /** Only its action takes a tap. */
 export function Toast() {

@@ -1,6 +1,8 @@
-import { RISES } from "@/navigation/transitions";
 import { PaywallScreen } from "./PaywallScreen";
 import { SignInScreen } from "./SignInScreen";
+
+/** Looks like a modal, but is pushed: on iOS a sheet cannot open while a real one leaves. */
+const RISES = { animation: "slide_from_bottom", gestureEnabled: false } as const;
 
 export const premiumRoutes = {
   Paywall: { screen: PaywallScreen, options: RISES },
