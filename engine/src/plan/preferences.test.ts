@@ -114,4 +114,19 @@ describe("harder progressions", () => {
       }
     },
   );
+
+  it("both arrive when two steps of one chain are earned in a cycle", () => {
+    const presses = ["seated-dumbbell-shoulder-press", "standing-dumbbell-shoulder-press"];
+    const plan = planFor({
+      goal: "fat_loss",
+      experience: "advanced",
+      daysPerWeek: 6,
+      sessionMinutes: 60,
+      equipment: "free_weights",
+    });
+    expect(plannedIds(plan)).toEqual(expect.arrayContaining(presses));
+    expect(plannedIds(nextCycle(presses.reduce(recordEarnedProgression, plan)))).toEqual(
+      expect.arrayContaining(["standing-dumbbell-shoulder-press", "barbell-overhead-press"]),
+    );
+  });
 });

@@ -1,6 +1,6 @@
-import { exerciseById } from "../../catalog";
+import { chainOf, exerciseById } from "../../catalog";
 import { phaseOfCycle } from "../phases";
-import type { FocusMoves, Lineup, PlanMemory } from "../types";
+import type { FocusMoves, Lineup, PlanMemory, Replacement } from "../types";
 import { bringIn } from "./arrivals";
 import { applyFocus } from "./focus";
 import { canLead } from "./merit";
@@ -74,6 +74,11 @@ function standingLineup({ lineup, cycleSwaps, excluded }: PlanMemory): Lineup {
   return standing;
 }
 
+const stepOnChain = (id: string) => chainOf(exerciseById(id)).findIndex((step) => step.id === id);
+
+/** In the other order, a step that has just arrived would be taken for the move that earned the next one. */
+const hardestFirst = (a: Replacement, b: Replacement) => stepOnChain(b.to) - stepOnChain(a.to);
+
 /** The training week of cycle `index`. `rejected` is a lineup that the trainee wants changed. */
 export function designWeek(index: number, memory: PlanMemory, rejected: Lineup): WeekDesign {
   const setting = { profile: memory.builtFor, phase: phaseOfCycle(index) };
@@ -99,7 +104,7 @@ export function designWeek(index: number, memory: PlanMemory, rejected: Lineup):
     const lineup = lineupOf(days);
     if (hasMovedOn(lineup, memory.previousLineup) && hasMovedOn(lineup, rejected)) break;
   }
-  for (const progression of arriving) bringIn(progression, days, brief);
+  for (const progression of arriving.sort(hardestFirst)) bringIn(progression, days, brief);
   const lineup = lineupOf(days);
   const focusMoves = applyFocus(days, brief, memory.focusMoves);
   return { ...setting, days, pool, lineup, focusMoves: { ...memory.focusMoves, ...focusMoves } };
