@@ -70,7 +70,7 @@ async function filmOfAMistake(page: Page): Promise<Shot> {
   await expect(film.locator("#poster")).toHaveCount(0, { timeout: 60_000 });
   await film.getByRole("button", { name: "Pause" }).click();
   await film.getByRole("slider").fill(String(DEEPEST_MISTAKE_SEC));
-  await expect(film.getByRole("slider")).toHaveAttribute("aria-valuetext", new RegExp(squat.faults[0]));
+  await expect(film.getByRole("slider")).toHaveAttribute("aria-valuetext", new RegExp(squat.faults[0]!));
   await expect(page.getByRole("alert")).toBeHidden();
   return shoot(page);
 }
