@@ -61,7 +61,7 @@ export const KICKBACKS: Films = {
   "bench-reverse-hyperextension": {
     ...LIFT_FIRST,
     setup: {
-      support: { on: "waist", height: BENCH_HEIGHT, rules: [flush("waist", "chest", 0, "pitch")] },
+      support: { on: "waist", height: BENCH_HEIGHT - 0.006, rules: [flush("waist", "chest", 0, "pitch")] },
       ...GRIPPING_BENCH,
       legs: "plumb",
       pitch: 90,
@@ -69,11 +69,11 @@ export const KICKBACKS: Films = {
       ankle: -25,
     },
     keys: [
-      { hip: -16, knee: 84 },
-      { hip: -55, knee: 46 },
+      { hip: -30, knee: 70 },
+      { hip: -60, knee: 40 },
       { hip: -89, knee: 4 },
     ],
-    props: [flatBench({ under: [0, 0, 0.7] })],
+    props: [flatBench({ under: [0, 0, 0.61] })],
     views: [[125, 16], SIDE],
     guide: "bodyLine",
     focus: "ankle",

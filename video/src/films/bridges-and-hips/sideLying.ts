@@ -5,10 +5,10 @@ import {
   flush,
   FRONT,
   HANDS_ON_HIPS,
+  HEAD_ON_FOLDED_ARM,
   HOLD,
   keep,
   LIFT_FIRST,
-  OPEN_HANDS,
   placing,
   SIDE_LYING,
   touch,
@@ -22,14 +22,7 @@ import {
 const HEAD_ON_ARM: Setup = {
   ...SIDE_LYING,
   ...HANDS_ON_HIPS,
-  armL: OPEN_HANDS.arms,
-  neckTilt: 34,
-  raiseL: 172,
-  spreadL: -4,
-  elbowL: 20,
-  shrugL: 22,
-  palmL: 0,
-  wristL: 0,
+  ...HEAD_ON_FOLDED_ARM,
 };
 
 const ON_THE_SIDE = {
@@ -146,6 +139,7 @@ export const SIDE_LYING_HIPS: Films = {
       "Hips roll back": hipsRollBack({
         hipTurnL: -10,
         twist: 8,
+        rotateL: -5,
         kneeOutR: 25,
         handUpR: 0.4,
         handOutR: 0.12,

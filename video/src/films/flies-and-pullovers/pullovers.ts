@@ -22,8 +22,8 @@ const PULLOVER = { ...LOWER_FIRST, views: [[55, 24], SIDE], guide: "path", focus
 /** It ends at the crown, so that the weight can pass behind it. */
 const BENCH = flatBench({ under: [0, 0, -0.3] });
 const SWUNG = { by: "swing", from: "world" } as const;
-/** The ball lies between the palms, with the handle pointing on from the arms. */
-const CRADLED = { ...kettlebell("both"), at: at("hand", { spin: [180, 0, 0], local: [0, 0.2, 0] }) };
+/** A horn runs through each fist, with the ball beyond the thumbs. */
+const BY_HORNS = { ...kettlebell("both"), at: at("hand", { spin: [-90, 0, 0], local: [0, 0.05, 0] }) };
 
 const elbowsBend = (end: PoseChange): Mistake => ({
   end,
@@ -57,17 +57,18 @@ export const PULLOVERS: Films = {
     ...PULLOVER,
     setup: {
       ...ON_FLOOR,
-      arms: { by: "reach", from: "world", hold: "open", cupped: true },
-      handOut: 0.082,
+      arms: { by: "reach", from: "world", hold: "free" },
+      handOut: 0.09,
       flare: 25,
     },
     keys: [
-      { handUp: 0.975, handForward: 0.14 },
-      { handUp: 0.93, handForward: -0.33, shrug: 6 },
-      { handUp: 0.67, handForward: -0.72, shrug: 12 },
+      { handUp: 0.955, handForward: 0.24 },
+      { handUp: 0.98, handForward: -0.11, shrug: 4 },
+      { handUp: 0.87, handForward: -0.46, shrug: 9 },
+      { handUp: 0.61, handForward: -0.77, shrug: 14 },
       { handUp: 0.25, handForward: -0.95, shrug: 18 },
     ],
-    props: [CRADLED],
+    props: [BY_HORNS],
     mistakes: {
       "Lower back arches": BACK_LIFTS,
       "Elbows bend too much": elbowsBend({ handForward: 0.26, handUp: 0.03 }),

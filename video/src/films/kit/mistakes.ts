@@ -76,4 +76,13 @@ export const stopsShort = (measure: Mistake["measure"], guide: Mistake["guide"],
 });
 
 /** On wide feet, the left hip lifts while both feet stay down. */
-export const PELVIS_ROLLS = { hipTwist: 30, hipL: 8.5, hipR: -8.5, hipTurnL: -30, hipTurnR: 30 };
+export const PELVIS_ROLLS = {
+  hipTwist: 30,
+  hipL: 9,
+  hipR: -9,
+  hipOut: -2.8,
+  ankleL: -8,
+  ankleR: 8,
+  hipTurnL: -30,
+  hipTurnR: 30,
+};

@@ -194,6 +194,17 @@ export const ARMS_CROSSED: Arms = {
   elbow: 122,
   wrist: -15,
 };
+/** For `SIDE_LYING`: the lower arm is a pillow. */
+export const HEAD_ON_FOLDED_ARM: Arms = {
+  armL: OPEN_HANDS.arms,
+  neckTilt: 34,
+  raiseL: 142,
+  spreadL: 3,
+  elbowL: 130,
+  shrugL: 22,
+  palmL: 0,
+  wristL: 0,
+};
 export const HANDS_BEHIND_HEAD = arms(
   { by: "reach", from: "head", hold: "open" },
   { handOut: 0.15, handUp: 0.07, handForward: 0.09, flare: 80, palm: 10, wrist: -10, shrug: 10 },

@@ -110,7 +110,7 @@ export const LEG_CURLS: Films = {
     setup: {
       support: {
         on: "thigh",
-        height: BENCH_HEIGHT,
+        height: BENCH_HEIGHT - 0.008,
         pivot: "knee",
         rules: [placing(flush("thigh", "chest", 0, "pitch"))],
       },

@@ -121,7 +121,19 @@ export const FRONT_PLANKS: Films = {
     focus: "handL",
     mistakes: {
       "Hips twist": {
-        end: { ...PELVIS_ROLLS, twist: -24, handUpL: -0.06, handForwardL: 0.03, flareL: 14 },
+        // An `even` support settles without the legs' own fields, so the shift puts the feet back.
+        end: {
+          ...PELVIS_ROLLS,
+          hipL: 8.2,
+          hipR: -8.2,
+          hipX: 0.066,
+          hipY: -0.07,
+          hipZ: -0.01,
+          twist: -24,
+          handUpL: -0.06,
+          handForwardL: 0.03,
+          flareL: 14,
+        },
         view: [150, 20],
         guide: "hips",
         measure: { name: "hipTilt", above: 14 },

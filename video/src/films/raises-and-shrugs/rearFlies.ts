@@ -3,13 +3,18 @@ import {
   BACK_ROUNDS,
   band,
   BENCH_HEIGHT,
+  block,
   cableStation,
   dumbbell,
   dumbbells,
+  fixed,
   flatBench,
   flush,
-  OPEN_HANDS,
+  group,
+  HEAD_ON_FOLDED_ARM,
+  PADDED,
   placing,
+  post,
   seated,
   SIDE,
   SIDE_LYING,
@@ -40,17 +45,23 @@ const LYING_ON_BENCH: Setup = {
   support: {
     on: "hips",
     height: BENCH_HEIGHT,
-    rules: [placing(flush("hips", "shoulderL", 0, "roll")), touch("legL", BENCH_HEIGHT, "hipOutL")],
+    rules: [placing(flush("hips", "shoulderL", 0, "roll")), touch("kneeL", BENCH_HEIGHT, "hipOutL")],
   },
-  hip: 8,
-  knee: 18,
-  hipOutR: 0,
-  armL: OPEN_HANDS.arms,
-  raiseL: 162,
-  spreadL: -5,
-  elbowL: 14,
-  shrugL: 22,
+  hip: 26,
+  knee: 105,
+  hipOutR: -4,
+  ...HEAD_ON_FOLDED_ARM,
+  rotateL: 8,
 };
+
+/** Long enough to carry both the shins and the folded arm. */
+const LONG_BENCH = group(
+  { equipment: "bench", at: fixed([0.18, 0, 0.03], { y: 0, spin: [0, 90, 0] }) },
+  block([0, BENCH_HEIGHT - 0.03, 0], [0.34, 0.06, 1.42], PADDED),
+  block([0, BENCH_HEIGHT - 0.085, 0], [0.06, 0.05, 1.25]),
+  post([0, BENCH_HEIGHT - 0.1, 0.55]),
+  post([0, BENCH_HEIGHT - 0.1, -0.55]),
+);
 
 export const REAR_FLIES: Films = {
   "bent-over-reverse-fly": {
@@ -101,7 +112,7 @@ export const REAR_FLIES: Films = {
       { spreadR: -22, retractR: -14 },
       { spreadR: 86, retractR: 10 },
     ],
-    props: [dumbbell("R"), flatBench({ under: [0.11, 0, 0.01], across: true })],
+    props: [dumbbell("R"), LONG_BENCH],
     views: [
       [-35, 16],
       [65, 14],
@@ -109,7 +120,7 @@ export const REAR_FLIES: Films = {
     focus: "handR",
     mistakes: {
       "Torso twists": {
-        end: { twist: -42, planeL: 30, spreadL: 14 },
+        end: { twist: -42, planeL: 30, spreadL: 14, rotateL: 26 },
         view: [60, 18],
         guide: "shoulders",
         measure: { name: "spineTwist", above: 20 },
