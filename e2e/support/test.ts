@@ -17,6 +17,8 @@ export const test = base.extend({
   page: async ({ page }, use) => {
     const errors: Error[] = [];
     page.on("pageerror", (error) => errors.push(error));
+    // A set clock also fakes animation frames, so a playing film would flood the software GPU. This keeps films paused.
+    await page.emulateMedia({ reducedMotion: "reduce" });
     await reopenAt(page, FIRST_DAY);
     await use(page);
     expect(errors).toEqual([]);
