@@ -5,6 +5,7 @@ import { swapExercise } from "../swaps";
 import {
   allowExercise,
   arrivedProgressions,
+  choiceAfterRollover,
   excludeExercise,
   keepCurrentMove,
   pendingProgressions,
@@ -128,5 +129,19 @@ describe("harder progressions", () => {
     expect(plannedIds(nextCycle(presses.reduce(recordEarnedProgression, plan)))).toEqual(
       expect.arrayContaining(["standing-dumbbell-shoulder-press", "barbell-overhead-press"]),
     );
+  });
+
+  it("can be turned down, and taken after all, once the new cycle has begun", () => {
+    const plan = planFor({ experience: "beginner", equipment: "free_weights" });
+    const reverse = (programme) =>
+      swapExercise(programme, choiceAfterRollover(programme, "goblet-squat").reversal);
+    const arrived = nextCycle(recordEarnedProgression(plan, "goblet-squat"));
+    const { to, kept } = choiceAfterRollover(arrived, "goblet-squat");
+    expect([to, kept]).toEqual([exerciseById("goblet-squat").nextProgression, false]);
+
+    const declined = reverse(arrived);
+    expect(choiceAfterRollover(declined, "goblet-squat").kept).toBe(true);
+    expect(plannedIds(declined)).not.toContain(to);
+    expect(plannedIds(reverse(declined))).toEqual(plannedIds(arrived));
   });
 });

@@ -74,3 +74,21 @@ export function keepCurrentMove(programme: Programme, exerciseId: string, kept =
     ),
   });
 }
+
+/**
+ * A step earned in a cycle's last session is in the new cycle at once, so keeping the current move is a swap back.
+ * Gives the swap that reverses the choice as it stands, or null when the step is not in the plan.
+ */
+export function choiceAfterRollover({ cycle }: Programme, exerciseId: string) {
+  const to = exerciseById(exerciseId).nextProgression;
+  const item = cycle.sessions
+    .flatMap(({ items }) => items)
+    .find((candidate) => (candidate.swappedFrom ?? candidate.exerciseId) === to);
+  if (!item || to === null) return null;
+  const kept = item.exerciseId === exerciseId;
+  return {
+    to,
+    kept,
+    reversal: { itemId: item.id, exerciseId: kept ? to : exerciseId, scope: "cycle" as const },
+  };
+}

@@ -1,5 +1,5 @@
 import { exerciseById } from "@workout/engine/catalog";
-import { pendingProgressions } from "@workout/engine/plan";
+import { choiceAfterRollover, pendingProgressions } from "@workout/engine/plan";
 import { ProgressionNotice } from "@/components/plan/CycleNotices";
 import { Notice } from "@/components/plan/Notice";
 import { Button } from "@/components/ui";
@@ -10,19 +10,15 @@ import { swapPlanItem } from "@/stores/swaps";
 /** A harder step that this workout earned, with the choice to keep the current move. */
 export function HarderStep({ exerciseId }: { exerciseId: string }) {
   const programme = usePlan((plan) => plan.programme);
-  const { name, nextProgression } = exerciseById(exerciseId);
-  if (!programme || nextProgression === null) return null;
+  if (!programme) return null;
   const pending = pendingProgressions(programme).find(({ from }) => from === exerciseId);
   if (pending) return <ProgressionNotice earned={pending} />;
 
-  // Earned in a cycle's last session, the step is in the new cycle already, so keeping is a swap back.
-  const item = programme.cycle.sessions
-    .flatMap(({ items }) => items)
-    .find((candidate) => (candidate.swappedFrom ?? candidate.exerciseId) === nextProgression);
-  if (!item) return null;
-  const harder = exerciseById(nextProgression).name;
-  const kept = item.exerciseId === exerciseId;
-  const swap = { itemId: item.id, exerciseId: kept ? nextProgression : exerciseId, scope: "cycle" } as const;
+  const choice = choiceAfterRollover(programme, exerciseId);
+  if (!choice) return null;
+  const { to, kept, reversal } = choice;
+  const { name } = exerciseById(exerciseId);
+  const harder = exerciseById(to).name;
   return (
     <Notice
       icon="award"
@@ -34,7 +30,7 @@ export function HarderStep({ exerciseId }: { exerciseId: string }) {
         variant="secondary"
         title={kept ? "Move up after all" : "Keep current"}
         label={kept ? `Move up after all, to ${harder}` : `Keep current, ${name}`}
-        onPress={() => attempt(() => swapPlanItem(swap))}
+        onPress={() => attempt(() => swapPlanItem(reversal))}
       />
     </Notice>
   );
