@@ -12,13 +12,6 @@ const REFUSALS: Record<HealthRefusal, string> = {
     "Health sync is off because no health store was found. On Android, install or update Health Connect.",
 };
 
-/** Resolves to whether workouts may be written. A refusal is explained in a toast. */
-async function askHealthPermission(): Promise<boolean> {
-  const answer = await health.requestPermission();
-  if (answer !== "granted") showToast(REFUSALS[answer]);
-  return answer === "granted";
-}
-
 const storeHealthSync = (healthSync: boolean): Promise<void> =>
   write(async (transaction) => {
     const { profile } = useProfile.getState();
@@ -26,8 +19,18 @@ const storeHealthSync = (healthSync: boolean): Promise<void> =>
     if (!healthSync) await giveUpUnsynced(transaction.db);
   });
 
-export const setHealthSync = async (isOn: boolean): Promise<void> =>
-  storeHealthSync(isOn && (await askHealthPermission()));
+/** The toast says that sync is off, so it waits until that is stored. */
+async function turnOffAfter(refusal: HealthRefusal): Promise<void> {
+  await storeHealthSync(false);
+  showToast(REFUSALS[refusal]);
+}
+
+/** Turning it on asks for the permission. */
+export async function setHealthSync(isOn: boolean): Promise<void> {
+  if (!isOn) return storeHealthSync(false);
+  const answer = await health.requestPermission();
+  return answer === "granted" ? storeHealthSync(true) : turnOffAfter(answer);
+}
 
 const isSyncOn = () => useProfile.getState().profile?.healthSync;
 
@@ -36,10 +39,7 @@ async function writeUnsynced(): Promise<void> {
   for (const workout of await read(unsyncedWorkouts)) {
     if (!isSyncOn()) return;
     const outcome = await health.writeWorkout(workout);
-    if (outcome === "denied" || outcome === "unavailable") {
-      await storeHealthSync(false);
-      return showToast(REFUSALS[outcome]);
-    }
+    if (outcome === "denied" || outcome === "unavailable") return turnOffAfter(outcome);
     await write(({ db }) => markWorkout(db, workout.id, outcome === "written" ? "synced" : "failed"));
   }
 }
