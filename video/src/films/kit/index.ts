@@ -4,6 +4,7 @@ import type { Film } from "../../motion/types";
 export type { ArmRig, Pose, PoseChange, Rule, Setup } from "../../motion/pose";
 export type { Film, Mistake } from "../../motion/types";
 export type { Prop, Spot } from "../../props/types";
+export * from "../../props/kit/bands";
 export * from "../../props/kit/benches";
 export * from "../../props/kit/cables";
 export * from "../../props/kit/freeWeights";

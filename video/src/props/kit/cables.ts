@@ -76,14 +76,16 @@ function ropeTo(hook: Spot, leading: "thumb" | "little"): Prop {
   );
 }
 
+/** A handle in a fist, with a strap from each end to `hook`. */
+export const stirrup = (hook: Spot) => [
+  handle(),
+  tube([handleEnd("thumb"), hook, handleEnd("little")], 0.006, STRAP),
+];
+
 /** What is held, and the spot where the cable clips to it. */
 function attach(attachment: Attachment, pulley: Spot): [hook: Spot, ...parts: Prop[]] {
   const towardsPulley = (from: Spot, distance: number) => at(from, { aim: pulley, local: [0, distance, 0] });
   const bothHands: Spot = { between: ["handL", "handR"], share: 0.5 };
-  const stirrup = (hook: Spot) => [
-    handle(),
-    tube([handleEnd("thumb"), hook, handleEnd("little")], 0.006, STRAP),
-  ];
   switch (attachment) {
     case "handle":
       return [towardsPulley("hand", 0.13), ...stirrup(towardsPulley("hand", 0.13))];

@@ -150,9 +150,6 @@ export function landmine(hinge: Triple, end: Spot): Prop {
   );
 }
 
-export const band = (...path: Spot[]) =>
-  group({ equipment: "band" }, tube(path, 0.008, { finish: "band", role: "cable" }));
-
 /** Hold it with `bar` at `handOut` 0.11, the hands 0.09 off the floor. */
 export const abWheel = () =>
   group({ equipment: "ab_wheel", at: "hand" }, crossbar([0, 0, 0], 0.17, BAR_RADIUS, GRIPPED), {
