@@ -2,7 +2,7 @@ import * as v from "valibot";
 import { exerciseById, isExerciseId } from "../src/catalog";
 import { localDateSchema } from "../src/dates";
 import { UNITS } from "../src/profile";
-import { advise, countOf, MOST_REPS, standingOf, type Performance } from "../src/progression";
+import { advise, countOf, MOST_REPS, adviceStateOf, type Performance } from "../src/progression";
 import { MOST_KG, ownEquipmentSchema, shownValue, weightOf } from "../src/weights";
 import { objectMessage, whole } from "./fields";
 
@@ -90,15 +90,19 @@ export const adviseRequestSchema = v.pipe(
 export function answerAdvice(request: v.InferOutput<typeof adviseRequestSchema>) {
   const { unit } = request;
   const exercise = exerciseById(request.exerciseId);
-  const history = request.history.map((session): Performance => ({
-    ...session,
-    sets: session.sets.map(({ reps, weight, status }) => ({
+  const history = request.history.map(({ date, sets, plannedSets, ...asked }): Performance => ({
+    date,
+    bodyMassKg: null,
+    prescription: { ...asked, sets: plannedSets },
+    sets: sets.map(({ reps, weight, status }) => ({
+      kind: "working",
+      effort: null,
       reps: countOf(exercise, reps ?? 0),
       status,
       ...weightOf(weight ?? 0, unit),
     })),
   }));
-  const advice = advise({ ...request, exercise, standing: standingOf(exercise, history) });
+  const advice = advise({ ...request, exercise, adviceState: adviceStateOf(exercise, history) });
   return {
     action: advice.action,
     weight: advice.weight && shownValue(advice.weight, unit),

@@ -16,12 +16,12 @@ import type { Lifter } from "./lifter";
 
 export const POLICIES = {
   /** Up, hold and down alone, with the weight carried into a new rep range. */
-  literal: ({ standing, ...request }: AdviceRequest) =>
+  literal: ({ adviceState, ...request }: AdviceRequest) =>
     advise({
       ...request,
-      standing: standing && {
-        ...standing,
-        last: { ...standing.last, repLow: request.repLow, repHigh: request.repHigh },
+      adviceState: adviceState && {
+        ...adviceState,
+        last: { ...adviceState.last, repLow: request.repLow, repHigh: request.repHigh },
       },
     }),
   suggested: advise,
@@ -64,7 +64,7 @@ export function simulateYear(lifter: Lifter, policy: Policy): Tally {
     const exercise = exerciseById(exerciseId);
     const advice = POLICIES[policy]({
       exercise,
-      standing: trackOf(exerciseId).standing,
+      adviceState: trackOf(exerciseId).standing,
       date,
       unit,
       repLow,

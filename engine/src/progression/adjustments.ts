@@ -13,7 +13,7 @@ import {
 } from "../weights";
 import { countOf, equivalentReps, isHarder, repsOf } from "./effort";
 import { hold, moved, propose, realLoadUnder, stepOf, type Lift, type Proposal } from "./rules";
-import { plannedSetsOf } from "./standing";
+import { plannedSetsOf } from "./adviceState";
 import type { Choices } from "./types";
 import { formatCount } from "./wording";
 
@@ -29,18 +29,18 @@ const BREAKS = [
 const MOST_REPS_TO_BUILD = 30;
 
 function afterBreak(lift: Lift, proposal: Proposal): Proposal {
-  const { exercise, standing, unit } = lift;
-  const days = daysBetween(standing.last.date, lift.date);
+  const { exercise, adviceState, unit } = lift;
+  const days = daysBetween(adviceState.last.date, lift.date);
   const pause = BREAKS.find((candidate) => days >= candidate.days);
   if (!pause) return proposal;
-  const from = proposal.action === "increase" ? standing.working : proposal.weight;
+  const from = proposal.action === "increase" ? adviceState.working : proposal.weight;
   const assisted = exercise.loadType === "assisted";
   const weight = assisted
     ? moved(from, pause.tenthsOff * stepOf(exercise, unit), unit)
     : realLoadUnder(lift, from.weightKg * (1 - pause.tenthsOff / 10));
   if (!isHarder(exercise, proposal.weight, weight)) return proposal;
   const easing = assisted ? "with more help" : `about ${pause.tenthsOff * 10}% lighter`;
-  const action = isHarder(exercise, standing.working, weight) ? "decrease" : "hold";
+  const action = isHarder(exercise, adviceState.working, weight) ? "decrease" : "hold";
   return propose(
     lift,
     proposal.action === "convert" ? "convert" : action,
@@ -49,22 +49,25 @@ function afterBreak(lift: Lift, proposal: Proposal): Proposal {
   );
 }
 
-const weakestReps = ({ exercise, standing }: Lift): number =>
-  repsOf(exercise, Math.min(...plannedSetsOf(standing.last).map((set) => set.reps)));
+const weakestReps = ({ exercise, adviceState }: Lift): number =>
+  repsOf(exercise, Math.min(...plannedSetsOf(adviceState.last).map((set) => set.reps)));
 
 /** Builds reps until the smallest real step should land in the range, then takes it. */
 function gentleRoute(lift: Lift, rounding: Choices["rounding"]): Proposal {
-  const { exercise, standing, unit, rack } = lift;
+  const { exercise, adviceState, unit, rack } = lift;
   const buildTo = (reps: number, because: string) =>
     onRealLoad(lift, { ...hold(lift, because), goal: countOf(exercise, reps) }, rounding);
-  const next = loadAbove(rack, standing.working.weightKg);
+  const next = loadAbove(rack, adviceState.working.weightKg);
   if (!next) {
     return buildTo(
       Math.floor(weakestReps(lift)) + 1,
       "top of the range with nothing heavier to load, so add reps",
     );
   }
-  const needed = Math.min(MOST_REPS_TO_BUILD, Math.ceil(equivalentReps(lift.repLow, next, standing.working)));
+  const needed = Math.min(
+    MOST_REPS_TO_BUILD,
+    Math.ceil(equivalentReps(lift.repLow, next, adviceState.working)),
+  );
   const nextLoad = formatWeight(next, unit);
   if (weakestReps(lift) >= needed) {
     return propose(
@@ -86,8 +89,8 @@ function rounded({ rack }: Lift, { weightKg }: Weight, rounding: Choices["roundi
 
 /** Moves a proposal onto a load that can be made, without undoing an increase or a drop. */
 function onRealLoad(lift: Lift, proposal: Proposal, rounding: Choices["rounding"]): Proposal {
-  const { standing, rack, unit } = lift;
-  const { working } = standing;
+  const { adviceState, rack, unit } = lift;
+  const { working } = adviceState;
   // What was lifted last time can be made, whatever we assume of a gym.
   const proven = isSameWeight(proposal.weight, working) && !isOwnRack(rack) && working.unit === rack.unit;
   let weight = proven ? null : rounded(lift, proposal.weight, rounding);
@@ -104,8 +107,8 @@ function onRealLoad(lift: Lift, proposal: Proposal, rounding: Choices["rounding"
 
 /** The rule's number as the trainee's choices and own equipment change it. */
 export function adjusted(lift: Lift, proposal: Proposal, choices: Choices): Proposal {
-  const { exercise, standing } = lift;
-  if (proposal.action === "convert" && choices.keepWeightOf === standing.last.date) {
+  const { exercise, adviceState } = lift;
+  if (proposal.action === "convert" && choices.keepWeightOf === adviceState.last.date) {
     return hold(lift, "you chose to keep the weight in the new range");
   }
   const eased = choices.easeAfterBreak ? afterBreak(lift, proposal) : proposal;
@@ -114,8 +117,8 @@ export function adjusted(lift: Lift, proposal: Proposal, choices: Choices): Prop
   const real = onRealLoad(lift, eased, choices.rounding);
   const tooSteep =
     real.action === "increase" &&
-    equivalentReps(weakestReps(lift), standing.working, real.weight) < lift.repLow;
-  if (!choices.gentle || !tooSteep || standing.working.weightKg === 0) return real;
+    equivalentReps(weakestReps(lift), adviceState.working, real.weight) < lift.repLow;
+  if (!choices.gentle || !tooSteep || adviceState.working.weightKg === 0) return real;
   const gentle = gentleRoute(lift, choices.rounding);
   return isHeavier(gentle.weight, real.weight) ? real : gentle;
 }

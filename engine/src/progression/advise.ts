@@ -25,20 +25,20 @@ function withoutHistory(request: AdviceRequest): Advice {
 
 /** What to lift next, why, what earns the step after it, and the alternatives beside it. */
 export function advise(request: AdviceRequest): Advice {
-  const { exercise, standing, unit, choices = {}, ownEquipment = null } = request;
-  if (!standing) return withoutHistory(request);
+  const { exercise, adviceState, unit, choices = {}, ownEquipment = null } = request;
+  if (!adviceState) return withoutHistory(request);
 
-  const lift: Lift = { ...request, standing, rack: rackFor(exercise, unit, ownEquipment) };
+  const lift: Lift = { ...request, adviceState, rack: rackFor(exercise, unit, ownEquipment) };
   const rule = byTheRules(lift);
   const proposal = adjusted(lift, rule, choices);
   // Someone who missed a lower range, with no weight to take off, has no hope of a higher one.
   const isOutOfReach =
-    (standing.missed || standing.verdict === "down") &&
-    request.repLow > standing.last.repLow &&
-    isUnloaded(exercise, standing.working);
+    (adviceState.missed || adviceState.verdict === "down") &&
+    request.repLow > adviceState.last.repLow &&
+    isUnloaded(exercise, adviceState.working);
   const stuck =
     isOutOfReach ||
-    (standing.verdict === "down" && isSameRange(standing.last, request) && proposal.action === "hold");
+    (adviceState.verdict === "down" && isSameRange(adviceState.last, request) && proposal.action === "hold");
   return {
     action: proposal.action,
     weight: proposal.weight,

@@ -1,10 +1,10 @@
 import { isSameWeight } from "../weights";
 import { adjusted } from "./adjustments";
 import type { Lift, Proposal } from "./rules";
-import type { Alternative, Choices } from "./types";
+import type { AdviceOption, Choices } from "./types";
 import { formatCount, formatLoad } from "./wording";
 
-function labelOf({ exercise, unit }: Lift, kind: Alternative["kind"], on: Proposal): string {
+function labelOf({ exercise, unit }: Lift, kind: AdviceOption["kind"], on: Proposal): string {
   const load = formatLoad(exercise, on.weight, unit);
   switch (kind) {
     case "keep":
@@ -23,9 +23,9 @@ function labelOf({ exercise, unit }: Lift, kind: Alternative["kind"], on: Propos
 }
 
 /** Each choice that would change the weight today, as a switch. */
-export function alternativesTo(lift: Lift, proposal: Proposal, choices: Choices): Alternative[] {
-  const switches: [Alternative["kind"], keyof Choices, Choices[keyof Choices]][] = [
-    ["keep", "keepWeightOf", lift.standing.last.date],
+export function alternativesTo(lift: Lift, proposal: Proposal, choices: Choices): AdviceOption[] {
+  const switches: [AdviceOption["kind"], keyof Choices, Choices[keyof Choices]][] = [
+    ["keep", "keepWeightOf", lift.adviceState.last.date],
     ["ease", "easeAfterBreak", true],
     ["gentle", "gentle", true],
     ["lighter", "rounding", "down"],
@@ -33,7 +33,7 @@ export function alternativesTo(lift: Lift, proposal: Proposal, choices: Choices)
     ["exact", "rounding", "exact"],
   ];
   const current = adjusted(lift, proposal, choices);
-  const alternatives: Alternative[] = [];
+  const alternatives: AdviceOption[] = [];
   for (const [kind, key, value] of switches) {
     const selected = choices[key] === value;
     const tapped = { ...choices, [key]: selected ? undefined : value };

@@ -1,6 +1,6 @@
 import type { Exercise } from "../catalog";
 import { isHeavier, type Weight } from "../weights";
-import type { LoggedSet, RepRange } from "./types";
+import type { RepRange } from "./performance";
 
 export const MOST_REPS = 100;
 const SECONDS_PER_REP = 5;
@@ -10,9 +10,6 @@ export const countOf = (exercise: Exercise, reps: number): number =>
   exercise.timed ? reps * SECONDS_PER_REP : reps;
 
 export const repsOf = (exercise: Exercise, count: number): number => count / countOf(exercise, 1);
-
-export const doneSets = <Set extends LoggedSet>(sets: readonly Set[]): Set[] =>
-  sets.filter((set) => set.status === "done");
 
 /** More weight, or on an assisted move less help. */
 export const isHarder = (exercise: Exercise, a: Weight, b: Weight): boolean =>

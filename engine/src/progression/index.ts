@@ -1,6 +1,7 @@
 export { DAYS_BEFORE_EASING } from "./adjustments";
 export { advise } from "./advise";
-export { countOf, doneSets, isHarder, isSameRange, maxFactor, MOST_REPS } from "./effort";
-export { hasOutgrown, standingAfter, standingOf } from "./standing";
+export { countOf, isHarder, isSameRange, maxFactor, MOST_REPS } from "./effort";
+export { adviceStateSchema, hasOutgrown, adviceStateAfter, adviceStateOf } from "./adviceState";
+export * from "./performance";
 export * from "./types";
 export * from "./wording";

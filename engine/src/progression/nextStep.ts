@@ -1,13 +1,14 @@
 import { exerciseById } from "../catalog";
 import { isSameWeight } from "../weights";
-import { countOf, doneSets, isHarder, isSameRange, isUnloaded } from "./effort";
+import { countOf, isHarder, isSameRange, isUnloaded } from "./effort";
+import { doneSets } from "./performance";
 import type { Lift, Proposal } from "./rules";
-import { countForHarderStep, hasOutgrown, plannedSetsOf } from "./standing";
+import { countForHarderStep, hasOutgrown, plannedSetsOf } from "./adviceState";
 import { formatCount } from "./wording";
 
 /** The sets that fell short of the goal last time, when only reps were missing. */
 function shortfalls(lift: Lift, { weight, goal }: Proposal): { setNo: number; short: number }[] {
-  const { last, working } = lift.standing;
+  const { last, working } = lift.adviceState;
   const sets = doneSets(plannedSetsOf(last));
   const comparable =
     isSameRange(last, lift) &&
@@ -25,10 +26,10 @@ export function nextStepFor(lift: Lift, proposal: Proposal): string {
   const { exercise } = lift;
   const missing = shortfalls(lift, proposal);
   const unloaded = isUnloaded(exercise, proposal.weight);
-  if (unloaded && lift.standing.verdict === "up" && isSameRange(lift.standing.last, lift)) {
+  if (unloaded && lift.adviceState.verdict === "up" && isSameRange(lift.adviceState.last, lift)) {
     if (exercise.nextProgression === null) return "Beat last time on each set, or add a little weight.";
     const harder = exerciseById(exercise.nextProgression).name;
-    if (hasOutgrown(exercise, lift.standing))
+    if (hasOutgrown(exercise, lift.adviceState))
       return `You have reached the mark for ${harder}, if your level and equipment allow it.`;
     const count = formatCount(exercise, countForHarderStep(exercise, lift.repHigh));
     return `${count} in one set is the mark for ${harder}.`;

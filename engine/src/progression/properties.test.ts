@@ -104,7 +104,7 @@ it("calls it an increase only when it is harder, and a decrease only when it is 
   fc.assert(
     fc.property(situation, (given) => {
       const { action, weight } = adviceIn(given);
-      const working = requestAfter(given.exercise.id, given.history).standing?.working;
+      const working = requestAfter(given.exercise.id, given.history).adviceState?.working;
       if (action === "increase") expect(isHarder(given.exercise, weight, working)).toBe(true);
       if (action === "decrease") expect(isHarder(given.exercise, working, weight)).toBe(true);
     }),

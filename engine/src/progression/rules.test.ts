@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest";
 import { exerciseById } from "../catalog";
 import { noOwnEquipment } from "../weights";
-import { hasOutgrown, standingOf } from ".";
-import { adviceAfter, BENCH, ENDURANCE, session, SQUAT, STRENGTH } from "./testing/lifts";
+import { hasOutgrown, adviceStateOf } from ".";
+import { adviceAfter, BENCH, ENDURANCE, session, SQUAT, STRENGTH, performanceOf } from "./testing/lifts";
 
 const TOP = [12, 12, 12];
 const MISS = [8, 7, 6];
@@ -171,7 +171,8 @@ describe("load types", () => {
 });
 
 describe("a harder step", () => {
-  const outgrew = (id, history) => hasOutgrown(exerciseById(id), standingOf(exerciseById(id), history));
+  const outgrew = (id, history) =>
+    hasOutgrown(exerciseById(id), adviceStateOf(exerciseById(id), history.map(performanceOf)));
 
   it("is earned by two increases running", () => {
     expect(outgrew("goblet-squat", [session(16, TOP)])).toBe(false);

@@ -18,14 +18,15 @@ import {
   type Rack,
   type Weight,
 } from "../weights";
-import { countOf, doneSets, isHarder, isSameRange, isUnloaded, maxFactor, repsOf } from "./effort";
-import { plannedSetsOf } from "./standing";
-import type { AdviceRequest, RepRange, Standing, Suggestion } from "./types";
+import { countOf, isHarder, isSameRange, isUnloaded, maxFactor, repsOf } from "./effort";
+import { doneSets, type RepRange } from "./performance";
+import { plannedSetsOf } from "./adviceState";
+import type { AdviceRequest, AdviceState, Suggestion } from "./types";
 import { formatCount, formatLoad, formatRange, formatSets } from "./wording";
 
 /** A request for an exercise that has a history. */
 export interface Lift extends AdviceRequest {
-  standing: Standing;
+  adviceState: AdviceState;
   rack: Rack;
 }
 
@@ -61,46 +62,46 @@ export const propose = (
 });
 
 export const hold = (lift: Lift, because: string): Proposal =>
-  propose(lift, "hold", lift.standing.working, because);
+  propose(lift, "hold", lift.adviceState.working, because);
 
 /** Never below the empty bar, or below the lighter one that the trainee has lifted. */
-function aboveTheBar({ exercise, standing, unit, ownEquipment }: Lift, weight: Weight): Weight {
+function aboveTheBar({ exercise, adviceState, unit, ownEquipment }: Lift, weight: Weight): Weight {
   if (!usesBarbell(exercise)) return weight;
   const bar = emptyBar(barbellFor(unit, ownEquipment ?? null));
-  const floor = isHeavier(bar, standing.lightest) ? standing.lightest : bar;
+  const floor = isHeavier(bar, adviceState.lightest) ? adviceState.lightest : bar;
   return isHeavier(floor, weight) ? floor : weight;
 }
 
 /** Rounds down to a real load. Below the lightest there is, the trainee keeps the lighter of that and their own. */
 export function realLoadUnder(lift: Lift, kg: number): Weight {
-  const { rack, standing, exercise } = lift;
+  const { rack, adviceState, exercise } = lift;
   const under = loadAtMost(rack, kg);
   if (under) return under;
   if (usesBarbell(exercise)) return aboveTheBar(lift, weightOf(0, lift.unit));
   const lightest = loadAtLeast(rack, 0);
-  return lightest && isHeavier(standing.working, lightest) ? lightest : standing.working;
+  return lightest && isHeavier(adviceState.working, lightest) ? lightest : adviceState.working;
 }
 
 function up(lift: Lift): Proposal {
-  const { exercise, standing, unit } = lift;
-  if (isUnloaded(exercise, standing.working)) {
+  const { exercise, adviceState, unit } = lift;
+  if (isUnloaded(exercise, adviceState.working)) {
     return hold(lift, `top of the range, so ${exercise.timed ? "go longer" : "add reps"}`);
   }
   const step = stepOf(exercise, unit);
   const assisted = exercise.loadType === "assisted";
-  const weight = moved(standing.working, assisted ? -step : step, unit);
-  if (isSameWeight(weight, standing.working)) {
+  const weight = moved(adviceState.working, assisted ? -step : step, unit);
+  if (isSameWeight(weight, adviceState.working)) {
     return hold(lift, `top of the range, with ${assisted ? "no help left to take away" : "no more to add"}`);
   }
   const change = assisted
-    ? `take ${Math.min(step, shownValue(standing.working, unit))} ${unit} of help away`
+    ? `take ${Math.min(step, shownValue(adviceState.working, unit))} ${unit} of help away`
     : `add ${step} ${unit}`;
   return propose(lift, "increase", weight, `top of the range, ${change}`);
 }
 
 function down(lift: Lift): Proposal {
-  const { exercise, standing, unit } = lift;
-  const { working } = standing;
+  const { exercise, adviceState, unit } = lift;
+  const { working } = adviceState;
   const twice = `below ${formatCount(exercise, countOf(exercise, lift.repLow))} two sessions running`;
   const step = stepOf(exercise, unit);
   const dropped = weightOf(nearestHalf(exactValue(working.weightKg, unit) * DROP_TO), unit);
@@ -121,8 +122,8 @@ function down(lift: Lift): Proposal {
 const repsToConvertFor = ({ repLow, repHigh }: RepRange) => Math.max(7, (repLow + repHigh) / 2 + 1);
 
 function convert(lift: Lift): Proposal {
-  const { exercise, standing, unit } = lift;
-  const { last, working } = standing;
+  const { exercise, adviceState, unit } = lift;
+  const { last, working } = adviceState;
   const newRange = `the range is now ${formatRange(exercise, lift)}`;
   if (exercise.loadType === "assisted" || working.weightKg === 0) return hold(lift, newRange);
   const maxKg = Math.max(
@@ -143,8 +144,8 @@ function convert(lift: Lift): Proposal {
   );
 }
 
-function whyHold({ exercise, standing, unit, repLow }: Lift): string {
-  const { last, working, missed } = standing;
+function whyHold({ exercise, adviceState, unit, repLow }: Lift): string {
+  const { last, working, missed } = adviceState;
   const planned = doneSets(plannedSetsOf(last));
   if (missed) return `a set fell below ${formatCount(exercise, countOf(exercise, repLow))}, so try it again`;
   if (planned.length < last.plannedSets)
@@ -158,10 +159,10 @@ function whyHold({ exercise, standing, unit, repLow }: Lift): string {
 
 /** The rule's own number, before any choice of the trainee's. */
 export function byTheRules(lift: Lift): Proposal {
-  if (!isSameRange(lift.standing.last, lift)) return convert(lift);
-  if (lift.standing.verdict === "up") return up(lift);
-  return lift.standing.verdict === "down" ? down(lift) : hold(lift, whyHold(lift));
+  if (!isSameRange(lift.adviceState.last, lift)) return convert(lift);
+  if (lift.adviceState.verdict === "up") return up(lift);
+  return lift.adviceState.verdict === "down" ? down(lift) : hold(lift, whyHold(lift));
 }
 
-export const reasonFor = ({ exercise, standing, unit }: Lift, { because }: Proposal): string =>
-  `${formatSets(exercise, standing.last.sets, unit)}: ${because}.`;
+export const reasonFor = ({ exercise, adviceState, unit }: Lift, { because }: Proposal): string =>
+  `${formatSets(exercise, adviceState.last.sets, unit)}: ${because}.`;

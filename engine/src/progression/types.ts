@@ -2,21 +2,10 @@ import type { Exercise } from "../catalog";
 import type { LocalDate } from "../dates";
 import type { Unit } from "../profile";
 import type { OwnEquipment, Weight } from "../weights";
+import type { LoggedSet, RepRange } from "./performance";
 
-/** Its weight is the help on an assisted move, and the added load on a bodyweight one. */
-export interface LoggedSet extends Weight {
-  /** Seconds on a timed move. */
-  reps: number;
-  status: "done" | "skipped";
-}
-
-export interface RepRange {
-  repLow: number;
-  repHigh: number;
-}
-
-/** One exercise in one workout. */
-export interface Performance extends RepRange {
+/** A performance's working sets, with the range that they are judged by. */
+export interface JudgedPerformance extends RepRange {
   date: LocalDate;
   plannedSets: number;
   deload: boolean;
@@ -24,9 +13,9 @@ export interface Performance extends RepRange {
 }
 
 /** All that advice needs of an exercise's history, however long. Plain JSON. */
-export interface Standing {
+export interface AdviceState {
   /** The latest performance with a set done. */
-  last: Performance;
+  last: JudgedPerformance;
   working: Weight;
   verdict: "up" | "hold" | "down";
   /** The last session had a set below the range, so another one means a drop. */
@@ -49,7 +38,7 @@ export interface Choices {
 
 export interface AdviceRequest extends RepRange {
   exercise: Exercise;
-  standing: Standing | null;
+  adviceState: AdviceState | null;
   /** The day that the weight will be lifted. */
   date: LocalDate;
   unit: Unit;
@@ -67,7 +56,7 @@ export interface Suggestion {
 }
 
 /** A switch beside the suggestion. */
-export interface Alternative {
+export interface AdviceOption {
   kind: "keep" | "ease" | "gentle" | "lighter" | "heavier" | "exact";
   label: string;
   /** The weight while it is on. */
@@ -79,7 +68,7 @@ export interface Alternative {
 
 export interface Advice extends Suggestion {
   nextStep: string;
-  alternatives: Alternative[];
+  alternatives: AdviceOption[];
   /** The easier step of the chain, when the weight can go no lower. */
   easierExerciseId: string | null;
 }

@@ -1,8 +1,8 @@
 import type { Exercise } from "../catalog";
 import type { Unit } from "../profile";
 import { formatWeight, isSameWeight, type Weight } from "../weights";
-import { countOf, doneSets, isUnloaded } from "./effort";
-import type { LoggedSet, RepRange } from "./types";
+import { countOf, isUnloaded } from "./effort";
+import { doneSets, type LoggedSet, type RepRange } from "./performance";
 
 /** "12 reps", "1 rep" or "60 s". */
 export const formatCount = (exercise: Exercise, count: number): string =>

@@ -21,17 +21,20 @@ export function prefill(
   request: AdviceRequest,
   advice: Advice,
   setNo: number,
-  setsToday: readonly LoggedSet[],
+  setsToday: readonly Omit<LoggedSet, "kind" | "effort">[],
 ): { reps: number; weight: Weight | null } {
-  const { exercise, standing, repLow, unit } = request;
+  const { exercise, adviceState, repLow, unit } = request;
   const previous = doneSets(setsToday).pop();
   const bodyweight = exercise.loadType === "bodyweight" ? weightOf(0, unit) : null;
   const weight = previous
     ? { weightKg: previous.weightKg, unit: previous.unit }
     : (advice.weight ?? bodyweight);
   const unchanged =
-    standing && weight && isSameWeight(weight, standing.working) && isSameRange(standing.last, request);
-  const sameSet = unchanged ? standing.last.sets[setNo - 1] : undefined;
+    adviceState &&
+    weight &&
+    isSameWeight(weight, adviceState.working) &&
+    isSameRange(adviceState.last, request);
+  const sameSet = unchanged ? adviceState.last.sets[setNo - 1] : undefined;
   const lastTime = sameSet?.status === "done" ? sameSet : undefined;
   return { weight, reps: (lastTime ?? previous)?.reps ?? countOf(exercise, repLow) };
 }

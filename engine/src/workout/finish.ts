@@ -1,7 +1,7 @@
 import { exerciseById } from "../catalog";
 import type { Instant, LocalDate } from "../dates";
 import type { PlanItem } from "../plan";
-import { doneSets, standingAfter, type Performance, type Standing } from "../progression";
+import { doneSets, adviceStateAfter, type Performance, type AdviceState } from "../progression";
 import { bestsAfter, estimatedMaxKg, recordsIn, volumeKg, type Bests, type PersonalRecord } from "../stats";
 import type { WorkoutSet } from "./order";
 
@@ -28,7 +28,7 @@ export function workoutSpan(
 
 /** What is kept of an exercise between workouts. */
 export interface Track {
-  standing: Standing | null;
+  standing: AdviceState | null;
   bests: Bests;
 }
 
@@ -53,13 +53,11 @@ export function outcomesOf(
     for (const { exerciseId, reps, weightKg, unit, status } of logged) {
       const performance = byExercise.get(exerciseId) ?? {
         date,
-        repLow,
-        repHigh,
-        plannedSets,
-        deload,
+        bodyMassKg: null,
+        prescription: { sets: plannedSets, repLow, repHigh, deload },
         sets: [],
       };
-      performance.sets.push({ reps, weightKg, unit, status });
+      performance.sets.push({ kind: "working", reps, weightKg, unit, status, effort: null });
       byExercise.set(exerciseId, performance);
     }
   }
@@ -76,7 +74,7 @@ export function outcomesOf(
         estimatedMaxKg: estimatedMaxKg(exercise, sets),
         records: recordsIn(exercise, bests, sets),
         track: {
-          standing: standingAfter(exercise, standing, performance),
+          standing: adviceStateAfter(exercise, standing, performance),
           bests: bestsAfter(exercise, bests, sets),
         },
       };

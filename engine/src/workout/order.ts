@@ -2,7 +2,7 @@ import type { PlanItem } from "../plan";
 import type { LoggedSet } from "../progression";
 
 /** A set of the workout in hand. It keeps its exercise when its item is swapped. */
-export interface WorkoutSet extends LoggedSet {
+export interface WorkoutSet extends Omit<LoggedSet, "kind" | "effort"> {
   planItemId: string;
   exerciseId: string;
   /** From 1, within its item. */

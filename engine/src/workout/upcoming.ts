@@ -1,14 +1,14 @@
 import { exerciseById } from "../catalog";
 import { laterOf, type LocalDate } from "../dates";
 import { isOpen, phaseOfCycle, recordEarnedProgression, REP_RANGES, type Programme } from "../plan";
-import { hasOutgrown, isSameRange, type RepRange, type Standing } from "../progression";
+import { hasOutgrown, isSameRange, type RepRange, type AdviceState } from "../progression";
 import type { ExerciseOutcome } from "./finish";
 
 /** When an exercise is next lifted, and in which range. Outside the plan, that is today in the phase's range. */
 export function nextOutingOf(
   { cycle }: Programme,
   exerciseId: string,
-  standing: Standing | null,
+  standing: AdviceState | null,
   today: LocalDate,
 ): RepRange & { date: LocalDate } {
   for (const { items, date } of cycle.sessions.filter(isOpen)) {

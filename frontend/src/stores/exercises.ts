@@ -46,10 +46,9 @@ export function adviceRequest(
   state: ExerciseState | undefined,
   setting: Pick<AdviceRequest, "date" | "unit" | "ownEquipment">,
 ): AdviceRequest {
-  const standing = state?.track.standing ?? null;
   return {
     exercise: exerciseById(exerciseId),
-    standing,
+    adviceState: state?.track.standing ?? null,
     choices: state?.choices,
     repLow,
     repHigh,

@@ -1,7 +1,7 @@
 import { exerciseById } from "../../catalog";
 import { plusDays } from "../../dates";
 import { shownValue, weightOf } from "../../weights";
-import { advise, standingOf } from "..";
+import { advise, adviceStateOf } from "..";
 
 export const BENCH = "barbell-bench-press";
 export const SQUAT = "barbell-back-squat";
@@ -14,6 +14,8 @@ const LAST_DAY = "2027-01-04";
 export const setsOf = (weight, reps, unit = "kg") =>
   reps.map((count, index) => ({
     ...weightOf(Array.isArray(weight) ? weight[index] : weight, unit),
+    kind: "working",
+    effort: null,
     reps: count ?? 0,
     status: count === null ? "skipped" : "done",
   }));
@@ -27,10 +29,17 @@ export const session = (weight, reps, { unit = "kg", ...rest } = {}) => ({
   ...rest,
 });
 
+export const performanceOf = ({ date, sets, plannedSets, repLow, repHigh, deload }) => ({
+  date,
+  bodyMassKg: null,
+  prescription: { sets: plannedSets, repLow, repHigh, deload },
+  sets,
+});
+
 export function requestAfter(id, history, { daysLater = 3, ...rest } = {}) {
   const exercise = exerciseById(id);
-  const standing = standingOf(exercise, history);
-  return { exercise, standing, date: plusDays(LAST_DAY, daysLater), unit: "kg", ...HYPERTROPHY, ...rest };
+  const adviceState = adviceStateOf(exercise, history.map(performanceOf));
+  return { exercise, adviceState, date: plusDays(LAST_DAY, daysLater), unit: "kg", ...HYPERTROPHY, ...rest };
 }
 
 /** The advice, with its weight as shown and its alternatives' labels. */

@@ -11,12 +11,12 @@ import { NoteSheet } from "./NoteSheet";
 /** The trainee's side of an exercise: the next suggestion, the history and their note. */
 export function ExerciseProgress({ exerciseId }: { exerciseId: string }) {
   const advised = useNextAdvice(exerciseId);
-  const { exercise, standing, unit } = advised.request;
+  const { exercise, adviceState, unit } = advised.request;
   const note = useExercises((states) => states[exerciseId]?.note);
   const [isNoting, setNoting] = useState(false);
   return (
     <Stack gap="xl">
-      {standing && (
+      {adviceState && (
         <>
           <Section title={`Next time · ${formatRange(exercise, advised.request)}`}>
             <Card>

@@ -24,7 +24,7 @@ interface Props extends Advised {
 /** The reason for the weight, the alternatives, the warm-up and how hard to go. */
 export function Guidance({ advice, request, session, item, weight, hasStarted, onChoose }: Props) {
   const gate = useGate();
-  const { exercise, unit, standing, ownEquipment = null } = request;
+  const { exercise, unit, adviceState, ownEquipment = null } = request;
   const warmUp =
     weight && !hasStarted ? warmUpSets(exercise, item, weight, rackFor(exercise, unit, ownEquipment)) : [];
   const cue = effortCue(
@@ -35,10 +35,10 @@ export function Guidance({ advice, request, session, item, weight, hasStarted, o
   const easier = advice.easierExerciseId;
   return (
     <Stack>
-      {standing && (
+      {adviceState && (
         <AdviceNote advice={advice} request={request} offersAlternatives={!hasStarted} onChoose={onChoose} />
       )}
-      {!standing && !hasStarted && <Text>{advice.nextStep}</Text>}
+      {!adviceState && !hasStarted && <Text>{advice.nextStep}</Text>}
       {easier && !hasStarted && (
         <Button
           compact
@@ -57,7 +57,7 @@ export function Guidance({ advice, request, session, item, weight, hasStarted, o
           {warmUp.map((set) => formatSet(exercise, set, unit).replace(/ /g, "\u00a0")).join(", ")}
         </Text>
       )}
-      {(standing || hasStarted) && <Text variant="hint">{cue}</Text>}
+      {(adviceState || hasStarted) && <Text variant="hint">{cue}</Text>}
     </Stack>
   );
 }

@@ -21,8 +21,8 @@ interface Props extends Advised {
 export function LogButtons({ advice, request, place, entry: { set }, setsToday, onInvalid }: Props) {
   const styles = useStyles();
   const [isConfirming, setConfirming] = useState(false);
-  const { exercise, unit, standing } = request;
-  const lastWeight = doneSets(setsToday).pop() ?? standing?.working ?? null;
+  const { exercise, unit, adviceState } = request;
+  const lastWeight = doneSets(setsToday).pop() ?? adviceState?.working ?? null;
 
   async function save() {
     if (!set) return;

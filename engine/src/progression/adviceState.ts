@@ -1,10 +1,37 @@
+import * as v from "valibot";
 import type { Exercise } from "../catalog";
 import { isHeavier, isSameWeight, type Weight } from "../weights";
-import { countOf, doneSets, isHarder, isSameRange, isUnloaded } from "./effort";
-import type { LoggedSet, Performance, Standing } from "./types";
+import { countOf, isHarder, isSameRange, isUnloaded } from "./effort";
+import {
+  doneSets,
+  loggedSetSchema,
+  weightSchema,
+  workingSets,
+  type LoggedSet,
+  type Performance,
+} from "./performance";
+import type { AdviceState, JudgedPerformance } from "./types";
 
 const INCREASES_FOR_HARDER_STEP = 2;
 const SPARE_REPS_FOR_HARDER_STEP = 5;
+
+const USUAL_RANGE = { repLow: 8, repHigh: 12 };
+
+export const adviceStateSchema: v.GenericSchema<AdviceState> = v.object({
+  last: v.object({
+    date: v.string(),
+    repLow: v.number(),
+    repHigh: v.number(),
+    plannedSets: v.number(),
+    deload: v.boolean(),
+    sets: v.array(loggedSetSchema),
+  }),
+  working: weightSchema,
+  verdict: v.picklist(["up", "hold", "down"]),
+  missed: v.boolean(),
+  increases: v.number(),
+  lightest: weightSchema,
+});
 
 const weightIn = ({ weightKg, unit }: Weight): Weight => ({ weightKg, unit });
 
@@ -19,9 +46,10 @@ function workingWeight(exercise: Exercise, done: LoggedSet[]): Weight {
   );
 }
 
-export const plannedSetsOf = ({ sets, plannedSets }: Performance): LoggedSet[] => sets.slice(0, plannedSets);
+export const plannedSetsOf = ({ sets, plannedSets }: JudgedPerformance): LoggedSet[] =>
+  sets.slice(0, plannedSets);
 
-function toppedTheRange(exercise: Exercise, performance: Performance, working: Weight): boolean {
+function toppedTheRange(exercise: Exercise, performance: JudgedPerformance, working: Weight): boolean {
   const top = countOf(exercise, performance.repHigh);
   const topped = doneSets(plannedSetsOf(performance)).filter(
     (set) => set.reps >= top && !isHarder(exercise, working, set),
@@ -29,14 +57,20 @@ function toppedTheRange(exercise: Exercise, performance: Performance, working: W
   return topped.length === performance.plannedSets;
 }
 
-/** Adds a performance to an exercise's standing. One with no set done changes nothing. */
-export function standingAfter(
+/** Adds a performance to an exercise's state. One with no set done changes nothing. */
+export function adviceStateAfter(
   exercise: Exercise,
-  before: Standing | null,
-  performance: Performance,
-): Standing | null {
-  const done = doneSets(performance.sets);
+  before: AdviceState | null,
+  { date, prescription, sets }: Performance,
+): AdviceState | null {
+  const done = workingSets(sets);
   if (done.length === 0) return before;
+  const { sets: plannedSets, ...asked } = prescription ?? {
+    sets: done.length,
+    ...USUAL_RANGE,
+    deload: false,
+  };
+  const performance = { date, ...asked, plannedSets, sets: sets.filter((set) => set.kind === "working") };
 
   const counted = before && isSameRange(before.last, performance) ? before : null;
   const working = workingWeight(exercise, done);
@@ -61,16 +95,19 @@ export function standingAfter(
   };
 }
 
-/** The standing after a whole history, oldest first. */
-export const standingOf = (exercise: Exercise, history: readonly Performance[]): Standing | null =>
-  history.reduce<Standing | null>((standing, next) => standingAfter(exercise, standing, next), null);
+/** The state after a whole history, oldest first. */
+export const adviceStateOf = (exercise: Exercise, history: readonly Performance[]): AdviceState | null =>
+  history.reduce<AdviceState | null>(
+    (adviceState, next) => adviceStateAfter(exercise, adviceState, next),
+    null,
+  );
 
 /** The count that a bodyweight set must reach to earn the harder step. */
 export const countForHarderStep = (exercise: Exercise, repHigh: number): number =>
   countOf(exercise, repHigh + SPARE_REPS_FOR_HARDER_STEP) + 1;
 
 /** Whether the latest performance has earned the next step of the exercise's chain. */
-export const hasOutgrown = (exercise: Exercise, { last, increases }: Standing): boolean =>
+export const hasOutgrown = (exercise: Exercise, { last, increases }: AdviceState): boolean =>
   (increases >= INCREASES_FOR_HARDER_STEP && !last.deload) ||
   (exercise.loadType === "bodyweight" &&
     doneSets(last.sets).some((set) => set.reps >= countForHarderStep(exercise, last.repHigh)));
