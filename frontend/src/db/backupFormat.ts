@@ -2,8 +2,9 @@ import { isExerciseId } from "@workout/engine/catalog";
 import type { Instant } from "@workout/engine/dates";
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import * as v from "valibot";
+import type { TableDump } from "./bulk";
 import { STORED_VERSION } from "./migrate";
-import type { TableDump } from "./repositories/allData";
+import { isPersonal, type PersonalData } from "./repositories/allData";
 
 const FORMAT = "personalised-workout-plan-backup";
 /** The format is named at the file's start, so that a cut-off backup can be told from another file. */
@@ -11,11 +12,12 @@ const OPENING_LENGTH = 200;
 
 const headerSchema = v.looseObject({ format: v.literal(FORMAT), version: v.number() });
 const backupSchema = v.object({
+  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
   savedAt: v.pipe(v.string(), v.isoTimestamp()),
   checksum: v.string(),
   tables: v.array(
     v.object({
-      name: v.string(),
+      name: v.pipe(v.string(), v.toLowerCase(), v.check(isPersonal)),
       columns: v.array(v.string()),
       // The checksum vouches for the cells.
       rows: v.custom<unknown[][]>(Array.isArray),
@@ -25,18 +27,17 @@ const backupSchema = v.object({
 
 export type BackupFault = "foreign" | "incomplete" | "newer" | "damaged";
 
-export interface Backup {
+export interface Backup extends PersonalData {
   savedAt: string;
-  tables: TableDump[];
 }
 
 const checksumOf = (tablesJson: string) => digestStringAsync(CryptoDigestAlgorithm.SHA256, tablesJson);
 
-export async function writeBackup(tables: TableDump[], time: Instant): Promise<string> {
+export async function writeBackup({ version, tables }: PersonalData, time: Instant): Promise<string> {
   const tablesJson = JSON.stringify(tables);
   const header = JSON.stringify({
     format: FORMAT,
-    version: STORED_VERSION,
+    version,
     savedAt: new Date(time).toISOString(),
     checksum: await checksumOf(tablesJson),
   });
@@ -62,7 +63,7 @@ export async function readBackup(text: string): Promise<Backup | BackupFault> {
   if (json.version > STORED_VERSION) return "newer";
   const parsed = v.safeParse(backupSchema, json, { abortEarly: true });
   if (!parsed.success) return "damaged";
-  const { savedAt, checksum, tables } = parsed.output;
+  const { version, savedAt, checksum, tables } = parsed.output;
   if (checksum !== (await checksumOf(JSON.stringify(tables)))) return "damaged";
-  return namesUnknownExercise(tables) ? "newer" : { savedAt, tables };
+  return namesUnknownExercise(tables) ? "newer" : { version, savedAt, tables };
 }

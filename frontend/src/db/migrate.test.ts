@@ -4,9 +4,11 @@ import { ANSWERS, freshApp } from "@/testing/app";
 import { countStatements, damage, failAfter, fillDisk, killAfter } from "@/testing/faults";
 import { contents, disk, insertDisk, openDatabaseAsync, rows } from "@/testing/sqlite";
 import { logNextSession, trainNextSession } from "@/testing/training";
-import { migrate, MIGRATIONS, STORED_VERSION } from "./migrate";
+import { connect } from "./connection";
+import { migrate, STORED_VERSION } from "./migrate";
+import { MIGRATIONS } from "./migrations";
 
-/** A later migration as drizzle-kit writes one. It rebuilds a table that the set log refers to. */
+/** A later migration that rebuilds a table which others refer to. */
 function rebuildOfPlanItems() {
   const [[definition]] = rows("SELECT sql FROM sqlite_master WHERE name = 'plan_items'");
   return [
@@ -19,7 +21,7 @@ function rebuildOfPlanItems() {
     "ALTER TABLE `plan_items` ADD `tempo` text DEFAULT 'steady' NOT NULL;",
     "CREATE INDEX `plan_items_by_session` ON `plan_items` (`session_id`);",
     "-- A closing comment must not swallow the version number.",
-  ].join("--> statement-breakpoint\n");
+  ].join("\n");
 }
 
 const state = () => ({
@@ -29,8 +31,8 @@ const state = () => ({
 });
 
 let file, later;
-const install = async () => migrate(await openDatabaseAsync());
-const update = async () => migrate(await openDatabaseAsync(), [...MIGRATIONS, later]);
+const install = async () => migrate(connect(await openDatabaseAsync()));
+const update = async () => migrate(connect(await openDatabaseAsync()), [...MIGRATIONS, [later]]);
 
 beforeAll(async () => {
   vi.setSystemTime("2027-01-04T09:00:00");
@@ -64,7 +66,7 @@ test.each([
     const versions = new Map([[after.version, after]]);
     await reset();
     for (let version = state().version; version < after.version; version++) {
-      await migrate(await openDatabaseAsync(), MIGRATIONS.slice(0, version));
+      await migrate(connect(await openDatabaseAsync()), MIGRATIONS.slice(0, version));
       versions.set(version, state());
     }
     const fail = (skipped) => {

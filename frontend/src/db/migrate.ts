@@ -1,26 +1,25 @@
-import type { SQLiteDatabase } from "expo-sqlite";
+import { sql } from "drizzle-orm";
+import type { Connection } from "./connection";
 import { StorageUnavailable } from "./errors";
-import bundled from "./migrations/migrations";
+import { MIGRATIONS, type MigrationStep } from "./migrations";
 
-export const MIGRATIONS: string[] = Object.values(bundled.migrations);
-
-/** The stored format's version: the number of migrations applied. */
 export const STORED_VERSION = MIGRATIONS.length;
 
-/** Each step commits together with its version number, so a kill leaves a whole version behind. */
-export async function migrate(sqlite: SQLiteDatabase, steps = MIGRATIONS): Promise<void> {
-  const row = await sqlite.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
-  const version = row?.user_version ?? 0;
-  if (version > steps.length) {
+/** Runs steps inside the caller's transaction. */
+export async function runSteps({ db, runScript }: Connection, steps: MigrationStep[]): Promise<void> {
+  for (const step of steps) await (typeof step === "string" ? runScript(step) : step(db));
+}
+
+/** Each version commits together with its number, so a kill leaves a whole version behind. */
+export async function migrate(connection: Connection, versions = MIGRATIONS): Promise<void> {
+  const [version] = await connection.db.get<[number]>(sql`PRAGMA user_version`);
+  if (version > versions.length) {
     throw new StorageUnavailable(
       "Your data was saved by a newer version of the app. Update the app to open it.",
     );
   }
-  for (const [index, step] of steps.entries()) {
+  for (const [index, steps] of versions.entries()) {
     if (index < version) continue;
-    await sqlite.withTransactionAsync(async () => {
-      await sqlite.execAsync(step);
-      await sqlite.execAsync(`PRAGMA user_version = ${index + 1}`);
-    });
+    await connection.transact(() => runSteps(connection, [...steps, `PRAGMA user_version = ${index + 1}`]));
   }
 }

@@ -1,4 +1,5 @@
 import { PlanError } from "@workout/engine/plan";
+import { isDiskFull } from "@/db/errors";
 import { showToast } from "./toast";
 
 /** Runs a change. If it fails, says so and offers it again. Resolves to whether it worked. */
@@ -11,10 +12,10 @@ export async function attempt(change: () => Promise<unknown>): Promise<boolean> 
       showToast(error.message);
     } else {
       console.warn(error);
-      showToast("That could not be saved. Check that the phone has free space.", {
-        title: "Retry",
-        onPress: () => void attempt(change),
-      });
+      const message = isDiskFull(error)
+        ? "That could not be saved, because the phone has no free space."
+        : "Something went wrong, and nothing was changed.";
+      showToast(message, { title: "Retry", onPress: () => void attempt(change) });
     }
     return false;
   }

@@ -2,13 +2,13 @@ import { localDateOf } from "@workout/engine/dates";
 import { getTableName } from "drizzle-orm";
 import { readBackup, writeBackup, type Backup, type BackupFault } from "@/db/backupFormat";
 import { read } from "@/db/database";
-import { dumpPersonalData, hasRoomFor, replacePersonalData } from "@/db/repositories/allData";
+import { dumpPersonalData, NO_DATA } from "@/db/repositories/allData";
 import { workoutRecords } from "@/db/schema/workouts";
 import { discardCopies, offerFile, pickFile, type PickedFile } from "@/services/backupFiles";
 import { now } from "@/services/clock";
 import { signOut } from "./account";
 import { setHealthSync } from "./health";
-import { hydrateStores } from "./hydrate";
+import { replaceAllData } from "./hydrate";
 import { useProfile } from "./profile";
 
 /** Several times what ten years of training fill, and little enough for a phone to hold in memory. */
@@ -36,10 +36,7 @@ export async function saveBackup(): Promise<void> {
 async function backupIn(file: PickedFile): Promise<Backup | keyof typeof FAULTS> {
   if (file.bytes > LARGEST_MB * 1e6) return "oversized";
   const text = await file.text().catch(() => null);
-  if (text === null) return "unreadable";
-  const backup = await readBackup(text);
-  if (typeof backup === "string") return backup;
-  return (await read((db) => hasRoomFor(db, backup.tables))) ? backup : "damaged";
+  return text === null ? "unreadable" : readBackup(text);
 }
 
 /** Has the trainee pick a file, and checks it without changing anything. Null when they pick none. */
@@ -52,8 +49,8 @@ export async function chooseBackup(): Promise<ChosenBackup | { refusal: string }
   return { ...backup, fileName: file.name, workouts: records?.rows.length ?? 0 };
 }
 
-export async function restoreBackup({ tables }: Backup): Promise<void> {
-  await hydrateStores((db) => replacePersonalData(db, tables));
+export async function restoreBackup(backup: Backup): Promise<void> {
+  await replaceAllData(backup);
   // The permission belonged to the phone that saved the backup.
   if (useProfile.getState().profile?.healthSync) setHealthSync(true).catch(console.warn);
 }
@@ -62,5 +59,5 @@ export async function restoreBackup({ tables }: Backup): Promise<void> {
 export async function deleteAllData(): Promise<void> {
   await signOut();
   discardCopies();
-  await hydrateStores((db) => replacePersonalData(db, []));
+  await replaceAllData(NO_DATA);
 }

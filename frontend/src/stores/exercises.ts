@@ -1,7 +1,7 @@
 import { exerciseById } from "@workout/engine/catalog";
 import type { LocalDate } from "@workout/engine/dates";
 import { advise, type AdviceRequest, type RepRange } from "@workout/engine/progression";
-import { noOwnEquipment, type OwnEquipment } from "@workout/engine/weights";
+import { noOwnEquipment, ownEquipmentSchema } from "@workout/engine/weights";
 import { create } from "zustand";
 import { write, type Transaction } from "@/db/database";
 import { loadExerciseStates, saveExerciseStates, type ExerciseState } from "@/db/repositories/workout";
@@ -15,7 +15,7 @@ export type PlannedExercise = RepRange & { exerciseId: string };
 /** By exercise. At most a row for each catalog entry, however long the history. */
 export const useExercises = create<States>(() => ({}));
 
-export const ownEquipment = definePreference<OwnEquipment>("ownEquipment", noOwnEquipment("kg"));
+export const ownEquipment = definePreference("ownEquipment", ownEquipmentSchema, noOwnEquipment("kg"));
 
 const byId = (states: ExerciseState[]): States =>
   Object.fromEntries(states.map((state) => [state.id, state]));

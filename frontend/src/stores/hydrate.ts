@@ -1,5 +1,6 @@
 import { create } from "zustand";
-import { write, type Db } from "@/db/database";
+import { rewrite, write, type Transaction } from "@/db/database";
+import { replacePersonalData, type PersonalData } from "@/db/repositories/allData";
 import { hydratePlan, refreshPlan } from "./plan";
 import { attempt } from "./attempt";
 import { hydratePreferences } from "./preferences";
@@ -11,19 +12,25 @@ import { hydrateWorkout } from "./workout";
 /** Counts the times that the app's state was read afresh. The screens start over with each. */
 export const useHydration = create(() => ({ generation: 0 }));
 
-/**
- * Reads every store from the database. A restore or a deletion goes in `replaceData`, in the same transaction:
- * a change that slipped in between would write the old state over the new.
- */
-export async function hydrateStores(replaceData?: (db: Db) => Promise<void>): Promise<void> {
+async function readStores(transaction: Transaction): Promise<void> {
   refreshToday();
-  await write(async (transaction) => {
-    await replaceData?.(transaction.db);
-    for (const hydrate of [hydratePreferences, hydrateProfile, hydratePremium, hydratePlan, hydrateWorkout]) {
-      await hydrate(transaction);
-    }
-  });
+  for (const hydrate of [hydratePreferences, hydrateProfile, hydratePremium, hydratePlan, hydrateWorkout]) {
+    await hydrate(transaction);
+  }
+}
+
+async function startOver(): Promise<void> {
   // A full disk must not keep the trainee from reading what is stored.
   await attempt(refreshPlan);
   useHydration.setState(({ generation }) => ({ generation: generation + 1 }));
 }
+
+/** Reads every store from the database. */
+export const hydrateStores = (): Promise<void> => write(readStores).then(startOver);
+
+/** The stores are read in the same transaction, so data that does not open replaces nothing. */
+export const replaceAllData = (data: PersonalData): Promise<void> =>
+  rewrite(async (transaction, connection) => {
+    await replacePersonalData(connection, data);
+    await readStores(transaction);
+  }).then(startOver);

@@ -1,7 +1,7 @@
 import { nextSession } from "@workout/engine/plan";
 import { beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
 import { read } from "@/db/database";
-import { dumpPersonalData, replacePersonalData } from "@/db/repositories/allData";
+import { dumpPersonalData, NO_DATA } from "@/db/repositories/allData";
 import { ANSWERS, freshApp, subscribe } from "@/testing/app";
 import { countStatements, damage, failAfter, fillDisk, killAfter } from "@/testing/faults";
 import { trainFor } from "@/testing/history";
@@ -10,7 +10,7 @@ import { logNextSession } from "@/testing/training";
 import { attempt } from "./attempt";
 import { ownEquipment, useExercises } from "./exercises";
 import { finishWorkout } from "./finishWorkout";
-import { hydrateStores } from "./hydrate";
+import { hydrateStores, replaceAllData } from "./hydrate";
 import { changePlan, currentProgramme, skipPlannedSession, usePlan } from "./plan";
 import { usePremium } from "./premium";
 import { useProfile } from "./profile";
@@ -47,7 +47,7 @@ async function inWorkout(earlier: number) {
 }
 
 let backup;
-const restore = () => hydrateStores((db) => replacePersonalData(db, backup));
+const restore = () => replaceAllData(backup);
 const skipNext = () => skipPlannedSession(nextSession(currentProgramme()).id);
 
 /** What leads up to a change, and the change. */
@@ -92,8 +92,8 @@ describe.each(Object.entries(CHANGES))("%s", (name, [prepare, change]) => {
     await freshApp(file);
     before = { stored: contents(), shown: shown() };
     statements = await countStatements(run);
-    // A restore ends by checking the plan, in a transaction of its own that here has nothing to write.
-    if (change === restore) statements -= 2;
+    // Once committed, a restore turns foreign keys on again and checks the plan, which here writes nothing.
+    if (change === restore) statements -= 3;
     after = { stored: contents(), shown: shown() };
     expect(after.stored).not.toEqual(before.stored);
     expect(after.stored.cycles.length > 1).toBe(name.includes("rolls"));
@@ -106,6 +106,7 @@ describe.each(Object.entries(CHANGES))("%s", (name, [prepare, change]) => {
       failAfter(skipped);
       expect(await attempt(run)).toBe(false);
       expect({ stored: contents(), shown: shown() }).toEqual(before);
+      expect(useToast.getState().message).not.toMatch(/space/);
 
       useToast.getState().action.onPress();
       await read(async () => undefined);
@@ -189,7 +190,7 @@ describe("at the same moment", () => {
     await Promise.all([restore(), editProfile({ sessionMinutes: 60 }), changePlan((plan) => plan)]);
     const { id, sessionMinutes } = useProfile.getState().profile;
     expect(rows("SELECT id, session_minutes FROM profiles")).toEqual([[id, sessionMinutes]]);
-    expect([id]).toEqual(backup.find(({ name }) => name === "profiles").rows.map(([first]) => first));
+    expect([id]).toEqual(backup.tables.find(({ name }) => name === "profiles").rows.map(([first]) => first));
     expect(sessionMinutes).toBe(60);
     expect(damage()).toEqual([]);
   });
@@ -197,10 +198,7 @@ describe("at the same moment", () => {
   test("a change queued behind Delete all data brings nothing back", async () => {
     await trained(1);
     await ownEquipment.edit((own) => ({ ...own, dumbbells: [8] }));
-    await Promise.allSettled([
-      hydrateStores((db) => replacePersonalData(db, [])),
-      editProfile({ unit: "lb" }),
-    ]);
+    await Promise.allSettled([replaceAllData(NO_DATA), editProfile({ unit: "lb" })]);
     const { entitlements: _kept, ...personal } = contents();
     expect(Object.values(personal).flat()).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import { AppState } from "react-native";
 import { create } from "zustand";
 import { openDatabase } from "@/db/database";
-import { StorageUnavailable } from "@/db/errors";
+import { isDiskFull, StorageUnavailable } from "@/db/errors";
 import { prepareStandIns } from "@/services/standIns";
 import { attempt } from "./attempt";
 import { hydrateStores } from "./hydrate";
@@ -13,8 +13,12 @@ import { followClock } from "./workout";
 import { watchWorkoutAlerts } from "./workoutAlerts";
 
 const DATE_CHECK_MS = 30_000;
-const UNREADABLE =
-  "Your data could not be opened. It has not been changed or deleted. Check that the phone has free space, then reload.";
+
+function reasonFor(error: unknown): string {
+  if (error instanceof StorageUnavailable) return error.message;
+  const unopened = "Your data could not be opened. It has not been changed or deleted.";
+  return isDiskFull(error) ? `${unopened} The phone has no free space: free some, then reload.` : unopened;
+}
 
 type Launch = { status: "opening" | "ready" } | { status: "failed"; reason: string };
 
@@ -47,7 +51,7 @@ export async function launch(): Promise<void> {
     console.warn(error);
     useLaunch.setState({
       status: "failed",
-      reason: error instanceof StorageUnavailable ? error.message : UNREADABLE,
+      reason: reasonFor(error),
     });
     return;
   }

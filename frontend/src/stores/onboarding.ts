@@ -1,16 +1,17 @@
-import type { Profile, Unit } from "@workout/engine/profile";
+import { profileSchema, type Profile, type Unit } from "@workout/engine/profile";
 import { getLocales } from "expo-localization";
+import * as v from "valibot";
 import { setHealthSync } from "./health";
 import { definePreference } from "./preferences";
 import { completeOnboarding } from "./profileEdits";
 
 export type Answers = Profile & { healthSync: boolean };
 
-interface OnboardingDraft {
+const draftSchema = v.object({
   /** 0 is the welcome; the questions follow, then the plan. */
-  step: number;
-  answers: Partial<Answers>;
-}
+  step: v.number(),
+  answers: v.partial(v.object({ ...profileSchema.entries, healthSync: v.boolean() })),
+});
 
 function unitOfLocale(): Unit {
   const [{ measurementSystem, regionCode }] = getLocales();
@@ -18,7 +19,7 @@ function unitOfLocale(): Unit {
   return (measurementSystem ? measurementSystem === "us" : regionCode === "US") ? "lb" : "kg";
 }
 
-export const onboardingDraft = definePreference<OnboardingDraft>("onboardingDraft", {
+export const onboardingDraft = definePreference("onboardingDraft", draftSchema, {
   step: 0,
   answers: { daysPerWeek: 3, sessionMinutes: 45, focusAreas: [], unit: unitOfLocale() },
 });

@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import { create } from "zustand";
 import { write, type Transaction } from "@/db/database";
 import { loadPreferences, savePreference } from "@/db/repositories/preferences";
@@ -9,9 +10,18 @@ export async function hydratePreferences({ db, afterCommit }: Transaction): Prom
   afterCommit(() => usePreferences.setState(values, true));
 }
 
-/** A small stored JSON value. Its name and shape are part of the stored format. */
-export function definePreference<Value extends NonNullable<unknown>>(name: string, initial: Value) {
-  const select = (values: Record<string, unknown>) => (values[name] as Value | undefined) ?? initial;
+/** A small stored JSON value, `initial` until one that fits `schema` is stored. Both name and shape are part of the stored format. */
+export function definePreference<Value extends NonNullable<unknown>>(
+  name: string,
+  schema: v.GenericSchema<unknown, Value>,
+  initial: NoInfer<Value>,
+) {
+  // Parsing makes a new object, and a screen must get the same one until the value changes.
+  let latest = { stored: undefined as unknown, value: initial };
+  function select({ [name]: stored }: Record<string, unknown>): Value {
+    if (stored !== latest.stored) latest = { stored, value: v.parse(v.fallback(schema, initial), stored) };
+    return latest.value;
+  }
   const get = (): Value => select(usePreferences.getState());
   /** Each edit sees the one before, so that quick taps build on each other. */
   const edit = (change: (value: Value) => Value): Promise<void> =>

@@ -27,7 +27,7 @@ export const contents = () =>
   Object.fromEntries(
     rows("SELECT name FROM sqlite_master WHERE type = 'table'").map(([name]) => [
       name,
-      rows(`SELECT * FROM ${name} ORDER BY rowid`),
+      rows(`SELECT * FROM ${name} NOT INDEXED`),
     ]),
   );
 
@@ -55,10 +55,6 @@ async function execAsync(script) {
 /** The part of expo-sqlite that the app uses, on real SQLite in memory. */
 export const openDatabaseAsync = async () => ({
   execAsync,
-  getFirstAsync: async (sql) => {
-    const { columns, values } = query(sql);
-    return values[0] ? Object.fromEntries(columns.map((name, index) => [name, values[0][index]])) : null;
-  },
   prepareAsync: async (sql) => ({
     executeForRawResultAsync: async (params) => {
       const { values } = query(sql, params);
@@ -66,14 +62,4 @@ export const openDatabaseAsync = async () => ({
     },
     finalizeAsync: async () => undefined,
   }),
-  withTransactionAsync: async (work) => {
-    try {
-      query("BEGIN");
-      await work();
-      query("COMMIT");
-    } catch (error) {
-      query("ROLLBACK");
-      throw error;
-    }
-  },
 });

@@ -1,5 +1,6 @@
-import type { Profile } from "@workout/engine/profile";
+import { profileSchema, type Profile } from "@workout/engine/profile";
 import { integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { json } from "./json";
 
 /** One row, from the end of onboarding. */
 export const profiles = sqliteTable("profiles", {
@@ -10,7 +11,7 @@ export const profiles = sqliteTable("profiles", {
   daysPerWeek: integer().$type<Profile["daysPerWeek"]>().notNull(),
   sessionMinutes: integer().$type<Profile["sessionMinutes"]>().notNull(),
   equipment: text().$type<Profile["equipment"]>().notNull(),
-  focusAreas: text({ mode: "json" }).$type<Profile["focusAreas"]>().notNull(),
+  focusAreas: json(profileSchema.entries.focusAreas).notNull(),
   cardioType: text().$type<Profile["cardioType"]>().notNull(),
   unit: text().$type<Profile["unit"]>().notNull(),
   healthSync: integer({ mode: "boolean" }).notNull(),
@@ -18,7 +19,7 @@ export const profiles = sqliteTable("profiles", {
   createdAt: integer().notNull(),
 });
 
-/** Small JSON values by name, such as the onboarding draft. */
+/** Small JSON values by name, such as the onboarding draft. `definePreference` parses each. */
 export const preferences = sqliteTable("preferences", {
   name: text().primaryKey(),
   value: text({ mode: "json" }).notNull(),
