@@ -305,7 +305,9 @@ for (const phone of PHONES) {
       await heading(page, "Cues").scrollIntoViewIfNeeded();
       await stop("exercise-offline", "Video needs a connection");
       await context.setOffline(false);
-      await page.getByRole("button", { name: BENCH.faults[0] }).click({ timeout: 60_000 });
+      await page
+        .getByRole("button", { name: Object.values(BENCH.faults)[0]!.text })
+        .click({ timeout: 60_000 });
       await film.getByRole("button", { name: "Pause" }).click({ timeout: 60_000 });
       await stop("exercise-film", film.getByRole("button", { name: "Play", exact: true }));
       await film.getByRole("button", { name: "Chapters and options" }).click();

@@ -39,7 +39,7 @@ test("a film plays, seeks, turns and changes its athlete", async ({ page, baseUR
   await hears({ type: "ready" });
   await expect.poll(seconds).toBeGreaterThan(0.5);
 
-  const line = { kind: "fault", text: squat.faults[0]! } as const;
+  const line = { kind: "fault", id: "kneesCave", text: squat.faults.kneesCave!.text } as const;
   await send({ type: "seek", line });
   await hears({ type: "playing", line });
   await send({ type: "pause" });
@@ -64,7 +64,7 @@ test("a film plays, seeks, turns and changes its athlete", async ({ page, baseUR
 
   await button("Chapters and options").click();
   await button("Technique").click();
-  await hears({ type: "speak", text: squat.cues[0]! });
+  await hears({ type: "speak", text: squat.cues.start });
   await button("Full screen").click();
   await hears({ type: "fullScreen", on: true });
 
@@ -96,13 +96,14 @@ test("a film hears a phone's web view, and says so when WebGL is missing", async
   await expect.poll(() => heard).toContainEqual({ type: "failed", reason: "webgl" });
 
   // Android's web view sends to the document, and iOS's to the window.
-  for (const [target, text] of [
-    ["document", squat.cues[1]!],
-    ["window", squat.cues[2]!],
+  for (const [target, id] of [
+    ["document", "out"],
+    ["window", "turn"],
   ] as const) {
+    const text = squat.cues[id];
     const data = writeFilmMessage({ type: "seek", line: { kind: "cue", text } });
     await page.evaluate(`${target}.dispatchEvent(new MessageEvent("message", ${JSON.stringify({ data })}))`);
-    await expect.poll(() => heard).toContainEqual({ type: "playing", line: { kind: "cue", text } });
+    await expect.poll(() => heard).toContainEqual({ type: "playing", line: { kind: "cue", id, text } });
   }
 });
 

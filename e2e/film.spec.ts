@@ -16,7 +16,7 @@ const notice = (page: Page) => page.getByText("Video needs a connection");
 
 /** The cues become buttons, and the first 3D frame takes the poster's place. */
 async function expectFilmReady(page: Page) {
-  await expect(line(page, BENCH.cues[0])).toBeVisible(FIRST_FRAME);
+  await expect(line(page, BENCH.cues.start)).toBeVisible(FIRST_FRAME);
   await expect(film(page).locator("#poster")).toHaveCount(0, FIRST_FRAME);
 }
 
@@ -39,15 +39,18 @@ test("a film plays, seeks to a tapped fault, and turns", async ({ page }) => {
   await watchBench(page);
   await expect.poll(() => seconds(page)).toBeGreaterThan(0.5);
 
-  await line(page, BENCH.faults[1]).click();
-  await expect(line(page, BENCH.faults[1])).toHaveAttribute("aria-current", "true");
-  await expect(film(page).getByRole("slider")).toHaveAttribute("aria-valuetext", new RegExp(BENCH.faults[1]));
+  await line(page, Object.values(BENCH.faults)[1]!.text).click();
+  await expect(line(page, Object.values(BENCH.faults)[1]!.text)).toHaveAttribute("aria-current", "true");
+  await expect(film(page).getByRole("slider")).toHaveAttribute(
+    "aria-valuetext",
+    new RegExp(Object.values(BENCH.faults)[1]!.text),
+  );
   await expect(page.locator("iframe")).toBeInViewport({ ratio: 1 });
 
   await control(page, "Pause").click();
   await film(page).getByRole("slider").fill("1");
   await expect(line(page, BENCH.setup[0])).toHaveAttribute("aria-current", "true");
-  await expect(line(page, BENCH.faults[1])).toHaveAttribute("aria-current", "false");
+  await expect(line(page, Object.values(BENCH.faults)[1]!.text)).toHaveAttribute("aria-current", "false");
 
   const picture = film(page).getByRole("img", { name: /in 3D/ });
   const still = await picture.screenshot();
@@ -59,8 +62,8 @@ test("a film plays, seeks to a tapped fault, and turns", async ({ page }) => {
 
 test("full screen grows the same film, and leaving the screen pauses it", async ({ page }) => {
   await watchBench(page);
-  await line(page, BENCH.faults[0]).click();
-  await expect(line(page, BENCH.faults[0])).toHaveAttribute("aria-current", "true");
+  await line(page, Object.values(BENCH.faults)[0]!.text).click();
+  await expect(line(page, Object.values(BENCH.faults)[0]!.text)).toHaveAttribute("aria-current", "true");
   const before = await seconds(page);
 
   await control(page, "Full screen").click();
@@ -90,15 +93,15 @@ test("the demonstrator follows the profile, the voice waits to be asked, and bot
   await page.reload();
   await watchBench(page);
   const spoken = () => page.evaluate(() => window.spoken.join(" "));
-  await line(page, BENCH.faults[0]).click();
+  await line(page, Object.values(BENCH.faults)[0]!.text).click();
   await control(page, "Chapters and options").click();
   await expect(control(page, "Female")).toHaveAttribute("aria-pressed", "true");
   expect(await spoken()).toBe("");
 
   await control(page, "Spoken cues").click();
   await control(page, "Male").click();
-  await line(page, BENCH.cues[0]).click();
-  await expect.poll(spoken).toContain(BENCH.cues[0]);
+  await line(page, BENCH.cues.start).click();
+  await expect.poll(spoken).toContain(BENCH.cues.start);
 
   await page.reload();
   await openExercise(page, BENCH.name);
@@ -152,7 +155,7 @@ test("a film comes back by itself after no network, an error or ten silent secon
     await page.route(address, trouble);
     await openExercise(page, BENCH.name);
     await expect(notice(page)).toBeVisible({ timeout: 30_000 });
-    await expect(page.getByText(BENCH.cues[0])).toBeVisible();
+    await expect(page.getByText(BENCH.cues.start)).toBeVisible();
     await page.unrouteAll({ behavior: "ignoreErrors" });
     await expectFilmReady(page);
     await expect(notice(page)).toBeHidden();

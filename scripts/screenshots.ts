@@ -66,11 +66,14 @@ async function filmOfAMistake(page: Page): Promise<Shot> {
   await onboard(page, { gender: "Female" });
   await buyPremium(page);
   await openExercise(page, squat.name);
-  await page.getByRole("button", { name: squat.faults[0] }).click({ timeout: 60_000 });
+  await page.getByRole("button", { name: Object.values(squat.faults)[0]!.text }).click({ timeout: 60_000 });
   await expect(film.locator("#poster")).toHaveCount(0, { timeout: 60_000 });
   await film.getByRole("button", { name: "Pause" }).click();
   await film.getByRole("slider").fill(String(DEEPEST_MISTAKE_SEC));
-  await expect(film.getByRole("slider")).toHaveAttribute("aria-valuetext", new RegExp(squat.faults[0]!));
+  await expect(film.getByRole("slider")).toHaveAttribute(
+    "aria-valuetext",
+    new RegExp(Object.values(squat.faults)[0]!.text),
+  );
   await expect(page.getByRole("alert")).toBeHidden();
   return shoot(page);
 }

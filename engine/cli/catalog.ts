@@ -1,5 +1,13 @@
-import { catalog } from "../src/catalog";
+import { catalog, type Exercise } from "../src/catalog";
 import { table } from "./table";
+
+/** An exercise as `--json` writes it: its words are plain lists, with each fix at the position of its fault. */
+export const catalogEntry = ({ cues, faults, ...exercise }: Exercise) => ({
+  ...exercise,
+  cues: Object.values(cues),
+  faults: Object.values(faults).map(({ text }) => text),
+  fixes: Object.values(faults).map(({ fix }) => fix),
+});
 
 export const formatCatalog = (): string =>
   table([

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { catalog } from "../src/catalog";
 import { adviseRequestSchema, answerAdvice, formatAdvice } from "./advise";
-import { formatCatalog } from "./catalog";
+import { catalogEntry, formatCatalog } from "./catalog";
 import {
   adviseRequestOf,
   planRequestOf,
@@ -62,7 +62,8 @@ export async function* runCoach(
     throw new UsageError(`The command must be catalog, plan or advise.\n\n${USAGE}`);
   refuseStrayFlags(name, flags);
 
-  if (name === "catalog") yield `${flags.json ? JSON.stringify(catalog) : formatCatalog()}\n`;
+  if (name === "catalog")
+    yield `${flags.json ? JSON.stringify(catalog.map(catalogEntry)) : formatCatalog()}\n`;
   else if (!flags.json) yield `${COMMANDS[name].print(flags, today)}\n`;
   else if (Object.keys(flags).length > 1)
     throw new UsageError("--json reads its requests from standard input, and takes no other flag.");

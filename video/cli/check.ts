@@ -14,7 +14,7 @@ function report(misses: readonly Miss[]): string[] {
     .map(({ fault, check, detail }) => `  ${fault ? `[${fault}] ` : ""}${check}: ${detail}`);
 }
 
-runCommand('npm run -s films:check -- [ids or families] [--probe] [--fault "text"]', async () => {
+runCommand("npm run -s films:check -- [ids or families] [--probe] [--fault id]", async () => {
   const { values: flags, positionals: names } = parseArgs({
     allowPositionals: true,
     options: { probe: { type: "boolean" }, fault: { type: "string" } },

@@ -33,8 +33,8 @@ describe("entries", () => {
   });
 
   it("are each coached in their own words", () => {
-    expect(repeats(catalog.map(({ cues }) => cues.join()))).toEqual([]);
-    expect(repeats(catalog.map(({ fixes }) => fixes.join()))).toEqual([]);
+    expect(repeats(catalog.map(({ cues }) => Object.values(cues).join()))).toEqual([]);
+    expect(repeats(catalog.map(({ faults }) => JSON.stringify(faults)))).toEqual([]);
   });
 
   it("are not variations of tempo", () => {
@@ -43,7 +43,9 @@ describe("entries", () => {
 
   it("list no muscle, equipment or fault twice", () => {
     const repeating = idsWhere(({ muscles, secondaryMuscles, equipment, faults }) =>
-      [[...muscles, ...secondaryMuscles], equipment, faults].some((list) => repeats(list).length),
+      [[...muscles, ...secondaryMuscles], equipment, Object.values(faults).map(({ text }) => text)].some(
+        (list) => repeats(list).length,
+      ),
     );
     expect(repeating).toEqual([]);
   });

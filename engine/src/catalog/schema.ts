@@ -2,12 +2,10 @@ import * as v from "valibot";
 import { EQUIPMENT, MOVEMENTS, MUSCLES, PATTERNS } from "./vocabulary";
 
 const id = v.pipe(v.string(), v.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/));
-const lines = (least: number, most: number, longest: number) =>
-  v.pipe(
-    v.array(v.pipe(v.string(), v.nonEmpty(), v.maxLength(longest))),
-    v.minLength(least),
-    v.maxLength(most),
-  );
+const line = (longest: number) => v.pipe(v.string(), v.nonEmpty(), v.maxLength(longest));
+const cue = line(80);
+const faultId = v.pipe(v.string(), v.regex(/^[a-z][a-zA-Z]+$/));
+const fault = v.strictObject({ text: line(36), fix: line(90) });
 
 export const exerciseSchema = v.pipe(
   v.strictObject({
@@ -41,14 +39,16 @@ export const exerciseSchema = v.pipe(
     nextProgression: v.nullable(id),
     /** Permanent: installed apps hold it. */
     videoId: id,
-    setup: lines(2, 4, 100),
-    /** In the order of a rep: before it, on the way, at the turn or on the way back. */
-    cues: lines(3, 4, 80),
-    faults: lines(2, 3, 36),
-    /** The fix for the fault at the same position. */
-    fixes: lines(2, 3, 90),
+    setup: v.pipe(v.array(line(100)), v.minLength(2), v.maxLength(4)),
+    /** By their moment in a rep, in this order: before it, on the way out, at the turn and on the way back. */
+    cues: v.strictObject({ start: cue, out: cue, turn: cue, back: v.exactOptional(cue) }),
+    /** By an id that the film's mistakes share. The same fault has the same id in every exercise. */
+    faults: v.pipe(v.record(faultId, fault), v.minEntries(2), v.maxEntries(4)),
   }),
-  v.check(({ faults, fixes }) => faults.length === fixes.length, "Every fault needs its fix."),
+  v.check(
+    ({ faults, tier }) => tier === "staple" || Object.keys(faults).length <= 3,
+    "Only a staple may have four faults.",
+  ),
 );
 
 export type Exercise = v.InferOutput<typeof exerciseSchema>;

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import type { Exercise } from "../catalog";
 
 /**
  * The messages between the app and a film's page, as JSON text. Films ship with the backend and the app ships
@@ -12,9 +13,24 @@ export type Build = (typeof BUILDS)[number];
 
 const build = v.picklist(BUILDS);
 
-/** A line of the catalog. It goes by its text, which stays true when the two sides list it at different places. */
-const filmLine = v.object({ kind: v.picklist(["setup", "cue", "fault"]), text: v.string() });
+/** A line of the catalog. A cue or a fault has an id, which outlasts a change of its words. */
+const filmLine = v.object({
+  kind: v.picklist(["setup", "cue", "fault"]),
+  id: v.optional(v.string()),
+  text: v.string(),
+});
 export type FilmLine = v.InferOutput<typeof filmLine>;
+
+/** A line without an id goes by its text, which stays true when the two sides list it at different places. */
+export const isSameLine = (a: FilmLine, b: FilmLine): boolean =>
+  a.kind === b.kind && (a.id && b.id ? a.id === b.id : a.text === b.text);
+
+/** An exercise's words, as the app lists them and its film plays them. */
+export const linesOf = ({ setup, cues, faults }: Pick<Exercise, "setup" | "cues" | "faults">) => ({
+  setup: setup.map((text) => ({ kind: "setup" as const, text })),
+  cues: Object.entries(cues).map(([id, text]) => ({ kind: "cue" as const, id, text })),
+  faults: Object.entries(faults).map(([id, fault]) => ({ kind: "fault" as const, id, ...fault })),
+});
 
 const toApp = v.variant("type", [
   /** The page is listening: answer with `settings`. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { readMessageToApp, readMessageToPage, writeFilmMessage } from ".";
+import { isSameLine, readMessageToApp, readMessageToPage, writeFilmMessage } from ".";
 
 describe("film messages", () => {
   it("arrive as they were sent", () => {
@@ -13,6 +13,14 @@ describe("film messages", () => {
       type: "settings",
       build: "male",
     });
+  });
+
+  it("know a line by its id, or by its text when either side has none", () => {
+    const line = { kind: "fault", id: "kneesCave", text: "Knees cave in" } as const;
+    expect(isSameLine(line, { ...line, text: "Knees fall in" })).toBe(true);
+    expect(isSameLine(line, { ...line, id: "heelsLift" })).toBe(false);
+    expect(isSameLine(line, { kind: "fault", text: line.text })).toBe(true);
+    expect(isSameLine(line, { ...line, kind: "cue" })).toBe(false);
   });
 
   it.each([

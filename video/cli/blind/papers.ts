@@ -109,8 +109,14 @@ export function mistakePapers(subjects: Subject[], seed: string, count?: number)
       );
       return {
         picture: pictureOf(subject, cells, seed),
-        question: { exercise: exercise.name, options: shuffledText(exercise.faults, `${seed}/${name}`) },
-        answer: { videoId: exercise.videoId, choice: fault, side },
+        question: {
+          exercise: exercise.name,
+          options: shuffledText(
+            Object.values(exercise.faults).map(({ text }) => text),
+            `${seed}/${name}`,
+          ),
+        },
+        answer: { videoId: exercise.videoId, choice: exercise.faults[fault]!.text, side },
       };
     });
 }

@@ -80,13 +80,13 @@ describe("a planted error is caught", () => {
       "a mistake too small to see",
       "mistakeMoves",
       SQUAT,
-      (film) => (film.mistakes["Knees cave in"].end = { kneeOut: -7 }),
+      (film) => (film.mistakes.kneesCave.end = { kneeOut: -7 }),
     ],
     [
       "a mistake that does not do what it names",
       "measurement",
       SQUAT,
-      (film) => (film.mistakes["Knees cave in"].end = { pitch: 15 }),
+      (film) => (film.mistakes.kneesCave.end = { pitch: 15 }),
     ],
     ["correct form with a rounded back", "measurement", SQUAT, (film) => (film.keys[1].round = 35)],
     ["correct form with caved knees", "measurement", SQUAT, (film) => (film.keys[1].kneeOut = -20)],
@@ -103,7 +103,7 @@ describe("a planted error is caught", () => {
   });
 
   it.each([
-    ["a fault left out", "faults", (film) => delete film.mistakes["Half range of motion"]],
+    ["a fault left out", "faults", (film) => delete film.mistakes.halfRange],
     ["dumbbells for a barbell", "equipment", (film) => (film.props = [dumbbells(), flatBench()])],
     ["equipment that is not needed", "equipment", (film) => film.props.push(pullUpBar())],
     ["too few cue moments", "cueMoments", (film) => (film.cueMoments = [0])],

@@ -62,13 +62,17 @@ export function checkMotion(film: Film): Miss[] {
 export function checkAgainstCatalog(film: Film, exercise: Exercise): Miss[] {
   const listed = (names: readonly string[]) => JSON.stringify([...new Set(names)].sort());
   const comparisons = [
-    ["faults", listed(Object.keys(film.mistakes)), listed(exercise.faults)],
+    ["faults", listed(Object.keys(film.mistakes)), listed(Object.keys(exercise.faults))],
     [
       "equipment",
       listed(equipmentOf(film.props)),
       listed(exercise.equipment.filter((name) => name !== "bodyweight")),
     ],
-    ["cueMoments", String((film.cueMoments ?? exercise.cues).length), String(exercise.cues.length)],
+    [
+      "cueMoments",
+      String((film.cueMoments ?? Object.keys(exercise.cues)).length),
+      String(Object.keys(exercise.cues).length),
+    ],
   ] as const;
   return comparisons
     .filter(([, inFilm, inCatalog]) => inFilm !== inCatalog)

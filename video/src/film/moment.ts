@@ -56,7 +56,8 @@ function setupCamera(film: Film, scene: Scene, seconds: number, roaming: View, s
 const worstMoments = new WeakMap<Scene, number>();
 
 function mistakeAt(film: Film, scene: Scene, elapsed: number): Moment {
-  const { title: fault, reps } = scene.chapter;
+  const { reps } = scene.chapter;
+  const fault = scene.line!.id!;
   const { view, guide } = film.mistakes[fault]!;
   const worst = worstMoments.get(scene) ?? worstMoment(film, fault);
   worstMoments.set(scene, worst);

@@ -1,5 +1,5 @@
 /** Cuts a script into scenes: set-up, the lift with its cues, a second angle, each mistake, and a recap. */
-import type { FilmLine } from "@workout/engine/film";
+import { isSameLine, linesOf, type FilmLine } from "@workout/engine/film";
 import { peakOf } from "../motion/frame";
 import { gripOf } from "../stage/grip";
 import { beatSeconds, repSeconds, secondsToMoment, type Rhythm } from "./rep";
@@ -7,7 +7,7 @@ import type { Script } from "./script";
 import { CHAPTER_TITLES, GRIP_WORDS, secondAngleCaption } from "./wording";
 
 export const SHORTEST_FILM = 45;
-export const LONGEST_FILM = 75;
+export const LONGEST_FILM = 99;
 /** A mistake and the correct form stand still this long, at the moment when they differ most. */
 export const FREEZE_SECONDS = 1.6;
 
@@ -62,7 +62,7 @@ function rhythmFor(film: Rhythm, seconds: number): Rhythm {
 }
 
 /** Each cue appears at its moment in a rep, in the first rep that leaves time to read the cue before it. */
-function cueLengths({ film, cues }: Script, reading: (text: string) => number): number[] {
+function cueLengths({ film }: Script, cues: string[], reading: (text: string) => number): number[] {
   const moments = film.cueMoments ?? USUAL_CUE_MOMENTS;
   let start = 0;
   return cues.map((cue, index) => {
@@ -79,16 +79,18 @@ function cueLengths({ film, cues }: Script, reading: (text: string) => number): 
 }
 
 function draftChapters(script: Script, pace: number): Draft[] {
-  const { film, setup, cues, faults, fixes } = script;
+  const { film } = script;
+  const { setup, cues, faults } = linesOf(script);
+  const cueTexts = cues.map(({ text }) => text);
   const reading = (text: string) => (0.8 + text.length / CHARACTERS_PER_SECOND) * pace;
   const rep = repSeconds(rhythmFor(film, 0));
   const performed = (seconds: number) =>
     film.play === "hold" ? Math.max(seconds, rep) : wholeReps(seconds, rep);
-  const numbered = (kind: "setup" | "cue", label: string, lines: string[], lengths: number[]) =>
-    lines.map((text, index) => ({
+  const numbered = (label: string, lines: FilmLine[], lengths: number[]) =>
+    lines.map((line, index) => ({
       heading: `${label} ${index + 1} of ${lines.length}`,
-      caption: [text],
-      line: { kind, text },
+      caption: [line.text],
+      line,
       seconds: lengths[index]!,
     }));
   const plain = (kind: "angle" | "recap", caption: string[], seconds: number): Draft => ({
@@ -96,27 +98,29 @@ function draftChapters(script: Script, pace: number): Draft[] {
     title: CHAPTER_TITLES[kind],
     words: [{ heading: CHAPTER_TITLES[kind], caption, line: null, seconds: performed(seconds * pace) }],
   });
-  const mistake = (fault: string, index: number): Draft => {
-    const fix = fixes[index]!;
-    const seconds = FREEZE_SECONDS + performed(reading(fault + fix) - FREEZE_SECONDS);
-    const line = { kind: "fault", text: fault } as const;
-    return { kind: "mistake", title: fault, words: [{ heading: fault, caption: [fix], line, seconds }] };
+  const mistake = ({ fix, ...line }: (typeof faults)[number]): Draft => {
+    const seconds = FREEZE_SECONDS + performed(reading(line.text + fix) - FREEZE_SECONDS);
+    return {
+      kind: "mistake",
+      title: line.text,
+      words: [{ heading: line.text, caption: [fix], line, seconds }],
+    };
   };
   const grip = gripOf(film) ? [{ ...GRIP_WORDS, line: null, showsGrip: true, seconds: GRIP_SECONDS }] : [];
   return [
     {
       kind: "setup",
       title: CHAPTER_TITLES.setup,
-      words: [...numbered("setup", "Set-up", setup, setup.map(reading)), ...grip],
+      words: [...numbered("Set-up", setup, script.setup.map(reading)), ...grip],
     },
     {
       kind: "lift",
       title: CHAPTER_TITLES.lift,
-      words: numbered("cue", "Cue", cues, cueLengths(script, reading)),
+      words: numbered("Cue", cues, cueLengths(script, cueTexts, reading)),
     },
     plain("angle", [secondAngleCaption(script)], SECOND_ANGLE_SECONDS),
     ...faults.map(mistake),
-    plain("recap", cues, RECAP_SECONDS),
+    plain("recap", cueTexts, RECAP_SECONDS),
   ];
 }
 
@@ -151,5 +155,5 @@ export function timelineOf(script: Script): Timeline {
 export const sceneAt = ({ scenes }: Timeline, seconds: number): Scene =>
   scenes.find(({ end }) => seconds < end) ?? scenes.at(-1)!;
 
-export const sceneOf = ({ scenes }: Timeline, { kind, text }: FilmLine): Scene | undefined =>
-  scenes.find(({ line }) => line?.kind === kind && line.text === text);
+export const sceneOf = ({ scenes }: Timeline, wanted: FilmLine): Scene | undefined =>
+  scenes.find(({ line }) => line && isSameLine(line, wanted));

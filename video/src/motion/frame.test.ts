@@ -9,7 +9,7 @@ import { blend, fill } from "./values";
 it("gives the same frame whatever was asked for before", () => {
   const film = FILMS["push-up"];
   const fresh = frameAt(structuredClone(film), 0.7);
-  frameAt(film, 0.1, "Hips sag");
+  frameAt(film, 0.1, "hipsSag");
   expect(difference(frameAt(film, 0.7), fresh)).toBe(0);
 });
 
@@ -31,13 +31,13 @@ it("mirrors the second half of an alternating film", () => {
 
 it("finds the moment at which a mistake shows", () => {
   const deadlift = FILMS["barbell-deadlift"];
-  expect(worstMoment(deadlift, "Back rounds")).toBe(0);
-  expect(worstMoment(deadlift, "Hips rise first")).toBe(0.5);
-  expect(worstMoment(FILMS["barbell-back-squat"], "Heels lift")).toBe(1);
+  expect(worstMoment(deadlift, "backRounds")).toBe(0);
+  expect(worstMoment(deadlift, "hipsRiseFirst")).toBe(0.5);
+  expect(worstMoment(FILMS["barbell-back-squat"], "heelsLift")).toBe(1);
 });
 
 it("names a mistake that the film does not have", () => {
-  expect(() => frameAt(FILMS.plank, 0, "Knees cave in")).toThrow('no mistake called "Knees cave in"');
+  expect(() => frameAt(FILMS.plank, 0, "kneesCave")).toThrow('no mistake called "kneesCave"');
 });
 
 it("never blends beyond the keys on either side", () => {

@@ -88,6 +88,6 @@ export interface Film {
   guide: Guide;
   /** For each of the catalog's cues, its moment in a rep: 0 the start, 1 the turn, 2 back at the start. */
   cueMoments?: readonly number[];
-  /** By the catalog's fault text. */
+  /** By the catalog's fault id. */
   mistakes: Readonly<Record<string, Mistake>>;
 }

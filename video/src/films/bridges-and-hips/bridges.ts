@@ -39,7 +39,7 @@ export const BRIDGES: Films = {
   "glute-bridge": {
     ...BRIDGE,
     setup: withPalmsOnFloor(SHOULDERS_ON_FLOOR),
-    mistakes: { "Hips stay low": HIPS_STAY_LOW, "Feet too far out": FEET_TOO_FAR_ON_FLOOR },
+    mistakes: { hipsStayLow: HIPS_STAY_LOW, feetTooFarOut: FEET_TOO_FAR_ON_FLOOR },
   },
   "single-leg-glute-bridge": {
     ...BRIDGE,
@@ -50,11 +50,11 @@ export const BRIDGES: Films = {
     ],
     views: [[-55, 20], SIDE],
     mistakes: {
-      "One hip drops": {
+      oneHipDrops: {
         ...ONE_HIP_DROPS,
         end: { ...ONE_HIP_DROPS.end, hipR: -8, hipOutR: 10, hipTurnR: 30 },
       },
-      "Hips stay low": HIPS_STAY_LOW,
+      hipsStayLow: HIPS_STAY_LOW,
     },
   },
   "dumbbell-glute-bridge": {
@@ -62,13 +62,13 @@ export const BRIDGES: Films = {
     setup: { ...SHOULDERS_ON_FLOOR, ...DUMBBELL_ON_HIPS, stance: 0.18 },
     props: [dumbbellOnHips()],
     views: [[70, 30], SIDE],
-    mistakes: { "Hips stay low": HIPS_STAY_LOW, "Knees cave in": KNEES_FALL_IN },
+    mistakes: { hipsStayLow: HIPS_STAY_LOW, kneesCave: KNEES_FALL_IN },
   },
   "barbell-glute-bridge": {
     ...BRIDGE,
     setup: { ...SHOULDERS_ON_FLOOR, ...BAR_ON_HIPS, stance: 0.16 },
     props: paddedBarbell(),
-    mistakes: { "Hips stay low": HIPS_STAY_LOW, "Feet too far out": FEET_TOO_FAR_ON_FLOOR },
+    mistakes: { hipsStayLow: HIPS_STAY_LOW, feetTooFarOut: FEET_TOO_FAR_ON_FLOOR },
   },
   "frog-pump": {
     ...BRIDGE,
@@ -92,8 +92,8 @@ export const BRIDGES: Films = {
       [75, 12],
     ],
     mistakes: {
-      "Hips stay low": stopsShort({ name: "offset", of: "hips", axis: "y", below: 100 }, "hips", 0.25),
-      "Knees close up": {
+      hipsStayLow: stopsShort({ name: "offset", of: "hips", axis: "y", below: 100 }, "hips", 0.25),
+      kneesCloseUp: {
         end: { hipTurn: -42 },
         view: [10, 30],
         guide: "knees",

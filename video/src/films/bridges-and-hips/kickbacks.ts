@@ -36,8 +36,8 @@ export const KICKBACKS: Films = {
     views: [[125, 14], SIDE],
     guide: "spine",
     mistakes: {
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -36, hipL: -26, neck: -20 } },
-      "Hip rolls open": leftHipOpens({ hipOutL: 22, hipTurnL: 38 }),
+      backArches: { ...BACK_ARCHES, end: { round: -36, hipL: -26, neck: -20 } },
+      hipRollsOpen: leftHipOpens({ hipOutL: 22, hipTurnL: 38 }),
     },
   },
   "fire-hydrant": {
@@ -49,8 +49,8 @@ export const KICKBACKS: Films = {
     ],
     guide: "path",
     mistakes: {
-      "Hip rolls open": leftHipOpens({ hipOutL: 28 }),
-      "Elbows bend": {
+      hipRollsOpen: leftHipOpens({ hipOutL: 28 }),
+      elbowsBend: {
         end: { elbow: 75, flare: 25, twist: 10 },
         view: [45, 12],
         guide: "elbows",
@@ -78,8 +78,8 @@ export const KICKBACKS: Films = {
     guide: "bodyLine",
     focus: "ankle",
     mistakes: {
-      "Legs swing too high": { ...BACK_ARCHES, end: { round: -28, hip: -30 } },
-      "Stopping short": stopsShort({ name: "hipFlexion", above: 20 }, "bodyLine", 0.35),
+      legsSwingTooHigh: { ...BACK_ARCHES, end: { round: -28, hip: -30 } },
+      stopsShort: stopsShort({ name: "hipFlexion", above: 20 }, "bodyLine", 0.35),
     },
   },
   "cable-glute-kickback": {
@@ -95,8 +95,8 @@ export const KICKBACKS: Films = {
     guide: "path",
     focus: "ankleL",
     mistakes: {
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -38, hipL: -22, neck: -14 } },
-      "Hip rolls open": {
+      backArches: { ...BACK_ARCHES, end: { round: -38, hipL: -22, neck: -14 } },
+      hipRollsOpen: {
         end: { hipTwist: 38, twist: -22, hipOutL: 24, hipTurnL: 45 },
         view: [160, 14],
         guide: "hips",

@@ -69,8 +69,8 @@ export const HIP_MACHINES: Films = {
     keys: [{ hipOut: 0 }, { hipOut: 42 }],
     props: [thighMachine("outside")],
     mistakes: {
-      "Stopping short": legsStopShort({ name: "kneeWidth", below: 560 }),
-      "Torso swings": LEAVES_THE_PAD,
+      stopsShort: legsStopShort({ name: "kneeWidth", below: 560 }),
+      torsoSwings: LEAVES_THE_PAD,
     },
   },
   "machine-hip-adduction": {
@@ -78,8 +78,8 @@ export const HIP_MACHINES: Films = {
     keys: [{ hipOut: 42 }, { hipOut: 4 }],
     props: [thighMachine("inside")],
     mistakes: {
-      "Stopping short": legsStopShort({ name: "kneeWidth", above: 400 }),
-      "Torso leans forward": LEAVES_THE_PAD,
+      stopsShort: legsStopShort({ name: "kneeWidth", above: 400 }),
+      leansForward: LEAVES_THE_PAD,
     },
   },
 };

@@ -79,13 +79,13 @@ export const SIDE_LYING_HIPS: Films = {
     keys: [{ hipOutR: -2 }, { hipOutR: 42 }],
     focus: "ankleR",
     mistakes: {
-      "Leg drifts forward": {
+      legDriftsForward: {
         end: { hipR: 55, hipOutR: -12 },
         view: [-35, 45],
         guide: "knees",
         measure: { name: "hipFlexion", side: "R", above: 20 },
       },
-      "Hips roll back": hipsRollBack({ hipTurnR: 25, hipTurnL: 26 }),
+      hipsRollBack: hipsRollBack({ hipTurnR: 25, hipTurnL: 26 }),
     },
   },
   clamshell: {
@@ -103,8 +103,8 @@ export const SIDE_LYING_HIPS: Films = {
     ],
     focus: "kneeR",
     mistakes: {
-      "Hips roll back": hipsRollBack({ hipTurnL: 24, hipR: -4 }),
-      "Feet come apart": {
+      hipsRollBack: hipsRollBack({ hipTurnL: 24, hipR: -4 }),
+      feetComeApart: {
         end: { hipTurnR: -45 },
         view: [-40, 16],
         guide: "knees",
@@ -136,7 +136,7 @@ export const SIDE_LYING_HIPS: Films = {
     keys: [{ hipOutL: -8 }, { hipOutL: -30 }],
     focus: "ankleL",
     mistakes: {
-      "Hips roll back": hipsRollBack({
+      hipsRollBack: hipsRollBack({
         hipTurnL: -10,
         twist: 8,
         rotateL: -5,
@@ -145,7 +145,7 @@ export const SIDE_LYING_HIPS: Films = {
         handOutR: 0.12,
         handTurnR: 35,
       }),
-      "Knee bends": {
+      kneesBend: {
         end: { kneeL: 65 },
         view: [-35, 45],
         guide: "knees",
@@ -162,8 +162,8 @@ export const SIDE_LYING_HIPS: Films = {
     ],
     props: [flatBench({ under: at("kneeR", { offset: [-0.1, 0, -0.12] }) })],
     mistakes: {
-      "Hips sag": hipsSag({ sideBend: -22, hipOutR: 30, hipOutL: -24 }),
-      "Bending at the hips": {
+      hipsSag: hipsSag({ sideBend: -22, hipOutR: 30, hipOutL: -24 }),
+      hipsBend: {
         end: { hip: 50, knee: 26, yaw: -22, hipTurnR: -8, wristL: 18 },
         view: [15, 50],
         guide: "spine",
@@ -180,8 +180,8 @@ export const SIDE_LYING_HIPS: Films = {
     ],
     props: [flatBench({ under: at("footR", { offset: [0.04, 0, 0] }) })],
     mistakes: {
-      "Hips sag": hipsSag({ sideBend: -22, hipOutR: 24, hipOutL: -20 }),
-      "Chest rolls to the floor": {
+      hipsSag: hipsSag({ sideBend: -22, hipOutR: 24, hipOutL: -20 }),
+      chestRollsToFloor: {
         end: { twist: 38, hipTwist: 8, neck: 10 },
         view: [55, 16],
         guide: "shoulders",

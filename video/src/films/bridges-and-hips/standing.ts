@@ -83,8 +83,8 @@ export const STANDING_HIPS: Films = {
     ],
     props: towerBeside("R", -0.72, 0.24),
     mistakes: {
-      "Torso leans sideways": leansSideways({ roll: -16, sideBend: -14, hipOutL: 10, hipX: 0.05 }),
-      "Leg drifts forward": {
+      leansSideways: leansSideways({ roll: -16, sideBend: -14, hipOutL: 10, hipX: 0.05 }),
+      legDriftsForward: {
         end: { hipL: 48, hipOutL: -12, hipTurnL: 25 },
         view: [75, 10],
         guide: "knees",
@@ -103,8 +103,8 @@ export const STANDING_HIPS: Films = {
     props: towerBeside("L", 0.82, 0.22),
     views: [[-42, 8], FRONT],
     mistakes: {
-      "Torso leans sideways": leansSideways({ roll: 3, sideBend: 30, hipL: 8, hipX: -0.04 }),
-      "Hips twist": {
+      leansSideways: leansSideways({ roll: 3, sideBend: 30, hipL: 8, hipX: -0.04 }),
+      hipsTwist: {
         end: { hipTwist: -42, twist: 16, hipTurnL: -45, hipOutL: -8 },
         view: [0, 12],
         guide: "hips",
@@ -137,8 +137,8 @@ export const STANDING_HIPS: Films = {
     guide: "knees",
     cueMoments: [0, 0.1, 0.5],
     mistakes: {
-      "Knees cave in": { ...KNEES_CAVE, end: undefined, always: { kneeOut: -26 }, middle: { kneeOut: -16 } },
-      "Torso leans sideways": { ...leansSideways({}), middle: { roll: -10, sideBend: -22 } },
+      kneesCave: { ...KNEES_CAVE, end: undefined, always: { kneeOut: -26 }, middle: { kneeOut: -16 } },
+      leansSideways: { ...leansSideways({}), middle: { roll: -10, sideBend: -22 } },
     },
   },
 };

@@ -114,14 +114,14 @@ export const THRUSTS: Films = {
   "bodyweight-hip-thrust": {
     ...THRUST,
     setup: ARMS_ALONG_BENCH,
-    mistakes: { "Lower back arches": ARCHES_AT_THE_TOP, "Feet too far out": FEET_TOO_FAR },
+    mistakes: { backArches: ARCHES_AT_THE_TOP, feetTooFarOut: FEET_TOO_FAR },
   },
   "dumbbell-hip-thrust": {
     ...THRUST,
     setup: { ...AGAINST_BENCH, ...DUMBBELL_ON_HIPS, stance: 0.15 },
     props: [BENCH, dumbbellOnHips()],
     views: [[55, 18], SIDE],
-    mistakes: { "Hips stay low": HIPS_STAY_LOW, "Lower back arches": ARCHES_AT_THE_TOP },
+    mistakes: { hipsStayLow: HIPS_STAY_LOW, backArches: ARCHES_AT_THE_TOP },
   },
   "barbell-hip-thrust": {
     ...THRUST,
@@ -129,9 +129,9 @@ export const THRUSTS: Films = {
     props: [BENCH, ...paddedBarbell()],
     guide: "path",
     mistakes: {
-      "Lower back arches": ARCHES_AT_THE_TOP,
-      "Hips stay low": HIPS_STAY_LOW,
-      "Feet too far out": FEET_TOO_FAR,
+      backArches: ARCHES_AT_THE_TOP,
+      hipsStayLow: HIPS_STAY_LOW,
+      feetTooFarOut: FEET_TOO_FAR,
     },
   },
   "single-leg-hip-thrust": {
@@ -141,7 +141,7 @@ export const THRUSTS: Films = {
       { ...LOWERED, hipR: 105 },
       { ...LEVEL, hipR: 80 },
     ],
-    mistakes: { "One hip drops": ONE_HIP_DROPS, "Hips stay low": HIPS_STAY_LOW },
+    mistakes: { oneHipDrops: ONE_HIP_DROPS, hipsStayLow: HIPS_STAY_LOW },
   },
   "machine-hip-thrust": {
     ...THRUST,
@@ -154,6 +154,6 @@ export const THRUSTS: Films = {
     },
     keys: [{ ...LOWERED, pitch: -52 }, LEVEL],
     props: [hipThrustMachine()],
-    mistakes: { "Hips stay low": HIPS_STAY_LOW, "Knees cave in": KNEES_FALL_IN },
+    mistakes: { hipsStayLow: HIPS_STAY_LOW, kneesCave: KNEES_FALL_IN },
   },
 };

@@ -96,7 +96,7 @@ export const SEATED_CALF_RAISES: Films = {
       stepAt(FOOT_Z),
     ],
     views: [[50, 8], SIDE],
-    mistakes: { "Heels barely rise": HEELS_STAY_LEVEL, "Leaning back": LEANS_BACK },
+    mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, leansBack: LEANS_BACK },
   },
   "machine-seated-calf-raise": {
     ...CALF_RAISE,
@@ -104,7 +104,7 @@ export const SEATED_CALF_RAISES: Films = {
     keys: FROM_A_STRETCH,
     props: [SEATED_CALF_MACHINE],
     views: [[60, 12], SIDE],
-    mistakes: { "Heels barely rise": HEELS_STAY_LEVEL, "Leaning back": LEANS_BACK },
+    mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, leansBack: LEANS_BACK },
   },
   "leg-press-calf-raise": {
     ...CALF_RAISE,
@@ -114,8 +114,8 @@ export const SEATED_CALF_RAISES: Films = {
     views: [[125, 18], SIDE],
     focus: "toe",
     mistakes: {
-      "Knees bend": { ...KNEES_BEND, end: { knee: 55 } },
-      "Stopping short": stopsShort({ name: "ankleFlexion", above: -10 }, "heels", 0.25),
+      kneesBend: { ...KNEES_BEND, end: { knee: 55 } },
+      stopsShort: stopsShort({ name: "ankleFlexion", above: -10 }, "heels", 0.25),
     },
   },
 };

@@ -29,8 +29,8 @@ export const TIBIALIS_MOVES: Films = {
     focus: "toe",
     guide: "path",
     mistakes: {
-      "Toes barely lift": stopsShort({ ...TOES_ABOVE_HEELS, below: 40 }, "path", 0.2),
-      "Knees bend": { ...KNEES_BEND, end: { knee: 52, toes: -10 } },
+      toesBarelyLift: stopsShort({ ...TOES_ABOVE_HEELS, below: 40 }, "path", 0.2),
+      kneesBend: { ...KNEES_BEND, end: { knee: 52, toes: -10 } },
     },
   },
   "seated-dumbbell-tibialis-raise": {
@@ -56,8 +56,8 @@ export const TIBIALIS_MOVES: Films = {
     focus: "toe",
     guide: "path",
     mistakes: {
-      "Toes barely lift": stopsShort({ name: "ankleFlexion", below: -5 }, "path", 0.2),
-      "Knees bend": { ...KNEES_BEND, end: { hip: 26, knee: 46 } },
+      toesBarelyLift: stopsShort({ name: "ankleFlexion", below: -5 }, "path", 0.2),
+      kneesBend: { ...KNEES_BEND, end: { hip: 26, knee: 46 } },
     },
   },
   "heel-walk": {
@@ -75,14 +75,14 @@ export const TIBIALIS_MOVES: Films = {
     views: [[55, 8], SIDE],
     guide: "heels",
     mistakes: {
-      "Toes drop": {
+      toesDrop: {
         always: { toes: -22 },
         end: { toesL: -14 },
         view: SIDE,
         guide: "heels",
         measure: { ...TOES_ABOVE_HEELS, below: 10 },
       },
-      "Bending at the hips": {
+      hipsBend: {
         always: { pitch: 32, hipZ: -0.06, toes: -4 },
         view: SIDE,
         guide: "spine",

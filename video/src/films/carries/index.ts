@@ -77,7 +77,7 @@ export const CARRIES: Films = {
     ...WALK,
     setup: AT_THE_SIDES,
     props: [dumbbells()],
-    mistakes: { "Shoulders slump forward": SLUMPS, "Torso leans forward": LEANS_FORWARD },
+    mistakes: { shouldersSlump: SLUMPS, leansForward: LEANS_FORWARD },
   },
   "trap-bar-carry": {
     ...WALK,
@@ -92,7 +92,7 @@ export const CARRIES: Films = {
     },
     props: [trapBar()],
     views: [[30, 16], SIDE],
-    mistakes: { "Shoulders slump forward": SLUMPS, "Torso leans forward": LEANS_FORWARD },
+    mistakes: { shouldersSlump: SLUMPS, leansForward: LEANS_FORWARD },
   },
   "suitcase-carry": {
     ...WALK,
@@ -100,8 +100,8 @@ export const CARRIES: Films = {
     props: [dumbbell("L")],
     views: [[40, 8], FRONT],
     mistakes: {
-      "Torso leans sideways": { ...leansTo(1), always: { ...leansTo(1).always, spreadL: -6, spreadR: 16 } },
-      "Shoulders slump forward": SLUMPS,
+      leansSideways: { ...leansTo(1), always: { ...leansTo(1).always, spreadL: -6, spreadR: 16 } },
+      shouldersSlump: SLUMPS,
     },
   },
   "goblet-carry": {
@@ -116,8 +116,8 @@ export const CARRIES: Films = {
     },
     props: [kettlebell("both", "byHorns")],
     mistakes: {
-      "Leaning back": { ...LEANS_BACK, always: { ...LEANS_BACK.always, handForward: 0.08, handUp: -0.12 } },
-      "Weight sinks": {
+      leansBack: { ...LEANS_BACK, always: { ...LEANS_BACK.always, handForward: 0.08, handUp: -0.12 } },
+      weightSinks: {
         always: { handUp: -0.54, handForward: 0.12, flare: 12 },
         view: [65, 6],
         guide: "elbows",
@@ -138,8 +138,8 @@ export const CARRIES: Films = {
     },
     props: [kettlebell("each", "racked")],
     mistakes: {
-      "Leaning back": LEANS_BACK,
-      "Elbows flare": {
+      leansBack: LEANS_BACK,
+      elbowsFlare: {
         always: { flare: 64, handOut: 0.1 },
         view: FRONT,
         guide: "elbows",
@@ -152,13 +152,13 @@ export const CARRIES: Films = {
     setup: { ...LEFT_ARM_OVERHEAD, armR: { by: "angles", from: "world", hold: "open" }, elbowR: 14 },
     props: [kettlebell("L", "racked")],
     mistakes: {
-      "Elbow bends": {
+      elbowsBend: {
         always: { handUpL: -0.26, handOutL: 0.1, handForwardL: 0.1, shrugL: -10 },
         view: [15, 6],
         guide: "elbows",
         measure: { name: "elbowBend", side: "L", above: 45 },
       },
-      "Torso leans sideways": leansTo(-1),
+      leansSideways: leansTo(-1),
     },
   },
   "cross-body-carry": {
@@ -167,8 +167,8 @@ export const CARRIES: Films = {
     props: [kettlebell("L", "racked"), kettlebell("R")],
     views: [[-25, 8], SIDE],
     mistakes: {
-      "Torso leans sideways": leansTo(-1),
-      "Top arm drifts forward": {
+      leansSideways: leansTo(-1),
+      topArmDriftsForward: {
         always: { handForwardL: 0.7, shrugL: -6 },
         view: SIDE,
         guide: "elbows",

@@ -69,9 +69,9 @@ export const BARBELL_PRESSES: Films = {
     ],
     props: IN_RACK,
     mistakes: {
-      "Elbows flare out": elbowsFlare({ handForward: -0.2, flare: 33 }),
-      "Hips lift off the bench": HIPS_LEAVE_BENCH,
-      "Half range of motion": HALF_REPS,
+      elbowsFlare: elbowsFlare({ handForward: -0.2, flare: 33 }),
+      hipsLift: HIPS_LEAVE_BENCH,
+      halfRange: HALF_REPS,
     },
   },
   "incline-barbell-bench-press": {
@@ -81,8 +81,8 @@ export const BARBELL_PRESSES: Films = {
     props: [barbell(), inclineBench(30), rack({ z: -0.75, hooks: 1.3, safeties: 0.85 })],
     views: [[45, 18], SIDE],
     mistakes: {
-      "Elbows flare out": elbowsFlare({ handForward: -0.08, handUp: 0.08, flare: 42 }, [0, 50]),
-      "Hips lift off the bench": HIPS_LEAVE_SEAT,
+      elbowsFlare: elbowsFlare({ handForward: -0.08, handUp: 0.08, flare: 42 }, [0, 50]),
+      hipsLift: HIPS_LEAVE_SEAT,
     },
   },
   "decline-barbell-bench-press": {
@@ -92,8 +92,8 @@ export const BARBELL_PRESSES: Films = {
     props: [barbell(), declineBench(15), rack({ z: -0.8, hooks: 1.12 })],
     views: [[62, 16], SIDE],
     mistakes: {
-      "Bar drifts toward the neck": barOverNeck({ handForward: -0.4, handUp: 0.06, flare: 25 }),
-      "Half range of motion": HALF_REPS,
+      barDrifts: barOverNeck({ handForward: -0.4, handUp: 0.06, flare: 25 }),
+      halfRange: HALF_REPS,
     },
   },
   "close-grip-bench-press": {
@@ -103,8 +103,8 @@ export const BARBELL_PRESSES: Films = {
     props: IN_RACK,
     views: GRIP_VIEWS,
     mistakes: {
-      "Elbows flare out": { ...elbowsWing({ handForward: -0.14, flare: 30 }), always: HANDS_SPREAD },
-      "Hips lift off the bench": HIPS_LEAVE_BENCH,
+      elbowsFlare: { ...elbowsWing({ handForward: -0.14, flare: 30 }), always: HANDS_SPREAD },
+      hipsLift: HIPS_LEAVE_BENCH,
     },
   },
   "reverse-grip-bench-press": {
@@ -117,8 +117,8 @@ export const BARBELL_PRESSES: Films = {
       [150, 30],
     ],
     mistakes: {
-      "Bar drifts toward the neck": barOverNeck({ handForward: -0.44, handUp: 0.24, flare: 8 }),
-      "Hips lift off the bench": HIPS_LEAVE_BENCH,
+      barDrifts: barOverNeck({ handForward: -0.44, handUp: 0.24, flare: 8 }),
+      hipsLift: HIPS_LEAVE_BENCH,
     },
   },
   "barbell-floor-press": {
@@ -131,8 +131,8 @@ export const BARBELL_PRESSES: Films = {
     ],
     props: [barbell(), rack({ z: -0.8, hooks: 0.6 })],
     mistakes: {
-      "Elbows flare out": elbowsFlare({ handForward: -0.26, flare: 36 }),
-      "Lower back arches": atStart(BACK_LIFTS),
+      elbowsFlare: elbowsFlare({ handForward: -0.26, flare: 36 }),
+      backArches: atStart(BACK_LIFTS),
     },
   },
   "smith-machine-bench-press": {
@@ -141,8 +141,8 @@ export const BARBELL_PRESSES: Films = {
     keys: [{ handUp: 0.975 }, { handUp: 0.15 }],
     props: [...SMITH_WITH_STOPS, flatBench()],
     mistakes: {
-      "Elbows flare out": { ...elbowsFlare({ flare: 33 }), always: LYING_TOO_LOW },
-      "Hips lift off the bench": HIPS_LEAVE_BENCH,
+      elbowsFlare: { ...elbowsFlare({ flare: 33 }), always: LYING_TOO_LOW },
+      hipsLift: HIPS_LEAVE_BENCH,
     },
   },
   "smith-machine-incline-press": {
@@ -152,8 +152,8 @@ export const BARBELL_PRESSES: Films = {
     props: [...SMITH_WITH_STOPS, inclineBench(30)],
     views: [[42, 18], SIDE],
     mistakes: {
-      "Elbows flare out": elbowsFlare({ handUp: 0.08, flare: 48 }, [0, 50]),
-      "Half range of motion": HALF_REPS,
+      elbowsFlare: elbowsFlare({ handUp: 0.08, flare: 48 }, [0, 50]),
+      halfRange: HALF_REPS,
     },
   },
   "smith-machine-close-grip-bench-press": {
@@ -163,11 +163,11 @@ export const BARBELL_PRESSES: Films = {
     props: [...SMITH_WITH_STOPS, flatBench()],
     views: GRIP_VIEWS,
     mistakes: {
-      "Elbows flare out": {
+      elbowsFlare: {
         ...elbowsWing({ flare: 30 }),
         always: { ...HANDS_SPREAD, hipZ: 0.06, footZ: 0.06 },
       },
-      "Half range of motion": HALF_REPS,
+      halfRange: HALF_REPS,
     },
   },
 };

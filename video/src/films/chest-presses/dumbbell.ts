@@ -74,7 +74,7 @@ export const DUMBBELL_PRESSES: Films = {
     setup: { ...ON_FLAT, ...OVERHAND },
     keys: WIDE_PATH,
     props: [dumbbells(), flatBench()],
-    mistakes: { "Elbows flare out": elbowsFlare(FROM_WIDE), "Half range of motion": HALF_REPS },
+    mistakes: { elbowsFlare: elbowsFlare(FROM_WIDE), halfRange: HALF_REPS },
   },
   "incline-dumbbell-press": {
     ...PRESS,
@@ -82,8 +82,8 @@ export const DUMBBELL_PRESSES: Films = {
     keys: inclined(WIDE_PATH),
     props: [dumbbells(), inclineBench(30)],
     mistakes: {
-      "Elbows flare out": elbowsFlare(FROM_WIDE, [0, 50]),
-      "Hips lift off the bench": HIPS_LEAVE_SEAT,
+      elbowsFlare: elbowsFlare(FROM_WIDE, [0, 50]),
+      hipsLift: HIPS_LEAVE_SEAT,
     },
   },
   "decline-dumbbell-press": {
@@ -93,8 +93,8 @@ export const DUMBBELL_PRESSES: Films = {
     props: [dumbbells(), declineBench(15)],
     views: [[62, 18], SIDE],
     mistakes: {
-      "Elbows flare out": elbowsFlare(FROM_WIDE, [180, 65]),
-      "Weights drift wide": {
+      elbowsFlare: elbowsFlare(FROM_WIDE, [180, 65]),
+      weightsDriftWide: {
         end: { handOut: 0.26, handUp: -0.02 },
         view: [180, 20],
         guide: "elbows",
@@ -112,8 +112,8 @@ export const DUMBBELL_PRESSES: Films = {
     ],
     props: [dumbbells()],
     mistakes: {
-      "Elbows flare out": elbowsFlare({ ...FROM_WIDE, handForward: -0.3 }),
-      "Lower back arches": atStart(BACK_LIFTS),
+      elbowsFlare: elbowsFlare({ ...FROM_WIDE, handForward: -0.3 }),
+      backArches: atStart(BACK_LIFTS),
     },
   },
   "neutral-grip-dumbbell-bench-press": {
@@ -121,7 +121,7 @@ export const DUMBBELL_PRESSES: Films = {
     setup: { ...ON_FLAT, ...NEUTRAL },
     keys: TUCKED_PATH,
     props: [dumbbells(), flatBench()],
-    mistakes: { "Elbows flare out": elbowsFlare(FROM_TUCKED), "Half range of motion": HALF_REPS },
+    mistakes: { elbowsFlare: elbowsFlare(FROM_TUCKED), halfRange: HALF_REPS },
   },
   "incline-neutral-grip-dumbbell-press": {
     ...PRESS,
@@ -129,8 +129,8 @@ export const DUMBBELL_PRESSES: Films = {
     keys: inclined(TUCKED_PATH),
     props: [dumbbells(), inclineBench(30)],
     mistakes: {
-      "Elbows flare out": elbowsFlare(FROM_TUCKED, [0, 50]),
-      "Hips lift off the bench": HIPS_LEAVE_SEAT,
+      elbowsFlare: elbowsFlare(FROM_TUCKED, [0, 50]),
+      hipsLift: HIPS_LEAVE_SEAT,
     },
   },
   "one-arm-dumbbell-bench-press": {
@@ -151,8 +151,8 @@ export const DUMBBELL_PRESSES: Films = {
     props: [dumbbell("L"), flatBench()],
     focus: "handL",
     mistakes: {
-      "Torso twists": twistsToWeight({ twist: 20, hipTwist: 6 }),
-      "Elbows flare out": elbowsFlare({ handForwardL: -0.26, handOutL: 0.05, flareL: 36 }),
+      torsoTwists: twistsToWeight({ twist: 20, hipTwist: 6 }),
+      elbowsFlare: elbowsFlare({ handForwardL: -0.26, handOutL: 0.05, flareL: 36 }),
     },
   },
   "dumbbell-squeeze-press": {
@@ -165,13 +165,13 @@ export const DUMBBELL_PRESSES: Films = {
     props: [dumbbells(), flatBench()],
     views: [[18, 32], SIDE],
     mistakes: {
-      "Weights drift wide": {
+      weightsDriftWide: {
         end: { handOut: 0.18 },
         view: [0, 40],
         guide: "wrists",
         measure: { name: "gripWidth", above: 250 },
       },
-      "Elbows flare out": elbowsWing({ handForward: -0.17, flare: 52 }),
+      elbowsFlare: elbowsWing({ handForward: -0.17, flare: 52 }),
     },
   },
   "one-arm-kettlebell-floor-press": {
@@ -201,13 +201,13 @@ export const DUMBBELL_PRESSES: Films = {
     props: [kettlebell("L", "racked")],
     focus: "handL",
     mistakes: {
-      "Elbows flare out": {
+      elbowsFlare: {
         start: { handForwardL: -0.39, handOutL: 0.14, flareL: 58 },
         view: [0, 72],
         guide: "elbows",
         measure: { name: "elbowFlare", side: "L", above: 60 },
       },
-      "Torso twists": twistsToWeight({ twist: -26, retractL: -16 }),
+      torsoTwists: twistsToWeight({ twist: -26, retractL: -16 }),
     },
   },
 };

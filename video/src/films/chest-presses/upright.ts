@@ -51,8 +51,8 @@ export const UPRIGHT_PRESSES: Films = {
     ],
     props: [chestPress(80)],
     mistakes: {
-      "Back leaves the pad": backLeavesPad({ handForward: -0.2, handUp: 0.04 }),
-      "Elbows flare out": elbowsRise({ flare: 55, shrug: 8, handUp: 0.02 }),
+      backLeavesPad: backLeavesPad({ handForward: -0.2, handUp: 0.04 }),
+      elbowsFlare: elbowsRise({ flare: 55, shrug: 8, handUp: 0.02 }),
     },
   },
   "incline-machine-press": {
@@ -70,8 +70,8 @@ export const UPRIGHT_PRESSES: Films = {
       ),
     ],
     mistakes: {
-      "Back leaves the pad": backLeavesPad({ spine: 20, handForward: -0.22, handUp: -0.06, retract: -10 }),
-      "Half range of motion": {
+      backLeavesPad: backLeavesPad({ spine: 20, handForward: -0.22, handUp: -0.06, retract: -10 }),
+      halfRange: {
         range: [0.62, 1],
         view: SIDE,
         guide: "elbows",
@@ -92,8 +92,8 @@ export const UPRIGHT_PRESSES: Films = {
       [70, 8],
     ],
     mistakes: {
-      "Torso leans forward": { ...TORSO_LEANS, view: [70, 4] },
-      "Elbows flare out": elbowsRise({ flare: 50, palm: -40, handUp: 0.08, shrug: 8 }),
+      leansForward: { ...TORSO_LEANS, view: [70, 4] },
+      elbowsFlare: elbowsRise({ flare: 50, palm: -40, handUp: 0.08, shrug: 8 }),
     },
   },
   "one-arm-cable-chest-press": {
@@ -114,13 +114,13 @@ export const UPRIGHT_PRESSES: Films = {
     views: [[-32, 10], SIDE],
     focus: "handL",
     mistakes: {
-      "Torso twists": {
+      torsoTwists: {
         start: { twist: 40, hipTwist: 16, neckTurn: -40, handOutL: 0.03, flareL: -8 },
         view: [0, 14],
         guide: "shoulders",
         measure: { name: "shoulderTurn", above: 20 },
       },
-      "Torso leans forward": TORSO_LEANS,
+      leansForward: TORSO_LEANS,
     },
   },
 };

@@ -14,13 +14,13 @@ export const CABLE_CURLS: Films = {
     ],
     props: [cableStation({ pulley: LOW_PULLEY, attachment: "bar" })],
     mistakes: {
-      "Torso leans back": {
+      leansBack: {
         ...HEAVES,
         start: {},
         always: { pitch: -10 },
         end: { pitch: -10, round: -16, knee: 8 },
       },
-      "Elbows drift forward": ELBOWS_DRIFT,
+      elbowsDriftForward: ELBOWS_DRIFT,
     },
   },
   "rope-hammer-curl": {
@@ -31,7 +31,7 @@ export const CABLE_CURLS: Films = {
       { elbow: 128, raise: 12, handOut: 0.14 },
     ],
     props: [cableStation({ pulley: LOW_PULLEY, attachment: "curlRope" })],
-    mistakes: { "Torso swings": HEAVES, "Elbows drift forward": ELBOWS_DRIFT },
+    mistakes: { torsoSwings: HEAVES, elbowsDriftForward: ELBOWS_DRIFT },
   },
   "bayesian-cable-curl": {
     ...CURL,
@@ -57,12 +57,12 @@ export const CABLE_CURLS: Films = {
     views: [[42, 8], SIDE],
     focus: "handL",
     mistakes: {
-      "Elbows drift forward": {
+      elbowsDriftForward: {
         ...ELBOWS_DRIFT,
         end: { raiseL: 56, elbowL: -30, rotateL: 26 },
         measure: { name: "armForward", side: "L", above: 10 },
       },
-      "Torso twists": {
+      torsoTwists: {
         start: { twist: 44, hipTwist: 10, spreadL: 12, raiseL: 10 },
         view: [12, 12],
         guide: "shoulders",
@@ -77,13 +77,13 @@ export const CABLE_CURLS: Films = {
     props: [cableStation({ pulley: [1.25, 1.68, 0.1], attachment: "handle", side: "both" })],
     views: [[22, 8], FRONT],
     mistakes: {
-      "Elbows drop": {
+      elbowsDrop: {
         end: { raise: -48, shrug: -6 },
         view: FRONT,
         guide: "elbows",
         measure: { name: "armRaise", below: 65 },
       },
-      "Head pokes forward": {
+      headPokes: {
         end: { chin: 38, hunch: 20, neck: -10, rotate: 14 },
         view: [62, 6],
         guide: "neck",

@@ -51,7 +51,7 @@ const PREACHER_CURL = {
   ...CURL,
   keys: [{ elbow: 16 }, { elbow: 118 }],
   views: [[40, 10], SIDE],
-  mistakes: { "Elbows lift off the pad": ELBOWS_LIFT, "Half range of motion": HALF_RANGE },
+  mistakes: { elbowsLift: ELBOWS_LIFT, halfRange: HALF_RANGE },
 } as const;
 
 /** The handle swings on a lever beside the stack, whose pivot is in line with the elbows. */
@@ -101,7 +101,7 @@ export const PREACHER_CURLS: Films = {
     mistakes: {
       ...PREACHER_CURL.mistakes,
       // The hands stay on the levers' arc.
-      "Elbows lift off the pad": { ...ELBOWS_LIFT, end: { raise: 20, pitch: -23, elbow: -62 } },
+      elbowsLift: { ...ELBOWS_LIFT, end: { raise: 20, pitch: -23, elbow: -62 } },
     },
   },
   "one-arm-dumbbell-preacher-curl": {
@@ -129,13 +129,13 @@ export const PREACHER_CURLS: Films = {
     views: [[50, 10], SIDE],
     focus: "handL",
     mistakes: {
-      "Torso twists": {
+      torsoTwists: {
         end: { twist: 40, hipTwist: 6, hipZ: 0.05, hipX: -0.06, raiseL: 8, rotateL: 20, elbowL: -14 },
         view: [35, 12],
         guide: "shoulders",
         measure: { name: "spineTwist", above: 20 },
       },
-      "Half range of motion": { ...HALF_RANGE, measure: { ...HALF_RANGE.measure, side: "L" } },
+      halfRange: { ...HALF_RANGE, measure: { ...HALF_RANGE.measure, side: "L" } },
     },
   },
 };

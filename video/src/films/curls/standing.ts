@@ -19,7 +19,7 @@ const DUMBBELL_CURL = {
     { elbow: 135, raise: 10 },
   ],
   props: [dumbbells()],
-  mistakes: { "Torso swings": HEAVES, "Elbows drift forward": ELBOWS_DRIFT },
+  mistakes: { torsoSwings: HEAVES, elbowsDriftForward: ELBOWS_DRIFT },
 };
 
 const BAR_CURL = {
@@ -54,13 +54,13 @@ export const STANDING_CURLS: Films = {
     guide: "elbows",
     focus: "handL",
     mistakes: {
-      "Torso twists": {
+      torsoTwists: {
         end: { twist: -38, hipTwist: -12 },
         view: [0, 14],
         guide: "shoulders",
         measure: { name: "shoulderTurn", above: 20 },
       },
-      "Shoulders shrug up": { ...SHOULDERS_SHRUG, end: { shrug: 32, spreadL: 12 } },
+      shrugs: { ...SHOULDERS_SHRUG, end: { shrug: 32, spreadL: 12 } },
     },
   },
   "barbell-curl": {
@@ -81,7 +81,7 @@ export const STANDING_CURLS: Films = {
       [20, 12],
       [65, 6],
     ],
-    mistakes: { "Torso swings": HEAVES, "Half range of motion": { ...HALF_RANGE, view: [65, 6] } },
+    mistakes: { torsoSwings: HEAVES, halfRange: { ...HALF_RANGE, view: [65, 6] } },
   },
   "reverse-barbell-curl": {
     ...BAR_CURL,
@@ -91,13 +91,13 @@ export const STANDING_CURLS: Films = {
       [65, 6],
     ],
     mistakes: {
-      "Elbows flare out": {
+      elbowsFlare: {
         end: { flare: 44 },
         view: FRONT,
         guide: "elbows",
         measure: { name: "elbowFlare", above: 28 },
       },
-      "Torso swings": HEAVES,
+      torsoSwings: HEAVES,
     },
   },
 };

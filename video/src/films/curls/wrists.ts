@@ -48,8 +48,8 @@ export const WRIST_CURLS: Films = {
     setup: { ...FOREARMS_ON_THIGHS, palm: -88 },
     keys: [{ wrist: 50 }, { wrist: -60 }],
     mistakes: {
-      "Forearms lift off the thighs": FOREARMS_LIFT,
-      "Torso swings": {
+      forearmsLift: FOREARMS_LIFT,
+      torsoSwings: {
         end: { pitch: -34, spine: -8, raise: 22, elbow: -26 },
         view: SIDE,
         guide: "spine",
@@ -62,8 +62,8 @@ export const WRIST_CURLS: Films = {
     setup: { ...FOREARMS_ON_THIGHS, palm: 88 },
     keys: [{ wrist: -50 }, { wrist: 55 }],
     mistakes: {
-      "Forearms lift off the thighs": FOREARMS_LIFT,
-      "Elbows flare out": {
+      forearmsLift: FOREARMS_LIFT,
+      elbowsFlare: {
         end: { spread: 40, rotate: -34, palm: -30 },
         view: [10, 14],
         guide: "elbows",
@@ -90,13 +90,13 @@ export const WRIST_CURLS: Films = {
     ],
     guide: "wrists",
     mistakes: {
-      "Elbows bend too much": {
+      elbowsBend: {
         end: { raise: -42, elbow: 68, wrist: 30 },
         view: [112, 6],
         guide: "elbows",
         measure: { name: "elbowBend", above: 40 },
       },
-      "Shoulders shrug up": { ...SHOULDERS_SHRUG, end: { shrug: 32, raise: -3 }, view: [170, 6] },
+      shrugs: { ...SHOULDERS_SHRUG, end: { shrug: 32, raise: -3 }, view: [170, 6] },
     },
   },
 };

@@ -51,8 +51,8 @@ const lyingFly = (lengthwise: Mistake["view"]) =>
     keys: [{ spread: 4 }, { spread: 86 }],
     views: [[55, 22], lengthwise],
     mistakes: {
-      "Elbows bend too much": elbowsBend(lengthwise),
-      "Arms drop too low": {
+      elbowsBend: elbowsBend(lengthwise),
+      armsDropTooLow: {
         end: { spread: 34 },
         view: lengthwise,
         guide: "elbows",
@@ -87,8 +87,8 @@ export const FLIES: Films = {
     keys: [{ spread: 4 }, { spread: 90, settle: [touch("arm", 0.004, "spread")] }],
     props: [dumbbells()],
     mistakes: {
-      "Elbows bend too much": elbowsBend([180, 22]),
-      "Lower back arches": { ...throughout(BACK_LIFTS), start: { raise: -18 } },
+      elbowsBend: elbowsBend([180, 22]),
+      backArches: { ...throughout(BACK_LIFTS), start: { raise: -18 } },
     },
   },
   "lying-cable-fly": {
@@ -110,7 +110,7 @@ export const FLIES: Films = {
     ],
     props: [dumbbells()],
     views: [[50, 8], FRONT],
-    mistakes: { "Torso swings": TORSO_SWINGS, "Shoulders shrug up": SHRUGS },
+    mistakes: { torsoSwings: TORSO_SWINGS, shrugs: SHRUGS },
   },
   "cable-crossover": {
     ...LIFT_FIRST,
@@ -123,8 +123,8 @@ export const FLIES: Films = {
     props: [cableStation({ pulley: [0.95, 1.92, -0.4], attachment: "handle", side: "both" })],
     views: [[25, 8], FRONT],
     mistakes: {
-      "Elbows bend too much": atStart(elbowsBend([0, 14])),
-      "Torso swings": {
+      elbowsBend: atStart(elbowsBend([0, 14])),
+      torsoSwings: {
         start: { pitch: -14 },
         end: { pitch: 22, round: 14, raise: 12 },
         view: [65, 4],
@@ -144,8 +144,8 @@ export const FLIES: Films = {
     props: [cableStation({ pulley: [0.75, 0.16, -0.55], attachment: "handle", side: "both" })],
     views: [[30, 8], FRONT],
     mistakes: {
-      "Shoulders shrug up": SHRUGS,
-      "Elbows bend too much": {
+      shrugs: SHRUGS,
+      elbowsBend: {
         ...elbowsBend([55, 6]),
         end: { elbow: 85, raise: -55, spread: 16, rotate: 25 },
       },
@@ -172,13 +172,13 @@ export const FLIES: Films = {
       [0, 16],
     ],
     mistakes: {
-      "Back leaves the pad": {
+      backLeavesPad: {
         end: { spine: 14, hunch: 16, elbow: 42, plane: 20, rotate: 20 },
         view: [80, 4],
         guide: "spine",
         measure: { name: "spineFlexion", above: 15 },
       },
-      "Shoulders shrug up": { ...throughout(SHOULDERS_SHRUG), always: { shrug: 20 }, start: { shrug: 12 } },
+      shrugs: { ...throughout(SHOULDERS_SHRUG), always: { shrug: 20 }, start: { shrug: 12 } },
     },
   },
 };

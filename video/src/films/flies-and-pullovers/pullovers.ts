@@ -49,8 +49,8 @@ export const PULLOVERS: Films = {
     ],
     props: [dumbbellAt(at("hand", { tilt: 0, offset: [0, -0.06, -0.02], spin: [0, 0, 90] })), BENCH],
     mistakes: {
-      "Lower back arches": BACK_LIFTS,
-      "Elbows bend too much": elbowsBend({ elbow: 56, raise: -24, wrist: -30 }),
+      backArches: BACK_LIFTS,
+      elbowsBend: elbowsBend({ elbow: 56, raise: -24, wrist: -30 }),
     },
   },
   "kettlebell-floor-pullover": {
@@ -70,8 +70,8 @@ export const PULLOVERS: Films = {
     ],
     props: [BY_HORNS],
     mistakes: {
-      "Lower back arches": BACK_LIFTS,
-      "Elbows bend too much": elbowsBend({ handForward: 0.26, handUp: 0.03 }),
+      backArches: BACK_LIFTS,
+      elbowsBend: elbowsBend({ handForward: 0.26, handUp: 0.03 }),
     },
   },
   "barbell-pullover": {
@@ -80,8 +80,8 @@ export const PULLOVERS: Films = {
     keys: [{ raise: 166 }, { raise: 252, shrug: 18 }],
     props: [barbell({ plates: "small" }), BENCH],
     mistakes: {
-      "Lower back arches": BACK_LIFTS,
-      "Arms drop too low": {
+      backArches: BACK_LIFTS,
+      armsDropTooLow: {
         end: { raise: 32, shrug: 6 },
         view: SIDE,
         guide: "elbows",
@@ -109,8 +109,8 @@ export const PULLOVERS: Films = {
     props: [cableStation({ pulley: [0, 2.1, 1], attachment: "bar" })],
     views: [[62, 8], SIDE],
     mistakes: {
-      "Elbows bend too much": { ...elbowsBend({ elbow: 78, raise: -8 }), middle: { elbow: 30, raise: -25 } },
-      "Torso swings": {
+      elbowsBend: { ...elbowsBend({ elbow: 78, raise: -8 }), middle: { elbow: 30, raise: -25 } },
+      torsoSwings: {
         start: { pitch: -18 },
         end: { pitch: 22, round: 20, knee: 10, raise: 52, neck: -20 },
         view: SIDE,

@@ -60,8 +60,8 @@ export const BACK_EXTENSIONS: Films = {
     setup: { ...HOOKED_IN, ...ARMS_CROSSED },
     props: [romanChair()],
     mistakes: {
-      "Lower back arches": RISES_PAST_THE_LINE,
-      "Stopping short": stopsShort({ name: "hipFlexion", below: 50 }, "spine", 0.3),
+      backArches: RISES_PAST_THE_LINE,
+      stopsShort: stopsShort({ name: "hipFlexion", below: 50 }, "spine", 0.3),
     },
   },
   "dumbbell-back-extension": {
@@ -76,8 +76,8 @@ export const BACK_EXTENSIONS: Films = {
     },
     props: [romanChair(), dumbbellAt("hand")],
     mistakes: {
-      "Lower back arches": RISES_PAST_THE_LINE,
-      "Back rounds": { ...BACK_ROUNDS, end: { spine: 48, hunch: 18, pitch: -26 } },
+      backArches: RISES_PAST_THE_LINE,
+      backRounds: { ...BACK_ROUNDS, end: { spine: 48, hunch: 18, pitch: -26 } },
     },
   },
   "machine-back-extension": {
@@ -89,8 +89,8 @@ export const BACK_EXTENSIONS: Films = {
     guide: "spine",
     focus: "chest",
     mistakes: {
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -36, pitch: -10, neck: -14 } },
-      "Hips lift off the pad": {
+      backArches: { ...BACK_ARCHES, end: { round: -36, pitch: -10, neck: -14 } },
+      hipsLift: {
         end: { hipY: 0.11, hipZ: 0.06, pitch: -22 },
         view: SIDE,
         guide: "hips",

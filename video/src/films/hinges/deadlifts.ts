@@ -60,8 +60,8 @@ export const DEADLIFTS: Films = {
     views: [[35, 8], SIDE],
     guide: "path",
     mistakes: {
-      "Back rounds": STARTS_ROUNDED,
-      "Squatting the hinge": atStart({
+      backRounds: STARTS_ROUNDED,
+      squatsTheHinge: atStart({
         ...SQUATS_THE_HINGE,
         end: { pitch: -28, handForward: 0.15 },
         measure: { name: "kneeBend", above: 95 },
@@ -80,8 +80,8 @@ export const DEADLIFTS: Films = {
     views: [[40, 8], SIDE],
     guide: "path",
     mistakes: {
-      "Back rounds": STARTS_ROUNDED,
-      "Weight drifts from the body": { ...loadDrifts("middle"), middle: { handForward: 0.7 } },
+      backRounds: STARTS_ROUNDED,
+      weightDrifts: { ...loadDrifts("middle"), middle: { handForward: 0.7 } },
     },
   },
   "kettlebell-suitcase-deadlift": {
@@ -101,13 +101,13 @@ export const DEADLIFTS: Films = {
     guide: "path",
     focus: "handL",
     mistakes: {
-      "Torso leans sideways": {
+      leansSideways: {
         end: { sideBend: 26, roll: 4, hipX: -0.04, handOutL: -0.05 },
         view: FRONT,
         guide: "shoulders",
         measure: { name: "shoulderTilt", above: 12 },
       },
-      "Back rounds": STARTS_ROUNDED,
+      backRounds: STARTS_ROUNDED,
     },
   },
   "barbell-deadlift": {
@@ -118,9 +118,9 @@ export const DEADLIFTS: Films = {
     views: [[40, 8], SIDE],
     guide: "path",
     mistakes: {
-      "Back rounds": STARTS_ROUNDED,
-      "Bar drifts from the legs": loadDrifts("middle"),
-      "Hips rise first": HIPS_RISE_FIRST,
+      backRounds: STARTS_ROUNDED,
+      barDrifts: loadDrifts("middle"),
+      hipsRiseFirst: HIPS_RISE_FIRST,
     },
   },
   "sumo-deadlift": {
@@ -139,9 +139,9 @@ export const DEADLIFTS: Films = {
     cueMoments: [0, 0.1, 0.6],
     guide: "path",
     mistakes: {
-      "Knees cave in": { ...KNEES_CAVE, end: undefined, middle: { kneeOut: -58, knee: 8 } },
-      "Hips rise first": { ...HIPS_RISE_FIRST, middle: { knee: -24, pitch: 42, handForward: -0.14 } },
-      "Back rounds": STARTS_ROUNDED,
+      kneesCave: { ...KNEES_CAVE, end: undefined, middle: { kneeOut: -58, knee: 8 } },
+      hipsRiseFirst: { ...HIPS_RISE_FIRST, middle: { knee: -24, pitch: 42, handForward: -0.14 } },
+      backRounds: STARTS_ROUNDED,
     },
   },
   "trap-bar-deadlift": {
@@ -158,8 +158,8 @@ export const DEADLIFTS: Films = {
     views: [[35, 16], SIDE],
     guide: "path",
     mistakes: {
-      "Back rounds": STARTS_ROUNDED,
-      "Knees cave in": atStart({ ...KNEES_CAVE, end: { kneeOut: -24 } }),
+      backRounds: STARTS_ROUNDED,
+      kneesCave: atStart({ ...KNEES_CAVE, end: { kneeOut: -24 } }),
     },
   },
   "rack-pull": {
@@ -173,8 +173,8 @@ export const DEADLIFTS: Films = {
     ],
     guide: "path",
     mistakes: {
-      "Back rounds": { ...STARTS_ROUNDED, view: [80, 4] },
-      "Leaning back": { ...LEANS_BACK, end: { ...LEANS_BACK.end, handForward: 0.45 }, view: [80, 4] },
+      backRounds: { ...STARTS_ROUNDED, view: [80, 4] },
+      leansBack: { ...LEANS_BACK, end: { ...LEANS_BACK.end, handForward: 0.45 }, view: [80, 4] },
     },
   },
   "deficit-deadlift": {
@@ -190,8 +190,8 @@ export const DEADLIFTS: Films = {
     cueMoments: [0, 0.1, 0.6],
     guide: "path",
     mistakes: {
-      "Back rounds": STARTS_ROUNDED,
-      "Hips rise first": { ...HIPS_RISE_FIRST, middle: { knee: -20, pitch: 32, handForward: -0.1 } },
+      backRounds: STARTS_ROUNDED,
+      hipsRiseFirst: { ...HIPS_RISE_FIRST, middle: { knee: -20, pitch: 32, handForward: -0.1 } },
     },
   },
 };

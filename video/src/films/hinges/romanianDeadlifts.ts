@@ -53,13 +53,13 @@ const ONE_LEG_HINGE: Film = {
   guide: "spine",
   focus: "chest",
   mistakes: {
-    "Hip rolls open": {
+    hipRollsOpen: {
       end: { hipTwist: -38 },
       view: [175, 12],
       guide: "hips",
       measure: { name: "hipTilt", above: 18 },
     },
-    "Back rounds": { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, hipR: 14 }, view: FROM_THE_RIGHT },
+    backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, hipR: 14 }, view: FROM_THE_RIGHT },
   },
 };
 
@@ -67,7 +67,7 @@ const GOOD_MORNING = {
   ...HINGE,
   guide: "spine",
   focus: "chest",
-  mistakes: { "Back rounds": BACK_ROUNDS, "Squatting the hinge": SQUATS_THE_HINGE },
+  mistakes: { backRounds: BACK_ROUNDS, squatsTheHinge: SQUATS_THE_HINGE },
 } as const;
 
 export const ROMANIAN_DEADLIFTS: Films = {
@@ -80,8 +80,8 @@ export const ROMANIAN_DEADLIFTS: Films = {
     ],
     props: [kettlebell("both")],
     mistakes: {
-      "Back rounds": BACK_ROUNDS,
-      "Squatting the hinge": { ...SQUATS_THE_HINGE, end: { knee: 52, pitch: -34, handForward: 0.42 } },
+      backRounds: BACK_ROUNDS,
+      squatsTheHinge: { ...SQUATS_THE_HINGE, end: { knee: 52, pitch: -34, handForward: 0.42 } },
     },
   },
   "dumbbell-romanian-deadlift": {
@@ -89,7 +89,7 @@ export const ROMANIAN_DEADLIFTS: Films = {
     setup: { ...STANDING, ...DUMBBELLS_IN_FRONT },
     keys: [TALL, { ...HINGED, handForward: -0.24 }],
     props: [dumbbells()],
-    mistakes: { "Back rounds": BACK_ROUNDS, "Weight drifts from the body": loadDrifts("peak") },
+    mistakes: { backRounds: BACK_ROUNDS, weightDrifts: loadDrifts("peak") },
   },
   "barbell-romanian-deadlift": {
     ...HINGE,
@@ -97,9 +97,9 @@ export const ROMANIAN_DEADLIFTS: Films = {
     keys: [TALL, { ...HINGED, handForward: -0.24 }],
     props: [barbell()],
     mistakes: {
-      "Back rounds": BACK_ROUNDS,
-      "Bar drifts from the legs": loadDrifts("peak"),
-      "Squatting the hinge": SQUATS_WITH_LOAD,
+      backRounds: BACK_ROUNDS,
+      barDrifts: loadDrifts("peak"),
+      squatsTheHinge: SQUATS_WITH_LOAD,
     },
   },
   "staggered-stance-romanian-deadlift": {
@@ -112,8 +112,8 @@ export const ROMANIAN_DEADLIFTS: Films = {
     props: [dumbbells()],
     views: [[-55, 8], FROM_THE_RIGHT],
     mistakes: {
-      "Back rounds": BACK_ROUNDS,
-      "Squatting the hinge": {
+      backRounds: BACK_ROUNDS,
+      squatsTheHinge: {
         ...SQUATS_THE_HINGE,
         end: { kneeL: 50, pitch: -36, hipZ: 0.06, heelR: 14, handForward: 0.45 },
         measure: { name: "kneeBend", side: "L", above: 60 },
@@ -141,8 +141,8 @@ export const ROMANIAN_DEADLIFTS: Films = {
       [70, 6],
     ],
     mistakes: {
-      "Back rounds": { ...BACK_ROUNDS, view: [75, 4] },
-      "Standing too far from the bar": {
+      backRounds: { ...BACK_ROUNDS, view: [75, 4] },
+      standsTooFar: {
         always: { footZ: -0.26 },
         view: [75, 4],
         guide: "path",

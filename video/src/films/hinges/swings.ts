@@ -58,7 +58,7 @@ export const SWINGS: Films = {
     setup: WIDE_STANCE,
     keys: SWING_KEYS,
     props: [kettlebell("both", "inline")],
-    mistakes: { "Squatting the hinge": SQUATS_THE_SWING, "Leaning back": LEANS_BACK },
+    mistakes: { squatsTheHinge: SQUATS_THE_SWING, leansBack: LEANS_BACK },
   },
   "single-arm-kettlebell-swing": {
     ...SWING,
@@ -67,7 +67,7 @@ export const SWINGS: Films = {
     props: [kettlebell("L", "inline")],
     views: [[20, 8], SIDE],
     focus: "handL",
-    mistakes: { "Back rounds": atStart(BACK_ROUNDS), "Squatting the hinge": SQUATS_THE_SWING },
+    mistakes: { backRounds: atStart(BACK_ROUNDS), squatsTheHinge: SQUATS_THE_SWING },
   },
   "cable-pull-through": {
     ...LOWER_FIRST,
@@ -81,8 +81,8 @@ export const SWINGS: Films = {
     views: [[28, 10], SIDE],
     guide: "spine",
     mistakes: {
-      "Squatting the hinge": { ...SQUATS_THE_HINGE, end: { knee: 56, pitch: -36, handForward: 0.55 } },
-      "Back rounds": BACK_ROUNDS,
+      squatsTheHinge: { ...SQUATS_THE_HINGE, end: { knee: 56, pitch: -36, handForward: 0.55 } },
+      backRounds: BACK_ROUNDS,
     },
   },
 };

@@ -55,14 +55,14 @@ export const HAMSTRING_BRIDGES: Films = {
     guide: "hips",
     focus: "ankleL",
     mistakes: {
-      "Hips sag": {
+      hipsSag: {
         middle: { pitch: 11 },
         end: { pitch: 11 },
         view: SIDE,
         guide: "hips",
         measure: { name: "hipFlexion", at: "middle", above: 22 },
       },
-      "Knees splay outward": {
+      kneesSplayOutward: {
         ...KNEES_SPLAY,
         start: { kneeOut: 20 },
         end: undefined,
@@ -86,8 +86,8 @@ export const HAMSTRING_BRIDGES: Films = {
     views: [[120, 20], SIDE],
     guide: "hips",
     mistakes: {
-      "Hips stay low": HIPS_STAY_LOW,
-      "Knees splay outward": KNEES_SPLAY,
+      hipsStayLow: HIPS_STAY_LOW,
+      kneesSplayOutward: KNEES_SPLAY,
     },
   },
 };

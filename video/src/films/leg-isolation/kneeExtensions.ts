@@ -32,8 +32,8 @@ export const KNEE_EXTENSIONS: Films = {
     keys: [{ knee: 92 }, { knee: 4 }],
     props: [legExtension(78)],
     mistakes: {
-      "Stopping short": KNEES_STAY_BENT,
-      "Hips lift off the pad": {
+      stopsShort: KNEES_STAY_BENT,
+      hipsLift: {
         end: { hipY: 0.1, hipZ: 0.05, hip: -13, pitch: -7 },
         view: SIDE,
         guide: "hips",
@@ -58,8 +58,8 @@ export const KNEE_EXTENSIONS: Films = {
     keys: [{ knee: 70 }, { knee: 3 }],
     props: [flatBench({ under: [0, 0, -0.25], height: HIGH_BENCH }), dumbbellBetweenFeet("laces")],
     mistakes: {
-      "Stopping short": KNEES_STAY_BENT,
-      "Leaning back": {
+      stopsShort: KNEES_STAY_BENT,
+      leansBack: {
         end: { pitch: -30, hip: 12, neck: 16 },
         view: SIDE,
         guide: "spine",
@@ -76,13 +76,13 @@ export const KNEE_EXTENSIONS: Films = {
     guide: "path",
     focus: "ankleL",
     mistakes: {
-      "Knee bends": {
+      kneesBend: {
         end: { kneeL: 50, hipL: 10 },
         view: SIDE,
         guide: "knees",
         measure: { name: "kneeBend", side: "L", above: 25 },
       },
-      "Lower back arches": throughout({ ...BACK_ARCHES, end: { round: -42, hunch: -6 } }),
+      backArches: throughout({ ...BACK_ARCHES, end: { round: -42, hunch: -6 } }),
     },
   },
   "wall-sit": {
@@ -93,8 +93,8 @@ export const KNEE_EXTENSIONS: Films = {
     views: [[50, 8], SIDE],
     guide: "knees",
     mistakes: {
-      "Hips stay high": stopsShort({ name: "kneeBend", below: 70 }, "knees", 0.5),
-      "Torso leans forward": {
+      hipsStayHigh: stopsShort({ name: "kneeBend", below: 70 }, "knees", 0.5),
+      leansForward: {
         end: { pitch: 28, hunch: 12 },
         view: SIDE,
         guide: "spine",

@@ -89,8 +89,8 @@ export const LEANS: Films = {
     keys: [ON_TIPTOE, { knee: 88, heel: 46, pitch: -35, neck: 18 }],
     props: [raisedBench()],
     mistakes: {
-      "Bending at the hips": bendsAtHips({ pitch: 58, neck: -22, heel: -14 }),
-      "Knees cave in": { ...KNEES_CAVE, end: { kneeOut: -24 } },
+      hipsBend: bendsAtHips({ pitch: 58, neck: -22, heel: -14 }),
+      kneesCave: { ...KNEES_CAVE, end: { kneeOut: -24 } },
     },
   },
   "sissy-squat": {
@@ -104,8 +104,8 @@ export const LEANS: Films = {
     },
     keys: [ON_TIPTOE, { knee: 108, heel: 56, pitch: -43, neck: 22 }],
     mistakes: {
-      "Bending at the hips": bendsAtHips({ pitch: 62, neck: -26, heel: -18 }),
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -38, pitch: -6, neck: -24 } },
+      hipsBend: bendsAtHips({ pitch: 62, neck: -26, heel: -18 }),
+      backArches: { ...BACK_ARCHES, end: { round: -38, pitch: -6, neck: -24 } },
     },
   },
   "reverse-nordic-curl": {
@@ -114,8 +114,8 @@ export const LEANS: Films = {
     keys: [{}, { hip: 42, pitch: -42, neck: 18 }],
     props: [mat(-0.25, 1.1)],
     mistakes: {
-      "Bending at the hips": bendsAtHips({ pitch: 44, hip: 10, neck: -16 }),
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -38, hip: -12, neck: -24 } },
+      hipsBend: bendsAtHips({ pitch: 44, hip: 10, neck: -16 }),
+      backArches: { ...BACK_ARCHES, end: { round: -38, hip: -12, neck: -24 } },
     },
   },
   "nordic-hamstring-curl": {
@@ -143,8 +143,8 @@ export const LEANS: Films = {
     ],
     props: [mat(0.55, 1.5), ...anchoredBar()],
     mistakes: {
-      "Bending at the hips": bendsAtHips({ hip: 52, pitch: 14 }),
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -38, pitch: -10, hip: -4, neck: -12 } },
+      hipsBend: bendsAtHips({ hip: 52, pitch: 14 }),
+      backArches: { ...BACK_ARCHES, end: { round: -38, pitch: -10, hip: -4, neck: -12 } },
     },
   },
 };

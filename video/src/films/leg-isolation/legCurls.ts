@@ -87,7 +87,7 @@ export const LEG_CURLS: Films = {
     },
     keys: [{ knee: 10 }, { knee: 118 }],
     props: [lyingLegCurl()],
-    mistakes: { "Hips lift off the pad": HIPS_LIFT, "Stopping short": curlStopsShort() },
+    mistakes: { hipsLift: HIPS_LIFT, stopsShort: curlStopsShort() },
   },
   "seated-leg-curl": {
     ...CURL,
@@ -96,8 +96,8 @@ export const LEG_CURLS: Films = {
     props: [seatedLegCurl()],
     views: [[50, 12], SIDE],
     mistakes: {
-      "Stopping short": curlStopsShort(),
-      "Hips slide forward": {
+      stopsShort: curlStopsShort(),
+      hipsSlideForward: {
         end: { hipZ: 0.11, pitch: -13, round: 16, neck: 10 },
         view: SIDE,
         guide: "hips",
@@ -123,7 +123,7 @@ export const LEG_CURLS: Films = {
     },
     keys: [{ knee: 16 }, { knee: 92 }],
     props: [flatBench({ under: [0, 0, 0.25] }), dumbbellBetweenFeet("soles")],
-    mistakes: { "Hips lift off the pad": HIPS_LIFT, "Stopping short": curlStopsShort() },
+    mistakes: { hipsLift: HIPS_LIFT, stopsShort: curlStopsShort() },
   },
   "standing-leg-curl": {
     ...CURL,
@@ -135,8 +135,8 @@ export const LEG_CURLS: Films = {
     props: [],
     focus: "ankleL",
     mistakes: {
-      "Knee drifts forward": KNEE_DRIFTS,
-      "Torso leans forward": {
+      kneeDriftsForward: KNEE_DRIFTS,
+      leansForward: {
         end: { pitch: 32 },
         view: SIDE,
         guide: "spine",
@@ -153,6 +153,6 @@ export const LEG_CURLS: Films = {
     ],
     props: [...towerAhead(0.52, 0.18), block([-0.2, STEP / 2, 0.05], [0.4, STEP, 0.36])],
     focus: "ankleL",
-    mistakes: { "Knee drifts forward": KNEE_DRIFTS, "Stopping short": curlStopsShort("L") },
+    mistakes: { kneeDriftsForward: KNEE_DRIFTS, stopsShort: curlStopsShort("L") },
   },
 };

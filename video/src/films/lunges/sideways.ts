@@ -45,15 +45,15 @@ export const SIDE_LUNGES: Films = {
     ...SIDE_STEP,
     setup: { ...FEET_TOGETHER, ...HANDS_CLASPED },
     props: [],
-    mistakes: { "Back rounds": BACK_ROUNDS, "Bent leg's heel lifts": BENT_LEG_HEEL_LIFTS },
+    mistakes: { backRounds: BACK_ROUNDS, heelsLift: BENT_LEG_HEEL_LIFTS },
   },
   "goblet-lateral-lunge": {
     ...SIDE_STEP,
     setup: { ...FEET_TOGETHER, ...DUMBBELL_AT_CHEST },
     props: [GOBLET_DUMBBELL],
     mistakes: {
-      "Knee caves in": { ...KNEE_CAVES, end: { kneeOutL: -52 } },
-      "Back rounds": { ...BACK_ROUNDS, end: { round: 36, hunch: 12 } },
+      kneesCave: { ...KNEE_CAVES, end: { kneeOutL: -52 } },
+      backRounds: { ...BACK_ROUNDS, end: { round: 36, hunch: 12 } },
     },
   },
   "cossack-squat": {
@@ -70,6 +70,6 @@ export const SIDE_LUNGES: Films = {
       [0, 8],
       [28, 12],
     ],
-    mistakes: { "Bent leg's heel lifts": BENT_LEG_HEEL_LIFTS, "Back rounds": BACK_ROUNDS },
+    mistakes: { heelsLift: BENT_LEG_HEEL_LIFTS, backRounds: BACK_ROUNDS },
   },
 };

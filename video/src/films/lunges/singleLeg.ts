@@ -48,8 +48,8 @@ export const SINGLE_LEG_SQUATS: Films = {
     setup: { ...FOOT_ON_TOP, ...HANDS_ON_HIPS },
     props: [BENCH_AHEAD],
     mistakes: {
-      "Knee caves in": TOP_KNEE_CAVES,
-      "Stopping short": {
+      kneesCave: TOP_KNEE_CAVES,
+      stopsShort: {
         end: { knee: 55, pitch: 22, hipZ: -0.16 },
         view: SIDE,
         guide: "knees",
@@ -62,13 +62,13 @@ export const SINGLE_LEG_SQUATS: Films = {
     setup: { ...FOOT_ON_TOP, ...DUMBBELLS_AT_SIDES },
     props: [dumbbells(), BENCH_AHEAD],
     mistakes: {
-      "Chest drops forward": {
+      chestDrops: {
         ...CHEST_FALLS,
         end: undefined,
         start: { pitch: 20 },
         middle: { pitch: 32, round: 8, hipZ: -0.06 },
       },
-      "Knee caves in": TOP_KNEE_CAVES,
+      kneesCave: TOP_KNEE_CAVES,
     },
   },
   "single-leg-box-squat": {
@@ -80,8 +80,8 @@ export const SINGLE_LEG_SQUATS: Films = {
     ],
     props: [BENCH_BEHIND],
     mistakes: {
-      "Knee caves in": { ...KNEES_CAVE, end: { kneeOutL: -26, hipOutR: 16 } },
-      "Rocking back on the bench": ROCKS_BACK,
+      kneesCave: { ...KNEES_CAVE, end: { kneeOutL: -26, hipOutR: 16 } },
+      rocksBack: ROCKS_BACK,
     },
   },
   "skater-squat": {
@@ -93,8 +93,8 @@ export const SINGLE_LEG_SQUATS: Films = {
     ],
     props: [],
     mistakes: {
-      "Knee caves in": STANDING_KNEE_CAVES,
-      "Stopping short": stopsShort({ name: "kneeBend", side: "L", below: 75 }, "knees", 0.45),
+      kneesCave: STANDING_KNEE_CAVES,
+      stopsShort: stopsShort({ name: "kneeBend", side: "L", below: 75 }, "knees", 0.45),
     },
   },
   "pistol-squat": {
@@ -107,8 +107,8 @@ export const SINGLE_LEG_SQUATS: Films = {
     ],
     props: [],
     mistakes: {
-      "Standing heel lifts": { ...HEEL_LIFTS, end: { heelL: 38, kneeL: 6, pitch: -14 } },
-      "Knee caves in": STANDING_KNEE_CAVES,
+      heelsLift: { ...HEEL_LIFTS, end: { heelL: 38, kneeL: 6, pitch: -14 } },
+      kneesCave: STANDING_KNEE_CAVES,
     },
   },
 };

@@ -45,14 +45,14 @@ export const SPLIT_SQUATS: Films = {
     setup: { ...SPLIT, ...HANDS_ON_HIPS },
     keys: SPLIT_KEYS,
     props: [],
-    mistakes: { "Knee caves in": KNEE_CAVES, "Front heel lifts": HEEL_LIFTS },
+    mistakes: { kneesCave: KNEE_CAVES, heelsLift: HEEL_LIFTS },
   },
   "dumbbell-split-squat": {
     ...LUNGE,
     setup: { ...SPLIT, ...DUMBBELLS_AT_SIDES },
     keys: SPLIT_KEYS,
     props: [dumbbells()],
-    mistakes: { "Stopping short": STAYS_HIGH, "Knee caves in": KNEE_CAVES },
+    mistakes: { stopsShort: STAYS_HIGH, kneesCave: KNEE_CAVES },
   },
   "bulgarian-split-squat": {
     ...LUNGE,
@@ -60,8 +60,8 @@ export const SPLIT_SQUATS: Films = {
     keys: BULGARIAN_KEYS,
     props: [dumbbells(), REAR_BENCH],
     mistakes: {
-      "Front heel lifts": { ...HEEL_LIFTS, end: { heelL: 38, kneeL: 14, hipZ: 0.17 } },
-      "Knee caves in": KNEE_CAVES,
+      heelsLift: { ...HEEL_LIFTS, end: { heelL: 38, kneeL: 14, hipZ: 0.17 } },
+      kneesCave: KNEE_CAVES,
     },
   },
   "barbell-bulgarian-split-squat": {
@@ -70,8 +70,8 @@ export const SPLIT_SQUATS: Films = {
     keys: BULGARIAN_KEYS,
     props: [barbell(), REAR_BENCH],
     mistakes: {
-      "Chest drops forward": { ...CHEST_FALLS, end: { pitch: 30, round: 8 } },
-      "Knee caves in": KNEE_CAVES,
+      chestDrops: { ...CHEST_FALLS, end: { pitch: 30, round: 8 } },
+      kneesCave: KNEE_CAVES,
     },
   },
 };

@@ -42,7 +42,7 @@ export const STEPPING_LUNGES: Films = {
     setup: { ...ON_TWO_TRACKS, ...HANDS_CLASPED },
     keys: STEP_BACK,
     props: [],
-    mistakes: { "Chest drops forward": CHEST_FALLS, "Knee caves in": KNEE_CAVES },
+    mistakes: { chestDrops: CHEST_FALLS, kneesCave: KNEE_CAVES },
   },
   "dumbbell-reverse-lunge": {
     ...STEPPED_LUNGE,
@@ -50,8 +50,8 @@ export const STEPPING_LUNGES: Films = {
     keys: STEP_BACK,
     props: [dumbbells()],
     mistakes: {
-      "Back rounds": { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, pitch: 12 } },
-      "Stopping short": STAYS_HIGH,
+      backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, pitch: 12 } },
+      stopsShort: STAYS_HIGH,
     },
   },
   "barbell-reverse-lunge": {
@@ -59,7 +59,7 @@ export const STEPPING_LUNGES: Films = {
     setup: { ...ON_TWO_TRACKS, ...BAR_ON_BACK },
     keys: STEP_BACK,
     props: [barbell()],
-    mistakes: { "Chest drops forward": CHEST_FALLS, "Knee caves in": KNEE_CAVES },
+    mistakes: { chestDrops: CHEST_FALLS, kneesCave: KNEE_CAVES },
   },
   "forward-lunge": {
     ...STEPPED_LUNGE,
@@ -72,7 +72,7 @@ export const STEPPING_LUNGES: Films = {
       { hipZ: 0.48, kneeL: 98, footZL: STRIDE, heelR: 62, pitch: 5, settle: BACK_KNEE_HOVERS },
     ],
     props: [],
-    mistakes: { "Front heel lifts": HEEL_LIFTS, "Chest drops forward": CHEST_FALLS },
+    mistakes: { heelsLift: HEEL_LIFTS, chestDrops: CHEST_FALLS },
   },
   "walking-lunge": {
     ...LUNGE,
@@ -90,8 +90,8 @@ export const STEPPING_LUNGES: Films = {
     setup: { ...ON_TWO_TRACKS, ...DUMBBELLS_AT_SIDES },
     props: [dumbbells()],
     mistakes: {
-      "Knee caves in": KNEE_CAVES,
-      "Chest drops forward": { ...CHEST_FALLS, end: { ...CHEST_FALLS.end, spread: 3 } },
+      kneesCave: KNEE_CAVES,
+      chestDrops: { ...CHEST_FALLS, end: { ...CHEST_FALLS.end, spread: 3 } },
     },
   },
   "goblet-curtsy-lunge": {
@@ -142,13 +142,13 @@ export const STEPPING_LUNGES: Films = {
       [55, 10],
     ],
     mistakes: {
-      "Hips twist": {
+      hipsTwist: {
         end: { yaw: -42 },
         view: [0, 18],
         guide: "hips",
         measure: { name: "hipTurn", above: 20 },
       },
-      "Knee caves in": KNEE_CAVES,
+      kneesCave: KNEE_CAVES,
     },
   },
 };

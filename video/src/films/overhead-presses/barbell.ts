@@ -42,9 +42,9 @@ export const BARBELL_PRESSES: Films = {
     ],
     props: [BAR],
     mistakes: {
-      "Torso leans back": LEANS_BACK,
-      "Weight drifts forward": DRIFTS_FORWARD,
-      "Half range of motion": NO_LOCKOUT,
+      leansBack: LEANS_BACK,
+      weightDrifts: DRIFTS_FORWARD,
+      halfRange: NO_LOCKOUT,
     },
   },
   "seated-barbell-overhead-press": {
@@ -60,7 +60,7 @@ export const BARBELL_PRESSES: Films = {
       [22, 8],
       [70, 6],
     ],
-    mistakes: { "Lower back arches": ARCHES_OFF_PAD, "Half range of motion": STAYS_HIGH },
+    mistakes: { backArches: ARCHES_OFF_PAD, halfRange: STAYS_HIGH },
   },
   "push-press": {
     ...PRESS,
@@ -76,13 +76,13 @@ export const BARBELL_PRESSES: Films = {
     props: [barbell()],
     cueMoments: [0, 0.5, 1],
     mistakes: {
-      "Torso leans forward": {
+      leansForward: {
         middle: { pitch: 32, handUp: -0.12, handForward: 0.05 },
         view: SIDE,
         guide: "spine",
         measure: { name: "torsoLean", above: 15 },
       },
-      "Torso leans back": LEANS_BACK,
+      leansBack: LEANS_BACK,
     },
   },
   "z-press": {
@@ -99,8 +99,8 @@ export const BARBELL_PRESSES: Films = {
     props: [BAR, rack({ z: -0.42, hooks: 1, safeties: 0.44 })],
     views: [[35, 12], SIDE],
     mistakes: {
-      "Back rounds": { ...BACK_ROUNDS, end: { round: 36, hunch: 14, chin: 10, handForward: 0.3 } },
-      "Torso leans back": {
+      backRounds: { ...BACK_ROUNDS, end: { round: 36, hunch: 14, chin: 10, handForward: 0.3 } },
+      leansBack: {
         end: { pitch: -26, round: -8 },
         view: SIDE,
         guide: "spine",

@@ -45,7 +45,7 @@ export const DUMBBELL_PRESSES: Films = {
   "seated-dumbbell-shoulder-press": {
     ...ON_BENCH,
     keys: PALMS_FORWARD,
-    mistakes: { "Lower back arches": ARCHES_OFF_PAD, "Half range of motion": STAYS_HIGH },
+    mistakes: { backArches: ARCHES_OFF_PAD, halfRange: STAYS_HIGH },
   },
   "standing-dumbbell-shoulder-press": {
     ...PRESS,
@@ -54,7 +54,7 @@ export const DUMBBELL_PRESSES: Films = {
     props: [dumbbells()],
     views: [[40, 8], FRONT],
     focus: "handL",
-    mistakes: { "Torso leans back": LEANS_BACK, "Weights drift wide": DRIFTS_WIDE },
+    mistakes: { leansBack: LEANS_BACK, weightsDriftWide: DRIFTS_WIDE },
   },
   "arnold-press": {
     ...ON_BENCH,
@@ -65,8 +65,8 @@ export const DUMBBELL_PRESSES: Films = {
       OVERHEAD,
     ],
     mistakes: {
-      "Lower back arches": ARCHES_OFF_PAD,
-      "Half range of motion": { ...NO_LOCKOUT, view: [20, 6] },
+      backArches: ARCHES_OFF_PAD,
+      halfRange: { ...NO_LOCKOUT, view: [20, 6] },
     },
   },
   "seated-neutral-grip-dumbbell-press": {
@@ -77,14 +77,14 @@ export const DUMBBELL_PRESSES: Films = {
       { handOut: 0.2, handUp: 1, handForward: 0.07, shrug: 22, flare: 18 },
     ],
     mistakes: {
-      "Elbows flare out": {
+      elbowsFlare: {
         start: { flare: 32, handOut: 0.13, handForward: -0.18, handUp: 0.16 },
         middle: { flare: 36, handOut: 0.06, handForward: -0.14 },
         view: FRONT,
         guide: "elbows",
         measure: { name: "elbowFlare", above: 45 },
       },
-      "Lower back arches": ARCHES_OFF_PAD,
+      backArches: ARCHES_OFF_PAD,
     },
   },
   "one-arm-dumbbell-shoulder-press": {
@@ -93,7 +93,7 @@ export const DUMBBELL_PRESSES: Films = {
     keys: ONE_ARM_PATH,
     props: [dumbbell("L")],
     focus: "handL",
-    mistakes: { "Torso leans sideways": LEANS_SIDEWAYS, "Torso leans back": LEANS_BACK },
+    mistakes: { leansSideways: LEANS_SIDEWAYS, leansBack: LEANS_BACK },
   },
   "half-kneeling-dumbbell-press": {
     ...PRESS,
@@ -103,8 +103,8 @@ export const DUMBBELL_PRESSES: Films = {
     views: [[40, 8], SIDE],
     focus: "handL",
     mistakes: {
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -38, pitch: -13, hipL: -8 } },
-      "Torso leans sideways": LEANS_SIDEWAYS,
+      backArches: { ...BACK_ARCHES, end: { round: -38, pitch: -13, hipL: -8 } },
+      leansSideways: LEANS_SIDEWAYS,
     },
   },
 };

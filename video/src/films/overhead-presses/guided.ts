@@ -46,7 +46,7 @@ export const GUIDED_PRESSES: Films = {
       [75, 6],
     ],
     focus: "handL",
-    mistakes: { "Lower back arches": ARCHES_OFF_PAD, "Half range of motion": STAYS_HIGH },
+    mistakes: { backArches: ARCHES_OFF_PAD, halfRange: STAYS_HIGH },
   },
   "smith-machine-shoulder-press": {
     ...PRESS,
@@ -68,8 +68,8 @@ export const GUIDED_PRESSES: Films = {
       [70, 6],
     ],
     mistakes: {
-      "Lower back arches": ARCHES_OFF_PAD,
-      "Elbows flare out": {
+      backArches: ARCHES_OFF_PAD,
+      elbowsFlare: {
         start: { flare: 58, handUp: 0.1, shrug: 6 },
         view: [10, 6],
         guide: "elbows",
@@ -93,13 +93,13 @@ export const GUIDED_PRESSES: Films = {
     ],
     props: [landmine(HINGE, "handR")],
     mistakes: {
-      "Torso twists": {
+      torsoTwists: {
         end: { twist: 42, hipTwist: 10, handForwardR: -0.12, handOutR: 0.04 },
         view: [-75, 14],
         guide: "shoulders",
         measure: { name: "spineTwist", above: 18 },
       },
-      "Torso leans back": {
+      leansBack: {
         end: { round: -26, pitch: -25, handUpR: -0.2, handForwardR: 0.12 },
         view: RIGHT_SIDE,
         guide: "spine",
@@ -116,12 +116,12 @@ export const GUIDED_PRESSES: Films = {
     ],
     props: [landmine(KNEELING_HINGE, "handR")],
     mistakes: {
-      "Lower back arches": {
+      backArches: {
         ...BACK_ARCHES,
         end: { round: -36, pitch: -16, handUpR: -0.14, handForwardR: 0.12 },
         view: RIGHT_SIDE,
       },
-      "Elbows flare out": {
+      elbowsFlare: {
         start: { flareR: 68 },
         view: [-20, 10],
         guide: "elbows",

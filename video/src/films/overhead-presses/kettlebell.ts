@@ -23,7 +23,7 @@ export const KETTLEBELL_PRESSES: Films = {
       { handOutL: 0.21, handUpL: 1, handForwardL: 0.02, shrugL: 22, flareL: 45, palmL: 70 },
     ],
     props: [kettlebell("L", "racked")],
-    mistakes: { "Torso leans sideways": LEANS_SIDEWAYS, "Weight drifts forward": DRIFTS_FORWARD },
+    mistakes: { leansSideways: LEANS_SIDEWAYS, weightDrifts: DRIFTS_FORWARD },
   },
   "double-kettlebell-press": {
     ...BELL_PRESS,
@@ -35,7 +35,7 @@ export const KETTLEBELL_PRESSES: Films = {
     ],
     props: [kettlebell("each", "racked")],
     views: [[45, 8], FRONT],
-    mistakes: { "Torso leans back": LEANS_BACK, "Weights drift wide": DRIFTS_WIDE },
+    mistakes: { leansBack: LEANS_BACK, weightsDriftWide: DRIFTS_WIDE },
   },
   "bottoms-up-kettlebell-press": {
     ...BELL_PRESS,
@@ -57,13 +57,13 @@ export const KETTLEBELL_PRESSES: Films = {
     ],
     props: [kettlebell("L", "inline")],
     mistakes: {
-      "Elbows flare out": {
+      elbowsFlare: {
         middle: { flareL: 48, handOutL: 0.1, handForwardL: -0.2 },
         view: FRONT,
         guide: "elbows",
         measure: { name: "elbowFlare", above: 45, side: "L" },
       },
-      "Torso leans sideways": LEANS_SIDEWAYS,
+      leansSideways: LEANS_SIDEWAYS,
     },
   },
 };

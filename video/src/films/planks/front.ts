@@ -19,7 +19,7 @@ const PLANK = {
   props: [],
   views: [[55, 14], SIDE],
   guide: "bodyLine",
-  mistakes: { "Hips sag": { ...HIPS_SAG, end: { hip: -19, round: -30 } }, "Hips pike up": HIPS_PIKE },
+  mistakes: { hipsSag: { ...HIPS_SAG, end: { hip: -19, round: -30 } }, hipsPike: HIPS_PIKE },
 } as const;
 
 const kneesDown = (hip: number, knee: number): Pose => ({ hip, knee, settle: [touch("knee", 0, "knee")] });
@@ -40,12 +40,12 @@ export const FRONT_PLANKS: Films = {
     keys: [{ hip: -6, round: -22 }, { hip: 9 }],
     guide: "spine",
     mistakes: {
-      "Hips sag": {
+      hipsSag: {
         ...BACK_ARCHES,
         end: { hip: -15, round: -34 },
         measure: { name: "spineFlexion", at: "peak", below: -15 },
       },
-      "Hips pike up": {
+      hipsPike: {
         ...HIPS_PIKE,
         end: { hip: 48 },
         guide: "spine",
@@ -57,7 +57,7 @@ export const FRONT_PLANKS: Films = {
     ...PLANK,
     setup: { ...onHands(), handForward: 0.14, flare: 20 },
     keys: [{ ...kneesDown(22, 55), ankle: 25 }, { hip: 3 }],
-    mistakes: { ...PLANK.mistakes, "Hips pike up": { ...HIPS_PIKE, end: { hip: 46 } } },
+    mistakes: { ...PLANK.mistakes, hipsPike: { ...HIPS_PIKE, end: { hip: 46 } } },
   },
   "long-lever-plank": {
     ...PLANK,
@@ -65,12 +65,12 @@ export const FRONT_PLANKS: Films = {
     keys: [kneesDown(12, 24), { hip: 4, round: 8 }],
     views: [[65, 12], SIDE],
     mistakes: {
-      "Hips sag": {
+      hipsSag: {
         ...HIPS_SAG,
         end: { hip: -13, round: -36 },
         measure: { name: "spineFlexion", below: -12 },
       },
-      "Elbows under the shoulders": {
+      elbowsUnderShoulders: {
         always: { raise: -42, shrug: -16 },
         view: SIDE,
         guide: "elbows",
@@ -87,13 +87,13 @@ export const FRONT_PLANKS: Films = {
     ],
     guide: "spine",
     mistakes: {
-      "Hips pike up": {
+      hipsPike: {
         end: { knee: -26, hip: 0, ankle: 4, toeBend: -22 },
         view: SIDE,
         guide: "spine",
         measure: { name: "offset", of: "hips", from: "shoulder", axis: "y", above: 120 },
       },
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -38, neck: -14 } },
+      backArches: { ...BACK_ARCHES, end: { round: -38, neck: -14 } },
     },
   },
   "plank-shoulder-tap": {
@@ -120,7 +120,7 @@ export const FRONT_PLANKS: Films = {
     guide: "hips",
     focus: "handL",
     mistakes: {
-      "Hips twist": {
+      hipsTwist: {
         // An `even` support settles without the legs' own fields, so the shift puts the feet back.
         end: {
           ...PELVIS_ROLLS,
@@ -138,7 +138,7 @@ export const FRONT_PLANKS: Films = {
         guide: "hips",
         measure: { name: "hipTilt", above: 14 },
       },
-      "Hips pike up": {
+      hipsPike: {
         ...HIPS_PIKE,
         end: { handForwardL: -0.19, handUpL: -0.04, handTurnL: -6 },
         always: { hip: 36 },

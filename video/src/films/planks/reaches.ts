@@ -30,11 +30,11 @@ export const REACHES: Films = {
     guide: "spine",
     focus: "handL",
     mistakes: {
-      "Lower back arches": {
+      backArches: {
         ...BACK_ARCHES,
         end: { round: -49, hipR: -6, hipL: -12, raiseL: -24, raiseR: -18 },
       },
-      "Resting knee pulls in": {
+      restingKneePullsIn: {
         end: { hipL: 42, kneeL: 36 },
         view: SIDE,
         guide: "knees",
@@ -62,12 +62,12 @@ export const REACHES: Films = {
     views: [[60, 16], SIDE],
     guide: "spine",
     mistakes: {
-      "Lower back arches": {
+      backArches: {
         ...BACK_ARCHES,
         end: { spine: -17, hunch: -6, round: -46, pitch: 8, hip: -12, neck: 26, raise: -30 },
         measure: { name: "spineFlexion", below: -12 },
       },
-      "Shoulders drop to the floor": {
+      shouldersDropToFloor: {
         end: { spine: -15, hunch: -13, neck: -10, hip: 10 },
         view: SIDE,
         guide: "spine",
@@ -88,8 +88,8 @@ export const REACHES: Films = {
     guide: "spine",
     focus: "handL",
     mistakes: {
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -32, hipR: -20, neck: -20 } },
-      "Hip rolls open": {
+      backArches: { ...BACK_ARCHES, end: { round: -32, hipR: -20, neck: -20 } },
+      hipRollsOpen: {
         end: { hipTwist: -24, twist: 22, hipY: 0.02, elbow: 20, hipTurnR: 30 },
         view: [170, 14],
         guide: "hips",

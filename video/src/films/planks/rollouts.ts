@@ -33,12 +33,12 @@ const rollout = (roller: Prop, axle: number, handOut: number): Film => ({
   guide: "spine",
   focus: "hand",
   mistakes: {
-    "Hips sag": {
+    hipsSag: {
       ...BACK_ARCHES,
       end: { round: -42, hip: -9, raise: -4 },
       measure: { name: "spineFlexion", below: -12 },
     },
-    "Hips stay back": {
+    hipsStayBack: {
       end: { hip: 66 },
       view: SIDE,
       guide: "spine",

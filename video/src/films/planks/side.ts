@@ -46,8 +46,8 @@ export const SIDE_PLANKS: Films = {
     setup: ON_ONE_FOREARM,
     keys: [{ sideBend: -24, hipOutL: -14, hipOutR: 10 }, { hipOut: -2 }],
     mistakes: {
-      "Hips sag": { ...HIP_DROPS, measure: { name: "hipsAboveLine", at: "peak", below: -50 } },
-      "Chest rolls to the floor": {
+      hipsSag: { ...HIP_DROPS, measure: { name: "hipsAboveLine", at: "peak", below: -50 } },
+      chestRollsToFloor: {
         end: { twist: 34, hipTwist: 8, neck: 10 },
         view: [55, 16],
         guide: "shoulders",
@@ -77,8 +77,8 @@ export const SIDE_PLANKS: Films = {
     ],
     guide: "spine",
     mistakes: {
-      "Hips sag": { ...HIP_DROPS, end: { sideBend: -26, hipOutL: -9, hipOutR: 9 }, guide: "spine" },
-      "Bending at the hips": {
+      hipsSag: { ...HIP_DROPS, end: { sideBend: -26, hipOutL: -9, hipOutR: 9 }, guide: "spine" },
+      hipsBend: {
         end: { hip: 55, hipOutL: 8, hipOutR: -8, hipTurnR: -18, palmL: -22 },
         view: [-20, 50],
         guide: "spine",
@@ -100,8 +100,8 @@ export const SIDE_PLANKS: Films = {
     },
     keys: [{}, { hipOutR: 38 }],
     mistakes: {
-      "Hips sag": HIP_DROPS,
-      "Leg drifts forward": {
+      hipsSag: HIP_DROPS,
+      legDriftsForward: {
         end: { hipR: 52, hipOutR: -12 },
         view: [-80, 32],
         guide: "knees",

@@ -86,8 +86,8 @@ export const DIPS: Films = {
     ],
     props: [dipBars()],
     mistakes: {
-      "Shoulders sink too low": sinks({ handUp: 0.22, pitch: 10, hip: 10, retract: -14 }),
-      "Shoulders shrug up": SHRUGS,
+      shouldersSinkTooLow: sinks({ handUp: 0.22, pitch: 10, hip: 10, retract: -14 }),
+      shrugs: SHRUGS,
     },
   },
   "assisted-dip": {
@@ -107,8 +107,8 @@ export const DIPS: Films = {
     props: [ASSISTED_DIP],
     views: [[125, 10], SIDE],
     mistakes: {
-      "Shoulders shrug up": { ...SHRUGS, view: [180, 6] },
-      "Half range of motion": stopsShort({ name: "elbowBend", below: 75 }, "elbows", 0.25),
+      shrugs: { ...SHRUGS, view: [180, 6] },
+      halfRange: stopsShort({ name: "elbowBend", below: 75 }, "elbows", 0.25),
     },
   },
   "bench-dip": {
@@ -130,13 +130,13 @@ export const DIPS: Films = {
     ],
     props: [flatBench({ under: at("hand", { offset: [0, 0, -0.1] }), across: true })],
     mistakes: {
-      "Hips drift from the bench": {
+      hipsDriftFromBench: {
         end: { pitch: -28, handForward: -0.12, handUp: -0.1, flare: 8, neck: 20 },
         view: SIDE,
         guide: "spine",
         measure: { name: "offset", of: "hips", axis: "z", above: 120 },
       },
-      "Shoulders sink too low": sinks({
+      shouldersSinkTooLow: sinks({
         handUp: 0.22,
         pitch: 10,
         handForward: -0.06,
@@ -164,12 +164,12 @@ export const DIPS: Films = {
     ],
     focus: "hand",
     mistakes: {
-      "Shoulders shrug up": {
+      shrugs: {
         ...throughout(SHOULDERS_SHRUG),
         always: { shrug: 30, handUp: -0.06 },
         view: [10, 8],
       },
-      "Elbows flare out": {
+      elbowsFlare: {
         start: { flare: 60 },
         view: [10, 8],
         guide: "elbows",

@@ -53,8 +53,8 @@ export const ONE_SIDED_PUSH_UPS: Films = {
     ],
     guide: "knees",
     mistakes: {
-      "Hips pike up": { ...HIPS_PIKE, end: { hip: 46, hipL: -28, elbow: -24, neck: -20 }, view: [90, 6] },
-      "Half range of motion": { ...HALF_REPS, range: undefined, end: { elbow: -62 } },
+      hipsPike: { ...HIPS_PIKE, end: { hip: 46, hipL: -28, elbow: -24, neck: -20 }, view: [90, 6] },
+      halfRange: { ...HALF_REPS, range: undefined, end: { elbow: -62 } },
     },
   },
   "archer-push-up": {
@@ -77,8 +77,8 @@ export const ONE_SIDED_PUSH_UPS: Films = {
     ],
     guide: "elbows",
     mistakes: {
-      "Torso twists": torsoTwists({ twist: -30 }),
-      "Hips sag": { ...hipsSag(), end: { elbowL: -26 }, view: [80, 6] },
+      torsoTwists: torsoTwists({ twist: -30 }),
+      hipsSag: { ...hipsSag(), end: { elbowL: -26 }, view: [80, 6] },
     },
   },
   "one-arm-push-up": {
@@ -98,6 +98,6 @@ export const ONE_SIDED_PUSH_UPS: Films = {
     },
     keys: [TOP, { elbow: 112, retractL: 8 }],
     views: [[35, 26], SIDE],
-    mistakes: { "Torso twists": torsoTwists({ twist: -36 }), "Hips sag": hipsSag(26) },
+    mistakes: { torsoTwists: torsoTwists({ twist: -36 }), hipsSag: hipsSag(26) },
   },
 };

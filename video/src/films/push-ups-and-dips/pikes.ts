@@ -22,7 +22,7 @@ export const PIKE_PUSH_UPS: Films = {
       { elbow: 8, pitch: 110, hip: 104, shrug: 20, ankle: 4, toeBend: 28 },
       { elbow: 100, pitch: 100, hip: 76, shrug: 8, ankle: 0, toeBend: 46, neck: -12 },
     ],
-    mistakes: { "Hips drop": hipsDrop(-48, 0.42), "Elbows flare out": ELBOWS_FLARE },
+    mistakes: { hipsDrop: hipsDrop(-48, 0.42), elbowsFlare: ELBOWS_FLARE },
   },
   "feet-elevated-pike-push-up": {
     ...PIKE,
@@ -32,6 +32,6 @@ export const PIKE_PUSH_UPS: Films = {
       { elbow: 88, pitch: 120, hip: 90, shrug: 10, ankle: -4, toeBend: 68, neck: -14 },
     ],
     props: [BENCH_UNDER_TOES],
-    mistakes: { "Hips drop": hipsDrop(-54, 0.56), "Elbows flare out": ELBOWS_FLARE },
+    mistakes: { hipsDrop: hipsDrop(-54, 0.56), elbowsFlare: ELBOWS_FLARE },
   },
 };

@@ -30,7 +30,7 @@ export const PUSH_UPS: Films = {
     ...PUSH_UP,
     setup: { ...onHands(), ...HANDS },
     keys: downTo(116),
-    mistakes: { "Hips sag": hipsSag(26), "Elbows flare out": elbowsFlare(HANDS_TOO_HIGH, 40) },
+    mistakes: { hipsSag: hipsSag(26), elbowsFlare: elbowsFlare(HANDS_TOO_HIGH, 40) },
   },
   "incline-push-up": {
     ...PUSH_UP,
@@ -46,8 +46,8 @@ export const PUSH_UPS: Films = {
     props: [flatBench({ under: at("hand", { offset: [0, 0, 0.07] }), across: true })],
     views: [[60, 16], SIDE],
     mistakes: {
-      "Hips sag": hipsSag(10),
-      "Elbows flare out": elbowsFlare({ ...HANDS_TOO_HIGH, handForward: 0.1 }, 40),
+      hipsSag: hipsSag(10),
+      elbowsFlare: elbowsFlare({ ...HANDS_TOO_HIGH, handForward: 0.1 }, 40),
     },
   },
   "knee-push-up": {
@@ -65,14 +65,14 @@ export const PUSH_UPS: Films = {
     },
     keys: downTo(111),
     mistakes: {
-      "Hips pike up": {
+      hipsPike: {
         ...HIPS_PIKE,
         always: { hip: 30, handForward: -0.06 },
         end: { hip: 32, elbow: -14, neck: -20 },
         measure: { name: "hipFlexion", above: 25 },
         guide: "spine",
       },
-      "Head pokes forward": HEAD_POKES,
+      headPokes: HEAD_POKES,
     },
     guide: "spine",
   },
@@ -89,7 +89,7 @@ export const PUSH_UPS: Films = {
     },
     keys: downTo(108),
     props: [BENCH_UNDER_TOES],
-    mistakes: { "Hips sag": hipsSag(10), "Half range of motion": HALF_REPS },
+    mistakes: { hipsSag: hipsSag(10), halfRange: HALF_REPS },
   },
   "deficit-push-up": {
     ...PUSH_UP,
@@ -104,14 +104,14 @@ export const PUSH_UPS: Films = {
     },
     keys: downTo(133),
     props: [pair(dumbbellAt(fixed("hand", { spin: [0, 90, 0] })))],
-    mistakes: { "Hips sag": hipsSag(38), "Half range of motion": HALF_REPS },
+    mistakes: { hipsSag: hipsSag(38), halfRange: HALF_REPS },
   },
   "wide-push-up": {
     ...PUSH_UP,
     setup: { ...onHands(), ...HANDS, handOut: 0.44, handTurn: 28, flare: 62 },
     keys: downTo(102),
     views: HAND_VIEWS,
-    mistakes: { "Hips sag": hipsSag(30), "Head pokes forward": HEAD_POKES },
+    mistakes: { hipsSag: hipsSag(30), headPokes: HEAD_POKES },
   },
   "diamond-push-up": {
     ...PUSH_UP,
@@ -119,11 +119,11 @@ export const PUSH_UPS: Films = {
     keys: downTo(112),
     views: HAND_VIEWS,
     mistakes: {
-      "Elbows flare out": {
+      elbowsFlare: {
         ...elbowsFlare({ handForward: 0.14, handTurn: -20 }, 52),
         measure: { name: "elbowFlare", above: 30 },
       },
-      "Hips sag": hipsSag(),
+      hipsSag: hipsSag(),
     },
   },
 };

@@ -49,7 +49,7 @@ export const PRONE_RAISES: Films = {
       [55, 16],
       [5, 16],
     ],
-    mistakes: { "Chest lifts off the pad": CHEST_LIFTS, "Elbows bend too much": elbowsBend([15, 16]) },
+    mistakes: { chestLifts: CHEST_LIFTS, elbowsBend: elbowsBend([15, 16]) },
   },
   "incline-y-raise": {
     ...FACE_DOWN,
@@ -63,8 +63,8 @@ export const PRONE_RAISES: Films = {
       [170, 45],
     ],
     mistakes: {
-      "Chest lifts off the pad": CHEST_LIFTS,
-      "Elbows bend too much": elbowsBend([160, 45], { elbow: 75, spread: 36, rotate: -70 }),
+      chestLifts: CHEST_LIFTS,
+      elbowsBend: elbowsBend([160, 45], { elbow: 75, spread: 36, rotate: -70 }),
     },
   },
   "prone-t-raise": {
@@ -80,8 +80,8 @@ export const PRONE_RAISES: Films = {
       [5, 30],
     ],
     mistakes: {
-      "Head cranes up": { ...HEAD_CRANES, view: [55, 16] },
-      "Arms sweep toward the hips": {
+      headCranes: { ...HEAD_CRANES, view: [55, 16] },
+      armsSweepTowardHips: {
         end: { raise: -52, rotate: -30 },
         view: [20, 55],
         guide: "elbows",
@@ -112,8 +112,8 @@ export const PRONE_RAISES: Films = {
     ],
     guide: "elbows",
     mistakes: {
-      "Head cranes up": { ...HEAD_CRANES, view: [50, 8] },
-      "Lower back arches": { ...CHEST_LIFTS, end: { spine: -38, neck: 14 }, view: [90, 8] },
+      headCranes: { ...HEAD_CRANES, view: [50, 8] },
+      backArches: { ...CHEST_LIFTS, end: { spine: -38, neck: 14 }, view: [90, 8] },
     },
   },
   "kelso-shrug": {
@@ -129,8 +129,8 @@ export const PRONE_RAISES: Films = {
     ],
     guide: "shoulders",
     mistakes: {
-      "Elbows bend too much": elbowsBend(SIDE, { elbow: 80, raise: -55 }),
-      "Chest lifts off the pad": CHEST_LIFTS,
+      elbowsBend: elbowsBend(SIDE, { elbow: 80, raise: -55 }),
+      chestLifts: CHEST_LIFTS,
     },
   },
 };

@@ -44,8 +44,8 @@ export const RAISES: Films = {
     keys: [{ raise: 11 }, { raise: 86, shrug: 4 }],
     props: [dumbbells()],
     mistakes: {
-      "Torso swings": { ...HEAVES, start: { ...HEAVES.start, raise: 18 } },
-      "Shoulders shrug up": { ...HITCHES_UP, view: [165, 8] },
+      torsoSwings: { ...HEAVES, start: { ...HEAVES.start, raise: 18 } },
+      shrugs: { ...HITCHES_UP, view: [165, 8] },
     },
   },
   "barbell-front-raise": {
@@ -54,8 +54,8 @@ export const RAISES: Films = {
     keys: [{ raise: 4 }, { raise: 86, shrug: 4 }],
     props: [barbell({ plates: "small" })],
     mistakes: {
-      "Torso swings": HEAVES,
-      "Elbows bend too much": elbowsBend([70, 6], { elbow: 80, raise: -40, flare: -15 }),
+      torsoSwings: HEAVES,
+      elbowsBend: elbowsBend([70, 6], { elbow: 80, raise: -40, flare: -15 }),
     },
   },
   "cable-front-raise": {
@@ -64,14 +64,14 @@ export const RAISES: Films = {
     keys: [{ raiseL: -4 }, { raiseL: 86, shrugL: 4, spreadL: 6 }],
     props: [cableStation({ pulley: [0.33, 0.15, -0.6], attachment: "handle", side: "L" })],
     views: [[50, 8], SIDE],
-    mistakes: { "Torso swings": HEAVES, "Shoulders shrug up": { ...LEFT_HITCHES_UP, view: [-12, 8] } },
+    mistakes: { torsoSwings: HEAVES, shrugs: { ...LEFT_HITCHES_UP, view: [-12, 8] } },
   },
   "dumbbell-lateral-raise": {
     ...SIDEWAYS,
     setup: { ...STANDING, ...TO_THE_SIDES, pitch: 4 },
     keys: TO_SHOULDER_HEIGHT,
     props: [dumbbells()],
-    mistakes: { "Shoulders shrug up": HITCHES_UP, "Torso swings": HEAVES },
+    mistakes: { shrugs: HITCHES_UP, torsoSwings: HEAVES },
   },
   "seated-lateral-raise": {
     ...SIDEWAYS,
@@ -79,8 +79,8 @@ export const RAISES: Films = {
     keys: TO_SHOULDER_HEIGHT,
     props: [dumbbells(), flatBench()],
     mistakes: {
-      "Shoulders shrug up": HITCHES_UP,
-      "Elbows bend too much": elbowsBend([25, 20], { elbow: 88 }),
+      shrugs: HITCHES_UP,
+      elbowsBend: elbowsBend([25, 20], { elbow: 88 }),
     },
   },
   "one-arm-dumbbell-lateral-raise": {
@@ -88,7 +88,7 @@ export const RAISES: Films = {
     setup: LEFT_ARM_WORKS,
     keys: [{ raiseL: 14 }, { raiseL: 87, shrugL: 5 }],
     props: [dumbbell("L")],
-    mistakes: { "Torso leans sideways": TIPS_AWAY, "Shoulders shrug up": LEFT_HITCHES_UP },
+    mistakes: { leansSideways: TIPS_AWAY, shrugs: LEFT_HITCHES_UP },
   },
   "incline-side-lying-lateral-raise": {
     ...SIDEWAYS,
@@ -120,13 +120,13 @@ export const RAISES: Films = {
     views: [[-25, 12], FRONT],
     focus: "handR",
     mistakes: {
-      "Torso twists": {
+      torsoTwists: {
         end: { twist: -50, neckTurn: -12, raiseR: 10 },
         view: [10, 10],
         guide: "shoulders",
         measure: { name: "spineTwist", above: 20 },
       },
-      "Elbows bend too much": {
+      elbowsBend: {
         ...elbowsBend([-15, 10], { elbowR: 80, rotateR: -60 }),
         measure: { name: "elbowBend", side: "R", above: 50 },
       },
@@ -141,7 +141,7 @@ export const RAISES: Films = {
       { raiseL: 87, shrugL: 5 },
     ],
     props: [cableStation({ pulley: [-0.62, 0.15, 0.26], attachment: "handle", side: "L" })],
-    mistakes: { "Shoulders shrug up": LEFT_HITCHES_UP, "Torso leans sideways": TIPS_AWAY },
+    mistakes: { shrugs: LEFT_HITCHES_UP, leansSideways: TIPS_AWAY },
   },
   "machine-lateral-raise": {
     ...SIDEWAYS,
@@ -150,8 +150,8 @@ export const RAISES: Films = {
     props: [lateralRaiseMachine(MACHINE_BACKREST)],
     focus: "elbowL",
     mistakes: {
-      "Shoulders shrug up": { ...HITCHES_UP, end: { ...HITCHES_UP.end, raise: -6 } },
-      "Half range of motion": { ...stopsShort({ name: "armRaise", below: 60 }, "elbows"), view: FRONT },
+      shrugs: { ...HITCHES_UP, end: { ...HITCHES_UP.end, raise: -6 } },
+      halfRange: { ...stopsShort({ name: "armRaise", below: 60 }, "elbows"), view: FRONT },
     },
   },
 };

@@ -74,8 +74,8 @@ export const REAR_FLIES: Films = {
       [5, 14],
     ],
     mistakes: {
-      "Torso swings": risesUp({ pitch: -42, knee: -14 }, 50),
-      "Back rounds": {
+      torsoSwings: risesUp({ pitch: -42, knee: -14 }, 50),
+      backRounds: {
         ...throughout(BACK_ROUNDS),
         always: { round: 40, hunch: 18, neck: 12, raise: 36 },
         view: [110, 4],
@@ -101,8 +101,8 @@ export const REAR_FLIES: Films = {
       [5, 14],
     ],
     mistakes: {
-      "Torso swings": risesUp({ pitch: -32, spine: -16 }, 35),
-      "Elbows bend too much": elbowsBend([15, 14]),
+      torsoSwings: risesUp({ pitch: -32, spine: -16 }, 35),
+      elbowsBend: elbowsBend([15, 14]),
     },
   },
   "side-lying-rear-delt-raise": {
@@ -119,13 +119,13 @@ export const REAR_FLIES: Films = {
     ],
     focus: "handR",
     mistakes: {
-      "Torso twists": {
+      torsoTwists: {
         end: { twist: -42, planeL: 30, spreadL: 14, rotateL: 26 },
         view: [60, 18],
         guide: "shoulders",
         measure: { name: "spineTwist", above: 20 },
       },
-      "Elbows bend too much": {
+      elbowsBend: {
         ...elbowsBend([60, 14], { elbowR: 82 }),
         measure: { name: "elbowBend", side: "R", above: 50 },
       },
@@ -144,12 +144,12 @@ export const REAR_FLIES: Films = {
       [175, 24],
     ],
     mistakes: {
-      "Chest lifts off the pad": {
+      chestLifts: {
         ...risesUp({ pitch: -18, plane: -8, rotate: -8, raise: -10, elbow: -8, retract: -14 }, -10),
         middle: { plane: 14, rotate: 14 },
         view: [105, 6],
       },
-      "Shoulders shrug up": { ...HITCHES_UP, end: { shrug: 34, raise: -9, neck: 8 }, view: [178, 8] },
+      shrugs: { ...HITCHES_UP, end: { shrug: 34, raise: -9, neck: 8 }, view: [178, 8] },
     },
   },
   "cable-reverse-fly": {
@@ -162,8 +162,8 @@ export const REAR_FLIES: Films = {
       [0, 20],
     ],
     mistakes: {
-      "Elbows bend too much": elbowsBend([170, 35], { elbow: 80 }),
-      "Torso leans back": { ...risesUp({ pitch: -20, round: -18, knee: 8 }, -12), view: [100, 4] },
+      elbowsBend: elbowsBend([170, 35], { elbow: 80 }),
+      leansBack: { ...risesUp({ pitch: -20, round: -18, knee: 8 }, -12), view: [100, 4] },
     },
   },
   "band-pull-apart": {
@@ -180,8 +180,8 @@ export const REAR_FLIES: Films = {
     ],
     guide: "shoulders",
     mistakes: {
-      "Shoulders shrug up": HITCHES_UP,
-      "Lower back arches": { ...BACK_ARCHES, end: { round: -40, pitch: -10, spread: -6 } },
+      shrugs: HITCHES_UP,
+      backArches: { ...BACK_ARCHES, end: { round: -40, pitch: -10, spread: -6 } },
     },
   },
   "face-pull": {
@@ -199,13 +199,13 @@ export const REAR_FLIES: Films = {
     ],
     guide: "elbows",
     mistakes: {
-      "Elbows drop": {
+      elbowsDrop: {
         end: { flare: -62, handUp: -0.38, handOut: -0.07, handForward: 0.14 },
         view: [130, 8],
         guide: "elbows",
         measure: { name: "armRaise", at: "peak", below: 55 },
       },
-      "Torso leans back": {
+      leansBack: {
         ...risesUp({ pitch: -20, round: -16, knee: 8, handForward: 0.06 }, -12),
         view: SIDE,
       },

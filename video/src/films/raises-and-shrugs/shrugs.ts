@@ -59,7 +59,7 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
     setup: { ...STANDING, ...BAR_IN_HANDS, handOut: 0.33 },
     keys: TO_THE_CHEST,
     props: [barbell({ plates: "small" })],
-    mistakes: { "Elbows pull too high": ELBOWS_TOO_HIGH, "Torso swings": HEAVES },
+    mistakes: { elbowsPullTooHigh: ELBOWS_TOO_HIGH, torsoSwings: HEAVES },
   },
   "dumbbell-upright-row": {
     ...UPRIGHT_ROW,
@@ -75,8 +75,8 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
     ],
     props: [dumbbells()],
     mistakes: {
-      "Elbows pull too high": { ...ELBOWS_TOO_HIGH, end: { handUp: 0.22, flare: 30, shrug: 16, wrist: -10 } },
-      "Torso swings": HEAVES,
+      elbowsPullTooHigh: { ...ELBOWS_TOO_HIGH, end: { handUp: 0.22, flare: 30, shrug: 16, wrist: -10 } },
+      torsoSwings: HEAVES,
     },
   },
   "dumbbell-shrug": {
@@ -84,15 +84,15 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
     setup: { ...STANDING, ...ARMS_HANGING },
     props: [dumbbells()],
     mistakes: {
-      "Elbows bend too much": elbowsBend([60, 6], { elbow: 75, raise: -32, spread: 6 }),
-      "Head pokes forward": HEAD_POKES,
+      elbowsBend: elbowsBend([60, 6], { elbow: 75, raise: -32, spread: 6 }),
+      headPokes: HEAD_POKES,
     },
   },
   "barbell-shrug": {
     ...SHRUG,
     setup: { ...STANDING, ...BAR_HANGING, handForward: 0.1 },
     props: [barbell()],
-    mistakes: { "Knees bounce": KNEES_BOUNCE, "Head pokes forward": HEAD_POKES },
+    mistakes: { kneesBounce: KNEES_BOUNCE, headPokes: HEAD_POKES },
   },
   "trap-bar-shrug": {
     ...SHRUG,
@@ -109,8 +109,8 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
       [175, 10],
     ],
     mistakes: {
-      "Elbows bend too much": elbowsBend([50, 10], { handUp: 0.2, flare: 15 }),
-      "Knees bounce": KNEES_BOUNCE,
+      elbowsBend: elbowsBend([50, 10], { handUp: 0.2, flare: 15 }),
+      kneesBounce: KNEES_BOUNCE,
     },
   },
 };

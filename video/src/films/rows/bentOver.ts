@@ -45,9 +45,9 @@ export const BENT_OVER_ROWS: Films = {
     views: [[48, 10], SIDE],
     guide: "path",
     mistakes: {
-      "Back rounds": BACK_STAYS_ROUND,
-      "Torso swings": leansBack({ pitch: -36, knee: -14, handUp: -0.1, handForward: 0.32 }, 40),
-      "Half range of motion": halfPull([65, 6], 0.25),
+      backRounds: BACK_STAYS_ROUND,
+      torsoSwings: leansBack({ pitch: -36, knee: -14, handUp: -0.1, handForward: 0.32 }, 40),
+      halfRange: halfPull([65, 6], 0.25),
     },
   },
   "underhand-barbell-row": {
@@ -61,8 +61,8 @@ export const BENT_OVER_ROWS: Films = {
     views: [[38, 6], SIDE],
     guide: "path",
     mistakes: {
-      "Back rounds": BACK_STAYS_ROUND,
-      "Torso swings": leansBack({ pitch: -36, knee: -12, handForward: 0.38 }, 28),
+      backRounds: BACK_STAYS_ROUND,
+      torsoSwings: leansBack({ pitch: -36, knee: -12, handForward: 0.38 }, 28),
     },
   },
   "pendlay-row": {
@@ -77,8 +77,8 @@ export const BENT_OVER_ROWS: Films = {
     views: [[40, 12], SIDE],
     guide: "path",
     mistakes: {
-      "Back rounds": { ...BACK_STAYS_ROUND, always: { ...BACK_STAYS_ROUND.always, pitch: -8 } },
-      "Torso swings": leansBack({ pitch: -38, handUp: -0.14, handForward: 0.2 }, 62),
+      backRounds: { ...BACK_STAYS_ROUND, always: { ...BACK_STAYS_ROUND.always, pitch: -8 } },
+      torsoSwings: leansBack({ pitch: -38, handUp: -0.14, handForward: 0.2 }, 62),
     },
   },
   "bent-over-dumbbell-row": {
@@ -92,8 +92,8 @@ export const BENT_OVER_ROWS: Films = {
     views: [[45, 10], SIDE],
     guide: "path",
     mistakes: {
-      "Back rounds": BACK_STAYS_ROUND,
-      "Torso swings": leansBack({ pitch: -38, knee: -14, handUp: -0.12, handForward: 0.25 }, 40),
+      backRounds: BACK_STAYS_ROUND,
+      torsoSwings: leansBack({ pitch: -38, knee: -14, handUp: -0.12, handForward: 0.25 }, 40),
     },
   },
   "t-bar-row": {
@@ -116,8 +116,8 @@ export const BENT_OVER_ROWS: Films = {
     views: [[68, 14], SIDE],
     guide: "path",
     mistakes: {
-      "Back rounds": BACK_STAYS_ROUND,
-      "Torso swings": leansBack({ pitch: -26, knee: -8, handUp: -0.18 }, 36),
+      backRounds: BACK_STAYS_ROUND,
+      torsoSwings: leansBack({ pitch: -26, knee: -8, handUp: -0.18 }, 36),
     },
   },
 };

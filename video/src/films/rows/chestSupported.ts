@@ -48,7 +48,7 @@ export const CHEST_SUPPORTED_ROWS: Films = {
     props: [dumbbells(), proneBench(30)],
     views: [[135, 20], SIDE],
     guide: "path",
-    mistakes: { "Chest lifts off the pad": chestLifts(), "Shoulders shrug up": SHRUGS },
+    mistakes: { chestLifts: chestLifts(), shrugs: SHRUGS },
   },
   "dumbbell-rear-delt-row": {
     ...LIFT_FIRST,
@@ -64,13 +64,13 @@ export const CHEST_SUPPORTED_ROWS: Films = {
     ],
     guide: "elbows",
     mistakes: {
-      "Elbows drop": {
+      elbowsDrop: {
         end: { flare: -72, handOut: -0.16, handForward: -0.28 },
         view: [175, 45],
         guide: "elbows",
         measure: { name: "elbowFlare", below: 45, at: "peak" },
       },
-      "Chest lifts off the pad": chestLifts(),
+      chestLifts: chestLifts(),
     },
   },
   "dumbbell-seal-row": {
@@ -80,7 +80,7 @@ export const CHEST_SUPPORTED_ROWS: Films = {
     props: [dumbbells(), flatBench({ under: [0, 0, -0.06], height: SEAL_BENCH_HEIGHT })],
     views: [[50, 16], SIDE],
     guide: "path",
-    mistakes: { "Chest lifts off the pad": chestLifts(), "Half range of motion": halfPull(SIDE, 0.25) },
+    mistakes: { chestLifts: chestLifts(), halfRange: halfPull(SIDE, 0.25) },
   },
   "chest-supported-barbell-row": {
     ...LIFT_FIRST,
@@ -90,8 +90,8 @@ export const CHEST_SUPPORTED_ROWS: Films = {
     views: [[42, 12], SIDE],
     guide: "path",
     mistakes: {
-      "Chest lifts off the pad": chestLifts({ handUp: -0.22, handForward: 0.24 }),
-      "Shoulders shrug up": { ...SHRUGS, end: { ...SHRUGS.end, handUp: -0.04, handForward: -0.1 } },
+      chestLifts: chestLifts({ handUp: -0.22, handForward: 0.24 }),
+      shrugs: { ...SHRUGS, end: { ...SHRUGS.end, handUp: -0.04, handForward: -0.1 } },
     },
   },
   "chest-supported-t-bar-row": {
@@ -119,8 +119,8 @@ export const CHEST_SUPPORTED_ROWS: Films = {
     guide: "path",
     focus: "hand",
     mistakes: {
-      "Chest lifts off the pad": chestLifts({ handUp: -0.14, handForward: 0.24 }),
-      "Half range of motion": halfPull(SIDE, 0.25),
+      chestLifts: chestLifts({ handUp: -0.14, handForward: 0.24 }),
+      halfRange: halfPull(SIDE, 0.25),
     },
   },
 };

@@ -40,22 +40,22 @@ export const INVERTED_ROWS: Films = {
     ],
     guide: "spine",
     mistakes: {
-      "Hips sag": {
+      hipsSag: {
         always: { hip: 24, knee: 24 },
         end: { hip: 10, knee: 10, elbow: -14 },
         view: SIDE,
         guide: "spine",
         measure: { name: "hipFlexion", above: 25 },
       },
-      "Half range of motion": halfPull(SIDE, 0.45),
+      halfRange: halfPull(SIDE, 0.45),
     },
   },
   "inverted-row": {
     ...INVERTED_ROW,
     setup: { ...underBar(0.95), ...GRIP, handForward: 0.66 },
     mistakes: {
-      "Hips sag": SAGS,
-      "Head pokes forward": {
+      hipsSag: SAGS,
+      headPokes: {
         end: { chin: 42, neck: 14, elbow: -35 },
         view: SIDE,
         guide: "neck",
@@ -67,6 +67,6 @@ export const INVERTED_ROWS: Films = {
     ...INVERTED_ROW,
     setup: { ...underBar(1, BENCH_HEIGHT), ...GRIP, pitch: -92, handForward: 0.4, ankle: -10 },
     props: [rackedBar(), flatBench({ under: fixed("heel", { offset: [0, 0, 0.03] }), across: true })],
-    mistakes: { "Hips sag": SAGS, "Half range of motion": halfPull(SIDE, 0.5) },
+    mistakes: { hipsSag: SAGS, halfRange: halfPull(SIDE, 0.5) },
   },
 };

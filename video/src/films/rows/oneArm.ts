@@ -68,8 +68,8 @@ export const ONE_ARM_ROWS: Films = {
     guide: "path",
     focus: "handL",
     mistakes: {
-      "Torso twists": torsoTwists({ twist: 36, handOutL: -0.02 }, [10, 12]),
-      "Back rounds": BACK_STAYS_ROUND,
+      torsoTwists: torsoTwists({ twist: 36, handOutL: -0.02 }, [10, 12]),
+      backRounds: BACK_STAYS_ROUND,
     },
   },
   "one-arm-kettlebell-row": {
@@ -84,8 +84,8 @@ export const ONE_ARM_ROWS: Films = {
     guide: "path",
     focus: "handL",
     mistakes: {
-      "Torso twists": torsoTwists({ twist: 40 }, [10, 12]),
-      "Back rounds": { ...BACK_STAYS_ROUND, always: { ...BACK_STAYS_ROUND.always, pitch: -6 } },
+      torsoTwists: torsoTwists({ twist: 40 }, [10, 12]),
+      backRounds: { ...BACK_STAYS_ROUND, always: { ...BACK_STAYS_ROUND.always, pitch: -6 } },
     },
   },
   "meadows-row": {
@@ -103,8 +103,8 @@ export const ONE_ARM_ROWS: Films = {
     guide: "path",
     focus: "handL",
     mistakes: {
-      "Torso twists": torsoTwists({ twist: 40 }, [5, 12]),
-      "Back rounds": { ...BACK_STAYS_ROUND, view: [-90, 6] },
+      torsoTwists: torsoTwists({ twist: 40 }, [5, 12]),
+      backRounds: { ...BACK_STAYS_ROUND, view: [-90, 6] },
     },
   },
   "kettlebell-gorilla-row": {
@@ -131,8 +131,8 @@ export const ONE_ARM_ROWS: Films = {
     ],
     guide: "spine",
     mistakes: {
-      "Back rounds": throughout({ ...BACK_ROUNDS, end: { round: 44, hunch: 20, neck: 16, pitch: -12 } }),
-      "Torso twists": torsoTwists({ twist: 40, pitch: -10, handUpL: 0.26, handOutL: 0.05 }, [5, 12]),
+      backRounds: throughout({ ...BACK_ROUNDS, end: { round: 44, hunch: 20, neck: 16, pitch: -12 } }),
+      torsoTwists: torsoTwists({ twist: 40, pitch: -10, handUpL: 0.26, handOutL: 0.05 }, [5, 12]),
     },
   },
   "renegade-row": {
@@ -154,8 +154,8 @@ export const ONE_ARM_ROWS: Films = {
     guide: "bodyLine",
     focus: "handL",
     mistakes: {
-      "Torso twists": torsoTwists({ twist: 34, hipTwist: 8, pitch: -4, handUpL: 0.34 }, [12, 14]),
-      "Hips sag": throughout(HIPS_SAG),
+      torsoTwists: torsoTwists({ twist: 34, hipTwist: 8, pitch: -4, handUpL: 0.34 }, [12, 14]),
+      hipsSag: throughout(HIPS_SAG),
     },
   },
 };

@@ -48,7 +48,7 @@ export const UPRIGHT_ROWS: Films = {
     ],
     props: [seatedRow()],
     views: [[55, 20], SIDE],
-    mistakes: { "Torso swings": ROCKS, "Back rounds": atStart(BACK_ROUNDS) },
+    mistakes: { torsoSwings: ROCKS, backRounds: atStart(BACK_ROUNDS) },
   },
   "wide-grip-cable-row": {
     ...ROW,
@@ -63,8 +63,8 @@ export const UPRIGHT_ROWS: Films = {
       [60, 14],
     ],
     mistakes: {
-      "Shoulders shrug up": SHRUGS_TO_EARS,
-      "Torso swings": { ...ROCKS, end: { pitch: -28, handUp: 0.16, handForward: 0.1 } },
+      shrugs: SHRUGS_TO_EARS,
+      torsoSwings: { ...ROCKS, end: { pitch: -28, handUp: 0.16, handForward: 0.1 } },
     },
   },
   "one-arm-seated-cable-row": {
@@ -85,11 +85,8 @@ export const UPRIGHT_ROWS: Films = {
     views: [[50, 20], SIDE],
     focus: "handL",
     mistakes: {
-      "Torso twists": torsoTwists({ twist: 44, handOutL: 0.05 }, [85, 24]),
-      "Torso leans back": leansBack(
-        { pitch: -28, handUpL: 0.16, handForwardL: 0.2, handForwardR: -0.1 },
-        -18,
-      ),
+      torsoTwists: torsoTwists({ twist: 44, handOutL: 0.05 }, [85, 24]),
+      leansBack: leansBack({ pitch: -28, handUpL: 0.16, handForwardL: 0.2, handForwardR: -0.1 }, -18),
     },
   },
   "standing-cable-row": {
@@ -102,8 +99,8 @@ export const UPRIGHT_ROWS: Films = {
     props: [cableStation({ pulley: [0, 1.02, 0.95], attachment: "closeGrip" })],
     views: [[120, 10], SIDE],
     mistakes: {
-      "Torso leans back": leansBack({ pitch: -32, round: -10, handUp: 0.2, handForward: 0.28 }, -10),
-      "Shoulders shrug up": SHRUGS_TO_EARS,
+      leansBack: leansBack({ pitch: -32, round: -10, handUp: 0.2, handForward: 0.28 }, -10),
+      shrugs: SHRUGS_TO_EARS,
     },
   },
   "machine-row": {
@@ -115,8 +112,8 @@ export const UPRIGHT_ROWS: Films = {
     ],
     props: [rowMachine()],
     mistakes: {
-      "Chest lifts off the pad": leansBack({ pitch: -26, handUp: 0.04, handForward: 0.3 }, -10),
-      "Shoulders shrug up": { ...SHRUGS_TO_EARS, end: { ...SHRUGS_TO_EARS.end, handUp: -0.12 } },
+      chestLifts: leansBack({ pitch: -26, handUp: 0.04, handForward: 0.3 }, -10),
+      shrugs: { ...SHRUGS_TO_EARS, end: { ...SHRUGS_TO_EARS.end, handUp: -0.12 } },
     },
   },
   "machine-high-row": {
@@ -129,8 +126,8 @@ export const UPRIGHT_ROWS: Films = {
     ],
     props: [highRowMachine()],
     mistakes: {
-      "Chest lifts off the pad": leansBack({ pitch: -26, handUp: 0.04, handForward: 0.3 }, -10),
-      "Half range of motion": halfPull(SIDE, 0.33),
+      chestLifts: leansBack({ pitch: -26, handUp: 0.04, handForward: 0.3 }, -10),
+      halfRange: halfPull(SIDE, 0.33),
     },
   },
 };

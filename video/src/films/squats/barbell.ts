@@ -30,7 +30,7 @@ export const BARBELL_SQUATS: Films = {
     ],
     props: [barbell()],
     views: [[40, 8], SIDE],
-    mistakes: { "Knees cave in": KNEES_KNOCK, "Heels lift": ONTO_THE_TOES, "Back rounds": BACK_ROUNDS },
+    mistakes: { kneesCave: KNEES_KNOCK, heelsLift: ONTO_THE_TOES, backRounds: BACK_ROUNDS },
   },
   "barbell-front-squat": {
     ...SQUAT,
@@ -41,14 +41,14 @@ export const BARBELL_SQUATS: Films = {
     ],
     props: [barbell()],
     mistakes: {
-      "Elbows drop": {
+      elbowsDrop: {
         end: { flare: 66, wrist: -18, hunch: 10, pitch: 4 },
         view: SIDE,
         guide: "elbows",
         measure: { name: "offset", of: "elbow", from: "shoulder", axis: "y", below: -240 },
       },
-      "Heels lift": ONTO_THE_TOES,
-      "Knees cave in": KNEES_KNOCK,
+      heelsLift: ONTO_THE_TOES,
+      kneesCave: KNEES_KNOCK,
     },
   },
   "zercher-squat": {
@@ -69,8 +69,8 @@ export const BARBELL_SQUATS: Films = {
     props: [barbell({ on: CROOKS_OF_ELBOWS })],
     focus: "elbow",
     mistakes: {
-      "Back rounds": { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, raise: 34, knee: -22 } },
-      "Knees cave in": KNEES_KNOCK,
+      backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, raise: 34, knee: -22 } },
+      kneesCave: KNEES_KNOCK,
     },
   },
   "overhead-squat": {
@@ -82,13 +82,13 @@ export const BARBELL_SQUATS: Films = {
     ],
     props: [barbell({ plates: "small" })],
     mistakes: {
-      "Bar drifts forward": {
+      barDrifts: {
         end: { handForward: 0.7, handUp: -0.15, pitch: 5, hunch: 12 },
         view: SIDE,
         guide: "path",
         measure: { name: "offset", of: "hand", from: "shoulder", axis: "z", above: 180 },
       },
-      "Heels lift": ONTO_THE_TOES,
+      heelsLift: ONTO_THE_TOES,
     },
   },
   "landmine-squat": {
@@ -109,8 +109,8 @@ export const BARBELL_SQUATS: Films = {
     props: [landmine(LANDMINE_HINGE, "hand")],
     views: [[35, 12], SIDE],
     mistakes: {
-      "Back rounds": { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -12 } },
-      "Heels lift": { ...HEELS_LIFT, end: { heel: 38, knee: 6, pitch: -12 } },
+      backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -12 } },
+      heelsLift: { ...HEELS_LIFT, end: { heel: 38, knee: 6, pitch: -12 } },
     },
   },
   "smith-machine-squat": {
@@ -132,8 +132,8 @@ export const BARBELL_SQUATS: Films = {
       [75, 6],
     ],
     mistakes: {
-      "Heels lift": { ...HEELS_LIFT, end: { heel: 38, knee: 18, pitch: -14 } },
-      "Back rounds": BACK_ROUNDS,
+      heelsLift: { ...HEELS_LIFT, end: { heel: 38, knee: 18, pitch: -14 } },
+      backRounds: BACK_ROUNDS,
     },
   },
 };

@@ -41,20 +41,20 @@ export const BOX_SQUATS: Films = {
     setup: { ...STANCE, ...ARMS_AHEAD },
     keys: sittingBack(0, 38),
     props: [BENCH_BEHIND],
-    mistakes: { "Knees cave in": KNEES_CAVE_ON_BENCH, "Back rounds": BACK_ROUNDS },
+    mistakes: { kneesCave: KNEES_CAVE_ON_BENCH, backRounds: BACK_ROUNDS },
   },
   "goblet-box-squat": {
     ...BOX_SQUAT,
     setup: { ...STANCE, ...DUMBBELL_AT_CHEST },
     keys: sittingBack(0, 38),
     props: [GOBLET_DUMBBELL, BENCH_BEHIND],
-    mistakes: { "Rocking back on the bench": ROCKS_BACK, "Knees cave in": KNEES_CAVE_ON_BENCH },
+    mistakes: { rocksBack: ROCKS_BACK, kneesCave: KNEES_CAVE_ON_BENCH },
   },
   "barbell-box-squat": {
     ...BOX_SQUAT,
     setup: { ...STANCE, ...BAR_ON_BACK, stance: 0.25 },
     keys: sittingBack(8, 42),
     props: [barbell(), BENCH_BEHIND],
-    mistakes: { "Rocking back on the bench": ROCKS_BACK, "Back rounds": BACK_ROUNDS },
+    mistakes: { rocksBack: ROCKS_BACK, backRounds: BACK_ROUNDS },
   },
 };

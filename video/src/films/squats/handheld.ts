@@ -42,14 +42,14 @@ export const HANDHELD_SQUATS: Films = {
     keys: [{ knee: 5 }, { knee: 120, pitch: 33, neck: -18, kneeOut: 4 }],
     props: [],
     guide: "knees",
-    mistakes: { "Knees cave in": KNEES_KNOCK, "Heels lift": ONTO_THE_TOES },
+    mistakes: { kneesCave: KNEES_KNOCK, heelsLift: ONTO_THE_TOES },
   },
   "goblet-squat": {
     ...SQUAT,
     setup: { ...SQUAT_STANCE, ...DUMBBELL_AT_CHEST },
     keys: UPRIGHT_SQUAT,
     props: [GOBLET_DUMBBELL],
-    mistakes: { "Chest drops forward": CHEST_DROPS, "Knees cave in": KNEES_KNOCK },
+    mistakes: { chestDrops: CHEST_DROPS, kneesCave: KNEES_KNOCK },
   },
   "kettlebell-goblet-squat": {
     ...SQUAT,
@@ -64,13 +64,13 @@ export const HANDHELD_SQUATS: Films = {
     keys: UPRIGHT_SQUAT,
     props: [kettlebell("both", "byHorns")],
     mistakes: {
-      "Weight drifts from the body": {
+      weightDrifts: {
         end: { handForward: 0.45, handUp: 0.12, pitch: 6 },
         view: SIDE,
         guide: "path",
         measure: { name: "offset", of: "hand", from: "shoulder", axis: "z", above: 350 },
       },
-      "Heels lift": ONTO_THE_TOES,
+      heelsLift: ONTO_THE_TOES,
     },
   },
   "heels-elevated-goblet-squat": {
@@ -80,13 +80,13 @@ export const HANDHELD_SQUATS: Films = {
     props: [GOBLET_DUMBBELL, WEDGE],
     views: [[50, 8], SIDE],
     mistakes: {
-      "Hips rise first": {
+      hipsRiseFirst: {
         middle: { pitch: 52, knee: -14 },
         view: SIDE,
         guide: "spine",
         measure: { name: "torsoLean", above: 35 },
       },
-      "Stopping short": HALF_SQUAT,
+      stopsShort: HALF_SQUAT,
     },
   },
   "dumbbell-squat": {
@@ -95,8 +95,8 @@ export const HANDHELD_SQUATS: Films = {
     keys: [{ knee: 5 }, { knee: 116, pitch: 36, neck: -18, spread: 14 }],
     props: [dumbbells()],
     mistakes: {
-      "Back rounds": { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -14, pitch: 8 } },
-      "Heels lift": ONTO_THE_TOES,
+      backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -14, pitch: 8 } },
+      heelsLift: ONTO_THE_TOES,
     },
   },
   "dumbbell-front-squat": {
@@ -111,13 +111,13 @@ export const HANDHELD_SQUATS: Films = {
     keys: [{ knee: 5 }, { knee: 120, pitch: 25, neck: -12, kneeOut: 4, raise: 74, elbow: 142 }],
     props: [dumbbells()],
     mistakes: {
-      "Elbows drop": {
+      elbowsDrop: {
         end: { raise: -55, elbow: -2, hunch: 8, pitch: 2 },
         view: SIDE,
         guide: "elbows",
         measure: { name: "armRaise", below: 40 },
       },
-      "Knees cave in": KNEES_KNOCK,
+      kneesCave: KNEES_KNOCK,
     },
   },
   "dumbbell-sumo-squat": {
@@ -143,8 +143,8 @@ export const HANDHELD_SQUATS: Films = {
     ],
     guide: "knees",
     mistakes: {
-      "Knees cave in": { ...KNEES_CAVE, end: { kneeOut: -62, knee: -14 } },
-      "Chest drops forward": { ...CHEST_DROPS, end: { pitch: 42, round: 10, knee: -34 } },
+      kneesCave: { ...KNEES_CAVE, end: { kneeOut: -62, knee: -14 } },
+      chestDrops: { ...CHEST_DROPS, end: { pitch: 42, round: 10, knee: -34 } },
     },
   },
   "single-arm-kettlebell-front-squat": {
@@ -167,13 +167,13 @@ export const HANDHELD_SQUATS: Films = {
     ],
     guide: "shoulders",
     mistakes: {
-      "Torso leans sideways": {
+      leansSideways: {
         end: { sideBend: 26, roll: 6, knee: -14, pitch: -5 },
         view: FRONT,
         guide: "shoulders",
         measure: { name: "shoulderTilt", above: 12 },
       },
-      "Chest drops forward": { ...CHEST_DROPS, end: { ...CHEST_DROPS.end, knee: -30 } },
+      chestDrops: { ...CHEST_DROPS, end: { ...CHEST_DROPS.end, knee: -30 } },
     },
   },
   "double-kettlebell-front-squat": {
@@ -183,8 +183,8 @@ export const HANDHELD_SQUATS: Films = {
     props: [kettlebell("each", "racked")],
     views: [[20, 8], SIDE],
     mistakes: {
-      "Back rounds": { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -20 } },
-      "Knees cave in": KNEES_KNOCK,
+      backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -20 } },
+      kneesCave: KNEES_KNOCK,
     },
   },
 };

@@ -48,13 +48,13 @@ export const MACHINE_SQUATS: Films = {
     views: [[45, 12], SIDE],
     guide: "knees",
     mistakes: {
-      "Heels lift": {
+      heelsLift: {
         end: { heel: 38, knee: 10 },
         view: SIDE,
         guide: "heels",
         measure: { name: "offset", of: "heel", axis: "y", above: 30 },
       },
-      "Stopping short": HALF_SQUAT,
+      stopsShort: HALF_SQUAT,
     },
   },
   "leg-press": {
@@ -63,13 +63,13 @@ export const MACHINE_SQUATS: Films = {
     props: [legPress(30, SLED_SLOPE)],
     focus: "foot",
     mistakes: {
-      "Hips lift off the pad": {
+      hipsLift: {
         end: { knee: 13, hipY: 0.1, pitch: -12, round: 26, neck: 6 },
         view: SIDE,
         guide: "spine",
         measure: { name: "offset", of: "hips", axis: "y", above: 35 },
       },
-      "Knees cave in": { ...KNEES_CAVE, view: OVER_THE_HEAD },
+      kneesCave: { ...KNEES_CAVE, view: OVER_THE_HEAD },
     },
   },
   "single-leg-leg-press": {
@@ -86,8 +86,8 @@ export const MACHINE_SQUATS: Films = {
     props: [legPressWith(group({ side: "L" }, sled(SLED_SLOPE)))],
     focus: "footL",
     mistakes: {
-      "Knee caves in": { ...KNEES_CAVE, end: { kneeOutL: -32 }, view: OVER_THE_HEAD },
-      "Stopping short": stopsShort({ name: "kneeBend", side: "L", below: 60 }, "knees", 0.35),
+      kneesCave: { ...KNEES_CAVE, end: { kneeOutL: -32 }, view: OVER_THE_HEAD },
+      stopsShort: stopsShort({ name: "kneeBend", side: "L", below: 60 }, "knees", 0.35),
     },
   },
   "seated-leg-press": {
@@ -99,13 +99,13 @@ export const MACHINE_SQUATS: Films = {
     guide: "knees",
     focus: "foot",
     mistakes: {
-      "Stopping short": {
+      stopsShort: {
         range: [0.6, 1],
         view: SIDE,
         guide: "knees",
         measure: { name: "kneeBend", at: "start", below: 65 },
       },
-      "Heels lift": {
+      heelsLift: {
         start: { heel: 36, knee: 8 },
         view: SIDE,
         guide: "heels",

@@ -38,7 +38,7 @@ export const LYING_EXTENSIONS: Films = {
       [35, 22],
       [90, 14],
     ],
-    mistakes: { "Elbows flare out": BAR_FLARES, "Upper arms swing": BECOMES_PULLOVER },
+    mistakes: { elbowsFlare: BAR_FLARES, upperArmsSwing: BECOMES_PULLOVER },
   },
   "incline-barbell-skull-crusher": {
     ...SKULL_CRUSHER,
@@ -49,8 +49,8 @@ export const LYING_EXTENSIONS: Films = {
     ],
     props: [barbell({ plates: "small" }), inclineBench(30)],
     mistakes: {
-      "Elbows flare out": { ...BAR_FLARES, view: [8, 20] },
-      "Upper arms swing": { ...BECOMES_PULLOVER, end: { raise: 38, elbow: -50 } },
+      elbowsFlare: { ...BAR_FLARES, view: [8, 20] },
+      upperArmsSwing: { ...BECOMES_PULLOVER, end: { raise: 38, elbow: -50 } },
     },
   },
   "dumbbell-skull-crusher": {
@@ -62,8 +62,8 @@ export const LYING_EXTENSIONS: Films = {
     ],
     props: [dumbbells(), flatBench()],
     mistakes: {
-      "Elbows flare out": elbowsFlare({ flare: 48, handOut: 0.03 }, FROM_THE_FEET),
-      "Upper arms swing": upperArmsMove({ end: { raise: -62, elbow: 6 } }, { name: "armRaise", below: 60 }),
+      elbowsFlare: elbowsFlare({ flare: 48, handOut: 0.03 }, FROM_THE_FEET),
+      upperArmsSwing: upperArmsMove({ end: { raise: -62, elbow: 6 } }, { name: "armRaise", below: 60 }),
     },
   },
   "tate-press": {
@@ -81,8 +81,8 @@ export const LYING_EXTENSIONS: Films = {
     ],
     guide: "elbows",
     mistakes: {
-      "Elbows drop": elbowsFlare({ spread: 50, elbow: -18 }, [5, 22], 70),
-      "Half range of motion": { ...stopsShort({ name: "elbowBend", below: 90 }, "elbows"), view: [5, 22] },
+      elbowsDrop: elbowsFlare({ spread: 50, elbow: -18 }, [5, 22], 70),
+      halfRange: { ...stopsShort({ name: "elbowBend", below: 90 }, "elbows"), view: [5, 22] },
     },
   },
   "bodyweight-triceps-extension": {
@@ -100,8 +100,8 @@ export const LYING_EXTENSIONS: Films = {
     guide: "bodyLine",
     focus: "head",
     mistakes: {
-      "Hips sag": throughout(HIPS_SAG),
-      "Elbows flare out": elbowsFlare({ flare: 60, handTurn: -25 }, [10, 35]),
+      hipsSag: throughout(HIPS_SAG),
+      elbowsFlare: elbowsFlare({ flare: 60, handTurn: -25 }, [10, 35]),
     },
   },
 };

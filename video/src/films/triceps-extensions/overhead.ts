@@ -49,8 +49,8 @@ export const OVERHEAD_EXTENSIONS: Films = {
     guide: "elbows",
     focus: "hand",
     mistakes: {
-      "Elbows flare out": atStart(elbowsFlare({ flare: 60, handOut: 0.05 }, [10, 6])),
-      "Lower back arches": { ...ARCHES, always: { round: -42, pitch: 2 } },
+      elbowsFlare: atStart(elbowsFlare({ flare: 60, handOut: 0.05 }, [10, 6])),
+      backArches: { ...ARCHES, always: { round: -42, pitch: 2 } },
     },
   },
   "seated-overhead-dumbbell-extension": {
@@ -71,8 +71,8 @@ export const OVERHEAD_EXTENSIONS: Films = {
     views: [[130, 10], SIDE],
     guide: "elbows",
     mistakes: {
-      "Elbows flare out": elbowsFlare({ flare: 62, handOut: 0.03 }, [10, 8]),
-      "Lower back arches": ARCHES,
+      elbowsFlare: elbowsFlare({ flare: 62, handOut: 0.03 }, [10, 8]),
+      backArches: ARCHES,
     },
   },
   "one-arm-overhead-dumbbell-extension": {
@@ -96,13 +96,13 @@ export const OVERHEAD_EXTENSIONS: Films = {
     guide: "path",
     focus: "handL",
     mistakes: {
-      "Torso leans sideways": {
+      leansSideways: {
         always: { sideBend: -28, hipX: 0.04 },
         view: [180, 6],
         guide: "spine",
         measure: { name: "sideBend", above: 15 },
       },
-      "Elbows drop": upperArmsMove(
+      elbowsDrop: upperArmsMove(
         { end: { raiseL: -62, rotateL: 22, spreadL: 8, shrugL: -14, elbowL: -22 } },
         { name: "armRaise", below: 135, side: "L" },
       ),

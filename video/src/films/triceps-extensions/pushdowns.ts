@@ -77,11 +77,11 @@ export const PUSHDOWNS: Films = {
       [105, 6],
     ],
     mistakes: {
-      "Elbows drift forward": upperArmsMove(
+      elbowsDriftForward: upperArmsMove(
         { start: { raise: 50, elbow: -8 } },
         { name: "armForward", above: 40 },
       ),
-      "Torso leans forward": {
+      leansForward: {
         end: { pitch: 20, round: 10, raise: 30, neck: -14 },
         view: SIDE,
         guide: "spine",
@@ -99,8 +99,8 @@ export const PUSHDOWNS: Films = {
     props: [cableStation({ pulley: [0, 2, 0.6], attachment: "rope" })],
     views: [[-50, 8], SIDE],
     mistakes: {
-      "Elbows flare out": throughout(elbowsFlare({ flare: 45, handOut: 0.04 }, [180, 8], 18)),
-      "Half range of motion": NO_LOCKOUT,
+      elbowsFlare: throughout(elbowsFlare({ flare: 45, handOut: 0.04 }, [180, 8], 18)),
+      halfRange: NO_LOCKOUT,
     },
   },
   "one-arm-reverse-grip-pushdown": {
@@ -113,11 +113,11 @@ export const PUSHDOWNS: Films = {
     props: [cableStation({ pulley: [0.2, 2, 0.62], attachment: "handle", side: "L" })],
     views: [[55, 12], SIDE],
     mistakes: {
-      "Elbows drift forward": upperArmsMove(
+      elbowsDriftForward: upperArmsMove(
         { start: { raiseL: 52, elbowL: -8 } },
         { name: "armForward", above: 40, side: "L" },
       ),
-      "Torso twists": torsoTwists({ twist: -40, sideBend: 10, raiseL: 8 }, [95, 12]),
+      torsoTwists: torsoTwists({ twist: -40, sideBend: 10, raiseL: 8 }, [95, 12]),
     },
   },
   "dumbbell-triceps-kickback": {
@@ -127,8 +127,8 @@ export const PUSHDOWNS: Films = {
     props: [dumbbell("L"), BENCH_UNDER_KNEE],
     views: [[65, 14], SIDE],
     mistakes: {
-      "Elbows drop": { ...KICKBACK_ELBOW_DROPS, always: { raiseL: 48, spreadL: 8 } },
-      "Torso twists": torsoTwists({ twist: 38 }, [10, 12]),
+      elbowsDrop: { ...KICKBACK_ELBOW_DROPS, always: { raiseL: 48, spreadL: 8 } },
+      torsoTwists: torsoTwists({ twist: 38 }, [10, 12]),
     },
   },
   "cable-triceps-kickback": {
@@ -150,8 +150,8 @@ export const PUSHDOWNS: Films = {
     props: [cableStation({ pulley: [0.3, 0.35, 0.75], attachment: "handle", side: "L" })],
     views: [[60, 10], SIDE],
     mistakes: {
-      "Elbows drop": KICKBACK_ELBOW_DROPS,
-      "Torso swings": leansBack({ pitch: -32, raiseL: -8, handUpR: 0.14, handForwardR: -0.07 }, 45),
+      elbowsDrop: KICKBACK_ELBOW_DROPS,
+      torsoSwings: leansBack({ pitch: -32, raiseL: -8, handUpR: 0.14, handForwardR: -0.07 }, 45),
     },
   },
   "machine-triceps-extension": {
@@ -161,11 +161,11 @@ export const PUSHDOWNS: Films = {
     props: [tricepsMachine()],
     views: [[50, 14], SIDE],
     mistakes: {
-      "Elbows lift off the pad": upperArmsMove(
+      elbowsLift: upperArmsMove(
         { end: { raise: 21, shrug: 4, pitch: -3 } },
         { name: "offset", of: "elbow", axis: "y", above: 60 },
       ),
-      "Half range of motion": NO_LOCKOUT,
+      halfRange: NO_LOCKOUT,
     },
   },
 };

@@ -30,7 +30,7 @@ export const CRUNCHES: Films = {
     ...CRUNCH,
     setup: { ...ON_BACK, ...HANDS_BEHIND_HEAD },
     keys: [{}, CURLED],
-    mistakes: { "Pulling on the neck": PULLS_NECK, "Stopping short": BARELY_CURLS },
+    mistakes: { pullsNeck: PULLS_NECK, stopsShort: BARELY_CURLS },
   },
   "sit-up": {
     ...CRUNCH,
@@ -38,14 +38,14 @@ export const CRUNCHES: Films = {
     setup: { ...ON_BACK, ...ARMS_CROSSED, footZ: 0.62 },
     keys: [{}, { pitch: -72, spine: 34, hunch: 12, neck: 14 }, { pitch: -22, spine: 24, hunch: 6, neck: 4 }],
     mistakes: {
-      "Feet lift": {
+      feetLift: {
         middle: { footY: 0.1, toes: 20 },
         end: { footY: 0.24, footZ: 0.08, toes: 45, pitch: -16 },
         view: SIDE,
         guide: "heels",
         measure: { name: "offset", of: "heel", axis: "y", above: 80 },
       },
-      "Arms throw forward": {
+      armsThrowForward: {
         middle: { rotate: 20, spread: 14 },
         end: { raiseL: 62, raiseR: 50, rotate: 72, elbow: -110, spread: 8 },
         view: SIDE,
@@ -67,13 +67,13 @@ export const CRUNCHES: Films = {
     keys: [{}, CURLED],
     props: [dumbbellAt("hand")],
     mistakes: {
-      "Arms swing to the knees": {
+      armsSwingToKnees: {
         end: { handUp: -0.24, handForward: 0.6 },
         view: SIDE,
         guide: "elbows",
         measure: { name: "elbowBend", below: 70 },
       },
-      "Stopping short": BARELY_CURLS,
+      stopsShort: BARELY_CURLS,
     },
   },
   "v-up": {
@@ -86,13 +86,13 @@ export const CRUNCHES: Films = {
     views: [[60, 14], SIDE],
     focus: "hand",
     mistakes: {
-      "Knees bend": {
+      kneesBend: {
         end: { knee: 85, hip: 6, spread: 10 },
         view: SIDE,
         guide: "knees",
         measure: { name: "kneeBend", above: 35 },
       },
-      "Only the legs lift": {
+      onlyLegsLift: {
         end: { pitch: -28, spine: -28, hunch: -8, neck: 0, raise: 62, shrug: 18, retract: 14, hip: 15 },
         view: SIDE,
         guide: "spine",
@@ -119,11 +119,11 @@ export const CRUNCHES: Films = {
     guide: "spine",
     focus: "elbowR",
     mistakes: {
-      "Pulling on the neck": {
+      pullsNeck: {
         ...PULLS_NECK,
         end: { neck: 48, flare: -55, handUp: 0.04, twist: -28, spine: -8 },
       },
-      "Lower back arches": {
+      backArches: {
         ...BACK_ARCHES,
         end: { spine: -22, hunch: -18, round: -46, pitch: 15, twist: -28, hipR: -18, hipL: -30, neck: 20 },
         measure: { name: "spineFlexion", below: -10 },
@@ -154,13 +154,13 @@ export const CRUNCHES: Films = {
     guide: "shoulders",
     focus: "handL",
     mistakes: {
-      "Shoulders drop to the floor": {
+      shouldersDropToFloor: {
         always: { spine: -19, hunch: -13, neck: -14, raise: 12 },
         view: SIDE,
         guide: "spine",
         measure: { name: "spineFlexion", below: 14 },
       },
-      "Stopping short": { ...stopsShort({ name: "sideBend", below: 14 }, "shoulders", 0.25), view: [40, 55] },
+      stopsShort: { ...stopsShort({ name: "sideBend", below: 14 }, "shoulders", 0.25), view: [40, 55] },
     },
   },
 };

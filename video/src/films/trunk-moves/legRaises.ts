@@ -56,14 +56,14 @@ export const LEG_RAISES: Films = {
     ],
     focus: "hips",
     mistakes: {
-      "Legs kick for momentum": {
+      legsKick: {
         start: { hip: -50, knee: -55 },
         end: { hip: -40, knee: -85 },
         view: SIDE,
         guide: "knees",
         measure: { name: "kneeBend", below: 55 },
       },
-      "Hips stay low": {
+      hipsStayLow: {
         end: { pitch: 47, spine: -41, hip: -36 },
         view: SIDE,
         guide: "spine",
@@ -77,8 +77,8 @@ export const LEG_RAISES: Films = {
     keys: [{ hip: 100 }, { hip: 178 }],
     focus: "ankle",
     mistakes: {
-      "Lower back arches": { ...BACK_ARCHES, end: {}, start: { round: -46, hip: -6 }, view: [90, 10] },
-      "Head cranes up": {
+      backArches: { ...BACK_ARCHES, end: {}, start: { round: -46, hip: -6 }, view: [90, 10] },
+      headCranes: {
         always: { neck: 52, chin: 10 },
         view: SIDE,
         guide: "neck",
@@ -102,8 +102,8 @@ export const LEG_RAISES: Films = {
     ],
     props: [dipBars()],
     mistakes: {
-      "Stopping short": KNEES_STAY_LOW,
-      "Body swings": {
+      stopsShort: KNEES_STAY_LOW,
+      bodySwings: {
         ...BODY_SWINGS,
         start: { pitch: 24, round: -14, hip: -34, knee: 25 },
         end: { pitch: -22, knee: -30 },
@@ -122,7 +122,7 @@ export const LEG_RAISES: Films = {
       [40, 8],
       [72, 4],
     ],
-    mistakes: { "Body swings": BODY_SWINGS, "Stopping short": KNEES_STAY_LOW },
+    mistakes: { bodySwings: BODY_SWINGS, stopsShort: KNEES_STAY_LOW },
   },
   "hanging-leg-raise": {
     ...RAISE,
@@ -136,8 +136,8 @@ export const LEG_RAISES: Films = {
     ],
     focus: "ankle",
     mistakes: {
-      "Body swings": BODY_SWINGS,
-      "Knees bend": {
+      bodySwings: BODY_SWINGS,
+      kneesBend: {
         end: { knee: 80 },
         view: SIDE,
         guide: "knees",

@@ -75,13 +75,13 @@ export const LOADED_CRUNCHES: Films = {
     guide: "spine",
     focus: "chest",
     mistakes: {
-      "Sitting back on the heels": {
+      sitsBack: {
         end: { hip: 46, spine: -40, hunch: -10, pitch: 14 },
         view: SIDE,
         guide: "hips",
         measure: { name: "kneeBend", above: 125 },
       },
-      "Arms pull the rope": {
+      armsPullRope: {
         end: { handUp: -0.42, handForward: 0.36, spine: -44, hunch: -14, pitch: -8, neck: -8, shrug: -8 },
         view: SIDE,
         guide: "elbows",
@@ -109,13 +109,13 @@ export const LOADED_CRUNCHES: Films = {
     guide: "spine",
     focus: "chest",
     mistakes: {
-      "Back stays flat": {
+      backStaysFlat: {
         end: { spine: -56, hunch: -16, pitch: 36, neck: -16, hipY: 0.006 },
         view: SIDE,
         guide: "spine",
         measure: { name: "spineFlexion", at: "peak", below: 20 },
       },
-      "Stopping short": stopsShort({ name: "spineFlexion", below: 30 }, "spine", 0.3),
+      stopsShort: stopsShort({ name: "spineFlexion", below: 30 }, "spine", 0.3),
     },
   },
 };

@@ -43,13 +43,13 @@ export const PLANK_DRAG: Films = {
     guide: "hips",
     focus: "handL",
     mistakes: {
-      "Hips twist": {
+      hipsTwist: {
         end: { ...PELVIS_ROLLS, twist: -8 },
         view: [150, 20],
         guide: "hips",
         measure: { name: "hipTilt", above: 14 },
       },
-      "Hips pike up": { ...HIPS_PIKE, end: { hip: 38, flareL: 20, handForwardL: -0.12 } },
+      hipsPike: { ...HIPS_PIKE, end: { hip: 38, flareL: 20, handForwardL: -0.12 } },
     },
   },
 };

@@ -29,8 +29,8 @@ export const PRONE_LIFTS: Films = {
     keys: [{ raise: 2 }, { raise: -24, spine: -26, hunch: -6, retract: 14, neck: -2 }],
     focus: "chest",
     mistakes: {
-      "Head cranes up": { ...HEAD_CRANES, end: { neck: -55 } },
-      "Feet lift": {
+      headCranes: { ...HEAD_CRANES, end: { neck: -55 } },
+      feetLift: {
         end: { hip: -14, knee: 10 },
         view: SIDE,
         guide: "heels",
@@ -45,8 +45,8 @@ export const PRONE_LIFTS: Films = {
     keys: [{}, { raise: 176, spine: -22, hip: -16, neck: -4 }],
     focus: "hand",
     mistakes: {
-      "Head cranes up": { ...HEAD_CRANES, end: { neck: -54, raise: -14 } },
-      "Knees bend": {
+      headCranes: { ...HEAD_CRANES, end: { neck: -54, raise: -14 } },
+      kneesBend: {
         end: { knee: 60, hip: 8 },
         view: SIDE,
         guide: "knees",
@@ -61,13 +61,13 @@ export const PRONE_LIFTS: Films = {
     setup: ARMS_OVERHEAD,
     focus: "handL",
     mistakes: {
-      "Hip rolls open": {
+      hipRollsOpen: {
         end: { hipTwist: -32, twist: 30, hipR: -12, hipOutR: 10, hipTurnR: 25, hipL: -6 },
         view: [-140, 16],
         guide: "hips",
         measure: { name: "hipTilt", above: 14 },
       },
-      "Head cranes up": { ...HEAD_CRANES, end: { neck: -54 }, view: [-80, 6] },
+      headCranes: { ...HEAD_CRANES, end: { neck: -54 }, view: [-80, 6] },
     },
   },
 };

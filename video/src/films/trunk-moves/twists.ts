@@ -61,8 +61,8 @@ export const TWISTS: Films = {
     ],
     guide: "shoulders",
     mistakes: {
-      "Back rounds": throughout({ ...BACK_ROUNDS, end: { round: 44, hunch: 18, handUp: 0.32 } }),
-      "Only the arms move": {
+      backRounds: throughout({ ...BACK_ROUNDS, end: { round: 44, hunch: 18, handUp: 0.32 } }),
+      onlyArmsMove: {
         end: { twist: -44, handAcross: 0.24, handForward: -0.05 },
         view: [0, 22],
         guide: "shoulders",
@@ -96,12 +96,12 @@ export const TWISTS: Films = {
     guide: "path",
     focus: "hand",
     mistakes: {
-      "Only the arms move": armsOnly({
+      onlyArmsMove: armsOnly({
         start: { hipTwist: -16, twist: -32, handAcross: 0.3 },
         middle: { hipTwist: -8, twist: 2 },
         end: { hipTwist: 26, twist: 18, handAcross: -0.3, knee: -16, hipX: 0.05, handForward: 0.1 },
       }),
-      "Back rounds": {
+      backRounds: {
         ...BACK_ROUNDS,
         end: { round: 36, hunch: 18, pitch: 20, knee: -12, handUp: 0.45, handForward: 0.15, twist: 22 },
         view: [-110, 6],
@@ -137,13 +137,13 @@ export const TWISTS: Films = {
     guide: "path",
     focus: "hand",
     mistakes: {
-      "Back rounds": {
+      backRounds: {
         ...BACK_ROUNDS,
         end: {},
         start: { round: 40, hunch: 18, pitch: 18, knee: -40, handUp: 0.25 },
         view: [100, 6],
       },
-      "Only the arms move": armsOnly({
+      onlyArmsMove: armsOnly({
         start: { hipTwist: -14, twist: -36, handAcross: 0.3, knee: -36, pitch: -22 },
         end: { hipTwist: 30, twist: 28, handAcross: -0.3, hipX: 0.05 },
       }),
@@ -164,13 +164,13 @@ export const TWISTS: Films = {
     ],
     guide: "shoulders",
     mistakes: {
-      "Torso turns to the cable": {
+      torsoTurnsToCable: {
         end: { twist: 32, hipTwist: 12 },
         view: [0, 22],
         guide: "shoulders",
         measure: { name: "shoulderTurn", above: 20 },
       },
-      "Torso leans sideways": {
+      leansSideways: {
         end: { sideBend: -20, roll: -8, hipX: 0.05 },
         view: FRONT,
         guide: "spine",
@@ -195,13 +195,13 @@ export const TWISTS: Films = {
     guide: "spine",
     focus: "handL",
     mistakes: {
-      "Torso leans forward": {
+      leansForward: {
         end: { pitch: 22, spine: 18, spreadL: 3 },
         view: [75, 6],
         guide: "spine",
         measure: { name: "torsoLean", above: 15 },
       },
-      "Hips shift sideways": {
+      hipsShiftSideways: {
         end: { hipX: -0.19, roll: 8, sideBend: -10, spreadL: 6 },
         view: FRONT,
         guide: "hips",

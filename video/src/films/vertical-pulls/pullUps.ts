@@ -84,7 +84,7 @@ export const PULL_UPS: Films = {
     ...PULL_UP,
     setup: { ...HANGING, handOut: 0.255 },
     keys: pullUp(38, 0.27),
-    mistakes: { "Legs swing": LEGS_SWING, "Half range of motion": HALF_REP },
+    mistakes: { legsSwing: LEGS_SWING, halfRange: HALF_REP },
   },
   "chin-up": {
     ...PULL_UP,
@@ -94,7 +94,7 @@ export const PULL_UPS: Films = {
       [35, 6],
       [120, 6],
     ],
-    mistakes: { "Legs swing": LEGS_SWING, "Half range of motion": HALF_REP_FROM_SIDE },
+    mistakes: { legsSwing: LEGS_SWING, halfRange: HALF_REP_FROM_SIDE },
   },
   "neutral-grip-pull-up": {
     ...PULL_UP,
@@ -105,7 +105,7 @@ export const PULL_UPS: Films = {
       [140, 16],
       [68, 20],
     ],
-    mistakes: { "Legs swing": LEGS_SWING, "Half range of motion": HALF_REP_FROM_SIDE },
+    mistakes: { legsSwing: LEGS_SWING, halfRange: HALF_REP_FROM_SIDE },
   },
   "wide-grip-pull-up": {
     ...PULL_UP,
@@ -116,8 +116,8 @@ export const PULL_UPS: Films = {
       [30, 6],
     ],
     mistakes: {
-      "Half range of motion": HALF_REP,
-      "Legs swing": LEGS_SWING,
+      halfRange: HALF_REP,
+      legsSwing: LEGS_SWING,
     },
   },
   "assisted-pull-up": {
@@ -129,7 +129,7 @@ export const PULL_UPS: Films = {
       [150, 8],
       [85, 4],
     ],
-    mistakes: { "Half range of motion": HALF_REP, "Hips sit back": HIPS_FOLD },
+    mistakes: { halfRange: HALF_REP, hipsSitBack: HIPS_FOLD },
   },
   "assisted-chin-up": {
     ...PULL_UP,
@@ -140,7 +140,7 @@ export const PULL_UPS: Films = {
       [140, 8],
       [60, 6],
     ],
-    mistakes: { "Half range of motion": halfPull([110, 4]), "Hips sit back": HIPS_FOLD },
+    mistakes: { halfRange: halfPull([110, 4]), hipsSitBack: HIPS_FOLD },
   },
   "band-assisted-pull-up": {
     ...PULL_UP,
@@ -155,8 +155,8 @@ export const PULL_UPS: Films = {
       [80, 4],
     ],
     mistakes: {
-      "Legs swing": { ...LEGS_KICK, end: { hip: 48, pitch: -10 } },
-      "Half range of motion": halfPull([25, 6]),
+      legsSwing: { ...LEGS_KICK, end: { hip: 48, pitch: -10 } },
+      halfRange: halfPull([25, 6]),
     },
   },
   "l-sit-pull-up": {
@@ -168,14 +168,14 @@ export const PULL_UPS: Films = {
       [100, 4],
     ],
     mistakes: {
-      "Legs drop": {
+      legsDrop: {
         always: { hip: -18 },
         end: { hip: -32, knee: 16 },
         view: [80, 4],
         guide: "bodyLine",
         measure: { name: "hipFlexion", below: 50 },
       },
-      "Half range of motion": HALF_REP_FROM_SIDE,
+      halfRange: HALF_REP_FROM_SIDE,
     },
   },
   "archer-pull-up": {
@@ -193,8 +193,8 @@ export const PULL_UPS: Films = {
       [15, 6],
     ],
     mistakes: {
-      "Legs swing": { ...LEGS_KICK, view: [60, 4] },
-      "Half range of motion": {
+      legsSwing: { ...LEGS_KICK, view: [60, 4] },
+      halfRange: {
         ...HALF_REP,
         measure: { name: "elbowBend", below: 110, at: "peak", side: "L" },
       },

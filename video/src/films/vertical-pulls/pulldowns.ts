@@ -44,7 +44,7 @@ export const PULLDOWNS: Films = {
       { ...CHEST_UP, handUp: 0.03, handForward: 0.22, flare: 15 },
     ],
     props: [latPulldown()],
-    mistakes: { "Torso leans back": LIES_BACK, "Half range of motion": HALF_REP },
+    mistakes: { leansBack: LIES_BACK, halfRange: HALF_REP },
   },
   "close-grip-lat-pulldown": {
     ...PULLDOWN,
@@ -56,8 +56,8 @@ export const PULLDOWNS: Films = {
     props: [latPulldown("closeGrip")],
     views: [[45, 10], SIDE],
     mistakes: {
-      "Torso leans back": LIES_BACK,
-      "Back rounds": {
+      leansBack: LIES_BACK,
+      backRounds: {
         ...BACK_ROUNDS,
         end: { round: 38, hunch: 22, pitch: 4, neck: 6, retract: -22, handForward: 0.1 },
       },
@@ -72,7 +72,7 @@ export const PULLDOWNS: Films = {
       [40, 10],
       [115, 8],
     ],
-    mistakes: { "Torso leans back": LIES_BACK, "Shoulders shrug up": SHRUGS },
+    mistakes: { leansBack: LIES_BACK, shrugs: SHRUGS },
   },
   "one-arm-lat-pulldown": {
     ...PULLDOWN,
@@ -96,13 +96,13 @@ export const PULLDOWNS: Films = {
     guide: "path",
     focus: "handL",
     mistakes: {
-      "Torso leans sideways": {
+      leansSideways: {
         end: { sideBend: 30, roll: 3, handOutL: 0.03 },
         view: [180, 8],
         guide: "spine",
         measure: { name: "sideBend", above: 15 },
       },
-      "Torso twists": torsoTwists({ twist: 46, handOutL: 0.05 }, [100, 16]),
+      torsoTwists: torsoTwists({ twist: 46, handOutL: 0.05 }, [100, 16]),
     },
   },
   "half-kneeling-one-arm-pulldown": {
@@ -117,8 +117,8 @@ export const PULLDOWNS: Films = {
     guide: "path",
     focus: "handL",
     mistakes: {
-      "Torso twists": torsoTwists({ twist: 46, handOutL: 0.05 }, [100, 14]),
-      "Torso leans back": leansBack({ pitch: -24, round: -12, handUpL: 0.14, handForwardL: 0.08 }, -10),
+      torsoTwists: torsoTwists({ twist: 46, handOutL: 0.05 }, [100, 14]),
+      leansBack: leansBack({ pitch: -24, round: -12, handUpL: 0.14, handForwardL: 0.08 }, -10),
     },
   },
   "kneeling-rope-pulldown": {
@@ -131,8 +131,8 @@ export const PULLDOWNS: Films = {
     props: [cableStation({ pulley: [0, 2.05, 0.7], attachment: "rope" })],
     views: [[50, 10], SIDE],
     mistakes: {
-      "Torso leans back": leansBack({ pitch: -24, hip: 20, handUp: 0.16, handForward: 0.04 }, -16),
-      "Shoulders shrug up": SHRUGS,
+      leansBack: leansBack({ pitch: -24, hip: 20, handUp: 0.16, handForward: 0.04 }, -16),
+      shrugs: SHRUGS,
     },
   },
   "machine-pulldown": {
@@ -146,8 +146,8 @@ export const PULLDOWNS: Films = {
     props: [pulldownMachine()],
     views: [[50, 10], SIDE],
     mistakes: {
-      "Torso leans back": leansBack({ pitch: -26, handUp: 0.08, handForward: 0.32 }, -18),
-      "Half range of motion": { ...HALF_REP, view: [40, 8] },
+      leansBack: leansBack({ pitch: -26, handUp: 0.08, handForward: 0.32 }, -18),
+      halfRange: { ...HALF_REP, view: [40, 8] },
     },
   },
 };

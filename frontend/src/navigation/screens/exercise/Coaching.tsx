@@ -1,5 +1,5 @@
 import type { Exercise } from "@workout/engine/catalog";
-import type { FilmLine } from "@workout/engine/film";
+import { isSameLine, linesOf, type FilmLine } from "@workout/engine/film";
 import { View } from "react-native";
 import { Icon, RowGroup, Stack, Text, Touchable } from "@/components/ui";
 import { themedStyles } from "@/hooks/useTheme";
@@ -13,22 +13,23 @@ interface Props {
 
 /** The film's words, which also stand alone. */
 export function Coaching({ exercise, playing, onSeek }: Props) {
-  const linesOf = (kind: FilmLine["kind"], texts: string[], fixes?: string[]) =>
-    texts.map((text, position) => (
+  const { setup, cues, faults } = linesOf(exercise);
+  const rows = (lines: (FilmLine & { fix?: string })[]) =>
+    lines.map(({ fix, ...line }, position) => (
       <Line
-        key={text}
-        text={text}
+        key={line.text}
+        text={line.text}
         number={position + 1}
-        fix={fixes?.[position]}
-        isPlaying={playing?.kind === kind && playing.text === text}
-        onPress={onSeek && (() => onSeek({ kind, text }))}
+        fix={fix}
+        isPlaying={playing !== null && isSameLine(playing, line)}
+        onPress={onSeek && (() => onSeek(line))}
       />
     ));
   return (
     <>
-      <RowGroup title="Set-up">{linesOf("setup", exercise.setup)}</RowGroup>
-      <RowGroup title="Cues">{linesOf("cue", exercise.cues)}</RowGroup>
-      <RowGroup title="Common faults">{linesOf("fault", exercise.faults, exercise.fixes)}</RowGroup>
+      <RowGroup title="Set-up">{rows(setup)}</RowGroup>
+      <RowGroup title="Cues">{rows(cues)}</RowGroup>
+      <RowGroup title="Common faults">{rows(faults)}</RowGroup>
     </>
   );
 }
