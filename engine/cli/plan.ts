@@ -1,7 +1,14 @@
 import * as v from "valibot";
 import { exerciseById } from "../src/catalog";
 import { localDateSchema } from "../src/dates";
-import { estimatedMinutes, explainPlan, forecast, regenerate, startProgramme } from "../src/plan";
+import {
+  estimatedMinutes,
+  explainPlan,
+  forecast,
+  placedItemsOf,
+  regenerate,
+  startProgramme,
+} from "../src/plan";
 import { profileSchema } from "../src/profile";
 import { formatRange } from "../src/progression";
 import { objectMessage, whole } from "./fields";
@@ -38,19 +45,21 @@ export function answerPlan(request: v.InferOutput<typeof planRequestSchema>) {
         phase,
         startDate,
         why: explainPlan(programme),
-        sessions: sessions.map(({ weekNo, dayNo, date, kind, cardio, items }) => ({
+        sessions: sessions.map(({ weekNo, dayNo, date, kind, cardio, blocks }) => ({
           weekNo,
           dayNo,
           date,
           kind,
-          estimatedMinutes: estimatedMinutes({ items, cardio }, phase, profile),
+          estimatedMinutes: estimatedMinutes({ blocks, cardio }, phase, profile),
           cardio: cardio && {
             type: cardio.type,
             rounds: cardio.rounds,
             workSec: cardio.workSec,
             restSec: cardio.restSec,
           },
-          items: items.map(({ id, suggestedWeight, swappedFrom, swapScope, ...item }) => item),
+          items: placedItemsOf({ blocks }).map(
+            ({ id, suggestedWeight, swappedFrom, swapScope, ...item }) => item,
+          ),
         })),
       };
     }),

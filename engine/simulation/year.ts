@@ -4,6 +4,7 @@ import {
   catchUp,
   finishSession,
   isDeloadWeek,
+  itemsOf,
   nextSession,
   startProgramme,
   startSession,
@@ -104,7 +105,8 @@ export function simulateYear(lifter: Lifter, policy: Policy): Tally {
     programme = catchUp(programme, context);
     if (nextSession(programme).date > context.today) continue;
     programme = startSession(programme, context);
-    const { id, items, weekNo, date } = nextSession(programme);
+    const { id, blocks, weekNo, date } = nextSession(programme);
+    const items = itemsOf({ blocks });
     const sets = items.flatMap((item) => perform(item, day, date));
     const outcomes = outcomesOf({ date, deload: isDeloadWeek(weekNo), items, sets }, trackOf);
     for (const { exerciseId, track } of outcomes) tracks.set(exerciseId, track);

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { forecast, regenerate, replan } from "../plan";
+import { forecast, itemsOf, regenerate, replan } from "../plan";
 import { MONDAY, on, planFor, PROFILE } from "../plan/testing/plans";
 import { CARDIO_TYPES, SESSION_MINUTES } from "../profile";
 import { BASE_PROFILES, sweepProfile } from ".";
@@ -19,15 +19,15 @@ function subjectFor(changes, count = 1) {
 }
 
 const first = ({ cycle }) => cycle.sessions[0];
-const items = ({ cycle }) => cycle.sessions.flatMap((session) => session.items);
-const setItem = (at, change) => (subject) => Object.assign(first(subject).items[at], change);
+const items = ({ cycle }) => cycle.sessions.flatMap((session) => itemsOf(session));
+const setItem = (at, change) => (subject) => Object.assign(itemsOf(first(subject))[at], change);
 const setAll = (change) => (subject) => items(subject).forEach((item) => Object.assign(item, change));
 const replace = (pattern, exerciseId) => (subject) =>
   items(subject).forEach((item) => pattern.test(item.exerciseId) && (item.exerciseId = exerciseId));
 const copyWeek =
   (from, to) =>
   ({ cycle: { sessions } }) =>
-    [0, 1, 2].forEach((day) => (sessions[3 * (to - 1) + day].items = sessions[3 * (from - 1) + day].items));
+    [0, 1, 2].forEach((day) => (sessions[3 * (to - 1) + day].blocks = sessions[3 * (from - 1) + day].blocks));
 const GLUTES = { focusAreas: ["glutes"] };
 
 // prettier-ignore
@@ -42,14 +42,14 @@ const PLANTED = [
   ["specification", "has cardio",           { cardioType: "run" }, (s) => (first(s).cardio = null)],
   ["specification", "has intervals",        { cardioType: "run" }, (s) => (first(s).cardio.rounds = 5)],
   ["specification", "no harder",            { cardioType: "run" }, (s) => (first(s).cardio.rounds = 10)],
-  ["specification", "sets with focus",      GLUTES, (s) => (first(s).items[0].sets -= 1)],
+  ["specification", "sets with focus",      GLUTES, (s) => (itemsOf(first(s))[0].sets -= 1)],
   ["specification", "adds 0 isolation",     GLUTES, (s) => (s.cycle.sessions = s.unfocused.sessions)],
   ["specification", "week 2 repeats",       GLUTES, copyWeek(1, 2)],
   ["specification", "rotates through only", GLUTES, (s) => [copyWeek(1, 3)(s), copyWeek(2, 4)(s)]],
-  ["specification", "lost a block",         GLUTES, (s) => first(s).items.splice(-2)],
+  ["specification", "lost a block",         GLUTES, (s) => first(s).blocks.pop()],
   ["specification", "within the cycle",     {}, setItem(0, { exerciseId: "hack-squat" })],
-  ["pairs",         "has 2 blocks",         {}, (s) => first(s).items.splice(4)],
-  ["pairs",         "incomplete pair",      {}, (s) => first(s).items.pop()],
+  ["pairs",         "has 2 blocks",         {}, (s) => first(s).blocks.splice(2)],
+  ["pairs",         "incomplete pair",      {}, (s) => first(s).blocks[0].items.pop()],
   ["pairs",         "an exercise twice",    {}, setItem(4, { exerciseId: "barbell-bench-press" })],
   ["pairs",         "not antagonists",      {}, setItem(3, { exerciseId: "hammer-curl" })],
   ["pairs",         "not antagonists",      {}, setItem(1, { exerciseId: "barbell-hip-thrust" })],
@@ -63,8 +63,8 @@ const PLANTED = [
   ["sets",          "has 1 sets",           {}, setItem(0, { sets: 1 })],
   ["sets",          "has 4 sets",           { experience: "beginner" }, setItem(0, { sets: 4 })],
   ["time",          "of the chosen length", { sessionMinutes: 30 }, setAll({ sets: 4 })],
-  ["time",          "of the chosen length", { sessionMinutes: 75 }, (s) => first(s).items.splice(4)],
-  ["time",          "minutes and takes",    {}, (s) => first(s).items.forEach((item, at) => (item.blockNo = at < 6 ? item.blockNo : at))],
+  ["time",          "of the chosen length", { sessionMinutes: 75 }, (s) => first(s).blocks.splice(2)],
+  ["time",          "minutes and takes",    {}, (s) => first(s).blocks.slice(3).forEach(({ items }) => items.pop())],
   ["floors",        "chest gets",           {}, replace(/bench-press/, "cable-pushdown")],
   ["floors",        "side_delts leads",     { daysPerWeek: 4 }, replace(/lateral-raise/, "pec-deck")],
   ["ceilings",      "leads over 20",        { daysPerWeek: 6 }, replace(/press/, "pec-deck")],

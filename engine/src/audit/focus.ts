@@ -19,7 +19,7 @@ const AREAS: Record<FocusArea, readonly Muscle[]> = {
 function addedMoves(cycle: Cycle, unfocused: Cycle, weekNo: number): Move[] {
   const plain = weekOf(unfocused, weekNo);
   return weekOf(cycle, weekNo).flatMap((session, day) => {
-    const before = plain[day]?.items.map(({ exerciseId }) => exerciseId) ?? [];
+    const before = (plain[day] ? movesOf(plain[day]) : []).map(({ exerciseId }) => exerciseId);
     return blocksOf(session)
       .map(([a]) => a)
       .filter(({ exerciseId }) => !before.includes(exerciseId));

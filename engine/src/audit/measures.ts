@@ -1,7 +1,7 @@
 // The audit restates every number of the training rules and borrows none from the planner,
 // so that a mistake in the generator cannot excuse itself.
 import { exerciseById, type Exercise, type Muscle } from "../catalog";
-import type { Cycle, Phase, PlanItem, PlanSession } from "../plan";
+import { placedItemsOf, type Cycle, type Phase, type PlacedItem, type PlanSession } from "../plan";
 import type { Profile } from "../profile";
 
 /** One cycle under audit. */
@@ -16,7 +16,7 @@ export interface Subject {
 /** Yields a description of each fault that it finds. */
 export type Check = (subject: Subject) => Iterable<string>;
 
-export interface Move extends PlanItem {
+export interface Move extends PlacedItem {
   exercise: Exercise;
   lead: Muscle;
 }
@@ -26,7 +26,7 @@ const movesBySession = new WeakMap<PlanSession, Move[]>();
 export function movesOf(session: PlanSession): Move[] {
   let moves = movesBySession.get(session);
   if (!moves) {
-    moves = session.items.map((item) => {
+    moves = placedItemsOf(session).map((item) => {
       const exercise = exerciseById(item.exerciseId);
       return { ...item, exercise, lead: exercise.muscles[0] };
     });
@@ -38,9 +38,9 @@ export function movesOf(session: PlanSession): Move[] {
 /** The complete pairs of a session, in order. */
 export function blocksOf(session: PlanSession): [Move, Move][] {
   const moves = movesOf(session);
-  return moves.flatMap((a, at): [Move, Move][] => {
-    const b = moves[at + 1];
-    return a.slot === "A" && b?.slot === "B" && a.blockNo === b.blockNo ? [[a, b]] : [];
+  return session.blocks.flatMap((_, at): [Move, Move][] => {
+    const [a, b, third] = moves.filter(({ blockNo }) => blockNo === at + 1);
+    return a && b && !third ? [[a, b]] : [];
   });
 }
 

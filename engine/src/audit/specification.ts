@@ -41,8 +41,8 @@ export const exerciseFit: Check = function* ({ profile, cycle }) {
 export const deload: Check = function* ({ cycle }) {
   const full = weekOf(cycle, 3);
   for (const [day, session] of weekOf(cycle, 4).entries()) {
-    const expected = full[day]?.items.map(({ sets }) => Math.max(1, Math.round(sets * 0.6)));
-    if (String(session.items.map(({ sets }) => sets)) !== String(expected))
+    const expected = full[day] && movesOf(full[day]).map(({ sets }) => Math.max(1, Math.round(sets * 0.6)));
+    if (String(movesOf(session).map(({ sets }) => sets)) !== String(expected))
       yield `${placeOf(session)} is not a deload to 60% of the sets`;
   }
 };

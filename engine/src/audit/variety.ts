@@ -1,11 +1,13 @@
-import type { Cycle } from "../plan";
+import { itemsOf, type Cycle } from "../plan";
 import type { Violation } from "./rules";
 
 const contentOf = ({ sessions }: Cycle): string =>
-  sessions.map(({ date, items }) => date + items.map((item) => `${item.exerciseId}×${item.sets}`)).join();
+  sessions
+    .map((session) => session.date + itemsOf(session).map((item) => `${item.exerciseId}×${item.sets}`))
+    .join();
 
 const exercisesOf = ({ sessions }: Cycle): string =>
-  sessions.map(({ items }) => items.map(({ exerciseId }) => exerciseId)).join();
+  sessions.map((session) => itemsOf(session).map(({ exerciseId }) => exerciseId)).join();
 
 const unless = (holds: boolean, detail: string): Violation[] => (holds ? [] : [{ rule: "variety", detail }]);
 

@@ -1,4 +1,5 @@
 import { exerciseById } from "../catalog";
+import { itemsOf, mapItems } from "./blocks";
 import { intervalsFor } from "./cardio";
 import { focusPlace } from "./design/focus";
 import { movesOf, type Day, type Move } from "./design/model";
@@ -7,33 +8,41 @@ import { restsFor } from "./design/rests";
 import { designWeek, type WeekDesign } from "./design/week";
 import { REP_RANGES, setsInWeek, WEEKS_PER_CYCLE } from "./phases";
 import { plannedId } from "./queue";
-import type { CardioBlock, Lineup, PlanItem, PlanMemory, PlanSession, Replacement, SwapScope } from "./types";
+import type {
+  CardioBlock,
+  Lineup,
+  PlanBlock,
+  PlanItem,
+  PlanMemory,
+  PlanSession,
+  Replacement,
+  SwapScope,
+} from "./types";
 
 type ItemDraft = Omit<PlanItem, "id">;
 
 /** A session before it has ids and a date. */
 export interface SessionDraft extends Pick<PlanSession, "weekNo" | "dayNo" | "kind" | "focusWeekRefresh"> {
-  items: ItemDraft[];
+  blocks: PlanBlock<ItemDraft>[];
   cardio: Omit<CardioBlock, "id"> | null;
 }
 
 /** Replaces an exercise of the plan as generated, unless the session already has the new one. */
-export function withSwap(items: ItemDraft[], { from, to }: Replacement, scope: SwapScope): ItemDraft[] {
-  if (items.some(({ exerciseId }) => exerciseId === to)) return items;
-  return items.map((item) =>
+export function withSwap(draft: SessionDraft, { from, to }: Replacement, scope: SwapScope): SessionDraft {
+  if (itemsOf(draft).some(({ exerciseId }) => exerciseId === to)) return draft;
+  const blocks = mapItems(draft, (item) =>
     plannedId(item) === from ? { ...item, exerciseId: to, swappedFrom: from, swapScope: scope } : item,
   );
+  return { ...draft, blocks };
 }
 
-function itemsOf({ blocks }: Day, weekNo: number, design: WeekDesign): ItemDraft[] {
+function blocksOf({ blocks }: Day, weekNo: number, design: WeekDesign): SessionDraft["blocks"] {
   const { repLow, repHigh } = REP_RANGES[design.phase];
   const exerciseOf = ({ place, exercise }: Move) => {
     const area = design.profile.focusAreas.find((area) => focusPlace(area) === place);
     return (area && design.focusMoves[area]?.[weekNo]) ?? exercise.id;
   };
-  const item = (move: Move, blockNo: number, slot: "A" | "B", restSec: number): ItemDraft => ({
-    blockNo,
-    slot,
+  const item = (move: Move, restSec: number): ItemDraft => ({
     exerciseId: exerciseOf(move),
     sets: setsInWeek(move.sets, weekNo),
     repLow,
@@ -43,13 +52,11 @@ function itemsOf({ blocks }: Day, weekNo: number, design: WeekDesign): ItemDraft
     swappedFrom: null,
     swapScope: null,
   });
-  const items: ItemDraft[] = [];
-  blocks.forEach((block, position) => {
+  return blocks.map((block, position) => {
     const { a, b } = block;
     const rests = restsFor(block, position, design);
-    items.push(item(a, position + 1, "A", rests[0]), item(b, position + 1, "B", rests[1]));
+    return { items: [item(a, rests[0]), item(b, rests[1])] };
   });
-  return items;
 }
 
 function cardioOf({ profile }: WeekDesign, weekNo: number): SessionDraft["cardio"] {
@@ -81,11 +88,9 @@ export function draftCycle(index: number, memory: PlanMemory, rejected: Lineup =
     const cardio = cardioOf(design, weekNo);
     const focusWeekRefresh = profile.focusAreas.length > 0 ? (index - 1) * WEEKS_PER_CYCLE + weekNo : 0;
     days.forEach((day, at) => {
-      const items = possible.reduce(
-        (all, swap) => withSwap(all, swap, "cycle"),
-        itemsOf(day, weekNo, design),
-      );
-      drafts.push({ weekNo, dayNo: at + 1, kind: day.kind, focusWeekRefresh, items, cardio });
+      const blocks = blocksOf(day, weekNo, design);
+      const draft = { weekNo, dayNo: at + 1, kind: day.kind, focusWeekRefresh, blocks, cardio };
+      drafts.push(possible.reduce((swapped, swap) => withSwap(swapped, swap, "cycle"), draft));
     });
   }
   return { drafts, memory: { ...memory, lineup, focusMoves, cycleSwaps }, canSwapIn: pool.canSwapIn };

@@ -1,5 +1,6 @@
 import { exerciseById, type Muscle } from "../catalog";
 import type { Profile } from "../profile";
+import { itemsOf } from "./blocks";
 import { draftCycle } from "./draft";
 import { isCompound } from "./muscles";
 import { isDeloadWeek } from "./phases";
@@ -55,7 +56,7 @@ export function explainPlan({ cycle, memory }: Programme): PlanExplanation {
   const profile = memory.builtFor;
   const items = draftCycle(cycle.index, memory)
     .drafts.filter(({ weekNo }) => weekNo === 1)
-    .flatMap((session) => session.items);
+    .flatMap(itemsOf);
   return {
     split: SPLITS[profile.daysPerWeek],
     pairings: PAIRINGS,
@@ -86,10 +87,10 @@ export function focusOverrunMinutes(profile: Profile): number {
 
 /** Whether an item is the week's added move for a focus area. */
 export function isFocusItem(item: PlanItem, session: PlanSession, { memory }: Programme): boolean {
-  const { weekNo, dayNo, items } = session;
+  const { weekNo, dayNo, blocks } = session;
   const planned = plannedId(item);
   const { focusAreas } = memory.builtFor;
-  const inAddedBlock = item.slot === "A" && item.blockNo > items.length / 2 - focusAreas.length;
+  const inAddedBlock = blocks.slice(-focusAreas.length).some(({ items }) => items[0]?.id === item.id);
   // Another day may have the same exercise every week.
   const isRegular = Object.entries(memory.lineup).some(
     ([place, id]) => id === planned && place.startsWith(`${dayNo}.`),

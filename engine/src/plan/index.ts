@@ -1,3 +1,4 @@
+export * from "./blocks";
 export {
   cancelAway,
   catchUp,

@@ -51,7 +51,7 @@ describe("never give me this exercise", () => {
     expect(() => {
       for (const { id } of catalog) {
         plan = excludeExercise(plan, id, contextOf(plan));
-        expect(plan.cycle.sessions.every(({ items }) => items.length >= 6)).toBe(true);
+        expect(plan.cycle.sessions.every(({ blocks }) => blocks.length >= 3)).toBe(true);
       }
     }).toThrow("Too few exercises");
   });

@@ -1,5 +1,6 @@
 import { exerciseById, type Exercise } from "../catalog";
 import { DIFFICULTY_CAP, fitsEquipment } from "../profile";
+import { itemsOf } from "./blocks";
 import { canShareBlock } from "./design/arrivals";
 import { isCompound } from "./muscles";
 import { rebuild } from "./programme";
@@ -82,7 +83,7 @@ export function keepCurrentMove(programme: Programme, exerciseId: string, kept =
 export function choiceAfterRollover({ cycle }: Programme, exerciseId: string) {
   const to = exerciseById(exerciseId).nextProgression;
   const item = cycle.sessions
-    .flatMap(({ items }) => items)
+    .flatMap(itemsOf)
     .find((candidate) => (candidate.swappedFrom ?? candidate.exerciseId) === to);
   if (!item || to === null) return null;
   const kept = item.exerciseId === exerciseId;

@@ -9,6 +9,7 @@ import {
   finishSession,
   focusOverrunMinutes,
   isFocusItem,
+  itemsOf,
   markCardio,
   nextSession,
   regenerate,
@@ -32,8 +33,7 @@ import {
 } from "./testing/plans";
 
 const atHome = (id) => fitsEquipment(exerciseById(id), "free_weights");
-const weekOne = ({ cycle }) =>
-  cycle.sessions.filter(({ weekNo }) => weekNo === 1).flatMap(({ items }) => items);
+const weekOne = ({ cycle }) => cycle.sessions.filter(({ weekNo }) => weekNo === 1).flatMap(itemsOf);
 const setsOf = (programme, wanted) =>
   weekOne(programme).reduce(
     (sum, { exerciseId, sets }) => sum + (wanted(exerciseById(exerciseId)) ? sets : 0),
@@ -89,7 +89,7 @@ describe("cycles", () => {
     const { programme, finishedCycle } = train(lastDay);
     expect(finishedCycle).toMatchObject({ index: 1, status: "done" });
     expect(programme.cycle).toMatchObject({ index: 2, phase: "strength", startDate: "2027-02-01" });
-    expect(nextSession(programme).items[0]).toMatchObject({ repLow: 4, repHigh: 6 });
+    expect(itemsOf(nextSession(programme))[0]).toMatchObject({ repLow: 4, repHigh: 6 });
     expect(finishSession(programme, id, contextOf(programme))).toEqual({ programme, finishedCycle: null });
   });
 
@@ -114,7 +114,7 @@ describe("a session", () => {
   it("fixes its suggestions at the start, and loses them when abandoned", () => {
     const plan = planFor();
     const started = startSession(plan, on(MONDAY), () => 40);
-    expect(nextSession(started).items[0].suggestedWeight).toBe(40);
+    expect(itemsOf(nextSession(started))[0].suggestedWeight).toBe(40);
     expect(started.cycle.sessions[1]).toBe(plan.cycle.sessions[1]);
     expect(abandonSession(started, on(MONDAY))).toEqual(plan);
   });
@@ -188,7 +188,9 @@ describe("edits", () => {
 describe("focus", () => {
   const focusMoves = (programme) =>
     programme.cycle.sessions.flatMap((session) =>
-      idsIn({ items: session.items.filter((item) => isFocusItem(item, session, programme)) }),
+      itemsOf(session)
+        .filter((item) => isFocusItem(item, session, programme))
+        .map(({ exerciseId }) => exerciseId),
     );
 
   it("brings another glute move each week, across cycles too", () => {

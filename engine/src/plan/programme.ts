@@ -2,6 +2,7 @@ import * as v from "valibot";
 import { exerciseById, type Exercise } from "../catalog";
 import { daysBetween, laterOf, localDateSchema, plusDays, type LocalDate } from "../dates";
 import { profileSchema, type Profile } from "../profile";
+import { mapItems, placedItemsOf } from "./blocks";
 import { firstFreeDay } from "./calendar";
 import { lineupToCarry, swappedPlaces } from "./design/week";
 import { draftCycle, withSwap, type SessionDraft } from "./draft";
@@ -32,7 +33,7 @@ const SELECTION_FIELDS = ["goal", "experience", "equipment", "daysPerWeek"] as c
 const PLAN_FIELDS = [...SELECTION_FIELDS, "sessionMinutes", "focusAreas", "cardioType"] as const;
 
 function sessionFrom(
-  { items, cardio, ...draft }: SessionDraft,
+  { cardio, ...draft }: SessionDraft,
   { id, date }: Pick<PlanSession, "id" | "date">,
   newId: () => string,
 ): PlanSession {
@@ -41,7 +42,7 @@ function sessionFrom(
     ...draft,
     date,
     status: "planned",
-    items: items.map((item) => ({ id: newId(), ...item })),
+    blocks: mapItems(draft, (item) => ({ id: newId(), ...item })),
     cardio: cardio && { id: newId(), ...cardio },
   };
 }
@@ -116,10 +117,10 @@ export function rollOver({ cycle, memory }: Programme, context: PlanContext): Pr
 
 const inQueueOrder = (a: SessionDraft, b: SessionDraft) => a.weekNo - b.weekNo || a.dayNo - b.dayNo;
 
-const contentOf = ({ kind, items, cardio }: SessionDraft) =>
+const contentOf = ({ kind, blocks, cardio }: SessionDraft) =>
   JSON.stringify([
     kind,
-    items.map((item) => [item.exerciseId, item.sets, item.restSec, item.swappedFrom]),
+    mapItems({ blocks }, (item) => [item.exerciseId, item.sets, item.restSec, item.swappedFrom]),
     cardio && [cardio.type, cardio.rounds, cardio.workSec, cardio.restSec],
   ]);
 
@@ -146,20 +147,21 @@ function keepingSwaps(
   old: PlanSession,
   canSwapIn: (exercise: Exercise) => boolean,
 ): SessionDraft {
-  let { items } = draft;
-  for (const { swapScope, swappedFrom, exerciseId, blockNo, slot } of old.items) {
+  let kept = draft;
+  for (const { swapScope, swappedFrom, exerciseId, blockNo, slot } of placedItemsOf(old)) {
     const to = exerciseById(exerciseId);
     if (swapScope !== "session" || !canSwapIn(to)) continue;
     // When the original has left the plan, the swap falls to a like move in its place.
+    const items = placedItemsOf(kept);
     const target =
       items.find((item) => plannedId(item) === swappedFrom) ??
       items.find(
         (item) =>
           item.blockNo === blockNo && item.slot === slot && leadAlike(exerciseById(item.exerciseId), to),
       );
-    if (target) items = withSwap(items, { from: plannedId(target), to: to.id }, "session");
+    if (target) kept = withSwap(kept, { from: plannedId(target), to: to.id }, "session");
   }
-  return { ...draft, items };
+  return kept;
 }
 
 /** Drafts the planned sessions again from `memory`. All other sessions stay as they are. */

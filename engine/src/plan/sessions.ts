@@ -1,3 +1,4 @@
+import { mapItems } from "./blocks";
 import { catchUp, trainToday } from "./calendar";
 import { PlanError } from "./errors";
 import { rebuild, rollOver } from "./programme";
@@ -16,17 +17,21 @@ export function startSession(
   const dated = trainToday(programme, context);
   const session = nextSession(dated);
   if (session.status === "in_progress") return dated;
-  const items = session.items.map((item) => ({ ...item, suggestedWeight: suggestKg(item) }));
+  const blocks = mapItems(session, (item) => ({ ...item, suggestedWeight: suggestKg(item) }));
   // After a clock is set back, the queue alone would date it behind a workout that now lies in the future.
-  return withSession(dated, { ...session, date: context.today, status: "in_progress", items });
+  return withSession(dated, { ...session, date: context.today, status: "in_progress", blocks });
 }
 
 /** Puts the session in progress back in the plan, with any edits that it was spared. */
 export function abandonSession(programme: Programme, context: PlanContext): Programme {
   const session = nextSession(programme);
   if (session.status !== "in_progress") return programme;
-  const items = session.items.map((item) => ({ ...item, suggestedWeight: null }));
-  return rebuild(withSession(programme, { ...session, status: "planned", items }), programme.memory, context);
+  const blocks = mapItems(session, (item) => ({ ...item, suggestedWeight: null }));
+  return rebuild(
+    withSession(programme, { ...session, status: "planned", blocks }),
+    programme.memory,
+    context,
+  );
 }
 
 function close(programme: Programme, closed: PlanSession, context: PlanContext): SessionOutcome {

@@ -44,15 +44,14 @@ export const overheadSeconds = (phase: Phase, length: Length, cardio: Intervals 
   warmUpSeconds(phase, length) + (cardio ? cardioSeconds(cardio) : 0) - CHANGEOVER_SECONDS;
 
 export function estimatedMinutes(
-  { items, cardio }: Pick<PlanSession, "items" | "cardio">,
+  { blocks, cardio }: Pick<PlanSession, "blocks" | "cardio">,
   phase: Phase,
   length: Length,
 ): number {
-  const moves = items.map((item) => ({ ...item, exercise: exerciseById(item.exerciseId) }));
   let seconds = overheadSeconds(phase, length, cardio);
-  moves.forEach((a, position) => {
-    const b = moves[position + 1];
-    if (a.slot === "A" && b) seconds += blockSeconds(a, b, phase);
-  });
+  for (const { items } of blocks) {
+    const [a, b] = items.map((item) => ({ ...item, exercise: exerciseById(item.exerciseId) }));
+    if (a) seconds += blockSeconds(a, b ?? { ...a, sets: 0 }, phase);
+  }
   return Math.round(seconds / 60);
 }

@@ -13,10 +13,15 @@ export type SwapScope = "session" | "cycle";
 /** 0 is Sunday, as in Date. */
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
-export interface PlanItem {
-  id: string;
+/** Where an item stands in its session. */
+export interface Position {
+  /** From 1. */
   blockNo: number;
   slot: "A" | "B";
+}
+
+export interface PlanItem {
+  id: string;
   exerciseId: string;
   sets: number;
   repLow: number;
@@ -26,6 +31,11 @@ export interface PlanItem {
   suggestedWeight: number | null;
   swappedFrom: string | null;
   swapScope: SwapScope | null;
+}
+
+/** Exercises whose sets alternate: slot A, then its antagonist in slot B. A trainee's edit may leave one. */
+export interface PlanBlock<Item = PlanItem> {
+  items: Item[];
 }
 
 export interface CardioBlock {
@@ -45,8 +55,7 @@ export interface PlanSession {
   kind: SessionKind;
   focusWeekRefresh: number;
   status: SessionStatus;
-  /** By block, slot A before slot B. */
-  items: PlanItem[];
+  blocks: PlanBlock[];
   cardio: CardioBlock | null;
 }
 

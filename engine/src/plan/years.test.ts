@@ -1,3 +1,4 @@
+import { itemsOf } from ".";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { exerciseById } from "../catalog";
@@ -30,7 +31,7 @@ const FIELDS = {
 
 const pick = (list, dice) => list[dice % list.length];
 const open = ({ cycle }) => cycle.sessions.filter(plan.isOpen);
-const anyItem = (programme, dice) => pick(pick(open(programme), dice).items, dice >> 4);
+const anyItem = (programme, dice) => pick(itemsOf(pick(open(programme), dice)), dice >> 4);
 const begin = (programme, context) =>
   plan.todayView(programme, context.today).state === "done"
     ? programme

@@ -1,5 +1,5 @@
 import { catalog, type Exercise, type Muscle } from "../catalog";
-import type { Programme } from "../plan";
+import { itemsOf, type Programme } from "../plan";
 import { DIFFICULTY_CAP, fitsEquipment } from "../profile";
 import { findItem } from "./swap";
 
@@ -37,7 +37,7 @@ function reasonsFor(current: Exercise, other: Exercise): string[] {
 export function alternativesFor(programme: Programme, itemId: string): Alternative[] {
   const { session, exercise: current } = findItem(programme, itemId);
   const { builtFor, excluded } = programme.memory;
-  const barred = new Set([...excluded, ...session.items.map(({ exerciseId }) => exerciseId)]);
+  const barred = new Set([...excluded, ...itemsOf(session).map(({ exerciseId }) => exerciseId)]);
   const cap = DIFFICULTY_CAP[builtFor.experience];
   const usable = catalog.filter(
     (other) => other.difficulty <= cap && !barred.has(other.id) && fitsEquipment(other, builtFor.equipment),

@@ -1,5 +1,13 @@
 import { exerciseById } from "../catalog";
-import { PlanError, type PlanItem, type PlanSession, type Programme, type SwapScope } from "../plan";
+import {
+  itemsOf,
+  mapItems,
+  PlanError,
+  type PlanItem,
+  type PlanSession,
+  type Programme,
+  type SwapScope,
+} from "../plan";
 import { isOpen, plannedId, withSessions } from "../plan/queue";
 import { fitsEquipment } from "../profile";
 
@@ -13,14 +21,14 @@ export interface Swap {
 
 export function findItem({ cycle }: Programme, itemId: string) {
   for (const session of cycle.sessions) {
-    const item = session.items.find(({ id }) => id === itemId);
+    const item = itemsOf(session).find(({ id }) => id === itemId);
     if (item) return { session, item, exercise: exerciseById(item.exerciseId) };
   }
   throw new PlanError("That exercise is no longer in your plan.");
 }
 
-const holds = ({ items }: PlanSession, exerciseId: string) =>
-  items.some((item) => item.exerciseId === exerciseId);
+const holds = (session: PlanSession, exerciseId: string) =>
+  itemsOf(session).some((item) => item.exerciseId === exerciseId);
 
 function swapped(item: PlanItem, { itemId, exerciseId, scope, suggestedWeight }: Swap): PlanItem {
   const original = plannedId(item);
@@ -54,11 +62,11 @@ export function swapExercise(programme: Programme, swap: Swap): Programme {
   const changed = withSessions(
     programme,
     programme.cycle.sessions.map((session) => {
-      const target = session.items.find(isTarget);
+      const target = itemsOf(session).find(isTarget);
       const reachable = session === home || session.status === "planned";
       if (!target || !reachable || holds(session, to.id)) return session;
-      const items = session.items.map((item) => (item === target ? swapped(item, swap) : item));
-      return { ...session, items };
+      const blocks = mapItems(session, (item) => (item === target ? swapped(item, swap) : item));
+      return { ...session, blocks };
     }),
   );
   if (swap.scope === "session") return changed;

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { catalog, exerciseById } from "../catalog";
-import { excludeExercise, nextSession, regenerate, replan, startSession } from "../plan";
+import { excludeExercise, itemsOf, nextSession, regenerate, replan, startSession } from "../plan";
 import {
   contextOf,
   idsIn,
@@ -46,7 +46,7 @@ describe("alternatives", () => {
   it("fit the equipment and level, are new to the session, and match an isolation move's muscle", () => {
     const plan = planFor({ equipment: "free_weights", experience: "beginner", daysPerWeek: 6 });
     for (const session of plan.cycle.sessions.slice(0, 6))
-      for (const { id, exerciseId } of session.items)
+      for (const { id, exerciseId } of itemsOf(session))
         for (const { exercise } of alternativesFor(plan, id)) {
           const current = exerciseById(exerciseId);
           expect(fitsEquipment(exercise, "free_weights") && exercise.difficulty <= 2).toBe(true);

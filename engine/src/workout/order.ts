@@ -1,4 +1,4 @@
-import type { PlanItem } from "../plan";
+import type { PlacedItem } from "../plan";
 import type { LoggedSet } from "../progression";
 
 /** A set of the workout in hand. It keeps its exercise when its item is swapped. */
@@ -12,7 +12,7 @@ export interface WorkoutSet extends Omit<LoggedSet, "kind" | "effort"> {
 
 /** An item with how far the trainee has got in it. */
 export interface Station {
-  item: PlanItem;
+  item: PlacedItem;
   /** Planned and extra sets. */
   setCount: number;
   /** By set number. */
@@ -22,7 +22,7 @@ export interface Station {
 }
 
 export function stationsOf(
-  items: readonly PlanItem[],
+  items: readonly PlacedItem[],
   sets: readonly WorkoutSet[],
   extraSets: Readonly<Record<string, number>>,
 ): Station[] {
@@ -51,7 +51,7 @@ function turnIn(block: readonly Station[]): Station | null {
 }
 
 /** Where to go after a set of `item`: its partner, itself, the next open block, or one passed over earlier. */
-export function stationAfter(stations: readonly Station[], item: PlanItem): Station | null {
+export function stationAfter(stations: readonly Station[], item: PlacedItem): Station | null {
   const open = stations.filter(isOpen);
   const block = blockOf(open, item.blockNo);
   if (block.length > 0) return block.find((station) => station.item.id !== item.id) ?? turnIn(block);
@@ -60,7 +60,7 @@ export function stationAfter(stations: readonly Station[], item: PlanItem): Stat
 }
 
 /** Seconds of rest after a set of `item`: its own before its partner, and otherwise the block's full rest. */
-export function restAfter(stations: readonly Station[], item: PlanItem): number {
+export function restAfter(stations: readonly Station[], item: PlacedItem): number {
   const next = stationAfter(stations, item)?.item;
   if (next && next.blockNo === item.blockNo && next.id !== item.id) return item.restSec;
   return Math.max(...blockOf(stations, item.blockNo).map((station) => station.item.restSec));

@@ -1,6 +1,6 @@
 import { exerciseById } from "../catalog";
 import { laterOf, type LocalDate } from "../dates";
-import { isOpen, phaseOfCycle, recordEarnedProgression, REP_RANGES, type Programme } from "../plan";
+import { isOpen, itemsOf, phaseOfCycle, recordEarnedProgression, REP_RANGES, type Programme } from "../plan";
 import { hasOutgrown, isSameRange, type RepRange, type AdviceState } from "../progression";
 import type { ExerciseOutcome } from "./finish";
 
@@ -11,8 +11,9 @@ export function nextOutingOf(
   standing: AdviceState | null,
   today: LocalDate,
 ): RepRange & { date: LocalDate } {
-  for (const { items, date } of cycle.sessions.filter(isOpen)) {
-    const item = items.find((candidate) => candidate.exerciseId === exerciseId);
+  for (const session of cycle.sessions.filter(isOpen)) {
+    const { date } = session;
+    const item = itemsOf(session).find((candidate) => candidate.exerciseId === exerciseId);
     if (item) {
       return { repLow: item.repLow, repHigh: item.repHigh, date: laterOf(date, today) };
     }

@@ -1,5 +1,5 @@
 import type { Exercise } from "../catalog";
-import type { PlanItem } from "../plan";
+import type { PlacedItem } from "../plan";
 import {
   isHeavier,
   KG_TOLERANCE,
@@ -28,7 +28,7 @@ const HEAVY_RAMP = [...RAMP, { share: 0.9, reps: 1 }];
 /** Lighter sets that lead up to the session's first heavy lifts. They are shown, never logged. */
 export function warmUpSets(
   exercise: Exercise,
-  item: Pick<PlanItem, "blockNo" | "repHigh">,
+  item: Pick<PlacedItem, "blockNo" | "repHigh">,
   working: Weight,
   rack: Rack,
 ): WarmUpSet[] {

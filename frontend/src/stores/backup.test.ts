@@ -1,4 +1,4 @@
-import { nextSession } from "@workout/engine/plan";
+import { itemsOf, nextSession } from "@workout/engine/plan";
 import { weightOf } from "@workout/engine/weights";
 import * as v from "valibot";
 import { beforeEach, describe, expect, test, vi } from "vitest";
@@ -43,7 +43,9 @@ function stored() {
 }
 
 function shown() {
-  const { items, date } = nextSession(currentProgramme());
+  const session = nextSession(currentProgramme());
+  const { date } = session;
+  const items = itemsOf(session);
   const suggestions = items.map((item) => suggestedKg(item, date));
   const { open, sets } = useWorkout.getState();
   return { ...useProfile.getState(), ...usePlan.getState(), open, sets, suggestions, motto: motto.get() };

@@ -1,4 +1,4 @@
-import { chooseWeekdays, nextSession, todayView } from "@workout/engine/plan";
+import { chooseWeekdays, itemsOf, nextSession, todayView } from "@workout/engine/plan";
 import { weightOf } from "@workout/engine/weights";
 import { beforeEach, expect, test, vi } from "vitest";
 import { ANSWERS, freshApp, subscribe } from "@/testing/app";
@@ -25,7 +25,7 @@ const today = () => todayView(currentProgramme(), useToday.getState().today);
 
 async function logAfterMinutes(minutes: number, setNo: number) {
   moveClock(minutes * MINUTE);
-  const [{ id, exerciseId }] = nextSession(currentProgramme()).items;
+  const [{ id, exerciseId }] = itemsOf(nextSession(currentProgramme()));
   await logSet({ planItemId: id, exerciseId, setNo, reps: 9, status: "done", ...weightOf(42.5, "kg") });
 }
 

@@ -1,4 +1,4 @@
-import { finishSession, isDeloadWeek, markCardio, replan } from "@workout/engine/plan";
+import { finishSession, isDeloadWeek, itemsOf, markCardio, replan } from "@workout/engine/plan";
 import { DEFAULT_BODY_MASS_KG, kcalEstimate } from "@workout/engine/stats";
 import { intervalsProgress, outcomesOf, withEarnedSteps, workoutSpan } from "@workout/engine/workout";
 import { randomUUID } from "expo-crypto";
@@ -41,7 +41,7 @@ export async function finishWorkout(): Promise<void> {
     const time = now();
     const { date } = session;
     const deload = isDeloadWeek(session.weekNo);
-    const outcomes = outcomesOf({ date, deload, items: session.items, sets }, (id) => stateOf(id).track);
+    const outcomes = outcomesOf({ date, deload, items: itemsOf(session), sets }, (id) => stateOf(id).track);
     const record = recordOf(
       workout,
       outcomes.reduce((total, { volumeKg }) => total + volumeKg, 0),

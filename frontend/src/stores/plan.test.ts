@@ -1,4 +1,4 @@
-import { nextSession, regenerate, skipSession } from "@workout/engine/plan";
+import { itemsOf, nextSession, regenerate, skipSession } from "@workout/engine/plan";
 import { beforeEach, expect, test } from "vitest";
 import { ANSWERS, freshApp } from "@/testing/app";
 import { disk } from "@/testing/sqlite";
@@ -38,7 +38,7 @@ test("edits and regeneration are stored as shown and leave no stray rows", async
     await expectStoredAsShown();
     const { sessions } = currentProgramme().cycle;
     expect(count("plan_sessions")).toBe(sessions.length);
-    expect(count("plan_items")).toBe(sessions.flatMap(({ items }) => items).length);
+    expect(count("plan_items")).toBe(sessions.flatMap(itemsOf).length);
   }
 });
 

@@ -1,4 +1,4 @@
-import { intervalsLengthSec } from "@workout/engine/plan";
+import { intervalsLengthSec, placedItemsOf } from "@workout/engine/plan";
 import {
   intervalsProgress,
   restAfter,
@@ -31,11 +31,11 @@ const changeOpen = (change: (workout: WorkoutInHand) => Partial<OpenWorkout>): P
 /** Saves a done or skipped set, moves on and starts the rest. A set that is already logged stays as it is. */
 export const logSet = (entry: Omit<WorkoutSet, "loggedAt">): Promise<void> =>
   writeWorkout(async ({ open, sets: before, session }, transaction) => {
-    const item = session.items.find(({ id }) => id === entry.planItemId);
+    const item = placedItemsOf(session).find(({ id }) => id === entry.planItemId);
     if (!item || before.some(isAt(entry))) return;
     const set = { ...entry, loggedAt: now() };
     const sets = [...before, set];
-    const stations = stationsOf(session.items, sets, open.extraSets);
+    const stations = stationsOf(placedItemsOf(session), sets, open.extraSets);
     const next = stationAfter(stations, item);
     const lengthSec = restAfter(stations, item);
     const rest = set.status === "done" ? { endsAt: set.loggedAt + lengthSec * 1000, lengthSec } : open.rest;

@@ -1,4 +1,4 @@
-import { nextSession } from "@workout/engine/plan";
+import { itemsOf, nextSession } from "@workout/engine/plan";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { ANSWERS, freshApp } from "@/testing/app";
 import { finishWorkout } from "./finishWorkout";
@@ -13,7 +13,7 @@ const BENCH = "barbell-bench-press";
 
 async function train(time, sets, exerciseId = BENCH) {
   vi.setSystemTime(new Date(time));
-  const [item] = nextSession(currentProgramme()).items;
+  const [item] = itemsOf(nextSession(currentProgramme()));
   await startWorkout();
   for (const [position, [reps, weightKg]] of sets.entries()) {
     await logSet({

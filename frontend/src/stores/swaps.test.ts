@@ -1,4 +1,4 @@
-import { nextSession } from "@workout/engine/plan";
+import { itemsOf, nextSession } from "@workout/engine/plan";
 import { alternativesFor } from "@workout/engine/swaps";
 import { weightOf } from "@workout/engine/weights";
 import { afterEach, expect, test, vi } from "vitest";
@@ -10,7 +10,7 @@ import { completeOnboarding } from "./profileEdits";
 import { swapPlanItem } from "./swaps";
 import { startWorkout } from "./workout";
 
-const firstItem = () => nextSession(currentProgramme()).items[0];
+const firstItem = () => itemsOf(nextSession(currentProgramme()))[0];
 
 afterEach(() => vi.useRealTimers());
 

@@ -1,5 +1,5 @@
 import { exerciseById } from "@workout/engine/catalog";
-import { nextSession, pendingProgressions, skipSession } from "@workout/engine/plan";
+import { itemsOf, nextSession, pendingProgressions, skipSession } from "@workout/engine/plan";
 import { weightOf } from "@workout/engine/weights";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { scheduleAlerts } from "@/services/restAlert";
@@ -36,7 +36,7 @@ const wait = (ms) => vi.advanceTimersByTime(ms);
 const killAndReopen = () => freshApp(disk.database.export());
 
 function log(position, setNo, set = {}) {
-  const { id, exerciseId } = session().items[position];
+  const { id, exerciseId } = itemsOf(session())[position];
   return logSet({
     planItemId: id,
     exerciseId,
@@ -70,7 +70,7 @@ describe("logging", () => {
     await log(0, 1);
     await log(1, 1);
     await log(0, 2);
-    await changeExtraSets(session().items[1].id, 1);
+    await changeExtraSets(itemsOf(session())[1].id, 1);
     const before = state();
     await killAndReopen();
     expect(state()).toMatchObject(before);
@@ -92,7 +92,7 @@ describe("logging", () => {
     expect(rows("SELECT weight_kg FROM set_logs")).toEqual([[60]]);
     await undoSet(state().sets[0]);
     expect(count("set_logs")).toBe(0);
-    expect(state().open).toMatchObject({ itemId: session().items[0].id, rest: null });
+    expect(state().open).toMatchObject({ itemId: itemsOf(session())[0].id, rest: null });
   });
 
   test("ten changes of unit change nothing stored", async () => {
@@ -107,14 +107,14 @@ describe("logging", () => {
   });
 
   test("a swap keeps the sets done, and does not carry the weight over", async () => {
-    const position = session().items.findIndex(({ exerciseId }) => exerciseId === "barbell-bench-press");
+    const position = itemsOf(session()).findIndex(({ exerciseId }) => exerciseId === "barbell-bench-press");
     await log(position, 1);
     await swapPlanItem({
-      itemId: session().items[position].id,
+      itemId: itemsOf(session())[position].id,
       exerciseId: "dumbbell-bench-press",
       scope: "session",
     });
-    expect(suggestedKg(session().items[position], "2027-01-04")).toBeNull();
+    expect(suggestedKg(itemsOf(session())[position], "2027-01-04")).toBeNull();
     await finishWorkout();
     expect(rows("SELECT exercise_id FROM exercise_results")).toEqual([["barbell-bench-press"]]);
   });
@@ -131,8 +131,8 @@ describe("alerts", () => {
 
   test("one is set for the end of the rest, follows a longer rest and goes with a skipped one", async () => {
     await log(0, 1);
-    const at = Date.now() + session().items[0].restSec * 1000;
-    const body = `Next: ${exerciseById(session().items[1].exerciseId).name}`;
+    const at = Date.now() + itemsOf(session())[0].restSec * 1000;
+    const body = `Next: ${exerciseById(itemsOf(session())[1].exerciseId).name}`;
     expect(scheduleAlerts).toHaveBeenLastCalledWith([{ at, title: "Rest is over", body }]);
     await lengthenRest(30);
     expect(scheduleAlerts).toHaveBeenLastCalledWith([expect.objectContaining({ at: at + 30_000 })]);
@@ -212,8 +212,8 @@ describe("finishing", () => {
 
   test("books a harder step that was earned, and keeps the exercise's note", async () => {
     await editExercise("push-up", { note: "Hands under shoulders" });
-    const position = session().items.findIndex(({ exerciseId }) => exerciseId === "barbell-bench-press");
-    await swapPlanItem({ itemId: session().items[position].id, exerciseId: "push-up", scope: "cycle" });
+    const position = itemsOf(session()).findIndex(({ exerciseId }) => exerciseId === "barbell-bench-press");
+    await swapPlanItem({ itemId: itemsOf(session())[position].id, exerciseId: "push-up", scope: "cycle" });
     await log(position, 1, { reps: 18, weightKg: 0 });
     await finishWorkout();
     expect(state().summary.outgrown).toEqual(["push-up"]);

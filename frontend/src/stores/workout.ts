@@ -1,5 +1,6 @@
 import {
   abandonSession,
+  itemsOf,
   nextSession,
   PlanError,
   replan,
@@ -114,7 +115,7 @@ export const startWorkout = (): Promise<void> =>
       sessionId: session.id,
       start: now(),
       premium: isPremium,
-      itemId: session.items[0]?.id ?? null,
+      itemId: itemsOf(session)[0]?.id ?? null,
       rest: null,
       extraSets: {},
       intervals: { bankedMs: 0, runningSince: null, stoppedAt: null },

@@ -1,5 +1,5 @@
 import { exerciseById } from "@workout/engine/catalog";
-import type { PlanSession } from "@workout/engine/plan";
+import { itemsOf, type PlanSession } from "@workout/engine/plan";
 import { intervalPhases } from "@workout/engine/workout";
 import { now } from "@/services/clock";
 import { haptics } from "@/services/haptics";
@@ -23,9 +23,9 @@ function intervalAlerts({ intervals }: OpenWorkout, { cardio }: PlanSession): Ti
   });
 }
 
-function restAlerts({ rest, itemId }: OpenWorkout, { items }: PlanSession): TimerAlert[] {
+function restAlerts({ rest, itemId }: OpenWorkout, session: PlanSession): TimerAlert[] {
   if (!rest) return [];
-  const item = items.find(({ id }) => id === itemId);
+  const item = itemsOf(session).find(({ id }) => id === itemId);
   const body = item ? `Next: ${exerciseById(item.exerciseId).name}` : "Back to your workout.";
   return [{ at: rest.endsAt, title: "Rest is over", body }];
 }

@@ -1,5 +1,5 @@
 import { exerciseById } from "@workout/engine/catalog";
-import { nextSession } from "@workout/engine/plan";
+import { itemsOf, nextSession } from "@workout/engine/plan";
 import { countOf } from "@workout/engine/progression";
 import { weightOf } from "@workout/engine/weights";
 import { vi } from "vitest";
@@ -19,7 +19,7 @@ export async function trainFor(workouts: number) {
     const { date } = nextSession(currentProgramme());
     vi.setSystemTime(`${date}T18:00:00`);
     await startWorkout();
-    for (const item of nextSession(currentProgramme()).items) {
+    for (const item of itemsOf(nextSession(currentProgramme()))) {
       const exercise = exerciseById(item.exerciseId);
       const kg = suggestedKg(item, date) ?? (exercise.loadType === "bodyweight" ? 0 : FIRST_KG);
       const weight = { ...weightOf(Math.min(kg, HEAVIEST_KG), "kg"), unit: currentProfile().unit };

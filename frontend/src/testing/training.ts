@@ -1,4 +1,4 @@
-import { nextSession } from "@workout/engine/plan";
+import { itemsOf, nextSession } from "@workout/engine/plan";
 import { weightOf } from "@workout/engine/weights";
 import { vi } from "vitest";
 import { finishWorkout } from "@/stores/finishWorkout";
@@ -10,7 +10,7 @@ import { startWorkout } from "@/stores/workout";
 export async function logNextSession(weight = weightOf(60, "kg")) {
   vi.setSystemTime(`${nextSession(currentProgramme()).date}T09:00:00`);
   await startWorkout();
-  for (const { id, exerciseId, sets, repHigh } of nextSession(currentProgramme()).items) {
+  for (const { id, exerciseId, sets, repHigh } of itemsOf(nextSession(currentProgramme()))) {
     for (let setNo = 1; setNo <= sets; setNo++) {
       vi.setSystemTime(Date.now() + 90_000);
       await logSet({ planItemId: id, exerciseId, setNo, reps: repHigh, status: "done", ...weight });

@@ -1,4 +1,4 @@
-import { finishSession, nextSession, startProgramme, startSession } from "..";
+import { finishSession, itemsOf, nextSession, startProgramme, startSession } from "..";
 
 export const MONDAY = "2027-01-04";
 
@@ -43,10 +43,10 @@ export const nextCycle = (programme) =>
 export const datesOf = ({ cycle }, count = Infinity) =>
   cycle.sessions.slice(0, count).map(({ date }) => date);
 
-export const idsIn = ({ items }) => items.map(({ exerciseId }) => exerciseId);
+export const idsIn = (session) => itemsOf(session).map(({ exerciseId }) => exerciseId);
 
 export const plannedIds = ({ cycle }) =>
   cycle.sessions.filter(({ status }) => status === "planned").flatMap(idsIn);
 
 export const itemOf = (programme, exerciseId) =>
-  nextSession(programme).items.find((item) => item.exerciseId === exerciseId);
+  itemsOf(nextSession(programme)).find((item) => item.exerciseId === exerciseId);

@@ -1,7 +1,7 @@
 import { exerciseById } from "@workout/engine/catalog";
 import { laterOf, type LocalDate } from "@workout/engine/dates";
 import { isFocusItem, isOpen, type PlanItem, type PlanSession, type Programme } from "@workout/engine/plan";
-import { memo } from "react";
+import { Fragment, memo } from "react";
 import { View } from "react-native";
 import { SwapSheet } from "@/components/swap/SwapSheet";
 import { useSwapSheet } from "@/components/swap/useSwapSheet";
@@ -11,7 +11,6 @@ import { themedStyles } from "@/hooks/useTheme";
 import { useToday } from "@/stores/today";
 import { PlanItemRow } from "./PlanItemRow";
 import { SessionExtras } from "./SessionExtras";
-import { pairsOf } from "./sessionFacts";
 
 const leadOf = ({ exerciseId }: PlanItem) => MUSCLE_LABELS[exerciseById(exerciseId).muscles[0]];
 
@@ -23,12 +22,12 @@ export function SessionBlocks({ programme, session }: { programme: Programme; se
 
   return (
     <Stack gap="gutter">
-      {pairsOf(session).map(([a, b]) => (
+      {session.blocks.map(({ items }, at) => (
         <Block
-          key={a.blockNo}
-          a={a}
-          b={b}
-          isFocus={isFocusItem(a, session, programme)}
+          key={at}
+          blockNo={at + 1}
+          items={items}
+          focusItemId={items.find((item) => isFocusItem(item, session, programme))?.id}
           date={date}
           onSwap={isOpen(session) ? swap.open : undefined}
         />
@@ -40,31 +39,33 @@ export function SessionBlocks({ programme, session }: { programme: Programme; se
 }
 
 interface BlockProps {
-  a: PlanItem;
-  b: PlanItem;
-  /** Slot A is the week's added move for a focus area. */
-  isFocus: boolean;
+  blockNo: number;
+  items: PlanItem[];
+  /** The week's added move for a focus area, if it is in this block. */
+  focusItemId?: string;
   date: LocalDate;
   onSwap?: (itemId: string) => void;
 }
 
-const Block = memo(function Block({ a, b, isFocus, date, onSwap }: BlockProps) {
+const Block = memo(function Block({ blockNo, items, focusItemId, date, onSwap }: BlockProps) {
   const styles = useStyles();
+  const rests = items.map(({ restSec }) => `${restSec} s`).join(", then ");
   return (
-    <Stack role="group" aria-label={`Block ${a.blockNo}`}>
-      <Text variant="overline" role="heading">{`Block ${a.blockNo} · ${leadOf(a)} + ${leadOf(b)}`}</Text>
+    <Stack role="group" aria-label={`Block ${blockNo}`}>
+      <Text variant="overline" role="heading">{`Block ${blockNo} · ${items.map(leadOf).join(" + ")}`}</Text>
       <Card variant="flush">
-        <PlanItemRow item={a} isFocus={isFocus} date={date} onSwap={onSwap} />
-        <View style={styles.link}>
-          <View style={styles.rule} />
-          <Text
-            variant="caption"
-            centered
-            style={styles.rests}
-          >{`Alternate · rest ${a.restSec} s, then ${b.restSec} s`}</Text>
-          <View style={styles.rule} />
-        </View>
-        <PlanItemRow item={b} date={date} onSwap={onSwap} />
+        {items.map((item, at) => (
+          <Fragment key={item.id}>
+            {at > 0 && (
+              <View style={styles.link}>
+                <View style={styles.rule} />
+                <Text variant="caption" centered style={styles.rests}>{`Alternate · rest ${rests}`}</Text>
+                <View style={styles.rule} />
+              </View>
+            )}
+            <PlanItemRow item={item} isFocus={item.id === focusItemId} date={date} onSwap={onSwap} />
+          </Fragment>
+        ))}
       </Card>
     </Stack>
   );

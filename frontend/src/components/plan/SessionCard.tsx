@@ -1,5 +1,5 @@
 import { exerciseById } from "@workout/engine/catalog";
-import { estimatedMinutes, isOpen, type PlanSession, type Programme } from "@workout/engine/plan";
+import { estimatedMinutes, isOpen, itemsOf, type PlanSession, type Programme } from "@workout/engine/plan";
 import { ExerciseStill } from "@/components/ExerciseStill";
 import { Card, Icon, Stack, Text, Touchable, useIsCramped } from "@/components/ui";
 import { CARDIO_LABELS, counted, SESSION_KIND_LABELS } from "@/constants/labels";
@@ -7,7 +7,7 @@ import { useGate } from "@/hooks/useGate";
 import { useToday } from "@/stores/today";
 import { longDate, shortDate } from "@/utils/dateLabels";
 import { SessionBadge } from "./SessionBadge";
-import { pairsOf, SESSION_STATE_LABELS, sessionStateOn, totalSets } from "./sessionFacts";
+import { SESSION_STATE_LABELS, sessionStateOn, totalSets } from "./sessionFacts";
 import { useOpenSession } from "./useOpenSession";
 
 const LIFTS_SHOWN = 2;
@@ -18,9 +18,10 @@ export function SessionCard({ programme, session }: { programme: Programme; sess
   const isLocked = useGate().isSessionLocked(session);
   const state = useToday(({ today }) => sessionStateOn(session, today));
   const kind = SESSION_KIND_LABELS[session.kind];
-  const leads = pairsOf(session)
+  const leads = session.blocks
     .slice(0, LIFTS_SHOWN)
-    .map(([a]) => exerciseById(a.exerciseId));
+    .flatMap(({ items }) => items.slice(0, 1))
+    .map(({ exerciseId }) => exerciseById(exerciseId));
   const size = [
     `${estimatedMinutes(session, programme.cycle.phase, programme.memory.builtFor)} min`,
     counted(totalSets(session), "set"),
@@ -66,7 +67,7 @@ export function SessionCard({ programme, session }: { programme: Programme; sess
             </Stack>
             <Stack grow>
               <Text variant="hint">
-                {`${leads.map(({ name }) => name).join(", ")} and\u00a0${session.items.length - leads.length}\u00a0more`}
+                {`${leads.map(({ name }) => name).join(", ")} and\u00a0${itemsOf(session).length - leads.length}\u00a0more`}
               </Text>
             </Stack>
           </Stack>

@@ -1,13 +1,13 @@
 import { estimatedMinutes, type PlanSession, type Programme } from "@workout/engine/plan";
 import { Metric, MetricRow } from "@/components/ui";
-import { pairsOf, totalSets } from "./sessionFacts";
+import { totalSets } from "./sessionFacts";
 
 export function SessionMetrics({ programme, session }: { programme: Programme; session: PlanSession }) {
   const minutes = estimatedMinutes(session, programme.cycle.phase, programme.memory.builtFor);
   return (
     <MetricRow>
       <Metric label="Estimated" value={minutes} unit="min" />
-      <Metric label="Paired blocks" value={pairsOf(session).length} />
+      <Metric label="Paired blocks" value={session.blocks.length} />
       <Metric label="Sets" value={totalSets(session)} />
     </MetricRow>
   );

@@ -1,21 +1,16 @@
 import type { LocalDate } from "@workout/engine/dates";
 import {
+  itemsOf,
   REP_RANGES,
   type Cycle,
   type Phase,
-  type PlanItem,
   type PlanSession,
   type SessionStatus,
 } from "@workout/engine/plan";
 import { PHASE_LABELS } from "@/constants/labels";
 
-export const pairsOf = ({ items }: PlanSession): [a: PlanItem, b: PlanItem][] =>
-  items.flatMap((a, at) => {
-    const b = items[at + 1];
-    return a.slot === "A" && b ? [[a, b]] : [];
-  });
-
-export const totalSets = ({ items }: PlanSession): number => items.reduce((sum, { sets }) => sum + sets, 0);
+export const totalSets = (session: PlanSession): number =>
+  itemsOf(session).reduce((sum, { sets }) => sum + sets, 0);
 
 /** A session's status, with a planned one told apart by where it falls. */
 export type SessionState = Exclude<SessionStatus, "planned"> | "missed" | "today" | "ahead";

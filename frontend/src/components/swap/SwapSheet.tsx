@@ -1,6 +1,12 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { exerciseById, type Exercise } from "@workout/engine/catalog";
-import { excludeExercise, type PlanItem, type Programme, type SwapScope } from "@workout/engine/plan";
+import {
+  excludeExercise,
+  itemsOf,
+  type PlanItem,
+  type Programme,
+  type SwapScope,
+} from "@workout/engine/plan";
 import { alternativesFor, NO_ALTERNATIVE } from "@workout/engine/swaps";
 import { useState } from "react";
 import { Segments } from "@/components/plan/Segments";
@@ -25,8 +31,10 @@ interface Props {
 
 export function SwapSheet({ itemId, onClose }: Props) {
   const programme = usePlan((state) => state.programme);
-  const session = programme?.cycle.sessions.find(({ items }) => items.some(({ id }) => id === itemId));
-  const item = session?.items.find(({ id }) => id === itemId);
+  const session = programme?.cycle.sessions.find((session) =>
+    itemsOf(session).some(({ id }) => id === itemId),
+  );
+  const item = session && itemsOf(session).find(({ id }) => id === itemId);
   if (!programme || !session || !item) return null;
   return (
     <Alternatives

@@ -1,4 +1,10 @@
-import type { Cycle, PlanSession, Programme } from "@workout/engine/plan";
+import {
+  blocksFrom,
+  placedItemsOf,
+  type Cycle,
+  type PlanSession,
+  type Programme,
+} from "@workout/engine/plan";
 import { and, eq, inArray, notInArray } from "drizzle-orm";
 import type { Db } from "../database";
 import { cardioBlocks, cycles, planItems, planSessions, programmes } from "../schema/plan";
@@ -23,7 +29,7 @@ async function loadSessions(db: Db, cycleId: string): Promise<PlanSession[]> {
     rows.flatMap(({ sessionId, ...part }) => (sessionId === id ? [part] : []));
   return sessions.map(({ cycleId: _cycleId, position: _position, ...session }) => ({
     ...session,
-    items: partsOf(session.id, items),
+    blocks: blocksFrom(partsOf(session.id, items)),
     cardio: partsOf(session.id, cardio)[0] ?? null,
   }));
 }
@@ -44,7 +50,9 @@ export async function saveCycle(
   const before = stored?.id === cycle.id ? stored.sessions : [];
   const changed = sessions.filter((session, position) => session !== before[position]);
   const outdatedIds = before.filter((session) => !sessions.includes(session)).map(({ id }) => id);
-  const items = changed.flatMap(({ id, items }) => items.map((item) => ({ ...item, sessionId: id })));
+  const items = changed.flatMap((session) =>
+    placedItemsOf(session).map((item) => ({ ...item, sessionId: session.id })),
+  );
   const cardio = changed.flatMap(({ id, cardio }) => (cardio ? [{ ...cardio, sessionId: id }] : []));
 
   if (outdatedIds.length > 0) {

@@ -1,4 +1,4 @@
-import type { CardioBlock, Cycle, PlanItem, PlanMemory, PlanSession } from "@workout/engine/plan";
+import type { CardioBlock, Cycle, PlanItem, PlanMemory, PlanSession, Position } from "@workout/engine/plan";
 import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 export const cycles = sqliteTable("cycles", {
@@ -46,7 +46,7 @@ export const planItems = sqliteTable(
       .notNull()
       .references(() => planSessions.id),
     blockNo: integer().notNull(),
-    slot: text().$type<PlanItem["slot"]>().notNull(),
+    slot: text().$type<Position["slot"]>().notNull(),
     exerciseId: text().notNull(),
     sets: integer().notNull(),
     repLow: integer().notNull(),

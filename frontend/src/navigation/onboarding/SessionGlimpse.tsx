@@ -1,5 +1,5 @@
 import { exerciseById } from "@workout/engine/catalog";
-import type { PlanSession } from "@workout/engine/plan";
+import { itemsOf, type PlanSession } from "@workout/engine/plan";
 import { ExerciseStill } from "@/components/ExerciseStill";
 import { Stack, Text, useIsCramped } from "@/components/ui";
 import { themedStyles } from "@/hooks/useTheme";
@@ -8,7 +8,8 @@ import { themedStyles } from "@/hooks/useTheme";
 const STILLS_SHOWN = 4;
 
 /** A session of the plan that is being revealed: its first lifts in pictures, and all of them in words. */
-export function SessionGlimpse({ title, session: { items } }: { title: string; session: PlanSession }) {
+export function SessionGlimpse({ title, session }: { title: string; session: PlanSession }) {
+  const items = itemsOf(session);
   const styles = useStyles();
   const isCramped = useIsCramped();
   const names = items.map(({ exerciseId }) => exerciseById(exerciseId).name).join(", ");

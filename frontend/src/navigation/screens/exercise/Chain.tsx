@@ -1,13 +1,13 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { chainOf, type Exercise } from "@workout/engine/catalog";
-import { pendingProgressions, type Programme } from "@workout/engine/plan";
+import { itemsOf, pendingProgressions, type Programme } from "@workout/engine/plan";
 import { ExerciseStill } from "@/components/ExerciseStill";
 import { Icon, Row, RowGroup } from "@/components/ui";
 import { usePlan } from "@/stores/plan";
 
 function placeIn(programme: Programme, id: string): string | undefined {
-  const isPlanned = programme.cycle.sessions.some(({ items }) =>
-    items.some(({ exerciseId }) => exerciseId === id),
+  const isPlanned = programme.cycle.sessions.some((session) =>
+    itemsOf(session).some(({ exerciseId }) => exerciseId === id),
   );
   if (isPlanned) return "in your plan now";
   return pendingProgressions(programme).some(({ to, kept }) => to === id && !kept)

@@ -1,4 +1,4 @@
-import type { PlanSession } from "@workout/engine/plan";
+import { placedItemsOf, type PlanSession } from "@workout/engine/plan";
 import { stationsOf, type Station, type WorkoutSet } from "@workout/engine/workout";
 import { useMemo } from "react";
 import { usePlan } from "@/stores/plan";
@@ -20,7 +20,7 @@ export function useOpenWorkout(): Workout | null {
   const session = usePlan(({ programme }) => sessionOf(programme, open));
   return useMemo(() => {
     if (!open || !session) return null;
-    const stations = stationsOf(session.items, sets, open.extraSets);
+    const stations = stationsOf(placedItemsOf(session), sets, open.extraSets);
     const station = stations.find(({ item }) => item.id === open.itemId);
     const setCount = stations.reduce((total, next) => total + next.setCount, 0);
     return { open, session, sets, stations, station, setCount };

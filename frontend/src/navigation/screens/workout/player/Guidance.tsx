@@ -1,5 +1,5 @@
 import { exerciseById } from "@workout/engine/catalog";
-import { effortCue, type PlanItem, type PlanSession } from "@workout/engine/plan";
+import { effortCue, type PlacedItem, type PlanSession } from "@workout/engine/plan";
 import { formatSet } from "@workout/engine/progression";
 import { rackFor, type Weight } from "@workout/engine/weights";
 import { warmUpSets } from "@workout/engine/workout";
@@ -14,7 +14,7 @@ import { swapPlanItem } from "@/stores/swaps";
 
 interface Props extends Advised {
   session: PlanSession;
-  item: PlanItem;
+  item: PlacedItem;
   /** The weight in the field. */
   weight: Weight | null;
   hasStarted: boolean;

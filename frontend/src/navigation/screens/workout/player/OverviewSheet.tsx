@@ -37,7 +37,7 @@ function StationRow({
 export function OverviewSheet({ workout, onClose }: { workout: Workout; onClose: () => void }) {
   const [isDiscarding, setDiscarding] = useState(false);
   const { session, stations, sets } = workout;
-  const blockNos = [...new Set(session.items.map(({ blockNo }) => blockNo))];
+  const blockNos = session.blocks.map((_, at) => at + 1);
 
   function show(itemId: string | null) {
     onClose();

@@ -57,7 +57,7 @@ export function StationPage({ workout, station }: { workout: Workout; station: S
   }
 
   const block = blockOf(stations, item.blockNo);
-  const blockCount = new Set(session.items.map(({ blockNo }) => blockNo)).size;
+  const blockCount = session.blocks.length;
   const progress = openSetNo === null ? "Done" : `Set ${openSetNo} of ${setCount}`;
   const { goal } = advised.advice;
   const target =

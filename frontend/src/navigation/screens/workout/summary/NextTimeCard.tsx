@@ -1,3 +1,4 @@
+import { itemsOf } from "@workout/engine/plan";
 import { AdviceNote } from "@/components/progression/AdviceNote";
 import { NextWeight } from "@/components/progression/NextWeight";
 import { Card, Stack, Text } from "@/components/ui";
@@ -8,7 +9,9 @@ export function NextTimeCard({ exerciseId }: { exerciseId: string }) {
   const advised = useNextAdvice(exerciseId);
   const { name } = advised.request.exercise;
   const isInCycle = usePlan(({ programme }) =>
-    programme?.cycle.sessions.some(({ items }) => items.some((item) => item.exerciseId === exerciseId)),
+    programme?.cycle.sessions.some((session) =>
+      itemsOf(session).some((item) => item.exerciseId === exerciseId),
+    ),
   );
   return (
     <Card role="group" aria-label={`Next time: ${name}`}>
