@@ -27,6 +27,7 @@ const boundary = (files, ...forbidden) => ({
 const layers = (...names) => `^(@/|(\\.\\./)+)(${names.join("|")})(/|$)`;
 const SERVER = "^@workout/(video|backend)|/(video|backend)/src/";
 const STORAGE = `^(drizzle-orm|expo-sqlite|axios)|${layers("db", "api")}`;
+const ENGINE_STRANGERS = "^(?!\\.|date-fns/|@exodus/bytes/|(valibot|papaparse|@leeoniya/ufuzzy)$)";
 const INTERFACE = layers("navigation", "components", "hooks");
 
 export default defineConfig(
@@ -75,7 +76,7 @@ export default defineConfig(
       ],
     },
   },
-  boundary("engine/src/**", "^(?!\\.|date-fns/|valibot$)", "/(frontend|video|backend)/"),
+  boundary("engine/src/**", ENGINE_STRANGERS, "/(frontend|video|backend)/"),
   boundary("video/**", "^@workout/(frontend|backend)|/(frontend|backend)/src/"),
   boundary("backend/**", "^@workout/frontend|/frontend/"),
   boundary("frontend/src/**", SERVER),
