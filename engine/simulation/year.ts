@@ -110,7 +110,11 @@ export function simulateYear(lifter: Lifter, policy: Policy): Tally {
     const sets = items.flatMap((item) => perform(item, day, date));
     const outcomes = outcomesOf({ date, deload: isDeloadWeek(weekNo), items, sets }, trackOf);
     for (const { exerciseId, track } of outcomes) tracks.set(exerciseId, track);
-    programme = finishSession(withEarnedSteps(programme, outcomes), id, context).programme;
+    programme = finishSession(
+      withEarnedSteps(programme, outcomes),
+      { sessionId: id, date, cardioCompleted: false },
+      context,
+    ).programme;
   }
   return tally;
 }

@@ -6,11 +6,9 @@ import {
   effortCue,
   estimatedMinutes,
   explainPlan,
-  finishSession,
   focusOverrunMinutes,
   isFocusItem,
   itemsOf,
-  markCardio,
   nextSession,
   regenerate,
   replan,
@@ -21,6 +19,7 @@ import {
 import {
   contextOf,
   datesOf,
+  finish,
   idsIn,
   MONDAY,
   nextCycle,
@@ -90,7 +89,10 @@ describe("cycles", () => {
     expect(finishedCycle).toMatchObject({ index: 1, status: "done" });
     expect(programme.cycle).toMatchObject({ index: 2, phase: "strength", startDate: "2027-02-01" });
     expect(itemsOf(nextSession(programme))[0]).toMatchObject({ repLow: 4, repHigh: 6 });
-    expect(finishSession(programme, id, contextOf(programme))).toEqual({ programme, finishedCycle: null });
+    expect(finish(programme, contextOf(programme), { sessionId: id })).toEqual({
+      programme,
+      finishedCycle: null,
+    });
   });
 
   it("rolls over when the last session is skipped, and can then start that same day", () => {
@@ -121,12 +123,13 @@ describe("a session", () => {
 
   it("cannot be finished before it is started", () => {
     const plan = planFor();
-    expect(() => finishSession(plan, nextSession(plan).id, on(MONDAY))).toThrow("not been started");
+    expect(() => finish(plan, on(MONDAY))).toThrow("not been started");
   });
 
   it("records its cardio", () => {
     const started = startSession(planFor({ cardioType: "row" }), on(MONDAY));
-    expect(nextSession(markCardio(started, nextSession(started).id, true)).cardio.completed).toBe(true);
+    const { programme } = finish(started, contextOf(started), { cardioCompleted: true });
+    expect(programme.cycle.sessions[0].cardio.completed).toBe(true);
   });
 });
 

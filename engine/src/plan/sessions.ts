@@ -1,8 +1,9 @@
+import type { LocalDate } from "../dates";
 import { mapItems } from "./blocks";
 import { catchUp, trainToday } from "./calendar";
 import { PlanError } from "./errors";
-import { rebuild, rollOver } from "./programme";
-import { isOpen, nextSession, sessionById, withSession } from "./queue";
+import { rebuild, replan, rollOver } from "./programme";
+import { isOpen, nextSession, withoutClashes, withSession } from "./queue";
 import type { PlanContext, PlanItem, PlanSession, Programme, SessionOutcome } from "./types";
 
 /**
@@ -37,7 +38,7 @@ export function abandonSession(programme: Programme, context: PlanContext): Prog
 function close(programme: Programme, closed: PlanSession, context: PlanContext): SessionOutcome {
   const changed = withSession(programme, closed);
   if (changed.cycle.sessions.some(isOpen))
-    return { programme: catchUp(changed, context), finishedCycle: null };
+    return { programme: catchUp(replan(withoutClashes(changed), context), context), finishedCycle: null };
   return {
     programme: rollOver(changed, context),
     finishedCycle: { ...changed.cycle, status: "done" },
@@ -47,13 +48,25 @@ function close(programme: Programme, closed: PlanSession, context: PlanContext):
 const openSession = ({ cycle }: Programme, sessionId: string) =>
   cycle.sessions.find((session) => session.id === sessionId && isOpen(session));
 
+export interface TrainedSession {
+  sessionId: string;
+  /** The day on which it was lifted, which may be later than the day on which it was opened. */
+  date: LocalDate;
+  cardioCompleted: boolean;
+}
+
 /** Finishing a session a second time changes nothing, even after its cycle has rolled over. */
-export function finishSession(programme: Programme, sessionId: string, context: PlanContext): SessionOutcome {
+export function finishSession(
+  programme: Programme,
+  { sessionId, date, cardioCompleted }: TrainedSession,
+  context: PlanContext,
+): SessionOutcome {
   const session = openSession(programme, sessionId);
   if (!session) return { programme, finishedCycle: null };
   if (session.status !== "in_progress") throw new PlanError("That session has not been started.");
-  const trained = { ...programme, memory: { ...programme.memory, lastTrainedOn: session.date } };
-  return close(trained, { ...session, status: "done" }, context);
+  const trained = { ...programme, memory: { ...programme.memory, lastTrainedOn: date } };
+  const cardio = session.cardio && { ...session.cardio, completed: cardioCompleted };
+  return close(trained, { ...session, date, cardio, status: "done" }, context);
 }
 
 /** Skips any open session. Skipping it again changes nothing. */
@@ -61,10 +74,4 @@ export function skipSession(programme: Programme, sessionId: string, context: Pl
   const session = openSession(programme, sessionId);
   if (!session) return { programme, finishedCycle: null };
   return close(programme, { ...session, status: "skipped" }, context);
-}
-
-export function markCardio(programme: Programme, sessionId: string, completed: boolean): Programme {
-  const session = sessionById(programme, sessionId);
-  if (!session.cardio || session.status !== "in_progress") return programme;
-  return withSession(programme, { ...session, cardio: { ...session.cardio, completed } });
 }

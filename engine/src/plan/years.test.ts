@@ -39,8 +39,10 @@ const begin = (programme, context) =>
 
 function finish(programme, context) {
   const started = begin(programme, context);
-  const { id, status } = plan.nextSession(started);
-  return status === "in_progress" ? plan.finishSession(started, id, context) : started;
+  const { id, status, date } = plan.nextSession(started);
+  return status === "in_progress"
+    ? plan.finishSession(started, { sessionId: id, date, cardioCompleted: false }, context)
+    : started;
 }
 
 /** Each takes the programme, the context and a random number, and returns a programme or an outcome. */

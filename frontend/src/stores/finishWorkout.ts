@@ -1,4 +1,4 @@
-import { finishSession, isDeloadWeek, itemsOf, markCardio, replan } from "@workout/engine/plan";
+import { finishSession, isDeloadWeek, itemsOf } from "@workout/engine/plan";
 import { DEFAULT_BODY_MASS_KG, kcalEstimate } from "@workout/engine/stats";
 import { intervalsProgress, outcomesOf, withEarnedSteps, workoutSpan } from "@workout/engine/workout";
 import { randomUUID } from "expo-crypto";
@@ -72,10 +72,9 @@ export async function finishWorkout(): Promise<void> {
       .filter((step) => !before.memory.progressions.includes(step))
       .map(({ from }) => from);
     const cardioDone = !!session.cardio && intervalsProgress(session.cardio, open.intervals, time).completed;
-    const { finishedCycle } = await changePlanIn(transaction, (_, context) => {
-      const outcome = finishSession(markCardio(earned, session.id, cardioDone), session.id, context);
-      return { ...outcome, programme: replan(outcome.programme, context) };
-    });
+    const { finishedCycle } = await changePlanIn(transaction, (_, context) =>
+      finishSession(earned, { sessionId: session.id, date, cardioCompleted: cardioDone }, context),
+    );
 
     const summary = { record, results, session, outgrown, startedNewCycle: finishedCycle !== null };
     transaction.afterCommit(() => useWorkout.setState({ open: null, sets: [], summary }));

@@ -27,10 +27,16 @@ export const planFor = (changes = {}, today = MONDAY) => startProgramme(on(today
 export const contextOf = (programme, today = nextSession(programme).date) =>
   on(today, programme.memory.builtFor);
 
+/** Finishes the session in progress on the day it was started. */
+export function finish(programme, context, changes = {}) {
+  const { id, date } = nextSession(programme);
+  return finishSession(programme, { sessionId: id, date, cardioCompleted: false, ...changes }, context);
+}
+
 /** Trains the next session, on its own date unless another is given. */
 export function train(programme, today?) {
   const context = contextOf(programme, today);
-  return finishSession(startSession(programme, context), nextSession(programme).id, context);
+  return finish(startSession(programme, context), context);
 }
 
 export function trainSessions(programme, count) {
