@@ -2,11 +2,12 @@ import { test as base, expect, type Page } from "@playwright/test";
 import { exerciseNamed } from "./support/catalog";
 import { enlargeText, faultsOn, inspector, PHONES } from "./support/inspection";
 import { openExercise, searchField } from "./support/library";
-import { choose, onboard, tapButton } from "./support/onboarding";
+import { choose, tapButton } from "./support/onboarding";
 import { openSession, showWeek, skipAhead } from "./support/plan";
 import { buyPremium, purchase } from "./support/premium";
+import { seedApp } from "./support/seed";
 import { createAccount, flipInLocalMode, pickBackup, saveBackup, tapSetting } from "./support/settings";
-import { FIRST_DAY, openTab, reopenAt } from "./support/test";
+import { openApp, openTab, reopenAt } from "./support/test";
 import {
   finishWorkout,
   logButton,
@@ -52,7 +53,7 @@ for (const phone of PHONES) {
     test.slow();
 
     test("onboarding", async ({ page, stop, peek }) => {
-      await reopenAt(page, FIRST_DAY);
+      await openApp(page);
       await stop("welcome", "Always know");
       await expect(page.getByText(/^Your own plan/)).toHaveCSS("font-size", `${15 * phone.textScale}px`);
       await tapButton(page, "Build my plan");
@@ -77,7 +78,7 @@ for (const phone of PHONES) {
     });
 
     test("before a plan, Library and breakdown", async ({ page, context, stop, peek, withKeyboard }) => {
-      await reopenAt(page, FIRST_DAY);
+      await openApp(page);
       await tapButton(page, "Look around first");
       await stop("today-no-plan", button(page, "Set up my plan"));
       await openTab(page, "Progress");
@@ -104,8 +105,7 @@ for (const phone of PHONES) {
     });
 
     test("Today, Plan and Progress on the free tier", async ({ page, stop, peek }) => {
-      await reopenAt(page, FIRST_DAY);
-      await onboard(page, { days: 4, focus: ["Glutes"], cardio: "Bike" });
+      await seedApp(page, { daysPerWeek: 4, focusAreas: ["glutes"], cardioType: "bike" });
       await stop("today-due", button(page, "Start workout"));
       await trainBriefly(page, { weight: 102.5, reps: 12 });
       await stop("today-done", "Done for today.");
@@ -148,9 +148,7 @@ for (const phone of PHONES) {
     });
 
     test("the player and Summary", async ({ page, stop, peek, withKeyboard }) => {
-      await reopenAt(page, FIRST_DAY);
-      await onboard(page, { cardio: "Bike", focus: ["Core"], minutes: 60 });
-      await buyPremium(page);
+      await seedApp(page, { cardioType: "bike", focusAreas: ["core"], sessionMinutes: 60, premium: true });
       await startWorkout(page);
       await stop("player-first-time", logButton(page));
       await tapButton(page, "Whole workout");
@@ -204,15 +202,14 @@ for (const phone of PHONES) {
     });
 
     test("bodyweight, timed sets, records and charts", async ({ page, stop, peek }) => {
-      await reopenAt(page, FIRST_DAY);
-      await onboard(page, {
-        goal: "General fitness",
-        days: 2,
-        minutes: 30,
-        equipment: "Free weights",
-        focus: ["Core"],
+      await seedApp(page, {
+        goal: "general_fitness",
+        daysPerWeek: 2,
+        sessionMinutes: 30,
+        equipment: "free_weights",
+        focusAreas: ["core"],
+        premium: true,
       });
-      await buyPremium(page);
       await startWorkout(page);
       await goToStation(page, / s$/);
       await stop("player-timed", button(page, "Time this set"));
@@ -238,8 +235,7 @@ for (const phone of PHONES) {
     });
 
     test("Settings, the paywall and the account", async ({ page, stop, peek, withKeyboard }) => {
-      await reopenAt(page, FIRST_DAY);
-      await onboard(page);
+      await seedApp(page);
       await openTab(page, "Settings");
       await stop("settings", heading(page, "Training"));
       for (const name of ["Goal", "Days a week", "Equipment", "Delete all data", "Local mode"]) {
@@ -296,9 +292,7 @@ for (const phone of PHONES) {
     // On the real clock, since a set one stalls the film.
     test("Exercise detail with its film, and offline", async ({ page, context, stop }) => {
       const film = page.frameLocator("iframe");
-      await page.goto("/");
-      await onboard(page);
-      await buyPremium(page);
+      await seedApp(page, { premium: true, realClock: true });
       await context.setOffline(true);
       await openExercise(page, BENCH.name);
       await page.getByRole("switch", { name: "Never give me this exercise" }).click();

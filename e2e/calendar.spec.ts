@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
-import { onboard, tapButton } from "./support/onboarding";
+import { tapButton } from "./support/onboarding";
 import { exercisesShown, expectWeek, headline, openSession, pickDay, skipShownSession } from "./support/plan";
-import { buyPremium } from "./support/premium";
+import { seedApp } from "./support/seed";
 import { expect, openTab, reopenAt, test } from "./support/test";
 import { trainBriefly } from "./support/workout";
 
@@ -11,7 +11,7 @@ async function openPlanRow(page: Page, title: string) {
 }
 
 test("a missed session can be done today, and never shares the day with the next", async ({ page }) => {
-  await onboard(page);
+  await seedApp(page);
   const planned = await exercisesShown(page);
   await reopenAt(page, "2027-01-06T09:00:00Z");
   await expect(page.getByText("Full body, missed on Monday 4 January.")).toBeVisible();
@@ -25,7 +25,7 @@ test("a missed session can be done today, and never shares the day with the next
 });
 
 test("skipping a missed session asks first, then brings up the next", async ({ page }) => {
-  await onboard(page);
+  await seedApp(page);
   await reopenAt(page, "2027-01-05T09:00:00Z");
   await tapButton(page, "Skip");
   await tapButton(page, "Cancel");
@@ -38,7 +38,7 @@ test("skipping a missed session asks first, then brings up the next", async ({ p
 });
 
 test("a rest day offers the next session early", async ({ page }) => {
-  await onboard(page);
+  await seedApp(page);
   await trainBriefly(page);
   await reopenAt(page, "2027-01-05T09:00:00Z");
   await expect(page.getByRole("button", { name: "Train early" })).toBeVisible();
@@ -47,7 +47,7 @@ test("a rest day offers the next session early", async ({ page }) => {
 });
 
 test("after weeks away, the remaining sessions move up to today", async ({ page }) => {
-  await onboard(page);
+  await seedApp(page);
   await trainBriefly(page);
   await reopenAt(page, "2027-01-27T09:00:00Z");
   await expect(headline(page, "Full body today.")).toBeVisible();
@@ -56,7 +56,7 @@ test("after weeks away, the remaining sessions move up to today", async ({ page 
 });
 
 test("a holiday pauses the plan, and can be called off", async ({ page }) => {
-  await onboard(page);
+  await seedApp(page);
   await trainBriefly(page);
   await openPlanRow(page, "Going away");
   await pickDay(page, "Tuesday 5 January");
@@ -73,7 +73,7 @@ test("a holiday pauses the plan, and can be called off", async ({ page }) => {
 });
 
 test("training days can be changed, with a warning when they crowd recovery", async ({ page }) => {
-  await onboard(page);
+  await seedApp(page);
   await openPlanRow(page, "Training days");
   await pickDay(page, "Tuesday");
   await expect(page.getByText("That is 1 day too many.")).toBeVisible();
@@ -88,7 +88,7 @@ test("training days can be changed, with a warning when they crowd recovery", as
 });
 
 test("a session can be moved or skipped from its preview", async ({ page }) => {
-  await onboard(page);
+  await seedApp(page);
   await openSession(page, 1, 1);
   await tapButton(page, "Move");
   await expect(page.getByRole("checkbox", { name: "Monday 4 January" })).toBeDisabled();
@@ -108,8 +108,7 @@ test("a session can be moved or skipped from its preview", async ({ page }) => {
 
 test("sessions keep their local days when the clocks go forward", async ({ page }) => {
   await reopenAt(page, "2027-03-26T23:00:00Z");
-  await onboard(page);
-  await buyPremium(page);
+  await seedApp(page, { premium: true });
   await trainBriefly(page);
   await expectWeek(page, 1, ["Friday 26 March, Done", "Sunday 28 March", "Tuesday 30 March"]);
   await expectWeek(page, 2, ["Friday 2 April", "Sunday 4 April", "Tuesday 6 April"]);

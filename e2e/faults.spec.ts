@@ -1,9 +1,10 @@
 import type { Page } from "@playwright/test";
 import { doubleTap, limitFileWrites } from "./support/faults";
-import { answerQuestions, onboard, tapButton } from "./support/onboarding";
+import { answerQuestions, tapButton } from "./support/onboarding";
 import { buyPremium } from "./support/premium";
+import { seedApp } from "./support/seed";
 import { createAccount, storedRows, tapSetting } from "./support/settings";
-import { expect, openTab, reopenAt, test } from "./support/test";
+import { expect, openApp, openTab, reopenAt, test } from "./support/test";
 import {
   expectSetsLogged,
   finishWorkout,
@@ -25,7 +26,7 @@ async function askToFinish(page: Page) {
 test("with no space left, Finish says so above its dialog, and Retry stores the workout once there is", async ({
   page,
 }) => {
-  await onboard(page);
+  await seedApp(page);
   await startWorkout(page);
   await logSet(page, { weight: 60, reps: 10 });
   await askToFinish(page);
@@ -43,7 +44,7 @@ test("killed between the file writes of Finish, the workout is either still open
   page,
 }) => {
   test.setTimeout(10 * 60_000);
-  await onboard(page);
+  await seedApp(page);
   await startWorkout(page);
   await logSet(page, { weight: 60, reps: 10 });
   let kills = 0;
@@ -70,6 +71,7 @@ test("double taps on Start my plan, Purchase, Skip, Start, Log and Finish each a
   page,
 }) => {
   test.slow();
+  await openApp(page);
   await answerQuestions(page);
   await doubleTap(button(page, "Start my plan"));
   await expect(page.getByRole("tab", { name: "Today", selected: true })).toBeVisible();
@@ -110,7 +112,7 @@ test("a second tab says so, leaves the first alone, and works once that is close
   page,
   context,
 }) => {
-  await onboard(page);
+  await seedApp(page);
   await startWorkout(page);
   const second = await context.newPage();
   await second.goto("/");
@@ -127,6 +129,7 @@ test("a second tab says so, leaves the first alone, and works once that is close
 });
 
 test("a tab that is slow to start is not taken for a second one", async ({ page }) => {
+  await openApp(page);
   await expect(button(page, "Build my plan")).toBeVisible();
   await page.addInitScript(() => {
     const request = navigator.locks.request.bind(navigator.locks);
@@ -145,7 +148,7 @@ test("a tab that is slow to start is not taken for a second one", async ({ page 
 test("a clock set back in a workout, and by days after it, leaves true times and a whole history", async ({
   page,
 }) => {
-  await onboard(page);
+  await seedApp(page);
   await startWorkout(page);
   await reopenAt(page, "2027-01-04T09:20:00Z");
   await startWorkout(page);
@@ -169,7 +172,7 @@ for (const [state, answer] of [
   test(`with the backend ${state}, the app opens, keeps its premium and sign-in, and logs a workout`, async ({
     page,
   }) => {
-    await onboard(page);
+    await seedApp(page);
     await createAccount(page);
     await buyPremium(page);
     await page.route("**/entitlement", answer);
@@ -186,7 +189,7 @@ for (const [state, answer] of [
 test("a screen that fails to draw offers a backup and a reload, and the workout is still there", async ({
   page,
 }) => {
-  await onboard(page);
+  await seedApp(page);
   await startWorkout(page);
   await logSet(page, { weight: 60 });
   // The player's clock pads its digits.

@@ -1,8 +1,8 @@
 import { expect, test, type Page } from "@playwright/test";
 import { exerciseNamed } from "./support/catalog";
 import { openExercise } from "./support/library";
-import { onboard, tapButton } from "./support/onboarding";
-import { buyPremium } from "./support/premium";
+import { tapButton } from "./support/onboarding";
+import { seedApp } from "./support/seed";
 import { expectSetsLogged, finishWorkout, logSet, setCounts, startWorkout } from "./support/workout";
 
 const BENCH = exerciseNamed("Barbell Bench Press");
@@ -21,8 +21,7 @@ async function expectFilmReady(page: Page) {
 }
 
 async function subscribe(page: Page) {
-  await onboard(page, { gender: "Female" });
-  await buyPremium(page);
+  await seedApp(page, { gender: "female", premium: true, realClock: true });
 }
 
 async function watchBench(page: Page) {
@@ -32,7 +31,6 @@ async function watchBench(page: Page) {
 }
 
 // These run on the real clock. A set one also fakes animation frames, which then outrun a software GPU and stall it.
-test.beforeEach(({ page }) => page.goto("/"));
 test.afterEach(async ({ page }) => expect(await page.pageErrors()).toEqual([]));
 
 test("a film plays, seeks to a tapped fault, and turns", async ({ page }) => {
@@ -90,7 +88,6 @@ test("the demonstrator follows the profile, the voice waits to be asked, and bot
     window.spoken = [];
     speechSynthesis.speak = ({ text }) => window.spoken.push(text);
   });
-  await page.reload();
   await watchBench(page);
   const spoken = () => page.evaluate(() => window.spoken.join(" "));
   await line(page, Object.values(BENCH.faults)[0]!.text).click();
@@ -115,7 +112,7 @@ test("acceptance 10: offline, a full session is logged and a video asks for a co
   page,
   context,
 }) => {
-  await onboard(page);
+  await seedApp(page, { realClock: true });
   await context.setOffline(true);
   await startWorkout(page);
   await logSet(page);

@@ -1,6 +1,7 @@
 import { onboard, tapButton } from "./support/onboarding";
+import { seedApp } from "./support/seed";
 import { flipInLocalMode, inLocalMode, storedRows } from "./support/settings";
-import { expect, openTab, test } from "./support/test";
+import { expect, openApp, openTab, test } from "./support/test";
 import { finishWorkout, logSet, startWorkout, trainBriefly } from "./support/workout";
 
 const DENIED = /permission was denied.*system settings/;
@@ -14,7 +15,7 @@ const expectWrites = (page, count) =>
 test("acceptance 8: a finished workout reaches the health store with its times, and is marked synced", async ({
   page,
 }) => {
-  await onboard(page, { health: true });
+  await seedApp(page, { healthSync: true });
   await page.clock.setSystemTime("2027-01-04T09:10:00Z");
   await startWorkout(page);
   await page.clock.setSystemTime("2027-01-04T09:25:00Z");
@@ -36,7 +37,7 @@ test("acceptance 8: a finished workout reaches the health store with its times, 
 test("acceptance 9: with permission denied, a toast appears, sync is off and the log is saved", async ({
   page,
 }) => {
-  await onboard(page, { health: true });
+  await seedApp(page, { healthSync: true });
   await flipInLocalMode(page, "Permission is granted");
   await expect(healthToggle(page)).toBeChecked();
   await openTab(page, "Today");
@@ -56,6 +57,7 @@ test("acceptance 9: with permission denied, a toast appears, sync is off and the
 });
 
 test("opting in asks for the permission, in onboarding and in Settings", async ({ page }) => {
+  await openApp(page);
   await tapButton(page, "Look around first");
   await flipInLocalMode(page, "Permission is granted");
   await page.reload();
@@ -73,7 +75,7 @@ test("opting in asks for the permission, in onboarding and in Settings", async (
 });
 
 test("gym case: tap Finish twice; retry a health write", async ({ page }) => {
-  await onboard(page, { health: true });
+  await seedApp(page, { healthSync: true });
   await flipInLocalMode(page, "Writes fail");
   await openTab(page, "Today");
   await startWorkout(page);
@@ -97,7 +99,7 @@ test("gym case: tap Finish twice; retry a health write", async ({ page }) => {
 });
 
 test("with sync off, nothing is written", async ({ page }) => {
-  await onboard(page);
+  await seedApp(page);
   await trainBriefly(page);
   await expectWrites(page, 0);
   expect(await syncStates(page)).toEqual(["off"]);

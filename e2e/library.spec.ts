@@ -1,10 +1,12 @@
 import { exerciseRow, openExercise, searchField } from "./support/library";
-import { choose, onboard, tapButton } from "./support/onboarding";
-import { expect, openTab, test } from "./support/test";
+import { choose, tapButton } from "./support/onboarding";
+import { seedApp } from "./support/seed";
+import { expect, openApp, openTab, test } from "./support/test";
 
 const rows = (page) => page.getByRole("button", { name: / · / });
 
 test("the library searches and filters before there is a plan", async ({ page }) => {
+  await openApp(page);
   await tapButton(page, "Look around first");
   await openTab(page, "Library");
   await expect(page.getByRole("heading", { name: "Chest" })).toBeVisible();
@@ -31,6 +33,7 @@ test("the library searches and filters before there is a plan", async ({ page })
 test("a free trainee reads an exercise whole, walks its chain, and finds the video locked", async ({
   page,
 }) => {
+  await openApp(page);
   await tapButton(page, "Look around first");
   await openExercise(page, "Push-Up");
   for (const name of ["Set-up", "Cues", "Common faults", "Muscles worked", "Progression chain"]) {
@@ -46,7 +49,7 @@ test("a free trainee reads an exercise whole, walks its chain, and finds the vid
 });
 
 test("never give me this exercise takes it out of the plan, and can be undone", async ({ page }) => {
-  await onboard(page);
+  await seedApp(page);
   const first = page.getByRole("group", { name: "Block 1" }).getByRole("button").first();
   const [name] = (await first.getAttribute("aria-label"))!.split(",");
   const never = page.getByRole("switch", { name: "Never give me this exercise" });

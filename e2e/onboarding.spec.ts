@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { answerQuestions, choose, onboard, tapButton } from "./support/onboarding";
-import { buyPremium } from "./support/premium";
-import { expect, openTab, test } from "./support/test";
+import { seedApp } from "./support/seed";
+import { expect, openApp, openTab, test } from "./support/test";
 import { repsField, startWorkout } from "./support/workout";
 
 const blocks = (page: Page) => page.getByRole("group", { name: /^Block \d/ });
@@ -12,6 +12,7 @@ const question = (page: Page, name: string) => page.getByRole("heading", { name 
 test("acceptance 1: onboarding as an intermediate on 3 days gives a full-body plan of paired blocks", async ({
   page,
 }) => {
+  await openApp(page);
   await onboard(page, { experience: "Intermediate", days: 3 });
   await page.reload();
 
@@ -31,8 +32,7 @@ test("acceptance 2: with free weights only, no planned exercise needs a machine 
   page,
 }) => {
   test.slow();
-  await onboard(page, { equipment: "Free weights only", focus: ["Back"] });
-  await buyPremium(page);
+  await seedApp(page, { equipment: "free_weights", focusAreas: ["back"], premium: true });
   await openTab(page, "Plan");
 
   const opened = new Set<string>();
@@ -58,6 +58,7 @@ test("acceptance 2: with free weights only, no planned exercise needs a machine 
 });
 
 test("the first set's entry is at most 13 taps from the first launch", async ({ page }) => {
+  await openApp(page);
   await page.evaluate(() => {
     window.taps = 0;
     addEventListener("pointerdown", () => window.taps++, true);
@@ -69,6 +70,7 @@ test("the first set's entry is at most 13 taps from the first launch", async ({ 
 });
 
 test("the plan that is revealed is the plan that is kept", async ({ page }) => {
+  await openApp(page);
   await answerQuestions(page, { days: 4, focus: ["Glutes"], cardio: "Bike" });
   await expect(page.getByText("adds what is locked here")).toBeVisible();
   const revealed = await page.getByRole("group", { name: /^Today · Upper body/ }).getAttribute("aria-label");
@@ -80,6 +82,7 @@ test("the plan that is revealed is the plan that is kept", async ({ page }) => {
 });
 
 test("answers outlive a kill, and Back shows them", async ({ page }) => {
+  await openApp(page);
   await tapButton(page, "Build my plan");
   for (const title of ["Get stronger", "Advanced", "Other", "5 days"]) await choose(page, title);
   await tapButton(page, "Continue");
@@ -96,6 +99,7 @@ test("answers outlive a kill, and Back shows them", async ({ page }) => {
 });
 
 test("a double tap answers one question, and the wheel turns", async ({ page }) => {
+  await openApp(page);
   await tapButton(page, "Build my plan");
   await page.getByRole("radio", { name: "Get stronger" }).dblclick();
   await expect(question(page, "How long have you been lifting?")).toBeVisible();
@@ -108,6 +112,7 @@ test("a double tap answers one question, and the wheel turns", async ({ page }) 
 });
 
 test("the questions explain the rack, the focus overrun and cardio for fat loss", async ({ page }) => {
+  await openApp(page);
   await tapButton(page, "Build my plan");
   for (const title of ["Lose fat", "Intermediate", "Female"]) await choose(page, title);
   await tapButton(page, "Continue");
@@ -131,6 +136,7 @@ for (const [locale, units, other] of [
     test.use({ locale });
 
     test(`units start as ${units} and can be changed`, async ({ page }) => {
+      await openApp(page);
       await answerQuestions(page);
       await tapButton(page, `Units, ${units}`);
       await choose(page, other);

@@ -15,7 +15,8 @@ import {
   skipAhead,
 } from "./support/plan";
 import { buyPremium, purchase } from "./support/premium";
-import { expect, openTab, reopenAt, test } from "./support/test";
+import { seedApp } from "./support/seed";
+import { expect, openApp, openTab, reopenAt, test } from "./support/test";
 import { finishWorkout, logExercise, startWorkout, trainBriefly } from "./support/workout";
 
 const focusMoveOf = async (page: Page, weekNo: number) =>
@@ -34,7 +35,7 @@ async function topTheRange(page: Page, exercise: string, weight: number) {
 test("acceptance 6: with a glute focus, the glute isolation exercise changes after a week", async ({
   page,
 }) => {
-  await onboard(page, { focus: ["Glutes"] });
+  await seedApp(page, { focusAreas: ["glutes"] });
   await expect(page.getByRole("button", { name: "Focus: Glutes, unlock with Premium" })).toBeVisible();
   await buyPremium(page);
   const before = await focusMoveOf(page, 1);
@@ -52,8 +53,7 @@ test("acceptance 6: with a glute focus, the glute isolation exercise changes aft
 test("acceptance 7: finishing the last session of week 4 opens a cycle with the next phase and its rep range", async ({
   page,
 }) => {
-  await onboard(page, { days: 2 });
-  await buyPremium(page);
+  await seedApp(page, { daysPerWeek: 2, premium: true });
   await skipAhead(page, 7);
   await reopenAt(page, "2027-01-28T09:00:00Z");
   await expect(page.getByText("Hypertrophy · Week 4 of 4").filter({ visible: true })).toBeVisible();
@@ -70,6 +70,7 @@ test("acceptance 7: finishing the last session of week 4 opens a cycle with the 
 });
 
 test("without a plan, Today and Plan point to onboarding", async ({ page }) => {
+  await openApp(page);
   await tapButton(page, "Look around first");
   await expect(page.getByRole("button", { name: "Set up my plan" })).toBeVisible();
   await openTab(page, "Plan");
@@ -81,8 +82,7 @@ test("without a plan, Today and Plan point to onboarding", async ({ page }) => {
 test("Today shows the next weight, resumes an open workout, and its rows open the exercise", async ({
   page,
 }) => {
-  await onboard(page, { days: 2, cardio: "Bike" });
-  await buyPremium(page);
+  await seedApp(page, { daysPerWeek: 2, cardioType: "bike", premium: true });
   await expect(page.getByText(/\d+ × \d+ s hard, \d+ s easy/)).toBeVisible();
   const [lift] = await exercisesShown(page);
   await topTheRange(page, lift!, 60);
@@ -101,7 +101,7 @@ test("Today shows the next weight, resumes an open workout, and its rows open th
 });
 
 test("a free trainee sees weeks 2 to 4 locked, and a purchase opens them", async ({ page }) => {
-  await onboard(page, { days: 2 });
+  await seedApp(page, { daysPerWeek: 2 });
   await expectWeek(page, 3, ["Monday 18 January, Locked", "Thursday 21 January, Locked"]);
   await showWeek(page, 1);
   await skipAhead(page, 2);
@@ -115,7 +115,7 @@ test("a free trainee sees weeks 2 to 4 locked, and a purchase opens them", async
 });
 
 test("Regenerate and a profile edit change planned sessions, and leave done ones alone", async ({ page }) => {
-  await onboard(page);
+  await seedApp(page);
   await trainBriefly(page, { weight: 50, reps: 10 });
   const [done, ...planned] = await rowsOfWeek(page, 1);
 
@@ -142,7 +142,7 @@ test("Regenerate and a profile edit change planned sessions, and leave done ones
 });
 
 test("Why this plan explains the split and shows each major muscle at its target", async ({ page }) => {
-  await onboard(page, { days: 4, minutes: 60 });
+  await seedApp(page, { daysPerWeek: 4, sessionMinutes: 60 });
   await openTab(page, "Plan");
   await page.getByRole("button", { name: /^Why this plan/ }).click();
   await expect(page.getByText(/upper and lower days alternate/)).toBeVisible();
@@ -159,8 +159,7 @@ for (const keeps of [false, true]) {
   test(`an earned harder exercise is announced, and ${keeps ? "Keep current turns it down" : "arrives with the next cycle"}`, async ({
     page,
   }) => {
-    await onboard(page, { experience: "Beginner", days: 2 });
-    await buyPremium(page);
+    await seedApp(page, { experience: "beginner", daysPerWeek: 2, premium: true });
     const [lift] = await exercisesShown(page);
     await topTheRange(page, lift!, 20);
     await skipAhead(page, 1);

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
-import { onboard, tapButton } from "./support/onboarding";
-import { buyPremium } from "./support/premium";
+import { tapButton } from "./support/onboarding";
+import { seedApp } from "./support/seed";
 import { expect, openTab, reopenAt, test } from "./support/test";
 import {
   expectSetsLogged,
@@ -25,7 +25,7 @@ const lockFor = async (page: Page, seconds: number) =>
 
 test.describe("in a workout", () => {
   test.beforeEach(async ({ page }) => {
-    await onboard(page);
+    await seedApp(page);
     await startWorkout(page);
   });
 
@@ -168,8 +168,7 @@ test.describe("in a workout", () => {
 });
 
 test("the interval timer runs on through a locked screen", async ({ page }) => {
-  await onboard(page, { cardio: "Bike" });
-  await buyPremium(page);
+  await seedApp(page, { cardioType: "bike", premium: true });
   await startWorkout(page);
   await tapButton(page, "Whole workout");
   await page.getByRole("dialog").getByRole("button", { name: /^Bike/ }).click();
@@ -181,7 +180,7 @@ test("the interval timer runs on through a locked screen", async ({ page }) => {
 });
 
 test("a whole workout leads to Summary, and Exercise detail then knows it", async ({ page }) => {
-  await onboard(page);
+  await seedApp(page);
   await logWholeWorkout(page);
   const first = await page
     .getByRole("group", { name: /^Next time/ })

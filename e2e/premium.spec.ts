@@ -1,5 +1,6 @@
-import { onboard, tapButton } from "./support/onboarding";
+import { tapButton } from "./support/onboarding";
 import { buyPremium, purchase } from "./support/premium";
+import { seedApp } from "./support/seed";
 import { flipInLocalMode, inLocalMode, moveDate, settingsRow, tapSetting } from "./support/settings";
 import { expect, openTab, test } from "./support/test";
 import { finishWorkout, logSet, startWorkout } from "./support/workout";
@@ -8,7 +9,7 @@ const active = (page) => page.getByText("Premium is active");
 const tapSwap = (page) => page.getByRole("button", { name: /^Swap/ }).first().click();
 const alternatives = (page) => page.getByRole("button", { name: /^Swap in / });
 
-test.beforeEach(({ page }) => onboard(page, { focus: ["Glutes"] }));
+test.beforeEach(({ page }) => seedApp(page, { focusAreas: ["glutes"] }));
 
 test("acceptance 11: buying the monthly plan from a locked swap unlocks swaps without a restart", async ({
   page,

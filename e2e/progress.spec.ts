@@ -1,13 +1,13 @@
 import type { Page } from "@playwright/test";
-import { choose, onboard, tapButton } from "./support/onboarding";
-import { buyPremium } from "./support/premium";
+import { choose, tapButton } from "./support/onboarding";
+import { seedApp } from "./support/seed";
 import { expect, openTab, reopenAt, test } from "./support/test";
 import { trainBriefly } from "./support/workout";
 
 const chart = (page: Page, name: string) => page.getByRole("img", { name: `${name} chart` });
 
 test("Progress is empty before it is locked, and one's own history is free", async ({ page }) => {
-  await onboard(page);
+  await seedApp(page);
   await openTab(page, "Progress");
   await expect(page.getByText("Log your first workout to see progress.")).toBeVisible();
   await expect(page.getByRole("button", { name: /unlock with Premium/ })).toHaveCount(0);
@@ -22,8 +22,7 @@ test("Progress is empty before it is locked, and one's own history is free", asy
 });
 
 test("the charts follow the log from week to week, and a touch reads a point", async ({ page }) => {
-  await onboard(page, { goal: "Get stronger", days: 2 });
-  await buyPremium(page);
+  await seedApp(page, { goal: "strength", daysPerWeek: 2, premium: true });
   await trainBriefly(page, { weight: 60, reps: 12 });
   await reopenAt(page, "2027-01-07T09:00:00Z");
   await trainBriefly(page, { weight: 40, reps: 10 });
@@ -64,9 +63,7 @@ for (const [zone, timezoneId, time] of [
     test("a workout logged on 6 October is charted on 6 October, also after the clocks change", async ({
       page,
     }) => {
-      await reopenAt(page, time);
-      await onboard(page);
-      await buyPremium(page);
+      await seedApp(page, { premium: true, startedAt: time });
       await trainBriefly(page, { weight: 60, reps: 12 });
 
       for (const now of [time, "2027-11-15T12:00:00Z"]) {

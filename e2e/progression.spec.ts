@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
-import { onboard, tapButton } from "./support/onboarding";
+import { tapButton } from "./support/onboarding";
 import { buyPremium } from "./support/premium";
+import { seedApp } from "./support/seed";
 import { expect, openTab, reopenAt, test } from "./support/test";
 import {
   finishWorkout,
@@ -30,7 +31,7 @@ async function reachBenchPress(page: Page, day: number) {
   await reachBenchPress(page, day + 2);
 }
 
-test.beforeEach(({ page }) => onboard(page));
+test.beforeEach(({ page }) => seedApp(page));
 
 test("acceptance 3: all sets at 12 reps with 60 kg suggest 62.5 kg", async ({ page }) => {
   await buyPremium(page);

@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 import fc from "fast-check";
-import { onboard } from "./support/onboarding";
-import { buyPremium } from "./support/premium";
+import { seedApp } from "./support/seed";
 import { expect, reopenAt, test } from "./support/test";
 import {
   expectSetsLogged,
@@ -70,8 +69,7 @@ test(`reloading at ${RELOADS} random points loses no set that showed as done and
   page,
 }) => {
   test.setTimeout(20 * 60_000);
-  await onboard(page, { minutes: 75 });
-  await buyPremium(page);
+  await seedApp(page, { sessionMinutes: 75, premium: true });
   await startWorkout(page);
   let day = 4;
   let log: string[] = [];

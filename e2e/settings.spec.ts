@@ -1,5 +1,6 @@
 import { choose, onboard, tapButton } from "./support/onboarding";
 import { buyPremium } from "./support/premium";
+import { seedApp } from "./support/seed";
 import {
   createAccount,
   pickBackup,
@@ -12,7 +13,7 @@ import {
 import { expect, openTab, reopenAt, test } from "./support/test";
 import { logSet, startWorkout, trainBriefly } from "./support/workout";
 
-test.beforeEach(({ page }) => onboard(page));
+test.beforeEach(({ page }) => seedApp(page));
 
 test("acceptance 12: Delete all data returns to onboarding with empty Progress", async ({ page }) => {
   await buyPremium(page);

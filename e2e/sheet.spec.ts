@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { tapButton } from "./support/onboarding";
-import { expect, openTab, test } from "./support/test";
+import { expect, openApp, openTab, test } from "./support/test";
 
 const sheet = (page: Page) => page.getByRole("dialog", { name: "Equipment" });
 
@@ -19,6 +19,7 @@ async function dragDown(page: Page, points: number) {
 }
 
 test.beforeEach(async ({ page }) => {
+  await openApp(page);
   await tapButton(page, "Look around first");
   await openTab(page, "Library");
 });

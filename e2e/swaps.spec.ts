@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { exerciseNamed } from "./support/catalog";
-import { choose, onboard, tapButton } from "./support/onboarding";
+import { choose, tapButton } from "./support/onboarding";
 import {
   alternatives,
   alternativesShown,
@@ -11,7 +11,8 @@ import {
   openSession,
   skipAhead,
 } from "./support/plan";
-import { buyPremium, purchase } from "./support/premium";
+import { purchase } from "./support/premium";
+import { seedApp } from "./support/seed";
 import { expect, openTab, test } from "./support/test";
 import { finishWorkout, logSet, showExercise, startWorkout, weightField } from "./support/workout";
 
@@ -30,8 +31,7 @@ const expectFirstExercise = (page: Page, name: string) =>
 test("acceptance 5: a squat's alternatives are squats that fit the equipment, and a cycle swap changes future sessions", async ({
   page,
 }) => {
-  await onboard(page, { equipment: "Free weights only" });
-  await buyPremium(page);
+  await seedApp(page, { equipment: "free_weights", premium: true });
   const squat = await firstExercise(page);
   expect(exerciseNamed(squat).pattern).toBe("squat");
   expect(await exercisesOfWeek(page, 2)).toContain(squat);
@@ -59,7 +59,7 @@ test("acceptance 5: a squat's alternatives are squats that fit the equipment, an
 test("a locked swap opens after a purchase, changes one session only, and can be taken back", async ({
   page,
 }) => {
-  await onboard(page);
+  await seedApp(page);
   const original = await firstExercise(page);
   await tapButton(page, `Swap ${original}`);
   await purchase(page, "Monthly");
@@ -80,8 +80,7 @@ test("a locked swap opens after a purchase, changes one session only, and can be
 test("in the player, done sets keep their exercise and the new one starts from its own history", async ({
   page,
 }) => {
-  await onboard(page);
-  await buyPremium(page);
+  await seedApp(page, { premium: true });
   const original = await firstExercise(page);
   await startWorkout(page);
   await logSet(page, { weight: 80, reps: 9 });
@@ -104,8 +103,7 @@ test("in the player, done sets keep their exercise and the new one starts from i
 });
 
 test("with every match excluded, the sheet says that none fits", async ({ page }) => {
-  await onboard(page, { experience: "Beginner", equipment: "Free weights only" });
-  await buyPremium(page);
+  await seedApp(page, { experience: "beginner", equipment: "free_weights", premium: true });
   await startWorkout(page);
   await showExercise(page, "Dumbbell Pullover");
   await tapButton(page, "Swap");
@@ -126,8 +124,7 @@ test("with every match excluded, the sheet says that none fits", async ({ page }
 });
 
 test("an excluded exercise stays out of the next cycle, until it is allowed again", async ({ page }) => {
-  await onboard(page, { days: 2 });
-  await buyPremium(page);
+  await seedApp(page, { daysPerWeek: 2, premium: true });
   const unwanted = await firstExercise(page);
   await openSwap(page, unwanted);
   await tapButton(page, "Never give me this exercise");

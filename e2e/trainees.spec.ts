@@ -6,7 +6,7 @@ import { exercisesOfWeek, headline, nameIn, skipShownSession } from "./support/p
 import { buyPremium, purchase } from "./support/premium";
 import { shown } from "./support/reading";
 import { flipInLocalMode } from "./support/settings";
-import { expect, openTab, test } from "./support/test";
+import { expect, openApp, openTab, test } from "./support/test";
 import { Trainee } from "./support/trainee";
 
 // Three people train for three full cycles. `Trainee` checks every number that they meet on the way.
@@ -26,6 +26,7 @@ test.describe("in the United States", () => {
   test.use({ locale: "en-US" });
 
   test("a beginner trains at home in pounds, logs every set and earns harder moves", async ({ page }) => {
+    await openApp(page);
     await onboard(page, {
       goal: "General fitness",
       experience: "Beginner",
@@ -70,6 +71,7 @@ test.describe("in the United States", () => {
 });
 
 test("an advanced lifter trains on six days with focus and cardio", async ({ page }) => {
+  await openApp(page);
   await onboard(page, {
     experience: "Advanced",
     days: 6,
@@ -108,6 +110,7 @@ test("an advanced lifter trains on six days with focus and cardio", async ({ pag
 });
 
 test("someone misses weeks, lets premium lapse and buys it again", async ({ page }) => {
+  await openApp(page);
   await onboard(page, { goal: "Get stronger", minutes: 30, cardio: "Bike" });
   // Always short of time: each workout is finished after block 1.
   const trainee = new Trainee(page, { unit: "kg", weekdays: [0, 2, 4], strength: 50, blocks: () => 1 });

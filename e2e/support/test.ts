@@ -9,17 +9,19 @@ export async function reopenAt(page: Page, time: string | number | Date) {
   await page.goto("/");
 }
 
+/** Opens a fresh install, on its welcome. */
+export const openApp = (page: Page) => reopenAt(page, FIRST_DAY);
+
 export const openTab = (page: Page, name: "Today" | "Plan" | "Library" | "Progress" | "Settings") =>
   page.getByRole("tab", { name }).click();
 
-/** Every test starts on a fresh install on FIRST_DAY, and fails on an uncaught error. */
+/** Every test starts with `seedApp` or `openApp`, and fails on an uncaught error. */
 export const test = base.extend({
   page: async ({ page }, use) => {
     const errors: Error[] = [];
     page.on("pageerror", (error) => errors.push(error));
     // A set clock also fakes animation frames, so a playing film would flood the software GPU. This keeps films paused.
     await page.emulateMedia({ reducedMotion: "reduce" });
-    await reopenAt(page, FIRST_DAY);
     await use(page);
     expect(errors).toEqual([]);
   },

@@ -6,6 +6,8 @@ import { currentProgramme } from "@/stores/plan";
 import { logSet } from "@/stores/player";
 import { startWorkout } from "@/stores/workout";
 
+export const dueSession = () => nextSession(currentProgramme());
+
 /** Moves the clock to the next session, starts it and logs every set at the top of its range. */
 export async function logNextSession(weight = weightOf(60, "kg")) {
   vi.setSystemTime(`${nextSession(currentProgramme()).date}T09:00:00`);

@@ -1,0 +1,102 @@
+import { createRequire } from "node:module";
+import { resolve } from "node:path";
+import { compileFunction } from "node:vm";
+import type { Page } from "@playwright/test";
+import type { Profile } from "@workout/engine/profile";
+import { build, type BuildOptions, type Plugin } from "esbuild";
+import { expect, FIRST_DAY, reopenAt } from "../test";
+
+interface Seed extends Partial<Profile> {
+  healthSync?: boolean;
+  /** The yearly plan, bought in the test store, which renews it for as long as the test runs. */
+  premium?: boolean;
+  /** How many sessions have been trained, each on its date. Past the free week this needs premium. */
+  workouts?: number;
+  /** When onboarding ended. */
+  startedAt?: string | number;
+  /** When the app is opened: by default at `startedAt` or, with workouts, on the next session's morning. */
+  openAt?: string;
+  /** Starts now and leaves the browser's clock alone, as a test that plays a film must. */
+  realClock?: boolean;
+}
+
+type MakeDatabases = (seed: Seed) => Promise<{ dueOn: string; files: Record<string, Uint8Array> }>;
+
+const here = (file: string) => resolve(import.meta.dirname, file);
+const APP = here("../../../frontend/src");
+
+const STAND_INS: Record<string, string> = {
+  "expo-sqlite": `${APP}/testing/sqlite.ts`,
+  "expo-crypto": `${APP}/testing/crypto.ts`,
+  expo: `${APP}/testing/nativeModules.ts`,
+  "expo-sqlite/kv-store": here("device.ts"),
+  "@react-native-community/netinfo": here("device.ts"),
+  vitest: here("device.ts"),
+};
+
+/** A native package without a stand-in is empty, so the stores may import it but not call it. */
+const standIns: Plugin = {
+  name: "stand-ins",
+  setup(bundler) {
+    bundler.onResolve({ filter: /^(@?expo|@?react-native|vitest$)/ }, ({ path }) =>
+      path in STAND_INS ? { path: STAND_INS[path] } : { path, namespace: "empty" },
+    );
+    bundler.onLoad({ filter: /./, namespace: "empty" }, () => ({ contents: "module.exports = {}" }));
+  },
+};
+
+async function bundle(entry: string, options?: BuildOptions) {
+  const { outputFiles } = await build({ entryPoints: [here(entry)], bundle: true, write: false, ...options });
+  return outputFiles![0].text;
+}
+
+async function compile() {
+  const stores = await bundle("databases.ts", {
+    platform: "node",
+    mainFields: ["module", "main"],
+    tsconfig: `${APP}/../tsconfig.json`,
+    resolveExtensions: [".local.ts", ".ts", ".js", ".json"],
+    loader: { ".sql": "text" },
+    external: ["sql.js"],
+    inject: [here("device.ts")],
+    plugins: [standIns],
+  });
+  return { loadStores: compileFunction(stores, ["module", "require"]), worker: await bundle("worker.ts") };
+}
+
+let compiled: ReturnType<typeof compile> | undefined;
+
+async function storeFiles(page: Page, worker: string, files: Record<string, Uint8Array>) {
+  // A page of the app's origin without the app, which would hold the files.
+  await page.route("/seed", (route) => route.fulfill({ contentType: "text/html", body: "" }), { times: 1 });
+  await page.goto("/seed");
+  await page.evaluate(
+    ([script, entries]) =>
+      new Promise((onmessage, onerror) => {
+        const url = URL.createObjectURL(new Blob([script], { type: "text/javascript" }));
+        Object.assign(new Worker(url), { onmessage, onerror }).postMessage(entries);
+      }).then(() => undefined),
+    [
+      worker,
+      Object.entries(files).map(([name, bytes]) => [name, Buffer.from(bytes).toString("base64")]),
+    ] as const,
+  );
+}
+
+/**
+ * Opens the app on Today for someone who is past onboarding: by default an intermediate man who builds muscle in a
+ * full gym, 45 minutes on 3 days. The app's own stores make the database, so it is always in the present format.
+ */
+export async function seedApp(page: Page, { openAt, realClock, ...seed }: Seed = {}) {
+  const { workouts = 0, startedAt = realClock ? Date.now() : FIRST_DAY } = seed;
+  const { loadStores, worker } = await (compiled ??= compile());
+  process.env.TZ = await page.evaluate(() => Intl.DateTimeFormat().resolvedOptions().timeZone);
+  // Loaded afresh, so that no store remembers an earlier seed.
+  const stores = { exports: {} as { makeDatabases: MakeDatabases } };
+  loadStores(stores, createRequire(import.meta.url));
+  const { files, dueOn } = await stores.exports.makeDatabases({ ...seed, workouts, startedAt });
+  await storeFiles(page, worker, files);
+  if (realClock) await page.goto("/");
+  else await reopenAt(page, openAt ?? (workouts > 0 ? `${dueOn}T09:00:00Z` : startedAt));
+  await expect(page.getByRole("tab", { name: "Today" })).toBeVisible();
+}
