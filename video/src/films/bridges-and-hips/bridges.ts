@@ -1,8 +1,12 @@
 import {
+  at,
+  band,
   HIPS_DOWN,
   HIPS_STAY_LOW,
   keep,
   LIFT_FIRST,
+  ONE_HIP_DROPS,
+  pair,
   ruled,
   SHOULDERS_ON_FLOOR,
   SIDE,
@@ -20,7 +24,6 @@ import {
   FEET_TOO_FAR,
   HIPS_UP,
   KNEES_FALL_IN,
-  ONE_HIP_DROPS,
   paddedBarbell,
 } from "./bridging";
 
@@ -34,6 +37,17 @@ const BRIDGE = {
 const FEET_TOO_FAR_ON_FLOOR: Mistake = { ...FEET_TOO_FAR, end: { pitch: 8 } };
 
 const HEELS_TOGETHER: Rule = { align: ["heelL", "heelR"], axis: "x", gap: 0.085, vary: "hipOut" };
+
+const overHips = (x: number, z: number) => at("hips", { local: [x, 0.03, z] });
+const BAND_ACROSS_HIPS = pair(
+  band(
+    at("hand", { y: 0.009, offset: [0.07, 0, 0] }),
+    at("hand", { y: 0.009, offset: [-0.05, 0, 0] }),
+    overHips(0.165, 0.065),
+    overHips(0.1, 0.118),
+    overHips(0, 0.128),
+  ),
+);
 
 export const BRIDGES: Films = {
   "glute-bridge": {
@@ -100,5 +114,11 @@ export const BRIDGES: Films = {
         measure: { name: "kneeWidth", below: 400 },
       },
     },
+  },
+  "band-glute-bridge": {
+    ...BRIDGE,
+    setup: withPalmsOnFloor(SHOULDERS_ON_FLOOR),
+    props: [BAND_ACROSS_HIPS],
+    mistakes: { hipsStayLow: HIPS_STAY_LOW, feetTooFarOut: FEET_TOO_FAR_ON_FLOOR },
   },
 };

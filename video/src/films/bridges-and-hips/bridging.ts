@@ -34,11 +34,3 @@ export const FEET_TOO_FAR: Mistake = {
 };
 
 export const KNEES_FALL_IN: Mistake = { ...KNEES_CAVE, end: { kneeOut: -30 }, view: [8, 24] };
-
-/** The right hip, while the shoulders stay flat. */
-export const ONE_HIP_DROPS: Mistake = {
-  end: { hipTwist: -36, twist: 36, pitch: 4 },
-  view: [-165, 24],
-  guide: "hips",
-  measure: { name: "hipTilt", above: 14 },
-};

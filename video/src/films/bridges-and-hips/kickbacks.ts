@@ -1,5 +1,6 @@
 import {
   ALL_FOURS,
+  ankleBand,
   AT_THE_TOWER,
   BACK_ARCHES,
   BENCH_HEIGHT,
@@ -10,6 +11,7 @@ import {
   SIDE,
   stopsShort,
   towerAhead,
+  type Film,
   type Films,
   type Mistake,
   type PoseChange,
@@ -28,6 +30,29 @@ const leftHipOpens = (leg: PoseChange): Mistake => ({
   guide: "hips",
   measure: { name: "hipTilt", above: 14 },
 });
+
+const STANDING_KICKBACK: Film = {
+  ...LIFT_FIRST,
+  setup: { ...AT_THE_TOWER, kneeR: 16, hipZ: -0.06, pitch: 32 },
+  keys: [
+    { hipL: 22, kneeL: 50, ankleL: 12 },
+    { hipL: -12, kneeL: 36, ankleL: 14 },
+    { hipL: -42, kneeL: 8, ankleL: -5 },
+  ],
+  props: towerAhead(0.6),
+  views: [[120, 10], SIDE],
+  guide: "path",
+  focus: "ankleL",
+  mistakes: {
+    backArches: { ...BACK_ARCHES, end: { round: -38, hipL: -22, neck: -14 } },
+    hipRollsOpen: {
+      end: { hipTwist: 38, twist: -22, hipOutL: 24, hipTurnL: 45 },
+      view: [160, 14],
+      guide: "hips",
+      measure: { name: "hipTurn", above: 14 },
+    },
+  },
+};
 
 export const KICKBACKS: Films = {
   "donkey-kick": {
@@ -82,26 +107,14 @@ export const KICKBACKS: Films = {
       stopsShort: stopsShort({ name: "hipFlexion", above: 20 }, "bodyLine", 0.35),
     },
   },
-  "cable-glute-kickback": {
-    ...LIFT_FIRST,
-    setup: { ...AT_THE_TOWER, kneeR: 16, hipZ: -0.06, pitch: 32 },
-    keys: [
-      { hipL: 22, kneeL: 50, ankleL: 12 },
-      { hipL: -12, kneeL: 36, ankleL: 14 },
-      { hipL: -42, kneeL: 8, ankleL: -5 },
-    ],
-    props: towerAhead(0.6),
-    views: [[120, 10], SIDE],
-    guide: "path",
-    focus: "ankleL",
-    mistakes: {
-      backArches: { ...BACK_ARCHES, end: { round: -38, hipL: -22, neck: -14 } },
-      hipRollsOpen: {
-        end: { hipTwist: 38, twist: -22, hipOutL: 24, hipTurnL: 45 },
-        view: [160, 14],
-        guide: "hips",
-        measure: { name: "hipTurn", above: 14 },
-      },
+  "cable-glute-kickback": STANDING_KICKBACK,
+  "band-glute-kickback": {
+    ...STANDING_KICKBACK,
+    setup: {
+      ...STANDING_KICKBACK.setup,
+      arms: { by: "reach", from: "pinned", hold: "open" },
+      handOut: 0.063,
     },
+    props: [ankleBand([0, 0.14, 0.56], "L")],
   },
 };

@@ -14,6 +14,7 @@ import {
   HIPS_STAY_LOW,
   LIFT_FIRST,
   machine,
+  ONE_HIP_DROPS,
   PADDED,
   pair,
   plate,
@@ -35,7 +36,6 @@ import {
   dumbbellOnHips,
   FEET_TOO_FAR,
   KNEES_FALL_IN,
-  ONE_HIP_DROPS,
   paddedBarbell,
 } from "./bridging";
 

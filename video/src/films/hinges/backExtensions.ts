@@ -35,7 +35,7 @@ const HOOKED_IN: Setup = {
 const OVER_THE_PAD = {
   ...LOWER_FIRST,
   keys: [{ pitch: 45 }, { pitch: 122 }],
-  views: [[50, 6], SIDE],
+  views: [[115, 24], SIDE],
   guide: "spine",
   focus: "chest",
 } as const;
@@ -85,7 +85,7 @@ export const BACK_EXTENSIONS: Films = {
     setup: { ...seated(0.56), ...ARMS_CROSSED, stance: 0.14, toeOut: 4, footY: 0.18, footZ: 0.62, slope: 30 },
     keys: [{ pitch: 32 }, { pitch: -24 }],
     props: [backExtensionMachine()],
-    views: [[55, 10], SIDE],
+    views: [[130, 10], SIDE],
     guide: "spine",
     focus: "chest",
     mistakes: {

@@ -1,6 +1,7 @@
 import {
   atStart,
   BACK_ROUNDS,
+  bandUnderFeet,
   BAR_HANGING,
   barbell,
   BELL_HANGING,
@@ -22,12 +23,14 @@ import {
   type Pose,
   type Setup,
 } from "../kit";
-import { LEANS_BACK, loadDrifts, SQUATS_THE_HINGE } from "./mistakes";
+import { FROM_BEHIND, LEANS_BACK, loadDrifts, SQUATS_THE_HINGE } from "./mistakes";
 
 /** How high full plates hold the bar. */
 const BAR_ON_FLOOR = 0.225;
 const RACK_PINS = 0.45;
 const DEFICIT = 0.07;
+/** From behind, where the near plate leaves the hips and thighs in view. */
+const PAST_THE_PLATES = [135, 12] as const;
 
 const AT_THE_BAR: Setup = { ...STANDING, ...BAR_HANGING, handOut: 0.27, hunch: -4 };
 const AT_THE_KNEES: Pose = { knee: 36, pitch: 58, neck: -10, retract: -4, handForward: -0.14 };
@@ -57,7 +60,7 @@ export const DEADLIFTS: Films = {
     setup: { ...STANDING, ...BELL_HANGING, stance: 0.23, toeOut: 15 },
     keys: [reachingDown(0.265, { pitch: 70, handForward: -0.28 }), { ...LOCKED_OUT, handForward: 0.3 }],
     props: [kettlebell("both")],
-    views: [[35, 8], SIDE],
+    views: [FROM_BEHIND, SIDE],
     guide: "path",
     mistakes: {
       backRounds: STARTS_ROUNDED,
@@ -77,7 +80,7 @@ export const DEADLIFTS: Films = {
       LOCKED_OUT,
     ],
     props: [dumbbells()],
-    views: [[40, 8], SIDE],
+    views: [FROM_BEHIND, SIDE],
     guide: "path",
     mistakes: {
       backRounds: STARTS_ROUNDED,
@@ -97,7 +100,7 @@ export const DEADLIFTS: Films = {
     },
     keys: [reachingDown(0.265, { pitch: 62, raiseR: 45, handForward: -0.2 }, "handL"), LOCKED_OUT],
     props: [kettlebell("L")],
-    views: [[25, 8], SIDE],
+    views: [FROM_BEHIND, SIDE],
     guide: "path",
     focus: "handL",
     mistakes: {
@@ -115,7 +118,7 @@ export const DEADLIFTS: Films = {
     setup: AT_THE_BAR,
     keys: [reachingDown(BAR_ON_FLOOR, { pitch: 70 }), AT_THE_KNEES, LOCKED_OUT],
     props: [barbell()],
-    views: [[40, 8], SIDE],
+    views: [PAST_THE_PLATES, SIDE],
     guide: "path",
     mistakes: {
       backRounds: STARTS_ROUNDED,
@@ -132,10 +135,7 @@ export const DEADLIFTS: Films = {
       LOCKED_OUT,
     ],
     props: [barbell()],
-    views: [
-      [15, 8],
-      [65, 6],
-    ],
+    views: [PAST_THE_PLATES, [15, 8]],
     cueMoments: [0, 0.1, 0.6],
     guide: "path",
     mistakes: {
@@ -155,7 +155,7 @@ export const DEADLIFTS: Films = {
     },
     keys: [reachingDown(0.305, { pitch: 56, retract: 0 }), LOCKED_OUT],
     props: [trapBar()],
-    views: [[35, 16], SIDE],
+    views: [PAST_THE_PLATES, SIDE],
     guide: "path",
     mistakes: {
       backRounds: STARTS_ROUNDED,
@@ -168,7 +168,7 @@ export const DEADLIFTS: Films = {
     keys: [{ ...AT_THE_KNEES, knee: 38, settle: [touch("hand", RACK_PINS, "pitch")] }, LOCKED_OUT],
     props: [barbell(), rack({ z: -0.42, hooks: 1.45, safeties: RACK_PINS })],
     views: [
-      [35, 10],
+      [150, 10],
       [70, 6],
     ],
     guide: "path",
@@ -186,12 +186,25 @@ export const DEADLIFTS: Films = {
       LOCKED_OUT,
     ],
     props: [barbell(), block([0, DEFICIT / 2, 0.06], [0.8, DEFICIT, 0.56])],
-    views: [[35, 10], SIDE],
+    views: [PAST_THE_PLATES, SIDE],
     cueMoments: [0, 0.1, 0.6],
     guide: "path",
     mistakes: {
       backRounds: STARTS_ROUNDED,
       hipsRiseFirst: { ...HIPS_RISE_FIRST, middle: { knee: -20, pitch: 32, handForward: -0.1 } },
     },
+  },
+  "band-deadlift": {
+    ...LIFT_FIRST,
+    setup: { ...STANDING, ...WEIGHTS_IN_HANDS, handOut: 0.27, handUp: -1, toeOut: 4, hunch: -4 },
+    keys: [
+      reachingDown(0.32, { pitch: 58, handForward: -0.2 }),
+      { ...AT_THE_KNEES, knee: 42, pitch: 46 },
+      LOCKED_OUT,
+    ],
+    props: [bandUnderFeet({ bare: true })],
+    views: [FROM_BEHIND, SIDE],
+    guide: "spine",
+    mistakes: { backRounds: STARTS_ROUNDED, leansBack: LEANS_BACK },
   },
 };

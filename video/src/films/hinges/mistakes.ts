@@ -1,5 +1,8 @@
 import { SIDE, type Mistake } from "../kit";
 
+/** Shows the glutes and hamstrings, and still the line of the back. */
+export const FROM_BEHIND = [125, 8] as const;
+
 export const SQUATS_THE_HINGE: Mistake = {
   end: { knee: 55, pitch: -32 },
   view: SIDE,

@@ -1,34 +1,42 @@
 import {
   ARMS_HANGING,
+  at,
   BACK_ROUNDS,
+  band,
+  bandUnderFeet,
   BAR_HANGING,
   BAR_ON_BACK,
   barbell,
   BELL_HANGING,
+  bySole,
   dumbbell,
+  DUMBBELL_AT_CHEST,
   dumbbells,
+  GOBLET_DUMBBELL,
   HANDS_BEHIND_HEAD,
   keep,
   kettlebell,
   LOWER_FIRST,
   onOneLeg,
   OPEN_HANDS,
+  pair,
   ruled,
   SIDE,
   smithMachine,
   STANDING,
   STRIDING,
+  WEIGHTS_IN_HANDS,
   type Film,
   type Films,
   type Mistake,
   type Pose,
   type Setup,
 } from "../kit";
-import { loadDrifts, SQUATS_THE_HINGE } from "./mistakes";
+import { FROM_BEHIND, loadDrifts, SQUATS_THE_HINGE } from "./mistakes";
 
 const TALL: Pose = { knee: 8, pitch: 1 };
 const HINGED: Pose = { knee: 28, pitch: 76, neck: -14 };
-const HINGE = { ...LOWER_FIRST, views: [[45, 8], SIDE], guide: "path" } as const;
+const HINGE = { ...LOWER_FIRST, views: [FROM_BEHIND, SIDE], guide: "path" } as const;
 const FROM_THE_RIGHT = [-90, 4] as const;
 
 /** They slide down the front of the legs. */
@@ -49,7 +57,7 @@ const ONE_LEG_HINGE: Film = {
   setup: { ...ON_LEFT_LEG, spread: 62 },
   keys: [ONE_LEG_TALL, ONE_LEG_HINGED],
   props: [],
-  views: [[-50, 8], FROM_THE_RIGHT],
+  views: [[115, 8], FROM_THE_RIGHT],
   guide: "spine",
   focus: "chest",
   mistakes: {
@@ -63,12 +71,40 @@ const ONE_LEG_HINGE: Film = {
   },
 };
 
+const LOADED_ONE_LEG_HINGE: Film = {
+  ...ONE_LEG_HINGE,
+  setup: { ...ON_LEFT_LEG, armR: ARMS_HANGING.arms, spreadL: 50, spreadR: 10, elbowR: 5 },
+  keys: [ONE_LEG_TALL, { ...ONE_LEG_HINGED, pitch: 82, raiseR: -14, spreadR: 0 }],
+  props: [dumbbell("R")],
+  focus: "handR",
+};
+
 const GOOD_MORNING = {
   ...HINGE,
   guide: "spine",
   focus: "chest",
   mistakes: { backRounds: BACK_ROUNDS, squatsTheHinge: SQUATS_THE_HINGE },
 } as const;
+
+const KNEES_GIVE: Mistake = {
+  ...SQUATS_THE_HINGE,
+  end: { knee: 50, pitch: -22, handForward: 0.2 },
+  measure: { name: "kneeBend", above: 40 },
+};
+
+const onChest = (x: number, y: number, z: number) => at("chest", { local: [x, y, z] });
+/** A loop from the upper back, over the shoulders and through the fists, to the feet. */
+const BAND_OVER_SHOULDERS = pair(
+  band(
+    onChest(0, 0.105, -0.108),
+    onChest(0.07, 0.125, -0.085),
+    onChest(0.105, 0.15, -0.02),
+    onChest(0.11, 0.12, 0.07),
+    "hand",
+    bySole(0.062),
+    at(bySole(0), { x: 0 }),
+  ),
+);
 
 export const ROMANIAN_DEADLIFTS: Films = {
   "kettlebell-romanian-deadlift": {
@@ -110,7 +146,7 @@ export const ROMANIAN_DEADLIFTS: Films = {
       { kneeL: 26, pitch: 72, neck: -14, hipZ: -0.23, handForward: -0.2 },
     ],
     props: [dumbbells()],
-    views: [[-55, 8], FROM_THE_RIGHT],
+    views: [[115, 8], FROM_THE_RIGHT],
     mistakes: {
       backRounds: BACK_ROUNDS,
       squatsTheHinge: {
@@ -121,13 +157,7 @@ export const ROMANIAN_DEADLIFTS: Films = {
     },
   },
   "single-leg-romanian-deadlift": ONE_LEG_HINGE,
-  "dumbbell-single-leg-romanian-deadlift": {
-    ...ONE_LEG_HINGE,
-    setup: { ...ON_LEFT_LEG, armR: ARMS_HANGING.arms, spreadL: 50, spreadR: 10, elbowR: 5 },
-    keys: [ONE_LEG_TALL, { ...ONE_LEG_HINGED, pitch: 82, raiseR: -14, spreadR: 0 }],
-    props: [dumbbell("R")],
-    focus: "handR",
-  },
+  "dumbbell-single-leg-romanian-deadlift": LOADED_ONE_LEG_HINGE,
   "smith-machine-romanian-deadlift": {
     ...HINGE,
     setup: { ...ruled(STANDING, keep("hand", "z", "handForward")), ...BAR_HANGING, hunch: -4 },
@@ -137,7 +167,7 @@ export const ROMANIAN_DEADLIFTS: Films = {
     ],
     props: [smithMachine()],
     views: [
-      [35, 8],
+      [145, 8],
       [70, 6],
     ],
     mistakes: {
@@ -164,5 +194,52 @@ export const ROMANIAN_DEADLIFTS: Films = {
       { ...HINGED, pitch: 74 },
     ],
     props: [barbell({ plates: "small" })],
+  },
+  "band-romanian-deadlift": {
+    ...HINGE,
+    setup: { ...STANDING, ...WEIGHTS_IN_HANDS, handOut: 0.26, handUp: -1, palm: 45, flare: 45, hunch: -4 },
+    keys: [
+      { ...TALL, handForward: 0.12 },
+      { ...HINGED, handForward: -0.24 },
+    ],
+    props: [bandUnderFeet({ bare: true })],
+    guide: "spine",
+    mistakes: { backRounds: BACK_ROUNDS, squatsTheHinge: SQUATS_WITH_LOAD },
+  },
+  "dumbbell-stiff-leg-deadlift": {
+    ...HINGE,
+    setup: { ...STANDING, ...DUMBBELLS_IN_FRONT },
+    keys: [{ knee: 5 }, { knee: 10, pitch: 90, neck: -14, handForward: -0.08 }],
+    props: [dumbbells()],
+    mistakes: { backRounds: BACK_ROUNDS, kneesBend: KNEES_GIVE },
+  },
+  "kettlebell-single-leg-romanian-deadlift": {
+    ...LOADED_ONE_LEG_HINGE,
+    keys: [ONE_LEG_TALL, { ...ONE_LEG_HINGED, pitch: 74, raiseR: -8, spreadR: 0 }],
+    props: [kettlebell("R")],
+  },
+  "band-good-morning": {
+    ...GOOD_MORNING,
+    setup: {
+      ...STANDING,
+      arms: { by: "reach", from: "chest", hold: "free" },
+      handOut: 0.12,
+      handUp: -0.12,
+      handForward: 0.33,
+      flare: 20,
+      hunch: -4,
+    },
+    keys: [TALL, { ...HINGED, knee: 24 }],
+    props: [BAND_OVER_SHOULDERS],
+    mistakes: {
+      ...GOOD_MORNING.mistakes,
+      squatsTheHinge: { ...SQUATS_THE_HINGE, end: { knee: 48, pitch: -26, handOut: 0.08, kneeOut: -4 } },
+    },
+  },
+  "dumbbell-good-morning": {
+    ...GOOD_MORNING,
+    setup: { ...STANDING, ...DUMBBELL_AT_CHEST, hunch: -4 },
+    keys: [TALL, { ...HINGED, knee: 24, pitch: 72 }],
+    props: [GOBLET_DUMBBELL],
   },
 };

@@ -1,4 +1,5 @@
 import {
+  anchoredBand,
   atStart,
   BACK_ROUNDS,
   BELL_HANGING,
@@ -9,12 +10,13 @@ import {
   SIDE,
   STANDING,
   WEIGHTS_IN_HANDS,
+  type Film,
   type Films,
   type Pose,
   type Setup,
 } from "../kit";
 import { DEGREE } from "../../rig/math";
-import { LEANS_BACK, SQUATS_THE_HINGE } from "./mistakes";
+import { FROM_BEHIND, LEANS_BACK, SQUATS_THE_HINGE } from "./mistakes";
 
 /** A straight arm, so many degrees forwards from hanging. It overreaches, so as to stay straight between keys. */
 function armAt(degrees: number): Pose {
@@ -42,7 +44,7 @@ const SWING_KEYS: Pose[] = [
 const SWING = {
   tempo: { out: 0.8, pause: 0.1, back: 0.8, rest: 0.05 },
   effort: "out",
-  views: [[35, 8], SIDE],
+  views: [FROM_BEHIND, SIDE],
   guide: "path",
 } as const;
 
@@ -51,6 +53,23 @@ const SQUATS_THE_SWING = atStart({
   end: { knee: 50, pitch: -32, handForward: 0.72, handUp: -0.25 },
   measure: { name: "kneeBend", above: 70 },
 });
+
+const PULL_THROUGH: Film = {
+  ...LOWER_FIRST,
+  setup: { ...WIDE_STANCE, ...WEIGHTS_IN_HANDS, handOut: 0.05, palm: 5 },
+  keys: [
+    { knee: 6, pitch: 4, ...armAt(13) },
+    { knee: 24, pitch: 40, neck: -8, ...armAt(-12) },
+    { knee: 36, pitch: 74, neck: -14, ...armAt(-36) },
+  ],
+  props: [cableStation({ pulley: [0, 0.14, -0.95], attachment: "curlRope" })],
+  views: [FROM_BEHIND, SIDE],
+  guide: "spine",
+  mistakes: {
+    squatsTheHinge: { ...SQUATS_THE_HINGE, end: { knee: 56, pitch: -36, handForward: 0.55 } },
+    backRounds: BACK_ROUNDS,
+  },
+};
 
 export const SWINGS: Films = {
   "kettlebell-swing": {
@@ -65,24 +84,9 @@ export const SWINGS: Films = {
     setup: { ...WIDE_STANCE, handOutL: 0.02, armR: OPEN_HANDS.arms, spreadR: 38, palmR: 0, elbowR: 16 },
     keys: SWING_KEYS.map((key, index) => ({ ...key, raiseR: index * 12 - 20 })),
     props: [kettlebell("L", "inline")],
-    views: [[20, 8], SIDE],
     focus: "handL",
     mistakes: { backRounds: atStart(BACK_ROUNDS), squatsTheHinge: SQUATS_THE_SWING },
   },
-  "cable-pull-through": {
-    ...LOWER_FIRST,
-    setup: { ...WIDE_STANCE, ...WEIGHTS_IN_HANDS, handOut: 0.05, palm: 5 },
-    keys: [
-      { knee: 6, pitch: 4, ...armAt(13) },
-      { knee: 24, pitch: 40, neck: -8, ...armAt(-12) },
-      { knee: 36, pitch: 74, neck: -14, ...armAt(-36) },
-    ],
-    props: [cableStation({ pulley: [0, 0.14, -0.95], attachment: "curlRope" })],
-    views: [[28, 10], SIDE],
-    guide: "spine",
-    mistakes: {
-      squatsTheHinge: { ...SQUATS_THE_HINGE, end: { knee: 56, pitch: -36, handForward: 0.55 } },
-      backRounds: BACK_ROUNDS,
-    },
-  },
+  "cable-pull-through": PULL_THROUGH,
+  "band-pull-through": { ...PULL_THROUGH, props: [anchoredBand([0, 0.3, -1.15], { bare: true })] },
 };

@@ -13,6 +13,7 @@ export * from "../../props/kit/pieces";
 export * from "../../props/kit/stations";
 export * from "./holdingOn";
 export * from "./keys";
+export * from "./legBands";
 export * from "./legMachines";
 export * from "./lying";
 export * from "./mistakes";

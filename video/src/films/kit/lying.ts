@@ -28,3 +28,11 @@ export const SHOULDERS_ON_FLOOR: Setup = {
 export const HIPS_DOWN: Pose = { pitch: -90, settle: [touch("hips", 0, "pitch")] };
 
 export const HIPS_STAY_LOW = stopsShort({ name: "hipFlexion", side: "L", above: 22 }, "hips");
+
+/** The right hip, while the shoulders stay flat. */
+export const ONE_HIP_DROPS: Mistake = {
+  end: { hipTwist: -36, twist: 36, pitch: 4 },
+  view: [-165, 24],
+  guide: "hips",
+  measure: { name: "hipTilt", above: 14 },
+};

@@ -27,6 +27,15 @@ export const GOBLET_DUMBBELL = dumbbellAt(
   at(at("chest", { local: [0, -0.055, 0.194] }), { spin: [0, 0, 90] }),
 );
 
+/** Both fists on the horns of a `kettlebell("both", "byHorns")`. */
+export const BELL_AT_CHEST = {
+  arms: { by: "reach", from: "chest", hold: "free" },
+  handOut: 0.09,
+  handUp: -0.14,
+  handForward: 0.4,
+  flare: 22,
+} satisfies Partial<Setup>;
+
 /** Across the athlete's back, where the hips come down on its front half. */
 export const BENCH_BEHIND = flatBench({ under: [0, 0, -0.29], across: true });
 export const ON_THE_BENCH = [touch("hips", BENCH_HEIGHT + 0.004, "knee")];

@@ -1,12 +1,18 @@
 import {
+  at,
   BENCH_HEIGHT,
+  block,
   flatBench,
   HIPS_DOWN,
   HIPS_STAY_LOW,
   LIFT_FIRST,
+  LOWER_FIRST,
+  ONE_HIP_DROPS,
+  PADDED,
   ruled,
   SHOULDERS_ON_FLOOR,
   SIDE,
+  stopsShort,
   touch,
   withPalmsOnFloor,
   type Films,
@@ -43,6 +49,8 @@ const KNEES_SPLAY: Mistake = {
   guide: "knees",
   measure: { name: "kneeWidth", above: 360 },
 };
+
+const TOWEL = 0.01;
 
 export const HAMSTRING_BRIDGES: Films = {
   "hamstring-walkout": {
@@ -88,6 +96,44 @@ export const HAMSTRING_BRIDGES: Films = {
     mistakes: {
       hipsStayLow: HIPS_STAY_LOW,
       kneesSplayOutward: KNEES_SPLAY,
+    },
+  },
+  "sliding-leg-curl": {
+    ...LOWER_FIRST,
+    setup: { ...ruled(LYING, touch("heel", TOWEL, "hip")), legs: "plumb", hipOut: 1, ankle: 5 },
+    keys: [
+      { pitch: -116, neck: 30, hip: 115, knee: 105, ankle: 12 },
+      { pitch: -109, hip: 104, knee: 62 },
+      { pitch: -99, hip: 92, knee: 18, ankle: -5 },
+    ],
+    props: [block(at("heel", { tilt: 0, y: TOWEL / 2 }), [0.46, TOWEL, 0.26], { ...PADDED, finish: "band" })],
+    views: [[70, 10], SIDE],
+    guide: "hips",
+    focus: "ankle",
+    mistakes: {
+      hipsSag: {
+        start: { pitch: 20 },
+        end: { pitch: 5 },
+        view: SIDE,
+        guide: "hips",
+        measure: { name: "hipFlexion", above: 28 },
+      },
+      stopsShort: stopsShort({ name: "kneeBend", above: 50 }, "knees", 0.3),
+    },
+  },
+  "single-leg-hamstring-bridge": {
+    ...LIFT_FIRST,
+    setup: { ...LYING, legR: "plumb", kneeR: 90, stance: 0.09, footZ: 0.76, toes: 45, toeOut: 3 },
+    keys: [
+      { ...HIPS_DOWN, hipR: 178 },
+      { pitch: -113, neck: 28, hipR: 172 },
+    ],
+    props: [],
+    views: [[70, 10], SIDE],
+    guide: "hips",
+    mistakes: {
+      hipsStayLow: stopsShort({ name: "offset", of: "hips", axis: "y", below: 70 }, "hips", 0.25),
+      oneHipDrops: ONE_HIP_DROPS,
     },
   },
 };

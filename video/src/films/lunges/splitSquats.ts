@@ -1,12 +1,16 @@
 import {
+  at,
+  BAND_AT_SHOULDERS,
   BAR_ON_BACK,
   barbell,
   BENCH_HEIGHT,
   dumbbells,
   flatBench,
   HANDS_ON_HIPS,
+  heldBand,
   type Films,
   type Pose,
+  type Prop,
   type Setup,
 } from "../kit";
 import {
@@ -38,6 +42,12 @@ const BULGARIAN_KEYS: Pose[] = [
   { kneeL: 104, hipZ: -0.04, pitch: 20, heelR: 168 },
 ];
 const REAR_BENCH = flatBench({ under: [0, 0, -0.62], across: true });
+
+/** The front foot pins its middle, and an end runs up each side of that leg. */
+function bandUnderFrontFoot(): Prop {
+  const sole = (x: number) => at("footL", { offset: [x, 0.009, 0] });
+  return heldBand([sole(0.066), sole(0)]);
+}
 
 export const SPLIT_SQUATS: Films = {
   "split-squat": {
@@ -73,5 +83,12 @@ export const SPLIT_SQUATS: Films = {
       chestDrops: { ...CHEST_FALLS, end: { pitch: 30, round: 8 } },
       kneesCave: KNEE_CAVES,
     },
+  },
+  "band-split-squat": {
+    ...LUNGE,
+    setup: { ...SPLIT, ...BAND_AT_SHOULDERS },
+    keys: SPLIT_KEYS,
+    props: [bandUnderFrontFoot()],
+    mistakes: { chestDrops: CHEST_FALLS, kneesCave: KNEE_CAVES },
   },
 };

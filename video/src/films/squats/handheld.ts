@@ -1,9 +1,12 @@
-/** Squats with empty hands, dumbbells or kettlebells. */
+/** Squats with empty hands, dumbbells, kettlebells or a band. */
 import {
   ARMS_AHEAD,
   ARMS_HANGING,
   at,
   BACK_ROUNDS,
+  BAND_AT_SHOULDERS,
+  bandUnderFeet,
+  BELL_AT_CHEST,
   block,
   box,
   cuppedDumbbell,
@@ -53,14 +56,7 @@ export const HANDHELD_SQUATS: Films = {
   },
   "kettlebell-goblet-squat": {
     ...SQUAT,
-    setup: {
-      ...SQUAT_STANCE,
-      arms: FISTS_AT_CHEST,
-      handOut: 0.09,
-      handUp: -0.14,
-      handForward: 0.4,
-      flare: 22,
-    },
+    setup: { ...SQUAT_STANCE, ...BELL_AT_CHEST },
     keys: UPRIGHT_SQUAT,
     props: [kettlebell("both", "byHorns")],
     mistakes: {
@@ -184,6 +180,17 @@ export const HANDHELD_SQUATS: Films = {
     views: [[20, 8], SIDE],
     mistakes: {
       backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -20 } },
+      kneesCave: KNEES_KNOCK,
+    },
+  },
+  "band-squat": {
+    ...SQUAT,
+    setup: { ...SQUAT_STANCE, ...BAND_AT_SHOULDERS },
+    keys: UPRIGHT_SQUAT,
+    props: [bandUnderFeet({ via: [at("thigh", { local: [0.102, -0.04, 0] })] })],
+    guide: "knees",
+    mistakes: {
+      chestDrops: { ...CHEST_DROPS, end: { ...CHEST_DROPS.end, knee: -32 } },
       kneesCave: KNEES_KNOCK,
     },
   },

@@ -1,5 +1,6 @@
 import {
   alternating,
+  anchoredBand,
   ARMS_HANGING,
   BACK_ROUNDS,
   cableStation,
@@ -13,6 +14,7 @@ import {
   seated,
   STANDING,
   throughout,
+  type Film,
   type Films,
   type Mistake,
   type Setup,
@@ -36,6 +38,75 @@ const armsOnly = (change: Pick<Mistake, "start" | "middle" | "end">): Mistake =>
   guide: "shoulders",
   measure: { name: "shoulderTurn", at: "peak", below: 25 },
 });
+
+const WOODCHOP: Film = {
+  ...LIFT_FIRST,
+  setup: { ...CLASPING, stance: 0.29, toeOut: 12 },
+  keys: [
+    { hipTwist: 16, twist: 36, knee: 10, handUp: 0.55, handForward: 0.82, shrug: 10, hipX: 0.04 },
+    { hipTwist: -8, knee: 20, pitch: 5, handUp: -0.15, handForward: 0.97 },
+    {
+      hipTwist: -26,
+      twist: -20,
+      knee: 32,
+      pitch: 12,
+      handUp: -0.62,
+      handForward: 0.78,
+      wristL: 22,
+      hipX: -0.05,
+      ...LEFT_FOOT_PIVOTS,
+    },
+  ],
+  props: [cableStation({ pulley: [1.05, 2.05, 1], attachment: "handle", side: "L" })],
+  views: [
+    [18, 8],
+    [5, 6],
+  ],
+  guide: "path",
+  focus: "hand",
+  mistakes: {
+    onlyArmsMove: armsOnly({
+      start: { hipTwist: -16, twist: -32, handAcross: 0.3 },
+      middle: { hipTwist: -8, twist: 2 },
+      end: { hipTwist: 26, twist: 18, handAcross: -0.3, knee: -16, hipX: 0.05, handForward: 0.1 },
+    }),
+    backRounds: {
+      ...BACK_ROUNDS,
+      end: { round: 36, hunch: 18, pitch: 20, knee: -12, handUp: 0.45, handForward: 0.15, twist: 22 },
+      view: [-110, 6],
+    },
+  },
+};
+
+const PALLOF_PRESS: Film = {
+  ...LIFT_FIRST,
+  tempo: { out: 1.4, pause: 1.5, back: 1.6, rest: 0.4 },
+  setup: { ...CLASPING, stance: 0.22, knee: 22, pitch: 5, handOut: 0.005 },
+  keys: [
+    { handUpL: -0.17, handUpR: -0.31, handForward: 0.4 },
+    { handUpL: -0.07, handUpR: -0.21, handForward: 0.975 },
+  ],
+  props: [cableStation({ pulley: [0.95, 1.25, 0.5], attachment: "closeGrip" })],
+  views: [
+    [-35, 10],
+    [10, 24],
+  ],
+  guide: "shoulders",
+  mistakes: {
+    torsoTurnsToCable: {
+      end: { twist: 32, hipTwist: 12 },
+      view: [0, 22],
+      guide: "shoulders",
+      measure: { name: "shoulderTurn", above: 20 },
+    },
+    leansSideways: {
+      end: { sideBend: -20, roll: -8, hipX: 0.05 },
+      view: FRONT,
+      guide: "spine",
+      measure: { name: "torsoSideLean", above: 10 },
+    },
+  },
+};
 
 export const TWISTS: Films = {
   "russian-twist": {
@@ -70,44 +141,7 @@ export const TWISTS: Films = {
       },
     },
   },
-  "cable-woodchop": {
-    ...LIFT_FIRST,
-    setup: { ...CLASPING, stance: 0.29, toeOut: 12 },
-    keys: [
-      { hipTwist: 16, twist: 36, knee: 10, handUp: 0.55, handForward: 0.82, shrug: 10, hipX: 0.04 },
-      { hipTwist: -8, knee: 20, pitch: 5, handUp: -0.15, handForward: 0.97 },
-      {
-        hipTwist: -26,
-        twist: -20,
-        knee: 32,
-        pitch: 12,
-        handUp: -0.62,
-        handForward: 0.78,
-        wristL: 22,
-        hipX: -0.05,
-        ...LEFT_FOOT_PIVOTS,
-      },
-    ],
-    props: [cableStation({ pulley: [1.05, 2.05, 1], attachment: "handle", side: "L" })],
-    views: [
-      [18, 8],
-      [5, 6],
-    ],
-    guide: "path",
-    focus: "hand",
-    mistakes: {
-      onlyArmsMove: armsOnly({
-        start: { hipTwist: -16, twist: -32, handAcross: 0.3 },
-        middle: { hipTwist: -8, twist: 2 },
-        end: { hipTwist: 26, twist: 18, handAcross: -0.3, knee: -16, hipX: 0.05, handForward: 0.1 },
-      }),
-      backRounds: {
-        ...BACK_ROUNDS,
-        end: { round: 36, hunch: 18, pitch: 20, knee: -12, handUp: 0.45, handForward: 0.15, twist: 22 },
-        view: [-110, 6],
-      },
-    },
-  },
+  "cable-woodchop": WOODCHOP,
   "dumbbell-woodchop": {
     ...LIFT_FIRST,
     setup: {
@@ -149,35 +183,7 @@ export const TWISTS: Films = {
       }),
     },
   },
-  "pallof-press": {
-    ...LIFT_FIRST,
-    tempo: { out: 1.4, pause: 1.5, back: 1.6, rest: 0.4 },
-    setup: { ...CLASPING, stance: 0.22, knee: 22, pitch: 5, handOut: 0.005 },
-    keys: [
-      { handUpL: -0.17, handUpR: -0.31, handForward: 0.4 },
-      { handUpL: -0.07, handUpR: -0.21, handForward: 0.975 },
-    ],
-    props: [cableStation({ pulley: [0.95, 1.25, 0.5], attachment: "closeGrip" })],
-    views: [
-      [-35, 10],
-      [10, 24],
-    ],
-    guide: "shoulders",
-    mistakes: {
-      torsoTurnsToCable: {
-        end: { twist: 32, hipTwist: 12 },
-        view: [0, 22],
-        guide: "shoulders",
-        measure: { name: "shoulderTurn", above: 20 },
-      },
-      leansSideways: {
-        end: { sideBend: -20, roll: -8, hipX: 0.05 },
-        view: FRONT,
-        guide: "spine",
-        measure: { name: "torsoSideLean", above: 10 },
-      },
-    },
-  },
+  "pallof-press": PALLOF_PRESS,
   "dumbbell-side-bend": {
     ...LOWER_FIRST,
     setup: {
@@ -208,5 +214,14 @@ export const TWISTS: Films = {
         measure: { name: "offset", of: "hips", axis: "x", below: -70 },
       },
     },
+  },
+  "band-woodchop": { ...WOODCHOP, props: [anchoredBand([1.05, 2.05, 1], { side: "L" })] },
+  "band-pallof-press": {
+    ...PALLOF_PRESS,
+    props: [anchoredBand([0.85, 1.25, 0.45], { bare: true })],
+    views: [
+      [-58, 10],
+      [-10, 24],
+    ],
   },
 };
