@@ -17,8 +17,8 @@ import {
   type PoseChange,
 } from "../kit";
 
-const PRESS = { ...LIFT_FIRST, views: [[40, 10], SIDE], guide: "path", focus: "hand" } as const;
-const SPLIT_STANCE = { ...STRIDING, footZL: -0.28, footZR: 0.26, knee: 16, hipZ: 0, pitch: 8 };
+export const PRESS = { ...LIFT_FIRST, views: [[40, 10], SIDE], guide: "path", focus: "hand" } as const;
+export const SPLIT_STANCE = { ...STRIDING, footZL: -0.28, footZR: 0.26, knee: 16, hipZ: 0, pitch: 8 };
 
 const backLeavesPad = (hands: PoseChange): Mistake => ({
   end: { spine: 16, hunch: 14, retract: -18, ...hands },
@@ -27,14 +27,14 @@ const backLeavesPad = (hands: PoseChange): Mistake => ({
   measure: { name: "spineFlexion", above: 15 },
 });
 
-const elbowsRise = (always: PoseChange): Mistake => ({
+export const elbowsRise = (always: PoseChange): Mistake => ({
   always,
   view: [10, 10],
   guide: "elbows",
   measure: { name: "offset", of: "elbow", from: "shoulder", axis: "y", at: "start", above: -90 },
 });
 
-const TORSO_LEANS: Mistake = {
+export const TORSO_LEANS: Mistake = {
   end: { pitch: 28, round: 10, hipZ: -0.05, knee: 8 },
   view: SIDE,
   guide: "spine",

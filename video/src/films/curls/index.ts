@@ -1,4 +1,5 @@
 import type { Films } from "../kit";
+import { BAND_CURLS } from "./band";
 import { CABLE_CURLS } from "./cables";
 import { BENCH_CURLS } from "./onBenches";
 import { PREACHER_CURLS } from "./preachers";
@@ -11,4 +12,5 @@ export const CURLS: Films = {
   ...PREACHER_CURLS,
   ...CABLE_CURLS,
   ...WRIST_CURLS,
+  ...BAND_CURLS,
 };

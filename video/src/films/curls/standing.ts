@@ -6,7 +6,9 @@ import {
   dumbbells,
   ezBar,
   FRONT,
+  kettlebellByHorns,
   SHOULDERS_SHRUG,
+  SIDE,
   STANDING,
   type Films,
 } from "../kit";
@@ -99,5 +101,15 @@ export const STANDING_CURLS: Films = {
       },
       torsoSwings: HEAVES,
     },
+  },
+  "kettlebell-curl": {
+    ...DUMBBELL_CURL,
+    setup: { ...STANDING, arms: { by: "swing", from: "chest", hold: "free" }, handOut: 0.09, flare: 8 },
+    keys: [
+      { elbow: 22, raise: 16 },
+      { elbow: 118, raise: 16 },
+    ],
+    props: [kettlebellByHorns(72)],
+    views: [[45, 8], SIDE],
   },
 };

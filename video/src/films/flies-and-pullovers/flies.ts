@@ -30,13 +30,13 @@ import { pecDeck } from "./pecDeck";
 
 /** Palms face each other, and `spread` opens the arms. */
 const HUGGING = { raise: 85, rotate: -90, palm: -90, elbow: 22 };
-const SPLIT_STANCE = { ...STRIDING, footZL: 0.25, footZR: -0.25, knee: 18, hipZ: 0.02 };
-const TRACED = { guide: "path", focus: "handL" } as const;
+export const SPLIT_STANCE = { ...STRIDING, footZL: 0.25, footZR: -0.25, knee: 18, hipZ: 0.02 };
+export const TRACED = { guide: "path", focus: "handL" } as const;
 
 /** Seen over the hands, which would hide the shoulders from straight ahead. */
-const SHRUGS: Mistake = { ...SHOULDERS_SHRUG, end: { shrug: 32, raise: -8 }, view: [0, 18] };
+export const SHRUGS: Mistake = { ...SHOULDERS_SHRUG, end: { shrug: 32, raise: -8 }, view: [0, 18] };
 
-const elbowsBend = (view: Mistake["view"]): Mistake => ({
+export const elbowsBend = (view: Mistake["view"]): Mistake => ({
   end: { elbow: 68 },
   view,
   guide: "elbows",

@@ -6,13 +6,14 @@ import {
   cableStation,
   dumbbellAt,
   flatBench,
-  kettlebell,
+  kettlebellByHorns,
   LIFT_FIRST,
   LOWER_FIRST,
   ON_FLOOR,
   SIDE,
   STANDING,
   supine,
+  type Film,
   type Films,
   type Mistake,
   type PoseChange,
@@ -22,8 +23,6 @@ const PULLOVER = { ...LOWER_FIRST, views: [[55, 24], SIDE], guide: "path", focus
 /** It ends at the crown, so that the weight can pass behind it. */
 const BENCH = flatBench({ under: [0, 0, -0.3] });
 const SWUNG = { by: "swing", from: "world" } as const;
-/** A horn runs through each fist, with the ball beyond the thumbs. */
-const BY_HORNS = { ...kettlebell("both"), at: at("hand", { spin: [-90, 0, 0], local: [0, 0.05, 0] }) };
 
 const elbowsBend = (end: PoseChange): Mistake => ({
   end,
@@ -31,6 +30,37 @@ const elbowsBend = (end: PoseChange): Mistake => ({
   guide: "elbows",
   measure: { name: "elbowBend", above: 55 },
 });
+
+export const STRAIGHT_ARM_PULLDOWN: Film = {
+  ...PULLOVER,
+  ...LIFT_FIRST,
+  setup: {
+    ...STANDING,
+    ...BAR_SWUNG,
+    stance: 0.15,
+    knee: 22,
+    pitch: 30,
+    handOut: 0.23,
+    palm: 90,
+    elbow: 12,
+  },
+  keys: [
+    { raise: 158, shrug: 16 },
+    { raise: 8, retract: 8, shrug: -4 },
+  ],
+  props: [cableStation({ pulley: [0, 2.1, 1], attachment: "bar" })],
+  views: [[62, 8], SIDE],
+  mistakes: {
+    elbowsBend: { ...elbowsBend({ elbow: 78, raise: -8 }), middle: { elbow: 30, raise: -25 } },
+    torsoSwings: {
+      start: { pitch: -18 },
+      end: { pitch: 22, round: 20, knee: 10, raise: 52, neck: -20 },
+      view: SIDE,
+      guide: "spine",
+      measure: { name: "torsoLean", above: 45 },
+    },
+  },
+};
 
 export const PULLOVERS: Films = {
   "dumbbell-pullover": {
@@ -68,7 +98,7 @@ export const PULLOVERS: Films = {
       { handUp: 0.61, handForward: -0.77, shrug: 14 },
       { handUp: 0.25, handForward: -0.95, shrug: 18 },
     ],
-    props: [BY_HORNS],
+    props: [kettlebellByHorns()],
     mistakes: {
       backArches: BACK_LIFTS,
       elbowsBend: elbowsBend({ handForward: 0.26, handUp: 0.03 }),
@@ -89,34 +119,5 @@ export const PULLOVERS: Films = {
       },
     },
   },
-  "straight-arm-pulldown": {
-    ...PULLOVER,
-    ...LIFT_FIRST,
-    setup: {
-      ...STANDING,
-      ...BAR_SWUNG,
-      stance: 0.15,
-      knee: 22,
-      pitch: 30,
-      handOut: 0.23,
-      palm: 90,
-      elbow: 12,
-    },
-    keys: [
-      { raise: 158, shrug: 16 },
-      { raise: 8, retract: 8, shrug: -4 },
-    ],
-    props: [cableStation({ pulley: [0, 2.1, 1], attachment: "bar" })],
-    views: [[62, 8], SIDE],
-    mistakes: {
-      elbowsBend: { ...elbowsBend({ elbow: 78, raise: -8 }), middle: { elbow: 30, raise: -25 } },
-      torsoSwings: {
-        start: { pitch: -18 },
-        end: { pitch: 22, round: 20, knee: 10, raise: 52, neck: -20 },
-        view: SIDE,
-        guide: "spine",
-        measure: { name: "torsoLean", above: 45 },
-      },
-    },
-  },
+  "straight-arm-pulldown": STRAIGHT_ARM_PULLDOWN,
 };

@@ -3,7 +3,7 @@ import type { Film } from "../../motion/types";
 
 export type { ArmRig, Pose, PoseChange, Rule, Setup } from "../../motion/pose";
 export type { Film, Mistake } from "../../motion/types";
-export type { Prop, Spot } from "../../props/types";
+export type { Look, Prop, Spot } from "../../props/types";
 export * from "../../props/kit/bands";
 export * from "../../props/kit/benches";
 export * from "../../props/kit/cables";
@@ -11,6 +11,7 @@ export * from "../../props/kit/freeWeights";
 export * from "../../props/kit/machines";
 export * from "../../props/kit/pieces";
 export * from "../../props/kit/stations";
+export * from "./faceDown";
 export * from "./holdingOn";
 export * from "./keys";
 export * from "./legBands";

@@ -1,4 +1,5 @@
 import { type Films } from "../kit";
+import { BAND_PRESSES } from "./band";
 import { BARBELL_PRESSES } from "./barbell";
 import { DUMBBELL_PRESSES } from "./dumbbell";
 import { GUIDED_PRESSES } from "./guided";
@@ -9,4 +10,5 @@ export const OVERHEAD_PRESSES: Films = {
   ...DUMBBELL_PRESSES,
   ...KETTLEBELL_PRESSES,
   ...GUIDED_PRESSES,
+  ...BAND_PRESSES,
 };

@@ -1,13 +1,17 @@
 import {
   at,
+  band,
   BENCH_HEIGHT,
+  bend,
   dumbbellAt,
   fixed,
   flatBench,
+  flush,
   HIPS_PIKE,
   onHands,
   pair,
   SIDE,
+  wall,
   type Films,
   type Mistake,
 } from "../kit";
@@ -24,6 +28,18 @@ const HEAD_POKES: Mistake = {
   guide: "neck",
   measure: { name: "neckCrane", above: 20 },
 };
+
+/** From under each palm, over the shoulder and across the shoulder blades. */
+const BAND_OVER_BACK = pair(
+  band(
+    at("hand", { y: 0.008 }),
+    at("hand", { y: 0.008, offset: [0.055, 0, -0.03] }),
+    at("shoulder", { local: [0.07, -0.05, 0.01] }),
+    at("shoulder", { local: [0.05, -0.04, -0.055] }),
+    at("chest", { local: [0.09, 0.01, -0.13] }),
+    at("chest", { local: [0, 0.01, -0.13] }),
+  ),
+);
 
 export const PUSH_UPS: Films = {
   "push-up": {
@@ -124,6 +140,40 @@ export const PUSH_UPS: Films = {
         measure: { name: "elbowFlare", above: 30 },
       },
       hipsSag: hipsSag(),
+    },
+  },
+  "band-push-up": {
+    ...PUSH_UP,
+    setup: { ...onHands(), ...HANDS },
+    keys: downTo(116),
+    props: [BAND_OVER_BACK],
+    views: [[50, 26], SIDE],
+    mistakes: { hipsSag: hipsSag(26), headPokes: HEAD_POKES },
+  },
+  "wall-push-up": {
+    ...PUSH_UP,
+    setup: {
+      ...onHands(),
+      support: { on: "toe", rules: [bend("elbow", "pitch"), flush("heel", "toe", 0, "ankle")] },
+      pitch: 14,
+      ankle: 14,
+      toeBend: 0,
+      hipOut: 3,
+      handOut: 0.28,
+      handUp: -0.1,
+      handForward: 0.99,
+      handTilt: 90,
+      flare: 40,
+    },
+    keys: downTo(104),
+    props: [wall(0.715)],
+    views: [
+      [75, 8],
+      [135, 10],
+    ],
+    mistakes: {
+      hipsSag: hipsSag(10),
+      elbowsFlare: elbowsFlare({ handUp: 0.16, handOut: 0.06 }, 44, [180, 10]),
     },
   },
 };

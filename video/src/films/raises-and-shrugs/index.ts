@@ -1,4 +1,5 @@
 import { type Films } from "../kit";
+import { BAND_RAISES } from "./band";
 import { PRONE_RAISES } from "./prone";
 import { RAISES } from "./raises";
 import { REAR_FLIES } from "./rearFlies";
@@ -9,4 +10,5 @@ export const RAISES_AND_SHRUGS: Films = {
   ...REAR_FLIES,
   ...PRONE_RAISES,
   ...SHRUGS_AND_UPRIGHT_ROWS,
+  ...BAND_RAISES,
 };

@@ -1,8 +1,11 @@
 import {
   ARMS_HANGING,
+  ARMS_HOVERING,
   BENCH_HEIGHT,
+  CHEST_LEAVES_FLOOR,
   dumbbells,
   flatBench,
+  HEAD_CRANES,
   OPEN_HANDS,
   prone,
   proneBench,
@@ -29,12 +32,6 @@ const CHEST_LIFTS: Mistake = {
   view: [100, 4],
   guide: "spine",
   measure: { name: "spineFlexion", below: -18 },
-};
-const HEAD_CRANES: Mistake = {
-  end: { neck: -57, hunch: -6 },
-  view: [70, 10],
-  guide: "neck",
-  measure: { name: "neckFlexion", below: -30 },
 };
 
 export const PRONE_RAISES: Films = {
@@ -97,7 +94,6 @@ export const PRONE_RAISES: Films = {
       raise: 58,
       spread: 0,
       elbow: 100,
-      palm: 75,
       neck: 0,
       hunch: -5,
     },
@@ -113,7 +109,7 @@ export const PRONE_RAISES: Films = {
     guide: "elbows",
     mistakes: {
       headCranes: { ...HEAD_CRANES, view: [50, 8] },
-      backArches: { ...CHEST_LIFTS, end: { spine: -38, neck: 14 }, view: [90, 8] },
+      backArches: CHEST_LEAVES_FLOOR,
     },
   },
   "kelso-shrug": {
@@ -131,6 +127,42 @@ export const PRONE_RAISES: Films = {
     mistakes: {
       elbowsBend: elbowsBend(SIDE, { elbow: 80, raise: -55 }),
       chestLifts: CHEST_LIFTS,
+    },
+  },
+  "floor-y-raise": {
+    ...RAISE,
+    setup: { ...ARMS_HOVERING, plane: 0, spread: 38, rotate: 0, elbow: 6, shrug: 14 },
+    keys: [
+      { raise: 166, retract: -6 },
+      { raise: 194, retract: 14 },
+    ],
+    props: [],
+    views: [
+      [50, 28],
+      [85, 8],
+    ],
+    mistakes: {
+      backArches: CHEST_LEAVES_FLOOR,
+      elbowsBend: elbowsBend([20, 50], { elbow: 70, spread: 34, rotate: -90 }),
+    },
+  },
+  "reverse-snow-angel": {
+    ...RAISE,
+    tempo: { out: 2.2, pause: 0.3, back: 2.2, rest: 0.3 },
+    setup: { ...ARMS_HOVERING, elbow: 6 },
+    keys: [
+      { raise: 16, plane: 115, retract: 16 },
+      { raise: 90, retract: 14, shrug: 4 },
+      { raise: 162, retract: 4, shrug: 20 },
+    ],
+    props: [],
+    views: [
+      [30, 48],
+      [80, 12],
+    ],
+    mistakes: {
+      headCranes: { ...HEAD_CRANES, view: [60, 24] },
+      elbowsBend: elbowsBend([20, 55], { elbow: 75, raise: -52 }),
     },
   },
 };

@@ -23,10 +23,10 @@ import { lateralRaiseMachine, sidewaysInclineBench } from "./machines";
 import { elbowsBend, HEAVES, HITCHES_UP, RAISE } from "./raising";
 
 const MACHINE_BACKREST = 88;
-const TO_THE_SIDES = { plane: 82, spread: 0, elbow: 12 };
+export const TO_THE_SIDES = { plane: 82, spread: 0, elbow: 12 };
 const TO_SHOULDER_HEIGHT: Pose[] = [{ raise: 13 }, { raise: 86, shrug: 5 }];
-const FORWARDS = { ...RAISE, views: [[45, 8], SIDE] } as const;
-const SIDEWAYS = { ...RAISE, views: [[20, 8], FRONT] } as const;
+export const FORWARDS = { ...RAISE, views: [[45, 8], SIDE] } as const;
+export const SIDEWAYS = { ...RAISE, views: [[20, 8], FRONT] } as const;
 const LEFT_ARM_WORKS: Setup = { ...STANDING, ...RIGHT_HAND_ON_HIP, ...TO_THE_SIDES, stance: 0.16 };
 
 const LEFT_HITCHES_UP: Mistake = { ...SHOULDERS_SHRUG, end: { shrugL: 34, shrugR: 12, neck: 6 } };

@@ -22,6 +22,7 @@ import {
   throughout,
   touch,
   WEIGHTS_IN_HANDS,
+  type Film,
   type Films,
   type Mistake,
   type Pose,
@@ -62,6 +63,34 @@ const LONG_BENCH = group(
   post([0, BENCH_HEIGHT - 0.1, 0.55]),
   post([0, BENCH_HEIGHT - 0.1, -0.55]),
 );
+
+export const FACE_PULL: Film = {
+  ...RAISE,
+  setup: { ...STANDING, ...WEIGHTS_IN_HANDS, stance: 0.16, knee: 10, palm: 60 },
+  keys: [
+    { handOut: 0.09, handUp: 0.24, handForward: 0.97, flare: 70, retract: -10 },
+    { handOut: 0.19, handUp: 0.29, handForward: 0.58, flare: 75, retract: 2 },
+    { handOut: 0.31, handUp: 0.4, handForward: 0.17, flare: 72, retract: 16, shrug: 5 },
+  ],
+  props: [cableStation({ pulley: [0, 1.72, 1.2], attachment: "rope" })],
+  views: [
+    [140, 14],
+    [55, 10],
+  ],
+  guide: "elbows",
+  mistakes: {
+    elbowsDrop: {
+      end: { flare: -62, handUp: -0.38, handOut: -0.07, handForward: 0.14 },
+      view: [130, 8],
+      guide: "elbows",
+      measure: { name: "armRaise", at: "peak", below: 55 },
+    },
+    leansBack: {
+      ...risesUp({ pitch: -20, round: -16, knee: 8, handForward: 0.06 }, -12),
+      view: SIDE,
+    },
+  },
+};
 
 export const REAR_FLIES: Films = {
   "bent-over-reverse-fly": {
@@ -184,31 +213,5 @@ export const REAR_FLIES: Films = {
       backArches: { ...BACK_ARCHES, end: { round: -40, pitch: -10, spread: -6 } },
     },
   },
-  "face-pull": {
-    ...RAISE,
-    setup: { ...STANDING, ...WEIGHTS_IN_HANDS, stance: 0.16, knee: 10, palm: 60 },
-    keys: [
-      { handOut: 0.09, handUp: 0.24, handForward: 0.97, flare: 70, retract: -10 },
-      { handOut: 0.19, handUp: 0.29, handForward: 0.58, flare: 75, retract: 2 },
-      { handOut: 0.31, handUp: 0.4, handForward: 0.17, flare: 72, retract: 16, shrug: 5 },
-    ],
-    props: [cableStation({ pulley: [0, 1.72, 1.2], attachment: "rope" })],
-    views: [
-      [55, 10],
-      [140, 14],
-    ],
-    guide: "elbows",
-    mistakes: {
-      elbowsDrop: {
-        end: { flare: -62, handUp: -0.38, handOut: -0.07, handForward: 0.14 },
-        view: [130, 8],
-        guide: "elbows",
-        measure: { name: "armRaise", at: "peak", below: 55 },
-      },
-      leansBack: {
-        ...risesUp({ pitch: -20, round: -16, knee: 8, handForward: 0.06 }, -12),
-        view: SIDE,
-      },
-    },
-  },
+  "face-pull": FACE_PULL,
 };

@@ -15,7 +15,7 @@ import {
 } from "../kit";
 import { elbowsBend, HEAVES, RAISE } from "./raising";
 
-const SHRUG = {
+export const SHRUG = {
   ...LIFT_FIRST,
   tempo: { out: 1, pause: 0.9, back: 1.6, rest: 0.5 },
   keys: [{ shrug: -9 }, { shrug: 36 }],
@@ -26,7 +26,7 @@ const SHRUG = {
   guide: "shoulders",
 } as const;
 
-const HEAD_POKES: Mistake = {
+export const HEAD_POKES: Mistake = {
   end: { chin: 36, hunch: 12, neck: -4 },
   view: SIDE,
   guide: "neck",

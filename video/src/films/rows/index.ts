@@ -1,4 +1,5 @@
 import { type Films } from "../kit";
+import { BAND_ROWS } from "./band";
 import { BENT_OVER_ROWS } from "./bentOver";
 import { CHEST_SUPPORTED_ROWS } from "./chestSupported";
 import { INVERTED_ROWS } from "./inverted";
@@ -11,4 +12,5 @@ export const ROWS: Films = {
   ...CHEST_SUPPORTED_ROWS,
   ...INVERTED_ROWS,
   ...UPRIGHT_ROWS,
+  ...BAND_ROWS,
 };

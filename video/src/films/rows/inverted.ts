@@ -1,17 +1,23 @@
 import {
   BENCH_HEIGHT,
+  bend,
   fixed,
   flatBench,
+  flush,
   halfPull,
   HIPS_SAG,
+  HOLDING_ON,
   LIFT_FIRST,
   rackedBar,
+  SHRUGS_TO_EARS,
   SIDE,
   throughout,
   underBar,
   type Films,
   type Mistake,
+  type Setup,
 } from "../kit";
+import { doorway, table, towelRoundPost } from "./household";
 
 const GRIP = { handOut: 0.34, flare: 40 };
 const HANG = { elbow: 8, retract: -8 };
@@ -27,6 +33,18 @@ const INVERTED_ROW = {
 } as const;
 
 const SAGS: Mistake = { ...throughout(HIPS_SAG), always: { hip: 30, round: 10 }, end: { elbow: -14 } };
+
+const TABLE_HEIGHT = 0.76;
+
+/** Straight from the heels, hanging back from the hands: `elbow` sets how upright the body is. */
+const LEANING_BACK: Setup = {
+  ...HOLDING_ON,
+  support: { on: "heel", rules: [bend("elbow", "pitch"), flush("heel", "toe", 0, "ankle")] },
+  legs: "angles",
+  hipOut: 3,
+  ankle: -20,
+};
+const LEANING_ROW = { ...INVERTED_ROW, views: [[125, 12], SIDE] } as const;
 
 export const INVERTED_ROWS: Films = {
   "bent-knee-inverted-row": {
@@ -68,5 +86,33 @@ export const INVERTED_ROWS: Films = {
     setup: { ...underBar(1, BENCH_HEIGHT), ...GRIP, pitch: -92, handForward: 0.4, ankle: -10 },
     props: [rackedBar(), flatBench({ under: fixed("heel", { offset: [0, 0, 0.03] }), across: true })],
     mistakes: { hipsSag: SAGS, halfRange: halfPull(SIDE, 0.5) },
+  },
+  "table-row": {
+    ...INVERTED_ROW,
+    setup: { ...underBar(TABLE_HEIGHT), ...GRIP, pitch: -86, handForward: 0.3 },
+    keys: [HANG, { ...TOP, elbow: 112 }],
+    props: [table(TABLE_HEIGHT)],
+    views: [[118, 6], SIDE],
+    mistakes: {
+      hipsSag: { ...SAGS, always: {}, end: { hip: 28, round: 10, elbow: -4 }, middle: { hip: -8 } },
+      halfRange: halfPull(SIDE, 0.4),
+    },
+  },
+  "doorway-row": {
+    ...LEANING_ROW,
+    setup: { ...LEANING_BACK, pitch: -33, handOut: 0.39, handUp: 0.04, handForward: 1, flare: 40 },
+    keys: [HANG, { ...TOP, elbow: 112 }],
+    props: [doorway()],
+    mistakes: {
+      hipsSag: { ...SAGS, view: [100, 4] },
+      shrugs: { ...SHRUGS_TO_EARS, end: { ...SHRUGS_TO_EARS.end, elbow: -14 } },
+    },
+  },
+  "towel-row": {
+    ...LEANING_ROW,
+    setup: { ...LEANING_BACK, pitch: -36, handOut: 0.2, handUp: 0.06, handForward: 1, flare: 22 },
+    keys: [HANG, { ...TOP, elbow: 120 }],
+    props: [towelRoundPost(1.3, 0.78)],
+    mistakes: { hipsSag: SAGS, halfRange: halfPull(SIDE, 0.4) },
   },
 };

@@ -31,7 +31,7 @@ const FEET_ON_PLATES: Setup = {
 };
 const AT_CHEST_PAD: Setup = { ...seated(0.46), ...WEIGHTS_IN_HANDS, pitch: 6, stance: 0.22, footZ: 0.46 };
 
-const ROW = { ...LIFT_FIRST, views: [[125, 14], SIDE], guide: "path", focus: "hand" } as const;
+export const ROW = { ...LIFT_FIRST, views: [[125, 14], SIDE], guide: "path", focus: "hand" } as const;
 
 const ROCKS: Mistake = {
   ...leansBack({ pitch: -28, handUp: 0.28, handForward: 0.2 }, -18),

@@ -6,6 +6,7 @@ import {
   dumbbell,
   dumbbellAt,
   flatBench,
+  kettlebellByHorns,
   LIFT_FIRST,
   LOWER_FIRST,
   RIGHT_HAND_ON_HIP,
@@ -16,30 +17,33 @@ import {
   throughout,
   type Films,
   type Mistake,
+  type Setup,
 } from "../kit";
 import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./extending";
 
 /** Upright, with its top head resting on both palms. */
 const ON_PALMS = at("hand", { tilt: 0, offset: [0, -0.066, -0.015], spin: [0, 0, 90] });
 
-const ARCHES: Mistake = { ...throughout(BACK_ARCHES), always: { round: -36, pitch: -8 } };
+export const ARCHES: Mistake = { ...throughout(BACK_ARCHES), always: { round: -36, pitch: -8 } };
+
+export const LUNGING_AWAY: Setup = {
+  ...STRIDING,
+  arms: FISTS_SWUNG,
+  footZL: 0.32,
+  footZR: -0.36,
+  heelR: 25,
+  kneeL: 34,
+  pitch: 32,
+  neck: 0,
+  shrug: 14,
+  raise: 150,
+  flare: 14,
+};
 
 export const OVERHEAD_EXTENSIONS: Films = {
   "overhead-cable-triceps-extension": {
     ...LIFT_FIRST,
-    setup: {
-      ...STRIDING,
-      arms: FISTS_SWUNG,
-      footZL: 0.32,
-      footZR: -0.36,
-      heelR: 25,
-      kneeL: 34,
-      pitch: 32,
-      neck: 0,
-      shrug: 14,
-      raise: 150,
-      flare: 14,
-    },
+    setup: LUNGING_AWAY,
     keys: [
       { elbow: 115, handOut: 0.08 },
       { elbow: 8, handOut: 0.17 },
@@ -106,6 +110,21 @@ export const OVERHEAD_EXTENSIONS: Films = {
         { end: { raiseL: -62, rotateL: 22, spreadL: 8, shrugL: -14, elbowL: -22 } },
         { name: "armRaise", below: 135, side: "L" },
       ),
+    },
+  },
+  "kettlebell-overhead-triceps-extension": {
+    ...LOWER_FIRST,
+    setup: { ...STANDING, arms: FISTS_SWUNG, stance: 0.16, handOut: 0.085, shrug: 22, neck: 10 },
+    keys: [
+      { raise: 172, elbow: 10 },
+      { raise: 172, elbow: 104, flare: 14 },
+    ],
+    props: [kettlebellByHorns()],
+    views: [[52, 4], SIDE],
+    guide: "elbows",
+    mistakes: {
+      elbowsFlare: elbowsFlare({ flare: 50, handOut: 0.045 }, [10, 8]),
+      backArches: ARCHES,
     },
   },
 };

@@ -36,10 +36,15 @@ import {
 } from "../kit";
 import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./extending";
 
-const AT_STACK: Setup = { ...STANDING, knee: 16, pitch: 14 };
-const EXTENSION = { ...LIFT_FIRST, guide: "elbows", focus: "hand" } as const;
+export const AT_STACK: Setup = { ...STANDING, knee: 16, pitch: 14 };
+export const EXTENSION = { ...LIFT_FIRST, guide: "elbows", focus: "hand" } as const;
 const LEFT_ARM_EXTENSION = { ...LIFT_FIRST, guide: "path", focus: "handL" } as const;
-const NO_LOCKOUT = stopsShort({ name: "elbowBend", above: 35 }, "elbows");
+export const NO_LOCKOUT = stopsShort({ name: "elbowBend", above: 35 }, "elbows");
+
+export const ELBOWS_DRIFT = upperArmsMove(
+  { start: { raise: 50, elbow: -8 } },
+  { name: "armForward", above: 40 },
+);
 
 const KICKBACK_ELBOW_DROPS = upperArmsMove(
   { always: { raiseL: 48 } },
@@ -77,10 +82,7 @@ export const PUSHDOWNS: Films = {
       [105, 6],
     ],
     mistakes: {
-      elbowsDriftForward: upperArmsMove(
-        { start: { raise: 50, elbow: -8 } },
-        { name: "armForward", above: 40 },
-      ),
+      elbowsDriftForward: ELBOWS_DRIFT,
       leansForward: {
         end: { pitch: 20, round: 10, raise: 30, neck: -14 },
         view: SIDE,

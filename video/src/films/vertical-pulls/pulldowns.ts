@@ -23,13 +23,13 @@ import { pulldownMachine } from "./machines";
 
 const UNDER_PADS: Setup = { ...seated(), stance: 0.16 };
 const STRETCH = { pitch: -6, handUp: 1, handForward: 0.22, shrug: 24 };
-const CHEST_UP = { pitch: -14, shrug: -3, retract: 12, hunch: -8, neck: -8 };
+export const CHEST_UP = { pitch: -14, shrug: -3, retract: 12, hunch: -8, neck: -8 };
 
-const PULLDOWN = { ...LIFT_FIRST, views: [[140, 10], SIDE], guide: "elbows", focus: "hand" } as const;
+export const PULLDOWN = { ...LIFT_FIRST, views: [[140, 10], SIDE], guide: "elbows", focus: "hand" } as const;
 
 const LIES_BACK = leansBack({ pitch: -28, handUp: 0.12, handForward: 0.08, flare: 10 }, -30);
 const HALF_REP = halfPull([160, 8]);
-const SHRUGS: Mistake = {
+export const SHRUGS: Mistake = {
   ...SHRUGS_TO_EARS,
   end: { shrug: 39, retract: -16, neck: 16, hunch: 10 },
   measure: { name: "shrug", above: 18, at: "peak" },

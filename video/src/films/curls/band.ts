@@ -1,0 +1,28 @@
+import { bandUnderFeet, STANDING, type Films } from "../kit";
+import { CURL, ELBOWS_DRIFT, HALF_RANGE, HEAVES } from "./curling";
+
+const BAND_CURL = {
+  ...CURL,
+  keys: [
+    { elbow: 12, raise: 6 },
+    { elbow: 130, raise: 10 },
+  ],
+};
+/** The forearms stop short of upright, clear of the band. */
+const ELBOWS_RISE = { ...ELBOWS_DRIFT, end: { raise: 46, elbow: -42 } };
+const ON_THE_BAND = { ...STANDING, stance: 0.15, spread: 12 };
+
+export const BAND_CURLS: Films = {
+  "band-curl": {
+    ...BAND_CURL,
+    setup: { ...ON_THE_BAND, palm: -85 },
+    props: [bandUnderFeet()],
+    mistakes: { elbowsDriftForward: ELBOWS_RISE, halfRange: HALF_RANGE },
+  },
+  "band-hammer-curl": {
+    ...BAND_CURL,
+    setup: ON_THE_BAND,
+    props: [bandUnderFeet({ bare: true })],
+    mistakes: { torsoSwings: HEAVES, elbowsDriftForward: ELBOWS_RISE },
+  },
+};

@@ -1,0 +1,44 @@
+/** Pulldowns with a band, or with nothing. */
+import {
+  anchoredBand,
+  ARMS_HOVERING,
+  CHEST_LEAVES_FLOOR,
+  HEAD_CRANES,
+  KNEELING,
+  leansBack,
+  WEIGHTS_IN_HANDS,
+  type Films,
+} from "../kit";
+import { CHEST_UP, PULLDOWN, SHRUGS } from "./pulldowns";
+
+export const HOME_PULLDOWNS: Films = {
+  "band-lat-pulldown": {
+    ...PULLDOWN,
+    setup: { ...KNEELING, ...WEIGHTS_IN_HANDS, palm: 70 },
+    keys: [
+      { pitch: 8, handOut: 0.18, handUp: 0.84, handForward: 0.54, shrug: 22, flare: 40 },
+      { ...CHEST_UP, pitch: 2, handOut: 0.33, handUp: -0.06, handForward: 0.26, flare: 20 },
+    ],
+    props: [anchoredBand([0, 2.1, 1.05])],
+    mistakes: {
+      leansBack: leansBack({ pitch: -28, hip: 20, handUp: 0.16, handForward: 0.04 }, -14),
+      shrugs: SHRUGS,
+    },
+  },
+  "prone-lat-pull": {
+    ...PULLDOWN,
+    setup: ARMS_HOVERING,
+    keys: [
+      { raise: 162, elbow: 10, shrug: 20 },
+      { raise: 100, elbow: 82, shrug: 6, retract: 8 },
+      { raise: 36, elbow: 128, shrug: -4, retract: 18 },
+    ],
+    props: [],
+    views: [
+      [60, 42],
+      [80, 14],
+    ],
+    focus: "elbowL",
+    mistakes: { headCranes: HEAD_CRANES, backArches: CHEST_LEAVES_FLOOR },
+  },
+};
