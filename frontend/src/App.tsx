@@ -3,7 +3,7 @@ import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { Breakdown, ErrorBoundary } from "@/components/Breakdown";
+import { FailureScreen, ErrorBoundary } from "@/components/FailureScreen";
 import { FONTS, PhoneColumn, ScreenShield, ToastHost } from "@/components/ui";
 import { Navigation } from "@/navigation";
 import { useHydration } from "@/stores/hydrate";
@@ -22,7 +22,8 @@ function Screens() {
   }, [isWaiting]);
 
   if (isWaiting) return null;
-  if (launch.status === "failed") return <Breakdown title="The app cannot start" message={launch.reason} />;
+  if (launch.status === "failed")
+    return <FailureScreen title="The app cannot start" message={launch.reason} />;
   // Inside, so that the splash screen still goes when the very first screen fails.
   return (
     <ErrorBoundary>

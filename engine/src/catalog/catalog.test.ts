@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { describe, expect, it } from "vitest";
-import { DIFFICULTY_CAP, FOCUS_MUSCLES, fitsEquipment } from "../profile";
+import { DIFFICULTY_CAP, FOCUS_MUSCLES, suits } from "../profile";
 import { chainOf } from "./chain";
 import { catalog, exerciseById, isExerciseId } from "./exercises";
 import { exerciseSchema, type Exercise } from "./schema";
@@ -9,7 +9,7 @@ import { EQUIPMENT, MOVEMENTS, MUSCLES, PATTERNS } from "./vocabulary";
 const idsWhere = (test: (exercise: Exercise) => boolean) => catalog.filter(test).map(({ id }) => id);
 const repeats = (values: readonly string[]) => values.filter((value, i) => values.indexOf(value) !== i);
 
-const freeWeights = catalog.filter((exercise) => fitsEquipment(exercise, "free_weights"));
+const freeWeights = catalog.filter((exercise) => suits(exercise, { equipment: "free_weights" }));
 // Every trainee may be given these, so what they cover is covered at every level in any gym.
 const openToAll = freeWeights.filter(({ difficulty }) => difficulty <= DIFFICULTY_CAP.beginner);
 

@@ -1,5 +1,7 @@
 export * from "./chain";
 export * from "./exercises";
 export type { Exercise } from "./schema";
+export * from "./joints";
+export * from "./traits";
 export * from "./vocabulary";
 export { searchExercises } from "./search";

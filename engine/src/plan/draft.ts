@@ -10,6 +10,7 @@ import { REP_RANGES, setsInWeek, WEEKS_PER_CYCLE } from "./phases";
 import { plannedId } from "./queue";
 import type {
   CardioBlock,
+  Cycle,
   Lineup,
   PlanBlock,
   PlanItem,
@@ -78,8 +79,12 @@ function aimed(swaps: readonly Replacement[], { days, focusMoves, pool }: WeekDe
 }
 
 /** Every session of cycle `index`, and the memory of the choices made for it. */
-export function draftCycle(index: number, memory: PlanMemory, rejected: Lineup = {}) {
-  const design = designWeek(index, memory, rejected);
+export function draftCycle(
+  { index, phase }: Pick<Cycle, "index" | "phase">,
+  memory: PlanMemory,
+  rejected: Lineup = {},
+) {
+  const design = designWeek({ index, phase }, memory, rejected);
   const { days, lineup, focusMoves, profile, pool } = design;
   const cycleSwaps = aimed(memory.cycleSwaps, design);
   const possible = cycleSwaps.filter(({ to }) => pool.canSwapIn(exerciseById(to)));

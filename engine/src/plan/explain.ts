@@ -2,8 +2,6 @@ import { exerciseById, type Muscle } from "../catalog";
 import type { Profile } from "../profile";
 import { itemsOf } from "./blocks";
 import { draftCycle } from "./draft";
-import { isCompound } from "./muscles";
-import { isDeloadWeek } from "./phases";
 import { forecast, startProgramme } from "./programme";
 import { plannedId } from "./queue";
 import { estimatedMinutes } from "./time";
@@ -54,7 +52,7 @@ const PHASE_AIMS: Record<Phase, string> = {
 /** "Why this plan": a full week as the plan now stands, with its focus work and cycle swaps. */
 export function explainPlan({ cycle, memory }: Programme): PlanExplanation {
   const profile = memory.builtFor;
-  const items = draftCycle(cycle.index, memory)
+  const items = draftCycle(cycle, memory)
     .drafts.filter(({ weekNo }) => weekNo === 1)
     .flatMap(itemsOf);
   return {
@@ -97,18 +95,4 @@ export function isFocusItem(item: PlanItem, session: PlanSession, { memory }: Pr
   );
   const hasItsTurn = focusAreas.some((area) => memory.focusMoves[area]?.[weekNo] === planned);
   return inAddedBlock && hasItsTurn && !isRegular;
-}
-
-/** How hard to push an item's sets. */
-export function effortCue(
-  { exerciseId }: Pick<PlanItem, "exerciseId">,
-  { phase, weekNo }: { phase: Phase; weekNo: number },
-  { experience }: Pick<Profile, "experience">,
-): string {
-  const exercise = exerciseById(exerciseId);
-  if (exercise.timed) return "Stop while you can still hold good form.";
-  if (phase === "strength" && (!isCompound(exercise) || !exercise.heavy))
-    return "Keep it smooth and stop well short of failure.";
-  if (experience === "beginner" || isDeloadWeek(weekNo)) return "Stop with about 3 reps in reserve.";
-  return "Stop with 1 or 2 reps in reserve.";
 }

@@ -10,6 +10,7 @@ export {
   trainToday,
   type TodayView,
 } from "./calendar";
+export * from "./effort";
 export { PlanError } from "./errors";
 export * from "./explain";
 export { isDeloadWeek, phaseOfCycle, REP_RANGES, WEEKS_PER_CYCLE } from "./phases";
@@ -19,5 +20,6 @@ export { isOpen, nextSession } from "./queue";
 export * from "./sessions";
 export { cardioSeconds, estimatedMinutes, intervalsLengthSec, type Intervals } from "./time";
 export * from "./types";
+export { substitutesFor } from "./substitutes";
 export type { MuscleGroup } from "./volume";
 export { crowdingWarning, weekdayOf } from "./weekdays";

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { catalog, exerciseById } from "../catalog";
-import { DIFFICULTY_CAP, fitsEquipment } from "../profile";
+import { DIFFICULTY_CAP, suits } from "../profile";
 import { swapExercise } from "../swaps";
 import {
   allowExercise,
@@ -109,7 +109,7 @@ describe("harder progressions", () => {
       for (const { id, nextProgression } of chained) {
         const next = exerciseById(nextProgression);
         const earned = recordEarnedProgression(plan, id);
-        if (next.difficulty > DIFFICULTY_CAP[experience] + 1 || !fitsEquipment(next, equipment))
+        if (next.difficulty > DIFFICULTY_CAP[experience] + 1 || !suits(next, { equipment }))
           expect(earned).toBe(plan);
         else expect(plannedIds(nextCycle(earned)), id).toContain(next.id);
       }

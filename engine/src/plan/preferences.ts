@@ -1,5 +1,5 @@
 import { exerciseById, type Exercise } from "../catalog";
-import { DIFFICULTY_CAP, fitsEquipment } from "../profile";
+import { DIFFICULTY_CAP, suits } from "../profile";
 import { itemsOf } from "./blocks";
 import { canShareBlock } from "./design/arrivals";
 import { isCompound } from "./muscles";
@@ -55,8 +55,7 @@ export function recordEarnedProgression(programme: Programme, exerciseId: string
   const to = exerciseById(exerciseId).nextProgression;
   if (to === null || excluded.includes(to)) return programme;
   const next = exerciseById(to);
-  const withinReach =
-    fitsEquipment(next, builtFor.equipment) && next.difficulty <= DIFFICULTY_CAP[builtFor.experience] + 1;
+  const withinReach = suits(next, builtFor) && next.difficulty <= DIFFICULTY_CAP[builtFor.experience] + 1;
   if (!withinReach || pendingProgressions(programme).some(({ from }) => from === exerciseId))
     return programme;
   if (isHeldBack(programme, exerciseId, next)) return programme;

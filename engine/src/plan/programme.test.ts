@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { exerciseById } from "../catalog";
-import { fitsEquipment } from "../profile";
+import { suits } from "../profile";
 import {
   abandonSession,
   effortCue,
@@ -31,7 +31,7 @@ import {
   trainSessions,
 } from "./testing/plans";
 
-const atHome = (id) => fitsEquipment(exerciseById(id), "free_weights");
+const atHome = (id) => suits(exerciseById(id), { equipment: "free_weights" });
 const weekOne = ({ cycle }) => cycle.sessions.filter(({ weekNo }) => weekNo === 1).flatMap(itemsOf);
 const setsOf = (programme, wanted) =>
   weekOne(programme).reduce(
@@ -229,9 +229,9 @@ describe("explanations", () => {
   });
 
   it.each([
-    ["barbell-bench-press", "hypertrophy", "beginner", "about 3 reps"],
-    ["barbell-bench-press", "strength", "advanced", "1 or 2 reps"],
-    ["dumbbell-lateral-raise", "strength", "advanced", "well short of failure"],
+    ["barbell-bench-press", "hypertrophy", "beginner", "Stop 4 reps short"],
+    ["barbell-bench-press", "strength", "advanced", "Stop 3 reps short"],
+    ["dumbbell-lateral-raise", "strength", "advanced", "3 s down, 1 s hold"],
     ["plank", "strength", "advanced", "hold good form"],
   ])("cue the effort of %s in %s when %s", (exerciseId, phase, experience, cue) => {
     expect(effortCue({ exerciseId }, { phase, weekNo: 1 }, { experience })).toContain(cue);

@@ -30,7 +30,14 @@ const differ = (a: Profile, b: Profile, fields: readonly (keyof Profile)[]) =>
 
 /** These decide which exercises are chosen. The others change only how much is done. */
 const SELECTION_FIELDS = ["goal", "experience", "equipment", "daysPerWeek"] as const;
-const PLAN_FIELDS = [...SELECTION_FIELDS, "sessionMinutes", "focusAreas", "cardioType"] as const;
+const PLAN_FIELDS = [
+  ...SELECTION_FIELDS,
+  "gear",
+  "spare",
+  "sessionMinutes",
+  "focusAreas",
+  "cardioType",
+] as const;
 
 function sessionFrom(
   { cardio, ...draft }: SessionDraft,
@@ -48,7 +55,7 @@ function sessionFrom(
 }
 
 function openCycle(index: number, startDate: LocalDate, memory: PlanMemory, newId: () => string): Programme {
-  const { drafts, memory: chosen } = draftCycle(index, memory);
+  const { drafts, memory: chosen } = draftCycle({ index, phase: phaseOfCycle(index) }, memory);
   const sessions = drafts.map((draft) => sessionFrom(draft, { id: newId(), date: startDate }, newId));
   return {
     cycle: {
@@ -103,9 +110,7 @@ export function rollOver({ cycle, memory }: Programme, context: PlanContext): Pr
         : defaultWeekdays(builtFor.daysPerWeek, startDate),
     variant: 0,
     lineup: {},
-    previousLineup: differ(builtFor, memory.builtFor, SELECTION_FIELDS)
-      ? {}
-      : lineupToCarry(cycle.index, memory),
+    previousLineup: differ(builtFor, memory.builtFor, SELECTION_FIELDS) ? {} : lineupToCarry(cycle, memory),
     focusMoves: Object.fromEntries(
       Object.entries(memory.focusMoves).map(([area, turns]) => [area, { 0: turns[cycle.weeks] ?? "" }]),
     ),
@@ -171,8 +176,8 @@ export function rebuild(
   context: PlanContext,
   rejected: Lineup = {},
 ): Programme {
-  const { sessions, index } = programme.cycle;
-  const { drafts, memory: chosen, canSwapIn } = draftCycle(index, memory, rejected);
+  const { sessions } = programme.cycle;
+  const { drafts, memory: chosen, canSwapIn } = draftCycle(programme.cycle, memory, rejected);
   const planned = sessions.filter(isPlanned);
   const rebuilt = stillToTrain(drafts, sessions).map((fresh) => {
     const old = planned.find((session) => inQueueOrder(session, fresh) === 0);

@@ -7,7 +7,7 @@ import {
   CARDIO_TYPES,
   DAYS_PER_WEEK,
   EXPERIENCES,
-  fitsEquipment,
+  suits,
   FOCUS_AREAS,
   GOALS,
   GYMS,
@@ -102,8 +102,7 @@ function expectSound(programme, profile) {
   expect(sessions.filter(({ status }) => status === "in_progress").length).toBeLessThan(2);
   const dates = sessions.filter(({ status }) => status !== "skipped").map(({ date }) => date);
   expect(dates.filter((date, at) => date <= dates[at - 1])).toEqual([]);
-  const usable = (id) =>
-    fitsEquipment(exerciseById(id), profile.equipment) && !programme.memory.excluded.includes(id);
+  const usable = (id) => suits(exerciseById(id), profile) && !programme.memory.excluded.includes(id);
   const whole = (ids) =>
     [6, 8, 10].includes(ids.length) && new Set(ids).size === ids.length && ids.every(usable);
   expect(sessions.filter((session) => session.status === "planned" && !whole(idsIn(session)))).toEqual([]);

@@ -1,4 +1,4 @@
-import { FREE_WEIGHTS, type Equipment, type Exercise, type Muscle } from "../catalog";
+import { EQUIPMENT, FREE_WEIGHTS, loadsJoint, type Equipment, type Exercise, type Muscle } from "../catalog";
 import type { FocusArea, Profile } from "./profile";
 
 export const DIFFICULTY_CAP: Record<Profile["experience"], number> = {
@@ -19,7 +19,19 @@ export const FOCUS_MUSCLES: Record<FocusArea, readonly Muscle[]> = {
   calves: ["calves"],
 };
 
-const freeWeights = new Set<Equipment>(FREE_WEIGHTS);
+export const PRESET_GEAR: Record<Profile["equipment"], readonly Equipment[]> = {
+  full_gym: EQUIPMENT,
+  free_weights: FREE_WEIGHTS,
+};
 
-export const fitsEquipment = (exercise: Exercise, gym: Profile["equipment"]): boolean =>
-  gym === "full_gym" || exercise.equipment.every((piece) => freeWeights.has(piece));
+/** The equipment of the trainee's usual gym. */
+export const gearOf = ({ equipment, gear }: Pick<Profile, "equipment" | "gear">): readonly Equipment[] =>
+  gear ?? PRESET_GEAR[equipment];
+
+/** Bodyweight is implied. */
+export const fitsGear = (exercise: Exercise, gear: readonly Equipment[]): boolean =>
+  exercise.equipment.every((piece) => piece === "bodyweight" || gear.includes(piece));
+
+/** Whether the trainee's gym has what the exercise needs, and it spares the joints that they go easy on. */
+export const suits = (exercise: Exercise, profile: Pick<Profile, "equipment" | "gear" | "spare">): boolean =>
+  fitsGear(exercise, gearOf(profile)) && !profile.spare?.some((joint) => loadsJoint(exercise, joint));

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { EQUIPMENT, JOINTS } from "../catalog";
 
 export const GENDERS = ["female", "male", "other"] as const;
 export const GOALS = ["build_muscle", "strength", "general_fitness", "fat_loss"] as const;
@@ -32,6 +33,10 @@ export const profileSchema = v.object(
     daysPerWeek: oneOf("daysPerWeek", DAYS_PER_WEEK),
     sessionMinutes: oneOf("sessionMinutes", SESSION_MINUTES),
     equipment: oneOf("equipment", GYMS),
+    /** The usual gym's equipment, in place of the preset. Bodyweight is implied. */
+    gear: v.optional(v.array(oneOf("gear", EQUIPMENT), "gear must be a list.")),
+    /** Joints to go easy on. */
+    spare: v.optional(v.array(oneOf("spare", JOINTS), "spare must be a list.")),
     focusAreas: v.pipe(
       v.array(oneOf("focusAreas", FOCUS_AREAS), "focusAreas must be a list."),
       v.maxLength(MOST_FOCUS_AREAS, `focusAreas takes at most ${MOST_FOCUS_AREAS} areas.`),

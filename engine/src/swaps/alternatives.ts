@@ -1,6 +1,6 @@
 import { catalog, type Exercise, type Muscle } from "../catalog";
 import { itemsOf, type Programme } from "../plan";
-import { DIFFICULTY_CAP, fitsEquipment } from "../profile";
+import { DIFFICULTY_CAP, suits } from "../profile";
 import { findItem } from "./swap";
 
 const MOST_ALTERNATIVES = 8;
@@ -40,7 +40,7 @@ export function alternativesFor(programme: Programme, itemId: string): Alternati
   const barred = new Set([...excluded, ...itemsOf(session).map(({ exerciseId }) => exerciseId)]);
   const cap = DIFFICULTY_CAP[builtFor.experience];
   const usable = catalog.filter(
-    (other) => other.difficulty <= cap && !barred.has(other.id) && fitsEquipment(other, builtFor.equipment),
+    (other) => other.difficulty <= cap && !barred.has(other.id) && suits(other, builtFor),
   );
   const sharesMuscle = (other: Exercise) => sharedMuscles(current, other).length > 0;
   const alike = usable.filter(

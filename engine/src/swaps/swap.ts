@@ -9,7 +9,7 @@ import {
   type SwapScope,
 } from "../plan";
 import { isOpen, plannedId, withSessions } from "../plan/queue";
-import { fitsEquipment } from "../profile";
+import { suits } from "../profile";
 
 export interface Swap {
   itemId: string;
@@ -52,8 +52,7 @@ export function swapExercise(programme: Programme, swap: Swap): Programme {
   const to = exerciseById(swap.exerciseId);
   if (!isOpen(home)) throw new PlanError("A finished session cannot be changed.");
   if (holds(home, to.id)) throw new PlanError(`${to.name} is already in this session.`);
-  if (!fitsEquipment(to, memory.builtFor.equipment))
-    throw new PlanError(`${to.name} needs equipment that you do not have.`);
+  if (!suits(to, memory.builtFor)) throw new PlanError(`${to.name} needs equipment that you do not have.`);
   if (memory.excluded.includes(to.id)) throw new PlanError(`You asked never to get ${to.name}.`);
 
   const from = plannedId(chosen);

@@ -12,7 +12,7 @@ import {
   plannedIds,
   trainSessions,
 } from "../plan/testing/plans";
-import { fitsEquipment } from "../profile";
+import { suits } from "../profile";
 import { alternativesFor, swapExercise } from ".";
 
 const SQUAT = "barbell-back-squat";
@@ -49,7 +49,7 @@ describe("alternatives", () => {
       for (const { id, exerciseId } of itemsOf(session))
         for (const { exercise } of alternativesFor(plan, id)) {
           const current = exerciseById(exerciseId);
-          expect(fitsEquipment(exercise, "free_weights") && exercise.difficulty <= 2).toBe(true);
+          expect(suits(exercise, { equipment: "free_weights" }) && exercise.difficulty <= 2).toBe(true);
           expect(idsIn(session)).not.toContain(exercise.id);
           if (current.pattern === "isolation")
             expect(exercise.muscles.some((muscle) => current.muscles.includes(muscle))).toBe(true);

@@ -1,5 +1,5 @@
 import { catalog, exerciseById, MOVEMENTS, type Exercise, type Movement } from "../../catalog";
-import { DIFFICULTY_CAP, fitsEquipment } from "../../profile";
+import { DIFFICULTY_CAP, suits } from "../../profile";
 import type { Replacement } from "../types";
 import { meritOf } from "./merit";
 import type { Setting } from "./model";
@@ -29,10 +29,10 @@ export function poolFor(
   excluded: readonly string[],
   progressions: readonly Replacement[],
 ): Pool {
-  const { experience, equipment } = setting.profile;
+  const { experience } = setting.profile;
   const barred = new Set(excluded);
   const earned = new Set(progressions.map(({ to }) => to));
-  const canSwapIn = (exercise: Exercise) => !barred.has(exercise.id) && fitsEquipment(exercise, equipment);
+  const canSwapIn = (exercise: Exercise) => !barred.has(exercise.id) && suits(exercise, setting.profile);
   const allows = (exercise: Exercise) =>
     exercise.difficulty <= DIFFICULTY_CAP[experience] + (earned.has(exercise.id) ? 1 : 0) &&
     canSwapIn(exercise);

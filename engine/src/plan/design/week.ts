@@ -1,6 +1,5 @@
 import { chainOf, exerciseById } from "../../catalog";
-import { phaseOfCycle } from "../phases";
-import type { FocusMoves, Lineup, PlanMemory, Replacement } from "../types";
+import type { Cycle, FocusMoves, Lineup, PlanMemory, Replacement } from "../types";
 import { bringIn } from "./arrivals";
 import { applyFocus } from "./focus";
 import { canLead } from "./merit";
@@ -30,8 +29,11 @@ const only = (lineup: Lineup, keeps: (place: string, id: string) => boolean): Li
   Object.fromEntries(Object.entries(lineup).filter(([place, id]) => keeps(place, id)));
 
 /** The lineup that the next cycle builds on. Main lifts that sat out the endurance phase return to it. */
-export function lineupToCarry(index: number, { lineup, previousLineup }: PlanMemory): Lineup {
-  if (phaseOfCycle(index) !== "endurance") return lineup;
+export function lineupToCarry(
+  { phase }: Pick<Cycle, "phase">,
+  { lineup, previousLineup }: PlanMemory,
+): Lineup {
+  if (phase !== "endurance") return lineup;
   const satOut = (place: string, id: string) =>
     holdsMainLift(place, id) && !canLead(exerciseById(id), "endurance");
   return { ...lineup, ...only(previousLineup, satOut) };
@@ -80,8 +82,12 @@ const stepOnChain = (id: string) => chainOf(exerciseById(id)).findIndex((step) =
 const hardestFirst = (a: Replacement, b: Replacement) => stepOnChain(b.to) - stepOnChain(a.to);
 
 /** The training week of cycle `index`. `rejected` is a lineup that the trainee wants changed. */
-export function designWeek(index: number, memory: PlanMemory, rejected: Lineup): WeekDesign {
-  const setting = { profile: memory.builtFor, phase: phaseOfCycle(index) };
+export function designWeek(
+  { index, phase }: Pick<Cycle, "index" | "phase">,
+  memory: PlanMemory,
+  rejected: Lineup,
+): WeekDesign {
+  const setting = { profile: memory.builtFor, phase };
   const progressions = memory.progressions.filter(({ fromCycle }) => fromCycle <= index);
   const pool = poolFor(setting, memory.excluded, progressions);
   const arriving = progressions.filter(

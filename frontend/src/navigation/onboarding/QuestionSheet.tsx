@@ -2,11 +2,11 @@ import type { Profile } from "@workout/engine/profile";
 import { useState } from "react";
 import { Button, Sheet, useIsCramped } from "@/components/ui";
 import { AnswerControl, AnswerNote } from "./AnswerControl";
-import { QUESTIONS } from "./questions";
+import { QUESTIONS, type ProfileField } from "./questions";
 
 interface Props {
   /** Null while closed. */
-  field: keyof Profile | null;
+  field: ProfileField | null;
   profile: Profile;
   /** Called just after `onClose`, with the one answer. */
   onSave: (change: Partial<Profile>) => void;
@@ -17,7 +17,7 @@ interface Props {
 export const QuestionSheet = ({ field, ...rest }: Props) =>
   field && <OpenQuestion key={field} field={field} {...rest} />;
 
-function OpenQuestion({ field, profile, onSave, onClose }: Props & { field: keyof Profile }) {
+function OpenQuestion({ field, profile, onSave, onClose }: Props & { field: ProfileField }) {
   const { name, hint, control } = QUESTIONS[field];
   const [change, setChange] = useState<Partial<Profile>>({});
   const answers = { ...profile, ...change };

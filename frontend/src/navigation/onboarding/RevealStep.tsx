@@ -20,7 +20,7 @@ import { usePremium } from "@/stores/premium";
 import { weekdayName } from "@/utils/dateLabels";
 import { AnswerNote } from "./AnswerControl";
 import { QuestionSheet } from "./QuestionSheet";
-import { answerLabel, QUESTIONS } from "./questions";
+import { answerLabel, QUESTIONS, type ProfileField } from "./questions";
 import { SessionGlimpse } from "./SessionGlimpse";
 
 interface Props {
@@ -33,7 +33,7 @@ interface Props {
 /** The generator gives the same plan for the same answers and day, so this is the one that will be stored. */
 export function RevealStep({ profile, onAnswer, onDone, onBack }: Props) {
   const isPremium = usePremium((state) => state.isPremium);
-  const [editing, setEditing] = useState<keyof Profile | null>(null);
+  const [editing, setEditing] = useState<ProfileField | null>(null);
   const programme = useMemo(() => startProgramme(planContext(profile)), [profile]);
   const { split, pairings } = useMemo(() => explainPlan(programme), [programme]);
   const { cycle } = programme;

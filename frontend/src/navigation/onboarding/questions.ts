@@ -27,7 +27,8 @@ import {
 } from "@/constants/labels";
 import type { Answers } from "@/stores/onboarding";
 
-export type Field = keyof Answers;
+export type Field = Exclude<keyof Answers, "gear" | "spare">;
+export type ProfileField = Field & keyof Profile;
 
 export interface Choice<Value = string | number | boolean> {
   value: Value;

@@ -5,7 +5,7 @@ import {
   type Exercise,
   type Muscle,
 } from "@workout/engine/catalog";
-import { fitsEquipment } from "@workout/engine/profile";
+import { suits } from "@workout/engine/profile";
 import { MUSCLE_LABELS } from "@/constants/labels";
 
 export type EquipmentFilter = Equipment | "free_weights";
@@ -19,7 +19,7 @@ export interface LibraryFilter {
 export const NO_FILTER: LibraryFilter = { query: "", muscle: null, equipment: null };
 
 const uses = (exercise: Exercise, equipment: EquipmentFilter) =>
-  equipment === "free_weights" ? fitsEquipment(exercise, equipment) : exercise.equipment.includes(equipment);
+  equipment === "free_weights" ? suits(exercise, { equipment }) : exercise.equipment.includes(equipment);
 
 const staplesFirst = (a: Exercise, b: Exercise) =>
   Number(b.tier === "staple") - Number(a.tier === "staple") || (a.name < b.name ? -1 : 1);

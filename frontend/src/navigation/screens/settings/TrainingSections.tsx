@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Profile } from "@workout/engine/profile";
 import { useState } from "react";
 import { PremiumBadge } from "@/components/premium/PremiumLock";
 import { Row, RowGroup, ToggleRow } from "@/components/ui";
 import { useGate } from "@/hooks/useGate";
+import { type ProfileField } from "@/navigation/onboarding/questions";
 import { attempt } from "@/stores/attempt";
 import type { PremiumFeature } from "@/stores/gate";
 import { setHealthSync } from "@/stores/health";
@@ -20,10 +20,10 @@ export function TrainingSections({ profile }: { profile: StoredProfile }) {
   const navigation = useNavigation();
   const gate = useGate();
   const excluded = usePlan(({ programme }) => programme?.memory.excluded.length ?? 0);
-  const [editing, setEditing] = useState<keyof Profile | "bodyMass" | null>(null);
+  const [editing, setEditing] = useState<ProfileField | "bodyMass" | null>(null);
   const close = () => setEditing(null);
 
-  function answerRow(field: keyof Profile, feature?: PremiumFeature) {
+  function answerRow(field: ProfileField, feature?: PremiumFeature) {
     const title = QUESTIONS[field].name;
     const answer = answerLabel(field, profile);
     return feature && gate.isLocked(feature) ? (

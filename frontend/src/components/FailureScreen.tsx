@@ -4,7 +4,7 @@ import { attempt } from "@/stores/attempt";
 import { saveBackup } from "@/stores/backup";
 import { Button, EmptyState, Screen } from "./ui";
 
-export function Breakdown({
+export function FailureScreen({
   title,
   message,
   children,
@@ -33,10 +33,13 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
   render() {
     if (!this.state.hasFailed) return this.props.children;
     return (
-      <Breakdown title="Something went wrong" message="Everything you logged is saved. Reload to carry on.">
+      <FailureScreen
+        title="Something went wrong"
+        message="Everything you logged is saved. Reload to carry on."
+      >
         {/* If the fault comes back at every launch, Settings is out of reach. */}
         <Button title="Save a backup" variant="secondary" compact onPress={() => void attempt(saveBackup)} />
-      </Breakdown>
+      </FailureScreen>
     );
   }
 }

@@ -1,0 +1,45 @@
+// Which rep ranges an exercise suits. These follow from its movement and equipment, with exceptions by id.
+import type { Exercise } from "./schema";
+import type { Movement } from "./vocabulary";
+
+const SMALL_MOVEMENTS = new Set<Movement>([
+  "chest_fly",
+  "pullover",
+  "front_raise",
+  "lateral_raise",
+  "rear_delt_fly",
+  "scapular_raise",
+  "wrist_curl",
+  "toe_raise",
+  "hip_extension",
+  "hip_abduction",
+  "hip_adduction",
+  "back_raise",
+  "plank",
+  "side_plank",
+  "dead_bug",
+  "rotation",
+  "anti_rotation",
+]);
+
+const NEEDS_A_STATION = new Set<Movement>(["leg_curl", "leg_extension", "crunch", "leg_raise"]);
+
+/** Hard enough that five reps are a full set. */
+const HARD_WITHOUT_A_STATION = new Set(["nordic-hamstring-curl"]);
+
+const isAtStation = ({ equipment }: Exercise) =>
+  equipment.some((piece) => ["machine", "cable", "pull_up_bar", "dip_bars"].includes(piece));
+
+/** A move that nobody should load for 4–6 reps: raises, flies, face pulls, kickbacks, floor drills and the like. */
+export function isSmallLift(exercise: Exercise): boolean {
+  const { id, movement, muscles } = exercise;
+  if (SMALL_MOVEMENTS.has(movement)) return true;
+  if (NEEDS_A_STATION.has(movement)) return !isAtStation(exercise) && !HARD_WITHOUT_A_STATION.has(id);
+  if (movement === "high_row") return muscles[0] === "rear_delts";
+  return movement === "triceps_extension" && id.includes("kickback");
+}
+
+/** Its form fails before its muscles do, so it is no lift for sets of 20. */
+export const failsWhenTired = ({ id, movement, loadsSpine }: Exercise): boolean =>
+  /(front|zercher|overhead)-squat$/.test(id) ||
+  (loadsSpine && (movement === "deadlift" || movement === "good_morning"));
