@@ -1,4 +1,4 @@
-import { catalog, type Exercise } from "../src/catalog";
+import type { Exercise } from "../src/catalog";
 import { table } from "./table";
 
 /** An exercise as `--json` writes it: its words are plain lists, with each fix at the position of its fault. */
@@ -9,10 +9,10 @@ export const catalogEntry = ({ cues, faults, ...exercise }: Exercise) => ({
   fixes: Object.values(faults).map(({ fix }) => fix),
 });
 
-export const formatCatalog = (): string =>
+export const formatCatalog = (exercises: readonly Exercise[]): string =>
   table([
     ["Id", "Pattern", "Level", "Muscles", "Equipment"],
-    ...catalog.map(({ id, pattern, difficulty, muscles, equipment }) => [
+    ...exercises.map(({ id, pattern, difficulty, muscles, equipment }) => [
       id,
       pattern,
       difficulty,

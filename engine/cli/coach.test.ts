@@ -163,7 +163,7 @@ describe("with flags", () => {
     [["advise", "--exercise", "barbell-curl", "--session", "2027-01-04 12 12"], "weight is missing"],
     [["advise", "--exercise", "push-up", "--reps", "8-12-15"], "8-12"],
     [["plan", "--reps", "4-6"], "--reps is not a flag of plan"],
-    [["train"], "catalog, plan or advise"],
+    [["train"], "catalog, plan, advise or import"],
   ])("refuses %j", async (args, cause) => {
     await expect(coach(args)).rejects.toThrow(cause);
   });

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { catalog } from "../src/catalog";
+import { searchExercises } from "../src/catalog";
 import { adviseRequestSchema, answerAdvice, formatAdvice } from "./advise";
 import { catalogEntry, formatCatalog } from "./catalog";
 import {
@@ -11,6 +11,7 @@ import {
   UsageError,
   type Flags,
 } from "./flags";
+import { formatImport, importAnswer, importFile } from "./import";
 import { linesOf, LONGEST_LINE_BYTES } from "./lines";
 import { answerPlan, formatPlan, planRequestSchema } from "./plan";
 
@@ -58,13 +59,20 @@ export async function* runCoach(
   const { values: flags, positionals } = readArguments(args);
   const name = positionals.join(" ");
   if (flags.help) return yield `${USAGE}\n`;
+  if (positionals[0] === "import") {
+    refuseStrayFlags("import", flags);
+    if (positionals.length !== 2) throw new UsageError("import takes one file.");
+    const history = await importFile(positionals[1]!, flags, input);
+    return yield `${flags.json ? JSON.stringify(importAnswer(history)) : formatImport(history)}\n`;
+  }
   if (name !== "catalog" && name !== "plan" && name !== "advise")
-    throw new UsageError(`The command must be catalog, plan or advise.\n\n${USAGE}`);
+    throw new UsageError(`The command must be catalog, plan, advise or import.\n\n${USAGE}`);
   refuseStrayFlags(name, flags);
 
-  if (name === "catalog")
-    yield `${flags.json ? JSON.stringify(catalog.map(catalogEntry)) : formatCatalog()}\n`;
-  else if (!flags.json) yield `${COMMANDS[name].print(flags, today)}\n`;
+  if (name === "catalog") {
+    const found = searchExercises(flags.search ?? "");
+    yield `${flags.json ? JSON.stringify(found.map(catalogEntry)) : formatCatalog(found)}\n`;
+  } else if (!flags.json) yield `${COMMANDS[name].print(flags, today)}\n`;
   else if (Object.keys(flags).length > 1)
     throw new UsageError("--json reads its requests from standard input, and takes no other flag.");
   else

@@ -5,7 +5,8 @@ import { parseWeight, shownValue } from "../src/weights";
 
 export const USAGE = `Usage: npm run -s coach -- <command> [flags]
 
-catalog
+catalog  --search "dumbell curl"
+import   FILE  --unit kg  --dates dmy   (each only where the file does not say)
 plan     --goal build_muscle  --experience intermediate  --days 3  --minutes 60
          --equipment full_gym  --focus glutes,arms  --cardio none  --gender other
          --start 2027-01-04  --cycles 1  --regenerate 0
@@ -14,7 +15,7 @@ advise   --exercise barbell-bench-press  --reps 8-12  --unit kg  --date 2027-01-
          A bodyweight set is its reps alone. On a timed move, a rep is 5 seconds.
 
 With --json, plan and advise read one JSON request a line and write one answer a line,
-and catalog writes one array.`;
+catalog writes one array, and import one object.`;
 
 /** A mistake in the command line. */
 export class UsageError extends Error {}
@@ -44,14 +45,19 @@ const ADVISE_FLAGS = {
   session: { type: "string", multiple: true },
 } as const;
 
+const CATALOG_FLAGS = { search: text };
+const IMPORT_FLAGS = { unit: text, dates: text };
+
 const OPTIONS = {
   json: { type: "boolean" },
   help: { type: "boolean", short: "h" },
   ...PLAN_FLAGS,
   ...ADVISE_FLAGS,
+  ...CATALOG_FLAGS,
+  ...IMPORT_FLAGS,
 } as const;
 
-const FLAGS_OF = { catalog: {}, plan: PLAN_FLAGS, advise: ADVISE_FLAGS };
+const FLAGS_OF = { catalog: CATALOG_FLAGS, import: IMPORT_FLAGS, plan: PLAN_FLAGS, advise: ADVISE_FLAGS };
 
 export function readArguments(args: string[]) {
   try {
@@ -97,6 +103,12 @@ export const planRequestOf = (flags: Flags, today: string): unknown => ({
   regenerate: Number(flags.regenerate ?? 0),
 });
 
+export function unitOf(typed: string) {
+  const unit = word(typed).replace(/s$/, "");
+  if (!v.is(v.picklist(UNITS), unit)) throw new UsageError("--unit must be kg or lb.");
+  return unit;
+}
+
 function setOf(typed: string, unit: (typeof UNITS)[number]) {
   const [, load, reps] = /^(?:(.+)x)?(\d+)$/.exec(typed) ?? [];
   if (reps === undefined) throw new UsageError(`--session: write a set as 60x12, not "${typed}".`);
@@ -108,8 +120,7 @@ function setOf(typed: string, unit: (typeof UNITS)[number]) {
 
 export function adviseRequestOf(flags: Flags, today: string): unknown {
   if (flags.exercise === undefined) throw new UsageError("--exercise is missing.");
-  const unit = word(flags.unit ?? "kg");
-  if (!v.is(v.picklist(UNITS), unit)) throw new UsageError("--unit must be kg or lb.");
+  const unit = unitOf(flags.unit ?? "kg");
   const [, low, high = low] = /^(\d+)(?:\s*[-–]\s*(\d+))?$/.exec(flags.reps?.trim() ?? "8-12") ?? [];
   if (low === undefined) throw new UsageError("--reps must be a range like 8-12.");
   const [repLow, repHigh] = [Number(low), Number(high)];

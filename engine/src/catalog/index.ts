@@ -5,3 +5,4 @@ export * from "./joints";
 export * from "./traits";
 export * from "./vocabulary";
 export { searchExercises } from "./search";
+export { folded, wordsNear, wordsOf } from "./spelling";

@@ -6,7 +6,7 @@ export const MOST_REPS = 100;
 const SECONDS_PER_REP = 5;
 
 /** Reps as the trainee counts them: in seconds on a timed move. */
-export const countOf = (exercise: Exercise, reps: number): number =>
+export const countOf = (exercise: Pick<Exercise, "timed">, reps: number): number =>
   exercise.timed ? reps * SECONDS_PER_REP : reps;
 
 export const repsOf = (exercise: Exercise, count: number): number => count / countOf(exercise, 1);

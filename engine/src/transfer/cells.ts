@@ -1,0 +1,8 @@
+/** A spreadsheet runs a cell that starts so as a formula, unless an apostrophe comes first. */
+export const FORMULA = /^'*[=+\-@\t\r]/;
+
+/** A cell's text, without the apostrophe that kept it from being a formula. */
+export function fromCell(cell: string): string {
+  const text = cell.trim();
+  return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
+}

@@ -1,0 +1,162 @@
+import {
+  catalog,
+  exerciseById,
+  isExerciseId,
+  wordsOf,
+  type Equipment,
+  type Exercise,
+  type Movement,
+} from "../../catalog";
+import type { SourceApp } from "../types";
+import DOUBTFUL from "./doubtful.json";
+import OTHER_NAMES from "./otherNames.json";
+import STRONG_NAMES from "./strongNames.json";
+import { termsOf, termsOfTyped, type Terms } from "./terms";
+
+/** Our export adds it to a custom exercise whose name would otherwise be read as a catalog one. */
+export const CUSTOM_SUFFIX = " [custom]";
+export const CUSTOM_MARK = / \[custom\]$/;
+
+/** The same for spellings that differ in case, spacing or punctuation. */
+export const keyOfName = (name: string): string => wordsOf(name.replace(/\+/g, " plus ")).join(" ") || name;
+
+export interface Clues {
+  /** Whether its sets carry weight. Unknown by default. */
+  loaded?: boolean;
+  app?: SourceApp;
+}
+
+/** The catalog's aliases are for search, and looser than a match may be, so they come last. */
+const SOURCES = ["name", "otherApp", "alias"] as const;
+
+interface Entry {
+  source: (typeof SOURCES)[number];
+  /** As the wording states it. */
+  gear: Equipment | null;
+  /** Null for a wording that can mean several exercises. */
+  exercise: Exercise | null;
+}
+
+/** Bodyweight moves that people load with a belt, a vest or a plate, and still call the same. */
+const TAKES_WEIGHT: readonly Movement[] = [
+  "vertical_pull",
+  "dip",
+  "push_up",
+  "plank",
+  "side_plank",
+  "back_extension",
+  "crunch",
+  "leg_raise",
+  "rollout",
+  "rotation",
+];
+
+/** Words that may be dropped from a name, with the exercises of which they say nothing new. */
+const IMPLIED: [string, (exercise: Exercise) => boolean][] = [
+  ["weighted", ({ loadType }) => loadType !== "assisted"],
+  ["flat", ({ name }) => !/cline/i.test(name)],
+  ["plateloaded", () => true],
+  ["straightbar", ({ equipment, name }) => equipment[0] === "cable" && !/rope/i.test(name)],
+  ["rope", ({ equipment, movement }) => equipment[0] === "cable" && movement !== "row"],
+  ["alternating", ({ equipment }) => equipment[0] === "dumbbell"],
+  [
+    "standing",
+    ({ name, equipment }) =>
+      !/seated|lying|kneeling|cline|chest-supported|pulldown$/i.test(name) &&
+      !equipment.some((tag) => /bench|^machine/.test(tag)),
+  ],
+  [
+    "seated",
+    ({ name, equipment, movement }) =>
+      !/standing|lying|t-bar|hack/i.test(name) &&
+      (equipment[0] === "machine" ||
+        movement === "wrist_curl" ||
+        /^lat pulldown|preacher|concentration|arnold|incline dumbbell curl/i.test(name)),
+  ],
+];
+
+let index: Map<string, Entry[]> | undefined;
+
+function buildIndex() {
+  const entries = new Map<string, Entry[]>();
+  const add = (wording: string, source: Entry["source"], exercise: Exercise | null) => {
+    const { words, gear } = termsOf(wording);
+    const key = words.join(" ");
+    entries.set(key, [...(entries.get(key) ?? []), { source, gear, exercise }]);
+  };
+  for (const exercise of catalog) {
+    add(exercise.name, "name", exercise);
+    for (const alias of exercise.aliases) add(alias, "alias", exercise);
+  }
+  for (const [id, names] of [...Object.entries(STRONG_NAMES), ...Object.entries(OTHER_NAMES)])
+    if (isExerciseId(id)) for (const name of names.split("|")) add(name, "otherApp", exerciseById(id));
+  for (const name of DOUBTFUL) add(name, "otherApp", null);
+  return entries;
+}
+
+/** Undefined when there are no entries, and null when they disagree. */
+function agreed(entries: Entry[]): Exercise | null | undefined {
+  return entries.every(({ exercise }) => exercise === entries[0]!.exercise) ? entries[0]?.exercise : null;
+}
+
+function withGear(entries: Entry[], gear: Equipment) {
+  const fitting = entries.filter((entry) => (entry.gear ?? entry.exercise?.equipment[0]) === gear);
+  for (const source of SOURCES) {
+    const found = agreed(fitting.filter((entry) => entry.source === source));
+    if (found !== undefined) return found;
+  }
+}
+
+/** A name without equipment means what other apps or the catalog call so, or else the only such exercise. */
+function withoutGear(entries: Entry[], loaded: boolean | undefined, saysWeighted: boolean) {
+  const unloaded = loaded === false ? withGear(entries, "bodyweight") : null;
+  if (unloaded) return unloaded;
+  const bare = (source: Entry["source"]) => entries.filter((entry) => entry.source === source && !entry.gear);
+  const found = agreed([bare("otherApp"), bare("name"), entries].find(({ length }) => length > 0) ?? []);
+  // Loaded lunges or calf raises could be with dumbbells, a bar or a machine.
+  const hidesGear =
+    found?.loadType === "bodyweight" && loaded && !saysWeighted && !TAKES_WEIGHT.includes(found.movement);
+  return hidesGear ? null : found;
+}
+
+function lookUp({ words, gear }: Terms, loaded: boolean | undefined): Exercise | null {
+  index ??= buildIndex();
+  const implied = IMPLIED.filter(([word]) => words.includes(word));
+  // Each bit of `choice` drops one such word, so the name as written is tried first.
+  for (let choice = 0; choice < 2 ** implied.length; choice++) {
+    const dropped = implied.filter((_, bit) => choice & (1 << bit));
+    const entries =
+      index.get(words.filter((word) => !dropped.some(([each]) => each === word)).join(" ")) ?? [];
+    const found = gear ? withGear(entries, gear) : withoutGear(entries, loaded, words.includes("weighted"));
+    if (found === null) return null;
+    if (found && dropped.every(([, fits]) => fits(found))) return found;
+  }
+  return null;
+}
+
+/** A shoulder press is an overhead press. The words are kept apart because apps use them for seated and standing. */
+const reworded = ({ words, gear }: Terms): Terms => ({
+  words: words
+    .map((word) => (word === "shoulder" ? "overhead" : word === "overhead" ? "shoulder" : word))
+    .sort(),
+  gear,
+});
+
+/**
+ * The catalog exercise that a name from another app means, or null when in doubt. Every word must be accounted
+ * for: a pause squat is not a squat, and a band fly is not a cable fly.
+ */
+export function matchName(name: string, { loaded, app }: Clues = {}): string | null {
+  if (CUSTOM_MARK.test(name)) return null;
+  // Elsewhere this could be any fly, but Strong's own is the machine.
+  const terms = termsOfTyped(app === "strong" && name === "Chest Fly" ? "Pec Deck" : name);
+  if (terms.words.length === 0) return null;
+  return (
+    (
+      lookUp(terms, loaded) ??
+      (terms.words.includes("press") && (terms.gear || terms.words.length > 2)
+        ? lookUp(reworded(terms), loaded)
+        : null)
+    )?.id ?? null
+  );
+}
