@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import { openDatabaseAsync } from "expo-sqlite";
+import { createQueue } from "@/utils/queue";
 import { claimDatabase } from "./claim";
 import { connect, type Connection } from "./connection";
 import { migrate } from "./migrate";
@@ -15,13 +16,7 @@ export interface Transaction {
 let connection: Connection;
 
 // Overlapping transactions on one connection can commit work that they report as failed.
-let queue: Promise<unknown> = Promise.resolve();
-
-function enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = queue.then(work);
-  queue = result.catch(() => undefined);
-  return result;
-}
+const enqueue = createQueue();
 
 export const openDatabase = (): Promise<void> =>
   enqueue(async () => {

@@ -2,6 +2,7 @@ import type { ProductId } from "@workout/engine/account";
 import type { Instant } from "@workout/engine/dates";
 import Storage from "expo-sqlite/kv-store";
 import { create } from "zustand";
+import { createQueue } from "@/utils/queue";
 import type { HealthWorkout } from "../../modules/health-store";
 
 const KEY = "local-mode";
@@ -36,14 +37,12 @@ export async function loadSwitches(): Promise<void> {
   useSwitches.setState(JSON.parse((await Storage.getItemAsync(KEY)) ?? "{}") as Partial<Switches>);
 }
 
-let saving: Promise<void> = Promise.resolve();
+const enqueue = createQueue();
 
 /** Changes are stored in turn, so that none overwrites another. */
 export function setSwitches(change: Partial<Switches>): Promise<void> {
-  const saved = saving.then(async () => {
+  return enqueue(async () => {
     await Storage.setItemAsync(KEY, JSON.stringify({ ...useSwitches.getState(), ...change }));
     useSwitches.setState(change);
   });
-  saving = saved.catch(() => undefined);
-  return saved;
 }

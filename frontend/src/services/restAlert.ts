@@ -7,6 +7,7 @@ import {
   scheduleNotificationAsync,
   setNotificationChannelAsync,
 } from "expo-notifications";
+import { createQueue } from "@/utils/queue";
 import { now } from "./clock";
 
 export interface TimerAlert {
@@ -46,9 +47,9 @@ async function replaceAlerts(alerts: TimerAlert[]): Promise<void> {
 }
 
 // In turn, or a slow schedule could land after the cancellation that was meant for it.
-let queue = Promise.resolve();
+const enqueue = createQueue();
 
 /** Replaces the pending notifications. With no handler set, they show only when the app is not in front. */
 export function scheduleAlerts(alerts: TimerAlert[]): void {
-  queue = queue.then(() => replaceAlerts(alerts)).catch(console.warn);
+  enqueue(() => replaceAlerts(alerts)).catch(console.warn);
 }

@@ -2,6 +2,7 @@ import { read, write } from "@/db/database";
 import { giveUpUnsynced, markWorkout, unsyncedWorkouts } from "@/db/repositories/health";
 import { health } from "@/services/health";
 import type { HealthRefusal } from "@/services/healthService";
+import { createQueue } from "@/utils/queue";
 import { storeProfile, useProfile } from "./profile";
 import { showToast } from "./toast";
 
@@ -44,10 +45,7 @@ async function writeUnsynced(): Promise<void> {
   }
 }
 
-let syncing: Promise<void> = Promise.resolve();
+const enqueue = createQueue();
 
 /** Writes each pending or failed workout. Runs take turns, so that none is written twice. Never rejects. */
-export function syncHealth(): Promise<void> {
-  syncing = syncing.then(writeUnsynced).catch(console.warn);
-  return syncing;
-}
+export const syncHealth = (): Promise<void> => enqueue(writeUnsynced).catch(console.warn);

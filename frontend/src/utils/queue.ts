@@ -1,0 +1,9 @@
+/** Makes a queue that runs each piece of work once the one before it has ended, whether or not that failed. */
+export function createQueue() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <Result>(work: () => Promise<Result>): Promise<Result> => {
+    const result = last.then(work);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}
