@@ -42,6 +42,19 @@ export default defineConfig(
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
     },
   },
+  {
+    files: ["**/*.{ts,tsx}"],
+    // Tests have no types.
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      "@typescript-eslint/await-thenable": "error",
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/no-misused-promises": "error",
+      "@typescript-eslint/prefer-promise-reject-errors": "error",
+      "@typescript-eslint/return-await": ["error", "error-handling-correctness-only"],
+    },
+  },
   // Metro, Babel and Jest load CommonJS, and Metro takes assets through require.
   { files: ["frontend/**"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   {

@@ -74,7 +74,7 @@ function useAccounts(app: FastifyInstance, { config, database, now = () => new D
     entitlementRoutes(scope, services);
   });
 
-  const sweeper = setInterval(() => services.removeExpiredRows().catch(reportFailure), SWEEP_MS).unref();
+  const sweeper = setInterval(() => void services.removeExpiredRows().catch(reportFailure), SWEEP_MS).unref();
   app.addHook("onClose", async () => clearInterval(sweeper));
 }
 

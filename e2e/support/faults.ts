@@ -2,8 +2,9 @@ import type { Locator, Page } from "@playwright/test";
 
 /** Two touches at one spot, whatever is there by the second. */
 export async function doubleTap(control: Locator, gapMs = 120) {
-  await control.click({ trial: true });
-  const { x, y, width, height } = await control.boundingBox();
+  const { width, height } = await control.boundingBox();
+  await control.click({ trial: true, position: { x: width / 2, y: height - 4 } });
+  const { x, y } = await control.boundingBox();
   // In the page, so that a busy machine cannot stretch the gap.
   await control.page().evaluate(
     async ([left, top, gap]) => {

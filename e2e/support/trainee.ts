@@ -195,7 +195,7 @@ export class Trainee {
     });
     for (let set = 0; plans.some(({ sets }) => set < sets); set++) {
       for (const { exercise, suggested, weight, counts } of plans.filter(({ sets }) => set < sets)) {
-        const turn = `${exercise.name}, ${set} of ${counts.length} sets`;
+        const turn = `${exercise.name}, ${set} of ${counts.length} set`;
         await expect(page.getByRole("tab", { selected: true, name: turn })).toBeVisible();
         await page.clock.fastForward(SET_MINUTES * 60_000);
         if (set === 0 && exercise.loadType !== "bodyweight") {

@@ -62,7 +62,7 @@ export async function logExercise(page: Page, name: string, set: Parameters<type
     const label = await page.getByRole("tab", { selected: true, name }).getAttribute("aria-label");
     [done = 0, total = 0] =
       label
-        ?.match(/(\d+) of (\d+) sets$/)
+        ?.match(/(\d+) of (\d+) sets?$/)
         ?.slice(1)
         .map(Number) ?? [];
     await logSet(page, set);

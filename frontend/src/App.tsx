@@ -4,7 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { FailureScreen, ErrorBoundary } from "@/components/FailureScreen";
-import { FONTS, PhoneColumn, ScreenShield, ToastHost } from "@/components/ui";
+import { FONTS, PhoneColumn, ToastHost } from "@/components/ui";
 import { Navigation } from "@/navigation";
 import { useHydration } from "@/stores/hydrate";
 import { useLaunch } from "@/stores/launch";
@@ -37,7 +37,6 @@ export function App() {
     <SafeAreaProvider>
       <PhoneColumn>
         <Screens />
-        <ScreenShield />
         <ToastHost />
       </PhoneColumn>
       <StatusBar />

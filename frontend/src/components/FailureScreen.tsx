@@ -38,7 +38,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
         message="Everything you logged is saved. Reload to carry on."
       >
         {/* If the fault comes back at every launch, Settings is out of reach. */}
-        <Button title="Save a backup" variant="secondary" compact onPress={() => void attempt(saveBackup)} />
+        <Button title="Save a backup" variant="secondary" compact onPress={() => attempt(saveBackup)} />
       </FailureScreen>
     );
   }

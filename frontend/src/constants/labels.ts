@@ -118,5 +118,8 @@ export const SESSION_KIND_LABELS: Record<SessionKind, string> = {
   legs: "Legs",
 };
 
+/** "set" for one, and otherwise "sets". */
+export const nounFor = (count: number, noun: string): string => (count === 1 ? noun : `${noun}s`);
+
 /** "1 set", "3 sets". */
-export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? "" : "s"}`;
+export const counted = (count: number, noun: string): string => `${count} ${nounFor(count, noun)}`;

@@ -55,6 +55,9 @@ const darkColors: Record<ColorName, string> = {
 };
 
 export const SERIF_FONT = "LibreCaslonText_400Regular";
+/** How soon after a tap, and how near it, another counts as its second half. */
+export const DOUBLE_TAP = { withinMs: 300, withinPoints: 100 };
+
 export const MAX_FONT_SCALE = 1.5;
 /** For type that is already large, or has a seventh or a quarter of the width. */
 export const MAX_TIGHT_SCALE = 1.2;

@@ -15,8 +15,9 @@ export const claimDatabase = (): Promise<void> =>
         reject(new StorageUnavailable("The app is open in another tab. Close that tab, then reload.")),
       );
     // On a slow phone the time can run out before a free lock is handed over, so the browser has the last word.
-    setTimeout(async () => {
+    const giveUpIfHeld = async () => {
       const { pending = [] } = await navigator.locks.query();
       if (pending.some(({ name }) => name === LOCK)) waiting.abort();
-    }, WAIT_MS);
+    };
+    setTimeout(() => void giveUpIfHeld().catch(reject), WAIT_MS);
   });

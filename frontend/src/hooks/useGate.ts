@@ -22,7 +22,7 @@ export function useGate() {
         isSessionLocked({ index }, session, isPremium),
       openPaywall,
       /** Runs the action, or opens the paywall in its place. */
-      guard: (feature: PremiumFeature, action: () => void) =>
+      guard: (feature: PremiumFeature, action: () => unknown) =>
         isLocked(feature) ? openPaywall(feature) : action(),
     };
   }, [navigation, isPremium, isInPremiumWorkout, index]);

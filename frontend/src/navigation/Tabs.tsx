@@ -6,7 +6,7 @@ import {
 import { useIsFocused } from "@react-navigation/native";
 import { useDeferredValue, type ReactNode } from "react";
 import { View } from "react-native";
-import { Icon, TapShield, Text, type IconName } from "@/components/ui";
+import { Icon, Text, type IconName } from "@/components/ui";
 import { themes } from "@/constants/theme";
 import { detachHiddenTabs } from "./hiddenTabs";
 import { LibraryScreen } from "./screens/library/LibraryScreen";
@@ -37,7 +37,6 @@ export const Tabs = createBottomTabNavigator({
         {...props}
         insets={{ ...props.insets, bottom: Math.max(props.insets.bottom, themes.light.space.sm) }}
       />
-      <TapShield />
     </View>
   ),
   screenLayout: ({ children }) => <BuiltAhead>{children}</BuiltAhead>,

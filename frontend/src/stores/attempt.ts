@@ -15,7 +15,7 @@ export async function attempt(change: () => Promise<unknown>): Promise<boolean> 
       const message = isDiskFull(error)
         ? "That could not be saved, because the phone has no free space."
         : "Something went wrong, and nothing was changed.";
-      showToast(message, { title: "Retry", onPress: () => void attempt(change) });
+      showToast(message, { title: "Retry", onPress: () => attempt(change) });
     }
     return false;
   }

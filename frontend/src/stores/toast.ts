@@ -6,7 +6,7 @@ const TIME_TO_ACT_MS = 4000;
 
 interface ToastAction {
   title: string;
-  onPress: () => void;
+  onPress: () => unknown;
 }
 
 export const useToast = create<{ message: string | null; action?: ToastAction }>(() => ({ message: null }));

@@ -31,7 +31,7 @@ export function ProgressionNotice({ earned: { from, to, kept } }: { earned: Earn
         label={kept ? `Move up after all, to ${harder}` : `Keep current, ${current}`}
         variant="secondary"
         compact
-        onPress={() => void attempt(() => changePlan((plan) => keepCurrentMove(plan, from, !kept)))}
+        onPress={() => attempt(() => changePlan((plan) => keepCurrentMove(plan, from, !kept)))}
       />
     </Notice>
   );

@@ -8,7 +8,7 @@ import { themedStyles } from "@/hooks/useTheme";
 interface Props {
   exercise: Exercise;
   label: string;
-  onPress: () => void;
+  onPress: () => unknown;
   /** A second control, beside the row's own target. */
   action?: ReactNode;
   /** The lines under the name. */

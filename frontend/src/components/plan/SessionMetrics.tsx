@@ -7,8 +7,8 @@ export function SessionMetrics({ programme, session }: { programme: Programme; s
   return (
     <MetricRow>
       <Metric label="Estimated" value={minutes} unit="min" />
-      <Metric label="Paired blocks" value={session.blocks.length} />
-      <Metric label="Sets" value={totalSets(session)} />
+      <Metric noun="Paired block" value={session.blocks.length} />
+      <Metric noun="Set" value={totalSets(session)} />
     </MetricRow>
   );
 }

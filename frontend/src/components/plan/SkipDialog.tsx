@@ -23,7 +23,7 @@ export function SkipDialog({ session, onClose, onSkipped }: Props) {
       title="Skip this session?"
       message={`The session of ${longDate(session.date)} will not come back. Your weights stay where they are.`}
       confirmTitle="Skip session"
-      onConfirm={() => void skip()}
+      onConfirm={skip}
       onCancel={onClose}
     />
   );

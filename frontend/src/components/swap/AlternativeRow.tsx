@@ -8,7 +8,7 @@ import { useToday } from "@/stores/today";
 interface Props {
   alternative: Alternative;
   range: RepRange;
-  onPick: () => void;
+  onPick: () => unknown;
   onInspect: () => void;
 }
 

@@ -116,7 +116,7 @@ function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProp
             icon="rotate-ccw"
             title={`Back to ${original.name}`}
             trailing={null}
-            onPress={() => void swapTo(original, item.swapScope ?? scope)}
+            onPress={() => swapTo(original, item.swapScope ?? scope)}
           />
         </RowGroup>
       )}
@@ -127,7 +127,7 @@ function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProp
               key={alternative.exercise.id}
               alternative={alternative}
               range={item}
-              onPick={() => void swapTo(alternative.exercise, scope)}
+              onPick={() => swapTo(alternative.exercise, scope)}
               onInspect={() => navigation.navigate("ExerciseDetail", { exerciseId: alternative.exercise.id })}
             />
           ))}
@@ -145,7 +145,7 @@ function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProp
         title={`Never plan ${current.name}?`}
         message="Another exercise takes its place, in this cycle and every later one. You can undo this under Excluded exercises, on the Plan tab."
         confirmTitle="Exclude it"
-        onConfirm={() => void exclude()}
+        onConfirm={exclude}
         onCancel={() => setAsking(false)}
       />
     </Sheet>

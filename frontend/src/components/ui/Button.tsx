@@ -15,7 +15,7 @@ const CONTENT_COLORS = {
 
 interface Props {
   title: string;
-  onPress: () => void;
+  onPress: () => unknown;
   variant?: keyof typeof CONTENT_COLORS;
   icon?: IconName;
   /** 44 high, for use inside a card or row. */

@@ -8,16 +8,18 @@ import { Touchable } from "./Touchable";
 
 interface Props {
   title: string;
-  onPress: () => void;
+  onPress: () => unknown;
   /** A chip with this state is a checkbox unless its role says otherwise; one without is a button. */
   selected?: boolean;
   role?: "radio" | "button";
   icon?: IconName;
   label?: string;
   disabled?: boolean;
+  /** Takes quick taps one after another. */
+  repeatable?: boolean;
 }
 
-export function Chip({ title, onPress, selected, role, icon, label, disabled }: Props) {
+export function Chip({ title, onPress, selected, role, icon, label, disabled, repeatable }: Props) {
   const styles = useStyles();
   const color = selected ? "onInk" : "ink";
   return (
@@ -26,9 +28,10 @@ export function Chip({ title, onPress, selected, role, icon, label, disabled }: 
       label={label ?? title}
       selected={selected}
       disabled={disabled}
+      repeatable={repeatable}
       onPress={() => {
         haptics.tick();
-        onPress();
+        return onPress();
       }}
       style={styles.target}
     >

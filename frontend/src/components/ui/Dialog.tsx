@@ -4,7 +4,6 @@ import { themedStyles } from "@/hooks/useTheme";
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
 import { Stack } from "./Stack";
-import { useShieldOnClose } from "./TapShield";
 import { Text } from "./Text";
 
 interface Props {
@@ -12,7 +11,7 @@ interface Props {
   title: string;
   message?: string;
   confirmTitle: string;
-  onConfirm: () => void;
+  onConfirm: () => unknown;
   /** Null for a notice with one button. */
   cancelTitle?: string | null;
   /** Also the scrim, Escape and Android's back button. */
@@ -35,7 +34,6 @@ export function Dialog(props: Props) {
     busy,
   } = props;
   const styles = useStyles();
-  useShieldOnClose(visible);
   if (!visible) return null;
   return (
     <Overlay label={title} onDismiss={onCancel}>

@@ -6,9 +6,11 @@ import { Touchable } from "./Touchable";
 interface Props {
   icon: IconName;
   label: string;
-  onPress: () => void;
+  onPress: () => unknown;
   variant?: "outlined" | "plain";
   disabled?: boolean;
+  /** Takes quick taps one after another. */
+  repeatable?: boolean;
 }
 
 export function IconButton({ icon, variant = "outlined", ...rest }: Props) {

@@ -11,7 +11,7 @@ interface Props {
   hint?: string;
   icon?: IconName;
   selected: boolean;
-  onPress: () => void;
+  onPress: () => unknown;
   disabled?: boolean;
 }
 
@@ -28,7 +28,7 @@ export function OptionCard({ title, hint, icon, selected, onPress, disabled }: P
       disabled={disabled}
       onPress={() => {
         haptics.tick();
-        onPress();
+        return onPress();
       }}
       style={[styles.card, selected && styles.selected]}
     >

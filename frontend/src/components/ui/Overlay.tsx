@@ -4,6 +4,7 @@ import { themedStyles } from "@/hooks/useTheme";
 import { OverlayWindow } from "./OverlayWindow";
 import { Toast } from "./ToastHost";
 import { useIsCovered } from "./useIsCovered";
+import { useSinglePress } from "./useSinglePress";
 
 interface Props {
   label: string;
@@ -16,10 +17,11 @@ interface Props {
 export function Overlay({ label, onDismiss, scrimOpacity, children }: Props) {
   const styles = useStyles();
   const isCovered = useIsCovered();
+  const { press } = useSinglePress(onDismiss);
   return (
     <OverlayWindow label={label} isCovered={isCovered} onDismiss={onDismiss}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, { opacity: scrimOpacity }]}>
-        <Pressable tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <Pressable tabIndex={-1} onPress={press} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onDismiss} style={styles.column}>
         {children}

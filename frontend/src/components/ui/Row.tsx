@@ -45,7 +45,7 @@ function RowContent({ title, subtitle, value, icon, leading, trailing, destructi
 }
 
 interface RowProps extends ContentProps {
-  onPress?: () => void;
+  onPress?: () => unknown;
   disabled?: boolean;
   /** For a screen reader; the title, subtitle and value unless given. */
   label?: string;
@@ -72,7 +72,7 @@ export function Row({ onPress, disabled, label, ...content }: RowProps) {
 
 interface ToggleProps extends Pick<ContentProps, "title" | "subtitle" | "icon"> {
   value: boolean;
-  onChange: (value: boolean) => void;
+  onChange: (value: boolean) => unknown;
   disabled?: boolean;
 }
 
@@ -88,7 +88,7 @@ export function ToggleRow({ value, onChange, disabled, ...content }: ToggleProps
       disabled={disabled}
       onPress={() => {
         haptics.tick();
-        onChange(!value);
+        return onChange(!value);
       }}
       style={styles.row}
     >

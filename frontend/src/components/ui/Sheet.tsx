@@ -22,7 +22,7 @@ interface Props {
   visible: boolean;
   title: string;
   subtitle?: string;
-  onClose: () => void;
+  onClose: () => unknown;
   /** Pinned under the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;

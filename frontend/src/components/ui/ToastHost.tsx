@@ -42,7 +42,7 @@ export function Toast() {
           label={action.title}
           onPress={() => {
             hideToast();
-            action.onPress();
+            return action.onPress();
           }}
           style={styles.action}
         >

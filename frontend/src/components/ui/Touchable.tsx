@@ -1,30 +1,38 @@
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { themedStyles } from "@/hooks/useTheme";
+import { useSinglePress } from "./useSinglePress";
 
-interface Props extends Omit<PressableProps, "style" | "children" | "role"> {
+interface Props extends Omit<PressableProps, "style" | "children" | "role" | "onPress"> {
   /** What a screen reader says. */
   label: string;
   role?: "button" | "link" | "radio" | "checkbox" | "switch" | "tab";
   /** The state of a radio, checkbox, switch or tab. */
   selected?: boolean;
+  /** If it returns a promise, the control takes no tap until that has settled. */
+  onPress?: () => unknown;
+  /** Takes quick taps one after another, as a stepper must. Checkboxes and switches always do. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** The base of everything that can be tapped. */
-export function Touchable({ label, role = "button", selected, disabled, style, ...rest }: Props) {
+/** The base of everything that can be tapped. A double tap on it acts once. */
+export function Touchable({ label, role = "button", selected, onPress, repeatable, style, ...rest }: Props) {
   const styles = useStyles();
-  const isCheckable = role === "radio" || role === "checkbox" || role === "switch";
+  const { press, isSlow } = useSinglePress(onPress);
+  const disabled = rest.disabled || isSlow;
+  const isToggle = role === "checkbox" || role === "switch";
   return (
     <Pressable
       role={role}
       aria-label={label}
-      aria-checked={isCheckable ? !!selected : undefined}
+      aria-checked={isToggle || role === "radio" ? !!selected : undefined}
       aria-selected={role === "tab" ? !!selected : undefined}
-      disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
+      disabled={disabled}
+      onPress={repeatable || isToggle ? () => void onPress?.() : press}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );
 }

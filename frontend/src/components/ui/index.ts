@@ -16,7 +16,6 @@ export { Screen } from "./Screen";
 export { Section } from "./Section";
 export { Sheet } from "./Sheet";
 export { Stack } from "./Stack";
-export { ScreenShield, TapShield } from "./TapShield";
 export { Text } from "./Text";
 export { InlineError, TextField } from "./TextField";
 export { ToastHost } from "./ToastHost";

@@ -20,7 +20,7 @@ export function DateSwitches() {
       </Text>
       <ChipRow>
         {Object.entries(STEPS).map(([title, days]) => (
-          <Chip key={title} title={title} onPress={() => moveTo(daysAhead + days)} />
+          <Chip repeatable key={title} title={title} onPress={() => moveTo(daysAhead + days)} />
         ))}
         <Chip title="Real date" disabled={daysAhead === 0} onPress={() => moveTo(0)} />
       </ChipRow>

@@ -65,11 +65,6 @@ export function OnboardingScreen() {
   }
   const finish = () => finishOnboarding({ ...profile.output, healthSync: answers.healthSync === true });
   return (
-    <RevealStep
-      profile={profile.output}
-      onAnswer={answer}
-      onDone={() => void attempt(finish)}
-      onBack={back}
-    />
+    <RevealStep profile={profile.output} onAnswer={answer} onDone={() => attempt(finish)} onBack={back} />
   );
 }

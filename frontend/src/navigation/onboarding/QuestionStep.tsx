@@ -21,7 +21,7 @@ export function QuestionStep({ field, answers, progress, onAnswer, onNext, onBac
   const [isChosen, setChosen] = useState(false);
   const takesOneTap = control === "cards";
 
-  // The tick shows for a moment, which also keeps a double tap from answering the next question.
+  // The tick shows for a moment.
   useEffect(() => {
     if (!isChosen) return;
     const advance = setTimeout(onNext, fadeMs);

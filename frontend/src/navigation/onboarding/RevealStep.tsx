@@ -26,7 +26,7 @@ import { SessionGlimpse } from "./SessionGlimpse";
 interface Props {
   profile: Profile;
   onAnswer: (change: Partial<Profile>) => void;
-  onDone: () => void;
+  onDone: () => unknown;
   onBack: () => void;
 }
 
@@ -56,8 +56,8 @@ export function RevealStep({ profile, onAnswer, onDone, onBack }: Props) {
       </Stack>
       <Card>
         <MetricRow>
-          <Metric label="Days a week" value={profile.daysPerWeek} />
-          <Metric label="Weeks" value={cycle.weeks} />
+          <Metric label="Days a week" value={String(profile.daysPerWeek)} />
+          <Metric noun="Week" value={cycle.weeks} />
           <Metric label="Reps a set" value={`${repLow}–${repHigh}`} />
         </MetricRow>
       </Card>

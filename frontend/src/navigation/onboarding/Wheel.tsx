@@ -55,6 +55,7 @@ export function Wheel({ label, choices, selected, onSelect }: WheelProps) {
           <Touchable
             key={title}
             role="radio"
+            repeatable
             label={title}
             selected={position === selected}
             onPress={() => {

@@ -38,7 +38,7 @@ export function ExcludedExercisesScreen() {
                   label={`Allow ${exercise.name}`}
                   variant="plain"
                   compact
-                  onPress={() => void allow(exercise)}
+                  onPress={() => allow(exercise)}
                 />
               }
             >

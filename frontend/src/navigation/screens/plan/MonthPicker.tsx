@@ -51,12 +51,14 @@ export function MonthPicker({ opensOn, allowed, picked, sessions, onPick }: Prop
           </Text>
         </Stack>
         <IconButton
+          repeatable
           icon="chevron-left"
           label="Previous month"
           disabled={first <= allowed.from}
           onPress={() => setMonth(addMonths(month, -1))}
         />
         <IconButton
+          repeatable
           icon="chevron-right"
           label="Next month"
           disabled={days.includes(allowed.until)}

@@ -49,7 +49,7 @@ export function MoveSheet({ programme, session, onClose }: Props) {
           <Button
             title={date ? `Move to ${shortDate(date)}` : "Choose a day"}
             disabled={!date}
-            onPress={() => date && void move(date)}
+            onPress={() => date && move(date)}
           />
         </>
       }

@@ -3,7 +3,7 @@ import { isOpen, PHASES, phaseOfCycle, type Cycle } from "@workout/engine/plan";
 import { View } from "react-native";
 import { repsOfPhase } from "@/components/plan/sessionFacts";
 import { Card, ProgressBar, Section, Stack, Text, useIsCramped } from "@/components/ui";
-import { PHASE_LABELS } from "@/constants/labels";
+import { counted, PHASE_LABELS } from "@/constants/labels";
 import { themedStyles } from "@/hooks/useTheme";
 import { dayAndMonth } from "@/utils/dateLabels";
 
@@ -44,7 +44,7 @@ export function PhaseTimeline({ cycle }: { cycle: Cycle }) {
                 {isNow && (
                   <ProgressBar
                     value={closed / sessions.length}
-                    label={`${closed} of ${sessions.length} sessions behind you`}
+                    label={`${closed} of ${counted(sessions.length, "session")} behind you`}
                   />
                 )}
               </Stack>

@@ -57,7 +57,7 @@ export function PlanActions({ programme }: { programme: Programme }) {
         title="Regenerate your plan?"
         message="Planned sessions get other exercises. Your phase, your dates, your whole-cycle swaps and everything you have logged stay."
         confirmTitle="Regenerate"
-        onConfirm={() => void regeneratePlan()}
+        onConfirm={regeneratePlan}
         onCancel={close}
       />
     </>

@@ -50,7 +50,7 @@ function Weekdays({ programme }: { programme: Programme }) {
     <Screen
       title={TITLE}
       onBack={navigation.goBack}
-      footer={<Button title="Save days" disabled={!isChanged} busy={isSaving} onPress={() => void save()} />}
+      footer={<Button title="Save days" disabled={!isChanged} busy={isSaving} onPress={save} />}
     >
       <Text color="muted">{`Choose the ${builtFor.daysPerWeek} days that suit you. To train more or less often, go to Settings.`}</Text>
       <DayRow>

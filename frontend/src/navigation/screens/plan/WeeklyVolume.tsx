@@ -3,7 +3,7 @@ import type { Profile } from "@workout/engine/profile";
 import { View } from "react-native";
 import { MuscleFigures } from "@/components/MuscleFigures";
 import { Card, Section, Stack, Text } from "@/components/ui";
-import { FOCUS_LABELS, MUSCLE_LABELS } from "@/constants/labels";
+import { counted, FOCUS_LABELS, MUSCLE_LABELS } from "@/constants/labels";
 import { themedStyles } from "@/hooks/useTheme";
 
 const GROUP_LABELS: Record<MuscleGroup, string> = { ...MUSCLE_LABELS, ...FOCUS_LABELS };
@@ -44,7 +44,9 @@ export function WeeklyVolume({ volume, gender }: { volume: MuscleVolume[]; gende
               gap="xs"
               accessible
               role="img"
-              aria-label={[GROUP_LABELS[group], `${sets} sets a week`, aim].filter(Boolean).join(", ")}
+              aria-label={[GROUP_LABELS[group], `${counted(sets, "set")} a week`, aim]
+                .filter(Boolean)
+                .join(", ")}
             >
               <Stack row>
                 <Stack grow>

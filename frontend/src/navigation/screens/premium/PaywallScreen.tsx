@@ -74,7 +74,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ feature?: PremiumFe
         variant="premium"
         busy={isBuying}
         disabled={!product || isRestoring}
-        onPress={() => product && void buy(product.productId)}
+        onPress={() => product && buy(product.productId)}
       />
     </>
   );

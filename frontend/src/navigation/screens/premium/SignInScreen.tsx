@@ -59,7 +59,7 @@ export function SignInScreen() {
       footer={
         <>
           {general && <InlineError message={general.message} />}
-          <Button title={mode.title} busy={isSending} onPress={() => void submit()} />
+          <Button title={mode.title} busy={isSending} onPress={submit} />
         </>
       }
     >
@@ -86,6 +86,7 @@ export function SignInScreen() {
           onSubmitEditing={() => void submit()}
           trailing={
             <IconButton
+              repeatable
               variant="plain"
               icon={showsPassword ? "eye-off" : "eye"}
               label={showsPassword ? "Hide password" : "Show password"}

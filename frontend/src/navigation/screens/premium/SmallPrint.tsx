@@ -16,13 +16,7 @@ export const SmallPrint = () => (
     {LINKS.map(
       ({ title, url }) =>
         !!url && (
-          <Button
-            key={title}
-            title={title}
-            variant="plain"
-            compact
-            onPress={() => void Linking.openURL(url)}
-          />
+          <Button key={title} title={title} variant="plain" compact onPress={() => Linking.openURL(url)} />
         ),
     )}
   </Stack>

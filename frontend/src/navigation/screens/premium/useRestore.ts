@@ -24,5 +24,5 @@ export function useRestore(report: (message: string) => void) {
     setRestoring(false);
   }
 
-  return { isRestoring, restore: () => void restore() };
+  return { isRestoring, restore };
 }

@@ -46,8 +46,8 @@ function Totals({ weeks }: Pick<Charts, "weeks">) {
   return (
     <Card>
       <MetricRow>
-        <Metric label={workouts === 1 ? "Workout" : "Workouts"} value={workouts} />
-        <Metric label={activeWeeks === 1 ? "Week" : "Weeks"} value={activeWeeks} />
+        <Metric noun="Workout" value={workouts} />
+        <Metric noun="Week" value={activeWeeks} />
         <Metric label="Hours" value={hours.toFixed(hours < 10 ? 1 : 0)} />
       </MetricRow>
     </Card>

@@ -27,7 +27,7 @@ function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
       message="Your email address and password are erased from our server. Your plan and history stay on this phone. This does not cancel your subscription."
       confirmTitle="Delete account"
       busy={isDeleting}
-      onConfirm={() => void remove()}
+      onConfirm={remove}
       onCancel={onClose}
     >
       {error ? <InlineError message={error} /> : null}
@@ -46,7 +46,7 @@ export function AccountSection() {
       {email ? (
         <RowGroup {...section}>
           <Row icon="user" title="Signed in" subtitle={email} />
-          <Row icon="log-out" title="Sign out" trailing={null} onPress={() => void attempt(signOut)} />
+          <Row icon="log-out" title="Sign out" trailing={null} onPress={() => attempt(signOut)} />
           <Row icon="user-x" title="Delete account" destructive onPress={() => setAsking(true)} />
         </RowGroup>
       ) : (

@@ -22,7 +22,7 @@ export function BodyMassSheet({ profile, onClose }: { profile: StoredProfile; on
       title="Body mass"
       subtitle="Optional. It is used only to estimate the calories of a workout."
       onClose={onClose}
-      footer={<Button title="Save" onPress={() => void save()} />}
+      footer={<Button title="Save" onPress={save} />}
     >
       <TextField
         label={`Body mass in ${unit}`}

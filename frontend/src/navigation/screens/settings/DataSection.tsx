@@ -28,7 +28,7 @@ export function DataSection({ hasData }: { hasData: boolean }) {
     visible: true,
     busy: running === "replace",
     onCancel: () => running === null && dismiss(),
-    onConfirm: () => void run("replace", () => work().then(() => showToast(done))),
+    onConfirm: () => run("replace", () => work().then(() => showToast(done))),
   });
 
   function dialog() {
@@ -79,14 +79,14 @@ export function DataSection({ hasData }: { hasData: boolean }) {
             icon="upload"
             title={running === "save" ? "Preparing the backup…" : "Save a backup"}
             disabled={running !== null}
-            onPress={() => void run("save", saveBackup)}
+            onPress={() => run("save", saveBackup)}
           />
         )}
         <Row
           icon="download"
           title={running === "choose" ? "Reading the file…" : "Restore from a backup"}
           disabled={running !== null}
-          onPress={() => void run("choose", async () => setQuestion(await chooseBackup()))}
+          onPress={() => run("choose", async () => setQuestion(await chooseBackup()))}
         />
         <Row
           icon="trash-2"

@@ -19,10 +19,6 @@ export function StartButton({ state }: Pick<TodayView, "state">) {
     if (await attempt(startWorkout)) navigation.navigate("Workout");
   };
   return (
-    <Button
-      title={TITLES[state]}
-      variant={state === "rest" ? "secondary" : "primary"}
-      onPress={() => void start()}
-    />
+    <Button title={TITLES[state]} variant={state === "rest" ? "secondary" : "primary"} onPress={start} />
   );
 }

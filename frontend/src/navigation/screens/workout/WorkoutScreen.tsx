@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { TapShield } from "@/components/ui";
 import { useWorkout } from "@/stores/workout";
 import { Player } from "./player/Player";
 import { Summary } from "./summary/Summary";
@@ -17,10 +16,5 @@ export function WorkoutScreen() {
     if (isDiscarded) navigation.goBack();
   }, [isDiscarded, navigation]);
 
-  return (
-    <>
-      {workout ? <Player workout={workout} /> : summary && <Summary summary={summary} />}
-      <TapShield key={workout ? "player" : "summary"} />
-    </>
-  );
+  return workout ? <Player workout={workout} /> : summary && <Summary summary={summary} />;
 }

@@ -7,7 +7,7 @@ interface Props {
   unit: Unit;
   sizes: number[];
   plates: Plates;
-  onChange: (edit: (plates: Plates) => Plates) => void;
+  onChange: (edit: (plates: Plates) => Plates) => unknown;
 }
 
 const pairsOf = (plates: Plates, weight: number) =>
@@ -33,12 +33,14 @@ export function PlateCounts({ unit, sizes, plates, onChange }: Props) {
             trailing={
               <Stack row gap="xs">
                 <IconButton
+                  repeatable
                   icon="minus"
                   label={`Fewer ${name} plates`}
                   disabled={pairs === 0}
                   onPress={() => onChange(withPairs(weight, -1))}
                 />
                 <IconButton
+                  repeatable
                   icon="plus"
                   label={`More ${name} plates`}
                   disabled={pairs === MOST_PAIRS}

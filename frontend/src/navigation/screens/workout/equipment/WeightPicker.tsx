@@ -9,7 +9,7 @@ interface Props {
   unit: Unit;
   sizes: number[];
   chosen: number[];
-  onToggle: (weight: number) => void;
+  onToggle: (weight: number) => unknown;
 }
 
 /** Common sizes to tick, and any other to type. */

@@ -28,6 +28,7 @@ function StepButton({ icon, label, onPress }: Props["less"] & { icon: "minus" | 
   const styles = useStyles();
   return (
     <Touchable
+      repeatable
       label={label}
       disabled={!onPress}
       style={styles.step}

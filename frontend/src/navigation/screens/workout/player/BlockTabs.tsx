@@ -2,6 +2,7 @@ import { exerciseById } from "@workout/engine/catalog";
 import type { Station } from "@workout/engine/workout";
 import { View } from "react-native";
 import { Text, Touchable, useIsCramped } from "@/components/ui";
+import { counted } from "@/constants/labels";
 import { themedStyles } from "@/hooks/useTheme";
 import { attempt } from "@/stores/attempt";
 import { goTo } from "@/stores/player";
@@ -20,7 +21,7 @@ export function BlockTabs({ block, current }: { block: Station[]; current: Stati
             key={item.id}
             role="tab"
             selected={selected}
-            label={`${item.slot}: ${name}, ${logged.length} of ${setCount} sets`}
+            label={`${item.slot}: ${name}, ${logged.length} of ${counted(setCount, "set")}`}
             onPress={() => attempt(() => goTo(item.id))}
             style={[styles.tab, selected && styles.selected]}
           >
@@ -29,7 +30,7 @@ export function BlockTabs({ block, current }: { block: Station[]; current: Stati
             </Text>
             {!isCramped && (
               <Text variant="caption" color={selected ? "onInkMuted" : "muted"}>
-                {item.slot} · {logged.length} of {setCount} sets
+                {item.slot} · {logged.length} of {counted(setCount, "set")}
               </Text>
             )}
           </Touchable>

@@ -45,7 +45,7 @@ export function PlayerFrame({ workout, footer, onUndo, children }: Props) {
   function undo() {
     if (!lastSet) return;
     onUndo?.(lastSet);
-    void attempt(() => undoSet(lastSet));
+    return attempt(() => undoSet(lastSet));
   }
 
   return (

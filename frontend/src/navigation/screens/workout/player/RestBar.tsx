@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { Chip, Stack, Text, useIsCramped } from "@/components/ui";
+import { counted } from "@/constants/labels";
 import { useNow } from "@/hooks/useNow";
 import { themedStyles } from "@/hooks/useTheme";
 import { attempt } from "@/stores/attempt";
@@ -23,7 +24,7 @@ export function RestBar({ endsAt, lengthSec }: { endsAt: number; lengthSec: numb
       <Stack row style={styles.content}>
         <View style={styles.time}>
           {left > 0 ? (
-            <Text variant="timer" role="timer" aria-label={`Rest, ${left} seconds left`}>
+            <Text variant="timer" role="timer" aria-label={`Rest, ${counted(left, "second")} left`}>
               {clockTime(left)}
             </Text>
           ) : (
@@ -38,6 +39,7 @@ export function RestBar({ endsAt, lengthSec }: { endsAt: number; lengthSec: numb
           )}
         </View>
         <Chip
+          repeatable
           title={`+${MORE_SEC} s`}
           label={`Rest ${MORE_SEC} seconds longer`}
           onPress={() => attempt(() => lengthenRest(MORE_SEC))}

@@ -64,8 +64,8 @@ export function Summary({ summary }: { summary: WorkoutSummary }) {
       </Stack>
       <MetricRow>
         <Metric label="Volume" value={formatVolume(record.volumeKg, unit)} />
-        <Metric label="Minutes" value={wholeMinutes(record.activeSec)} />
-        <Metric label="Sets" value={setCount} />
+        <Metric noun="Minute" value={wholeMinutes(record.activeSec)} />
+        <Metric noun="Set" value={setCount} />
       </MetricRow>
       {withRecords.length > 0 && (
         <RowGroup title="Personal records">
