@@ -238,7 +238,7 @@ for (const phone of PHONES) {
       await seedApp(page);
       await openTab(page, "Settings");
       await stop("settings", heading(page, "Training"));
-      for (const name of ["Goal", "Days a week", "Equipment", "Delete all data", "Local mode"]) {
+      for (const name of ["Goal", "Equipment", "Delete all data", "Local mode"]) {
         await tapSetting(page, name);
         await peek(`settings-${name.toLowerCase().replaceAll(" ", "-")}`);
       }

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { tapButton } from "./support/onboarding";
 import { exercisesShown, expectWeek, headline, openSession, pickDay, skipShownSession } from "./support/plan";
 import { seedApp } from "./support/seed";
+import { settingsRow, tapSetting } from "./support/settings";
 import { expect, openTab, reopenAt, test } from "./support/test";
 import { trainBriefly } from "./support/workout";
 
@@ -55,7 +56,7 @@ test("after weeks away, the remaining sessions move up to today", async ({ page 
   await expectWeek(page, 1, ["Monday 4 January, Done", "Wednesday 27 January, Today", "Friday 29 January"]);
 });
 
-test("a holiday pauses the plan, and can be called off", async ({ page }) => {
+test("holidays pause the plan, and can be called off one by one", async ({ page }) => {
   await seedApp(page);
   await trainBriefly(page);
   await openPlanRow(page, "Going away");
@@ -64,11 +65,17 @@ test("a holiday pauses the plan, and can be called off", async ({ page }) => {
   await expect(page.getByText("11 sessions will move. You are back on Monday 18 January.")).toBeVisible();
   await tapButton(page, "Pause 5 Jan – 17 Jan");
   await expectWeek(page, 1, ["Monday 4 January, Done", "Monday 18 January", "Wednesday 20 January"]);
+  await openPlanRow(page, "Going away");
+  await pickDay(page, "Friday 15 January, away");
+  await tapButton(page, "Pause 15 Jan");
+  await expect(page.getByRole("button", { name: /^15 Jan, 1 day/ })).toBeVisible();
 
   await reopenAt(page, "2027-01-12T09:00:00Z");
   await expect(headline(page, "Enjoy the break.")).toBeVisible();
-  await openPlanRow(page, "Going away, Paused 5 Jan – 17 Jan");
-  await tapButton(page, "Cancel time away");
+  await tapButton(page, "I am back");
+  await expectWeek(page, 1, ["Monday 4 January, Done", "Wednesday 13 January", "Monday 18 January"]);
+  await openPlanRow(page, "15 Jan");
+  await tapButton(page, "Remove time away");
   await expectWeek(page, 1, ["Monday 4 January, Done", "Wednesday 13 January", "Friday 15 January"]);
 });
 
@@ -85,6 +92,12 @@ test("training days can be changed, with a warning when they crowd recovery", as
   await expect(page.getByText("Little time to recover")).toBeHidden();
   await tapButton(page, "Save days");
   await expectWeek(page, 1, ["Tuesday 5 January", "Thursday 7 January", "Saturday 9 January"]);
+
+  await tapSetting(page, "Days a week");
+  await page.getByRole("radio", { name: "2 days" }).click();
+  await tapButton(page, "Save days");
+  await expect(settingsRow(page, "Days a week")).toContainText("2");
+  await expectWeek(page, 1, ["Tuesday 5 January", "Saturday 9 January"]);
 });
 
 test("a session can be moved or skipped from its preview", async ({ page }) => {
@@ -96,6 +109,7 @@ test("a session can be moved or skipped from its preview", async ({ page }) => {
   await expect(page.getByText("10 later sessions will move to make way.")).toBeVisible();
   await pickDay(page, "Thursday 7 January");
   await expect(page.getByText("No other session moves.")).toBeVisible();
+  await expect(page.getByText("Full body on Thu 7 Jan and again on Fri 8 Jan")).toBeVisible();
   await tapButton(page, "Move to Thu 7 Jan");
   await tapButton(page, "Back");
 

@@ -1,13 +1,13 @@
 import { exerciseById } from "../src/catalog";
 import { plusDays } from "../src/dates";
 import {
-  catchUp,
   finishSession,
   isDeloadWeek,
   itemsOf,
   nextSession,
   startProgramme,
   startSession,
+  withDates,
   type PlanItem,
 } from "../src/plan";
 import { advise, countOf, type AdviceRequest } from "../src/progression";
@@ -102,7 +102,7 @@ export function simulateYear(lifter: Lifter, policy: Policy): Tally {
   for (let day = 0; day < DAYS; day++) {
     if (lifter.isAway(day)) continue;
     const context = contextOn(day);
-    programme = catchUp(programme, context);
+    programme = withDates(programme, context.today);
     if (nextSession(programme).date > context.today) continue;
     programme = startSession(programme, context);
     const { id, blocks, weekNo, date } = nextSession(programme);

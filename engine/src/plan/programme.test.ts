@@ -159,17 +159,17 @@ describe("edits", () => {
       [2, "lower", "2027-01-13"],
       [2, "upper", "2027-01-15"],
       [2, "lower", "2027-01-16"],
-      [3, "upper", "2027-01-19"],
+      [3, "upper", "2027-01-18"],
     ]);
   });
 
-  it("leave a last session when fewer days would end the cycle", () => {
+  it("leave the last week its sessions when fewer days would end the cycle", () => {
     const edited = replan(
       trainSessions(planFor({ daysPerWeek: 6 }), 22),
       on("2027-01-29", { daysPerWeek: 2 }),
     );
     expect(nextSession(edited)).toMatchObject({ weekNo: 4, kind: "full_body" });
-    expect(train(edited).programme.cycle.sessions).toHaveLength(8);
+    expect(trainSessions(edited, 2).cycle.sessions).toHaveLength(8);
   });
 
   it("give the old exercises back when focus and cardio lapse", () => {

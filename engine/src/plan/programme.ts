@@ -1,20 +1,28 @@
 import * as v from "valibot";
 import { exerciseById, type Exercise } from "../catalog";
-import { daysBetween, laterOf, localDateSchema, plusDays, type LocalDate } from "../dates";
+import { localDateSchema, plusDays } from "../dates";
 import { profileSchema, type Profile } from "../profile";
 import { mapItems, placedItemsOf } from "./blocks";
-import { firstFreeDay } from "./calendar";
 import { lineupToCarry, swappedPlaces } from "./design/week";
 import { draftCycle, withSwap, type SessionDraft } from "./draft";
 import { PlanError } from "./errors";
-import { phaseOfCycle, WEEKS_PER_CYCLE } from "./phases";
+import { WEEKS_PER_CYCLE } from "./phases";
+import { isPlanned, plannedId, withCalendar, withSessions } from "./queue";
+import { afterCycle, withDates } from "./schedule";
+import {
+  PHASES,
+  type Calendar,
+  type Cycle,
+  type Lineup,
+  type Phase,
+  type PlanContext,
+  type PlanMemory,
+  type PlanSession,
+  type Programme,
+} from "./types";
 import { leadAlike } from "./volume";
-import { isPlanned, plannedId, laidOutFrom, withoutClashes, withSessions } from "./queue";
-import type { Lineup, PlanContext, PlanMemory, PlanSession, Programme } from "./types";
-import { defaultWeekdays, nextTrainingDay } from "./weekdays";
-
-/** How long a new cycle waits for the weekday that opens the training week. */
-const LONGEST_WAIT_DAYS = 4;
+import { defaultWeekdays, proposeWeekdays, withWeekdays } from "./weekdays";
+import { stillToTrain } from "./weekSizes";
 
 const contextSchema = v.object({ profile: profileSchema, today: localDateSchema("today") });
 
@@ -39,45 +47,59 @@ const PLAN_FIELDS = [
   "cardioType",
 ] as const;
 
-function sessionFrom(
-  { cardio, ...draft }: SessionDraft,
-  { id, date }: Pick<PlanSession, "id" | "date">,
-  newId: () => string,
-): PlanSession {
+/** It has no date until `withDates` gives it one. */
+function sessionFrom({ cardio, ...draft }: SessionDraft, id: string, newId: () => string): PlanSession {
   return {
-    id,
     ...draft,
-    date,
+    id,
+    date: "",
     status: "planned",
-    blocks: mapItems(draft, (item) => ({ id: newId(), ...item })),
-    cardio: cardio && { id: newId(), ...cardio },
+    blocks: mapItems(draft, (item) => ({ ...item, id: newId() })),
+    cardio: cardio && { ...cardio, id: newId() },
   };
 }
 
-function openCycle(index: number, startDate: LocalDate, memory: PlanMemory, newId: () => string): Programme {
-  const { drafts, memory: chosen } = draftCycle({ index, phase: phaseOfCycle(index) }, memory);
-  const sessions = drafts.map((draft) => sessionFrom(draft, { id: newId(), date: startDate }, newId));
-  return {
-    cycle: {
-      id: newId(),
-      index,
-      phase: phaseOfCycle(index),
-      startDate,
-      weeks: WEEKS_PER_CYCLE,
-      status: "active",
-      sessions: laidOutFrom(sessions, startDate, memory),
-    },
-    memory: chosen,
+type CycleName = Pick<Cycle, "index" | "phase">;
+
+function openCycle(
+  name: CycleName,
+  { drafts, memory }: { drafts: SessionDraft[]; memory: PlanMemory },
+  { today, newId }: PlanContext,
+): Programme {
+  const sessions = drafts.map((draft) => sessionFrom(draft, newId(), newId));
+  const cycle: Cycle = {
+    id: newId(),
+    ...name,
+    startDate: today,
+    weeks: WEEKS_PER_CYCLE,
+    status: "active",
+    sessions,
   };
+  return withDates({ cycle, memory }, today);
 }
+
+/** The calendar with as many weekdays as the profile asks for. */
+const calendarFor = (calendar: Calendar, { daysPerWeek }: Profile, { today }: PlanContext): Calendar =>
+  calendar.weekdays.length === daysPerWeek
+    ? calendar
+    : withWeekdays(calendar, proposeWeekdays(calendar, daysPerWeek), today);
 
 /** The first cycle, with its first session today. */
 export function startProgramme(context: PlanContext): Programme {
   const builtFor = checkedProfile(context);
   const memory: PlanMemory = {
-    weekdays: defaultWeekdays(builtFor.daysPerWeek, context.today),
-    away: null,
-    lastTrainedOn: null,
+    calendar: {
+      weekdays: defaultWeekdays(builtFor.daysPerWeek, context.today),
+      formerWeekdays: [],
+      away: [],
+      moves: {},
+      skippedDays: [],
+      usedUntil: plusDays(context.today, -1),
+      lastTrainedOn: null,
+    },
+    weekSizes: {},
+    nextPhase: null,
+    repeatReason: null,
     builtFor,
     variant: 0,
     lineup: {},
@@ -87,27 +109,33 @@ export function startProgramme(context: PlanContext): Programme {
     cycleSwaps: [],
     progressions: [],
   };
-  return openCycle(1, context.today, memory, context.newId);
+  const name = { index: 1, phase: PHASES[0] };
+  return openCycle(name, draftCycle(name, memory), context);
 }
 
+export const phaseAfter = (phase: Phase): Phase =>
+  PHASES[(PHASES.indexOf(phase) + 1) % PHASES.length] as Phase;
+
+export const nextPhaseOf = ({ cycle, memory }: Programme): Phase =>
+  memory.nextPhase ?? phaseAfter(cycle.phase);
+
+/** Picks the next cycle's phase. The phases then rotate on from it. */
+export const choosePhase = ({ cycle, memory }: Programme, phase: Phase): Programme => ({
+  cycle,
+  memory: { ...memory, nextPhase: phase === phaseAfter(cycle.phase) ? null : phase },
+});
+
 /** The cycle after one whose sessions are all closed. */
-export function rollOver({ cycle, memory }: Programme, context: PlanContext): Programme {
+export function rollOver(programme: Programme, context: PlanContext): Programme {
+  const { cycle, memory } = programme;
   const builtFor = checkedProfile(context);
-  const yesterday = plusDays(context.today, -1);
-  // A workout logged while the clock ran ahead must not hold every later cycle there.
-  const after = cycle.sessions
-    .filter(({ status, date }) => status !== "done" || date <= context.today)
-    .reduce((last, { date }) => laterOf(last, date), yesterday);
-  const weekOpens = nextTrainingDay({ ...memory, weekdays: memory.weekdays.slice(0, 1) }, after);
-  const startDate =
-    daysBetween(after, weekOpens) <= LONGEST_WAIT_DAYS ? weekOpens : nextTrainingDay(memory, after);
   const next: PlanMemory = {
     ...memory,
+    calendar: calendarFor(afterCycle(programme, context.today), builtFor, context),
+    weekSizes: {},
+    nextPhase: null,
+    repeatReason: null,
     builtFor,
-    weekdays:
-      builtFor.daysPerWeek === memory.weekdays.length
-        ? memory.weekdays
-        : defaultWeekdays(builtFor.daysPerWeek, startDate),
     variant: 0,
     lineup: {},
     previousLineup: differ(builtFor, memory.builtFor, SELECTION_FIELDS) ? {} : lineupToCarry(cycle, memory),
@@ -117,7 +145,25 @@ export function rollOver({ cycle, memory }: Programme, context: PlanContext): Pr
     cycleSwaps: [],
     progressions: memory.progressions.filter(({ kept }) => !kept),
   };
-  return openCycle(cycle.index + 1, startDate, next, context.newId);
+  const name = { index: cycle.index + 1, phase: nextPhaseOf(programme) };
+  return openCycle(name, draftCycle(name, next), context);
+}
+
+/** A finished cycle over again, less what has been excluded, for when the generator cannot make the next. */
+export function repeatCycle(programme: Programme, repeatReason: string, context: PlanContext): Programme {
+  const { cycle, memory } = programme;
+  const drafts = cycle.sessions.map((session) => {
+    const blocks = mapItems(session, (item) => ({ ...item, suggestedWeight: null }));
+    const allowed = blocks
+      .map(({ items }) => ({
+        items: items.filter(({ exerciseId }) => !memory.excluded.includes(exerciseId)),
+      }))
+      .filter(({ items }) => items.length > 0);
+    const cardio = session.cardio && { ...session.cardio, completed: false };
+    return { ...session, blocks: allowed.length > 0 ? allowed : blocks, cardio };
+  });
+  const next = { ...memory, calendar: afterCycle(programme, context.today), weekSizes: {}, repeatReason };
+  return openCycle({ index: cycle.index + 1, phase: cycle.phase }, { drafts, memory: next }, context);
 }
 
 const inQueueOrder = (a: SessionDraft, b: SessionDraft) => a.weekNo - b.weekNo || a.dayNo - b.dayNo;
@@ -128,23 +174,6 @@ const contentOf = ({ kind, blocks, cardio }: SessionDraft) =>
     mapItems({ blocks }, (item) => [item.exerciseId, item.sets, item.restSec, item.swappedFrom]),
     cardio && [cardio.type, cardio.rounds, cardio.workSec, cardio.restSec],
   ]);
-
-/** The drafts for the places in the cycle that are still to be trained. */
-function stillToTrain(drafts: SessionDraft[], sessions: PlanSession[]): SessionDraft[] {
-  const planned = sessions.filter(isPlanned);
-  const [first] = planned;
-  if (!first) return [];
-  const open = drafts.filter(
-    (draft) =>
-      inQueueOrder(draft, first) >= 0 &&
-      planned.some(({ weekNo }) => weekNo === draft.weekNo) &&
-      !sessions.some((session) => !isPlanned(session) && inQueueOrder(session, draft) === 0),
-  );
-  // Fewer days a week must not end the cycle by an edit: it ends when a session is closed.
-  if (open.length > 0) return open;
-  const week = drafts.filter(({ weekNo }) => weekNo === first.weekNo);
-  return week.slice(-1).map((last) => ({ ...last, dayNo: first.dayNo }));
-}
 
 /** The draft with the one-session swaps that the trainee made in the session it replaces. */
 function keepingSwaps(
@@ -179,20 +208,17 @@ export function rebuild(
   const { sessions } = programme.cycle;
   const { drafts, memory: chosen, canSwapIn } = draftCycle(programme.cycle, memory, rejected);
   const planned = sessions.filter(isPlanned);
-  const rebuilt = stillToTrain(drafts, sessions).map((fresh) => {
+  const { open, weekSizes } = stillToTrain(drafts, sessions, memory.weekSizes);
+  const rebuilt = open.map((fresh) => {
     const old = planned.find((session) => inQueueOrder(session, fresh) === 0);
-    if (!old) return sessionFrom(fresh, { id: context.newId(), date: context.today }, context.newId);
+    if (!old) return sessionFrom(fresh, context.newId(), context.newId);
     const draft = keepingSwaps(fresh, old, canSwapIn);
-    return contentOf(old) === contentOf(draft) ? old : sessionFrom(draft, old, context.newId);
+    return contentOf(old) === contentOf(draft) ? old : sessionFrom(draft, old.id, context.newId);
   });
-  let queue = [...sessions.filter((session) => !isPlanned(session)), ...rebuilt].sort(inQueueOrder);
-  let { weekdays } = memory;
-  if (memory.builtFor.daysPerWeek !== weekdays.length) {
-    const first = laterOf(planned[0]?.date ?? "", firstFreeDay(programme, context.today));
-    weekdays = defaultWeekdays(memory.builtFor.daysPerWeek, first, rebuilt[0]?.dayNo);
-    queue = laidOutFrom(queue, first, { ...memory, weekdays });
-  }
-  return withoutClashes({ ...withSessions(programme, queue), memory: { ...chosen, weekdays } });
+  const queue = [...sessions.filter((session) => !isPlanned(session)), ...rebuilt].sort(inQueueOrder);
+  const calendar = calendarFor(memory.calendar, memory.builtFor, context);
+  const { cycle } = withSessions(programme, queue);
+  return withDates({ cycle, memory: { ...chosen, calendar, weekSizes, repeatReason: null } }, context.today);
 }
 
 /** Fits the planned sessions to the profile. Returns the same programme when nothing in it matters to the plan. */
@@ -220,7 +246,8 @@ export function regenerate(programme: Programme, context: PlanContext): Programm
 
 /** This programme and those that would follow it if every session were trained as planned. */
 export function forecast(programme: Programme, cycles: number, context: PlanContext): Programme[] {
-  return cycles > 1
-    ? [programme, ...forecast(rollOver(programme, context), cycles - 1, context)]
-    : [programme];
+  if (cycles <= 1) return [programme];
+  const today = programme.cycle.sessions.at(-1)?.date ?? context.today;
+  const trained = withCalendar(programme, { usedUntil: today });
+  return [programme, ...forecast(rollOver(trained, { ...context, today }), cycles - 1, context)];
 }

@@ -1,7 +1,6 @@
-import { laterOf, type LocalDate } from "../dates";
+import { earlierOf, type LocalDate } from "../dates";
 import { PlanError } from "./errors";
-import type { PlanItem, PlanSession, Programme } from "./types";
-import { nextTrainingDay, type Availability } from "./weekdays";
+import type { Calendar, PlanItem, PlanSession, Programme } from "./types";
 
 export const isPlanned = (session: PlanSession): boolean => session.status === "planned";
 
@@ -25,11 +24,19 @@ export function sessionById({ cycle }: Programme, sessionId: string): PlanSessio
   return session;
 }
 
-export const withSessions = (programme: Programme, sessions: PlanSession[]): Programme =>
-  sessions.length === programme.cycle.sessions.length &&
-  sessions.every((session, at) => session === programme.cycle.sessions[at])
-    ? programme
-    : { ...programme, cycle: { ...programme.cycle, sessions } };
+/** Its week and day, which outlast a change to the number of days. */
+export const placeOf = ({ weekNo, dayNo }: Pick<PlanSession, "weekNo" | "dayNo">): string =>
+  `${weekNo}.${dayNo}`;
+
+export function withSessions(programme: Programme, sessions: PlanSession[]): Programme {
+  const { cycle } = programme;
+  const isSame =
+    sessions.length === cycle.sessions.length &&
+    sessions.every((session, at) => session === cycle.sessions[at]);
+  if (isSame) return programme;
+  const startDate = sessions.map(({ date }) => date).reduce(earlierOf);
+  return { ...programme, cycle: { ...cycle, startDate, sessions } };
+}
 
 export const withSession = (programme: Programme, changed: PlanSession): Programme =>
   withSessions(
@@ -40,32 +47,7 @@ export const withSession = (programme: Programme, changed: PlanSession): Program
 export const onDate = (session: PlanSession, date: LocalDate): PlanSession =>
   session.date === date ? session : { ...session, date };
 
-/** Pushes each planned session that falls on or before the one ahead of it to the next training day. */
-export function withoutClashes(programme: Programme): Programme {
-  let taken = "";
-  const sessions = programme.cycle.sessions.map((session) => {
-    if (session.status === "skipped") return session;
-    const clashes = isPlanned(session) && session.date <= taken;
-    taken = clashes ? nextTrainingDay(programme.memory, taken) : session.date;
-    return onDate(session, taken);
-  });
-  return withSessions(programme, sessions);
-}
-
-/** Dates the planned sessions afresh: the first on `first`, the rest on the training days that follow. */
-export function laidOutFrom(
-  sessions: readonly PlanSession[],
-  first: LocalDate,
-  availability: Availability,
-): PlanSession[] {
-  let taken: LocalDate | null = null;
-  return sessions.map((session) => {
-    if (isPlanned(session)) {
-      taken = taken === null ? first : nextTrainingDay(availability, taken);
-      return onDate(session, taken);
-    }
-    // Sessions skipped ahead of time, for a holiday, keep their days free.
-    if (taken !== null) taken = laterOf(taken, session.date);
-    return session;
-  });
-}
+export const withCalendar = (programme: Programme, change: Partial<Calendar>): Programme => ({
+  ...programme,
+  memory: { ...programme.memory, calendar: { ...programme.memory.calendar, ...change } },
+});

@@ -1,10 +1,12 @@
 import type { LocalDate } from "../dates";
 import { mapItems } from "./blocks";
-import { catchUp, trainToday } from "./calendar";
+import { todayView } from "./calendar";
 import { PlanError } from "./errors";
-import { rebuild, replan, rollOver } from "./programme";
-import { isOpen, nextSession, withoutClashes, withSession } from "./queue";
-import type { PlanContext, PlanItem, PlanSession, Programme, SessionOutcome } from "./types";
+import { rebuild, repeatCycle, replan, rollOver } from "./programme";
+import { isOpen, nextSession, withSession } from "./queue";
+import { afterSkipping, afterTraining, withDates } from "./schedule";
+import type { Calendar, PlanContext, PlanItem, PlanSession, Programme, SessionOutcome } from "./types";
+import { settledWeek } from "./weekSizes";
 
 /**
  * Starts the next session and dates it today, whether it was due, missed or still to come.
@@ -12,15 +14,24 @@ import type { PlanContext, PlanItem, PlanSession, Programme, SessionOutcome } fr
  */
 export function startSession(
   programme: Programme,
-  context: PlanContext,
+  { today }: PlanContext,
   suggestKg: (item: PlanItem) => number | null = () => null,
 ): Programme {
-  const dated = trainToday(programme, context);
-  const session = nextSession(dated);
-  if (session.status === "in_progress") return dated;
+  const { state, session } = todayView(programme, today);
+  if (state === "in_progress") return programme;
+  if (state === "done") throw new PlanError("You have trained today. Rest until tomorrow.");
+  if (state === "away") throw new PlanError("Your plan is paused while you are away.");
   const blocks = mapItems(session, (item) => ({ ...item, suggestedWeight: suggestKg(item) }));
-  // After a clock is set back, the queue alone would date it behind a workout that now lies in the future.
-  return withSession(dated, { ...session, date: context.today, status: "in_progress", blocks });
+  return withDates(withSession(programme, { ...session, date: today, status: "in_progress", blocks }), today);
+}
+
+/** A workout must close whatever the generator makes of the plan that follows it. */
+function generated(generate: () => Programme, otherwise: (reason: string) => Programme): Programme {
+  try {
+    return generate();
+  } catch (error) {
+    return otherwise(error instanceof PlanError ? error.message : "Your settings left no way to fill it.");
+  }
 }
 
 /** Puts the session in progress back in the plan, with any edits that it was spared. */
@@ -28,21 +39,34 @@ export function abandonSession(programme: Programme, context: PlanContext): Prog
   const session = nextSession(programme);
   if (session.status !== "in_progress") return programme;
   const blocks = mapItems(session, (item) => ({ ...item, suggestedWeight: null }));
-  return rebuild(
-    withSession(programme, { ...session, status: "planned", blocks }),
-    programme.memory,
-    context,
+  const back = withDates(withSession(programme, { ...session, status: "planned", blocks }), context.today);
+  return generated(
+    () => replan(rebuild(back, back.memory, context), context),
+    () => back,
   );
 }
 
-function close(programme: Programme, closed: PlanSession, context: PlanContext): SessionOutcome {
-  const changed = withSession(programme, closed);
-  if (changed.cycle.sessions.some(isOpen))
-    return { programme: catchUp(replan(withoutClashes(changed), context), context), finishedCycle: null };
-  return {
-    programme: rollOver(changed, context),
-    finishedCycle: { ...changed.cycle, status: "done" },
-  };
+function close(
+  programme: Programme,
+  closed: PlanSession,
+  calendar: Calendar,
+  context: PlanContext,
+): SessionOutcome {
+  const weekSizes = settledWeek(programme.memory.weekSizes, closed.weekNo);
+  const memory = { ...programme.memory, calendar, weekSizes };
+  const changed = withDates(withSession({ ...programme, memory }, closed), context.today);
+  if (changed.cycle.sessions.some(isOpen)) {
+    const replanned = generated(
+      () => replan(changed, context),
+      () => changed,
+    );
+    return { programme: replanned, finishedCycle: null };
+  }
+  const next = generated(
+    () => rollOver(changed, context),
+    (reason) => repeatCycle(changed, reason, context),
+  );
+  return { programme: next, finishedCycle: { ...changed.cycle, status: "done" } };
 }
 
 const openSession = ({ cycle }: Programme, sessionId: string) =>
@@ -64,14 +88,20 @@ export function finishSession(
   const session = openSession(programme, sessionId);
   if (!session) return { programme, finishedCycle: null };
   if (session.status !== "in_progress") throw new PlanError("That session has not been started.");
-  const trained = { ...programme, memory: { ...programme.memory, lastTrainedOn: date } };
   const cardio = session.cardio && { ...session.cardio, completed: cardioCompleted };
-  return close(trained, { ...session, date, cardio, status: "done" }, context);
+  const calendar = afterTraining(programme, session, date);
+  return close(programme, { ...session, date, cardio, status: "done" }, calendar, context);
 }
 
 /** Skips any open session. Skipping it again changes nothing. */
 export function skipSession(programme: Programme, sessionId: string, context: PlanContext): SessionOutcome {
-  const session = openSession(programme, sessionId);
+  const dated = withDates(programme, context.today);
+  const session = openSession(dated, sessionId);
   if (!session) return { programme, finishedCycle: null };
-  return close(programme, { ...session, status: "skipped" }, context);
+  return close(
+    dated,
+    { ...session, status: "skipped" },
+    afterSkipping(dated, session, context.today),
+    context,
+  );
 }

@@ -1,5 +1,7 @@
-import type { DateRange, LocalDate } from "../dates";
+import type * as v from "valibot";
+import type { LocalDate } from "../dates";
 import type { CardioType, FocusArea, Profile } from "../profile";
+import type { calendarSchema, planMemorySchema } from "./memory";
 
 export const PHASES = ["hypertrophy", "strength", "endurance"] as const;
 export type Phase = (typeof PHASES)[number];
@@ -51,6 +53,7 @@ export interface PlanSession {
   id: string;
   weekNo: number;
   dayNo: number;
+  /** When it was trained or skipped. While it is planned, what `withDates` last gave it. */
   date: LocalDate;
   kind: SessionKind;
   focusWeekRefresh: number;
@@ -90,25 +93,10 @@ export type Lineup = Record<string, string>;
 /** Each area's added move by week number. Week 0 is the previous cycle's last. */
 export type FocusMoves = Partial<Record<FocusArea, Record<number, string>>>;
 
-/** What the planner remembers between cycles and regenerations. Plain JSON. */
-export interface PlanMemory {
-  /** The first one opens the training week. */
-  weekdays: Weekday[];
-  /** Days that no session is put on, inclusive. */
-  away: DateRange | null;
-  lastTrainedOn: LocalDate | null;
-  /** The profile that the planned sessions were made for. */
-  builtFor: Profile;
-  /** How often this cycle was regenerated. */
-  variant: number;
-  lineup: Lineup;
-  previousLineup: Lineup;
-  focusMoves: FocusMoves;
-  /** "Never give me this exercise." */
-  excluded: string[];
-  cycleSwaps: Replacement[];
-  progressions: EarnedProgression[];
-}
+export type Calendar = v.InferOutput<typeof calendarSchema>;
+
+/** What the plan remembers beside its sessions. Plain JSON. */
+export type PlanMemory = v.InferOutput<typeof planMemorySchema>;
 
 /** The plan as it stands. Every change returns a new one that shares its unchanged sessions with the old. */
 export interface Programme {

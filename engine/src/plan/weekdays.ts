@@ -1,6 +1,6 @@
 import { isWithin, plusDays, startOfLocalDate, type LocalDate } from "../dates";
 import type { Profile } from "../profile";
-import type { PlanMemory, Weekday } from "./types";
+import type { Calendar, Weekday } from "./types";
 
 type Days = Profile["daysPerWeek"];
 
@@ -17,27 +17,93 @@ const wrap = (day: number) => (((day % 7) + 7) % 7) as Weekday;
 
 export const weekdayOf = (date: LocalDate): Weekday => wrap(startOfLocalDate(date).getDay());
 
-/** Well-spaced weekdays that put the week's session number `dayNo` on `date`. */
-export function defaultWeekdays(days: Days, date: LocalDate, dayNo = 1): Weekday[] {
-  const spacing = DEFAULT_SPACING[days];
-  const first = weekdayOf(date) - (spacing[dayNo - 1] ?? 0);
-  return spacing.map((offset) => wrap(first + offset));
+/** Well-spaced weekdays that open the week on `date`. */
+export const defaultWeekdays = (days: Days, date: LocalDate): Weekday[] =>
+  DEFAULT_SPACING[days].map((offset) => wrap(weekdayOf(date) + offset));
+
+export const isAway = ({ away }: Calendar, date: LocalDate): boolean =>
+  away.some((period) => isWithin(period, date));
+
+export const isFree = (calendar: Calendar, date: LocalDate): boolean =>
+  !isAway(calendar, date) && !calendar.skippedDays.includes(date);
+
+export const isTrainingWeekday = ({ weekdays }: Calendar, date: LocalDate): boolean =>
+  weekdays.includes(weekdayOf(date));
+
+function nextOf(weekdays: readonly Weekday[], date: LocalDate): LocalDate {
+  const from = weekdayOf(date);
+  return plusDays(date, Math.min(...weekdays.map((day) => wrap(day - from) || 7)));
 }
 
-export type Availability = Pick<PlanMemory, "weekdays" | "away">;
+/** The first day after `date` that is one of the weekdays in force on it. */
+export function nextWeekday(
+  { weekdays, formerWeekdays }: Pick<Calendar, "weekdays" | "formerWeekdays">,
+  date: LocalDate,
+): LocalDate {
+  let after = date;
+  for (const former of formerWeekdays) {
+    if (former.until <= after) continue;
+    const next = nextOf(former.weekdays, after);
+    if (next <= former.until) return next;
+    after = former.until;
+  }
+  return nextOf(weekdays, after);
+}
 
-/** The first of the weekdays that falls after `date` and outside the time away. */
-export function nextTrainingDay(availability: Availability, date: LocalDate): LocalDate {
-  const { weekdays, away } = availability;
-  const from = weekdayOf(date);
-  const next = plusDays(date, Math.min(...weekdays.map((day) => wrap(day - from) || 7)));
-  return away && isWithin(away, next) ? nextTrainingDay(availability, away.until) : next;
+/** The first such day that is neither spent away nor given up. */
+export function nextTrainingDay(calendar: Calendar, date: LocalDate): LocalDate {
+  let next = nextWeekday(calendar, date);
+  while (!isFree(calendar, next))
+    next = nextWeekday(calendar, calendar.away.find((period) => isWithin(period, next))?.until ?? next);
+  return next;
+}
+
+/** A session is never missed for longer than a week, so a week of daily changes is the most that can matter. */
+const FORMER_KEPT = 7;
+
+/** The calendar with other weekdays from today. */
+export function withWeekdays(calendar: Calendar, weekdays: Weekday[], today: LocalDate): Calendar {
+  const yesterday = plusDays(today, -1);
+  const former = calendar.formerWeekdays.filter(({ until }) => until < today);
+  if (former.at(-1)?.until !== yesterday) former.push({ weekdays: calendar.weekdays, until: yesterday });
+  return { ...calendar, weekdays, formerWeekdays: former.slice(-FORMER_KEPT) };
+}
+
+const breaksBefore = (sorted: readonly Weekday[]) =>
+  sorted.map((day, at): number => wrap(day - (sorted.at(at - 1) ?? day)));
+
+const ALL_WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
+
+/** Weekdays for another number of days, which only add to the chosen ones or only take from them. */
+export function proposeWeekdays({ weekdays, formerWeekdays }: Calendar, days: Days): Weekday[] {
+  if (days === weekdays.length) return weekdays;
+  const fits = (choice: readonly Weekday[]) =>
+    choice.length === days &&
+    choice.filter((day) => weekdays.includes(day)).length === Math.min(days, weekdays.length);
+  const former = formerWeekdays
+    .map((entry) => entry.weekdays)
+    .filter(fits)
+    .at(-1);
+  if (former) return former;
+  // The sum of the squared breaks is least when they are even. Among equals, the week keeps its opening day.
+  const unevenness = (choice: Weekday[]) =>
+    breaksBefore(choice).reduce(
+      (sum, length) => sum + length ** 2,
+      choice.includes(weekdays[0] ?? 0) ? 0 : 1,
+    );
+  const choices = ALL_WEEKDAYS.reduce<Weekday[][]>(
+    (sets, day) => sets.flatMap((set) => [set, [...set, day]]),
+    [[]],
+  );
+  return inTrainingOrder(
+    choices.filter(fits).reduce((best, choice) => (unevenness(choice) < unevenness(best) ? choice : best)),
+  );
 }
 
 /** In training order, starting after the longest break. */
 export function inTrainingOrder(weekdays: readonly Weekday[]): Weekday[] {
   const sorted = [...weekdays].sort((a, b) => a - b);
-  const breaks = sorted.map((day, at): number => wrap(day - (sorted[(at || sorted.length) - 1] ?? day)));
+  const breaks = breaksBefore(sorted);
   const first = breaks.indexOf(Math.max(...breaks));
   return [...sorted.slice(first), ...sorted.slice(0, first)];
 }

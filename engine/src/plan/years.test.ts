@@ -1,5 +1,6 @@
 import { itemsOf } from ".";
 import fc from "fast-check";
+import * as v from "valibot";
 import { expect, it } from "vitest";
 import { exerciseById } from "../catalog";
 import { plusDays } from "../dates";
@@ -33,7 +34,7 @@ const pick = (list, dice) => list[dice % list.length];
 const open = ({ cycle }) => cycle.sessions.filter(plan.isOpen);
 const anyItem = (programme, dice) => pick(itemsOf(pick(open(programme), dice)), dice >> 4);
 const begin = (programme, context) =>
-  plan.todayView(programme, context.today).state === "done"
+  ["done", "away"].includes(plan.todayView(programme, context.today).state)
     ? programme
     : plan.startSession(programme, context);
 
@@ -65,13 +66,15 @@ const ACTIONS = {
   earn: (p, _, dice) => plan.recordEarnedProgression(p, anyItem(p, dice).exerciseId),
   move(p, context, dice) {
     const { id, status } = pick(open(p), dice);
-    const date = plusDays(plan.movableDates(p, id, context.today).earliest, (dice >> 6) % 4);
-    return status === "planned" ? plan.moveSession(p, id, date, context) : p;
+    const date = plusDays(plan.movableDates(p, id, context.today).from, (dice >> 6) % 4);
+    return status === "planned" && !plan.isAway(p.memory.calendar, date)
+      ? plan.moveSession(p, id, date, context)
+      : p;
   },
   weekdays: (p, context, dice) =>
-    plan.chooseWeekdays(
+    plan.withTrainingDays(
       p,
-      p.memory.weekdays.map((day) => (day + dice) % 7),
+      p.memory.calendar.weekdays.map((day) => (day + dice) % 7),
       context,
     ),
   goAway: (p, context, dice) =>
@@ -80,7 +83,7 @@ const ACTIONS = {
       { from: plusDays(context.today, dice % 5), until: plusDays(context.today, 5 + (dice % 9)) },
       context,
     ),
-  cancelAway: plan.cancelAway,
+  comeBack: plan.comeBack,
 };
 
 const step = fc.record({
@@ -118,7 +121,7 @@ function live(profile, steps) {
     if (action === "edit") profile = { ...profile, ...edit };
     const context = on(today, profile);
     const before = programme;
-    const result = ACTIONS[action](plan.catchUp(before, context), context, dice);
+    const result = ACTIONS[action](plan.withDates(before, today), context, dice);
     programme = result.programme ?? result;
 
     const sameCycle = result.finishedCycle ?? programme.cycle;
@@ -136,7 +139,10 @@ function live(profile, steps) {
     expect(programme.cycle.index).toBe(finishedCycles.length + 1);
     expectSound(programme, profile);
     // The memory is stored as JSON.
-    programme = { ...programme, memory: JSON.parse(JSON.stringify(programme.memory)) };
+    programme = {
+      ...programme,
+      memory: v.parse(plan.planMemorySchema, JSON.parse(JSON.stringify(programme.memory))),
+    };
   }
   return finishedCycles;
 }

@@ -1,10 +1,10 @@
 import { localDateOf } from "@workout/engine/dates";
 import {
-  catchUp,
   nextSession,
   PlanError,
   replan,
   skipSession,
+  withDates,
   type PlanContext,
   type Programme,
   type SessionOutcome,
@@ -70,7 +70,7 @@ export async function refreshPlanIn(transaction: Transaction, isPremium?: boolea
   const { programme } = usePlan.getState();
   if (!programme) return;
   const context = planContext(currentProfile(), isPremium);
-  await storeProgramme(transaction, catchUp(replan(programme, context), context));
+  await storeProgramme(transaction, withDates(replan(programme, context), context.today));
 }
 
 export const refreshPlan = (): Promise<void> => write(refreshPlanIn);

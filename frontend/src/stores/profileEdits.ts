@@ -1,4 +1,4 @@
-import { replan, startProgramme } from "@workout/engine/plan";
+import { replan, startProgramme, withTrainingDays, type Weekday } from "@workout/engine/plan";
 import type { Profile } from "@workout/engine/profile";
 import { randomUUID } from "expo-crypto";
 import { write } from "@/db/database";
@@ -21,4 +21,15 @@ export const editProfile = (change: Partial<Omit<StoredProfile, "id" | "createdA
     const profile = { ...currentProfile(), ...change };
     await storeProfile(transaction, profile);
     await storeProgramme(transaction, replan(currentProgramme(), planContext(profile)));
+  });
+
+/** Sets the weekdays, and with them the profile's days per week. */
+export const editTrainingDays = (weekdays: readonly Weekday[]): Promise<void> =>
+  write(async (transaction) => {
+    const programme = withTrainingDays(currentProgramme(), weekdays, planContext(currentProfile()));
+    await storeProfile(transaction, {
+      ...currentProfile(),
+      daysPerWeek: programme.memory.builtFor.daysPerWeek,
+    });
+    await storeProgramme(transaction, programme);
   });

@@ -1,4 +1,4 @@
-import { daysBetween, startOfLocalDate, type LocalDate } from "@workout/engine/dates";
+import { daysBetween, startOfLocalDate, type DateRange, type LocalDate } from "@workout/engine/dates";
 import { format } from "date-fns/format";
 
 const written = (pattern: string) => (date: LocalDate) => format(startOfLocalDate(date), pattern);
@@ -24,3 +24,7 @@ export function relativeDay(date: LocalDate, today: LocalDate): string {
   if (Math.abs(days) <= 1) return days === 0 ? "today" : days > 0 ? "tomorrow" : "yesterday";
   return days > 0 ? `in ${days} days` : `${-days} days ago`;
 }
+
+/** "11 Jan – 24 Jan", or the one day. */
+export const rangeLabel = ({ from, until }: DateRange): string =>
+  from === until ? dayAndMonth(from) : `${dayAndMonth(from)} – ${dayAndMonth(until)}`;

@@ -4,7 +4,7 @@ import { Text, Touchable } from "@/components/ui";
 import { MAX_TIGHT_SCALE, type ColorName } from "@/constants/theme";
 import { themedStyles } from "@/hooks/useTheme";
 
-export type DayTone = "bare" | "training" | "done" | "solid" | "skipped";
+export type DayTone = "bare" | "training" | "done" | "solid" | "skipped" | "away";
 
 const TEXT_COLORS: Record<DayTone, ColorName> = {
   bare: "muted",
@@ -12,6 +12,7 @@ const TEXT_COLORS: Record<DayTone, ColorName> = {
   done: "live",
   solid: "onInk",
   skipped: "muted",
+  away: "muted",
 };
 
 interface Props {
@@ -97,9 +98,10 @@ const useStyles = themedStyles(({ colors, space, size, radius, border }) => ({
   },
   bare: {},
   skipped: {},
+  away: { borderWidth: border.outline, borderStyle: "dashed", borderColor: colors.outline },
   training: { backgroundColor: colors.hairline },
   done: { backgroundColor: colors.liveTint },
   solid: { backgroundColor: colors.ink },
-  today: { borderWidth: border.outline, borderColor: colors.ink },
+  today: { borderWidth: border.outline, borderStyle: "solid", borderColor: colors.ink },
   struck: { textDecorationLine: "line-through" },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { isWithin, type LocalDate } from "@workout/engine/dates";
-import { nextSession, weekdayOf, type PlanSession, type Programme } from "@workout/engine/plan";
+import type { LocalDate } from "@workout/engine/dates";
+import { isAway, nextSession, weekdayOf, type PlanSession, type Programme } from "@workout/engine/plan";
 import { Stack } from "@/components/ui";
 import { SESSION_KIND_LABELS } from "@/constants/labels";
 import { useToday } from "@/stores/today";
@@ -26,7 +26,7 @@ export function WeekGrid({ programme, dates }: { programme: Programme; dates: re
   const next = nextSession(programme);
   return (
     <Stack>
-      {weekRows(dates, programme.memory.weekdays[0] ?? 1).map((days, row) => (
+      {weekRows(dates, programme.memory.calendar.weekdays[0] ?? 1).map((days, row) => (
         <DayRow key={days[0]}>
           {days.map((date) => {
             const session = sessionOn(programme.cycle.sessions, date);
@@ -34,10 +34,10 @@ export function WeekGrid({ programme, dates }: { programme: Programme; dates: re
             const earlier = session ? undefined : workouts.find((workout) => workout.date === date);
             const trained = session ?? earlier;
             const kind = trained && SESSION_KIND_LABELS[trained.kind];
-            const isAway = isWithin(programme.memory.away, date);
+            const isAwayDay = isAway(programme.memory.calendar, date);
             const what = trained
               ? `${kind}, ${SESSION_STATE_LABELS[session ? sessionStateOn(session, today) : "done"]}`
-              : isAway
+              : isAwayDay
                 ? "Away"
                 : "Rest";
             return (
@@ -45,9 +45,9 @@ export function WeekGrid({ programme, dates }: { programme: Programme; dates: re
                 key={date}
                 above={row === 0 ? shortWeekday(weekdayOf(date)) : undefined}
                 text={dayOfMonth(date)}
-                below={kind?.split(" ")[0] ?? (isAway ? "Away" : undefined)}
+                below={kind?.split(" ")[0] ?? (isAwayDay ? "Away" : undefined)}
                 label={`${longDate(date)}, ${what}`}
-                tone={earlier ? "done" : toneOf(session, next)}
+                tone={earlier ? "done" : isAwayDay && !session ? "away" : toneOf(session, next)}
                 isToday={date === today}
                 onPress={
                   earlier

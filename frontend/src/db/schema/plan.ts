@@ -1,5 +1,13 @@
-import type { CardioBlock, Cycle, PlanItem, PlanMemory, PlanSession, Position } from "@workout/engine/plan";
+import {
+  planMemorySchema,
+  type CardioBlock,
+  type Cycle,
+  type PlanItem,
+  type PlanSession,
+  type Position,
+} from "@workout/engine/plan";
 import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { json } from "./json";
 
 export const cycles = sqliteTable("cycles", {
   id: text().primaryKey(),
@@ -16,7 +24,7 @@ export const programmes = sqliteTable("programmes", {
   cycleId: text()
     .notNull()
     .references(() => cycles.id),
-  memory: text({ mode: "json" }).$type<PlanMemory>().notNull(),
+  memory: json(planMemorySchema).notNull(),
 });
 
 export const planSessions = sqliteTable(

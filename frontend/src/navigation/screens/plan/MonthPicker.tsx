@@ -5,7 +5,7 @@ import {
   type DateRange,
   type LocalDate,
 } from "@workout/engine/dates";
-import type { PlanSession } from "@workout/engine/plan";
+import { isAway, type Programme } from "@workout/engine/plan";
 import { addMonths } from "date-fns/addMonths";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { endOfMonth } from "date-fns/endOfMonth";
@@ -20,25 +20,29 @@ import { useToday } from "@/stores/today";
 import { longDate, monthAndYear } from "@/utils/dateLabels";
 
 interface Props {
+  /** Its sessions and its time away are marked. */
+  programme: Programme;
   /** The month that it opens on. */
   opensOn: LocalDate;
   allowed: DateRange;
   picked: DateRange | null;
-  /** Their days are shaded. */
-  sessions: readonly PlanSession[];
+  /** Every allowed day, unless this says otherwise. */
+  canPick?: (date: LocalDate) => boolean;
   onPick: (date: LocalDate) => void;
 }
 
 /** A calendar that shows the training days, which the system's date picker cannot. */
-export function MonthPicker({ opensOn, allowed, picked, sessions, onPick }: Props) {
+export function MonthPicker({ programme, opensOn, allowed, picked, canPick = () => true, onPick }: Props) {
   const today = useToday((state) => state.today);
   const [month, setMonth] = useState(() => startOfMonth(startOfLocalDate(opensOn)));
   const days = eachDayOfInterval({ start: month, end: endOfMonth(month) }).map(localDateOf);
+  const { cycle, memory } = programme;
   const first = localDateOf(month);
 
   function toneOf(date: LocalDate): DayTone {
     if (isWithin(picked, date)) return "solid";
-    const status = sessionOn(sessions, date)?.status;
+    const status = sessionOn(cycle.sessions, date)?.status;
+    if (status !== "done" && isAway(memory.calendar, date)) return "away";
     return status === "done" ? "done" : status && status !== "skipped" ? "training" : "bare";
   }
 
@@ -81,11 +85,11 @@ export function MonthPicker({ opensOn, allowed, picked, sessions, onPick }: Prop
               <DayCircle
                 key={date}
                 text={dayOfMonth(date)}
-                label={longDate(date)}
+                label={isAway(memory.calendar, date) ? `${longDate(date)}, away` : longDate(date)}
                 tone={toneOf(date)}
                 isToday={date === today}
                 selected={isWithin(picked, date)}
-                disabled={!isWithin(allowed, date)}
+                disabled={!isWithin(allowed, date) || !canPick(date)}
                 onPress={() => {
                   haptics.tick();
                   onPick(date);

@@ -1,6 +1,15 @@
-import { laterOf, type LocalDate } from "@workout/engine/dates";
-import { movableDates, moveSession, type PlanSession, type Programme } from "@workout/engine/plan";
+import { isWithin, laterOf, type LocalDate } from "@workout/engine/dates";
+import {
+  isAway,
+  movableDates,
+  moveSession,
+  previewChange,
+  usualDate,
+  type PlanSession,
+  type Programme,
+} from "@workout/engine/plan";
 import { useState } from "react";
+import { RecoveryWarning } from "@/components/plan/RecoveryWarning";
 import { Button, Sheet, Text } from "@/components/ui";
 import { counted } from "@/constants/labels";
 import { attempt } from "@/stores/attempt";
@@ -8,7 +17,6 @@ import { changePlan } from "@/stores/plan";
 import { useToday } from "@/stores/today";
 import { longDate, shortDate } from "@/utils/dateLabels";
 import { MonthPicker } from "./MonthPicker";
-import { movedSessions } from "./movedSessions";
 
 interface Props {
   programme: Programme;
@@ -16,15 +24,21 @@ interface Props {
   onClose: () => void;
 }
 
+function consequence(others: PlanSession[], isLater: boolean): string {
+  if (others.length === 0) return "No other session moves.";
+  return `${counted(others.length, "later session")} will ${isLater ? "move to make way" : "come forward"}.`;
+}
+
 export function MoveSheet({ programme, session, onClose }: Props) {
   const today = useToday((state) => state.today);
   const [choice, setChoice] = useState<LocalDate | null>(null);
-  const { earliest, latest } = movableDates(programme, session.id, today);
+  const allowed = movableDates(programme, session.id, today);
+  const canPick = (day: LocalDate) => isWithin(allowed, day) && !isAway(programme.memory.calendar, day);
   // Midnight can pass while the sheet is open.
-  const date = choice && choice >= earliest && choice !== session.date ? choice : null;
-  const pushed = date
-    ? movedSessions(programme, moveSession(programme, session.id, date, { today })).length - 1
-    : 0;
+  const date = choice && canPick(choice) && choice !== session.date ? choice : null;
+  const preview =
+    date && previewChange(programme, moveSession(programme, session.id, date, { today }), today);
+  const usual = usualDate(programme, session.id, today);
 
   async function move(to: LocalDate) {
     onClose();
@@ -39,26 +53,33 @@ export function MoveSheet({ programme, session, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
+          {preview ? <RecoveryWarning backToBack={preview.backToBack} /> : null}
           <Text variant="hint" centered aria-live="polite">
-            {!date
-              ? "Sessions keep their order."
-              : pushed > 0
-                ? `${counted(pushed, "later session")} will move to make way.`
-                : "No other session moves."}
+            {preview
+              ? consequence(
+                  preview.moved.filter(({ id }) => id !== session.id),
+                  date > session.date,
+                )
+              : "Sessions keep their order."}
           </Text>
-          <Button
-            title={date ? `Move to ${shortDate(date)}` : "Choose a day"}
-            disabled={!date}
-            onPress={() => date && move(date)}
-          />
+          {!date && usual && canPick(usual) ? (
+            <Button title={`Back to ${shortDate(usual)}`} variant="secondary" onPress={() => move(usual)} />
+          ) : (
+            <Button
+              title={date ? `Move to ${shortDate(date)}` : "Choose a day"}
+              disabled={!date}
+              onPress={() => date && move(date)}
+            />
+          )}
         </>
       }
     >
       <MonthPicker
-        opensOn={laterOf(session.date, earliest)}
-        allowed={{ from: earliest, until: latest }}
+        programme={programme}
+        opensOn={laterOf(session.date, allowed.from)}
+        allowed={allowed}
+        canPick={canPick}
         picked={{ from: date ?? session.date, until: date ?? session.date }}
-        sessions={programme.cycle.sessions}
         onPick={setChoice}
       />
     </Sheet>

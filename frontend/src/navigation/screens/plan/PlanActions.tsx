@@ -6,15 +6,12 @@ import { Dialog, Row, RowGroup } from "@/components/ui";
 import { attempt } from "@/stores/attempt";
 import { changePlan } from "@/stores/plan";
 import { showToast } from "@/stores/toast";
-import { useToday } from "@/stores/today";
-import { HolidaySheet, rangeLabel } from "./HolidaySheet";
 
 export function PlanActions({ programme }: { programme: Programme }) {
   const navigation = useNavigation();
-  const [asking, setAsking] = useState<"holiday" | "regenerate" | null>(null);
-  const close = () => setAsking(null);
-  const { weekdays, excluded, away } = programme.memory;
-  const booked = useToday(({ today }) => (away && away.until >= today ? away : null));
+  const [isAsking, setAsking] = useState(false);
+  const close = () => setAsking(false);
+  const { calendar, excluded } = programme.memory;
 
   async function regeneratePlan() {
     close();
@@ -27,16 +24,10 @@ export function PlanActions({ programme }: { programme: Programme }) {
         <Row
           icon="calendar"
           title="Training days"
-          subtitle={MONDAY_FIRST.filter((day) => weekdays.includes(day))
+          subtitle={MONDAY_FIRST.filter((day) => calendar.weekdays.includes(day))
             .map(shortWeekday)
             .join(", ")}
           onPress={() => navigation.navigate("Weekdays")}
-        />
-        <Row
-          icon="briefcase"
-          title="Going away"
-          subtitle={booked ? `Paused ${rangeLabel(booked)}` : "Pause the plan for a holiday"}
-          onPress={() => setAsking("holiday")}
         />
         <Row
           icon="slash"
@@ -48,12 +39,11 @@ export function PlanActions({ programme }: { programme: Programme }) {
           icon="refresh-cw"
           title="Regenerate"
           subtitle="Other exercises, the same balance"
-          onPress={() => setAsking("regenerate")}
+          onPress={() => setAsking(true)}
         />
       </RowGroup>
-      {asking === "holiday" && <HolidaySheet programme={programme} booked={booked} onClose={close} />}
       <Dialog
-        visible={asking === "regenerate"}
+        visible={isAsking}
         title="Regenerate your plan?"
         message="Planned sessions get other exercises. Your phase, your dates, your whole-cycle swaps and everything you have logged stay."
         confirmTitle="Regenerate"

@@ -14,6 +14,7 @@ import { usePlan } from "@/stores/plan";
 import { dayAndMonth } from "@/utils/dateLabels";
 import { PhaseTimeline } from "./PhaseTimeline";
 import { PlanActions } from "./PlanActions";
+import { TimeAway } from "./TimeAway";
 
 export function PlanScreen() {
   const programme = usePlan((state) => state.programme);
@@ -40,6 +41,7 @@ function Plan({ programme }: { programme: Programme }) {
       {pendingProgressions(programme).map((earned) => (
         <ProgressionNotice key={earned.from} earned={earned} />
       ))}
+      <TimeAway programme={programme} />
       <PlanActions programme={programme} />
     </Screen>
   );

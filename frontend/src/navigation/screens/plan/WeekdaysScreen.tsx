@@ -1,15 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
-import { chooseWeekdays, crowdingWarning, type Programme, type Weekday } from "@workout/engine/plan";
-import { useState } from "react";
+import {
+  crowdingWarning,
+  nextSession,
+  PlanError,
+  previewChange,
+  proposeWeekdays,
+  withTrainingDays,
+  type Programme,
+  type Weekday,
+} from "@workout/engine/plan";
+import { DAYS_PER_WEEK } from "@workout/engine/profile";
+import { useMemo, useState } from "react";
 import { DayCircle, DayRow } from "@/components/plan/DayCircle";
 import { NoPlan } from "@/components/plan/NoPlan";
 import { Notice } from "@/components/plan/Notice";
+import { RecoveryWarning } from "@/components/plan/RecoveryWarning";
+import { Segments } from "@/components/plan/Segments";
 import { MONDAY_FIRST, shortWeekday, WEEKDAY_NAMES } from "@/components/plan/weekRows";
-import { Button, Row, RowGroup, Screen, Text } from "@/components/ui";
+import { Button, Row, RowGroup, Screen, Section, Text } from "@/components/ui";
 import { counted, SESSION_KIND_LABELS } from "@/constants/labels";
 import { haptics } from "@/services/haptics";
 import { attempt } from "@/stores/attempt";
-import { changePlan, usePlan } from "@/stores/plan";
+import { planContext, usePlan } from "@/stores/plan";
+import { currentProfile } from "@/stores/profile";
+import { editTrainingDays } from "@/stores/profileEdits";
 import { useToday } from "@/stores/today";
 import { shortDate } from "@/utils/dateLabels";
 
@@ -21,28 +35,54 @@ export function WeekdaysScreen() {
   return programme ? <Weekdays programme={programme} /> : <NoPlan title={TITLE} onBack={navigation.goBack} />;
 }
 
+/** The plan as it would be, or why it cannot be. */
+function planOn(programme: Programme, weekdays: Weekday[], today: string): Programme | PlanError {
+  try {
+    return withTrainingDays(programme, weekdays, { ...planContext(currentProfile()), today });
+  } catch (error) {
+    if (error instanceof PlanError) return error;
+    throw error;
+  }
+}
+
+function weekNote(before: Programme, after: Programme): string | undefined {
+  const { daysPerWeek } = after.memory.builtFor;
+  if (daysPerWeek === before.memory.builtFor.daysPerWeek) return undefined;
+  const { weekNo } = nextSession(after);
+  const size = after.cycle.sessions.filter((session) => session.weekNo === weekNo).length;
+  const rebuilt = `The sessions still to come are rebuilt for ${daysPerWeek} days.`;
+  return size > daysPerWeek ? `${rebuilt} Week ${weekNo} is under way, so it keeps all ${size}.` : rebuilt;
+}
+
 function Weekdays({ programme }: { programme: Programme }) {
   const navigation = useNavigation();
   const today = useToday((state) => state.today);
-  const { weekdays, builtFor } = programme.memory;
-  const [chosen, setChosen] = useState(weekdays);
+  const { calendar, builtFor } = programme.memory;
+  const [days, setDays] = useState(builtFor.daysPerWeek);
+  const [chosen, setChosen] = useState(calendar.weekdays);
   const [isSaving, setSaving] = useState(false);
-  const lacking = builtFor.daysPerWeek - chosen.length;
-  const isChanged = lacking === 0 && chosen.some((day) => !weekdays.includes(day));
-  const warning = lacking === 0 && crowdingWarning(chosen);
-  const upcoming = (isChanged ? chooseWeekdays(programme, chosen, { today }) : programme).cycle.sessions
-    .filter(({ status }) => status === "planned")
-    .slice(0, builtFor.daysPerWeek);
+  const lacking = days - chosen.length;
+  const isSame = days === builtFor.daysPerWeek && chosen.every((day) => calendar.weekdays.includes(day));
+  const outcome = useMemo(
+    () => (lacking !== 0 ? null : isSame ? programme : planOn(programme, chosen, today)),
+    [lacking, isSame, programme, chosen, today],
+  );
+  const after = outcome instanceof PlanError ? null : outcome;
+  const crowding = after && crowdingWarning(chosen);
 
   function toggle(day: Weekday) {
     haptics.tick();
     setChosen(chosen.includes(day) ? chosen.filter((other) => other !== day) : [...chosen, day]);
   }
 
+  function changeDays(count: typeof days) {
+    setDays(count);
+    if (count !== chosen.length) setChosen(proposeWeekdays(calendar, count));
+  }
+
   async function save() {
     setSaving(true);
-    const saved = await attempt(() => changePlan((plan, context) => chooseWeekdays(plan, chosen, context)));
-    if (saved) navigation.goBack();
+    if (await attempt(() => editTrainingDays(chosen))) navigation.goBack();
     else setSaving(false);
   }
 
@@ -50,22 +90,46 @@ function Weekdays({ programme }: { programme: Programme }) {
     <Screen
       title={TITLE}
       onBack={navigation.goBack}
-      footer={<Button title="Save days" disabled={!isChanged} busy={isSaving} onPress={save} />}
+      footer={
+        <>
+          {after && !crowding && (
+            <RecoveryWarning backToBack={previewChange(programme, after, today).backToBack} />
+          )}
+          <Button title="Save days" disabled={!after || isSame} busy={isSaving} onPress={save} />
+        </>
+      }
     >
-      <Text color="muted">{`Choose the ${builtFor.daysPerWeek} days that suit you. To train more or less often, go to Settings.`}</Text>
-      <DayRow>
-        {MONDAY_FIRST.map((day) => (
-          <DayCircle
-            key={day}
-            text={shortWeekday(day).slice(0, 2)}
-            label={WEEKDAY_NAMES[day]}
-            tone={chosen.includes(day) ? "solid" : "training"}
-            selected={chosen.includes(day)}
-            onPress={() => toggle(day)}
-          />
-        ))}
-      </DayRow>
-      {warning ? <Notice icon="alert-triangle" title="Little time to recover" message={warning} /> : null}
+      <Section title="How often">
+        <Segments
+          label="Days per week"
+          options={DAYS_PER_WEEK.map((value) => ({
+            value,
+            title: String(value),
+            label: `${value} days`,
+            hint: "days",
+          }))}
+          value={days}
+          onChange={changeDays}
+        />
+      </Section>
+      <Section title="Which days">
+        <DayRow>
+          {MONDAY_FIRST.map((day) => (
+            <DayCircle
+              key={day}
+              text={shortWeekday(day).slice(0, 2)}
+              label={WEEKDAY_NAMES[day]}
+              tone={chosen.includes(day) ? "solid" : "training"}
+              selected={chosen.includes(day)}
+              onPress={() => toggle(day)}
+            />
+          ))}
+        </DayRow>
+      </Section>
+      {crowding ? <Notice icon="alert-triangle" title="Little time to recover" message={crowding} /> : null}
+      {outcome instanceof PlanError && (
+        <Notice icon="alert-triangle" title="No plan fits" message={outcome.message} />
+      )}
       {lacking !== 0 && (
         <Text variant="row" centered aria-live="polite">
           {lacking > 0
@@ -73,11 +137,19 @@ function Weekdays({ programme }: { programme: Programme }) {
             : `That is ${counted(-lacking, "day")} too many.`}
         </Text>
       )}
-      {lacking === 0 && upcoming.length > 0 && (
-        <RowGroup title="Your next sessions">
-          {upcoming.map(({ id, kind, date }) => (
-            <Row key={id} title={shortDate(date)} value={SESSION_KIND_LABELS[kind]} />
-          ))}
+      {after && (
+        <RowGroup title="Your next sessions" footer={weekNote(programme, after)}>
+          {after.cycle.sessions
+            .filter(({ status }) => status === "planned")
+            .slice(0, days)
+            .map(({ id, kind, date }) => (
+              <Row
+                key={id}
+                title={shortDate(date)}
+                subtitle={date < today ? "Missed" : undefined}
+                value={SESSION_KIND_LABELS[kind]}
+              />
+            ))}
         </RowGroup>
       )}
     </Screen>

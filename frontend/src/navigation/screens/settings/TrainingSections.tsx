@@ -47,7 +47,11 @@ export function TrainingSections({ profile }: { profile: StoredProfile }) {
       >
         {answerRow("goal")}
         {answerRow("experience")}
-        {answerRow("daysPerWeek")}
+        <Row
+          title={QUESTIONS.daysPerWeek.name}
+          value={answerLabel("daysPerWeek", profile)}
+          onPress={() => navigation.navigate("Weekdays")}
+        />
         {answerRow("sessionMinutes")}
         {answerRow("focusAreas", "focus")}
         {answerRow("cardioType", "cardio")}

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import type { TodayView } from "@workout/engine/plan";
+import { comeBack, type TodayView } from "@workout/engine/plan";
 import { Button } from "@/components/ui";
 import { attempt } from "@/stores/attempt";
+import { changePlan } from "@/stores/plan";
 import { startWorkout } from "@/stores/workout";
 
 const TITLES = {
@@ -11,10 +12,14 @@ const TITLES = {
   rest: "Train early",
 } as const;
 
-/** Opens the next session in the player. There is never a second one in a day. */
+/** Opens the next session in the player. There is never a second one in a day, and none while away. */
 export function StartButton({ state }: Pick<TodayView, "state">) {
   const navigation = useNavigation();
   if (state === "done") return null;
+  if (state === "away")
+    return (
+      <Button title="I am back" variant="secondary" onPress={() => attempt(() => changePlan(comeBack))} />
+    );
   const start = async () => {
     if (await attempt(startWorkout)) navigation.navigate("Workout");
   };

@@ -23,7 +23,8 @@ export function TodayNotices({ programme, view: { state, session }, today }: Pro
     cycle.index > 1 &&
     session.status === "planned" &&
     !cycle.sessions.some(({ status }) => status === "done");
-  const daysAway = memory.lastTrainedOn ? daysBetween(memory.lastTrainedOn, today) : 0;
+  const { lastTrainedOn } = memory.calendar;
+  const daysAway = lastTrainedOn ? daysBetween(lastTrainedOn, today) : 0;
   return (
     <>
       {(state === "due" || state === "missed") && daysAway >= LONG_BREAK_DAYS && (
@@ -33,7 +34,14 @@ export function TodayNotices({ programme, view: { state, session }, today }: Pro
           message={`Your last workout was ${daysAway} days ago. The plan picks up where you left it.${daysAway >= DAYS_BEFORE_EASING ? " Lifts with a weight offer a lighter one, to ease back in." : ""}`}
         />
       )}
-      {isNewCycle && (
+      {isNewCycle && memory.repeatReason && (
+        <Notice
+          icon="repeat"
+          title="This cycle repeats your last"
+          message={`A new one could not be made. ${memory.repeatReason}`}
+        />
+      )}
+      {isNewCycle && !memory.repeatReason && (
         <Notice
           icon="flag"
           title={`New cycle: ${PHASE_LABELS[cycle.phase]}`}

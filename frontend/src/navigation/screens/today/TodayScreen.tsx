@@ -1,5 +1,6 @@
-import { isWithin, type LocalDate } from "@workout/engine/dates";
+import type { LocalDate } from "@workout/engine/dates";
 import {
+  backToBackToday,
   pendingProgressions,
   todayView,
   type PlanSession,
@@ -10,6 +11,7 @@ import { useState } from "react";
 import { ProgressionNotice } from "@/components/plan/CycleNotices";
 import { LoggedWorkoutLink } from "@/components/plan/LoggedWorkoutLink";
 import { NoPlan } from "@/components/plan/NoPlan";
+import { RecoveryWarning } from "@/components/plan/RecoveryWarning";
 import { SessionBlocks } from "@/components/plan/SessionBlocks";
 import { SessionCard } from "@/components/plan/SessionCard";
 import { placeInCycle } from "@/components/plan/sessionFacts";
@@ -32,20 +34,15 @@ export function TodayScreen() {
   return programme ? <Today programme={programme} /> : <NoPlan title="Today" />;
 }
 
-function wording(
-  { cycle, memory }: Programme,
-  { state, session }: TodayView,
-  today: LocalDate,
-  isLocked: boolean,
-) {
+function wording({ cycle }: Programme, { state, session }: TodayView, today: LocalDate, isLocked: boolean) {
   const kind = SESSION_KIND_LABELS[session.kind];
   const place = placeInCycle(cycle, session.weekNo);
   const next = `Next session ${relativeDay(session.date, today)}, ${longDate(session.date)}.`;
   if (state === "done") return { headline: "Done for today.", detail: next };
   if (isLocked && hasHadPremium(cycle))
     return { headline: "Your plan is paused.", detail: `Premium has ended.\n${place}` };
-  if (state === "rest")
-    return { headline: isWithin(memory.away, today) ? "Enjoy the break." : "Rest day.", detail: next };
+  if (state === "away") return { headline: "Enjoy the break.", detail: next };
+  if (state === "rest") return { headline: "Rest day.", detail: next };
   if (isLocked) return { headline: `Week ${session.weekNo} is ready.`, detail: place };
   if (state === "missed") {
     return {
@@ -62,16 +59,21 @@ function Today({ programme }: { programme: Programme }) {
   const view = todayView(programme, today);
   const { state, session } = view;
   const isLocked = useGate().isSessionLocked(session);
-  const isDayOff = state === "rest" || state === "done";
+  const isDayOff = state === "rest" || state === "away" || state === "done";
   const { headline, detail } = wording(programme, view, today, isLocked);
 
   const footer = !isLocked && state !== "done" && (
-    <Stack row>
-      {state === "missed" && <Button title="Skip" variant="secondary" onPress={() => setSkipping(session)} />}
-      <Stack grow>
-        <StartButton state={state} />
+    <>
+      <RecoveryWarning backToBack={backToBackToday(programme, today)} />
+      <Stack row>
+        {state === "missed" && (
+          <Button title="Skip" variant="secondary" onPress={() => setSkipping(session)} />
+        )}
+        <Stack grow>
+          <StartButton state={state} />
+        </Stack>
       </Stack>
-    </Stack>
+    </>
   );
 
   return (

@@ -1,0 +1,30 @@
+import { plusDays, type LocalDate } from "@workout/engine/dates";
+import type { BackToBack } from "@workout/engine/plan";
+import { Icon, Stack, Text } from "@/components/ui";
+import { SESSION_KIND_LABELS } from "@/constants/labels";
+import { useToday } from "@/stores/today";
+import { relativeDay, shortDate } from "@/utils/dateLabels";
+
+function wording({ first, second }: BackToBack, today: LocalDate): string {
+  const when = (date: LocalDate) =>
+    date <= plusDays(today, 1) ? relativeDay(date, today) : `on ${shortDate(date)}`;
+  const [earlier, later] = [SESSION_KIND_LABELS[first.kind], SESSION_KIND_LABELS[second.kind].toLowerCase()];
+  const again = first.kind === second.kind ? "again" : later;
+  return `${earlier} ${when(first.date)} and ${again} ${when(second.date)}: the same muscles get no day to recover.`;
+}
+
+/** It goes just above the button that would put the same muscles on consecutive days. */
+export function RecoveryWarning({ backToBack }: { backToBack: BackToBack | null }) {
+  const today = useToday((state) => state.today);
+  if (!backToBack) return null;
+  return (
+    <Stack row gap="md" accessible aria-live="polite">
+      <Icon name="alert-triangle" />
+      <Stack grow>
+        <Text variant="hint" color="ink">
+          {wording(backToBack, today)}
+        </Text>
+      </Stack>
+    </Stack>
+  );
+}
