@@ -14,7 +14,7 @@ test("the library searches and filters before there is a plan", async ({ page })
 
   await searchField(page).fill(" PULLUPS ");
   await expect(rows(page).first()).toHaveAccessibleName(/^Pull-Up,/i);
-  await searchField(page).fill("rdl");
+  await searchField(page).fill("romainian");
   await expect(rows(page).first()).toHaveAccessibleName(/Romanian Deadlift/);
 
   await tapButton(page, "Clear search");
@@ -23,6 +23,11 @@ test("the library searches and filters before there is a plan", async ({ page })
   await choose(page, "Cable");
   await expect(exerciseRow(page, "Lat Pulldown")).toBeVisible();
   await expect(rows(page).filter({ hasNotText: /Lats.* · Cable/ })).toHaveCount(0);
+
+  await page.getByRole("checkbox", { name: "Lats" }).click();
+  await page.getByRole("checkbox", { name: "Calves" }).click();
+  await expect(page.getByRole("checkbox", { name: "Calves" })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("button", { name: "Filter by equipment, Cable" })).toBeInViewport({ ratio: 1 });
 
   await searchField(page).fill("squat");
   await expect(page.getByText("No exercise matches")).toBeVisible();

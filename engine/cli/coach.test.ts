@@ -35,6 +35,12 @@ describe("with --json", () => {
     ]);
   });
 
+  it("prints a search's matches, best first", async () => {
+    const [found] = parsed(await coach(["catalog", "--search", "dumbell curl", "--json"]));
+    expect(found[0].id).toBe("dumbbell-curl");
+    expect(found.length).toBeLessThan(30);
+  });
+
   it("answers a plan request", async () => {
     const [{ cycles }] = parsed(
       await coach(["plan", "--json"], planLine({ cycles: 3, profile: { ...PROFILE, cardioType: "run" } })),

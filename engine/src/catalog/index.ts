@@ -5,4 +5,6 @@ export * from "./joints";
 export * from "./traits";
 export * from "./vocabulary";
 export { searchExercises } from "./search";
-export { folded, wordsNear, wordsOf } from "./spelling";
+export { matchName } from "./names/match";
+export { strongNameOf } from "./names/otherApps";
+export { folded, wordsOf } from "./spelling";

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { catalog } from "./exercises";
+import { catalog, exerciseById } from "./exercises";
 import { searchExercises } from "./search";
 
 const ids = (query: string) => searchExercises(query).map(({ id }) => id);
@@ -36,17 +36,68 @@ describe("searchExercises", () => {
     ["farmer’s", /^(dumbbell-)?farmers/],
   ])("finds the move meant by %j first", (query, meant) => expect(ids(query)[0]).toMatch(meant));
 
+  it.each([
+    ["dumbell curl", "dumbbell-curl"],
+    ["romainian deadlift", "barbell-romanian-deadlift"],
+    ["Bent Over One Arm Row (Dumbbell)", "one-arm-dumbbell-row"],
+    ["Bent Over One Arm Ro", "one-arm-dumbbell-row"],
+    ["Triceps Pushdown (Cable - Straight Bar)", "cable-pushdown"],
+    ["bnech press", "barbell-bench-press"],
+    ["sqaut", "barbell-back-squat"],
+    ["bulgarain", "bulgarian-split-squat"],
+    ["Kreuzheben", "barbell-deadlift"],
+  ])("reads %j as %s", (query, id) => expect(ids(query)[0]).toBe(id));
+
+  const DELTS = ["front_delts", "side_delts", "rear_delts"];
+  it.each([
+    ["abdominals", ["abs"]],
+    ["quadriceps", ["quads"]],
+    ["quadricpes", ["quads"]],
+    ["core", ["abs", "obliques"]],
+    ["shoulders", DELTS],
+    ["exercises for shoulders", DELTS],
+    ["arms", ["biceps", "triceps", "forearms"]],
+    ["legs", ["quads", "hamstrings", "glutes", "calves", "adductors", "tibialis"]],
+    ["shins", ["tibialis"]],
+    ["latissimus dorsi", ["lats"]],
+  ])("gives the exercises for %j, those that they lead first", (query, muscles) => {
+    const led = catalog.filter((exercise) => muscles.includes(exercise.muscles[0]));
+    const found = searchExercises(query);
+    expect(new Set(found.slice(0, led.length))).toEqual(new Set(led));
+    expect(found.filter((exercise) => !exercise.muscles.some((each) => muscles.includes(each)))).toEqual([]);
+  });
+
+  it("finds the trainee's own exercises too, in any script and with a typo", () => {
+    const own = ["Jefferson Curl", "Жим Свенда"].map((name, at) => ({
+      ...exerciseById("crunch"),
+      id: `own-${at}`,
+      name,
+      aliases: [],
+    }));
+    const first = (query) => searchExercises(query, own)[0].id;
+    expect(["jeff", "jeferson curl", "жим", "abs", ""].map(first)).toEqual([
+      "own-0",
+      "own-0",
+      "own-1",
+      "own-0",
+      "own-0",
+    ]);
+    expect(first("dumbbell curl")).toBe("dumbbell-curl");
+  });
+
   it("matches the start of words only", () => {
     expect(ids("chin")).toContain("chin-up");
     expect(ids("chin").filter((id) => id.startsWith("machine"))).toEqual([]);
   });
 
-  it("finds moves by muscle and equipment", () =>
-    expect(ids("barbell chest")).toContain("barbell-bench-press"));
+  it("finds moves by muscle and equipment", () => {
+    expect(ids("barbell chest")).toContain("barbell-bench-press");
+    expect(ids("dumbbell pecs")).toContain("dumbbell-fly");
+  });
 
   it("gives everything for a blank query and nothing for an unknown one", () => {
     expect(ids(" - ")).toHaveLength(catalog.length);
-    for (const query of ["zzz", "жим", "[a-z]*", "constructor"]) expect(ids(query)).toEqual([]);
+    for (const query of ["zzz", "жим", "[q-z]*", "constructor"]) expect(ids(query)).toEqual([]);
   });
 
   it("never lists an exercise twice, whatever is typed", () =>

@@ -1,11 +1,15 @@
-import { exerciseById } from "../../catalog";
+import { exerciseById, matchName } from "../../catalog";
 import { weightOf } from "../../weights";
-import { CUSTOM_MARK, keyOfName, matchName } from "../names/match";
+import { CUSTOM_MARK, keyOfName } from "../names";
 import { median } from "../median";
 import type { FileExercise, SourceApp } from "../types";
 import { remembering, type SetRow } from "./rows";
 
 const assistedName = (name: string) => (/assist/i.test(name) ? name : `${name} (Assisted)`);
+
+/** Elsewhere this could be any fly, but Strong's own is the machine. */
+const meaningIn = (app: SourceApp, name: string) =>
+  app === "strong" && name === "Chest Fly" ? "Pec Deck" : name;
 
 /** The distinct exercises of a file, each with its match, and the key of the one that a row belongs to. */
 export function nameExercises(rows: readonly SetRow[], app: SourceApp) {
@@ -26,7 +30,7 @@ export function nameExercises(rows: readonly SetRow[], app: SourceApp) {
     const name = nameOf(sets[0]!);
     const working = sets.filter(({ kind }) => kind !== "warm_up");
     const usualKg = median(working.map(({ value, unit }) => weightOf(value, unit).weightKg));
-    const match = matchName(name, { loaded: usualKg > 0, app });
+    const match = name.endsWith(CUSTOM_MARK) ? null : matchName(meaningIn(app, name), usualKg > 0);
     const hasTwin = timed && byKey.has(keyOfText(name));
     return {
       key,

@@ -21,6 +21,17 @@ export function FilterBar({ filter, onChange }: Props) {
   const styles = useStyles();
   const [isChoosingEquipment, setChoosingEquipment] = useState(false);
   const change = (part: Partial<LibraryFilter>) => onChange({ ...filter, ...part });
+  const hasActiveRow = filter.equipment !== null || filter.muscle !== null;
+  const equipmentChip = (
+    <Chip
+      icon="sliders"
+      role="button"
+      title={filter.equipment ? labelOf(filter.equipment) : "Equipment"}
+      label={`Filter by equipment, ${labelOf(filter.equipment)}`}
+      selected={filter.equipment !== null}
+      onPress={() => setChoosingEquipment(true)}
+    />
+  );
 
   return (
     <Stack gap="xs" style={styles.bar}>
@@ -41,24 +52,33 @@ export function FilterBar({ filter, onChange }: Props) {
           )
         }
       />
-      <ChipRow scrolls>
-        <Chip
-          icon="sliders"
-          role="button"
-          title={filter.equipment ? labelOf(filter.equipment) : "Equipment"}
-          label={`Filter by equipment, ${labelOf(filter.equipment)}`}
-          selected={filter.equipment !== null}
-          onPress={() => setChoosingEquipment(true)}
-        />
-        {MUSCLES.map((muscle) => (
-          <Chip
-            key={muscle}
-            title={MUSCLE_LABELS[muscle]}
-            selected={filter.muscle === muscle}
-            onPress={() => change({ muscle: filter.muscle === muscle ? null : muscle })}
-          />
-        ))}
-      </ChipRow>
+      {/* A filter that is on stands outside the scrolling row, so that it is never out of sight. */}
+      {hasActiveRow && (
+        <ChipRow>
+          {equipmentChip}
+          {filter.muscle && (
+            <Chip
+              icon="x"
+              title={MUSCLE_LABELS[filter.muscle]}
+              selected
+              onPress={() => change({ muscle: null })}
+            />
+          )}
+        </ChipRow>
+      )}
+      {!filter.muscle && (
+        <ChipRow scrolls>
+          {!hasActiveRow && equipmentChip}
+          {MUSCLES.map((muscle) => (
+            <Chip
+              key={muscle}
+              title={MUSCLE_LABELS[muscle]}
+              selected={false}
+              onPress={() => change({ muscle })}
+            />
+          ))}
+        </ChipRow>
+      )}
       <Sheet visible={isChoosingEquipment} title="Equipment" onClose={() => setChoosingEquipment(false)}>
         <ChipRow>
           {EQUIPMENT_FILTERS.map((equipment) => (

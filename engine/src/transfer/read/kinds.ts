@@ -1,5 +1,4 @@
-import { exerciseById, wordsOf } from "../../catalog";
-import { matchName } from "./match";
+import { exerciseById, matchName, wordsOf } from "../../catalog";
 
 const CARDIO =
   /\b(run|running|jog|jogging|sprints?|treadmill|cycling|bike|spinning|peloton|elliptical|cross trainer|rowing|rower|erg|skierg|stair\w*|swim|swimming|hike|hiking|walking$|^walk$|cardio|hiit|aerobics|jump rope|skipping|boxing|laufband|laufen|radfahren|correr|caminar|cinta|bicicleta|esteira|corrida|tapis|velo)\b/;

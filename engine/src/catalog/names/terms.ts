@@ -1,4 +1,6 @@
-import { catalog, EQUIPMENT, wordsNear, wordsOf, type Equipment } from "../../catalog";
+import { catalog } from "../exercises";
+import { wordsNear, wordsOf } from "../spelling";
+import type { Equipment } from "../vocabulary";
 import SYNONYMS from "./synonyms.json";
 import TRANSLATIONS from "./translations.json";
 
@@ -11,9 +13,19 @@ export interface Terms {
 }
 
 /** Where a name has two, the earlier wins: a Smith machine has a barbell, and a cable is a machine. */
-const GEAR = ["smith_machine", "ez_bar", "trap_bar", "landmine", "cable", "machine", "band"]
-  .concat("kettlebell", "dumbbell", "barbell", "bodyweight")
-  .filter((gear): gear is Equipment => (EQUIPMENT as readonly string[]).includes(gear));
+const GEAR: Equipment[] = [
+  "smith_machine",
+  "ez_bar",
+  "trap_bar",
+  "landmine",
+  "cable",
+  "machine",
+  "band",
+  "kettlebell",
+  "dumbbell",
+  "barbell",
+  "bodyweight",
+];
 
 const LONGEST_PHRASE = 4;
 /** In shorter words, one letter too often makes another real word. */

@@ -1,30 +1,9 @@
-import {
-  catalog,
-  exerciseById,
-  isExerciseId,
-  wordsOf,
-  type Equipment,
-  type Exercise,
-  type Movement,
-} from "../../catalog";
-import type { SourceApp } from "../types";
+import { catalog } from "../exercises";
+import type { Exercise } from "../schema";
+import type { Equipment, Movement } from "../vocabulary";
 import DOUBTFUL from "./doubtful.json";
-import OTHER_NAMES from "./otherNames.json";
-import STRONG_NAMES from "./strongNames.json";
+import { otherNamesOf } from "./otherApps";
 import { termsOf, termsOfTyped, type Terms } from "./terms";
-
-/** Our export adds it to a custom exercise whose name would otherwise be read as a catalog one. */
-export const CUSTOM_SUFFIX = " [custom]";
-export const CUSTOM_MARK = / \[custom\]$/;
-
-/** The same for spellings that differ in case, spacing or punctuation. */
-export const keyOfName = (name: string): string => wordsOf(name.replace(/\+/g, " plus ")).join(" ") || name;
-
-export interface Clues {
-  /** Whether its sets carry weight. Unknown by default. */
-  loaded?: boolean;
-  app?: SourceApp;
-}
 
 /** The catalog's aliases are for search, and looser than a match may be, so they come last. */
 const SOURCES = ["name", "otherApp", "alias"] as const;
@@ -87,9 +66,8 @@ function buildIndex() {
   for (const exercise of catalog) {
     add(exercise.name, "name", exercise);
     for (const alias of exercise.aliases) add(alias, "alias", exercise);
+    for (const name of otherNamesOf(exercise.id)) add(name, "otherApp", exercise);
   }
-  for (const [id, names] of [...Object.entries(STRONG_NAMES), ...Object.entries(OTHER_NAMES)])
-    if (isExerciseId(id)) for (const name of names.split("|")) add(name, "otherApp", exerciseById(id));
   for (const name of DOUBTFUL) add(name, "otherApp", null);
   return entries;
 }
@@ -145,18 +123,11 @@ const reworded = ({ words, gear }: Terms): Terms => ({
 /**
  * The catalog exercise that a name from another app means, or null when in doubt. Every word must be accounted
  * for: a pause squat is not a squat, and a band fly is not a cable fly.
+ * `loaded` is whether its sets carry weight, where that is known.
  */
-export function matchName(name: string, { loaded, app }: Clues = {}): string | null {
-  if (CUSTOM_MARK.test(name)) return null;
-  // Elsewhere this could be any fly, but Strong's own is the machine.
-  const terms = termsOfTyped(app === "strong" && name === "Chest Fly" ? "Pec Deck" : name);
+export function matchName(name: string, loaded?: boolean): string | null {
+  const terms = termsOfTyped(name);
   if (terms.words.length === 0) return null;
-  return (
-    (
-      lookUp(terms, loaded) ??
-      (terms.words.includes("press") && (terms.gear || terms.words.length > 2)
-        ? lookUp(reworded(terms), loaded)
-        : null)
-    )?.id ?? null
-  );
+  const isPress = terms.words.includes("press") && (terms.gear !== null || terms.words.length > 2);
+  return (lookUp(terms, loaded) ?? (isPress ? lookUp(reworded(terms), loaded) : null))?.id ?? null;
 }
