@@ -1,5 +1,6 @@
 import { exerciseById } from "../src/catalog";
 import { plusDays } from "../src/dates";
+import { newWorkout, replay, withEarnedSteps, type ExerciseState, type SetLog } from "../src/log";
 import {
   finishSession,
   isDeloadWeek,
@@ -12,7 +13,6 @@ import {
 } from "../src/plan";
 import { advise, countOf, type AdviceRequest } from "../src/progression";
 import { loadAtLeast, loadAtMost, rackFor, weightOf } from "../src/weights";
-import { outcomesOf, withEarnedSteps, type Track, type WorkoutSet } from "../src/workout";
 import type { Lifter } from "./lifter";
 
 export const POLICIES = {
@@ -50,8 +50,7 @@ const FIRST_SESSION_SPARE_REPS = 3;
 export function simulateYear(lifter: Lifter, policy: Policy): Tally {
   const { profile } = lifter;
   const tally: Tally = { sets: 0, belowRange: 0, tooLight: 0 };
-  const tracks = new Map<string, Track>();
-  const trackOf = (id: string) => tracks.get(id) ?? { standing: null, bests: [] };
+  const states = new Map<string, ExerciseState>();
   let ids = 0;
   const contextOn = (day: number) => ({
     profile,
@@ -59,13 +58,13 @@ export function simulateYear(lifter: Lifter, policy: Policy): Tally {
     newId: () => String(ids++),
   });
 
-  function perform(item: PlanItem, day: number, date: string): WorkoutSet[] {
+  function perform(item: PlanItem, day: number, date: string): SetLog[] {
     const { exerciseId, repLow, repHigh } = item;
     const { unit } = profile;
     const exercise = exerciseById(exerciseId);
     const advice = POLICIES[policy]({
       exercise,
-      adviceState: trackOf(exerciseId).standing,
+      adviceState: states.get(exerciseId)?.adviceState ?? null,
       date,
       unit,
       repLow,
@@ -80,9 +79,8 @@ export function simulateYear(lifter: Lifter, policy: Policy): Tally {
     return Array.from({ length: item.sets }, (_, index) => {
       const set = {
         ...weight,
-        planItemId: item.id,
-        exerciseId,
-        setNo: index + 1,
+        kind: "working",
+        effort: null,
         status: "done",
         loggedAt: 0,
       } as const;
@@ -106,10 +104,21 @@ export function simulateYear(lifter: Lifter, policy: Policy): Tally {
     if (nextSession(programme).date > context.today) continue;
     programme = startSession(programme, context);
     const { id, blocks, weekNo, date } = nextSession(programme);
-    const items = itemsOf({ blocks });
-    const sets = items.flatMap((item) => perform(item, day, date));
-    const outcomes = outcomesOf({ date, deload: isDeloadWeek(weekNo), items, sets }, trackOf);
-    for (const { exerciseId, track } of outcomes) tracks.set(exerciseId, track);
+    const exercises = itemsOf({ blocks }).map((item) => ({
+      exerciseId: item.exerciseId,
+      planItemId: item.id,
+      prescription: {
+        sets: item.sets,
+        repLow: item.repLow,
+        repHigh: item.repHigh,
+        deload: isDeloadWeek(weekNo),
+      },
+      note: "",
+      sets: perform(item, day, date),
+    }));
+    const workout = newWorkout({ id, date, start: 0, end: 0, sessionId: id, exercises });
+    const outcomes = replay([workout], exerciseById, (exerciseId) => states.get(exerciseId)).states;
+    for (const [exerciseId, state] of outcomes) states.set(exerciseId, state);
     programme = finishSession(
       withEarnedSteps(programme, outcomes),
       { sessionId: id, date, cardioCompleted: false },

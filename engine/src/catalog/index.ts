@@ -1,4 +1,5 @@
 export * from "./chain";
+export * from "./custom";
 export * from "./exercises";
 export type { Exercise } from "./schema";
 export * from "./joints";

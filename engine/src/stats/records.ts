@@ -1,14 +1,19 @@
+import * as v from "valibot";
 import type { Exercise } from "../catalog";
 import type { Unit } from "../profile";
-import { doneSets, formatLoad, formatSet, isHarder, type LoggedSet } from "../progression";
+import { doneSets, formatLoad, formatSet, isHarder, loggedSetSchema, type LoggedSet } from "../progression";
 import { formatKg, isSameWeight, KG_TOLERANCE } from "../weights";
 import { estimatedMaxKg } from "./measures";
 
 /** The sets that no other has matched in both load and reps, hardest load first. Every record is among them. */
 export type Bests = LoggedSet[];
 
-export type PersonalRecord =
-  { kind: "weight" | "reps"; set: LoggedSet } | { kind: "estimatedMax"; kg: number };
+export const personalRecordSchema = v.variant("kind", [
+  v.object({ kind: v.picklist(["weight", "reps"]), set: loggedSetSchema }),
+  v.object({ kind: v.literal("estimatedMax"), kg: v.number() }),
+]);
+
+export type PersonalRecord = v.InferOutput<typeof personalRecordSchema>;
 
 export function bestsAfter(exercise: Exercise, bests: Bests, sets: readonly LoggedSet[]): Bests {
   const hardestFirst = [...bests, ...doneSets(sets)].sort((a, b) =>

@@ -1,82 +1,63 @@
-import { exerciseById } from "../catalog";
-import type { Instant, LocalDate } from "../dates";
-import type { PlanItem } from "../plan";
-import { doneSets, adviceStateAfter, type Performance, type AdviceState } from "../progression";
-import { bestsAfter, estimatedMaxKg, recordsIn, volumeKg, type Bests, type PersonalRecord } from "../stats";
-import type { WorkoutSet } from "./order";
+import { localDateOf, type Instant } from "../dates";
+import { newWorkout, type LoggedExercise, type Workout } from "../log";
+import { intervalsProgress } from "./intervals";
+import type { OpenWorkout, WorkoutSet } from "./openWorkout";
+import { progressOf, type ItemProgress } from "./progress";
+import { IDLE_MS, sittingsOf } from "./sittings";
 
-/** After this long with nothing logged, the trainee has left. */
-const IDLE_MS = 60 * 60_000;
-
-/**
- * When a workout ended and how long it was trained. One left open ends at its last activity, and a long gap
- * within it is not training time.
- */
-export function workoutSpan(
-  start: Instant,
-  activity: readonly Instant[],
-  now: Instant,
-): { end: Instant; activeSec: number } {
-  const moments = activity.filter((moment) => moment > start).sort((a, b) => a - b);
-  const last = moments[moments.length - 1] ?? start;
-  const end = now - last > IDLE_MS ? last : Math.max(now, last);
-  const activeMs = [...moments, end]
-    .map((moment, index) => moment - (moments[index - 1] ?? start))
-    .reduce((total, gap) => (gap > IDLE_MS ? total : total + gap), 0);
-  return { end, activeSec: Math.round(activeMs / 1000) };
+/** A swap shares an item's planned sets: the exercise that left had those it did, and its successor has the rest. */
+function plannedSets({ item, logged }: ItemProgress, exerciseId: string): number {
+  const planned = logged.filter(({ kind }) => kind === "working").slice(0, item.sets);
+  const own = planned.filter((set) => set.exerciseId === exerciseId).length;
+  return Math.max(1, own + (exerciseId === item.exerciseId ? item.sets - planned.length : 0));
 }
 
-/** What is kept of an exercise between workouts. */
-export interface Track {
-  standing: AdviceState | null;
-  bests: Bests;
+function exercisesWith(open: OpenWorkout, isIncluded: (set: WorkoutSet) => boolean): LoggedExercise[] {
+  return progressOf(open).flatMap((progress) => {
+    const { id, isPlanned, repLow, repHigh } = progress.item;
+    const sets = progress.logged.filter(isIncluded);
+    return [...new Set(sets.map((set) => set.exerciseId))].map((exerciseId) => ({
+      exerciseId,
+      planItemId: isPlanned ? id : null,
+      prescription: isPlanned
+        ? { sets: plannedSets(progress, exerciseId), repLow, repHigh, deload: open.deload }
+        : null,
+      note: "",
+      sets: sets
+        .filter((set) => set.exerciseId === exerciseId)
+        .map(({ itemId: _item, exerciseId: _exercise, setNo: _setNo, ...set }) => set),
+    }));
+  });
 }
 
-export interface ExerciseOutcome {
-  exerciseId: string;
-  performance: Performance;
-  volumeKg: number;
-  estimatedMaxKg: number | null;
-  records: PersonalRecord[];
-  track: Track;
-}
-
-/** What each exercise with a set done achieved, in the session's order. */
-export function outcomesOf(
-  workout: { date: LocalDate; deload: boolean; items: readonly PlanItem[]; sets: readonly WorkoutSet[] },
-  trackOf: (exerciseId: string) => Track,
-): ExerciseOutcome[] {
-  const { date, deload, items } = workout;
-  const byExercise = new Map<string, Performance>();
-  for (const { id, repLow, repHigh, sets: plannedSets } of items) {
-    const logged = workout.sets.filter((set) => set.planItemId === id).sort((a, b) => a.setNo - b.setNo);
-    for (const { exerciseId, reps, weightKg, unit, status } of logged) {
-      const performance = byExercise.get(exerciseId) ?? {
-        date,
-        bodyMassKg: null,
-        prescription: { sets: plannedSets, repLow, repHigh, deload },
-        sets: [],
-      };
-      performance.sets.push({ kind: "working", reps, weightKg, unit, status, effort: null });
-      byExercise.set(exerciseId, performance);
-    }
-  }
-  return [...byExercise]
-    .filter(([, { sets }]) => doneSets(sets).length > 0)
-    .map(([exerciseId, performance]) => {
-      const exercise = exerciseById(exerciseId);
-      const { standing, bests } = trackOf(exerciseId);
-      const { sets } = performance;
-      return {
-        exerciseId,
-        performance,
-        volumeKg: volumeKg(exercise, sets),
-        estimatedMaxKg: estimatedMaxKg(exercise, sets),
-        records: recordsIn(exercise, bests, sets),
-        track: {
-          standing: adviceStateAfter(exercise, standing, performance),
-          bests: bestsAfter(exercise, bests, sets),
-        },
-      };
+/** What an open workout puts in the log if it is finished now: a workout for each sitting, oldest first. */
+export function workoutsOf(
+  open: OpenWorkout,
+  { now, bodyMassKg, newId }: { now: Instant; bodyMassKg: number | null; newId: () => string },
+): Workout[] {
+  const sittings = sittingsOf(open, now);
+  // A set may be skipped shortly before a sitting's first lift, or any time after its last.
+  const sittingAt = (moment: Instant) =>
+    sittings.filter(({ start }) => start - IDLE_MS <= moment).pop() ?? sittings[0];
+  const intervals = open.cardio && intervalsProgress(open.cardio, open.intervals, now);
+  return sittings.map((sitting) => {
+    const { start, end, idleMs } = sitting;
+    const hasCardio = intervals?.at && intervals.rounds > 0 && sittingAt(intervals.at) === sitting;
+    return newWorkout({
+      id: newId(),
+      date: start === open.start ? open.date : localDateOf(start),
+      start,
+      end,
+      activeSec: Math.round((end - start - idleMs) / 1000),
+      sessionId: open.sessionId,
+      kind: open.kind,
+      gymId: open.gymId,
+      bodyMassKg,
+      cardio:
+        open.cardio && hasCardio
+          ? { type: open.cardio.type, rounds: intervals.rounds, seconds: Math.round(intervals.doneMs / 1000) }
+          : null,
+      exercises: exercisesWith(open, (set) => sittingAt(set.loggedAt) === sitting),
     });
+  });
 }

@@ -1,6 +1,10 @@
 export * from "./entry";
 export * from "./finish";
+export * from "./hold";
 export * from "./intervals";
-export * from "./order";
-export * from "./warmUp";
+export * from "./openWorkout";
+export * from "./progress";
+export * from "./reducer";
+export { sittingsOf, sittingStart } from "./sittings";
 export * from "./upcoming";
+export * from "./warmUp";

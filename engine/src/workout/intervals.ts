@@ -1,4 +1,5 @@
 import { intervalsLengthSec, type Intervals } from "../plan";
+import type { Stopwatch } from "./openWorkout";
 
 interface IntervalPhase {
   kind: "work" | "rest";
@@ -19,24 +20,24 @@ export function intervalPhases({ rounds, workSec, restSec }: Intervals): Interva
   });
 }
 
-/** A stopwatch made of timestamps, so that it is right after a locked screen or a kill. */
-export interface Stopwatch {
-  bankedMs: number;
-  runningSince: number | null;
-  stoppedAt: number | null;
-}
-
 const elapsedMs = ({ bankedMs, runningSince }: Stopwatch, now: number): number =>
   bankedMs + (runningSince === null ? 0 : Math.max(0, now - runningSince));
 
-/** The time spent on the intervals, which stop by themselves at their end, and the moment that it was reached. */
-export function intervalsProgress(
-  intervals: Intervals,
-  watch: Stopwatch,
-  now: number,
-): { doneMs: number; completed: boolean; at: number | null } {
+interface IntervalsProgress {
+  /** The time spent on the intervals, which stop by themselves at their end. */
+  doneMs: number;
+  /** The rounds whose work is done. */
+  rounds: number;
+  completed: boolean;
+  /** The moment that this was reached. */
+  at: number | null;
+}
+
+export function intervalsProgress(intervals: Intervals, watch: Stopwatch, now: number): IntervalsProgress {
+  const { workSec, restSec } = intervals;
   const lengthMs = intervalsLengthSec(intervals) * 1000;
   const doneMs = Math.min(lengthMs, elapsedMs(watch, now));
   const at = watch.runningSince === null ? watch.stoppedAt : watch.runningSince + doneMs - watch.bankedMs;
-  return { doneMs, completed: doneMs === lengthMs, at };
+  const rounds = Math.floor((doneMs / 1000 + restSec) / (workSec + restSec));
+  return { doneMs, rounds, completed: doneMs === lengthMs, at };
 }

@@ -123,3 +123,6 @@ export const nounFor = (count: number, noun: string): string => (count === 1 ? n
 
 /** "1 set", "3 sets". */
 export const counted = (count: number, noun: string): string => `${count} ${nounFor(count, noun)}`;
+
+export const workoutTitle = ({ title, kind }: { title?: string | null; kind: SessionKind | null }): string =>
+  title ?? (kind ? SESSION_KIND_LABELS[kind] : "Workout");

@@ -1,4 +1,4 @@
-import { isExerciseId } from "@workout/engine/catalog";
+import { isCustomId, isExerciseId } from "@workout/engine/catalog";
 import type { Instant } from "@workout/engine/dates";
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import * as v from "valibot";
@@ -44,11 +44,13 @@ export async function writeBackup({ version, tables }: PersonalData, time: Insta
   return `${header.slice(0, -1)},"tables":${tablesJson}}`;
 }
 
+const isKnown = (id: string) => isExerciseId(id) || isCustomId(id);
+
 /** The catalog can grow in an update that leaves the stored format alone. */
 function namesUnknownExercise(tables: TableDump[]): boolean {
   return tables.some(({ columns, rows }) => {
     const column = columns.indexOf("exercise_id");
-    return column >= 0 && rows.some((row) => !isExerciseId(String(row[column])));
+    return column >= 0 && rows.some((row) => !isKnown(String(row[column])));
   });
 }
 

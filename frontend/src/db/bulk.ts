@@ -1,4 +1,6 @@
-import { sql, type SQL } from "drizzle-orm";
+import { getTableColumns, getTableName, sql, type SQL } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Db } from "./database";
 
 /** A table as SQLite holds it. */
@@ -26,3 +28,46 @@ export async function insertRows(db: Db, { name, columns, rows }: TableDump): Pr
     );
   }
 }
+
+const columnsOf = (table: SQLiteTable) =>
+  Object.entries(getTableColumns(table)).map(([key, column]) => ({ key, column, name: toSnakeCase(key) }));
+
+/** For thousands of rows, where drizzle's own insert is too slow. A value that is left out is null. */
+export function insertAll<Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+  values: readonly Table["$inferInsert"][],
+): Promise<void> {
+  const columns = columnsOf(table);
+  const rows = values.map((value: Record<string, unknown>) =>
+    columns.map(({ key, column }) => {
+      const cell = value[key] ?? null;
+      return cell === null ? null : column.mapToDriverValue(cell);
+    }),
+  );
+  return insertRows(db, { name: getTableName(table), columns: columns.map(({ name }) => name), rows });
+}
+
+/** For thousands of rows, where drizzle's own select is too slow. `clauses` follow the table's name. */
+export async function selectAll<Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+  clauses: SQL,
+): Promise<Table["$inferSelect"][]> {
+  const columns = columnsOf(table);
+  const rows = await db.values(
+    sql`SELECT ${columnList(columns.map(({ name }) => name))} FROM ${table} ${clauses}`,
+  );
+  return rows.map((cells) => {
+    const row: Record<string, unknown> = {};
+    columns.forEach(({ key, column }, index) => {
+      const cell = cells[index];
+      row[key] = cell === null ? null : column.mapFromDriverValue(cell);
+    });
+    return row;
+  });
+}
+
+/** `IN`, for a list of any length. */
+export const isAmong = (column: SQLiteColumn, values: readonly string[]): SQL =>
+  sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;

@@ -9,17 +9,17 @@ import { migrate, STORED_VERSION } from "./migrate";
 import { MIGRATIONS } from "./migrations";
 
 /** A later migration that rebuilds a table which others refer to. */
-function rebuildOfPlanItems() {
-  const [[definition]] = rows("SELECT sql FROM sqlite_master WHERE name = 'plan_items'");
+function rebuildOfExercises() {
+  const [[definition]] = rows("SELECT sql FROM sqlite_master WHERE name = 'workout_exercises'");
   return [
     "PRAGMA foreign_keys=OFF;",
-    `${definition.replace("plan_items", "__new_plan_items")};`,
-    "INSERT INTO `__new_plan_items` SELECT * FROM `plan_items`;",
-    "DROP TABLE `plan_items`;",
-    "ALTER TABLE `__new_plan_items` RENAME TO `plan_items`;",
+    `${definition.replace("workout_exercises", "__new_workout_exercises")};`,
+    "INSERT INTO `__new_workout_exercises` SELECT * FROM `workout_exercises`;",
+    "DROP TABLE `workout_exercises`;",
+    "ALTER TABLE `__new_workout_exercises` RENAME TO `workout_exercises`;",
     "PRAGMA foreign_keys=ON;",
-    "ALTER TABLE `plan_items` ADD `tempo` text DEFAULT 'steady' NOT NULL;",
-    "CREATE INDEX `plan_items_by_session` ON `plan_items` (`session_id`);",
+    "ALTER TABLE `workout_exercises` ADD `tempo` text DEFAULT 'steady' NOT NULL;",
+    "CREATE INDEX `workout_exercises_by_workout` ON `workout_exercises` (`workout_id`);",
     "-- A closing comment must not swallow the version number.",
   ].join("\n");
 }
@@ -40,7 +40,7 @@ beforeAll(async () => {
   await completeOnboarding(ANSWERS);
   await trainNextSession();
   await logNextSession();
-  later = rebuildOfPlanItems();
+  later = rebuildOfExercises();
   file = disk.database.export();
 });
 
@@ -48,7 +48,10 @@ test("a migration that rebuilds a table keeps every row and reference", async ()
   await insertDisk(file);
   const before = contents();
   await update();
-  expect(contents()).toEqual({ ...before, plan_items: before.plan_items.map((row) => [...row, "steady"]) });
+  expect(contents()).toEqual({
+    ...before,
+    workout_exercises: before.workout_exercises.map((row) => [...row, "steady"]),
+  });
   expect(before.set_logs.length).toBeGreaterThan(0);
   expect(state().version).toBe(STORED_VERSION + 1);
   expect(damage()).toEqual([]);

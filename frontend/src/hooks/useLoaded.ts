@@ -1,9 +1,10 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
+import { useLog } from "@/stores/log";
 
 /**
- * Runs a memoised query each time its screen comes to the front. The last value stays until the next arrives.
- * `retry` is set after a failure.
+ * Runs a memoised query of the log when its screen comes to the front, and when the log changes. The last value
+ * stays until the next arrives. `retry` is set after a failure.
  */
 export function useLoaded<Value>(load: () => Promise<Value>): { value?: Value; retry?: () => void } {
   const [loaded, setLoaded] = useState<{ value?: Value; retry?: () => void }>({});
@@ -19,7 +20,9 @@ export function useLoaded<Value>(load: () => Promise<Value>): { value?: Value; r
           },
         );
       run();
+      const unsubscribe = useLog.subscribe(run);
       return () => {
+        unsubscribe();
         isCurrent = false;
       };
     }, [load]),

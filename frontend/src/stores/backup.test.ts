@@ -8,7 +8,7 @@ import { contents, disk, rows } from "@/testing/sqlite";
 import { logNextSession, trainNextSession } from "@/testing/training";
 import { chooseBackup, deleteAllData, restoreBackup, saveBackup } from "./backup";
 import { recordEntitlement } from "./entitlements";
-import { suggestedKg } from "./exercises";
+import { suggestedKg } from "./advice";
 import { hydrateStores } from "./hydrate";
 import { currentProgramme, usePlan } from "./plan";
 import { definePreference } from "./preferences";
@@ -47,8 +47,8 @@ function shown() {
   const { date } = session;
   const items = itemsOf(session);
   const suggestions = items.map((item) => suggestedKg(item, date));
-  const { open, sets } = useWorkout.getState();
-  return { ...useProfile.getState(), ...usePlan.getState(), open, sets, suggestions, motto: motto.get() };
+  const { open } = useWorkout.getState();
+  return { ...useProfile.getState(), ...usePlan.getState(), open, suggestions, motto: motto.get() };
 }
 
 function choose(text, bytes = text.length) {
@@ -129,7 +129,9 @@ describe("a file is refused by name, and nothing changes, when it is", () => {
     [
       "from a newer catalog",
       async () =>
-        choose(await resealed(() => [{ name: "set_logs", columns: ["exercise_id"], rows: [["new"]] }])),
+        choose(
+          await resealed(() => [{ name: "workout_exercises", columns: ["exercise_id"], rows: [["new"]] }]),
+        ),
       "was saved by a newer version",
     ],
     [

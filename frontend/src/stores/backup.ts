@@ -3,7 +3,7 @@ import { getTableName } from "drizzle-orm";
 import { readBackup, writeBackup, type Backup, type BackupFault } from "@/db/backupFormat";
 import { read } from "@/db/database";
 import { dumpPersonalData, NO_DATA } from "@/db/repositories/allData";
-import { workoutRecords } from "@/db/schema/workouts";
+import { workoutRecords } from "@/db/schema/log";
 import { discardCopies, offerFile, pickFile, type PickedFile } from "@/services/backupFiles";
 import { now } from "@/services/clock";
 import { signOut } from "./account";

@@ -1,8 +1,12 @@
 import { create } from "zustand";
 import { rewrite, write, type Transaction } from "@/db/database";
 import { replacePersonalData, type PersonalData } from "@/db/repositories/allData";
-import { hydratePlan, refreshPlan } from "./plan";
 import { attempt } from "./attempt";
+import { hydrateChoices } from "./choices";
+import { hydrateCustomExercises } from "./customExercises";
+import { hydrateLog } from "./log";
+import { hydrateNotes } from "./notes";
+import { hydratePlan, refreshPlan } from "./plan";
 import { hydratePreferences } from "./preferences";
 import { hydratePremium } from "./premium";
 import { hydrateProfile } from "./profile";
@@ -12,11 +16,21 @@ import { hydrateWorkout } from "./workout";
 /** Counts the times that the app's state was read afresh. The screens start over with each. */
 export const useHydration = create(() => ({ generation: 0 }));
 
+const HYDRATORS = [
+  hydratePreferences,
+  hydrateProfile,
+  hydratePremium,
+  hydratePlan,
+  hydrateCustomExercises,
+  hydrateNotes,
+  hydrateChoices,
+  hydrateLog,
+  hydrateWorkout,
+];
+
 async function readStores(transaction: Transaction): Promise<void> {
   refreshToday();
-  for (const hydrate of [hydratePreferences, hydrateProfile, hydratePremium, hydratePlan, hydrateWorkout]) {
-    await hydrate(transaction);
-  }
+  for (const hydrate of HYDRATORS) await hydrate(transaction);
 }
 
 async function startOver(): Promise<void> {

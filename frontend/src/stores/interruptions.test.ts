@@ -8,9 +8,10 @@ import { trainFor } from "@/testing/history";
 import { contents, disk, rows } from "@/testing/sqlite";
 import { logNextSession } from "@/testing/training";
 import { attempt } from "./attempt";
-import { ownEquipment, useExercises } from "./exercises";
+import { ownEquipment } from "./advice";
 import { finishWorkout } from "./finishWorkout";
 import { hydrateStores, replaceAllData } from "./hydrate";
+import { changeLog, loadWholeLog, useLog } from "./log";
 import { changePlan, currentProgramme, skipPlannedSession, usePlan } from "./plan";
 import { usePremium } from "./premium";
 import { useProfile } from "./profile";
@@ -30,9 +31,8 @@ const shown = () => ({
   ...useProfile.getState(),
   ...usePlan.getState(),
   ...usePremium.getState(),
-  exercises: useExercises.getState(),
+  ...useLog.getState(),
   open: useWorkout.getState().open,
-  sets: useWorkout.getState().sets.map(({ planItemId, setNo, reps }) => [planItemId, setNo, reps]),
 });
 
 async function trained(workouts: number) {
@@ -46,7 +46,8 @@ async function inWorkout(earlier: number) {
   await logNextSession();
 }
 
-let backup;
+let backup, picked;
+const pickWorkout = async () => ([, picked] = await loadWholeLog());
 const restore = () => replaceAllData(backup);
 const skipNext = () => skipPlannedSession(nextSession(currentProgramme()).id);
 
@@ -60,6 +61,10 @@ const CHANGES = {
   "a Finish that rolls the cycle over": [() => inWorkout(BEFORE_LAST_SESSION), finishWorkout],
   "a Skip that rolls the cycle over": [() => trained(BEFORE_LAST_SESSION), skipNext],
   "a change of days": [() => trained(1), () => editProfile({ daysPerWeek: 4 })],
+  "a correction": [
+    () => trained(2).then(pickWorkout),
+    () => changeLog({ save: [{ ...picked, date: "2026-12-24" }] }),
+  ],
   "a restore": [() => inWorkout(1), restore],
 };
 

@@ -1,13 +1,13 @@
 import { itemsOf, nextSession } from "@workout/engine/plan";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { ANSWERS, freshApp } from "@/testing/app";
+import { logSet } from "@/testing/training";
 import { finishWorkout } from "./finishWorkout";
 import { currentProgramme } from "./plan";
-import { logSet } from "./player";
 import { usePremium } from "./premium";
 import { completeOnboarding } from "./profileEdits";
 import { loadCharts, loadWorkout, loadWorkouts } from "./progress";
-import { startWorkout } from "./workout";
+import { changeWorkout, startWorkout } from "./workout";
 
 const BENCH = "barbell-bench-press";
 
@@ -15,16 +15,9 @@ async function train(time, sets, exerciseId = BENCH) {
   vi.setSystemTime(new Date(time));
   const [item] = itemsOf(nextSession(currentProgramme()));
   await startWorkout();
+  await changeWorkout({ type: "swapped", itemId: item.id, exerciseId });
   for (const [position, [reps, weightKg]] of sets.entries()) {
-    await logSet({
-      planItemId: item.id,
-      exerciseId,
-      setNo: position + 1,
-      reps,
-      weightKg,
-      unit: "kg",
-      status: "done",
-    });
+    await logSet(item.id, position + 1, { reps, weightKg, unit: "kg" });
   }
   await finishWorkout();
 }
@@ -88,8 +81,11 @@ test("past workouts come newest first, each with its sets", async () => {
   const workouts = await loadWorkouts(10);
   expect(workouts.map(({ date }) => date)).toEqual(["2027-01-06", "2027-01-04"]);
   expect(await loadWorkout(workouts[0].id)).toMatchObject({
-    kind: "full_body",
-    cardio: null,
-    results: [{ exerciseId: BENCH, performance: { sets: [{ reps: 9, weightKg: 61.25 }] } }],
+    record: {
+      kind: "full_body",
+      cardio: null,
+      exercises: [{ exerciseId: BENCH, sets: [{ reps: 9, weightKg: 61.25 }] }],
+    },
+    results: [{ exerciseId: BENCH, records: [{ kind: "weight" }] }],
   });
 });

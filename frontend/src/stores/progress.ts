@@ -1,16 +1,17 @@
 import { daysBetween, localDateOf, plusDays, startOfLocalDate, type LocalDate } from "@workout/engine/dates";
-import { exerciseById } from "@workout/engine/catalog";
 import { estimatedMaxKg } from "@workout/engine/stats";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { read } from "@/db/database";
+import { loadLog } from "@/db/repositories/log";
 import {
   estimatedMaxes,
   latestWorkouts,
+  recentResults,
   resultsOf,
   weeklyTotals,
-  workoutById,
 } from "@/db/repositories/progress";
-import { useExercises } from "./exercises";
+import { exerciseOf } from "./customExercises";
+import { useLog } from "./log";
 
 /** All of the history still shows this many weeks, so that one workout is not one wide bar. */
 const FEWEST_WEEKS = 12;
@@ -37,11 +38,10 @@ function everyWeek(trained: Week[], from: LocalDate, to: LocalDate): Week[] {
 
 /** The exercises that have an estimated 1RM: the latest trained first, and of those the heaviest. */
 const chartedLifts = () =>
-  Object.values(useExercises.getState())
-    .flatMap((state) => {
-      if (!state?.track.standing) return [];
-      const bestKg = estimatedMaxKg(exerciseById(state.id), state.track.bests);
-      return bestKg === null ? [] : [{ exerciseId: state.id, bestKg, date: state.track.standing.last.date }];
+  [...useLog.getState().states]
+    .flatMap(([exerciseId, { bests, latest }]) => {
+      const bestKg = estimatedMaxKg(exerciseOf(exerciseId), bests);
+      return bestKg === null ? [] : [{ exerciseId, bestKg, date: latest.date }];
     })
     .sort((a, b) => (a.date === b.date ? b.bestKg - a.bestKg : a.date < b.date ? 1 : -1));
 
@@ -65,9 +65,29 @@ export function loadCharts(span: Span, today: LocalDate, chosenLift: string | nu
 /** Newest first. */
 export const loadWorkouts = (limit: number) => read((db) => latestWorkouts(db, limit));
 
+/** A workout with what each exercise achieved in it; null once it is deleted. */
 export const loadWorkout = (id: string) =>
   read(async (db) => {
-    const workout = await workoutById(db, id);
-    if (!workout) throw new Error(`No such workout: ${id}`);
-    return { ...workout, results: await resultsOf(db, id) };
+    const [record] = await loadLog(db, { workoutIds: [id] });
+    if (!record) return null;
+    return {
+      record,
+      results: await resultsOf(
+        db,
+        record,
+        record.exercises.map(({ exerciseId }) => exerciseId),
+      ),
+    };
+  });
+
+/** An exercise's latest results with their sets, newest first. */
+export const loadRecentResults = (exerciseId: string, limit: number) =>
+  read(async (db) => {
+    const results = await recentResults(db, exerciseId, limit);
+    const workouts = await loadLog(db, {
+      workoutIds: results.map(({ workoutId }) => workoutId),
+      exerciseIds: [exerciseId],
+    });
+    const setsIn = new Map(workouts.map(({ id, exercises }) => [id, exercises.flatMap(({ sets }) => sets)]));
+    return results.map((result) => ({ ...result, sets: setsIn.get(result.workoutId) ?? [] }));
   });

@@ -1,27 +1,27 @@
 import { exerciseById } from "@workout/engine/catalog";
-import { itemsOf, nextSession, pendingProgressions, skipSession } from "@workout/engine/plan";
+import { itemsOf, nextSession, pendingProgressions, skipSession, todayView } from "@workout/engine/plan";
 import { weightOf } from "@workout/engine/weights";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { scheduleAlerts } from "@/services/restAlert";
 import { haptics } from "@/services/haptics";
 import { ANSWERS, freshApp } from "@/testing/app";
 import { disk, rows } from "@/testing/sqlite";
-import { editExercise, ownEquipment, stateOf, suggestedKg } from "./exercises";
+import { logSet } from "@/testing/training";
+import { ownEquipment, suggestedKg } from "./advice";
 import { finishWorkout } from "./finishWorkout";
+import { editNote, noteOf } from "./notes";
 import { changePlan, currentProgramme, refreshPlan } from "./plan";
-import {
-  changeExtraSets,
-  controlIntervals,
-  correctSet,
-  lengthenRest,
-  logSet,
-  skipRest,
-  undoSet,
-} from "./player";
 import { usePremium } from "./premium";
 import { completeOnboarding, editProfile } from "./profileEdits";
 import { swapPlanItem } from "./swaps";
-import { discardWorkout, startWorkout, useWorkout } from "./workout";
+import {
+  changeWorkout,
+  discardWorkout,
+  enterSet,
+  startWorkout,
+  startWorkoutOffPlan,
+  useWorkout,
+} from "./workout";
 import { watchWorkoutAlerts } from "./workoutAlerts";
 
 vi.mock("@/services/restAlert", () => ({ scheduleAlerts: vi.fn() }));
@@ -35,18 +35,10 @@ const state = () => useWorkout.getState();
 const wait = (ms) => vi.advanceTimersByTime(ms);
 const killAndReopen = () => freshApp(disk.database.export());
 
-function log(position, setNo, set = {}) {
-  const { id, exerciseId } = itemsOf(session())[position];
-  return logSet({
-    planItemId: id,
-    exerciseId,
-    setNo,
-    reps: 10,
-    ...weightOf(60, "kg"),
-    status: "done",
-    ...set,
-  });
-}
+const place = (position, setNo) => ({ itemId: itemsOf(session())[position].id, setNo });
+const log = (position, setNo, set = {}) =>
+  logSet(place(position).itemId, setNo, { reps: 10, ...weightOf(60, "kg"), ...set });
+const storedSets = () => JSON.parse(rows("SELECT state FROM open_workouts")[0][0]).sets;
 
 async function begin(time = "2027-01-04T09:00:00") {
   vi.setSystemTime(new Date(time));
@@ -70,29 +62,48 @@ describe("logging", () => {
     await log(0, 1);
     await log(1, 1);
     await log(0, 2);
-    await changeExtraSets(itemsOf(session())[1].id, 1);
+    await changeWorkout({ type: "setAdded", ...place(1) });
     const before = state();
     await killAndReopen();
     expect(state()).toMatchObject(before);
-    expect([state().sets.length, session().status, count("workout_records")]).toEqual([3, "in_progress", 0]);
+    expect([state().open.sets.length, session().status, count("workout_records")]).toEqual([
+      3,
+      "in_progress",
+      0,
+    ]);
   });
 
   test("a failed write shows nothing as done, and its retry saves the set once", async () => {
     disk.failOn = /insert into "open_workouts"/;
     await expect(log(0, 1)).rejects.toThrow();
-    expect([state().sets.length, count("set_logs")]).toEqual([0, 0]);
+    expect([state().open.sets.length, storedSets().length]).toEqual([0, 0]);
     disk.failOn = null;
     await Promise.all([log(0, 1), log(0, 1)]);
-    expect([state().sets.length, count("set_logs")]).toEqual([1, 1]);
+    expect([state().open.sets.length, storedSets().length]).toEqual([1, 1]);
   });
 
   test("a typo can be corrected or undone", async () => {
     await log(0, 1, { weightKg: 600 });
-    await correctSet({ ...state().sets[0], weightKg: 60 });
-    expect(rows("SELECT weight_kg FROM set_logs")).toEqual([[60]]);
-    await undoSet(state().sets[0]);
-    expect(count("set_logs")).toBe(0);
+    await changeWorkout({ type: "corrected", ...place(0, 1), change: { weightKg: 60 } });
+    expect(storedSets()).toMatchObject([{ weightKg: 60 }]);
+    await changeWorkout({ type: "undone", ...place(0, 1) });
+    expect(storedSets()).toEqual([]);
     expect(state().open).toMatchObject({ itemId: itemsOf(session())[0].id, rest: null });
+  });
+
+  test("what is typed shows at once, survives a set being stored meanwhile, and is there after a kill", async () => {
+    const typed = { reps: "11", weight: "57.5" };
+    const drafts = () => state().open.blocks[0].items[1].drafts;
+    disk.onStatement = (sql) => {
+      if (sql !== "COMMIT") return;
+      disk.onStatement = null;
+      void enterSet(place(1, 1), typed);
+      expect(drafts()).toEqual({ 1: typed });
+    };
+    await log(0, 1);
+    await changeWorkout({ type: "clockChecked" });
+    await killAndReopen();
+    expect([drafts(), state().open.sets.length]).toEqual([{ 1: typed }, 1]);
   });
 
   test("ten changes of unit change nothing stored", async () => {
@@ -134,9 +145,9 @@ describe("alerts", () => {
     const at = Date.now() + itemsOf(session())[0].restSec * 1000;
     const body = `Next: ${exerciseById(itemsOf(session())[1].exerciseId).name}`;
     expect(scheduleAlerts).toHaveBeenLastCalledWith([{ at, title: "Rest is over", body }]);
-    await lengthenRest(30);
+    await changeWorkout({ type: "restLengthened", seconds: 30 });
     expect(scheduleAlerts).toHaveBeenLastCalledWith([expect.objectContaining({ at: at + 30_000 })]);
-    await skipRest();
+    await changeWorkout({ type: "restSkipped" });
     expect(scheduleAlerts).toHaveBeenLastCalledWith([]);
   });
 
@@ -155,7 +166,7 @@ describe("alerts", () => {
     await editProfile({ cardioType: "bike" });
     await startWorkout();
     const { cardio } = session();
-    await controlIntervals("run");
+    await changeWorkout({ type: "intervalsControlled", command: "run" });
     expect(scheduleAlerts.mock.lastCall[0]).toHaveLength(cardio.rounds * 2 - 1);
     wait(600 * MINUTE);
     await finishWorkout();
@@ -177,10 +188,12 @@ describe("finishing", () => {
     "is undone whole if %s fails",
     async (table) => {
       await log(0, 1);
-      disk.failOn = new RegExp(`(into|update) "${table}"`);
+      disk.failOn = new RegExp(`(into|update) "${table}"`, "i");
       await expect(finishWorkout()).rejects.toThrow();
       await killAndReopen();
-      expect([count("workout_records"), count("exercise_states"), state().sets.length]).toEqual([0, 0, 1]);
+      expect([count("workout_records"), count("exercise_states"), state().open.sets.length]).toEqual([
+        0, 0, 1,
+      ]);
       await finishWorkout();
       expect(count("workout_records")).toBe(1);
     },
@@ -194,6 +207,46 @@ describe("finishing", () => {
     await finishWorkout();
     const { start, end, date } = state().summary.record;
     expect([end - start, date]).toEqual([20 * MINUTE, "2027-01-04"]);
+  });
+
+  test("resumed nine days later, each day has its own sets, and no second workout is offered", async () => {
+    await log(0, 1);
+    vi.setSystemTime("2027-01-13T18:00:00");
+    await killAndReopen();
+    await log(0, 2);
+    await log(1, 1);
+    await finishWorkout();
+    expect(rows("SELECT date, volume_kg > 0 FROM workout_records ORDER BY start")).toEqual([
+      ["2027-01-04", 1],
+      ["2027-01-13", 1],
+    ]);
+    expect(state().summary).toMatchObject({
+      record: { date: "2027-01-13" },
+      earlier: [{ date: "2027-01-04" }],
+    });
+    expect(todayView(currentProgramme(), "2027-01-13").state).toBe("done");
+  });
+
+  test("with nothing done, the workout is discarded and its session is back", async () => {
+    await log(0, 1, { status: "skipped" });
+    await finishWorkout();
+    expect([count("workout_records"), state(), session().status]).toEqual([
+      0,
+      { open: null, summary: null },
+      "planned",
+    ]);
+  });
+
+  test("a workout outside the plan is recorded, and leaves the plan as it was", async () => {
+    await discardWorkout();
+    const plan = currentProgramme();
+    await startWorkoutOffPlan();
+    const target = { id: "added", exerciseId: "dumbbell-curl", sets: 3, repLow: 8, repHigh: 12, restSec: 90 };
+    await changeWorkout({ type: "exerciseAdded", target });
+    await logSet("added", 1, { reps: 10, ...weightOf(12, "kg") });
+    await finishWorkout();
+    expect(state().summary.record).toMatchObject({ sessionId: null, volumeKg: 240 });
+    expect(currentProgramme()).toBe(plan);
   });
 
   test.each(["Europe/Berlin", "America/Anchorage"])(
@@ -211,7 +264,7 @@ describe("finishing", () => {
   );
 
   test("books a harder step that was earned, and keeps the exercise's note", async () => {
-    await editExercise("push-up", { note: "Hands under shoulders" });
+    await editNote("push-up", "Hands under shoulders");
     const position = itemsOf(session()).findIndex(({ exerciseId }) => exerciseId === "barbell-bench-press");
     await swapPlanItem({ itemId: itemsOf(session())[position].id, exerciseId: "push-up", scope: "cycle" });
     await log(position, 1, { reps: 18, weightKg: 0 });
@@ -219,7 +272,7 @@ describe("finishing", () => {
     expect(state().summary.outgrown).toEqual(["push-up"]);
     await killAndReopen();
     expect(pendingProgressions(currentProgramme())).toMatchObject([{ from: "push-up" }]);
-    expect(stateOf("push-up").note).toBe("Hands under shoulders");
+    expect(noteOf("push-up")).toBe("Hands under shoulders");
   });
 
   test("the last session of a cycle starts the next one", async () => {
@@ -239,6 +292,7 @@ test("a locked week cannot be started", async () => {
   for (let skipped = 0; skipped < 3; skipped++)
     await changePlan((plan, context) => skipSession(plan, session().id, context));
   await expect(startWorkout()).rejects.toThrow(/Premium/);
+  await expect(startWorkoutOffPlan()).rejects.toThrow(/Premium/);
 });
 
 test("quick edits of the trainee's own weights build on each other", async () => {

@@ -1,35 +1,31 @@
+import { localDateOf } from "@workout/engine/dates";
+import type { ExerciseResult } from "@workout/engine/log";
+import { abandonSession, nextSession, PlanError, startSession, type PlanSession } from "@workout/engine/plan";
 import {
-  abandonSession,
-  itemsOf,
-  nextSession,
-  PlanError,
-  replan,
-  startSession,
-  type PlanSession,
-  type Programme,
-} from "@workout/engine/plan";
-import type { WorkoutSet } from "@workout/engine/workout";
+  beginWorkout,
+  workoutAfter,
+  type OpenWorkout,
+  type SetDraft,
+  type SetPlace,
+  type WorkoutEvent,
+} from "@workout/engine/workout";
 import { create } from "zustand";
 import { write, type Transaction } from "@/db/database";
-import type { FinishedWorkout } from "@/db/repositories/history";
-import {
-  backdateSets,
-  closeOpenWorkout,
-  deleteSetsOfSession,
-  loadOpenWorkout,
-  saveOpenWorkout,
-  type OpenWorkout,
-} from "@/db/repositories/workout";
+import { loadOpenWorkout, saveOpenWorkout } from "@/db/repositories/openWorkout";
 import { now } from "@/services/clock";
-import { hydrateExercises, suggestedKg } from "./exercises";
+import { suggestedKg } from "./advice";
 import { isSessionLocked } from "./gate";
-import { changePlanIn, currentProgramme, usePlan } from "./plan";
+import type { WorkoutRecord } from "./log";
+import { changePlanIn, currentProgramme } from "./plan";
 import { usePremium } from "./premium";
 
-export type { OpenWorkout };
-
-export interface WorkoutSummary extends FinishedWorkout {
-  session: PlanSession;
+export interface WorkoutSummary {
+  record: WorkoutRecord;
+  /** What was lifted before a gap of hours, and so became workouts of their own. */
+  earlier: WorkoutRecord[];
+  /** The record's own, in its order. */
+  results: ExerciseResult[];
+  deload: boolean;
   /** The exercises whose harder step this workout earned. */
   outgrown: string[];
   startedNewCycle: boolean;
@@ -37,98 +33,81 @@ export interface WorkoutSummary extends FinishedWorkout {
 
 interface WorkoutState {
   open: OpenWorkout | null;
-  /** The open workout's sets, in the order they were logged. */
-  sets: WorkoutSet[];
   /** The workout just finished. */
   summary: WorkoutSummary | null;
 }
 
-export const useWorkout = create<WorkoutState>(() => ({ open: null, sets: [], summary: null }));
+export const useWorkout = create<WorkoutState>(() => ({ open: null, summary: null }));
 
-export const sessionOf = (programme: Programme | null, open: OpenWorkout | null): PlanSession | undefined =>
-  programme?.cycle.sessions.find(({ id }) => id === open?.sessionId);
-
-export async function hydrateWorkout(transaction: Transaction): Promise<void> {
-  await hydrateExercises(transaction);
-  const stored = await loadOpenWorkout(transaction.db);
-  transaction.afterCommit(() => useWorkout.setState({ ...stored, summary: null }));
+export async function hydrateWorkout({ db, afterCommit }: Transaction): Promise<void> {
+  const open = await loadOpenWorkout(db);
+  afterCommit(() => useWorkout.setState({ open, summary: null }));
 }
 
-export interface WorkoutInHand {
-  open: OpenWorkout;
-  sets: WorkoutSet[];
-  session: PlanSession;
+/** Opens or closes the workout in hand. */
+export async function storeWorkout({ db, afterCommit }: Transaction, state: WorkoutState): Promise<void> {
+  await saveOpenWorkout(db, state.open);
+  afterCommit(() => useWorkout.setState(state));
 }
 
-/** After the clock is set back, moves the workout back with it, so that its timers and its length stay true. */
-async function onCurrentClock(
-  workout: WorkoutInHand,
-  { db, afterCommit }: Transaction,
-): Promise<WorkoutInHand> {
-  const { start, rest, intervals } = workout.open;
-  const { runningSince, stoppedAt } = intervals;
-  const aheadMs = Math.max(start, stoppedAt ?? 0, ...workout.sets.map(({ loggedAt }) => loggedAt)) - now();
-  if (aheadMs <= 0) return workout;
-  const open = {
-    ...workout.open,
-    start: start - aheadMs,
-    rest: rest && { ...rest, endsAt: rest.endsAt - aheadMs },
-    intervals: {
-      ...intervals,
-      runningSince: runningSince && runningSince - aheadMs,
-      stoppedAt: stoppedAt && stoppedAt - aheadMs,
-    },
-  };
-  const sets = workout.sets.map((set) => ({ ...set, loggedAt: set.loggedAt - aheadMs }));
-  await saveOpenWorkout(db, open);
-  await backdateSets(db, open.sessionId, aheadMs);
-  afterCommit(() => useWorkout.setState({ open, sets }));
-  return { ...workout, open, sets };
+const show = (event: WorkoutEvent, time: number) =>
+  useWorkout.setState(({ open }) => ({ open: open && workoutAfter(open, event, time) }));
+
+/** If the workout has closed meanwhile, nothing happens. */
+export async function changeWorkoutIn({ db, afterCommit }: Transaction, event: WorkoutEvent): Promise<void> {
+  const { open } = useWorkout.getState();
+  const time = now();
+  const changed = open && workoutAfter(open, event, time);
+  if (changed === open) return;
+  await saveOpenWorkout(db, changed);
+  // Applied afresh, so that it keeps what was typed while it was being stored.
+  afterCommit(() => show(event, time));
 }
 
-/** Queues a change to the open workout. If that has closed meanwhile, as on a second tap, nothing happens. */
-export const writeWorkout = (
-  change: (workout: WorkoutInHand, transaction: Transaction) => Promise<void>,
-): Promise<void> =>
-  write(async (transaction) => {
-    const { open, sets } = useWorkout.getState();
-    const session = sessionOf(usePlan.getState().programme, open);
-    if (open && session)
-      await change(await onCurrentClock({ open, sets, session }, transaction), transaction);
-  });
+export const changeWorkout = (event: WorkoutEvent): Promise<void> =>
+  write((transaction) => changeWorkoutIn(transaction, event));
 
-export const followClock = (): Promise<void> => writeWorkout(() => Promise.resolve());
+/** Unlike any other change it shows before it is stored, because a text field cannot wait. */
+export function enterSet(place: SetPlace, change: SetDraft): Promise<void> {
+  show({ type: "entered", ...place, change }, now());
+  return write(({ db }) => saveOpenWorkout(db, useWorkout.getState().open));
+}
 
-/** Starts the next session today. With a workout already open, it does nothing. */
-export const startWorkout = (): Promise<void> =>
+export const followClock = (): Promise<void> => changeWorkout({ type: "clockChecked" });
+
+/** With a workout already open, it does nothing. */
+const begin = (sessionFor: (transaction: Transaction) => Promise<PlanSession | null>, refusal: string) =>
   write(async (transaction) => {
     if (useWorkout.getState().open) return;
     const { isPremium } = usePremium.getState();
     if (isSessionLocked(currentProgramme().cycle, nextSession(currentProgramme()), isPremium)) {
-      throw new PlanError("This week is part of Premium.");
+      throw new PlanError(refusal);
     }
+    const session = await sessionFor(transaction);
+    const start = now();
+    const open = beginWorkout(session, { date: localDateOf(start), start, gymId: null, premium: isPremium });
+    await storeWorkout(transaction, { open, summary: null });
+  });
+
+/** Starts the next session today. */
+export const startWorkout = (): Promise<void> =>
+  begin(async (transaction) => {
     const { programme } = await changePlanIn(transaction, (plan, context) =>
       startSession(plan, context, (item) => suggestedKg(item, context.today)),
     );
-    const session = nextSession(programme);
-    const open: OpenWorkout = {
-      sessionId: session.id,
-      start: now(),
-      premium: isPremium,
-      itemId: itemsOf(session)[0]?.id ?? null,
-      rest: null,
-      extraSets: {},
-      intervals: { bankedMs: 0, runningSince: null, stoppedAt: null },
-    };
-    await saveOpenWorkout(transaction.db, open);
-    transaction.afterCommit(() => useWorkout.setState({ open, sets: [], summary: null }));
-  });
+    return nextSession(programme);
+  }, "This week is part of Premium.");
 
-/** Drops the open workout and its sets, and puts the session back in the plan. */
-export const discardWorkout = (): Promise<void> =>
-  writeWorkout(async ({ session }, transaction) => {
-    await deleteSetsOfSession(transaction.db, session.id);
-    await closeOpenWorkout(transaction.db);
-    await changePlanIn(transaction, (plan, context) => replan(abandonSession(plan, context), context));
-    transaction.afterCommit(() => useWorkout.setState({ open: null, sets: [] }));
-  });
+/** Starts an empty workout, and leaves the plan as it is. */
+export const startWorkoutOffPlan = (): Promise<void> =>
+  begin(() => Promise.resolve(null), "After the first week, new workouts are part of Premium.");
+
+/** Drops the open workout and its sets, and puts its session back in the plan. */
+export async function discardWorkoutIn(transaction: Transaction): Promise<void> {
+  const { open } = useWorkout.getState();
+  if (!open) return;
+  if (open.sessionId !== null) await changePlanIn(transaction, abandonSession);
+  await storeWorkout(transaction, { open: null, summary: null });
+}
+
+export const discardWorkout = (): Promise<void> => write(discardWorkoutIn);

@@ -1,16 +1,14 @@
-import { exerciseById } from "@workout/engine/catalog";
-import { itemsOf, type PlanSession } from "@workout/engine/plan";
-import { intervalPhases } from "@workout/engine/workout";
+import { intervalPhases, workoutItems, type OpenWorkout } from "@workout/engine/workout";
 import { now } from "@/services/clock";
 import { haptics } from "@/services/haptics";
 import { scheduleAlerts, type TimerAlert } from "@/services/restAlert";
-import { usePlan } from "./plan";
-import { sessionOf, useWorkout, type OpenWorkout } from "./workout";
+import { exerciseOf } from "./customExercises";
+import { useWorkout } from "./workout";
 
 /** A timer that fires later than this was asleep with the phone, and the notification has told the trainee. */
 const STALE_MS = 2000;
 
-function intervalAlerts({ intervals }: OpenWorkout, { cardio }: PlanSession): TimerAlert[] {
+function intervalAlerts({ intervals, cardio }: OpenWorkout): TimerAlert[] {
   if (!cardio || intervals.runningSince === null) return [];
   const origin = intervals.runningSince - intervals.bankedMs;
   return intervalPhases(cardio).map(({ endsAtSec }, index, phases) => {
@@ -23,10 +21,11 @@ function intervalAlerts({ intervals }: OpenWorkout, { cardio }: PlanSession): Ti
   });
 }
 
-function restAlerts({ rest, itemId }: OpenWorkout, session: PlanSession): TimerAlert[] {
+function restAlerts(open: OpenWorkout): TimerAlert[] {
+  const { rest, itemId } = open;
   if (!rest) return [];
-  const item = itemsOf(session).find(({ id }) => id === itemId);
-  const body = item ? `Next: ${exerciseById(item.exerciseId).name}` : "Back to your workout.";
+  const item = workoutItems(open).find(({ id }) => id === itemId);
+  const body = item ? `Next: ${exerciseOf(item.exerciseId).name}` : "Back to your workout.";
   return [{ at: rest.endsAt, title: "Rest is over", body }];
 }
 
@@ -35,8 +34,7 @@ let armed: string | undefined;
 
 function armAlerts(): void {
   const { open } = useWorkout.getState();
-  const session = sessionOf(usePlan.getState().programme, open);
-  const deadlines = open && session ? [...restAlerts(open, session), ...intervalAlerts(open, session)] : [];
+  const deadlines = open ? [...restAlerts(open), ...intervalAlerts(open)] : [];
   const alerts = deadlines.filter(({ at }) => at > now());
   const wanted = JSON.stringify(alerts);
   if (wanted === armed) return;
@@ -49,6 +47,5 @@ function armAlerts(): void {
 /** Keeps the haptics and notifications in step with the workout's deadlines. */
 export function watchWorkoutAlerts(): void {
   useWorkout.subscribe(armAlerts);
-  usePlan.subscribe(armAlerts);
   armAlerts();
 }

@@ -3,12 +3,12 @@ import { itemsOf, nextSession } from "@workout/engine/plan";
 import { countOf } from "@workout/engine/progression";
 import { weightOf } from "@workout/engine/weights";
 import { vi } from "vitest";
-import { suggestedKg } from "@/stores/exercises";
+import { suggestedKg } from "@/stores/advice";
 import { finishWorkout } from "@/stores/finishWorkout";
 import { currentProgramme } from "@/stores/plan";
-import { logSet } from "@/stores/player";
 import { currentProfile } from "@/stores/profile";
 import { startWorkout } from "@/stores/workout";
+import { logSet } from "./training";
 
 const FIRST_KG = 20;
 const HEAVIEST_KG = 150;
@@ -27,14 +27,7 @@ export async function trainFor(workouts: number) {
       const reps = countOf(exercise, Math.max(item.repLow, item.repHigh - (workout % 4)));
       for (let setNo = 1; setNo <= item.sets; setNo++) {
         vi.setSystemTime(Date.now() + 100_000);
-        await logSet({
-          planItemId: item.id,
-          exerciseId: exercise.id,
-          setNo,
-          reps,
-          status: "done",
-          ...weight,
-        });
+        await logSet(item.id, setNo, { reps, ...weight });
       }
     }
     await finishWorkout();

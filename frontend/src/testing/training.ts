@@ -3,19 +3,21 @@ import { weightOf } from "@workout/engine/weights";
 import { vi } from "vitest";
 import { finishWorkout } from "@/stores/finishWorkout";
 import { currentProgramme } from "@/stores/plan";
-import { logSet } from "@/stores/player";
-import { startWorkout } from "@/stores/workout";
+import { changeWorkout, startWorkout } from "@/stores/workout";
 
 export const dueSession = () => nextSession(currentProgramme());
+
+export const logSet = (itemId: string, setNo: number, set) =>
+  changeWorkout({ type: "logged", itemId, setNo, set: { status: "done", ...set } });
 
 /** Moves the clock to the next session, starts it and logs every set at the top of its range. */
 export async function logNextSession(weight = weightOf(60, "kg")) {
   vi.setSystemTime(`${nextSession(currentProgramme()).date}T09:00:00`);
   await startWorkout();
-  for (const { id, exerciseId, sets, repHigh } of itemsOf(nextSession(currentProgramme()))) {
+  for (const { id, sets, repHigh } of itemsOf(nextSession(currentProgramme()))) {
     for (let setNo = 1; setNo <= sets; setNo++) {
       vi.setSystemTime(Date.now() + 90_000);
-      await logSet({ planItemId: id, exerciseId, setNo, reps: repHigh, status: "done", ...weight });
+      await logSet(id, setNo, { reps: repHigh, ...weight });
     }
   }
 }

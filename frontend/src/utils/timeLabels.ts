@@ -1,3 +1,5 @@
+import { format } from "date-fns/format";
+
 const twoDigits = (value: number) => String(value).padStart(2, "0");
 
 /** "0:45", "12:05" or "1:02:05". */
@@ -12,3 +14,7 @@ export const secondsUntil = (deadline: number, now: number): number =>
   Math.max(0, Math.ceil((deadline - now) / 1000));
 
 export const wholeMinutes = (seconds: number): number => Math.max(1, Math.round(seconds / 60));
+
+/** "18:05–18:20". */
+export const timeSpan = ({ start, end }: { start: number; end: number }): string =>
+  `${format(start, "HH:mm")}–${format(end, "HH:mm")}`;

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { LocalDate } from "@workout/engine/dates";
 import { formatVolume } from "@workout/engine/weights";
 import { Row, RowGroup } from "@/components/ui";
-import { SESSION_KIND_LABELS } from "@/constants/labels";
+import { workoutTitle } from "@/constants/labels";
 import { useUnit } from "@/stores/profile";
 import { useRecentWorkouts } from "./useRecentWorkouts";
 
@@ -17,7 +17,7 @@ export function LoggedWorkoutLink({ date }: { date: LocalDate }) {
       <Row
         icon="check-circle"
         title="See what you lifted"
-        subtitle={`${SESSION_KIND_LABELS[workout.kind]} · ${formatVolume(workout.volumeKg, unit)}`}
+        subtitle={`${workoutTitle(workout)} · ${formatVolume(workout.volumeKg, unit)}`}
         onPress={() => navigation.navigate("PastWorkout", { workoutId: workout.id })}
       />
     </RowGroup>

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { LocalDate } from "@workout/engine/dates";
 import { isAway, nextSession, weekdayOf, type PlanSession, type Programme } from "@workout/engine/plan";
 import { Stack } from "@/components/ui";
-import { SESSION_KIND_LABELS } from "@/constants/labels";
+import { workoutTitle } from "@/constants/labels";
 import { useToday } from "@/stores/today";
 import { longDate } from "@/utils/dateLabels";
 import { DayCircle, DayRow, type DayTone } from "./DayCircle";
@@ -33,7 +33,7 @@ export function WeekGrid({ programme, dates }: { programme: Programme; dates: re
             // A day that was trained in the cycle before is known only to the history.
             const earlier = session ? undefined : workouts.find((workout) => workout.date === date);
             const trained = session ?? earlier;
-            const kind = trained && SESSION_KIND_LABELS[trained.kind];
+            const kind = trained && workoutTitle(trained);
             const isAwayDay = isAway(programme.memory.calendar, date);
             const what = trained
               ? `${kind}, ${SESSION_STATE_LABELS[session ? sessionStateOn(session, today) : "done"]}`

@@ -3,7 +3,7 @@ import type { Advice } from "@workout/engine/progression";
 import { Chip, ChipRow, Stack, Text } from "@/components/ui";
 import type { Advised } from "@/hooks/useAdvice";
 import { attempt } from "@/stores/attempt";
-import { editExercise } from "@/stores/exercises";
+import { editChoices } from "@/stores/choices";
 
 /** Keeps a line from breaking between a number and its unit. */
 const withUnitsAttached = (text: string) => text.replace(/(\d) (kg|lb|s)\b/g, "$1\u00a0$2");
@@ -41,7 +41,7 @@ export function AdviceNote({ advice, request, offersAlternatives = true, onChoos
               selected={selected}
               onPress={() => {
                 onChoose?.();
-                void attempt(() => editExercise(request.exercise.id, { choices }));
+                void attempt(() => editChoices(request.exercise.id, choices));
               }}
             />
           ))}

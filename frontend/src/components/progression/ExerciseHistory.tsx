@@ -5,7 +5,7 @@ import { formatKg } from "@workout/engine/weights";
 import { useCallback, useState } from "react";
 import { Badge, Row, RowGroup } from "@/components/ui";
 import { useLoaded } from "@/hooks/useLoaded";
-import { loadRecentResults } from "@/stores/exerciseHistory";
+import { loadRecentResults } from "@/stores/progress";
 import { useToday } from "@/stores/today";
 import { shortDate } from "@/utils/dateLabels";
 
@@ -30,10 +30,10 @@ export function ExerciseHistory({ exercise, unit }: { exercise: Exercise; unit: 
   if (results.length === 0) return null;
   return (
     <RowGroup title="Your history">
-      {results.slice(0, shown).map(({ workoutId, date, performance, estimatedMaxKg, records }) => (
+      {results.slice(0, shown).map(({ workoutId, date, sets, estimatedMaxKg, records }) => (
         <Row
           key={workoutId}
-          title={formatSets(exercise, performance.sets, unit)}
+          title={formatSets(exercise, sets, unit)}
           subtitle={[
             date.startsWith(thisYear) ? shortDate(date) : `${shortDate(date)} ${date.slice(0, 4)}`,
             ...(estimatedMaxKg === null ? [] : [`estimated 1RM ${formatKg(estimatedMaxKg, unit)}`]),

@@ -2,7 +2,7 @@ import { formatRange } from "@workout/engine/progression";
 import { useState } from "react";
 import { Card, Row, Section, Stack } from "@/components/ui";
 import { useNextAdvice } from "@/hooks/useAdvice";
-import { useExercises } from "@/stores/exercises";
+import { useNotes } from "@/stores/notes";
 import { AdviceNote } from "./AdviceNote";
 import { ExerciseHistory } from "./ExerciseHistory";
 import { NextWeight } from "./NextWeight";
@@ -12,7 +12,7 @@ import { NoteSheet } from "./NoteSheet";
 export function ExerciseProgress({ exerciseId }: { exerciseId: string }) {
   const advised = useNextAdvice(exerciseId);
   const { exercise, adviceState, unit } = advised.request;
-  const note = useExercises((states) => states[exerciseId]?.note);
+  const note = useNotes((notes) => notes[exerciseId]);
   const [isNoting, setNoting] = useState(false);
   return (
     <Stack gap="xl">

@@ -2,13 +2,13 @@ import type { Exercise } from "@workout/engine/catalog";
 import { useState } from "react";
 import { Button, Sheet, TextField } from "@/components/ui";
 import { attempt } from "@/stores/attempt";
-import { editExercise, stateOf } from "@/stores/exercises";
+import { editNote, noteOf } from "@/stores/notes";
 
 const LONGEST_NOTE = 300;
 
 /** Edits an exercise's lasting note. Closing it saves too, so that nothing typed is lost. */
 export function NoteSheet({ exercise, onClose }: { exercise: Exercise; onClose: () => void }) {
-  const [text, setText] = useState(() => stateOf(exercise.id).note);
+  const [text, setText] = useState(() => noteOf(exercise.id));
   const note = text.trim();
   const error =
     note.length > LONGEST_NOTE
@@ -17,8 +17,7 @@ export function NoteSheet({ exercise, onClose }: { exercise: Exercise; onClose: 
 
   async function save() {
     if (error) return;
-    if (note === stateOf(exercise.id).note || (await attempt(() => editExercise(exercise.id, { note }))))
-      onClose();
+    if (note === noteOf(exercise.id) || (await attempt(() => editNote(exercise.id, note)))) onClose();
   }
 
   return (

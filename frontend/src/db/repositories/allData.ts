@@ -4,6 +4,7 @@ import type { Connection } from "../connection";
 import type { Db } from "../database";
 import { runSteps, STORED_VERSION } from "../migrate";
 import { MIGRATIONS } from "../migrations";
+import { exerciseResults, exerciseStates } from "../schema/derived";
 import { entitlements } from "../schema/entitlement";
 import { loadEntitlements, saveEntitlements } from "./entitlement";
 
@@ -19,6 +20,8 @@ export const NO_DATA: PersonalData = { version: STORED_VERSION, tables: [] };
 const BULK_CACHE_KB = 64_000;
 const USUAL_CACHE_KB = 2000;
 
+const CACHES: string[] = [exerciseResults, exerciseStates].map(getTableName);
+
 export const isPersonal = (table: string): boolean => table !== getTableName(entitlements);
 
 /** As the database itself lists them, so that a new one cannot be forgotten. */
@@ -32,7 +35,7 @@ async function allTables(db: Db): Promise<Omit<TableDump, "rows">[]> {
 export async function dumpPersonalData(db: Db): Promise<PersonalData> {
   const tables: TableDump[] = [];
   for (const { name, columns } of await allTables(db)) {
-    if (!isPersonal(name)) continue;
+    if (!isPersonal(name) || CACHES.includes(name)) continue;
     const rows = await db.values(sql`SELECT ${columnList(columns)} FROM ${sql.identifier(name)} NOT INDEXED`);
     tables.push({ name, columns, rows });
   }

@@ -1,8 +1,9 @@
-import { eq, inArray } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Db } from "../database";
-import { workoutRecords } from "../schema/workouts";
+import { workoutRecords } from "../schema/log";
 
-const isUnsynced = inArray(workoutRecords.healthSyncState, ["pending", "failed"]);
+// Written out, so that SQLite uses the index of these few rows.
+const isUnsynced = sql`${workoutRecords.healthSyncState} IN ('pending', 'failed')`;
 
 /** Oldest first. */
 export const unsyncedWorkouts = (db: Db) =>

@@ -1,10 +1,12 @@
 import type { LocalDate } from "@workout/engine/dates";
 import { and, count, desc, eq, gte, isNotNull, sql } from "drizzle-orm";
+import { isAmong } from "../bulk";
 import type { Db } from "../database";
-import { cardioBlocks, planSessions } from "../schema/plan";
-import { exerciseResults, workoutRecords } from "../schema/workouts";
+import { exerciseResults } from "../schema/derived";
+import { workoutRecords } from "../schema/log";
 
 const monday = sql<LocalDate>`date(${workoutRecords.date}, '-6 days', 'weekday 1')`;
+const newestFirst = [desc(workoutRecords.date), desc(workoutRecords.start), desc(workoutRecords.id)];
 
 /** Oldest first. A week without a workout has no row. */
 export const weeklyTotals = (db: Db, from: LocalDate) =>
@@ -34,31 +36,36 @@ export const estimatedMaxes = (db: Db, exerciseId: string, from: LocalDate) =>
     )
     .orderBy(exerciseResults.date);
 
-const workouts = (db: Db) =>
-  db
-    .select({
-      id: workoutRecords.id,
-      date: workoutRecords.date,
-      activeSec: workoutRecords.activeSec,
-      volumeKg: workoutRecords.volumeKg,
-      kind: planSessions.kind,
-      cardio: { type: cardioBlocks.type, rounds: cardioBlocks.rounds, completed: cardioBlocks.completed },
-    })
+/** Newest first. */
+export function latestWorkouts(db: Db, limit: number) {
+  const { id, date, activeSec, volumeKg, kind, title, sessionId } = workoutRecords;
+  return db
+    .select({ id, date, activeSec, volumeKg, kind, title, sessionId })
     .from(workoutRecords)
-    .innerJoin(planSessions, eq(planSessions.id, workoutRecords.sessionId))
-    .leftJoin(cardioBlocks, eq(cardioBlocks.sessionId, workoutRecords.sessionId));
-
-/** The last trained first, whatever the clock said. */
-export const latestWorkouts = (db: Db, limit: number) =>
-  workouts(db)
-    .orderBy(desc(sql`${workoutRecords}.rowid`))
+    .orderBy(...newestFirst)
     .limit(limit);
+}
 
-export const workoutById = (db: Db, id: string) => workouts(db).where(eq(workoutRecords.id, id)).get();
-
-export const resultsOf = (db: Db, workoutId: string) =>
+export const resultsOf = (db: Db, { id, date }: { id: string; date: LocalDate }, exerciseIds: string[]) =>
   db
     .select()
     .from(exerciseResults)
-    .where(eq(exerciseResults.workoutId, workoutId))
-    .orderBy(exerciseResults.position);
+    .where(
+      and(
+        isAmong(exerciseResults.exerciseId, exerciseIds),
+        eq(exerciseResults.date, date),
+        eq(exerciseResults.workoutId, id),
+      ),
+    );
+
+/** Newest first. */
+export async function recentResults(db: Db, exerciseId: string, limit: number) {
+  const rows = await db
+    .select({ result: exerciseResults })
+    .from(exerciseResults)
+    .innerJoin(workoutRecords, eq(workoutRecords.id, exerciseResults.workoutId))
+    .where(eq(exerciseResults.exerciseId, exerciseId))
+    .orderBy(desc(exerciseResults.date), ...newestFirst)
+    .limit(limit);
+  return rows.map(({ result }) => result);
+}

@@ -1,16 +1,16 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { exerciseById } from "@workout/engine/catalog";
+import type { LoggedExercise } from "@workout/engine/log";
 import type { Unit } from "@workout/engine/profile";
 import { formatSet } from "@workout/engine/progression";
-import { describeRecord } from "@workout/engine/stats";
+import { describeRecord, type PersonalRecord } from "@workout/engine/stats";
 import { formatVolume } from "@workout/engine/weights";
 import { useCallback } from "react";
 import { ExerciseStill } from "@/components/ExerciseStill";
 import { Badge, Card, Metric, MetricRow, Row, RowGroup, Screen, Stack, Text } from "@/components/ui";
-import { CARDIO_LABELS, counted, SESSION_KIND_LABELS } from "@/constants/labels";
-import type { ExerciseResult } from "@/db/repositories/history";
+import { CARDIO_LABELS, counted, workoutTitle } from "@/constants/labels";
 import { useLoaded } from "@/hooks/useLoaded";
 import { themedStyles } from "@/hooks/useTheme";
+import { exerciseOf } from "@/stores/customExercises";
 import { useUnit } from "@/stores/profile";
 import { loadWorkout } from "@/stores/progress";
 import { useToday } from "@/stores/today";
@@ -23,15 +23,21 @@ export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: stri
   const navigation = useNavigation();
   const today = useToday((state) => state.today);
   const unit = useUnit();
-  const { value: workout, retry } = useLoaded(useCallback(() => loadWorkout(workoutId), [workoutId]));
+  const { value, retry } = useLoaded(useCallback(() => loadWorkout(workoutId), [workoutId]));
 
-  if (!workout) return <Screen onBack={navigation.goBack}>{retry && <Unreadable onRetry={retry} />}</Screen>;
-  const { cardio } = workout;
+  if (!value) return <Screen onBack={navigation.goBack}>{retry && <Unreadable onRetry={retry} />}</Screen>;
+  const { record: workout, results } = value;
+  const { cardio, exercises } = workout;
+  // An exercise that was done twice shows its records once.
+  const recordsOf = (logged: LoggedExercise) =>
+    exercises.find(({ exerciseId }) => exerciseId === logged.exerciseId) === logged
+      ? (results.find(({ exerciseId }) => exerciseId === logged.exerciseId)?.records ?? [])
+      : [];
   return (
     <Screen
       onBack={navigation.goBack}
       overline={historyDate(workout.date, today)}
-      title={SESSION_KIND_LABELS[workout.kind]}
+      title={workoutTitle(workout)}
     >
       <Card>
         <MetricRow>
@@ -40,10 +46,10 @@ export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: stri
         </MetricRow>
       </Card>
       <Stack gap="md">
-        {workout.results.map((result) => (
-          <Result key={result.exerciseId} result={result} unit={unit} />
+        {exercises.map((logged, position) => (
+          <Result key={position} logged={logged} records={recordsOf(logged)} unit={unit} />
         ))}
-        {cardio?.completed && (
+        {cardio && (
           <RowGroup>
             <Row
               icon="heart"
@@ -58,15 +64,17 @@ export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: stri
 }
 
 function Result({
-  result: { exerciseId, performance, records },
+  logged: { exerciseId, sets },
+  records,
   unit,
 }: {
-  result: ExerciseResult;
+  logged: LoggedExercise;
+  records: PersonalRecord[];
   unit: Unit;
 }) {
   const navigation = useNavigation();
   const styles = useStyles();
-  const exercise = exerciseById(exerciseId);
+  const exercise = exerciseOf(exerciseId);
   const notes = [exercise.perHand && "Weight per hand", exercise.unilateral && "Each side"];
   return (
     <RowGroup>
@@ -77,7 +85,7 @@ function Result({
         onPress={() => navigation.navigate("ExerciseDetail", { exerciseId })}
       />
       <Stack style={styles.sets}>
-        {performance.sets.map((set, position) => (
+        {sets.map((set, position) => (
           <Stack key={position} row accessible style={styles.set}>
             <Text color="muted">{`Set ${position + 1}`}</Text>
             {set.status === "done" ? (

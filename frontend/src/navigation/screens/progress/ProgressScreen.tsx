@@ -5,11 +5,11 @@ import { memo, useCallback, useState } from "react";
 import { FlatList } from "react-native";
 import { PremiumLock } from "@/components/premium/PremiumLock";
 import { Button, Card, EmptyState, Row, Screen, Stack, Text } from "@/components/ui";
-import { SESSION_KIND_LABELS } from "@/constants/labels";
+import { workoutTitle } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
 import { useLoaded } from "@/hooks/useLoaded";
 import { themedStyles } from "@/hooks/useTheme";
-import { useExercises } from "@/stores/exercises";
+import { useLog } from "@/stores/log";
 import { useUnit } from "@/stores/profile";
 import { loadWorkouts, type PastWorkout } from "@/stores/progress";
 import { useToday } from "@/stores/today";
@@ -26,7 +26,7 @@ export function ProgressScreen() {
   const unit = useUnit();
   const isLocked = useGate().isLocked("charts");
   // Known at once, so the charts need not wait for the list.
-  const hasLifted = useExercises((states) => Object.values(states).some((state) => state?.track.standing));
+  const hasLifted = useLog(({ states }) => states.size > 0);
   const [limit, setLimit] = useState(FIRST_WORKOUTS);
   const { value: workouts, retry } = useLoaded(useCallback(() => loadWorkouts(limit), [limit]));
 
@@ -79,7 +79,7 @@ const WorkoutRow = memo(function WorkoutRow({ workout, unit }: { workout: PastWo
   return (
     <Card variant="flush" style={styles.workout}>
       <Row
-        title={SESSION_KIND_LABELS[workout.kind]}
+        title={workoutTitle(workout)}
         subtitle={`${historyDate(workout.date, today)} · ${wholeMinutes(workout.activeSec)}\u00a0min`}
         value={formatVolume(workout.volumeKg, unit)}
         onPress={() => navigation.navigate("PastWorkout", { workoutId: workout.id })}

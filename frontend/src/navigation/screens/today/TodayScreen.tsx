@@ -26,6 +26,7 @@ import { hasHadPremium } from "@/stores/gate";
 import { usePlan } from "@/stores/plan";
 import { useToday } from "@/stores/today";
 import { longDate, relativeDay } from "@/utils/dateLabels";
+import { OpenWorkoutNotice } from "./OpenWorkoutNotice";
 import { StartButton } from "./StartButton";
 import { TodayNotices } from "./TodayNotices";
 
@@ -83,6 +84,7 @@ function Today({ programme }: { programme: Programme }) {
         <Text variant="hero">{headline}</Text>
         <Text color="muted">{detail}</Text>
       </Stack>
+      <OpenWorkoutNotice today={today} />
       {isDayOff && <WeekGrid programme={programme} dates={[today]} />}
       {state === "done" && <LoggedWorkoutLink date={today} />}
       {!isDayOff && !isLocked && <SessionMetrics programme={programme} session={session} />}

@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation, useNavigationState } from "@react-navigation/native";
-import { exerciseById } from "@workout/engine/catalog";
 import { View } from "react-native";
 import { Icon, Stack, Text, Touchable, useIsCramped } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { themedStyles } from "@/hooks/useTheme";
+import { exerciseOf } from "@/stores/customExercises";
 import { clockTime, secondsUntil } from "@/utils/timeLabels";
 import { useOpenWorkout } from "./useOpenWorkout";
 
@@ -26,10 +26,10 @@ export function ResumePill() {
   // Today has its own way back.
   const isOnToday = useNavigationState(({ routes, index }) => routes[index]?.name === "Today");
   if (!workout || isCovered || isOnToday) return null;
-  const { open, sets, setCount, station } = workout;
+  const { open, setCount, current } = workout;
   const place = [
-    `${sets.length} of ${setCount} sets`,
-    ...(station ? [exerciseById(station.item.exerciseId).name] : []),
+    `${open.sets.length} of ${setCount} sets`,
+    ...(current ? [exerciseOf(current.item.exerciseId).name] : []),
   ];
   return (
     <View style={styles.ground}>

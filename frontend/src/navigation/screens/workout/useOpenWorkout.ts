@@ -1,28 +1,27 @@
-import { placedItemsOf, type PlanSession } from "@workout/engine/plan";
-import { stationsOf, type Station, type WorkoutSet } from "@workout/engine/workout";
+import { progressOf, type ItemProgress, type OpenWorkout } from "@workout/engine/workout";
 import { useMemo } from "react";
-import { usePlan } from "@/stores/plan";
-import { sessionOf, useWorkout, type OpenWorkout } from "@/stores/workout";
+import { attempt } from "@/stores/attempt";
+import { changeWorkout, useWorkout } from "@/stores/workout";
 
-export interface Workout {
+/** The open workout, with how far it has got. */
+export interface WorkoutView {
   open: OpenWorkout;
-  session: PlanSession;
-  sets: WorkoutSet[];
-  stations: Station[];
+  items: ItemProgress[];
   /** The one on screen; none for the cardio and the finish. */
-  station: Station | undefined;
+  current: ItemProgress | undefined;
   setCount: number;
 }
 
-export function useOpenWorkout(): Workout | null {
+export function useOpenWorkout(): WorkoutView | null {
   const open = useWorkout((state) => state.open);
-  const sets = useWorkout((state) => state.sets);
-  const session = usePlan(({ programme }) => sessionOf(programme, open));
   return useMemo(() => {
-    if (!open || !session) return null;
-    const stations = stationsOf(placedItemsOf(session), sets, open.extraSets);
-    const station = stations.find(({ item }) => item.id === open.itemId);
-    const setCount = stations.reduce((total, next) => total + next.setCount, 0);
-    return { open, session, sets, stations, station, setCount };
-  }, [open, session, sets]);
+    if (!open) return null;
+    const items = progressOf(open);
+    const current = items.find(({ item }) => item.id === open.itemId);
+    return { open, items, current, setCount: items.reduce((total, next) => total + next.setCount, 0) };
+  }, [open]);
 }
+
+/** Changes the open workout from a tap. Resolves to whether that was stored. */
+export const send = (event: Parameters<typeof changeWorkout>[0]): Promise<boolean> =>
+  attempt(() => changeWorkout(event));

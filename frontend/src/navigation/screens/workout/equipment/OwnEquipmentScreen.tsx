@@ -5,7 +5,7 @@ import { useState } from "react";
 import { Button, Chip, ChipRow, Dialog, Screen, Section, Text } from "@/components/ui";
 import { UNIT_LABELS } from "@/constants/labels";
 import { attempt } from "@/stores/attempt";
-import { ownEquipment } from "@/stores/exercises";
+import { ownEquipment } from "@/stores/advice";
 import { useUnit } from "@/stores/profile";
 import { PlateCounts } from "./PlateCounts";
 import { COMMON_SIZES } from "./sizes";

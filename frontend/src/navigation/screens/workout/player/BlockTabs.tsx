@@ -1,36 +1,35 @@
-import { exerciseById } from "@workout/engine/catalog";
-import type { Station } from "@workout/engine/workout";
+import type { ItemProgress } from "@workout/engine/workout";
 import { View } from "react-native";
 import { Text, Touchable, useIsCramped } from "@/components/ui";
 import { counted } from "@/constants/labels";
 import { themedStyles } from "@/hooks/useTheme";
-import { attempt } from "@/stores/attempt";
-import { goTo } from "@/stores/player";
+import { exerciseOf } from "@/stores/customExercises";
+import { send } from "../useOpenWorkout";
 
 /** The block's two exercises, and how far each has got. */
-export function BlockTabs({ block, current }: { block: Station[]; current: Station }) {
+export function BlockTabs({ block, current }: { block: ItemProgress[]; current: ItemProgress }) {
   const styles = useStyles();
   const isCramped = useIsCramped();
   return (
     <View role="tablist" style={styles.tabs}>
-      {block.map(({ item, logged, setCount }) => {
+      {block.map(({ item, slot, logged, setCount }) => {
         const selected = item === current.item;
-        const { name } = exerciseById(item.exerciseId);
+        const { name } = exerciseOf(item.exerciseId);
         return (
           <Touchable
             key={item.id}
             role="tab"
             selected={selected}
-            label={`${item.slot}: ${name}, ${logged.length} of ${counted(setCount, "set")}`}
-            onPress={() => attempt(() => goTo(item.id))}
+            label={`${slot}: ${name}, ${logged.length} of ${counted(setCount, "set")}`}
+            onPress={() => send({ type: "shown", itemId: item.id })}
             style={[styles.tab, selected && styles.selected]}
           >
             <Text variant="chip" color={selected ? "onInk" : "ink"}>
-              {isCramped ? `${item.slot} · ${logged.length} of ${setCount}` : name}
+              {isCramped ? `${slot} · ${logged.length} of ${setCount}` : name}
             </Text>
             {!isCramped && (
               <Text variant="caption" color={selected ? "onInkMuted" : "muted"}>
-                {item.slot} · {logged.length} of {counted(setCount, "set")}
+                {slot} · {logged.length} of {counted(setCount, "set")}
               </Text>
             )}
           </Touchable>

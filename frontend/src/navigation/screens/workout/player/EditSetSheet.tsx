@@ -1,22 +1,28 @@
-import { exerciseById } from "@workout/engine/catalog";
 import type { Unit } from "@workout/engine/profile";
-import type { WorkoutSet } from "@workout/engine/workout";
+import { isSuspiciousJump, type WorkoutEvent, type WorkoutSet } from "@workout/engine/workout";
 import { useState } from "react";
+import { JumpDialog } from "@/components/progression/JumpDialog";
 import { Button, Sheet, Text } from "@/components/ui";
-import { attempt } from "@/stores/attempt";
-import { correctSet, undoSet } from "@/stores/player";
+import { exerciseOf } from "@/stores/customExercises";
+import { send } from "../useOpenWorkout";
 import { draftOf, readDraft } from "./setEntry";
 import { SetFields } from "./SetFields";
 
 export function EditSetSheet({ set, unit, onClose }: { set: WorkoutSet; unit: Unit; onClose: () => void }) {
-  const exercise = exerciseById(set.exerciseId);
+  const exercise = exerciseOf(set.exerciseId);
   const [draft, setDraft] = useState(() => draftOf(set));
+  const [isConfirming, setConfirming] = useState(false);
   const entry = readDraft(draft, exercise, unit);
   const isDone = set.status === "done";
+  const place = { itemId: set.itemId, setNo: set.setNo };
 
-  async function closeAfter(change: () => Promise<void>) {
-    if (await attempt(change)) onClose();
+  async function closeAfter(event: WorkoutEvent) {
+    setConfirming(false);
+    if (await send(event)) onClose();
   }
+
+  const save = () => closeAfter({ type: "corrected", ...place, change: { ...entry.set } });
+  const isJump = entry.set !== null && isSuspiciousJump(entry.set, set, null);
 
   return (
     <Sheet
@@ -29,7 +35,7 @@ export function EditSetSheet({ set, unit, onClose }: { set: WorkoutSet; unit: Un
           <Button
             title="Save set"
             disabled={!entry.set}
-            onPress={() => closeAfter(() => correctSet({ ...set, ...entry.set }))}
+            onPress={isJump ? () => setConfirming(true) : save}
           />
         )
       }
@@ -49,8 +55,19 @@ export function EditSetSheet({ set, unit, onClose }: { set: WorkoutSet; unit: Un
         title="Undo this set"
         variant="secondary"
         compact
-        onPress={() => closeAfter(() => undoSet(set))}
+        onPress={() => closeAfter({ type: "undone", ...place })}
       />
+      {isConfirming && entry.set && (
+        <JumpDialog
+          exercise={exercise}
+          unit={unit}
+          weight={entry.set}
+          last={set}
+          confirmTitle="Yes, save it"
+          onConfirm={save}
+          onCancel={() => setConfirming(false)}
+        />
+      )}
     </Sheet>
   );
 }

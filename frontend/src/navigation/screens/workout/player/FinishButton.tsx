@@ -1,27 +1,31 @@
-import { doneSets } from "@workout/engine/progression";
+import { sittingsOf } from "@workout/engine/workout";
 import { useState } from "react";
 import { Button, Dialog } from "@/components/ui";
 import { counted } from "@/constants/labels";
+import { now } from "@/services/clock";
 import { haptics } from "@/services/haptics";
 import { attempt } from "@/stores/attempt";
 import { finishWorkout } from "@/stores/finishWorkout";
 import { discardWorkout } from "@/stores/workout";
-import type { Workout } from "../useOpenWorkout";
+import type { WorkoutView } from "../useOpenWorkout";
 
 async function finish() {
   if (await attempt(finishWorkout)) haptics.success();
 }
 
 /** Finishes the workout, asking first if sets are left. With nothing done there is nothing to record. */
-export function FinishButton({ workout, variant }: { workout: Workout; variant?: "secondary" }) {
+export function FinishButton({ workout, variant }: { workout: WorkoutView; variant?: "secondary" }) {
   const [isAsking, setAsking] = useState(false);
-  const { sets, setCount, open } = workout;
-  const setsLeft = setCount - sets.length;
-  const isEmpty = doneSets(sets).length === 0 && open.intervals.stoppedAt === null;
+  const { setCount, open } = workout;
+  const setsLeft = setCount - open.sets.length;
+  const isEmpty = sittingsOf(open, now()).length === 0;
   const question = isEmpty
     ? {
         title: "Nothing is logged yet",
-        message: "Leave now, and this session goes back into your plan.",
+        message:
+          open.sessionId === null
+            ? "Leave now, and nothing is recorded."
+            : "Leave now, and this session goes back into your plan.",
         confirmTitle: "Leave workout",
         onConfirm: () => attempt(discardWorkout),
       }

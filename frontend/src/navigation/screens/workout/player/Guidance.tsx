@@ -1,8 +1,8 @@
 import { exerciseById } from "@workout/engine/catalog";
-import { effortCue, type PlacedItem, type PlanSession } from "@workout/engine/plan";
+import { effortCue } from "@workout/engine/plan";
 import { formatSet } from "@workout/engine/progression";
 import { rackFor, type Weight } from "@workout/engine/weights";
-import { warmUpSets } from "@workout/engine/workout";
+import { warmUpSets, type ItemProgress } from "@workout/engine/workout";
 import { AdviceNote } from "@/components/progression/AdviceNote";
 import { Button, Stack, Text } from "@/components/ui";
 import type { Advised } from "@/hooks/useAdvice";
@@ -13,8 +13,8 @@ import { currentProfile } from "@/stores/profile";
 import { swapPlanItem } from "@/stores/swaps";
 
 interface Props extends Advised {
-  session: PlanSession;
-  item: PlacedItem;
+  sessionId: string | null;
+  current: ItemProgress;
   /** The weight in the field. */
   weight: Weight | null;
   hasStarted: boolean;
@@ -22,16 +22,17 @@ interface Props extends Advised {
 }
 
 /** The reason for the weight, the alternatives, the warm-up and how hard to go. */
-export function Guidance({ advice, request, session, item, weight, hasStarted, onChoose }: Props) {
+export function Guidance({ advice, request, sessionId, current, weight, hasStarted, onChoose }: Props) {
   const gate = useGate();
+  const { item, blockNo } = current;
+  const { phase, sessions } = currentProgramme().cycle;
+  const weekNo = sessions.find(({ id }) => id === sessionId)?.weekNo;
   const { exercise, unit, adviceState, ownEquipment = null } = request;
   const warmUp =
-    weight && !hasStarted ? warmUpSets(exercise, item, weight, rackFor(exercise, unit, ownEquipment)) : [];
-  const cue = effortCue(
-    item,
-    { phase: currentProgramme().cycle.phase, weekNo: session.weekNo },
-    currentProfile(),
-  );
+    weight && !hasStarted
+      ? warmUpSets(exercise, { ...item, blockNo }, weight, rackFor(exercise, unit, ownEquipment))
+      : [];
+  const cue = item.isPlanned && weekNo ? effortCue(item, { phase, weekNo }, currentProfile()) : null;
   const easier = advice.easierExerciseId;
   return (
     <Stack>
@@ -39,7 +40,7 @@ export function Guidance({ advice, request, session, item, weight, hasStarted, o
         <AdviceNote advice={advice} request={request} offersAlternatives={!hasStarted} onChoose={onChoose} />
       )}
       {!adviceState && !hasStarted && <Text>{advice.nextStep}</Text>}
-      {easier && !hasStarted && (
+      {easier && item.isPlanned && !hasStarted && (
         <Button
           compact
           variant="secondary"
@@ -57,7 +58,7 @@ export function Guidance({ advice, request, session, item, weight, hasStarted, o
           {warmUp.map((set) => formatSet(exercise, set, unit).replace(/ /g, "\u00a0")).join(", ")}
         </Text>
       )}
-      {(adviceState || hasStarted) && <Text variant="hint">{cue}</Text>}
+      {cue && (adviceState || hasStarted) && <Text variant="hint">{cue}</Text>}
     </Stack>
   );
 }

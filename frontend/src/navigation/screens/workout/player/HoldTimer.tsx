@@ -1,29 +1,30 @@
-import { useState } from "react";
+import { heldSeconds, type OpenWorkout } from "@workout/engine/workout";
 import { Button } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
-import { now } from "@/services/clock";
 import { clockTime } from "@/utils/timeLabels";
+import { send } from "../useOpenWorkout";
 
-function Running({ since, onStop }: { since: number; onStop: () => void }) {
-  const elapsed = clockTime((useNow() - since) / 1000);
-  return <Button compact icon="square" title={`Stop at ${elapsed}`} label="Stop timer" onPress={onStop} />;
-}
+/** What the stopwatch reads, as it runs; null when it is not timing this item. */
+export const useHeldSeconds = (open: OpenWorkout, itemId: string): number | null =>
+  heldSeconds(open, itemId, useNow(open.hold?.itemId === itemId));
 
-/** A stopwatch for holds and carries, which fills in the seconds when it is stopped. */
-export function HoldTimer({ onTimed }: { onTimed: (seconds: number) => void }) {
-  const [since, setSince] = useState<number | null>(null);
-  if (since === null) {
-    return (
-      <Button compact variant="secondary" icon="play" title="Time this set" onPress={() => setSince(now())} />
-    );
-  }
-  return (
-    <Running
-      since={since}
-      onStop={() => {
-        setSince(null);
-        onTimed(Math.floor((now() - since) / 1000));
-      }}
+/** A stopwatch for holds and carries. Its reading is the set's seconds, stopped or not. */
+export function HoldTimer({ itemId, seconds }: { itemId: string; seconds: number | null }) {
+  return seconds === null ? (
+    <Button
+      compact
+      variant="secondary"
+      icon="play"
+      title="Time this set"
+      onPress={() => send({ type: "holdStarted", itemId })}
+    />
+  ) : (
+    <Button
+      compact
+      icon="square"
+      title={`Stop at ${clockTime(seconds)}`}
+      label="Stop timer"
+      onPress={() => send({ type: "holdStopped" })}
     />
   );
 }

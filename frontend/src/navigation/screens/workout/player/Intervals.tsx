@@ -1,12 +1,15 @@
-import { intervalsLengthSec, type CardioBlock } from "@workout/engine/plan";
-import { intervalPhases, intervalsProgress } from "@workout/engine/workout";
+import { intervalsLengthSec } from "@workout/engine/plan";
+import {
+  intervalPhases,
+  intervalsProgress,
+  type IntervalsCommand,
+  type OpenWorkout,
+} from "@workout/engine/workout";
 import { Badge, Button, Card, ProgressBar, Stack, Text } from "@/components/ui";
 import { CARDIO_LABELS } from "@/constants/labels";
 import { useNow } from "@/hooks/useNow";
-import { attempt } from "@/stores/attempt";
-import { controlIntervals } from "@/stores/player";
 import { clockTime, secondsUntil } from "@/utils/timeLabels";
-import type { Workout } from "../useOpenWorkout";
+import { send, type WorkoutView } from "../useOpenWorkout";
 import { FinishButton } from "./FinishButton";
 import { PlayerFrame } from "./PlayerFrame";
 
@@ -15,11 +18,16 @@ const PHASE_WORDS = {
   rest: { title: "Recover", cue: "Keep moving gently and get your breath back." },
 };
 
-const control = (command: Parameters<typeof controlIntervals>[0]) => () =>
-  attempt(() => controlIntervals(command));
+const control = (command: IntervalsCommand) => () => send({ type: "intervalsControlled", command });
 
 /** The interval timer that ends a session with cardio. */
-export function Intervals({ workout, cardio }: { workout: Workout; cardio: CardioBlock }) {
+export function Intervals({
+  workout,
+  cardio,
+}: {
+  workout: WorkoutView;
+  cardio: NonNullable<OpenWorkout["cardio"]>;
+}) {
   const watch = workout.open.intervals;
   const { doneMs, completed } = intervalsProgress(cardio, watch, useNow());
   const phase = intervalPhases(cardio).find(({ endsAtSec }) => endsAtSec * 1000 > doneMs);

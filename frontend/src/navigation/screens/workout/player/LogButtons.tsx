@@ -1,18 +1,18 @@
-import { formatLoad, formatSet, doneSets } from "@workout/engine/progression";
+import { formatSet, doneSets } from "@workout/engine/progression";
 import { weightOf } from "@workout/engine/weights";
-import { isSuspiciousJump, type WorkoutSet } from "@workout/engine/workout";
+import { isSuspiciousJump, type SetPlace, type WorkoutSet } from "@workout/engine/workout";
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { Button, Dialog, Stack } from "@/components/ui";
+import { JumpDialog } from "@/components/progression/JumpDialog";
+import { Button, Stack } from "@/components/ui";
 import type { Advised } from "@/hooks/useAdvice";
 import { themedStyles } from "@/hooks/useTheme";
 import { haptics } from "@/services/haptics";
-import { attempt } from "@/stores/attempt";
-import { logSet } from "@/stores/player";
+import { send } from "../useOpenWorkout";
 import type { Entry } from "./setEntry";
 
 interface Props extends Advised {
-  place: Pick<WorkoutSet, "planItemId" | "exerciseId" | "setNo">;
+  place: SetPlace;
   entry: Entry;
   setsToday: WorkoutSet[];
   onInvalid: () => void;
@@ -28,7 +28,7 @@ export function LogButtons({ advice, request, place, entry: { set }, setsToday, 
     if (!set) return;
     setConfirming(false);
     Keyboard.dismiss();
-    if (await attempt(() => logSet({ ...place, ...set, status: "done" }))) haptics.success();
+    if (await send({ type: "logged", ...place, set: { ...set, status: "done" } })) haptics.success();
   }
 
   function log() {
@@ -37,7 +37,8 @@ export function LogButtons({ advice, request, place, entry: { set }, setsToday, 
     else void save();
   }
 
-  const skip = () => attempt(() => logSet({ ...place, ...weightOf(0, unit), reps: 0, status: "skipped" }));
+  const skip = () =>
+    send({ type: "logged", ...place, set: { ...weightOf(0, unit), reps: 0, status: "skipped" } });
   const numbers = set ? formatSet(exercise, set, unit) : null;
   return (
     <Stack row>
@@ -48,13 +49,13 @@ export function LogButtons({ advice, request, place, entry: { set }, setsToday, 
         onPress={log}
         style={styles.main}
       />
-      {set && lastWeight && (
-        <Dialog
-          visible={isConfirming}
-          title={`Is ${formatLoad(exercise, set, unit)} right?`}
-          message={`Your last weight here was ${formatLoad(exercise, lastWeight, unit)}.`}
+      {isConfirming && set && lastWeight && (
+        <JumpDialog
+          exercise={exercise}
+          unit={unit}
+          weight={set}
+          last={lastWeight}
           confirmTitle="Yes, log it"
-          cancelTitle="Change it"
           onConfirm={save}
           onCancel={() => setConfirming(false)}
         />

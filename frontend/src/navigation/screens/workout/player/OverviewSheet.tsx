@@ -1,27 +1,26 @@
-import { exerciseById } from "@workout/engine/catalog";
 import { formatRange } from "@workout/engine/progression";
-import { blockOf, type Station } from "@workout/engine/workout";
+import { blockOf, type ItemProgress } from "@workout/engine/workout";
 import { useState } from "react";
 import { Badge, Dialog, Icon, Row, RowGroup, Sheet } from "@/components/ui";
-import { CARDIO_LABELS, counted, SESSION_KIND_LABELS } from "@/constants/labels";
+import { CARDIO_LABELS, counted, workoutTitle } from "@/constants/labels";
 import { openExactAlarmSettings } from "@/services/exactAlarms";
 import { attempt } from "@/stores/attempt";
-import { goTo } from "@/stores/player";
+import { exerciseOf } from "@/stores/customExercises";
 import { discardWorkout } from "@/stores/workout";
-import type { Workout } from "../useOpenWorkout";
+import { send, type WorkoutView } from "../useOpenWorkout";
 import { FinishButton } from "./FinishButton";
 
-function StationRow({
-  station,
+function ItemRow({
+  progress,
   isCurrent,
   onPress,
 }: {
-  station: Station;
+  progress: ItemProgress;
   isCurrent: boolean;
   onPress: () => void;
 }) {
-  const { item, logged, setCount, openSetNo } = station;
-  const exercise = exerciseById(item.exerciseId);
+  const { item, logged, setCount, openSetNo } = progress;
+  const exercise = exerciseOf(item.exerciseId);
   const done = openSetNo === null ? <Icon name="check" color="live" /> : undefined;
   return (
     <Row
@@ -34,41 +33,44 @@ function StationRow({
 }
 
 /** Every block, to take them in another order, and the ways to end the workout. */
-export function OverviewSheet({ workout, onClose }: { workout: Workout; onClose: () => void }) {
+export function OverviewSheet({ workout, onClose }: { workout: WorkoutView; onClose: () => void }) {
   const [isDiscarding, setDiscarding] = useState(false);
-  const { session, stations, sets } = workout;
-  const blockNos = session.blocks.map((_, at) => at + 1);
+  const { open, items } = workout;
+  const { sets, cardio } = open;
+  const blockNos = open.blocks.map((_, at) => at + 1);
+
+  const fate = open.sessionId === null ? "Your history stays as it was" : "It goes back into your plan";
 
   function show(itemId: string | null) {
     onClose();
-    void attempt(() => goTo(itemId));
+    void send({ type: "shown", itemId });
   }
 
   return (
     <Sheet
       visible
-      title={SESSION_KIND_LABELS[session.kind]}
+      title={workoutTitle(open)}
       subtitle="Station busy? Pick another and come back."
       onClose={onClose}
       footer={<FinishButton workout={workout} />}
     >
       {blockNos.map((blockNo) => (
         <RowGroup key={blockNo} title={`Block ${blockNo}`}>
-          {blockOf(stations, blockNo).map((station) => (
-            <StationRow
-              key={station.item.id}
-              station={station}
-              isCurrent={station === workout.station}
-              onPress={() => show(station.item.id)}
+          {blockOf(items, blockNo).map((progress) => (
+            <ItemRow
+              key={progress.item.id}
+              progress={progress}
+              isCurrent={progress === workout.current}
+              onPress={() => show(progress.item.id)}
             />
           ))}
         </RowGroup>
       ))}
-      {session.cardio && (
+      {cardio && (
         <RowGroup title="Intervals">
           <Row
-            title={CARDIO_LABELS[session.cardio.type]}
-            subtitle={counted(session.cardio.rounds, "round")}
+            title={CARDIO_LABELS[cardio.type]}
+            subtitle={counted(cardio.rounds, "round")}
             onPress={() => show(null)}
           />
         </RowGroup>
@@ -88,7 +90,7 @@ export function OverviewSheet({ workout, onClose }: { workout: Workout; onClose:
         visible={isDiscarding}
         destructive
         title="Discard this workout?"
-        message={`It goes back into your plan${sets.length > 0 ? `, without the ${counted(sets.length, "set")} that you logged` : ""}.`}
+        message={`${fate}${sets.length > 0 ? `, without the ${counted(sets.length, "set")} that you logged` : ""}.`}
         confirmTitle="Discard"
         cancelTitle="Keep training"
         onConfirm={() => attempt(discardWorkout)}

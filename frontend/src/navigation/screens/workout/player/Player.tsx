@@ -1,15 +1,15 @@
 import { useKeepAwake } from "expo-keep-awake";
-import type { Workout } from "../useOpenWorkout";
+import type { WorkoutView } from "../useOpenWorkout";
 import { AllSetsDone } from "./AllSetsDone";
 import { Intervals } from "./Intervals";
-import { StationPage } from "./StationPage";
+import { SetPage } from "./SetPage";
 
-export function Player({ workout }: { workout: Workout }) {
+export function Player({ workout }: { workout: WorkoutView }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const { station, session } = workout;
-  if (station) return <StationPage workout={workout} station={station} />;
-  return session.cardio ? (
-    <Intervals workout={workout} cardio={session.cardio} />
+  const { current, open } = workout;
+  if (current) return <SetPage workout={workout} current={current} />;
+  return open.cardio ? (
+    <Intervals workout={workout} cardio={open.cardio} />
   ) : (
     <AllSetsDone workout={workout} />
   );

@@ -1,51 +1,51 @@
 import { useNavigation } from "@react-navigation/native";
+import { sittingStart, type OpenWorkout } from "@workout/engine/workout";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import type { ScrollView } from "react-native";
 import { IconButton, ProgressBar, Screen, Stack, Text } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
-import { attempt } from "@/stores/attempt";
-import { undoSet } from "@/stores/player";
+import { exerciseOf } from "@/stores/customExercises";
+import { showToast } from "@/stores/toast";
 import { clockTime } from "@/utils/timeLabels";
-import type { Workout } from "../useOpenWorkout";
+import { send, type WorkoutView } from "../useOpenWorkout";
 import { JustLogged } from "./JustLogged";
 import { OverviewSheet } from "./OverviewSheet";
 import { RestBar } from "./RestBar";
 
-/** Past this the workout was left open, and its running time would mean nothing. */
-const LONGEST_SHOWN_SEC = 4 * 3600;
-
-function Elapsed({ start }: { start: number }) {
-  const seconds = (useNow() - start) / 1000;
+function Elapsed({ open }: { open: OpenWorkout }) {
+  const time = useNow();
+  const start = sittingStart(open, time);
   return (
     <Text variant="metric" role="timer" aria-label="Workout time" numberOfLines={1}>
-      {seconds > LONGEST_SHOWN_SEC ? "Resumed" : clockTime(seconds)}
+      {start === null ? "Resumed" : clockTime((time - start) / 1000)}
     </Text>
   );
 }
 
 interface Props {
-  workout: Workout;
+  workout: WorkoutView;
   footer: ReactNode;
-  onUndo?: (set: Workout["sets"][number]) => void;
   children: ReactNode;
 }
 
 /** What surrounds every page of the player: the clock, undo, the whole workout and the rest timer. */
-export function PlayerFrame({ workout, footer, onUndo, children }: Props) {
+export function PlayerFrame({ workout, footer, children }: Props) {
   const navigation = useNavigation();
   const [showsOverview, setShowsOverview] = useState(false);
   const scroller = useRef<ScrollView>(null);
-  const { open, sets, setCount } = workout;
+  const { open, setCount } = workout;
+  const { sets } = open;
   const lastSet = sets[sets.length - 1];
 
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [open.itemId, sets.length]);
 
-  function undo() {
+  async function undo() {
     if (!lastSet) return;
-    onUndo?.(lastSet);
-    return attempt(() => undoSet(lastSet));
+    const { itemId, setNo, exerciseId } = lastSet;
+    if (await send({ type: "undone", itemId, setNo }))
+      showToast(`Set ${setNo} of ${exerciseOf(exerciseId).name} is undone.`);
   }
 
   return (
@@ -55,8 +55,11 @@ export function PlayerFrame({ workout, footer, onUndo, children }: Props) {
         <Stack row gap="md">
           <IconButton icon="chevron-down" label="Minimise workout" onPress={navigation.goBack} />
           <Stack grow gap="xxs">
-            <Elapsed start={open.start} />
-            <ProgressBar value={sets.length / setCount} label={`${sets.length} of ${setCount} sets logged`} />
+            <Elapsed open={open} />
+            <ProgressBar
+              value={sets.length / Math.max(1, setCount)}
+              label={`${sets.length} of ${setCount} sets logged`}
+            />
           </Stack>
         </Stack>
       }

@@ -3,9 +3,8 @@ import { Chip, Stack, Text, useIsCramped } from "@/components/ui";
 import { counted } from "@/constants/labels";
 import { useNow } from "@/hooks/useNow";
 import { themedStyles } from "@/hooks/useTheme";
-import { attempt } from "@/stores/attempt";
-import { lengthenRest, skipRest } from "@/stores/player";
 import { clockTime, secondsUntil } from "@/utils/timeLabels";
+import { send } from "../useOpenWorkout";
 
 const MORE_SEC = 30;
 /** How long the bar goes on saying that the rest is over. */
@@ -42,9 +41,9 @@ export function RestBar({ endsAt, lengthSec }: { endsAt: number; lengthSec: numb
           repeatable
           title={`+${MORE_SEC} s`}
           label={`Rest ${MORE_SEC} seconds longer`}
-          onPress={() => attempt(() => lengthenRest(MORE_SEC))}
+          onPress={() => send({ type: "restLengthened", seconds: MORE_SEC })}
         />
-        {left > 0 && <Chip title="Skip" label="Skip rest" onPress={() => attempt(skipRest)} />}
+        {left > 0 && <Chip title="Skip" label="Skip rest" onPress={() => send({ type: "restSkipped" })} />}
       </Stack>
     </View>
   );

@@ -14,7 +14,7 @@ import type { ReactNode, Ref } from "react";
 import { View, type TextInput } from "react-native";
 import { Card, Row, Text } from "@/components/ui";
 import { themedStyles } from "@/hooks/useTheme";
-import { ownEquipment } from "@/stores/exercises";
+import { ownEquipment } from "@/stores/advice";
 import { BigStepper } from "./BigStepper";
 import type { Draft, Entry, Field } from "./setEntry";
 

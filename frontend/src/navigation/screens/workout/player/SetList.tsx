@@ -1,21 +1,20 @@
-import { exerciseById } from "@workout/engine/catalog";
 import type { Unit } from "@workout/engine/profile";
 import { formatSet } from "@workout/engine/progression";
-import type { Station, WorkoutSet } from "@workout/engine/workout";
+import { MOST_SETS, type ItemProgress, type WorkoutSet } from "@workout/engine/workout";
 import { useState } from "react";
 import { Icon, Row, RowGroup } from "@/components/ui";
-import { attempt } from "@/stores/attempt";
-import { useExercises } from "@/stores/exercises";
-import { changeExtraSets, MOST_SETS } from "@/stores/player";
+import { exerciseOf } from "@/stores/customExercises";
+import { useExerciseState } from "@/stores/log";
+import { send } from "../useOpenWorkout";
 import { EditSetSheet } from "./EditSetSheet";
 
 /** An exercise's sets beside last time's. A logged one opens for correction. */
-export function SetList({ station, unit }: { station: Station; unit: Unit }) {
-  const { item, logged, setCount, openSetNo } = station;
-  const exercise = exerciseById(item.exerciseId);
-  const lastSets = useExercises((states) => states[exercise.id]?.track.standing?.last.sets);
+export function SetList({ progress, unit }: { progress: ItemProgress; unit: Unit }) {
+  const { item, slot, logged, setCount, openSetNo } = progress;
+  const exercise = exerciseOf(item.exerciseId);
+  const lastSets = useExerciseState(exercise.id)?.adviceState?.last.sets;
   const [editing, setEditing] = useState<WorkoutSet | null>(null);
-  const hasOpenExtra = setCount > item.sets && !logged.some(({ setNo }) => setNo === setCount);
+  const hasOpenExtra = item.extraSets > 0 && !logged.some(({ setNo }) => setNo === setCount);
 
   function rowFor(setNo: number) {
     const last = lastSets?.[setNo - 1];
@@ -27,7 +26,7 @@ export function SetList({ station, unit }: { station: Station; unit: Unit }) {
       );
       return <Row key={setNo} leading={icon} title={`Set ${setNo}`} subtitle={lastTime} />;
     }
-    const lifted = exerciseById(set.exerciseId);
+    const lifted = exerciseOf(set.exerciseId);
     const isDone = set.status === "done";
     const result = isDone ? formatSet(lifted, set, unit) : "Skipped";
     return (
@@ -45,14 +44,14 @@ export function SetList({ station, unit }: { station: Station; unit: Unit }) {
 
   return (
     <>
-      <RowGroup title={`${item.slot} · ${exercise.name}`}>
+      <RowGroup title={`${slot} · ${exercise.name}`}>
         {Array.from({ length: setCount }, (_, index) => rowFor(index + 1))}
         {hasOpenExtra ? (
           <Row
             icon="minus"
             title="Remove the extra set"
             trailing={null}
-            onPress={() => attempt(() => changeExtraSets(item.id, -1))}
+            onPress={() => send({ type: "setRemoved", itemId: item.id })}
           />
         ) : (
           setCount < MOST_SETS && (
@@ -61,7 +60,7 @@ export function SetList({ station, unit }: { station: Station; unit: Unit }) {
               title="Add a set"
               label={`Add a set of ${exercise.name}`}
               trailing={null}
-              onPress={() => attempt(() => changeExtraSets(item.id, 1))}
+              onPress={() => send({ type: "setAdded", itemId: item.id })}
             />
           )
         )}

@@ -1,7 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { exerciseById } from "@workout/engine/catalog";
-import { isDeloadWeek } from "@workout/engine/plan";
-import { doneSets } from "@workout/engine/progression";
+import { doneSetCount } from "@workout/engine/log";
 import { describeRecord } from "@workout/engine/stats";
 import { formatVolume } from "@workout/engine/weights";
 import { repsOfPhase } from "@/components/plan/sessionFacts";
@@ -17,12 +15,13 @@ import {
   Stack,
   Text,
 } from "@/components/ui";
-import { PHASE_LABELS, SESSION_KIND_LABELS } from "@/constants/labels";
+import { counted, PHASE_LABELS, workoutTitle } from "@/constants/labels";
+import { exerciseOf } from "@/stores/customExercises";
 import { currentProgramme } from "@/stores/plan";
 import { currentProfile } from "@/stores/profile";
 import type { WorkoutSummary } from "@/stores/workout";
 import { longDate } from "@/utils/dateLabels";
-import { wholeMinutes } from "@/utils/timeLabels";
+import { timeSpan, wholeMinutes } from "@/utils/timeLabels";
 import { HarderStep } from "./HarderStep";
 import { NextTimeCard } from "./NextTimeCard";
 
@@ -41,9 +40,9 @@ function NewCycle() {
 
 export function Summary({ summary }: { summary: WorkoutSummary }) {
   const navigation = useNavigation();
-  const { record, results, session, outgrown, startedNewCycle } = summary;
+  const { record, earlier, results, deload, outgrown, startedNewCycle } = summary;
   const { unit } = currentProfile();
-  const setCount = results.reduce((total, { performance }) => total + doneSets(performance.sets).length, 0);
+  const setCount = doneSetCount(record);
   const withRecords = results.filter(({ records }) => records.length > 0);
 
   return (
@@ -57,20 +56,38 @@ export function Summary({ summary }: { summary: WorkoutSummary }) {
     >
       <Stack>
         <Text variant="overline">
-          {SESSION_KIND_LABELS[session.kind]} · {longDate(record.date)}
+          {workoutTitle(record)} · {longDate(record.date)}
         </Text>
         <Text variant="hero">Workout complete.</Text>
-        {record.kcalEstimate > 0 && <Text color="muted">About {record.kcalEstimate} kcal.</Text>}
+        <Text color="muted">
+          {timeSpan(record)}
+          {record.kcalEstimate > 0 && ` · about ${record.kcalEstimate} kcal`}
+        </Text>
       </Stack>
       <MetricRow>
         <Metric label="Volume" value={formatVolume(record.volumeKg, unit)} />
         <Metric noun="Minute" value={wholeMinutes(record.activeSec)} />
         <Metric noun="Set" value={setCount} />
       </MetricRow>
+      {earlier.length > 0 && (
+        <RowGroup
+          title="Saved separately"
+          footer="What you lifted before a break of hours is a workout of its own."
+        >
+          {earlier.map((workout) => (
+            <Row
+              key={workout.id}
+              title={longDate(workout.date)}
+              subtitle={timeSpan(workout)}
+              value={counted(doneSetCount(workout), "set")}
+            />
+          ))}
+        </RowGroup>
+      )}
       {withRecords.length > 0 && (
         <RowGroup title="Personal records">
           {withRecords.map(({ exerciseId, records }) => {
-            const exercise = exerciseById(exerciseId);
+            const exercise = exerciseOf(exerciseId);
             const lines = records.map((broken) => describeRecord(exercise, broken, unit));
             return (
               <Row
@@ -89,7 +106,7 @@ export function Summary({ summary }: { summary: WorkoutSummary }) {
       {startedNewCycle && <NewCycle />}
       {results.length > 0 && (
         <Section title="Next time">
-          {isDeloadWeek(session.weekNo) && !startedNewCycle && (
+          {deload && !startedNewCycle && (
             <Text color="muted">
               This is the last week of the cycle. Lifts that you next meet in the new one show their weight
               for its rep range.

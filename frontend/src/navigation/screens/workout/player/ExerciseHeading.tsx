@@ -5,7 +5,7 @@ import { NoteSheet } from "@/components/progression/NoteSheet";
 import { SwapSheet } from "@/components/swap/SwapSheet";
 import { useSwapSheet } from "@/components/swap/useSwapSheet";
 import { Chip, ChipRow, Stack, Text, useIsCramped } from "@/components/ui";
-import { useExercises } from "@/stores/exercises";
+import { useNotes } from "@/stores/notes";
 
 interface Props {
   exercise: Exercise;
@@ -13,10 +13,10 @@ interface Props {
   position: string;
 }
 
-export function StationHeading({ exercise, itemId, position }: Props) {
+export function ExerciseHeading({ exercise, itemId, position }: Props) {
   const navigation = useNavigation();
   const swap = useSwapSheet();
-  const note = useExercises((states) => states[exercise.id]?.note);
+  const note = useNotes((notes) => notes[exercise.id]);
   // The weight and the reps must stay near the top.
   const isCramped = useIsCramped();
   const [isNoting, setNoting] = useState(false);

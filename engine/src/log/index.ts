@@ -1,0 +1,5 @@
+export * from "./change";
+export * from "./earnedSteps";
+export * from "./replay";
+export * from "./types";
+export * from "./workout";

@@ -1,0 +1,110 @@
+import { countOf, doneSets, formatCount, formatRange } from "@workout/engine/progression";
+import { blockOf, itemAfter, prefill, type ItemProgress, type SetDraft } from "@workout/engine/workout";
+import { useRef, useState } from "react";
+import type { TextInput } from "react-native";
+import { Button, Stack } from "@/components/ui";
+import { useAdvice } from "@/hooks/useAdvice";
+import { attempt } from "@/stores/attempt";
+import { exerciseOf } from "@/stores/customExercises";
+import { useToday } from "@/stores/today";
+import { enterSet } from "@/stores/workout";
+import { send, type WorkoutView } from "../useOpenWorkout";
+import { BlockTabs } from "./BlockTabs";
+import { ExerciseHeading } from "./ExerciseHeading";
+import { Guidance } from "./Guidance";
+import { HoldTimer, useHeldSeconds } from "./HoldTimer";
+import { LogButtons } from "./LogButtons";
+import { PlayerFrame } from "./PlayerFrame";
+import { readDraft } from "./setEntry";
+import { SetFields } from "./SetFields";
+import { SetList } from "./SetList";
+
+function MoveOnButton({ next }: { next: ItemProgress | null }) {
+  const title = next ? `Next: ${exerciseOf(next.item.exerciseId).name}` : "Continue";
+  return <Button title={title} onPress={() => send({ type: "shown", itemId: next?.item.id ?? null })} />;
+}
+
+/** One exercise of a block, with its next set ready to log. */
+export function SetPage({ workout, current }: { workout: WorkoutView; current: ItemProgress }) {
+  const { open, items } = workout;
+  const { item, blockNo, logged, setCount, openSetNo } = current;
+  const advised = useAdvice(
+    item,
+    useToday(({ today }) => today),
+  );
+  const { exercise, unit } = advised.request;
+  const weightInput = useRef<TextInput>(null);
+  const [refusedKey, setRefusedKey] = useState<string | null>(null);
+  const heldSeconds = useHeldSeconds(open, item.id);
+
+  const place = { itemId: item.id, setNo: openSetNo ?? setCount };
+  const key = `${item.id} ${exercise.id} ${place.setNo}`;
+  const setsToday = logged.filter((set) => set.exerciseId === exercise.id);
+  const filled = prefill(advised.request, advised.advice, place.setNo, setsToday);
+  const typed = item.drafts[place.setNo];
+  const entry = readDraft(
+    { reps: heldSeconds ?? typed?.reps ?? filled.reps, weight: typed?.weight ?? filled.weight ?? "" },
+    exercise,
+    unit,
+  );
+  const edit = (change: SetDraft) => void attempt(() => enterSet(place, change));
+
+  function refuse() {
+    setRefusedKey(key);
+    if (!entry.weight.parsed.ok) weightInput.current?.focus();
+  }
+
+  const block = blockOf(items, blockNo);
+  const progress = openSetNo === null ? "Done" : `Set ${openSetNo} of ${setCount}`;
+  const { goal } = advised.advice;
+  const target =
+    goal > countOf(exercise, item.repHigh) ? formatCount(exercise, goal) : formatRange(exercise, item);
+
+  return (
+    <PlayerFrame
+      workout={workout}
+      footer={
+        openSetNo === null ? (
+          <MoveOnButton next={itemAfter(items, current)} />
+        ) : (
+          <LogButtons {...advised} place={place} entry={entry} setsToday={setsToday} onInvalid={refuse} />
+        )
+      }
+    >
+      <Stack gap="md">
+        {block.length > 1 && <BlockTabs block={block} current={current} />}
+        <ExerciseHeading
+          exercise={exercise}
+          itemId={item.id}
+          position={`Block ${blockNo} of ${open.blocks.length} · ${progress}`}
+        />
+        {openSetNo !== null && (
+          <>
+            <SetFields
+              exercise={exercise}
+              unit={unit}
+              entry={entry}
+              onChange={edit}
+              flagsEmpty={refusedKey === key}
+              repsAside={`Target ${target}`}
+              weightRef={weightInput}
+            >
+              {exercise.timed && <HoldTimer itemId={item.id} seconds={heldSeconds} />}
+            </SetFields>
+            <Guidance
+              {...advised}
+              sessionId={open.sessionId}
+              current={current}
+              weight={entry.weight.parsed.ok ? entry.weight.parsed.value : null}
+              hasStarted={doneSets(setsToday).length > 0}
+              onChoose={() => edit({ weight: undefined })}
+            />
+          </>
+        )}
+      </Stack>
+      {[current, ...block.filter((other) => other !== current)].map((shown) => (
+        <SetList key={shown.item.id} progress={shown} unit={unit} />
+      ))}
+    </PlayerFrame>
+  );
+}

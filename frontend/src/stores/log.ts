@@ -1,0 +1,109 @@
+import {
+  exercisesToReplay,
+  narrowedTo,
+  replay,
+  withEarnedSteps,
+  workoutKcal,
+  workoutVolumeKg,
+  type ExerciseResult,
+  type ExerciseState,
+  type Workout,
+} from "@workout/engine/log";
+import type { Programme } from "@workout/engine/plan";
+import { DEFAULT_BODY_MASS_KG } from "@workout/engine/stats";
+import { create } from "zustand";
+import { read, write, type Db, type Transaction } from "@/db/database";
+import { clearDerived, loadStates, saveDerived } from "@/db/repositories/derived";
+import { loadCustomExercises } from "@/db/repositories/exercises";
+import { deleteWorkouts, insertWorkouts, loadLog, type WorkoutRecord } from "@/db/repositories/log";
+import { lookupWith } from "./customExercises";
+import { storeProgramme, usePlan } from "./plan";
+import { useProfile } from "./profile";
+
+export type { WorkoutRecord };
+
+/** One state for each exercise that was ever logged, however long the history. Every change to the log sets it anew. */
+export const useLog = create<{ states: ReadonlyMap<string, ExerciseState> }>(() => ({ states: new Map() }));
+
+export const stateOf = (exerciseId: string): ExerciseState | undefined =>
+  useLog.getState().states.get(exerciseId);
+
+export const useExerciseState = (exerciseId: string): ExerciseState | undefined =>
+  useLog(({ states }) => states.get(exerciseId));
+
+async function replayWholeLog(db: Db): Promise<Map<string, ExerciseState>> {
+  const replayed = replay(await loadLog(db), lookupWith(await loadCustomExercises(db)));
+  await clearDerived(db);
+  await saveDerived(db, replayed);
+  return replayed.states;
+}
+
+export async function hydrateLog({ db, afterCommit }: Transaction): Promise<void> {
+  const states = (await loadStates(db)) ?? (await replayWholeLog(db));
+  afterCommit(() => useLog.setState({ states }));
+}
+
+export interface LogChange {
+  /** New workouts, and corrected ones under their old ids. */
+  save?: readonly Workout[];
+  remove?: readonly string[];
+  /** Whether the new workouts go to the health store. A correction never does. */
+  forHealthStore?: boolean;
+}
+
+export interface LogOutcome {
+  /** The saved workouts. */
+  records: WorkoutRecord[];
+  /** For each exercise that was replayed. */
+  results: ExerciseResult[];
+  /** The plan with its earned steps brought up to date, for the caller to store. */
+  programme: Programme | null;
+}
+
+/** Every change to the log, with all that follows from it. A transaction may make one. */
+export async function changeLogIn(
+  { db, afterCommit }: Transaction,
+  { save = [], remove = [], forHealthStore = false }: LogChange,
+): Promise<LogOutcome> {
+  const exerciseOf = lookupWith(await loadCustomExercises(db));
+  const removed = await loadLog(db, { workoutIds: [...remove, ...save.map(({ id }) => id)] });
+  const healthStates = new Map(removed.map(({ id, healthSyncState }) => [id, healthSyncState]));
+  const usualBodyMassKg = DEFAULT_BODY_MASS_KG[useProfile.getState().profile?.gender ?? "other"];
+  const records = save.map((workout): WorkoutRecord => ({
+    ...workout,
+    volumeKg: workoutVolumeKg(workout, exerciseOf),
+    kcalEstimate: workoutKcal(workout, usualBodyMassKg),
+    healthSyncState: healthStates.get(workout.id) ?? (forHealthStore ? "pending" : "off"),
+  }));
+  await deleteWorkouts(db, [...healthStates.keys()]);
+  await insertWorkouts(db, records);
+
+  const { onward, afresh } = exercisesToReplay(removed, save, stateOf);
+  const history = afresh.size > 0 ? await loadLog(db, { exerciseIds: [...afresh] }) : [];
+  const replayed = replay([...history, ...narrowedTo(save, onward)], exerciseOf, (id) =>
+    onward.has(id) ? stateOf(id) : undefined,
+  );
+  if (afresh.size > 0) await clearDerived(db, [...afresh]);
+  await saveDerived(db, replayed);
+
+  const kept = [...useLog.getState().states].filter(([id]) => !afresh.has(id));
+  const states = new Map([...kept, ...replayed.states]);
+  afterCommit(() => useLog.setState({ states }));
+  const { programme } = usePlan.getState();
+  const changed = [...onward, ...afresh].map(
+    (id) => [id, states.get(id)] as [string, ExerciseState | undefined],
+  );
+  return { records, results: replayed.results, programme: programme && withEarnedSteps(programme, changed) };
+}
+
+/** For a transaction that changes the plan in no other way. */
+export async function storeLogChange(transaction: Transaction, change: LogChange): Promise<void> {
+  const { programme } = await changeLogIn(transaction, change);
+  if (programme) await storeProgramme(transaction, programme);
+}
+
+export const changeLog = (change: LogChange): Promise<void> =>
+  write((transaction) => storeLogChange(transaction, change));
+
+/** In no order. */
+export const loadWholeLog = (): Promise<WorkoutRecord[]> => read((db) => loadLog(db));
