@@ -97,7 +97,7 @@ describe("searchExercises", () => {
 
   it("gives everything for a blank query and nothing for an unknown one", () => {
     expect(ids(" - ")).toHaveLength(catalog.length);
-    for (const query of ["zzz", "жим", "[q-z]*", "constructor"]) expect(ids(query)).toEqual([]);
+    for (const query of ["zzz", "жим", "(qq[*", "constructor"]) expect(ids(query)).toEqual([]);
   });
 
   it("never lists an exercise twice, whatever is typed", () =>
