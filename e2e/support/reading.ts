@@ -14,8 +14,3 @@ export const metric = (page: Page, label: string) =>
 
 export const expectMetric = (page: Page, label: string, value: string | number) =>
   expect(metric(page, label), label).toHaveText(String(value));
-
-export const volumeWords = (value: number, unit: string) =>
-  `${Math.round(value + 1e-6)
-    .toLocaleString("en")
-    .replace(/,/g, "\u202f")} ${unit}`;

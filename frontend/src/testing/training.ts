@@ -1,9 +1,10 @@
 import { itemsOf, nextSession } from "@workout/engine/plan";
 import { weightOf } from "@workout/engine/weights";
+import { progressOf } from "@workout/engine/workout";
 import { vi } from "vitest";
 import { finishWorkout } from "@/stores/finishWorkout";
 import { currentProgramme } from "@/stores/plan";
-import { changeWorkout, startWorkout } from "@/stores/workout";
+import { changeWorkout, startWorkout, useWorkout } from "@/stores/workout";
 
 export const dueSession = () => nextSession(currentProgramme());
 
@@ -25,4 +26,25 @@ export async function logNextSession(weight = weightOf(60, "kg")) {
 export async function trainNextSession(weight?) {
   await logNextSession(weight);
   await finishWorkout();
+}
+
+/** The item that the player shows, and its sets so far. */
+export function itemInHand() {
+  const { open } = useWorkout.getState();
+  return progressOf(open).find(({ item }) => item.id === open.itemId);
+}
+
+export function logSetInHand(reps, { weightKg, unit }) {
+  const { item, openSetNo } = itemInHand();
+  return logSet(item.id, openSetNo, { reps, weightKg, unit });
+}
+
+export const loggedSetCount = () => useWorkout.getState().open.sets.length;
+
+export const startIntervals = () => changeWorkout({ type: "intervalsControlled", command: "run" });
+
+export function lastSummary() {
+  const { record, results, outgrown } = useWorkout.getState().summary;
+  const sets = record.exercises.flatMap((exercise) => exercise.sets);
+  return { volumeKg: record.volumeKg, activeSec: record.activeSec, sets, results, outgrown };
 }

@@ -109,6 +109,11 @@ export const estimatedMax = (exercise: Exercise, { weight, counts }: Outing) =>
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
+export const volumeWords = (value: number, unit: string) =>
+  `${Math.round(value + 1e-6)
+    .toLocaleString("en")
+    .replace(/,/g, "\u202f")} ${unit}`;
+
 export function loadWords({ loadType }: Exercise, weight: number, unit: Unit): string {
   if (weight === 0) return "bodyweight";
   return `${loadType === "bodyweight" ? "+" : ""}${weight} ${unit}${loadType === "assisted" ? " of help" : ""}`;

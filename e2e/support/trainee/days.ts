@@ -1,6 +1,3 @@
-import type { Page } from "@playwright/test";
-import { expect } from "./test";
-
 const DAY_MS = 86_400_000;
 
 /** Days are written "2027-01-04". */
@@ -20,10 +17,3 @@ export const dayAndMonth = (day: string) => written(day, { day: "numeric", month
 
 /** "Monday 4 January". */
 export const longDay = (day: string) => `${written(day, { weekday: "long" })} ${dayAndMonth(day)}`;
-
-/** With Today on screen, moves the clock to a morning and waits for the running app to notice. */
-export async function wakeOn(page: Page, day: string) {
-  await page.clock.setSystemTime(`${day}T09:00:00Z`);
-  await page.clock.fastForward("01:00");
-  await expect(page.getByText(longDay(day), { exact: true })).toBeVisible();
-}

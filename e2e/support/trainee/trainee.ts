@@ -1,22 +1,8 @@
-import type { Page } from "@playwright/test";
+import assert from "node:assert/strict";
 import type { Exercise } from "@workout/engine/catalog";
-import { daysAfter, daysBetween, longDay, wakeOn, weekdayOf } from "./calendar";
-import { exerciseNamed } from "./catalog";
-import { tapButton } from "./onboarding";
-import { nameIn, rowsShown } from "./plan";
-import { checkProgress, type Notebook } from "./progress";
-import { expectMetric, labelsOf, metric, shown, volumeWords } from "./reading";
+import { daysAfter, daysBetween, weekdayOf } from "./days";
+import type { Item, Phone, Session, Summary } from "./phone";
 import * as reckon from "./reckoning";
-import { expect } from "./test";
-import {
-  expectSetsLogged,
-  finishWorkout,
-  logButton,
-  nextTime,
-  repsField,
-  startWorkout,
-  weightField,
-} from "./workout";
 
 const SET_MINUTES = 2;
 
@@ -30,12 +16,6 @@ interface Habits {
   blocks?: (weekNo: number, dayNo: number) => number;
 }
 
-interface Item {
-  exercise: Exercise;
-  sets: number;
-  row: string;
-}
-
 const setsIn = (items: Item[]) => reckon.sum(items.map(({ sets }) => sets));
 
 type Form = "top" | "inside" | "short";
@@ -43,23 +23,23 @@ type Form = "top" | "inside" | "short";
 /** How each exercise goes, outing by outing. It passes through up, hold, one miss and two. */
 const FORMS: Form[] = ["top", "top", "inside", "short", "short", "top", "inside"];
 
-/** Someone who trains through the interface, keeps a notebook, and checks each screen against it. */
+/** Someone who trains, keeps a notebook, and checks against it every number that the app shows. */
 export class Trainee {
   today = "2027-01-04";
   /** Every harder step that a Summary announced, by the name of the exercise that earned it. */
   readonly earned = new Set<string>();
   /** What Today listed for each session trained. */
-  readonly seen: { rows: string[]; intervals: string | undefined }[] = [];
+  readonly seen: Session[] = [];
   /** The app remembers the choice for each exercise. */
   private readonly easesBackIn = new Set<Exercise>();
   private sessionsBehind = 0;
-  private readonly history: Notebook["history"] = new Map();
-  private readonly workouts: Notebook["workouts"] = [];
+  private readonly history = new Map<Exercise, (reckon.Outing & { day: string })[]>();
+  private readonly workouts: { day: string; volume: number; minutes: number }[] = [];
   /** This cycle's sessions as last seen before the deload, by day number. */
   private lineup: Item[][] = [];
 
   constructor(
-    private readonly page: Page,
+    private readonly phone: Phone,
     private readonly habits: Habits,
   ) {}
 
@@ -84,7 +64,7 @@ export class Trainee {
 
   async wakeOn(day: string) {
     this.today = day;
-    await wakeOn(this.page, day);
+    await this.phone.wakeOn(day);
   }
 
   /** For a session that the test skipped itself. */
@@ -98,8 +78,7 @@ export class Trainee {
       let wait = 1;
       while (!this.habits.weekdays.includes(weekdayOf(daysAfter(this.today, wait)))) wait += 1;
       const day = daysAfter(this.today, wait);
-      const when = wait === 1 ? "tomorrow" : `in ${wait} days`;
-      await expect(this.page.getByText(`Next session ${when}, ${longDay(day)}.`)).toBeVisible();
+      await this.phone.expectNextSession(day, wait);
       await this.wakeOn(day);
       await this.train();
     }
@@ -107,65 +86,56 @@ export class Trainee {
 
   /** From Today, through the player and Summary, back to Today. After a break, the first lift can be eased. */
   async train({ easeBackIn = false } = {}) {
-    const { page, habits } = this;
+    const { phone, habits } = this;
     const { weekNo, dayNo } = this.place;
-    const items = await this.readToday();
-    const lifted = items.slice(0, 2 * (habits.blocks?.(weekNo, dayNo) ?? 5));
-    await startWorkout(page);
-    const start = await page.evaluate(() => Date.now());
+    const { blocks, intervals } = await this.readToday();
+    const liftedBlocks = blocks.slice(0, habits.blocks?.(weekNo, dayNo));
+    const lifted = liftedBlocks.flat();
+    await phone.start();
+    const start = await phone.now();
     if (easeBackIn) {
-      this.easesBackIn.add(items[0].exercise);
-      const name = `Ease back in: ${this.suggestionFor(items[0].exercise)} ${habits.unit}`;
-      await page.getByRole("checkbox", { name }).click();
+      const [{ exercise }] = lifted;
+      this.easesBackIn.add(exercise);
+      await phone.chooseAlternative(`Ease back in: ${this.suggestionFor(exercise)} ${habits.unit}`);
     }
-    for (let at = 0; at < lifted.length; at += 2) await this.liftBlock(lifted.slice(at, at + 2));
-    await expectSetsLogged(page, setsIn(lifted));
-    if (lifted.length === items.length && (await page.getByText("Start intervals").isVisible())) {
-      await tapButton(page, "Start intervals");
-      await expect(page.getByRole("button", { name: "Pause" })).toBeVisible();
-      await page.clock.fastForward("20:00");
-      await expect(page.getByText("Intervals done")).toBeVisible();
-    }
-    await finishWorkout(page);
-    await this.checkSummary(lifted, ((await page.evaluate(() => Date.now())) - start) / 60_000);
+    for (const block of liftedBlocks) await this.liftBlock(block);
+    await phone.expectSetsLogged(setsIn(lifted));
+    if (intervals && liftedBlocks.length === blocks.length) await phone.runIntervals();
+    const minutes = ((await phone.now()) - start) / 60_000;
+    this.checkSummary(await phone.finish(), lifted, minutes);
     this.sessionsBehind += 1;
-    await tapButton(page, "Done");
-    await expect(page.getByText("Done for today.")).toBeVisible();
   }
 
-  private async readToday(): Promise<Item[]> {
-    const { page } = this;
+  private async readToday(): Promise<Session> {
     const { phase, weekNo, dayNo } = this.place;
-    await expect(shown(page, `${phase.name} · Week ${weekNo} of 4`)).toBeVisible();
-    const items = (await rowsShown(page)).map((row) => ({
-      exercise: exerciseNamed(nameIn(row)),
-      sets: Number(row.match(/, (\d+) × /)![1]),
-      row,
-    }));
-    for (const { exercise, sets, row } of items) {
+    const session = await this.phone.readToday(phase.name, weekNo);
+    const items = session.blocks.flat();
+    for (const { exercise, range, load } of items) {
       const [low, high] = [phase.low, phase.high].map((reps) => reps * reckon.countPerRep(exercise));
-      const target = `${sets} × ${low}–${high} ${exercise.timed ? "s" : "reps"}${exercise.unilateral ? " a side" : ""}`;
       const weight = this.suggestionFor(exercise);
-      const perHand = exercise.perHand && weight ? " per hand" : "";
-      const load = weight === null ? [] : [reckon.loadWords(exercise, weight, this.habits.unit) + perHand];
-      const facts = row.replace(/, a step \w+|, This week’s focus/g, "");
-      expect(facts, this.today).toBe([exercise.name, target, ...load].join(", "));
+      const [place, unit] = [`${exercise.name} on ${this.today}`, this.habits.unit];
+      assert.deepEqual(
+        [place, range, load],
+        [
+          place,
+          `${low}–${high} ${exercise.timed ? "s" : "reps"}`,
+          weight === null ? null : reckon.loadWords(exercise, weight, unit),
+        ],
+      );
     }
-    const [intervals] = await labelsOf(page.getByRole("group", { name: / intervals, / }));
-    this.seen.push({ rows: items.map(({ row }) => row), intervals });
-    await expectMetric(page, "Sets", setsIn(items));
-    await expect(shown(page, "Deload week")).toHaveCount(weekNo === 4 ? 1 : 0);
+    this.seen.push(session);
 
     if (weekNo === 1 && dayNo === 1) this.lineup = [];
     if (weekNo < 4) this.lineup[dayNo] = items;
     // Later blocks may hold the week's focus move.
     else
-      expect(items.slice(0, 4).map(({ exercise, sets }) => [exercise.name, sets])).toEqual(
+      assert.deepEqual(
+        items.slice(0, 4).map(({ exercise, sets }) => [exercise.name, sets]),
         this.lineup[dayNo]
           .slice(0, 4)
           .map(({ exercise, sets }) => [exercise.name, Math.max(1, Math.round(sets * 0.6))]),
       );
-    return items;
+    return session;
   }
 
   private firstWeight(exercise: Exercise): number {
@@ -186,7 +156,7 @@ export class Trainee {
   }
 
   private async liftBlock(pair: Item[]) {
-    const { page } = this;
+    const { phone } = this;
     const { phase, weekNo } = this.place;
     const plans = pair.map((item) => {
       const suggested = this.suggestionFor(item.exercise);
@@ -195,15 +165,11 @@ export class Trainee {
     });
     for (let set = 0; plans.some(({ sets }) => set < sets); set++) {
       for (const { exercise, suggested, weight, counts } of plans.filter(({ sets }) => set < sets)) {
-        const turn = `${exercise.name}, ${set} of ${counts.length} set`;
-        await expect(page.getByRole("tab", { selected: true, name: turn })).toBeVisible();
-        await page.clock.fastForward(SET_MINUTES * 60_000);
-        if (set === 0 && exercise.loadType !== "bodyweight") {
-          await expect(weightField(page)).toHaveValue(String(suggested ?? ""));
-          if (suggested === null) await weightField(page).fill(String(weight));
-        }
-        await repsField(page).fill(String(counts[set]));
-        await logButton(page).click();
+        await phone.expectTurn(exercise, set, counts.length);
+        await phone.wait(SET_MINUTES * 60_000);
+        const choosesWeight = set === 0 && exercise.loadType !== "bodyweight";
+        if (choosesWeight) await phone.expectWeightOffered(suggested);
+        await phone.logSet(counts[set], choosesWeight && suggested === null ? weight : undefined);
       }
     }
     for (const { exercise, weight, counts } of plans) {
@@ -212,50 +178,58 @@ export class Trainee {
     }
   }
 
-  private async checkSummary(lifted: Item[], minutes: number) {
-    const { page } = this;
+  private checkSummary(summary: Summary, lifted: Item[], minutes: number) {
     const { unit } = this.habits;
     const { phase, nextPhase, weekNo, dayNo } = this.place;
     const exercises = lifted.map(({ exercise }) => exercise);
     const volume = reckon.sum(exercises.map((one) => reckon.volume(one, this.outingsOf(one).at(-1)!)));
     this.workouts.push({ day: this.today, volume, minutes });
-    await expectMetric(page, "Volume", volumeWords(volume, unit));
-    await expectMetric(page, "Sets", setsIn(lifted));
-    expect(Math.abs(Number(await metric(page, "Minutes").innerText()) - minutes)).toBeLessThan(1);
+    assert.deepEqual([summary.volume, summary.sets], [reckon.volumeWords(volume, unit), setsIn(lifted)]);
+    assert.ok(Math.abs(summary.minutes - minutes) < 1, `${summary.minutes} minutes, not ${minutes}`);
 
     const records = exercises.flatMap((exercise) => {
       const lines = reckon.records(exercise, this.outingsOf(exercise), unit);
       return lines.length > 0 ? [`${exercise.name}, ${lines.join("\n")}`] : [];
     });
-    expect(
-      await labelsOf(page.getByRole("group", { name: /, (Heaviest|Least|Most|Longest|Estimated)/ })),
-      this.today,
-    ).toEqual(records);
+    assert.deepEqual([this.today, summary.records], [this.today, records]);
 
     const stillToCome = this.lineup.slice(dayNo + 1).flat();
     for (const exercise of exercises) {
       const isDoneWithPhase = weekNo === 4 && !stillToCome.some((item) => item.exercise === exercise);
       const weight = this.suggestionFor(exercise, isDoneWithPhase ? nextPhase : phase)!;
-      const load = await nextTime(page, exercise.name)
-        .getByText(/^(Bodyweight|\+?[\d.]+ (kg|lb)( per hand| of help)?)$/)
-        .innerText();
-      expect(load.replace(" per hand", "").toLowerCase(), `${exercise.name} after ${this.today}`).toBe(
-        reckon.loadWords(exercise, weight, unit),
+      const place = `${exercise.name} after ${this.today}`;
+      assert.deepEqual(
+        [place, summary.nextTime[exercise.name]],
+        [place, reckon.loadWords(exercise, weight, unit)],
       );
     }
 
-    for (const label of await labelsOf(page.getByRole("button", { name: /^Keep current, / }))) {
-      const exercise = exerciseNamed(label.replace("Keep current, ", ""));
-      expect(reckon.hasOutgrown(exercise, this.outingsOf(exercise)), label).toBe(true);
+    for (const exercise of summary.earned) {
+      assert.ok(reckon.hasOutgrown(exercise, this.outingsOf(exercise)), `${exercise.name} is not outgrown`);
       this.earned.add(exercise.name);
     }
   }
 
-  checkProgress = () =>
-    checkProgress(this.page, {
-      unit: this.habits.unit,
-      today: this.today,
-      history: this.history,
-      workouts: this.workouts,
+  checkProgress() {
+    const { workouts } = this;
+    const { unit } = this.habits;
+    const mondayOf = (day: string) => daysAfter(day, -weekdayOf(day));
+    const monday = mondayOf(this.today);
+    const volumes = workouts.filter(({ day }) => day >= monday).map(({ volume }) => volume);
+    const lifts = [...this.history].map(([exercise, outings]) => ({
+      exercise,
+      maxes: outings.map((outing) => ({
+        day: outing.day,
+        value: reckon.nearestHalf(reckon.estimatedMax(exercise, outing)),
+      })),
+    }));
+    return this.phone.expectProgress({
+      unit,
+      workouts: workouts.length,
+      weeks: new Set(workouts.map(({ day }) => mondayOf(day))).size,
+      hours: reckon.sum(workouts.map(({ minutes }) => minutes)) / 60,
+      thisWeek: { monday, volume: reckon.volumeWords(reckon.sum(volumes), unit), workouts: volumes.length },
+      lifts: lifts.filter(({ maxes }) => maxes[0].value > 0),
     });
+  }
 }
