@@ -161,6 +161,11 @@ describe("a move", () => {
     expect(datesOf(choose(moved, [1, 3, 6]), 5)).toEqual(january(4, 6, 9, 12, 13));
   });
 
+  it("keeps the dates that it promised, however far it went", () => {
+    const moved = move(trainSessions(planFor(), 1), 1, 19);
+    expect(datesOf(train(moved).programme)).toEqual(datesOf(moved));
+  });
+
   it("waits out a holiday that is booked over it", () => {
     expect(datesOf(book(move(planFor(), 1, 12), trip(11, 17)), 3)).toEqual(january(4, 18, 20));
   });
@@ -232,6 +237,11 @@ describe("time away", () => {
     expect(todayView(back, jan(9))).toMatchObject({ state: "rest", session: { date: jan(11) } });
   });
 
+  it("costs no later day when it starts on the day of a workout", () => {
+    const started = book(startSession(planFor(), on(MONDAY)), trip(4, 5));
+    expect(datesOf(finish(started, on(MONDAY)).programme, 3)).toEqual(january(4, 6, 8));
+  });
+
   it("reaches into the next cycle", () => {
     const away = book(planFor(), { from: "2027-02-02", until: "2027-02-09" });
     expect(datesOf(nextCycle(away), 2)).toEqual(["2027-02-01", "2027-02-10"]);
@@ -288,6 +298,12 @@ describe("another number of days", () => {
     const back = withDays(fewer, 3, 7);
     expect(nextSession(back)).toMatchObject({ id: nextSession(plan).id, weekNo: 1, dayNo: 3 });
     expect(datesOf(back)).toEqual(datesOf(plan));
+  });
+
+  it("gives the same week after changing to and fro during a workout", () => {
+    const more = withDays(startSession(trainSessions(planFor(), 2), on(jan(8))), 4, 8);
+    expect(datesOf(withDays(withDays(more, 2, 8), 4, 8))).toEqual(datesOf(more));
+    expect(sessionsInWeek(more, 1)).toHaveLength(4);
   });
 
   it("takes back the sessions that it added, until one of that week is trained", () => {

@@ -12,7 +12,7 @@ import { DAYS_PER_WEEK } from "../profile";
 import { PlanError } from "./errors";
 import { replan } from "./programme";
 import { isPlanned, nextSession, placeOf, sessionById, withCalendar } from "./queue";
-import { FURTHEST_DAYS, turnsOf, withDates } from "./schedule";
+import { FURTHEST_DAYS, withDates } from "./schedule";
 import type { Calendar, PlanContext, PlanSession, Programme, Weekday } from "./types";
 import { inTrainingOrder, isAway, withWeekdays } from "./weekdays";
 
@@ -60,8 +60,8 @@ export function movableDates(programme: Programme, sessionId: string, today: Loc
 
 /** The day that a moved session would go back to, or null when it is on its usual day. */
 export function usualDate(programme: Programme, sessionId: string, today: LocalDate): LocalDate | null {
-  const turn = turnsOf(programme, today).get(sessionById(programme, sessionId));
-  return turn && turn.usual !== turn.date ? turn.usual : null;
+  const { date } = sessionById(undoMove(programme, sessionId, { today }), sessionId);
+  return date === sessionById(withDates(programme, today), sessionId).date ? null : date;
 }
 
 export function undoMove(programme: Programme, sessionId: string, { today }: Day): Programme {

@@ -3,19 +3,12 @@ export * from "./calendar";
 export * from "./effort";
 export { PlanError } from "./errors";
 export * from "./explain";
-export { isDeloadWeek, phaseOfCycle, REP_RANGES, WEEKS_PER_CYCLE } from "./phases";
+export { isDeloadWeek, phaseAfter, REP_RANGES, WEEKS_PER_CYCLE } from "./phases";
+export * from "./limits";
 export { planMemorySchema } from "./memory";
 export * from "./preferences";
 export * from "./previews";
-export {
-  choosePhase,
-  forecast,
-  nextPhaseOf,
-  phaseAfter,
-  regenerate,
-  replan,
-  startProgramme,
-} from "./programme";
+export { choosePhase, forecast, nextPhaseOf, regenerate, replan, startProgramme } from "./programme";
 export { isOpen, nextSession } from "./queue";
 export type { BackToBack } from "./recovery";
 export { withDates } from "./schedule";

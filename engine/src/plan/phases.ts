@@ -9,7 +9,8 @@ export const REP_RANGES: Record<Phase, { repLow: number; repHigh: number }> = {
   endurance: { repLow: 12, repHigh: 20 },
 };
 
-export const phaseOfCycle = (index: number): Phase => PHASES[(index - 1) % PHASES.length] as Phase;
+export const phaseAfter = (phase: Phase): Phase =>
+  PHASES[(PHASES.indexOf(phase) + 1) % PHASES.length] as Phase;
 
 export const isDeloadWeek = (weekNo: number): boolean => weekNo === WEEKS_PER_CYCLE;
 

@@ -3,6 +3,7 @@ import { exerciseById } from "../catalog";
 import { suits } from "../profile";
 import {
   abandonSession,
+  choosePhase,
   effortCue,
   estimatedMinutes,
   explainPlan,
@@ -93,6 +94,18 @@ describe("cycles", () => {
       programme,
       finishedCycle: null,
     });
+  });
+
+  it("takes the phase that the trainee picks, once, and rotates on from it", () => {
+    const plan = planFor();
+    const picked = nextCycle(choosePhase(plan, "endurance"));
+    expect(picked.cycle.phase).toBe("endurance");
+    expect(itemsOf(nextSession(regenerate(picked, contextOf(picked))))[0]).toMatchObject({
+      repLow: 12,
+      repHigh: 20,
+    });
+    expect(nextCycle(picked).cycle.phase).toBe("hypertrophy");
+    expect(choosePhase(choosePhase(plan, "hypertrophy"), "strength")).toEqual(plan);
   });
 
   it("rolls over when the last session is skipped, and can then start that same day", () => {

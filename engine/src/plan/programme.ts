@@ -6,7 +6,7 @@ import { mapItems, placedItemsOf } from "./blocks";
 import { lineupToCarry, swappedPlaces } from "./design/week";
 import { draftCycle, withSwap, type SessionDraft } from "./draft";
 import { PlanError } from "./errors";
-import { WEEKS_PER_CYCLE } from "./phases";
+import { phaseAfter, WEEKS_PER_CYCLE } from "./phases";
 import { isPlanned, plannedId, withCalendar, withSessions } from "./queue";
 import { afterCycle, withDates } from "./schedule";
 import {
@@ -112,9 +112,6 @@ export function startProgramme(context: PlanContext): Programme {
   const name = { index: 1, phase: PHASES[0] };
   return openCycle(name, draftCycle(name, memory), context);
 }
-
-export const phaseAfter = (phase: Phase): Phase =>
-  PHASES[(PHASES.indexOf(phase) + 1) % PHASES.length] as Phase;
 
 export const nextPhaseOf = ({ cycle, memory }: Programme): Phase =>
   memory.nextPhase ?? phaseAfter(cycle.phase);

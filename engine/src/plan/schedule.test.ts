@@ -5,8 +5,6 @@ import * as plan from ".";
 import { undoMove } from "./calendar";
 import { contextOf, datesOf, finish, MONDAY, planFor } from "./testing/plans";
 
-const FRESH = [2, 3, 4, 5, 6].map((daysPerWeek) => planFor({ daysPerWeek }));
-
 const planned = ({ cycle }) => cycle.sessions.filter(({ status }) => status === "planned");
 const pick = (list, dice) => list[dice % list.length];
 const canStart = (p, today) => ["due", "missed", "rest"].includes(plan.todayView(p, today).state);
@@ -52,10 +50,10 @@ const step = fc.record({
 /** Lives through random steps, and calls `check` with the plan before and after each. */
 function everyStep(check, numRuns = 60) {
   const life = fc.property(
-    fc.constantFrom(...FRESH),
+    fc.integer({ min: 2, max: 6 }),
     fc.array(step, { maxLength: 40, size: "max" }),
-    (fresh, steps) => {
-      let [programme, today] = [fresh, MONDAY];
+    (daysPerWeek, steps) => {
+      let [programme, today] = [planFor({ daysPerWeek }), MONDAY];
       for (const { action, wait, dice } of steps) {
         today = plusDays(today, wait);
         const before = plan.withDates(programme, today);
@@ -90,6 +88,13 @@ it("gives dates that depend on the facts and today alone", () =>
     expect(plan.withDates(after, today)).toBe(after);
     const elsewhen = plan.withDates(after, plusDays(today, (dice % 4000) - 400));
     expect(datesOf(plan.withDates(elsewhen, today))).toEqual(datesOf(after));
+  }));
+
+it("keeps its dates for a trainee who keeps them", () =>
+  everyStep(({ after, today }) => {
+    const { status, date } = plan.nextSession(after);
+    if (status !== "planned" || date < today || planned(after).length === 1) return;
+    expect(datesOf(ACTIONS.train(after, contextOf(after, date)))).toEqual(datesOf(after));
   }));
 
 it("restores the dates when a fact is undone", () =>

@@ -1,5 +1,5 @@
-import { daysBetween, earlierOf, laterOf, plusDays, type LocalDate } from "../dates";
-import { isOpen, onDate, placeOf, withSessions } from "./queue";
+import { daysBetween, earlierOf, isWithin, laterOf, plusDays, type LocalDate } from "../dates";
+import { isOpen, isPlanned, onDate, placeOf, withSessions } from "./queue";
 import { shareMuscles } from "./recovery";
 import type { Calendar, PlanSession, Programme } from "./types";
 import { isAway, isFree, isTrainingWeekday, nextTrainingDay, nextWeekday } from "./weekdays";
@@ -28,31 +28,52 @@ function credible(calendar: Calendar, today: LocalDate): Calendar {
 const movesWhere = (moves: Calendar["moves"], keeps: (date: LocalDate) => boolean) =>
   Object.fromEntries(Object.entries(moves).filter(([, date]) => keeps(date)));
 
-/** The day on which the next session is due if it was due on `date`, and whether it has moved up to get there. */
-function afterWaiting(calendar: Calendar, date: LocalDate, today: LocalDate) {
-  if (date >= today) return { date, hasLapsed: false };
+/** A day that has passed gives way to the first training day after any time away that has begun since. */
+function afterTimeAway(calendar: Calendar, date: LocalDate, today: LocalDate): LocalDate {
   const awayUntil = calendar.away.reduce(
     (last, { from, until }) => (from <= today ? laterOf(last, until) : last),
     "",
   );
-  const due = awayUntil >= date ? nextTrainingDay(calendar, awayUntil) : date;
-  if (daysBetween(due, today) < LAPSE_DAYS) return { date: due, hasLapsed: false };
-  const isTodayFree = isFree(calendar, today) && calendar.lastTrainedOn !== today;
-  return { date: isTodayFree ? today : nextTrainingDay(calendar, today), hasLapsed: true };
+  return date < today && awayUntil >= date ? nextTrainingDay(calendar, awayUntil) : date;
 }
 
-type Turn = ReturnType<typeof afterWaiting>;
+interface Turn {
+  date: LocalDate;
+  /** Its training day, before any move. */
+  usual: LocalDate;
+  /** It was so long overdue that it has moved up to today. */
+  hasLapsed: boolean;
+}
 
-const usualTurn = (calendar: Calendar, today: LocalDate): Turn =>
-  afterWaiting(calendar, nextTrainingDay(calendar, calendar.usedUntil), today);
+/** The turn of a session that follows one on `previous`. */
+function laterTurn(calendar: Calendar, session: PlanSession, previous: LocalDate): Turn {
+  const usual = nextTrainingDay(calendar, calendar.usedUntil);
+  const move = calendar.moves[placeOf(session)];
+  const moved = move && isAway(calendar, move) ? nextTrainingDay(calendar, move) : move;
+  return { date: moved && moved > previous ? moved : usual, usual, hasLapsed: false };
+}
+
+/** The turn of the session to train next, which is the only one that waits. */
+function nextTurn(calendar: Calendar, session: PlanSession, today: LocalDate): Turn {
+  const turn = laterTurn(calendar, session, "");
+  const date = afterTimeAway(calendar, turn.date, today);
+  const usual = turn.date === turn.usual ? date : turn.usual;
+  if (daysBetween(date, today) < LAPSE_DAYS) return { date, usual, hasLapsed: false };
+  const isTodayFree = isFree(calendar, today) && calendar.lastTrainedOn !== today;
+  return { date: isTodayFree ? today : nextTrainingDay(calendar, today), usual, hasLapsed: true };
+}
 
 /** The last day that a session uses up when it is trained on `date`. */
-function lastDayUsed(calendar: Calendar, date: LocalDate, turn: Turn, repeatsMuscles: boolean): LocalDate {
+function lastDayUsed(
+  calendar: Calendar,
+  date: LocalDate,
+  turn: Turn,
+  repeatsMuscles: () => boolean,
+): LocalDate {
   // Trained early, it stands for the coming training day, so that later sessions keep theirs.
-  if (date < turn.date) return earlierOf(turn.date, nextWeekday(calendar, date));
+  if (date < turn.usual) return earlierOf(turn.usual, nextWeekday(calendar, date));
   // The trainee did not choose the day of a comeback, so the plan leaves the rest that they would have had.
-  const needsRest = turn.hasLapsed && repeatsMuscles && !isTrainingWeekday(calendar, date);
-  return needsRest ? plusDays(date, 1) : date;
+  return turn.hasLapsed && !isTrainingWeekday(calendar, date) && repeatsMuscles() ? plusDays(date, 1) : date;
 }
 
 /** A cycle's last session is followed by one like its first. */
@@ -70,8 +91,12 @@ const passedTo = (calendar: Calendar, date: LocalDate, usedUntil: LocalDate): Ca
 
 /** The facts once `session`, the next one, has been trained on `date`. */
 export function afterTraining({ cycle, memory }: Programme, session: PlanSession, date: LocalDate): Calendar {
-  const known = credible(memory.calendar, date);
-  const used = lastDayUsed(known, date, usualTurn(known, date), repeatsMuscles(cycle.sessions, session));
+  // Time away that was booked over a workout does not make it an early one.
+  const away = memory.calendar.away.filter((period) => !isWithin(period, date));
+  const known = credible({ ...memory.calendar, away }, date);
+  const used = lastDayUsed(known, date, nextTurn(known, session, date), () =>
+    repeatsMuscles(cycle.sessions, session),
+  );
   return { ...passedTo(memory.calendar, date, used), lastTrainedOn: date };
 }
 
@@ -104,29 +129,24 @@ export function afterCycle({ cycle, memory }: Programme, today: LocalDate): Cale
   return { ...memory.calendar, usedUntil, moves: {}, skippedDays: skippedDays.filter((day) => day > after) };
 }
 
-/** Each planned session's date, and the one it would have if the trainee had not moved it. */
-export function turnsOf(programme: Programme, today: LocalDate) {
+/** The turn of each planned session. */
+function turnsOf(programme: Programme, today: LocalDate): Map<PlanSession, Turn> {
   const { sessions } = programme.cycle;
   const started = sessions.find(({ status }) => status === "in_progress");
-  const calendar = credible(
+  let calendar = credible(
     started ? afterTraining(programme, started, started.date) : programme.memory.calendar,
     today,
   );
-  const turns = new Map<PlanSession, { date: LocalDate; usual: LocalDate }>();
-  let { usedUntil } = calendar;
-  let previous = "";
-  for (const session of sessions.filter(({ status }) => status === "planned")) {
-    // Only the next session waits. The others follow it.
-    const dueOn = (date: LocalDate): Turn =>
-      previous === "" ? afterWaiting(calendar, date, today) : { date, hasLapsed: false };
-    const usual = dueOn(nextTrainingDay(calendar, usedUntil));
-    const move = calendar.moves[placeOf(session)];
-    const moved = move && isAway(calendar, move) ? nextTrainingDay(calendar, move) : move;
-    const { date } = moved && moved > previous ? dueOn(moved) : usual;
-    const restsAfter = usual.hasLapsed && date <= today && repeatsMuscles(sessions, session);
-    usedUntil = lastDayUsed(calendar, date, usual, restsAfter);
-    previous = date;
-    turns.set(session, { date, usual: usual.date });
+  let previous: Turn | undefined;
+  const turns = new Map<PlanSession, Turn>();
+  for (const session of sessions.filter(isPlanned)) {
+    const turn: Turn = previous
+      ? laterTurn(calendar, session, previous.date)
+      : nextTurn(calendar, session, today);
+    const usedUntil = lastDayUsed(calendar, turn.date, turn, () => repeatsMuscles(sessions, session));
+    calendar = { ...calendar, usedUntil };
+    previous = turn;
+    turns.set(session, turn);
   }
   return turns;
 }

@@ -1,6 +1,6 @@
 import type { SessionDraft } from "./draft";
 import { WEEKS_PER_CYCLE } from "./phases";
-import { isPlanned } from "./queue";
+import { isOpen, isPlanned } from "./queue";
 import type { PlanMemory, PlanSession } from "./types";
 
 /**
@@ -18,7 +18,7 @@ export function stillToTrain(
     const week = sessions.filter((session) => session.weekNo === weekNo);
     const fresh = drafts.filter((draft) => draft.weekNo === weekNo);
     const begun = week.filter((session) => !isPlanned(session));
-    if (begun.length === week.length) continue;
+    if (!week.some(isOpen)) continue;
     const had = begun.length > 0 ? (sizesBefore[weekNo] ?? Math.max(...week.map(({ dayNo }) => dayNo))) : 0;
     const size = Math.max(had, fresh.length);
     if (begun.length > 0 && size > had) weekSizes[weekNo] = had;

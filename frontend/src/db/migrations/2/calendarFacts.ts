@@ -20,7 +20,7 @@ function around(away: DateRange | null, dates: LocalDate[]): DateRange[] {
 }
 
 /** Facts that give each session the date that it had. One that is off its usual day becomes a move. */
-function calendarOf({ weekdays, away: trip, lastTrainedOn }: Version1Memory, sessions: SessionRow[]) {
+export function calendarOf({ weekdays, away: trip, lastTrainedOn }: Version1Memory, sessions: SessionRow[]) {
   const datesOf = (wanted: string) =>
     sessions.filter(([, , status]) => status === wanted).map(([, date]) => date);
   const away = around(trip, datesOf("planned"));
@@ -39,8 +39,13 @@ function calendarOf({ weekdays, away: trip, lastTrainedOn }: Version1Memory, ses
   let used = usedUntil;
   for (const [place, date, status] of sessions) {
     if (status === "done" || status === "skipped") continue;
-    const usual = firstAfter(used, isFree);
-    if (date !== usual && status === "planned") moves[place] = date;
+    // The workout in progress may be on the first day away.
+    const isClear = (day: LocalDate) =>
+      status !== "planned" &&
+      !skippedDays.includes(day) &&
+      away.some((period) => isWithin(period, day) && isWithin(period, date));
+    const usual = firstAfter(used, (day) => isFree(day) || isClear(day));
+    if (date > usual || (date < usual && status === "planned")) moves[place] = date;
     // An early session stands for the coming training day.
     used = date < usual ? firstAfter(date, () => true) : date;
     if (date < usual && used > usual) used = usual;
