@@ -14,15 +14,22 @@ import { SessionExtras } from "./SessionExtras";
 
 const leadOf = ({ exerciseId }: PlanItem) => MUSCLE_LABELS[exerciseById(exerciseId).muscles[0]];
 
+interface Props {
+  programme: Programme;
+  session: PlanSession;
+  /** The session within the day's limits, if there are any. */
+  trained?: PlanSession;
+}
+
 /** A session's paired blocks and cardio, with the swap sheet for its rows. */
-export function SessionBlocks({ programme, session }: { programme: Programme; session: PlanSession }) {
+export function SessionBlocks({ programme, session, trained = session }: Props) {
   const swap = useSwapSheet();
   // A missed session is lifted today at the earliest.
   const date = useToday(({ today }) => laterOf(session.date, today));
 
   return (
     <Stack gap="gutter">
-      {session.blocks.map(({ items }, at) => (
+      {trained.blocks.map(({ items }, at) => (
         <Block
           key={at}
           blockNo={at + 1}
@@ -32,7 +39,7 @@ export function SessionBlocks({ programme, session }: { programme: Programme; se
           onSwap={isOpen(session) ? swap.open : undefined}
         />
       ))}
-      <SessionExtras session={session} />
+      <SessionExtras session={trained} />
       <SwapSheet itemId={swap.itemId} onClose={swap.close} />
     </Stack>
   );
@@ -52,7 +59,10 @@ const Block = memo(function Block({ blockNo, items, focusItemId, date, onSwap }:
   const rests = items.map(({ restSec }) => `${restSec} s`).join(", then ");
   return (
     <Stack role="group" aria-label={`Block ${blockNo}`}>
-      <Text variant="overline" role="heading">{`Block ${blockNo} · ${items.map(leadOf).join(" + ")}`}</Text>
+      <Text
+        variant="overline"
+        role="heading"
+      >{`Block ${blockNo} · ${items.map(leadOf).join(" + ")}${items.length === 1 ? ` · rest ${rests}` : ""}`}</Text>
       <Card variant="flush">
         {items.map((item, at) => (
           <Fragment key={item.id}>

@@ -1,14 +1,19 @@
 import { laterOf } from "@workout/engine/dates";
-import { isOpen, PHASES, phaseOfCycle, type Cycle } from "@workout/engine/plan";
+import { isOpen, nextPhaseOf, phaseAfter, type Programme } from "@workout/engine/plan";
+import { useState } from "react";
 import { View } from "react-native";
 import { repsOfPhase } from "@/components/plan/sessionFacts";
-import { Card, ProgressBar, Section, Stack, Text, useIsCramped } from "@/components/ui";
+import { Button, Card, ProgressBar, Section, Stack, Text, useIsCramped } from "@/components/ui";
 import { counted, PHASE_LABELS } from "@/constants/labels";
 import { themedStyles } from "@/hooks/useTheme";
 import { dayAndMonth } from "@/utils/dateLabels";
+import { NextPhaseSheet } from "./NextPhaseSheet";
 
-/** The cycle in hand, and those that follow until every phase has had its turn. */
-export function PhaseTimeline({ cycle }: { cycle: Cycle }) {
+/** The cycle in hand, and the two that follow. */
+export function PhaseTimeline({ programme }: { programme: Programme }) {
+  const [isChoosing, setChoosing] = useState(false);
+  const { cycle, memory } = programme;
+  const phases = [cycle.phase, nextPhaseOf(programme), phaseAfter(nextPhaseOf(programme))];
   const styles = useStyles();
   const isCramped = useIsCramped();
   const { sessions } = cycle;
@@ -20,13 +25,18 @@ export function PhaseTimeline({ cycle }: { cycle: Cycle }) {
       footer={`Each lasts ${cycle.weeks} weeks and ends with a deload. The next one starts by itself.`}
     >
       <Card style={styles.card}>
-        {PHASES.map((_, ahead) => {
-          const phase = phaseOfCycle(cycle.index + ahead);
+        {phases.map((phase, ahead) => {
           const isNow = ahead === 0;
-          const isLast = ahead === PHASES.length - 1;
-          const when = isNow ? `until ${dayAndMonth(lastDay)}` : ahead === 1 ? "next" : "after that";
+          const isLast = ahead === phases.length - 1;
+          const when = isNow
+            ? `until ${dayAndMonth(lastDay)}`
+            : isLast
+              ? "after that"
+              : memory.nextPhase
+                ? "your pick"
+                : "next";
           return (
-            <View key={phase} style={styles.step}>
+            <View key={ahead} style={styles.step}>
               <View style={styles.rail}>
                 <View style={[styles.dot, isNow && styles.dotNow]} />
                 {!isLast && <View style={styles.line} />}
@@ -47,11 +57,20 @@ export function PhaseTimeline({ cycle }: { cycle: Cycle }) {
                     label={`${closed} of ${counted(sessions.length, "session")} behind you`}
                   />
                 )}
+                {ahead === 1 && (
+                  <Button
+                    title="Change next phase"
+                    variant="secondary"
+                    compact
+                    onPress={() => setChoosing(true)}
+                  />
+                )}
               </Stack>
             </View>
           );
         })}
       </Card>
+      {isChoosing && <NextPhaseSheet programme={programme} onClose={() => setChoosing(false)} />}
     </Section>
   );
 }

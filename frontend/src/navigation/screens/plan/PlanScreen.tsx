@@ -6,6 +6,7 @@ import { NoPlan } from "@/components/plan/NoPlan";
 import { Segments } from "@/components/plan/Segments";
 import { SessionCard } from "@/components/plan/SessionCard";
 import { placeInCycle } from "@/components/plan/sessionFacts";
+import { WeekEffort } from "@/components/plan/WeekEffort";
 import { WeekGrid } from "@/components/plan/WeekGrid";
 import { Row, RowGroup, Screen, Section, Stack } from "@/components/ui";
 import { counted } from "@/constants/labels";
@@ -37,7 +38,7 @@ function Plan({ programme }: { programme: Programme }) {
           onPress={() => navigation.navigate("WhyThisPlan")}
         />
       </RowGroup>
-      <PhaseTimeline cycle={cycle} />
+      <PhaseTimeline programme={programme} />
       {pendingProgressions(programme).map((earned) => (
         <ProgressionNotice key={earned.from} earned={earned} />
       ))}
@@ -71,6 +72,7 @@ function Weeks({ programme, currentWeek }: WeeksProps) {
       <Stack gap="lg">
         <Segments label="Week" options={weeks} value={shown} onChange={setShown} />
         <WeekGrid programme={programme} dates={sessions.map(({ date }) => date)} />
+        <WeekEffort programme={programme} weekNo={shown} />
       </Stack>
       {isDeloadWeek(shown) && <DeloadNotice />}
       <Section

@@ -1,5 +1,11 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { isDeloadWeek, type PlanSession, type Programme } from "@workout/engine/plan";
+import {
+  isDeloadWeek,
+  NO_LIMITS,
+  withinLimits,
+  type PlanSession,
+  type Programme,
+} from "@workout/engine/plan";
 import { useState } from "react";
 import { DeloadNotice } from "@/components/plan/CycleNotices";
 import { LoggedWorkoutLink } from "@/components/plan/LoggedWorkoutLink";
@@ -71,7 +77,7 @@ function Preview({ programme, session }: { programme: Programme; session: PlanSe
       {session.status === "done" ? (
         <LoggedWorkoutLink date={session.date} />
       ) : (
-        <SessionMetrics programme={programme} session={session} />
+        <SessionMetrics {...withinLimits(session, NO_LIMITS, programme)} />
       )}
       {canChange && isDeloadWeek(session.weekNo) && <DeloadNotice />}
       {isLocked ? <PremiumLock feature="plan" /> : <SessionBlocks programme={programme} session={session} />}

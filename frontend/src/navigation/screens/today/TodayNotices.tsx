@@ -46,7 +46,7 @@ export function TodayNotices({ programme, view: { state, session }, today }: Pro
           icon="flag"
           title={`New cycle: ${PHASE_LABELS[cycle.phase]}`}
           message={[
-            `${cycle.weeks} weeks at ${repsOfPhase(cycle.phase)}. Your weights are converted to the new range.`,
+            `${cycle.weeks} weeks at ${repsOfPhase(cycle.phase)}. Your weights are set for that range.`,
             ...arrivedProgressions(programme).map(
               ({ from, to }) => `${exerciseById(to).name} takes over from ${exerciseById(from).name}.`,
             ),

@@ -2,7 +2,9 @@ import type { LocalDate } from "@workout/engine/dates";
 import {
   backToBackToday,
   pendingProgressions,
+  NO_LIMITS,
   todayView,
+  withinLimits,
   type PlanSession,
   type Programme,
   type TodayView,
@@ -17,6 +19,7 @@ import { SessionCard } from "@/components/plan/SessionCard";
 import { placeInCycle } from "@/components/plan/sessionFacts";
 import { SessionMetrics } from "@/components/plan/SessionMetrics";
 import { SkipDialog } from "@/components/plan/SkipDialog";
+import { WeekEffort } from "@/components/plan/WeekEffort";
 import { WeekGrid } from "@/components/plan/WeekGrid";
 import { PremiumLock } from "@/components/premium/PremiumLock";
 import { Button, Screen, Section, Stack, Text } from "@/components/ui";
@@ -87,7 +90,12 @@ function Today({ programme }: { programme: Programme }) {
       <OpenWorkoutNotice today={today} />
       {isDayOff && <WeekGrid programme={programme} dates={[today]} />}
       {state === "done" && <LoggedWorkoutLink date={today} />}
-      {!isDayOff && !isLocked && <SessionMetrics programme={programme} session={session} />}
+      {!isDayOff && !isLocked && (
+        <Stack gap="md">
+          <SessionMetrics {...withinLimits(session, NO_LIMITS, programme)} />
+          <WeekEffort programme={programme} weekNo={session.weekNo} />
+        </Stack>
+      )}
       {!isLocked && <TodayNotices programme={programme} view={view} today={today} />}
       {isDayOff || isLocked ? (
         <Section title={state === "missed" ? "Where you left off" : "Up next"}>
