@@ -39,6 +39,7 @@ export const EQUIPMENT = [
   "roman_chair",
   "ab_wheel",
   "band",
+  "weight_plate",
 ] as const;
 export type Equipment = (typeof EQUIPMENT)[number];
 

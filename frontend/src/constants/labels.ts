@@ -46,6 +46,7 @@ export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   roman_chair: "Roman chair",
   ab_wheel: "Ab wheel",
   band: "Band",
+  weight_plate: "Weight plate",
 };
 
 export const DIFFICULTY_LABELS: Record<Exercise["difficulty"], string> = {

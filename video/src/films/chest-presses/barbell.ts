@@ -170,4 +170,18 @@ export const BARBELL_PRESSES: Films = {
       halfRange: HALF_REPS,
     },
   },
+  "wide-grip-bench-press": {
+    ...PRESS,
+    setup: { ...ON_FLAT, ...GRIP, handOut: 0.47 },
+    keys: [
+      { ...LOCKED_OUT, flare: 62 },
+      { handUp: 0.15, handForward: 0.19, flare: 64 },
+    ],
+    props: IN_RACK,
+    views: GRIP_VIEWS,
+    mistakes: {
+      barDrifts: barOverNeck({ handForward: -0.34, handUp: 0.06, flare: 22 }),
+      hipsLift: HIPS_LEAVE_BENCH,
+    },
+  },
 };

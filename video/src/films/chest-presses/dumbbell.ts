@@ -1,6 +1,7 @@
 import {
   atStart,
   BACK_LIFTS,
+  cableStation,
   declineBench,
   dumbbell,
   dumbbells,
@@ -209,5 +210,17 @@ export const DUMBBELL_PRESSES: Films = {
       },
       torsoTwists: twistsToWeight({ twist: -26, retractL: -16 }),
     },
+  },
+  "cable-bench-press": {
+    ...PRESS,
+    setup: { ...ON_FLAT, ...NEUTRAL, palm: 25, wrist: 10 },
+    keys: [{ ...WIDE_PATH[0], handOut: 0.12 }, { ...WIDE_PATH[1], handOut: 0.35 }, WIDE_PATH[2]],
+    props: [cableStation({ pulley: [1, 0.14, -0.35], attachment: "handle", side: "both" }), flatBench()],
+    views: [
+      [24, 28],
+      [0, 20],
+    ],
+    focus: "handL",
+    mistakes: { elbowsFlare: elbowsFlare(FROM_WIDE), halfRange: { ...HALF_REPS, view: [20, 16] } },
   },
 };

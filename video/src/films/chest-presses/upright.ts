@@ -41,6 +41,14 @@ export const TORSO_LEANS: Mistake = {
   measure: { name: "torsoLean", above: 22 },
 };
 
+/** The handles never come back to the chest. */
+const STAYS_OUT: Mistake = {
+  range: [0.62, 1],
+  view: SIDE,
+  guide: "elbows",
+  measure: { name: "elbowBend", at: "start", below: 100 },
+};
+
 export const UPRIGHT_PRESSES: Films = {
   "machine-chest-press": {
     ...PRESS,
@@ -71,12 +79,7 @@ export const UPRIGHT_PRESSES: Films = {
     ],
     mistakes: {
       backLeavesPad: backLeavesPad({ spine: 20, handForward: -0.22, handUp: -0.06, retract: -10 }),
-      halfRange: {
-        range: [0.62, 1],
-        view: SIDE,
-        guide: "elbows",
-        measure: { name: "elbowBend", at: "start", below: 100 },
-      },
+      halfRange: STAYS_OUT,
     },
   },
   "standing-cable-chest-press": {
@@ -121,6 +124,28 @@ export const UPRIGHT_PRESSES: Films = {
         measure: { name: "shoulderTurn", above: 20 },
       },
       leansForward: TORSO_LEANS,
+    },
+  },
+  "plate-loaded-chest-press": {
+    ...PRESS,
+    setup: { ...reclined(76), ...WEIGHTS_IN_HANDS, palm: 80, retract: 6 },
+    keys: [
+      { handOut: 0.38, handUp: -0.15, handForward: 0.3, flare: 45 },
+      { handOut: 0.33, handUp: 0.02, handForward: 0.995, flare: 50 },
+    ],
+    props: [
+      machine(
+        seatWithBack(76),
+        handLevers({ towards: [0, 1, -0.2], length: 0.85, width: 0.55, loaded: [0.3, -0.3] }),
+      ),
+    ],
+    views: [
+      [30, 8],
+      [65, 6],
+    ],
+    mistakes: {
+      backLeavesPad: backLeavesPad({ handForward: -0.2, handUp: 0.04 }),
+      halfRange: STAYS_OUT,
     },
   },
 };

@@ -1,28 +1,40 @@
-import { BAR_SWUNG, cableStation, FRONT, HANDS_ON_HIPS, SIDE, STANDING, STRIDING, type Films } from "../kit";
-import { CURL, ELBOWS_DRIFT, HEAVES } from "./curling";
+import {
+  BAR_SWUNG,
+  cableStation,
+  FRONT,
+  HANDS_ON_HIPS,
+  SIDE,
+  STANDING,
+  STRIDING,
+  type Film,
+  type Films,
+} from "../kit";
+import { CURL, ELBOWS_DRIFT, HEAVES, WRISTS_CURL } from "./curling";
 
 const LOW_PULLEY = [0, 0.16, 0.72] as const;
 const FACING_THE_STACK = { ...CURL, views: [[52, 8], SIDE] } as const;
 
-export const CABLE_CURLS: Films = {
-  "cable-curl": {
-    ...FACING_THE_STACK,
-    setup: { ...STANDING, ...BAR_SWUNG, palm: -90, handOut: 0.22, knee: 8 },
-    keys: [
-      { elbow: 12, raise: 8 },
-      { elbow: 132, raise: 10 },
-    ],
-    props: [cableStation({ pulley: LOW_PULLEY, attachment: "bar" })],
-    mistakes: {
-      leansBack: {
-        ...HEAVES,
-        start: {},
-        always: { pitch: -10 },
-        end: { pitch: -10, round: -16, knee: 8 },
-      },
-      elbowsDriftForward: ELBOWS_DRIFT,
+const CABLE_CURL: Film = {
+  ...FACING_THE_STACK,
+  setup: { ...STANDING, ...BAR_SWUNG, palm: -90, handOut: 0.22, knee: 8 },
+  keys: [
+    { elbow: 12, raise: 8 },
+    { elbow: 132, raise: 10 },
+  ],
+  props: [cableStation({ pulley: LOW_PULLEY, attachment: "bar" })],
+  mistakes: {
+    leansBack: {
+      ...HEAVES,
+      start: {},
+      always: { pitch: -10 },
+      end: { pitch: -10, round: -16, knee: 8 },
     },
+    elbowsDriftForward: ELBOWS_DRIFT,
   },
+};
+
+export const CABLE_CURLS: Films = {
+  "cable-curl": CABLE_CURL,
   "rope-hammer-curl": {
     ...FACING_THE_STACK,
     setup: { ...STANDING, arms: { by: "swing", from: "chest", hold: "free" }, knee: 8 },
@@ -89,6 +101,14 @@ export const CABLE_CURLS: Films = {
         guide: "neck",
         measure: { name: "neckCrane", above: 18 },
       },
+    },
+  },
+  "reverse-cable-curl": {
+    ...CABLE_CURL,
+    setup: { ...CABLE_CURL.setup, palm: 90 },
+    mistakes: {
+      wristsDrop: WRISTS_CURL,
+      elbowsDriftForward: ELBOWS_DRIFT,
     },
   },
 };

@@ -19,6 +19,13 @@ export const ELBOWS_DRIFT: Mistake = {
   measure: { name: "armForward", above: 30 },
 };
 
+export const WRISTS_CURL: Mistake = {
+  end: { wrist: -60 },
+  view: SIDE,
+  guide: "wrists",
+  measure: { name: "wristExtension", below: -35 },
+};
+
 export const HALF_RANGE: Mistake = {
   range: [0.55, 1],
   view: SIDE,

@@ -1,26 +1,33 @@
 import {
   ARMS_HANGING,
   at,
+  barbell,
   block,
   BRACED,
   crossbar,
   dumbbell,
+  dumbbells,
   ezBar,
   fixed,
   floorRail,
   GRIPPED,
   group,
+  handle,
+  handleEnd,
   HANDS_ON_HIPS,
   lever,
   machine,
-  PADDED,
   padBack,
+  PADDED,
   post,
   preacherBench,
   preacherPad,
+  reclined,
   seated,
+  seatWithBack,
   SIDE,
   stackFor,
+  standingPad,
   tagged,
   tube,
   type Films,
@@ -28,7 +35,7 @@ import {
   type Prop,
   type Setup,
 } from "../kit";
-import { CURL, HALF_RANGE } from "./curling";
+import { CURL, HALF_RANGE, WRISTS_CURL } from "./curling";
 
 const AT_THE_PAD: Setup = {
   ...seated(),
@@ -68,6 +75,23 @@ function curlMachine(): Prop {
       floorRail(column, at(column, { z: 0 }), [0, 0, 0]),
     ),
     stackFor("hand", [-0.7, 0.1]),
+  );
+}
+
+/** A back pad, a pad behind each arm, and a handle on each side that turns about the elbow. */
+function seatedCurlMachine(incline: number): Prop {
+  const pivot = fixed("elbow", { x: 0.42 });
+  const column = at(pivot, { offset: [0.06, 0, 0] });
+  return machine(
+    seatWithBack(incline),
+    group(
+      { side: "both" },
+      handle(),
+      standingPad("upperArm", "back", { size: [0.11, 0.14], shift: 0.07 }),
+      lever(pivot, at(handleEnd("thumb"), { x: 0.42 }), handleEnd("thumb")),
+      group({ mayFade: true }, post(column, [0.08, 0.4]), floorRail(column, at(column, { x: 0 }))),
+    ),
+    stackFor("hand", [0, -0.8]),
   );
 }
 
@@ -136,6 +160,36 @@ export const PREACHER_CURLS: Films = {
         measure: { name: "spineTwist", above: 20 },
       },
       halfRange: { ...HALF_RANGE, measure: { ...HALF_RANGE.measure, side: "L" } },
+    },
+  },
+  "barbell-preacher-curl": {
+    ...PREACHER_CURL,
+    setup: { ...AT_THE_PAD, palm: -90, handOut: 0.21 },
+    props: [barbell({ plates: "small" }), preacherBench()],
+  },
+  "preacher-hammer-curl": {
+    ...PREACHER_CURL,
+    setup: { ...AT_THE_PAD, arms: { by: "swing", from: "world", hold: "free" } },
+    keys: [{ elbow: 16 }, { elbow: 108 }],
+    props: [dumbbells(), preacherBench()],
+  },
+  "machine-curl": {
+    ...CURL,
+    setup: {
+      ...reclined(76),
+      arms: { by: "swing", from: "world", hold: "bar" },
+      handOut: 0.27,
+      stance: 0.13,
+      toeOut: 5,
+      raise: 10,
+      flare: 2,
+      palm: -90,
+    },
+    keys: [{ elbow: 12 }, { elbow: 128 }],
+    props: [seatedCurlMachine(76)],
+    mistakes: {
+      wristsCurl: WRISTS_CURL,
+      halfRange: HALF_RANGE,
     },
   },
 };

@@ -7,6 +7,7 @@ import {
   SHOULDERS_SHRUG,
   SIDE,
   STANDING,
+  type Film,
   type Films,
   type Mistake,
   type Setup,
@@ -42,21 +43,28 @@ const FOREARMS_LIFT: Mistake = {
   measure: { name: "elbowBend", above: 112 },
 };
 
-export const WRIST_CURLS: Films = {
-  "dumbbell-wrist-curl": {
-    ...WRIST_CURL,
-    setup: { ...FOREARMS_ON_THIGHS, palm: -88 },
-    keys: [{ wrist: 50 }, { wrist: -60 }],
-    mistakes: {
-      forearmsLift: FOREARMS_LIFT,
-      torsoSwings: {
-        end: { pitch: -34, spine: -8, raise: 22, elbow: -26 },
-        view: SIDE,
-        guide: "spine",
-        measure: { name: "torsoLean", below: 22 },
-      },
+const BAR_OVER_KNEES = {
+  props: [barbell({ plates: "small" }), flatBench()],
+  setup: { ...FOREARMS_ON_THIGHS, arms: { by: "swing", from: "world", hold: "bar" }, handOut: 0.17 },
+} as const;
+
+const PALMS_UP: Film = {
+  ...WRIST_CURL,
+  setup: { ...FOREARMS_ON_THIGHS, palm: -88 },
+  keys: [{ wrist: 50 }, { wrist: -60 }],
+  mistakes: {
+    forearmsLift: FOREARMS_LIFT,
+    torsoSwings: {
+      end: { pitch: -34, spine: -8, raise: 22, elbow: -26 },
+      view: SIDE,
+      guide: "spine",
+      measure: { name: "torsoLean", below: 22 },
     },
   },
+};
+
+export const WRIST_CURLS: Films = {
+  "dumbbell-wrist-curl": PALMS_UP,
   "reverse-wrist-curl": {
     ...WRIST_CURL,
     setup: { ...FOREARMS_ON_THIGHS, palm: 88 },
@@ -98,5 +106,12 @@ export const WRIST_CURLS: Films = {
       },
       shrugs: { ...SHOULDERS_SHRUG, end: { shrug: 32, raise: -3 }, view: [170, 6] },
     },
+  },
+  "barbell-wrist-curl": { ...PALMS_UP, ...BAR_OVER_KNEES, setup: { ...BAR_OVER_KNEES.setup, palm: -90 } },
+  "barbell-reverse-wrist-curl": {
+    ...PALMS_UP,
+    ...BAR_OVER_KNEES,
+    setup: { ...BAR_OVER_KNEES.setup, palm: 90 },
+    keys: [{ wrist: -50 }, { wrist: 55 }],
   },
 };

@@ -10,19 +10,31 @@ import {
   LIFT_FIRST,
   LOWER_FIRST,
   ON_FLOOR,
+  reclined,
   SIDE,
   STANDING,
+  stopsShort,
   supine,
   type Film,
   type Films,
   type Mistake,
   type PoseChange,
 } from "../kit";
+import { pulloverMachine } from "./pulloverMachine";
 
 const PULLOVER = { ...LOWER_FIRST, views: [[55, 24], SIDE], guide: "path", focus: "hand" } as const;
 /** It ends at the crown, so that the weight can pass behind it. */
 const BENCH = flatBench({ under: [0, 0, -0.3] });
 const SWUNG = { by: "swing", from: "world" } as const;
+
+const ON_PALMS = dumbbellAt(at("hand", { tilt: 0, offset: [0, -0.06, -0.02], spin: [0, 0, 90] }));
+const CUPPING = {
+  arms: { ...SWUNG, hold: "open", cupped: true },
+  handOut: 0.06,
+  palm: 80,
+  elbow: 24,
+  flare: 25,
+} as const;
 
 const elbowsBend = (end: PoseChange): Mistake => ({
   end,
@@ -49,7 +61,7 @@ export const STRAIGHT_ARM_PULLDOWN: Film = {
     { raise: 8, retract: 8, shrug: -4 },
   ],
   props: [cableStation({ pulley: [0, 2.1, 1], attachment: "bar" })],
-  views: [[62, 8], SIDE],
+  views: [[112, 8], SIDE],
   mistakes: {
     elbowsBend: { ...elbowsBend({ elbow: 78, raise: -8 }), middle: { elbow: 30, raise: -25 } },
     torsoSwings: {
@@ -65,19 +77,12 @@ export const STRAIGHT_ARM_PULLDOWN: Film = {
 export const PULLOVERS: Films = {
   "dumbbell-pullover": {
     ...PULLOVER,
-    setup: {
-      ...supine(),
-      arms: { ...SWUNG, hold: "open", cupped: true },
-      handOut: 0.06,
-      palm: 80,
-      elbow: 24,
-      flare: 25,
-    },
+    setup: { ...supine(), ...CUPPING },
     keys: [
       { raise: 156, wrist: 80 },
       { raise: 252, wrist: 5, shrug: 18 },
     ],
-    props: [dumbbellAt(at("hand", { tilt: 0, offset: [0, -0.06, -0.02], spin: [0, 0, 90] })), BENCH],
+    props: [ON_PALMS, BENCH],
     mistakes: {
       backArches: BACK_LIFTS,
       elbowsBend: elbowsBend({ elbow: 56, raise: -24, wrist: -30 }),
@@ -120,4 +125,50 @@ export const PULLOVERS: Films = {
     },
   },
   "straight-arm-pulldown": STRAIGHT_ARM_PULLDOWN,
+  "dumbbell-floor-pullover": {
+    ...PULLOVER,
+    setup: { ...ON_FLOOR, ...CUPPING },
+    keys: [
+      { raise: 156, wrist: 80 },
+      { raise: 234, wrist: 16, shrug: 16 },
+    ],
+    props: [ON_PALMS],
+    mistakes: { backArches: BACK_LIFTS, elbowsBend: elbowsBend({ elbow: 52, raise: -32, wrist: -20 }) },
+  },
+  "machine-pullover": {
+    ...PULLOVER,
+    ...LIFT_FIRST,
+    setup: {
+      ...reclined(80),
+      arms: { by: "swing", from: "chest", hold: "bar" },
+      handOut: 0.24,
+      palm: 90,
+      elbow: 72,
+      flare: 10,
+    },
+    keys: [
+      { raise: 156, shrug: 12 },
+      { raise: 26, shrug: 0 },
+    ],
+    props: [pulloverMachine(80)],
+    views: [[62, 8], SIDE],
+    focus: "elbowL",
+    mistakes: {
+      backArches: {
+        ...BACK_LIFTS,
+        end: {},
+        start: { round: -44, pitch: -2, raise: -8, hipZ: 0.065, hipY: 0.006 },
+      },
+      halfRange: stopsShort({ name: "armRaise", above: 60 }, "elbows", 0.5),
+    },
+  },
+  "rope-straight-arm-pulldown": {
+    ...STRAIGHT_ARM_PULLDOWN,
+    setup: { ...STRAIGHT_ARM_PULLDOWN.setup, arms: { by: "swing", from: "chest", hold: "free" }, palm: 0 },
+    keys: [
+      { raise: 158, shrug: 16, handOut: 0.08 },
+      { raise: 18, retract: 8, shrug: -4, handOut: 0.24 },
+    ],
+    props: [cableStation({ pulley: [0, 2.1, 1.2], attachment: "rope" })],
+  },
 };

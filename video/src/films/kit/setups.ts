@@ -125,6 +125,17 @@ export const onHands = ({ hands = 0, feet = 0 } = {}): Setup => ({
   ...PALMS_DOWN,
 });
 
+/** A push-up position against a wall, on flat feet. */
+export const AGAINST_WALL: Setup = {
+  ...onHands(),
+  support: { on: "toe", rules: [bend("elbow", "pitch"), flush("heel", "toe", 0, "ankle")] },
+  pitch: 14,
+  ankle: 14,
+  toeBend: 0,
+  hipOut: 3,
+  handTilt: 90,
+};
+
 /** Face up and straight, heels at `feet`, hanging from a bar at `height`: `elbow` sets how high the chest is. */
 export const underBar = (height: number, feet = 0): Setup => ({
   support: {

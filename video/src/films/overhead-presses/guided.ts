@@ -129,4 +129,25 @@ export const GUIDED_PRESSES: Films = {
       },
     },
   },
+  "plate-loaded-shoulder-press": {
+    ...PRESS,
+    setup: { ...AGAINST_PAD, ...WEIGHTS_IN_HANDS, palm: 75, neck: 4 },
+    keys: [
+      { handOut: 0.37, handUp: 0.16, handForward: 0.26, flare: 14 },
+      { handOut: 0.36, handUp: 0.58, handForward: 0.28, shrug: 9, flare: 30 },
+      { handOut: 0.32, handUp: 0.985, handForward: 0.17, shrug: 22, flare: 52 },
+    ],
+    props: [
+      machine(
+        seatWithBack(BACKREST),
+        handLevers({ towards: [0, 0, -1], length: 0.9, width: 0.54, loaded: [0.5, 0.12] }),
+      ),
+    ],
+    views: [
+      [28, 8],
+      [65, 6],
+    ],
+    focus: "handL",
+    mistakes: { backArches: ARCHES_OFF_PAD, halfRange: STAYS_HIGH },
+  },
 };

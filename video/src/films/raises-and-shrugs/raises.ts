@@ -1,4 +1,5 @@
 import {
+  at,
   BAR_SWUNG,
   barbell,
   cableStation,
@@ -6,7 +7,9 @@ import {
   dumbbells,
   flatBench,
   FRONT,
+  group,
   OPEN_HANDS,
+  plate,
   reclined,
   RIGHT_HAND_ON_HIP,
   seated,
@@ -36,6 +39,12 @@ const TIPS_AWAY: Mistake = {
   guide: "spine",
   measure: { name: "sideBend", above: 12 },
 };
+
+/** Held by its rim like a steering wheel. */
+const WEIGHT_PLATE = group(
+  { equipment: "weight_plate", kilograms: 10 },
+  { ...plate(at("hand", { tilt: 0, spin: [0, 90, 0] }), 0.175), mayFade: false },
+);
 
 export const RAISES: Films = {
   "dumbbell-front-raise": {
@@ -152,6 +161,23 @@ export const RAISES: Films = {
     mistakes: {
       shrugs: { ...HITCHES_UP, end: { ...HITCHES_UP.end, raise: -6 } },
       halfRange: { ...stopsShort({ name: "armRaise", below: 60 }, "elbows"), view: FRONT },
+    },
+  },
+  "plate-front-raise": {
+    ...FORWARDS,
+    setup: {
+      ...STANDING,
+      arms: { by: "swing", from: "chest", hold: "free" },
+      handOut: 0.2,
+      elbow: 14,
+      flare: 20,
+    },
+    keys: [{ raise: 14 }, { raise: 84, shrug: 4 }],
+    props: [WEIGHT_PLATE],
+    views: [[55, 12], SIDE],
+    mistakes: {
+      torsoSwings: { ...HEAVES, start: { ...HEAVES.start, raise: 22 } },
+      shrugs: { ...HITCHES_UP, view: [165, 8] },
     },
   },
 };

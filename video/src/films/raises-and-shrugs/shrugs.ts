@@ -3,10 +3,16 @@ import {
   BAR_HANGING,
   BAR_IN_HANDS,
   barbell,
+  cableStation,
   dumbbells,
   FRONT,
+  handLevers,
+  keep,
   LIFT_FIRST,
+  machine,
+  ruled,
   SIDE,
+  smithMachine,
   STANDING,
   trapBar,
   type Films,
@@ -111,6 +117,56 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
     mistakes: {
       elbowsBend: elbowsBend([50, 10], { handUp: 0.2, flare: 15 }),
       kneesBounce: KNEES_BOUNCE,
+    },
+  },
+  "cable-upright-row": {
+    ...UPRIGHT_ROW,
+    setup: { ...STANDING, ...BAR_IN_HANDS, handOut: 0.33 },
+    keys: TO_THE_CHEST,
+    props: [cableStation({ pulley: [0, 0.16, 0.62], attachment: "wideBar" })],
+    views: [
+      [52, 8],
+      [150, 8],
+    ],
+    mistakes: {
+      elbowsPullTooHigh: {
+        ...ELBOWS_TOO_HIGH,
+        view: [170, 6],
+      },
+      torsoSwings: HEAVES,
+    },
+  },
+  "cable-shrug": {
+    ...SHRUG,
+    setup: { ...STANDING, ...BAR_HANGING, handOut: 0.24, handForward: 0.22 },
+    props: [cableStation({ pulley: [0, 0.16, 0.62], attachment: "bar" })],
+    views: [
+      [140, 10],
+      [55, 8],
+    ],
+    mistakes: { elbowsBend: elbowsBend([70, 6], { handUp: 0.26, flare: 20 }), headPokes: HEAD_POKES },
+  },
+  "smith-machine-shrug": {
+    ...SHRUG,
+    setup: {
+      ...ruled(STANDING, keep("hand", "z", "handForward")),
+      ...BAR_HANGING,
+      handUp: -0.97,
+      handForward: 0.26,
+    },
+    props: [smithMachine()],
+    mistakes: {
+      elbowsBend: elbowsBend([30, 6], { handUp: 0.24, flare: 20 }),
+      headPokes: { ...HEAD_POKES, view: [70, 4] },
+    },
+  },
+  "machine-shrug": {
+    ...SHRUG,
+    setup: { ...STANDING, ...ARMS_HANGING, spread: 13 },
+    props: [machine(handLevers({ towards: [0, 0, -1], length: 0.8, width: 0.42, loaded: [0.6, 0.14] }))],
+    mistakes: {
+      kneesBounce: { ...KNEES_BOUNCE, start: { knee: 44, pitch: 8, raise: -6 }, end: {}, view: [45, 6] },
+      headPokes: HEAD_POKES,
     },
   },
 };

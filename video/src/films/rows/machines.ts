@@ -76,6 +76,21 @@ export const rowMachine = () =>
     stackFor("hand", [0, 1.15]),
   );
 
+export const plateLoadedRow = () =>
+  machine(
+    seat(),
+    chestPad(),
+    handLevers({ towards: [0, -1, 0.2], length: 0.78, width: 0.38, loaded: [0.38, 0.36] }),
+  );
+
+/** Its levers hang from overhead, so the handles start low. */
+export const lowRowMachine = () =>
+  machine(
+    seat(),
+    chestPad(),
+    handLevers({ towards: [0, 1, 0.3], length: 1, width: 0.42, end: "thumb", loaded: [0.42, 0.14] }),
+  );
+
 export const highRowMachine = () =>
   machine(
     seat(),

@@ -19,7 +19,7 @@ import {
   type Mistake,
   type Setup,
 } from "../kit";
-import { highRowMachine, rowMachine } from "./machines";
+import { highRowMachine, lowRowMachine, plateLoadedRow, rowMachine } from "./machines";
 
 const FEET_ON_PLATES: Setup = {
   ...seated(0.36),
@@ -37,6 +37,9 @@ const ROCKS: Mistake = {
   ...leansBack({ pitch: -28, handUp: 0.28, handForward: 0.2 }, -18),
   start: { pitch: 14, handUp: 0.1 },
 };
+
+const CHEST_LEAVES_PAD = leansBack({ pitch: -26, handUp: 0.04, handForward: 0.3 }, -10);
+const SHRUGS_ON_LEVERS: Mistake = { ...SHRUGS_TO_EARS, end: { ...SHRUGS_TO_EARS.end, handUp: -0.12 } };
 
 export const UPRIGHT_ROWS: Films = {
   "seated-cable-row": {
@@ -112,8 +115,8 @@ export const UPRIGHT_ROWS: Films = {
     ],
     props: [rowMachine()],
     mistakes: {
-      chestLifts: leansBack({ pitch: -26, handUp: 0.04, handForward: 0.3 }, -10),
-      shrugs: { ...SHRUGS_TO_EARS, end: { ...SHRUGS_TO_EARS.end, handUp: -0.12 } },
+      chestLifts: CHEST_LEAVES_PAD,
+      shrugs: SHRUGS_ON_LEVERS,
     },
   },
   "machine-high-row": {
@@ -126,8 +129,35 @@ export const UPRIGHT_ROWS: Films = {
     ],
     props: [highRowMachine()],
     mistakes: {
-      chestLifts: leansBack({ pitch: -26, handUp: 0.04, handForward: 0.3 }, -10),
+      chestLifts: CHEST_LEAVES_PAD,
       halfRange: halfPull(SIDE, 0.33),
+    },
+  },
+  "plate-loaded-row": {
+    ...ROW,
+    setup: { ...AT_CHEST_PAD, handOut: 0.27, flare: 20 },
+    keys: [
+      { handUp: -0.28, handForward: 0.96, retract: -14 },
+      { handUp: -0.36, handForward: 0.18, retract: 18 },
+    ],
+    props: [plateLoadedRow()],
+    mistakes: { chestLifts: CHEST_LEAVES_PAD, halfRange: halfPull(SIDE, 0.33), shrugs: SHRUGS_ON_LEVERS },
+  },
+  "plate-loaded-low-row": {
+    ...ROW,
+    setup: { ...AT_CHEST_PAD, handOut: 0.31, stance: 0.15, flare: 12 },
+    keys: [
+      { handUp: -0.58, handForward: 0.81, retract: -14 },
+      { handUp: -0.52, handForward: 0.06, retract: 18 },
+    ],
+    props: [lowRowMachine()],
+    views: [
+      [148, 14],
+      [105, 6],
+    ],
+    mistakes: {
+      chestLifts: CHEST_LEAVES_PAD,
+      shrugs: { ...SHRUGS_TO_EARS, end: { ...SHRUGS_TO_EARS.end, handUp: -0.16 } },
     },
   },
 };

@@ -1,5 +1,6 @@
-/** Extensions on a bench, face up or leaning on it. */
+/** Extensions face up, or leaning on a bench or a wall. */
 import {
+  AGAINST_WALL,
   BAR_SWUNG,
   barbell,
   BENCH_HEIGHT,
@@ -10,11 +11,16 @@ import {
   HIPS_SAG,
   inclineBench,
   LOWER_FIRST,
+  ON_FLAT,
+  ON_FLOOR,
   onHands,
+  rack,
   SIDE,
   stopsShort,
   supine,
   throughout,
+  wall,
+  type Film,
   type Films,
 } from "../kit";
 import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./extending";
@@ -25,21 +31,37 @@ const FROM_THE_FEET = [8, 35] as const;
 const BAR_FLARES = elbowsFlare({ flare: 42 }, FROM_THE_FEET);
 const BECOMES_PULLOVER = upperArmsMove({ end: { raise: 42, elbow: -48 } }, { name: "armRaise", above: 148 });
 
-export const LYING_EXTENSIONS: Films = {
-  "ez-bar-skull-crusher": {
-    ...SKULL_CRUSHER,
-    setup: { ...supine(), ...BAR_SWUNG, palm: 65, handOut: 0.17, round: 6, retract: 10 },
-    keys: [
-      { raise: 108, elbow: 8 },
-      { raise: 118, elbow: 98 },
-    ],
-    props: [ezBar("overhand"), flatBench()],
-    views: [
-      [35, 22],
-      [90, 14],
-    ],
-    mistakes: { elbowsFlare: BAR_FLARES, upperArmsSwing: BECOMES_PULLOVER },
+const WITH_EZ_BAR: Film = {
+  ...SKULL_CRUSHER,
+  setup: { ...supine(), ...BAR_SWUNG, palm: 65, handOut: 0.17, round: 6, retract: 10 },
+  keys: [
+    { raise: 108, elbow: 8 },
+    { raise: 118, elbow: 98 },
+  ],
+  props: [ezBar("overhand"), flatBench()],
+  views: [
+    [35, 22],
+    [90, 14],
+  ],
+  mistakes: { elbowsFlare: BAR_FLARES, upperArmsSwing: BECOMES_PULLOVER },
+};
+
+const WITH_DUMBBELLS: Film = {
+  ...SKULL_CRUSHER,
+  setup: { ...supine(), arms: FISTS_SWUNG, handOut: 0.2 },
+  keys: [
+    { raise: 94, elbow: 8 },
+    { raise: 98, elbow: 118 },
+  ],
+  props: [dumbbells(), flatBench()],
+  mistakes: {
+    elbowsFlare: elbowsFlare({ flare: 48, handOut: 0.03 }, FROM_THE_FEET),
+    upperArmsSwing: upperArmsMove({ end: { raise: -62, elbow: 6 } }, { name: "armRaise", below: 60 }),
   },
+};
+
+export const LYING_EXTENSIONS: Films = {
+  "ez-bar-skull-crusher": WITH_EZ_BAR,
   "incline-barbell-skull-crusher": {
     ...SKULL_CRUSHER,
     setup: { ...supine(30), ...BAR_SWUNG, palm: 90, handOut: 0.2, shrug: 8 },
@@ -53,19 +75,7 @@ export const LYING_EXTENSIONS: Films = {
       upperArmsSwing: { ...BECOMES_PULLOVER, end: { raise: 38, elbow: -50 } },
     },
   },
-  "dumbbell-skull-crusher": {
-    ...SKULL_CRUSHER,
-    setup: { ...supine(), arms: FISTS_SWUNG, handOut: 0.2 },
-    keys: [
-      { raise: 94, elbow: 8 },
-      { raise: 98, elbow: 118 },
-    ],
-    props: [dumbbells(), flatBench()],
-    mistakes: {
-      elbowsFlare: elbowsFlare({ flare: 48, handOut: 0.03 }, FROM_THE_FEET),
-      upperArmsSwing: upperArmsMove({ end: { raise: -62, elbow: 6 } }, { name: "armRaise", below: 60 }),
-    },
-  },
+  "dumbbell-skull-crusher": WITH_DUMBBELLS,
   "tate-press": {
     ...LOWER_FIRST,
     setup: { ...supine(), raise: 84, rotate: -90 },
@@ -102,6 +112,54 @@ export const LYING_EXTENSIONS: Films = {
     mistakes: {
       hipsSag: throughout(HIPS_SAG),
       elbowsFlare: elbowsFlare({ flare: 60, handTurn: -25 }, [10, 35]),
+    },
+  },
+  "barbell-skull-crusher": {
+    ...WITH_EZ_BAR,
+    setup: { ...WITH_EZ_BAR.setup, palm: 90, handOut: 0.2 },
+    props: [barbell({ plates: "small" }), flatBench()],
+  },
+  "dumbbell-floor-skull-crusher": {
+    ...WITH_DUMBBELLS,
+    setup: { ...ON_FLOOR, arms: FISTS_SWUNG, handOut: 0.2 },
+    keys: [
+      { raise: 96, elbow: 8 },
+      { raise: 100, elbow: 110 },
+    ],
+    props: [dumbbells()],
+  },
+  "jm-press": {
+    ...SKULL_CRUSHER,
+    setup: { ...ON_FLAT, ...BAR_SWUNG, palm: 90, handOut: 0.2, flare: 14 },
+    keys: [
+      { raise: 82, elbow: 8 },
+      { raise: 56, elbow: 72 },
+      { raise: 44, elbow: 128, wrist: 15 },
+    ],
+    props: [barbell({ plates: "small" }), flatBench(), rack({ z: -0.8, hooks: 1.05, safeties: 0.7 })],
+    views: [
+      [42, 20],
+      [90, 14],
+    ],
+    mistakes: {
+      elbowsFlare: elbowsFlare({ flare: 28 }, FROM_THE_FEET, 26),
+      elbowsDrop: upperArmsMove(
+        { end: { raise: -42, elbow: -16, flare: 10 } },
+        { name: "armForward", below: 25 },
+      ),
+    },
+  },
+  "wall-triceps-extension": {
+    ...LOWER_FIRST,
+    setup: { ...AGAINST_WALL, handOut: 0.17, handUp: 0.4, handForward: 0.915, flare: 4 },
+    keys: [{ elbow: 8 }, { elbow: 86 }],
+    props: [wall(0.67)],
+    views: [[108, 6], SIDE],
+    guide: "bodyLine",
+    focus: "elbowL",
+    mistakes: {
+      hipsSag: throughout(HIPS_SAG),
+      elbowsFlare: elbowsFlare({ flare: 60, handTurn: -25 }, [175, 10]),
     },
   },
 };

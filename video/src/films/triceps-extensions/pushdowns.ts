@@ -30,6 +30,7 @@ import {
   STRIDING,
   throughout,
   torsoTwists,
+  type Film,
   type Films,
   type Prop,
   type Setup,
@@ -68,6 +69,24 @@ function tricepsMachine(): Prop {
   );
 }
 
+const ONE_ARM_PUSHDOWN: Film = {
+  ...LEFT_ARM_EXTENSION,
+  setup: { ...AT_STACK, ...RIGHT_HAND_ON_HIP, armL: FISTS_SWUNG, pitch: 8, palmL: -90, handOutL: 0.23 },
+  keys: [
+    { elbowL: 108, raiseL: 10 },
+    { elbowL: 8, raiseL: 14 },
+  ],
+  props: [cableStation({ pulley: [0.2, 2, 0.62], attachment: "handle", side: "L" })],
+  views: [[55, 12], SIDE],
+  mistakes: {
+    elbowsDriftForward: upperArmsMove(
+      { start: { raiseL: 52, elbowL: -8 } },
+      { name: "armForward", above: 40, side: "L" },
+    ),
+    torsoTwists: torsoTwists({ twist: -40, sideBend: 10, raiseL: 8 }, [95, 12]),
+  },
+};
+
 export const PUSHDOWNS: Films = {
   "cable-pushdown": {
     ...EXTENSION,
@@ -105,23 +124,7 @@ export const PUSHDOWNS: Films = {
       halfRange: NO_LOCKOUT,
     },
   },
-  "one-arm-reverse-grip-pushdown": {
-    ...LEFT_ARM_EXTENSION,
-    setup: { ...AT_STACK, ...RIGHT_HAND_ON_HIP, armL: FISTS_SWUNG, pitch: 8, palmL: -90, handOutL: 0.23 },
-    keys: [
-      { elbowL: 108, raiseL: 10 },
-      { elbowL: 8, raiseL: 14 },
-    ],
-    props: [cableStation({ pulley: [0.2, 2, 0.62], attachment: "handle", side: "L" })],
-    views: [[55, 12], SIDE],
-    mistakes: {
-      elbowsDriftForward: upperArmsMove(
-        { start: { raiseL: 52, elbowL: -8 } },
-        { name: "armForward", above: 40, side: "L" },
-      ),
-      torsoTwists: torsoTwists({ twist: -40, sideBend: 10, raiseL: 8 }, [95, 12]),
-    },
-  },
+  "one-arm-reverse-grip-pushdown": ONE_ARM_PUSHDOWN,
   "dumbbell-triceps-kickback": {
     ...LEFT_ARM_EXTENSION,
     setup: { ...KNEE_ON_BENCH, raiseL: -14, spreadL: 17 },
@@ -169,5 +172,13 @@ export const PUSHDOWNS: Films = {
       ),
       halfRange: NO_LOCKOUT,
     },
+  },
+  "one-arm-cable-pushdown": {
+    ...ONE_ARM_PUSHDOWN,
+    setup: { ...ONE_ARM_PUSHDOWN.setup, palmL: 85 },
+    views: [
+      [112, 8],
+      [55, 12],
+    ],
   },
 };

@@ -150,4 +150,15 @@ export const PULLDOWNS: Films = {
       halfRange: { ...HALF_REP, view: [40, 8] },
     },
   },
+  "wide-grip-lat-pulldown": {
+    ...PULLDOWN,
+    setup: { ...UNDER_PADS, ...BAR_IN_HANDS, handOut: 0.475 },
+    keys: [
+      { ...STRETCH, flare: 70 },
+      { ...CHEST_UP, handUp: 0.06, handForward: 0.24, flare: 20 },
+    ],
+    props: [latPulldown()],
+    views: [[162, 10], SIDE],
+    mistakes: { leansBack: LIES_BACK, shrugs: SHRUGS },
+  },
 };

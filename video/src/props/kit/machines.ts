@@ -55,10 +55,22 @@ interface HandLevers {
   width?: number;
   /** The end of each handle that joins its lever. */
   end?: "thumb" | "little";
+  /** Each lever carries a plate, so far along it from the pivot and so far off its line. */
+  loaded?: readonly [along: number, off: number];
+}
+
+function plateOnLever(pivot: Spot, tip: Spot, [along, off]: readonly [number, number]): Prop {
+  const onLever = (x: number, z: number) => at(pivot, { aim: tip, local: [x, along, z] });
+  return group(
+    {},
+    tube([onLever(0, 0), onLever(0, off)], 0.022),
+    tube([onLever(-0.02, off), onLever(0.26, off)], 0.024, STEEL),
+    plate(onLever(0.15, off), 0.19),
+  );
 }
 
 /** A handle in each hand, on a lever whose pivot is found from the hands' path, on a frame. */
-export function handLevers({ towards, length, width = 0.5, end = "little" }: HandLevers): Prop {
+export function handLevers({ towards, length, width = 0.5, end = "little", loaded }: HandLevers): Prop {
   const tip = at(handleEnd(end), { x: width });
   const pivot: Spot = { pivotOf: tip, towards, length };
   const column = at(pivot, { offset: [0.07, 0, 0] });
@@ -67,6 +79,7 @@ export function handLevers({ towards, length, width = 0.5, end = "little" }: Han
     { side: "both" },
     handle(),
     lever(pivot, tip, handleEnd(end)),
+    ...(loaded ? [plateOnLever(pivot, tip, loaded)] : []),
     group(
       { mayFade: true, mayCrop: true },
       tube([pivot, column, foot, at(foot, { x: 0 })], 0.028),
