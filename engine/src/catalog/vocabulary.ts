@@ -71,6 +71,7 @@ export const MOVEMENTS = [
   "good_morning",
   "hip_thrust",
   "swing",
+  "clean",
   "back_extension",
   // isolation
   "chest_fly",

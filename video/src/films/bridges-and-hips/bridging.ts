@@ -12,7 +12,8 @@ export const BAR_ON_HIPS = {
   handForward: 0.1,
   flare: 60,
 } as const;
-export const paddedBarbell = () => [barbell(), crossbar("hand", 0.2, BAR_PAD_RADIUS, PADDED)];
+export const BAR_PAD = crossbar("hand", 0.2, BAR_PAD_RADIUS, PADDED);
+export const paddedBarbell = () => [barbell(), BAR_PAD];
 
 /** A hand closes over each head of the dumbbell, which lies in the crease of the hips. */
 export const DUMBBELL_ON_HIPS = {

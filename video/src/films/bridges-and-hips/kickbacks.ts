@@ -4,13 +4,19 @@ import {
   AT_THE_TOWER,
   BACK_ARCHES,
   BENCH_HEIGHT,
+  block,
   flatBench,
   flush,
   GRIPPING_BENCH,
   LIFT_FIRST,
+  machine,
+  rollerLever,
   SIDE,
+  stackFor,
+  standingPad,
   stopsShort,
   towerAhead,
+  uprightHandles,
   type Film,
   type Films,
   type Mistake,
@@ -53,6 +59,9 @@ const STANDING_KICKBACK: Film = {
     },
   },
 };
+
+/** It lets the working foot swing clear. */
+const DECK = 0.1;
 
 export const KICKBACKS: Films = {
   "donkey-kick": {
@@ -116,5 +125,39 @@ export const KICKBACKS: Films = {
       handOut: 0.063,
     },
     props: [ankleBand([0, 0.14, 0.56], "L")],
+  },
+  "machine-glute-kickback": {
+    ...LIFT_FIRST,
+    setup: {
+      ...AT_THE_TOWER,
+      kneeR: 12,
+      footYR: DECK,
+      hipZ: -0.04,
+      pitch: 52,
+      neck: -12,
+      kneeL: 48,
+      ankleL: 8,
+      hipOutL: 6,
+      handOut: 0.26,
+      handUp: -0.35,
+      handForward: 0.55,
+    },
+    keys: [{ hipL: 30 }, { hipL: -52 }],
+    props: [
+      machine(
+        standingPad("chest", "front", { size: [0.22, 0.24], shift: -0.06 }),
+        rollerLever("hipL", "shinL", "back", 0.42, 0.09),
+        uprightHandles(),
+        block([-0.18, DECK / 2, 0.05], [0.36, DECK, 0.4]),
+        stackFor("ankleL", [0.0, 1.1]),
+      ),
+    ],
+    views: [[125, 10], SIDE],
+    guide: "path",
+    focus: "ankleL",
+    mistakes: {
+      backArches: { ...BACK_ARCHES, end: { round: -34, hipL: -20, neck: -14, pitch: -6 } },
+      stopsShort: stopsShort({ name: "hipFlexion", side: "L", above: 30 }, "knees"),
+    },
   },
 };

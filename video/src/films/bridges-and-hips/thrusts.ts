@@ -12,6 +12,7 @@ import {
   flush,
   group,
   HIPS_STAY_LOW,
+  keep,
   LIFT_FIRST,
   machine,
   ONE_HIP_DROPS,
@@ -21,6 +22,7 @@ import {
   post,
   ruled,
   SIDE,
+  smithMachine,
   STEEL,
   touch,
   tube,
@@ -32,6 +34,7 @@ import {
 } from "../kit";
 import {
   BAR_ON_HIPS,
+  BAR_PAD,
   DUMBBELL_ON_HIPS,
   dumbbellOnHips,
   FEET_TOO_FAR,
@@ -155,5 +158,17 @@ export const THRUSTS: Films = {
     keys: [{ ...LOWERED, pitch: -52 }, LEVEL],
     props: [hipThrustMachine()],
     mistakes: { hipsStayLow: HIPS_STAY_LOW, kneesCave: KNEES_FALL_IN },
+  },
+  "smith-machine-hip-thrust": {
+    ...THRUST,
+    setup: { ...ruled(AGAINST_BENCH, keep("hand", "z", "handUp")), ...BAR_ON_HIPS },
+    keys: [{ ...LOWERED, pitch: -54 }, LEVEL],
+    props: [BENCH, smithMachine(), BAR_PAD],
+    views: [
+      [50, 16],
+      [75, 6],
+    ],
+    guide: "path",
+    mistakes: { hipsStayLow: HIPS_STAY_LOW, backArches: ARCHES_AT_THE_TOP },
   },
 };

@@ -9,6 +9,7 @@ import {
   handle,
   handleEnd,
   IN_LEG_PRESS,
+  IN_SEATED_PRESS,
   legPressWith,
   level,
   lever,
@@ -20,6 +21,7 @@ import {
   ruled,
   seat,
   seated,
+  seatedLegPress,
   SIDE,
   sled,
   SLED_SLOPE,
@@ -27,6 +29,7 @@ import {
   stopsShort,
   tube,
   WEIGHTS_IN_HANDS,
+  type Film,
   type Films,
   type Mistake,
   type Setup,
@@ -80,6 +83,19 @@ const SEATED_CALF_MACHINE = machine(
   ),
 );
 
+const CALF_PRESS: Film = {
+  ...CALF_RAISE,
+  setup: { ...IN_LEG_PRESS, stance: 0.12, toeOut: 3, footZ: -0.06, knee: 8 },
+  keys: FROM_A_STRETCH,
+  props: [legPressWith(sled(SLED_SLOPE, at("toe", { tilt: -SLED_SLOPE, local: [0, -0.016, 0.29] })))],
+  views: [[125, 18], SIDE],
+  focus: "toe",
+  mistakes: {
+    kneesBend: { ...KNEES_BEND, end: { knee: 55 } },
+    stopsShort: stopsShort({ name: "ankleFlexion", above: -10 }, "heels", 0.25),
+  },
+};
+
 export const SEATED_CALF_RAISES: Films = {
   "seated-dumbbell-calf-raise": {
     ...CALF_RAISE,
@@ -106,16 +122,11 @@ export const SEATED_CALF_RAISES: Films = {
     views: [[60, 12], SIDE],
     mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, leansBack: LEANS_BACK },
   },
-  "leg-press-calf-raise": {
-    ...CALF_RAISE,
-    setup: { ...IN_LEG_PRESS, stance: 0.12, toeOut: 3, footZ: -0.06, knee: 8 },
-    keys: FROM_A_STRETCH,
-    props: [legPressWith(sled(SLED_SLOPE, at("toe", { tilt: -SLED_SLOPE, local: [0, -0.016, 0.29] })))],
-    views: [[125, 18], SIDE],
-    focus: "toe",
-    mistakes: {
-      kneesBend: { ...KNEES_BEND, end: { knee: 55 } },
-      stopsShort: stopsShort({ name: "ankleFlexion", above: -10 }, "heels", 0.25),
-    },
+  "leg-press-calf-raise": CALF_PRESS,
+  "seated-leg-press-calf-raise": {
+    ...CALF_PRESS,
+    setup: { ...IN_SEATED_PRESS, stance: 0.08, toeOut: 0, footZ: -0.02, knee: 8 },
+    props: [seatedLegPress(at("toe", { tilt: 0, offset: [0, 0.27, 0.016] }))],
+    views: [[110, 10], SIDE],
   },
 };

@@ -15,6 +15,8 @@ import {
   floorRail,
   group,
   HANDS_ON_HIPS,
+  heldBand,
+  keep,
   machine,
   onOneLeg,
   pair,
@@ -22,6 +24,7 @@ import {
   ruled,
   shoulderYoke,
   SIDE,
+  smithMachine,
   STANDING,
   STEEL,
   touch,
@@ -88,6 +91,8 @@ const CALF_MACHINE = machine(
   weightStack([0, 0, COLUMN_Z + 0.2], ["hips", [0, -9, 0]], 2.05),
 );
 
+const underTheToes = (x: number) => at("toe", { tilt: 0, y: 0.009, offset: [x, 0, 0] });
+
 export const STANDING_CALF_RAISES: Films = {
   "standing-calf-raise": {
     ...CALF_RAISE,
@@ -152,5 +157,29 @@ export const STANDING_CALF_RAISES: Films = {
     props: [flatBench({ under: at("hand", { offset: [0, 0, 0.03] }), across: true })],
     views: [[120, 10], SIDE],
     mistakes: { kneesBend: { ...KNEES_BEND, end: { knee: 55 } }, heelsBarelyRise: HEELS_STAY_LOW },
+  },
+  "smith-machine-calf-raise": {
+    ...CALF_RAISE,
+    setup: {
+      ...ruled(BRACED, keep("hand", "z", "hipZ")),
+      ...BAR_ON_BACK,
+      toeOut: 3,
+      pitch: 5,
+      footY: STEP_HEIGHT,
+      hipZ: 0.07,
+    },
+    keys: FROM_A_STRETCH,
+    props: [smithMachine(), stepAt(0)],
+    views: [
+      [145, 6],
+      [105, 4],
+    ],
+    mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, kneesBend: KNEES_BEND },
+  },
+  "band-calf-raise": {
+    ...CALF_RAISE,
+    setup: { ...FEET_PARALLEL, ...ARMS_HANGING, spread: 10 },
+    props: [heldBand([underTheToes(0.07), at(underTheToes(0), { x: 0 })], { bare: true })],
+    mistakes: { heelsBarelyRise: HEELS_STAY_LOW, kneesBend: KNEES_BEND },
   },
 };

@@ -26,7 +26,7 @@ import {
 import { FROM_BEHIND, LEANS_BACK, loadDrifts, SQUATS_THE_HINGE } from "./mistakes";
 
 /** How high full plates hold the bar. */
-const BAR_ON_FLOOR = 0.225;
+export const BAR_ON_FLOOR = 0.225;
 const RACK_PINS = 0.45;
 const DEFICIT = 0.07;
 /** From behind, where the near plate leaves the hips and thighs in view. */
@@ -60,7 +60,7 @@ export const DEADLIFTS: Films = {
     setup: { ...STANDING, ...BELL_HANGING, stance: 0.23, toeOut: 15 },
     keys: [reachingDown(0.265, { pitch: 70, handForward: -0.28 }), { ...LOCKED_OUT, handForward: 0.3 }],
     props: [kettlebell("both")],
-    views: [FROM_BEHIND, SIDE],
+    views: [[108, 8], SIDE],
     guide: "path",
     mistakes: {
       backRounds: STARTS_ROUNDED,
@@ -206,5 +206,32 @@ export const DEADLIFTS: Films = {
     views: [FROM_BEHIND, SIDE],
     guide: "spine",
     mistakes: { backRounds: STARTS_ROUNDED, leansBack: LEANS_BACK },
+  },
+  "barbell-stiff-leg-deadlift": {
+    ...LIFT_FIRST,
+    setup: AT_THE_BAR,
+    keys: [
+      {
+        knee: 24,
+        pitch: 96,
+        neck: -16,
+        retract: -10,
+        handForward: -0.16,
+        settle: [touch("hand", BAR_ON_FLOOR, "pitch")],
+      },
+      { knee: 16, pitch: 52, neck: -8, handForward: -0.14 },
+      LOCKED_OUT,
+    ],
+    props: [barbell()],
+    views: [PAST_THE_PLATES, SIDE],
+    guide: "path",
+    mistakes: {
+      backRounds: STARTS_ROUNDED,
+      kneesBend: atStart({
+        ...SQUATS_THE_HINGE,
+        end: { knee: 52, handForward: 0.1 },
+        measure: { name: "kneeBend", above: 50 },
+      }),
+    },
   },
 };

@@ -2,7 +2,7 @@
 import type { Setup } from "../../motion/pose";
 import { cableStation } from "../../props/kit/cables";
 import { fixedHandles } from "../../props/kit/machines";
-import { fixed } from "../../props/kit/pieces";
+import { fixed, floorRail, group, post } from "../../props/kit/pieces";
 import type { Prop } from "../../props/types";
 import { BRACED, HOLDING_ON, reclined } from "./setups";
 
@@ -22,6 +22,12 @@ export const towerAhead = (z: number, x = 0.02): Prop[] => [
   cableStation({ pulley: [x, 0.12, z], attachment: "cuff", side: "L" }),
   fixedHandles(fixed("hand", { x, z: z + 0.13 })),
 ];
+
+/** Handles where the fists are, on a post of their own. */
+export function uprightHandles(): Prop {
+  const root = fixed("hand", { x: 0, offset: [0, -0.12, 0.06] });
+  return group({}, fixedHandles(root), post(root), floorRail(root, [0, 0, 0.3]));
+}
 
 /** Face down on a flat bench, with a fist on each edge. */
 export const GRIPPING_BENCH = {

@@ -1,8 +1,21 @@
 /** The machines that squats and calf raises share. */
 import type { Setup } from "../../motion/pose";
 import { seatWithBack } from "../../props/kit/benches";
-import { machine, seatHandles } from "../../props/kit/machines";
-import { block, handle, handleEnd, PADDED, pair, tube } from "../../props/kit/pieces";
+import { machine, seatHandles, stackFor } from "../../props/kit/machines";
+import {
+  at,
+  block,
+  floorRail,
+  group,
+  handle,
+  handleEnd,
+  PADDED,
+  pair,
+  post,
+  skin,
+  STEEL,
+  tube,
+} from "../../props/kit/pieces";
 import type { Prop } from "../../props/types";
 import { HOLDING_ON, reclined } from "./setups";
 
@@ -21,6 +34,47 @@ export const IN_LEG_PRESS: Setup = {
 };
 /** A leg press whose sled is fitted to something other than both whole feet. */
 export const legPressWith = (carriage: Prop) => machine(seatWithBack(30), carriage, seatHandles());
+
+export const IN_SEATED_PRESS: Setup = {
+  ...reclined(65, 0.48),
+  ...GRIPPING_THE_SEAT,
+  slope: 90,
+  stance: 0.13,
+  toeOut: 6,
+  footZ: 0.15,
+  neck: 14,
+  handUp: -0.85,
+  handForward: 0.4,
+};
+
+const TRACK_HEIGHT = 0.2;
+
+/** An upright footplate that slides along a level track and lifts a stack. */
+export const seatedLegPress = (soles = skin(["toe", "foot"], -90)) =>
+  machine(
+    seatWithBack(65),
+    seatHandles(),
+    group(
+      { at: at(soles, { x: 0, tilt: 0 }) },
+      block([0, -0.05, 0.015], [0.56, 0.5, 0.03], { finish: "rubber", mayFade: true }),
+      pair(tube([[0.14, 0.1, 0.055], at([0.14, 0, 0.055], { y: TRACK_HEIGHT })])),
+      block(at([0, 0, 0.08], { y: TRACK_HEIGHT }), [0.38, 0.08, 0.26]),
+    ),
+    pair(
+      tube(
+        [
+          [0.14, TRACK_HEIGHT, 0.3],
+          [0.14, TRACK_HEIGHT, 1.2],
+        ],
+        0.02,
+        STEEL,
+      ),
+      post([0.14, TRACK_HEIGHT, 0.3], [0.28, 0.08]),
+      post([0.14, TRACK_HEIGHT, 1.2], [0.28, 0.08]),
+    ),
+    floorRail([0, 0, 0], [0, 0, 1.2]),
+    stackFor("toe", [-0.62, 0.3]),
+  );
 
 /** Fists on the handles of a `shoulderYoke`. */
 export const UNDER_YOKE = {

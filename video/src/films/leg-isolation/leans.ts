@@ -7,18 +7,23 @@ import {
   block,
   crossbar,
   fixed,
+  floorRail,
   group,
   HANDS_ON_HIPS,
   KNEELING,
   KNEES_CAVE,
   LOWER_FIRST,
+  machine,
   PADDED,
   pair,
   placing,
   post,
+  roller,
+  rollerAxle,
   ruled,
   SIDE,
   STANDING,
+  standingPad,
   touch,
   tube,
   type Films,
@@ -70,6 +75,30 @@ function anchoredBar(): Prop[] {
   const bar = fixed("ankle", { y: 0.225 });
   const chock = (z: number) => block(at(bar, { x: 0.712, y: 0.03, offset: [0, 0, z] }), [0.14, 0.06, 0.1]);
   return [barbell({ on: bar }), crossbar(bar, 0.22, 0.035, PADDED), pair(chock(0.2), chock(-0.2))];
+}
+
+const KNEE_REST = 0.85;
+
+/** A knee rest with a round pad ahead of it, and a footplate with a roller each side of the ankles. */
+function gluteHamBench(): Prop {
+  const hump = fixed("knee", { offset: [0, -0.19, 0.2] });
+  const [above, below] = [
+    at(rollerAxle("ankle", "back"), { when: 0, local: [0, -0.012, -0.03] }),
+    at(rollerAxle("ankle", "front"), { when: 0, local: [0, -0.006, 0.04] }),
+  ];
+  const footplate = fixed("foot", { offset: [0, 0.03, -0.016] });
+  return machine(
+    standingPad("knee", 0, { size: [0.44, 0.2] }),
+    crossbar(hump, 0.24, 0.12, PADDED),
+    post(hump),
+    roller(above),
+    roller(below),
+    tube([above, below], 0.012),
+    post(below),
+    block(footplate, [0.46, 0.36, 0.024], { finish: "rubber" }),
+    post(at(footplate, { offset: [0, 0, -0.04] })),
+    floorRail(footplate, hump),
+  );
 }
 
 export const LEANS: Films = {
@@ -142,9 +171,21 @@ export const LEANS: Films = {
       },
     ],
     props: [mat(0.55, 1.5), ...anchoredBar()],
+    views: [[115, 22], SIDE],
     mistakes: {
       hipsBend: bendsAtHips({ hip: 52, pitch: 14 }),
       backArches: { ...BACK_ARCHES, end: { round: -38, pitch: -10, hip: -4, neck: -12 } },
+    },
+  },
+  "glute-ham-raise": {
+    ...LEAN,
+    setup: { support: { on: "knee", height: KNEE_REST }, legs: "plumb", hipOut: 3, ...ARMS_CROSSED },
+    keys: [{ knee: 90 }, { hip: -82, knee: 8, pitch: 84, neck: -6 }],
+    props: [gluteHamBench()],
+    views: [[120, 16], SIDE],
+    mistakes: {
+      hipsBend: bendsAtHips({ hip: 48, knee: 48, pitch: 16 }),
+      backArches: { ...BACK_ARCHES, end: { round: -38, pitch: -12, neck: -14 } },
     },
   },
 };

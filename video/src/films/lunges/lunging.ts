@@ -1,8 +1,12 @@
 /** What lunges share. The left leg is the one that works. */
 import {
   ARMS_HANGING,
+  BAR_ON_BACK,
+  BRACED,
+  keep,
   KNEES_CAVE,
   LOWER_FIRST,
+  ruled,
   SIDE,
   STRIDING,
   touch,
@@ -26,6 +30,15 @@ export const STEPPED_LUNGE = {
 
 export const ON_TWO_TRACKS: Setup = { ...STRIDING, stance: 0.11, toeOut: 3 };
 export const BACK_KNEE_HOVERS = [touch("kneeR", 0.04, "kneeL")];
+
+/** The hips go wherever the rails need them. */
+export const IN_THE_SMITH = {
+  setup: { ...ON_TWO_TRACKS, ...ruled(BRACED, keep("hand", "z", "hipZ")), ...BAR_ON_BACK },
+  views: [
+    [38, 8],
+    [72, 6],
+  ],
+} satisfies Partial<Film>;
 
 export const DUMBBELLS_AT_SIDES = { ...ARMS_HANGING, spread: 12 };
 export const HANDS_CLASPED = {
@@ -62,3 +75,4 @@ export const STAYS_HIGH: Mistake = {
   guide: "knees",
   measure: { name: "kneeBend", side: "L", at: "peak", below: 80 },
 };
+export const STAYS_HIGH_IN_THE_SMITH: Mistake = { ...STAYS_HIGH, view: [72, 6] };

@@ -8,6 +8,7 @@ import {
   flatBench,
   HANDS_ON_HIPS,
   heldBand,
+  smithMachine,
   type Films,
   type Pose,
   type Prop,
@@ -18,10 +19,12 @@ import {
   CHEST_FALLS,
   DUMBBELLS_AT_SIDES,
   HEEL_LIFTS,
+  IN_THE_SMITH,
   KNEE_CAVES,
   LUNGE,
   ON_TWO_TRACKS,
   STAYS_HIGH,
+  STAYS_HIGH_IN_THE_SMITH,
 } from "./lunging";
 
 const SPLIT: Setup = { ...ON_TWO_TRACKS, footZL: 0.42, footZR: -0.43 };
@@ -90,5 +93,16 @@ export const SPLIT_SQUATS: Films = {
     keys: SPLIT_KEYS,
     props: [bandUnderFrontFoot()],
     mistakes: { chestDrops: CHEST_FALLS, kneesCave: KNEE_CAVES },
+  },
+  "smith-machine-bulgarian-split-squat": {
+    ...LUNGE,
+    ...IN_THE_SMITH,
+    setup: { ...FOOT_ON_BENCH, ...IN_THE_SMITH.setup },
+    keys: [
+      { kneeL: 16, hipZ: 0.05, pitch: 12 },
+      { kneeL: 104, hipZ: -0.04, pitch: 18, heelR: 168 },
+    ],
+    props: [smithMachine(), REAR_BENCH],
+    mistakes: { stopsShort: STAYS_HIGH_IN_THE_SMITH, kneesCave: KNEE_CAVES },
   },
 };

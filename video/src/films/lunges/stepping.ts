@@ -10,6 +10,7 @@ import {
   GOBLET_DUMBBELL,
   HANDS_ON_HIPS,
   kettlebell,
+  smithMachine,
   touch,
   walking,
   type Films,
@@ -21,10 +22,12 @@ import {
   DUMBBELLS_AT_SIDES,
   HANDS_CLASPED,
   HEEL_LIFTS,
+  IN_THE_SMITH,
   KNEE_CAVES,
   LUNGE,
   ON_TWO_TRACKS,
   STAYS_HIGH,
+  STAYS_HIGH_IN_THE_SMITH,
   STEPPED_LUNGE,
 } from "./lunging";
 
@@ -36,6 +39,14 @@ const STEP_BACK: Pose[] = [
   { hipZ: -0.1, hipX: 0.03, pitch: 12, kneeL: 36, footZR: -0.6, footYR: 0.08, heelR: 42 },
   { hipZ: -0.27, pitch: 12, kneeL: 58, footZR: -STRIDE, heelR: 52 },
   { hipZ: -0.35, pitch: 10, kneeL: 98, footZR: -STRIDE, heelR: 62, settle: BACK_KNEE_HOVERS },
+];
+
+const STEP_FORWARD: Pose[] = [
+  { hipZ: 0.04 },
+  { hipZ: 0.07, hipX: -0.03, kneeR: 8, footZL: 0.18, footYL: 0.13 },
+  { hipZ: 0.19, hipX: -0.02, kneeR: 12, footZL: 0.6, footYL: 0.11, toesL: 14, heelR: 8 },
+  { hipZ: 0.38, knee: 22, footZL: STRIDE, toesL: 12, heelR: 36, pitch: 3 },
+  { hipZ: 0.48, kneeL: 98, footZL: STRIDE, heelR: 62, pitch: 5, settle: BACK_KNEE_HOVERS },
 ];
 
 export const STEPPING_LUNGES: Films = {
@@ -66,13 +77,7 @@ export const STEPPING_LUNGES: Films = {
   "forward-lunge": {
     ...STEPPED_LUNGE,
     setup: { ...ON_TWO_TRACKS, ...HANDS_ON_HIPS },
-    keys: [
-      { hipZ: 0.04 },
-      { hipZ: 0.07, hipX: -0.03, kneeR: 8, footZL: 0.18, footYL: 0.13 },
-      { hipZ: 0.19, hipX: -0.02, kneeR: 12, footZL: 0.6, footYL: 0.11, toesL: 14, heelR: 8 },
-      { hipZ: 0.38, knee: 22, footZL: STRIDE, toesL: 12, heelR: 36, pitch: 3 },
-      { hipZ: 0.48, kneeL: 98, footZL: STRIDE, heelR: 62, pitch: 5, settle: BACK_KNEE_HOVERS },
-    ],
+    keys: STEP_FORWARD,
     props: [],
     mistakes: { heelsLift: HEEL_LIFTS, chestDrops: CHEST_FALLS },
   },
@@ -162,5 +167,32 @@ export const STEPPING_LUNGES: Films = {
       chestDrops: { ...CHEST_FALLS, end: { pitch: 30, round: 8, kneeL: -16, handUp: 0.14 } },
       kneesCave: KNEE_CAVES,
     },
+  },
+  "dumbbell-lunge": {
+    ...STEPPED_LUNGE,
+    setup: { ...ON_TWO_TRACKS, ...DUMBBELLS_AT_SIDES },
+    keys: STEP_FORWARD,
+    props: [dumbbells()],
+    mistakes: { heelsLift: HEEL_LIFTS, chestDrops: CHEST_FALLS, kneesCave: KNEE_CAVES },
+  },
+  "barbell-lunge": {
+    ...STEPPED_LUNGE,
+    setup: { ...ON_TWO_TRACKS, ...BAR_ON_BACK, pitch: 4 },
+    keys: STEP_FORWARD,
+    props: [barbell()],
+    mistakes: { chestDrops: CHEST_FALLS, heelsLift: HEEL_LIFTS },
+  },
+  "smith-machine-reverse-lunge": {
+    ...STEPPED_LUNGE,
+    ...IN_THE_SMITH,
+    keys: [
+      { hipZ: -0.2, pitch: 3, knee: 8 },
+      { hipZ: -0.22, pitch: 7, kneeL: 18, footZR: -0.25, footYR: 0.06, heelR: 22 },
+      { hipZ: -0.25, pitch: 10, kneeL: 32, footZR: -0.6, footYR: 0.08, heelR: 42 },
+      { hipZ: -0.27, pitch: 13, kneeL: 58, footZR: -STRIDE, heelR: 52 },
+      { hipZ: -0.3, pitch: 17, kneeL: 98, footZR: -STRIDE, heelR: 62, settle: BACK_KNEE_HOVERS },
+    ],
+    props: [smithMachine()],
+    mistakes: { stopsShort: STAYS_HIGH_IN_THE_SMITH, kneesCave: KNEE_CAVES },
   },
 };

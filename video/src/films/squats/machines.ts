@@ -2,6 +2,7 @@ import {
   BRACED,
   group,
   IN_LEG_PRESS,
+  IN_SEATED_PRESS,
   keep,
   KNEES_CAVE,
   legPress,
@@ -9,6 +10,7 @@ import {
   LIFT_FIRST,
   LOWER_FIRST,
   ruled,
+  seatedLegPress,
   SIDE,
   sled,
   SLED_SLOPE,
@@ -18,7 +20,7 @@ import {
   type Films,
 } from "../kit";
 import { HALF_SQUAT } from "./squatting";
-import { HACK_SQUAT, HACK_TILT, IN_SEATED_PRESS, ON_HACK_PLATFORM, SEATED_PRESS } from "./stations";
+import { HACK_SQUAT, HACK_TILT, ON_HACK_PLATFORM } from "./stations";
 
 const SLED_PRESS = {
   ...LOWER_FIRST,
@@ -94,7 +96,7 @@ export const MACHINE_SQUATS: Films = {
     ...LIFT_FIRST,
     setup: IN_SEATED_PRESS,
     keys: [{ knee: 92 }, { knee: 14 }],
-    props: [SEATED_PRESS],
+    props: [seatedLegPress()],
     views: [[120, 15], SIDE],
     guide: "knees",
     focus: "foot",

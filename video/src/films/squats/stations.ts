@@ -1,68 +1,20 @@
-/** The seated leg press and the hack squat. */
+/** The hack squat. */
 import {
   at,
   block,
   crossbar,
   fixed,
   floorRail,
-  GRIPPING_THE_SEAT,
   group,
   machine,
   pad,
   pair,
   plate,
   post,
-  reclined,
-  seatHandles,
-  seatWithBack,
   shoulderYoke,
-  skin,
-  stackFor,
   STEEL,
   tube,
-  type Setup,
 } from "../kit";
-
-export const IN_SEATED_PRESS: Setup = {
-  ...reclined(65, 0.48),
-  ...GRIPPING_THE_SEAT,
-  slope: 90,
-  stance: 0.13,
-  toeOut: 6,
-  footZ: 0.15,
-  neck: 14,
-  handUp: -0.85,
-  handForward: 0.4,
-};
-
-const FOOTPLATE = at(skin(["toe", "foot"], -90), { x: 0, tilt: 0 });
-const TRACK_HEIGHT = 0.2;
-
-/** An upright footplate that slides along a level track and lifts a stack. */
-export const SEATED_PRESS = machine(
-  seatWithBack(65),
-  seatHandles(),
-  group(
-    { at: FOOTPLATE },
-    block([0, -0.05, 0.015], [0.56, 0.5, 0.03], { finish: "rubber", mayFade: true }),
-    pair(tube([[0.14, 0.1, 0.055], at([0.14, 0, 0.055], { y: TRACK_HEIGHT })])),
-    block(at([0, 0, 0.08], { y: TRACK_HEIGHT }), [0.38, 0.08, 0.26]),
-  ),
-  pair(
-    tube(
-      [
-        [0.14, TRACK_HEIGHT, 0.3],
-        [0.14, TRACK_HEIGHT, 1.2],
-      ],
-      0.02,
-      STEEL,
-    ),
-    post([0.14, TRACK_HEIGHT, 0.3], [0.28, 0.08]),
-    post([0.14, TRACK_HEIGHT, 1.2], [0.28, 0.08]),
-  ),
-  floorRail([0, 0, 0], [0, 0, 1.2]),
-  stackFor("toe", [-0.62, 0.3]),
-);
 
 /** Degrees back from upright. */
 export const HACK_TILT = 38;

@@ -1,18 +1,32 @@
 import {
+  at,
   BACK_ARCHES,
   balance,
+  block,
   dipBars,
+  fixed,
+  floorRail,
   flush,
+  group,
+  handle,
+  handleEnd,
   hanging,
   LIFT_FIRST,
+  machine,
+  PADDED,
+  pair,
+  post,
   pullUpBar,
   ruled,
   SIDE,
+  standingPad,
   stopsShort,
   supine,
+  tube,
   withPalmsOnFloor,
   type Films,
   type Mistake,
+  type Prop,
   type Setup,
 } from "../kit";
 
@@ -40,6 +54,42 @@ const KNEES_STAY_LOW = stopsShort(
   "knees",
   0.42,
 );
+
+const ARM_PADS = 1.32;
+
+/** A back pad, and a pad and a handle for each forearm. */
+function captainsChair(): Prop {
+  const under = (z: number) => fixed("elbow", { y: ARM_PADS - 0.08, offset: [0, 0, z] });
+  return machine(
+    standingPad(["hips", "chest"], 90, { size: [0.26, 0.5], shift: -0.24 }),
+    pair(
+      block(fixed("elbow", { y: ARM_PADS - 0.03, offset: [0, 0, 0.07] }), [0.11, 0.06, 0.28], PADDED),
+      handle(),
+      tube([under(-0.22), at(handleEnd("little"), { y: ARM_PADS - 0.08 }), handleEnd("little")], 0.018),
+      group(
+        { mayFade: true },
+        post(under(-0.22), [0.08, 0.08]),
+        floorRail(under(0.5), under(-0.22), at(under(-0.22), { x: 0 })),
+      ),
+    ),
+  );
+}
+
+const ON_THE_BARS: Setup = {
+  ...ruled(hanging("rails", 1.25), balance("handForward")),
+  ...LEGS_TOGETHER,
+  handOut: 0.27,
+  handUp: -1,
+  shrug: -4,
+  flare: 12,
+};
+
+const KNEES_BEND: Mistake = {
+  end: { knee: 80 },
+  view: SIDE,
+  guide: "knees",
+  measure: { name: "kneeBend", above: 35 },
+};
 
 export const LEG_RAISES: Films = {
   "reverse-crunch": {
@@ -88,14 +138,7 @@ export const LEG_RAISES: Films = {
   },
   "dip-bar-knee-raise": {
     ...RAISE,
-    setup: {
-      ...ruled(hanging("rails", 1.25), balance("handForward")),
-      ...LEGS_TOGETHER,
-      handOut: 0.27,
-      handUp: -1,
-      shrug: -4,
-      flare: 12,
-    },
+    setup: ON_THE_BARS,
     keys: [
       { hip: 2, knee: 8, pitch: 3 },
       { hip: 110, knee: 108, round: 20, pitch: 0 },
@@ -137,12 +180,48 @@ export const LEG_RAISES: Films = {
     focus: "ankle",
     mistakes: {
       bodySwings: BODY_SWINGS,
-      kneesBend: {
-        end: { knee: 80 },
-        view: SIDE,
-        guide: "knees",
-        measure: { name: "kneeBend", above: 35 },
+      kneesBend: KNEES_BEND,
+    },
+  },
+  "captains-chair-knee-raise": {
+    ...RAISE,
+    setup: {
+      support: { on: "elbow", height: ARM_PADS },
+      ...LEGS_TOGETHER,
+      arms: { by: "angles", from: "world", hold: "free" },
+      spread: 14,
+      elbow: 92,
+      shrug: -4,
+      pitch: -2,
+    },
+    keys: [
+      { hip: 4, knee: 8 },
+      { hip: 112, knee: 108, round: 12 },
+    ],
+    props: [captainsChair()],
+    views: [
+      [35, 10],
+      [70, 6],
+    ],
+    mistakes: {
+      stopsShort: KNEES_STAY_LOW,
+      shrugs: {
+        always: { shrug: 34, neck: 10, hipZ: 0.005 },
+        view: [10, 8],
+        guide: "shoulders",
+        measure: { name: "shrug", above: 18 },
       },
     },
+  },
+  "dip-bar-leg-raise": {
+    ...RAISE,
+    setup: { ...ON_THE_BARS, knee: 3 },
+    keys: [
+      { hip: 2, pitch: 3 },
+      { hip: 92, round: 20, pitch: -2 },
+    ],
+    props: [dipBars()],
+    focus: "ankle",
+    mistakes: { kneesBend: KNEES_BEND, stopsShort: KNEES_STAY_LOW },
   },
 };

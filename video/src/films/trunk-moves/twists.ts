@@ -2,21 +2,40 @@ import {
   alternating,
   anchoredBand,
   ARMS_HANGING,
+  at,
   BACK_ROUNDS,
+  BACKDROP,
+  block,
   cableStation,
   cycleOf,
   dumbbell,
   dumbbellAt,
+  fixed,
+  floorRail,
   FRONT,
+  group,
+  handle,
+  handleEnd,
   HANDS_BEHIND_HEAD,
   LIFT_FIRST,
   LOWER_FIRST,
+  machine,
+  pad,
+  PADDED,
+  pair,
+  post,
+  seat,
   seated,
+  SHOULDERS_SHRUG,
+  stackFor,
   STANDING,
+  stopsShort,
   throughout,
+  tube,
   type Film,
   type Films,
   type Mistake,
+  type Prop,
   type Setup,
 } from "../kit";
 
@@ -107,6 +126,28 @@ const PALLOF_PRESS: Film = {
     },
   },
 };
+
+/** A chest pad and handles that swing round the seat from a hub overhead, and a pad between the knees. */
+function rotaryTorso(): Prop {
+  const hub = fixed("hips", { y: 1.68 });
+  const ahead = (x: number, y: number) => at("chest", { local: [x, y, 0.22] });
+  const column = at(hub, { z: -0.45 });
+  const knees = fixed("knee", { offset: [0, 0, -0.04] });
+  return machine(
+    seat(),
+    pad("chest", "front", { size: [0.22, 0.14], moving: true }),
+    pair(handle(), tube([ahead(0, -0.02), ahead(0.12, -0.02), handleEnd("thumb")], 0.014)),
+    tube(
+      [at("chest", { local: [0, -0.02, 0.17] }), ahead(0, -0.02), at(ahead(0, 0), { y: 1.68 }), hub],
+      0.016,
+    ),
+    group(BACKDROP, tube([hub, column], 0.028), post(column)),
+    block(knees, [0.11, 0.14, 0.16], PADDED),
+    post(knees, [0.06, 0.08]),
+    floorRail(knees, column),
+    stackFor("handL", [0, -0.7]),
+  );
+}
 
 export const TWISTS: Films = {
   "russian-twist": {
@@ -223,5 +264,59 @@ export const TWISTS: Films = {
       [-58, 10],
       [-10, 24],
     ],
+  },
+  "machine-torso-rotation": {
+    ...LIFT_FIRST,
+    setup: {
+      ...seated(0.5),
+      arms: CLASPING.arms,
+      stance: 0.15,
+      toeOut: 0,
+      footZ: 0.4,
+      handOut: 0.22,
+      handUp: -0.22,
+      handForward: 0.46,
+      flare: 25,
+    },
+    keys: [{ twist: 42 }, { twist: -42 }],
+    props: [rotaryTorso()],
+    views: [
+      [55, 10],
+      [0, 24],
+    ],
+    guide: "shoulders",
+    focus: "hand",
+    mistakes: {
+      stopsShort: { ...stopsShort({ name: "spineTwist", below: 20 }, "shoulders", 0.5), view: [0, 24] },
+      shrugs: { ...SHOULDERS_SHRUG, end: { shrug: 34, neck: 10, flare: 30, handUp: -0.12 }, view: [-42, 8] },
+    },
+  },
+  "cable-twist": {
+    ...LIFT_FIRST,
+    setup: { ...CLASPING, stance: 0.27, toeOut: 12, knee: 16, handUp: -0.2, handForward: 0.95 },
+    keys: [
+      { hipTwist: 14, twist: 36, hipX: 0.03 },
+      { hipTwist: -4 },
+      { hipTwist: -22, twist: -24, hipX: -0.04, wristL: 22, ...LEFT_FOOT_PIVOTS },
+    ],
+    props: [cableStation({ pulley: [1.2, 1.28, 0.75], attachment: "handle", side: "L" })],
+    views: [
+      [-20, 10],
+      [0, 28],
+    ],
+    guide: "path",
+    focus: "hand",
+    mistakes: {
+      onlyArmsMove: armsOnly({
+        start: { hipTwist: -14, twist: -32, handAcross: 0.3 },
+        end: { hipTwist: 22, twist: 22, handAcross: -0.3, hipX: 0.04 },
+      }),
+      leansSideways: {
+        end: { sideBend: -18, roll: -12, hipX: 0.06 },
+        view: FRONT,
+        guide: "spine",
+        measure: { name: "torsoSideLean", above: 12 },
+      },
+    },
   },
 };

@@ -90,13 +90,13 @@ export function handLevers({ towards, length, width = 0.5, end = "little", loade
 }
 
 /** A roller against a part, on an arm that pivots in line with a joint, at `x` to the athlete's left. */
-export function rollerLever(joint: Part, part: Part, face: Face, x = 0.32): Prop {
+export function rollerLever(joint: Part, part: Part, face: Face, x = 0.32, halfLength?: number): Prop {
   const pivot = fixed(joint, { x });
   const axle = rollerAxle(part, face);
   const column = at(pivot, { offset: [Math.sign(x) * 0.06, 0, 0] });
   return group(
     {},
-    roller(axle),
+    roller(axle, halfLength),
     lever(pivot, at(axle, { x }), axle),
     group({ mayFade: true }, post(column, [0.08, 0.4]), floorRail(column, at(column, { z: 0 }), [0, 0, 0])),
   );
