@@ -32,7 +32,7 @@ test("with no space left, Finish says so above its dialog, and Retry stores the 
   await askToFinish(page);
   await limitFileWrites(page, 0);
   await tapButton(page, "Finish now");
-  await expect(page.getByText("That could not be saved")).toBeVisible();
+  await expect(page.getByText("the phone has no free space")).toBeVisible();
   await limitFileWrites(page, Infinity);
   await tapButton(page, "Retry");
   await tapButton(page, "Done");
@@ -63,8 +63,10 @@ test("killed between the file writes of Finish, the workout is either still open
   }
   expect(kills).toBeGreaterThan(3);
   expect(await storedRows(page, "workout_records")).toMatchObject([{ volume_kg: 600 }]);
-  expect(await storedRows(page, "exercise_results")).toHaveLength(1);
+  expect(await storedRows(page, "set_logs")).toHaveLength(1);
   expect(await storedRows(page, "open_workouts")).toEqual([]);
+  await openTab(page, "Progress");
+  await expect(page.getByText("Train it again to see a trend")).toBeVisible();
 });
 
 test("double taps on Start my plan, Purchase, Skip, Start, Log and Finish each act once", async ({
@@ -162,7 +164,7 @@ test("a clock set back in a workout, and by days after it, leaves true times and
   await trainBriefly(page, { weight: 50, reps: 10 });
   await openTab(page, "Progress");
   const workouts = button(page, /^Full body, .*min/);
-  await expect(workouts).toHaveText([/1 Jan.*500\skg/, /4 Jan.* (19|2\d)\smin.*600\skg/]);
+  await expect(workouts).toHaveText([/4 Jan.* (19|2\d)\smin.*600\skg/, /1 Jan.*500\skg/]);
 });
 
 for (const [state, answer] of [

@@ -5,6 +5,8 @@ import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import * as v from "valibot";
 
+export * from "./timeOfDay";
+
 /** A day on the trainee's own calendar, as YYYY-MM-DD. Sorts as text. */
 export type LocalDate = string;
 

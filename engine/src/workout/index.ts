@@ -1,5 +1,7 @@
 export * from "./entry";
+export * from "./fields";
 export * from "./finish";
+export * from "./form";
 export * from "./hold";
 export * from "./intervals";
 export * from "./openWorkout";

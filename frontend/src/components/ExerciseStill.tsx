@@ -1,5 +1,6 @@
+import { isCustomId } from "@workout/engine/catalog";
 import { View } from "react-native";
-import { useIsCramped } from "@/components/ui";
+import { Icon, useIsCramped } from "@/components/ui";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { StillImage } from "./still/StillImage";
 
@@ -10,7 +11,11 @@ export function ExerciseStill({ exerciseId }: { exerciseId: string }) {
   if (useIsCramped()) return null;
   return (
     <View aria-hidden style={styles.ground}>
-      <StillImage exerciseId={exerciseId} size={size.still} />
+      {isCustomId(exerciseId) ? (
+        <Icon name="user" color="muted" />
+      ) : (
+        <StillImage exerciseId={exerciseId} size={size.still} />
+      )}
     </View>
   );
 }
@@ -19,6 +24,8 @@ const useStyles = themedStyles(({ colors, size, radius }) => ({
   ground: {
     width: size.still,
     height: size.still,
+    alignItems: "center",
+    justifyContent: "center",
     overflow: "hidden",
     borderRadius: radius.row,
     backgroundColor: colors.fill,

@@ -1,6 +1,7 @@
 import type { Equipment, Exercise, Muscle } from "@workout/engine/catalog";
 import type { Phase, SessionKind } from "@workout/engine/plan";
 import type { CardioType, FocusArea, Profile, Unit } from "@workout/engine/profile";
+import type { SetKind } from "@workout/engine/progression";
 
 export const MUSCLE_LABELS: Record<Muscle, string> = {
   chest: "Chest",
@@ -47,6 +48,18 @@ export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   ab_wheel: "Ab wheel",
   band: "Band",
   weight_plate: "Weight plate",
+};
+
+export const LOAD_TYPE_LABELS: Record<Exercise["loadType"], string> = {
+  external: "Weight",
+  bodyweight: "Bodyweight",
+  assisted: "Assisted",
+};
+
+export const SET_KIND_LABELS: Record<SetKind, string> = {
+  working: "Working",
+  warm_up: "Warm-up",
+  drop: "Drop set",
 };
 
 export const DIFFICULTY_LABELS: Record<Exercise["difficulty"], string> = {

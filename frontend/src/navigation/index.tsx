@@ -5,9 +5,9 @@ import { useTheme } from "@/hooks/useTheme";
 import { useProfile } from "@/stores/profile";
 import { OnboardingScreen } from "./onboarding/OnboardingScreen";
 import { exerciseRoutes } from "./screens/exercise/routes";
+import { historyRoutes } from "./screens/history/routes";
 import { planRoutes } from "./screens/plan/routes";
 import { premiumRoutes } from "./screens/premium/routes";
-import { progressRoutes } from "./screens/progress/routes";
 import { workoutRoutes } from "./screens/workout/routes";
 import { Tabs } from "./Tabs";
 
@@ -17,9 +17,9 @@ const RootStack = createNativeStackNavigator({
     Tabs,
     Onboarding: { screen: OnboardingScreen, options: { gestureEnabled: false } },
     ...exerciseRoutes,
+    ...historyRoutes,
     ...planRoutes,
     ...premiumRoutes,
-    ...progressRoutes,
     ...workoutRoutes,
   },
 });

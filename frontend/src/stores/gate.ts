@@ -19,6 +19,13 @@ export const isFeatureLocked = (feature: PremiumFeature, access: Access): boolea
 const isWeekLocked = (cycle: Pick<Cycle, "index">, weekNo: number, isPremium: boolean): boolean =>
   !isPremium && (cycle.index > 1 || weekNo > 1);
 
+/** Outside the plan, the free week is the first seven days. */
+export const isOffPlanLocked = (
+  cycle: Pick<Cycle, "index">,
+  daysSinceOnboarding: number,
+  isPremium: boolean,
+): boolean => isWeekLocked(cycle, Math.floor(daysSinceOnboarding / 7) + 1, isPremium);
+
 /** A session that was started, finished or skipped is the trainee's own, whatever their tier is now. */
 export const isSessionLocked = (
   cycle: Pick<Cycle, "index">,

@@ -47,6 +47,8 @@ export interface LogChange {
   /** New workouts, and corrected ones under their old ids. */
   save?: readonly Workout[];
   remove?: readonly string[];
+  /** Custom exercises that were changed, whose history now reads differently. */
+  redefined?: readonly string[];
   /** Whether the new workouts go to the health store. A correction never does. */
   forHealthStore?: boolean;
 }
@@ -63,7 +65,7 @@ export interface LogOutcome {
 /** Every change to the log, with all that follows from it. A transaction may make one. */
 export async function changeLogIn(
   { db, afterCommit }: Transaction,
-  { save = [], remove = [], forHealthStore = false }: LogChange,
+  { save = [], remove = [], redefined = [], forHealthStore = false }: LogChange,
 ): Promise<LogOutcome> {
   const exerciseOf = lookupWith(await loadCustomExercises(db));
   const removed = await loadLog(db, { workoutIds: [...remove, ...save.map(({ id }) => id)] });
@@ -79,6 +81,7 @@ export async function changeLogIn(
   await insertWorkouts(db, records);
 
   const { onward, afresh } = exercisesToReplay(removed, save, stateOf);
+  for (const exerciseId of redefined) afresh.add(exerciseId);
   const history = afresh.size > 0 ? await loadLog(db, { exerciseIds: [...afresh] }) : [];
   const replayed = replay([...history, ...narrowedTo(save, onward)], exerciseOf, (id) =>
     onward.has(id) ? stateOf(id) : undefined,

@@ -292,6 +292,14 @@ test("a locked week cannot be started", async () => {
   for (let skipped = 0; skipped < 3; skipped++)
     await changePlan((plan, context) => skipSession(plan, session().id, context));
   await expect(startWorkout()).rejects.toThrow(/Premium/);
+});
+
+test("a workout outside the plan is free for seven days", async () => {
+  await discardWorkout();
+  vi.setSystemTime("2027-01-10T20:00:00");
+  await startWorkoutOffPlan();
+  await discardWorkout();
+  vi.setSystemTime("2027-01-11T08:00:00");
   await expect(startWorkoutOffPlan()).rejects.toThrow(/Premium/);
 });
 

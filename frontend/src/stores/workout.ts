@@ -1,6 +1,13 @@
-import { localDateOf } from "@workout/engine/dates";
+import { daysBetween, localDateOf } from "@workout/engine/dates";
 import type { ExerciseResult } from "@workout/engine/log";
-import { abandonSession, nextSession, PlanError, startSession, type PlanSession } from "@workout/engine/plan";
+import {
+  abandonSession,
+  nextSession,
+  PlanError,
+  REP_RANGES,
+  startSession,
+  type PlanSession,
+} from "@workout/engine/plan";
 import {
   beginWorkout,
   workoutAfter,
@@ -9,15 +16,19 @@ import {
   type SetPlace,
   type WorkoutEvent,
 } from "@workout/engine/workout";
+import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 import { write, type Transaction } from "@/db/database";
 import { loadOpenWorkout, saveOpenWorkout } from "@/db/repositories/openWorkout";
 import { now } from "@/services/clock";
 import { suggestedKg } from "./advice";
-import { isSessionLocked } from "./gate";
-import type { WorkoutRecord } from "./log";
+import { isOffPlanLocked, isSessionLocked } from "./gate";
+import { stateOf, type WorkoutRecord } from "./log";
 import { changePlanIn, currentProgramme } from "./plan";
 import { usePremium } from "./premium";
+import { currentProfile } from "./profile";
+
+const ADDED_EXERCISE = { sets: 3, restSec: 90 };
 
 export interface WorkoutSummary {
   record: WorkoutRecord;
@@ -75,16 +86,21 @@ export function enterSet(place: SetPlace, change: SetDraft): Promise<void> {
 
 export const followClock = (): Promise<void> => changeWorkout({ type: "clockChecked" });
 
+/** Outside the plan an exercise is done as it was last time, or else in the phase's range. */
+export function addExercise(exerciseId: string): Promise<void> {
+  const { repLow, repHigh } =
+    stateOf(exerciseId)?.adviceState?.last ?? REP_RANGES[currentProgramme().cycle.phase];
+  const target = { id: randomUUID(), exerciseId, repLow, repHigh, ...ADDED_EXERCISE };
+  return changeWorkout({ type: "exerciseAdded", target });
+}
+
 /** With a workout already open, it does nothing. */
-const begin = (sessionFor: (transaction: Transaction) => Promise<PlanSession | null>, refusal: string) =>
+const begin = (sessionFor: (transaction: Transaction) => Promise<PlanSession | null>) =>
   write(async (transaction) => {
     if (useWorkout.getState().open) return;
-    const { isPremium } = usePremium.getState();
-    if (isSessionLocked(currentProgramme().cycle, nextSession(currentProgramme()), isPremium)) {
-      throw new PlanError(refusal);
-    }
     const session = await sessionFor(transaction);
     const start = now();
+    const { isPremium } = usePremium.getState();
     const open = beginWorkout(session, { date: localDateOf(start), start, gymId: null, premium: isPremium });
     await storeWorkout(transaction, { open, summary: null });
   });
@@ -92,15 +108,28 @@ const begin = (sessionFor: (transaction: Transaction) => Promise<PlanSession | n
 /** Starts the next session today. */
 export const startWorkout = (): Promise<void> =>
   begin(async (transaction) => {
+    const { isPremium } = usePremium.getState();
+    if (isSessionLocked(currentProgramme().cycle, nextSession(currentProgramme()), isPremium)) {
+      throw new PlanError("This week is part of Premium.");
+    }
     const { programme } = await changePlanIn(transaction, (plan, context) =>
       startSession(plan, context, (item) => suggestedKg(item, context.today)),
     );
     return nextSession(programme);
-  }, "This week is part of Premium.");
+  });
+
+export function canTrainOffPlan(): boolean {
+  const days = daysBetween(localDateOf(currentProfile().createdAt), localDateOf(now()));
+  return !isOffPlanLocked(currentProgramme().cycle, days, usePremium.getState().isPremium);
+}
 
 /** Starts an empty workout, and leaves the plan as it is. */
 export const startWorkoutOffPlan = (): Promise<void> =>
-  begin(() => Promise.resolve(null), "After the first week, new workouts are part of Premium.");
+  begin(() =>
+    canTrainOffPlan()
+      ? Promise.resolve(null)
+      : Promise.reject(new PlanError("After the first week, new workouts are part of Premium.")),
+  );
 
 /** Drops the open workout and its sets, and puts its session back in the plan. */
 export async function discardWorkoutIn(transaction: Transaction): Promise<void> {

@@ -25,6 +25,8 @@ interface Props {
   onClose: () => unknown;
   /** Pinned under the scrolling content. */
   footer?: ReactNode;
+  /** False where the content is its own list. The sheet is then as tall as it can be, and has no gutter. */
+  scroll?: boolean;
   children: ReactNode;
 }
 
@@ -36,7 +38,7 @@ const SPRING = { toValue: 0, speed: 20, bounciness: 0, useNativeDriver: NATIVE_D
  */
 export const Sheet = ({ visible, ...rest }: Props) => (visible ? <OpenSheet {...rest} /> : null);
 
-function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<Props, "visible">) {
+function OpenSheet({ title, subtitle, onClose, footer, scroll = true, children }: Omit<Props, "visible">) {
   const { motion, space } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -87,9 +89,13 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<Props, "
       onDismiss={leave}
       scrimOpacity={drop.interpolate({ inputRange: [0, height], outputRange: [1, 0] })}
     >
-      <View style={[styles.above, { minHeight: insets.top + space.xxl }]} />
+      <View style={[styles.above, !scroll && styles.least, { minHeight: insets.top + space.xxl }]} />
       <Animated.View
-        style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: drop }] }]}
+        style={[
+          styles.sheet,
+          !scroll && styles.fill,
+          { paddingBottom: insets.bottom, transform: [{ translateY: drop }] },
+        ]}
       >
         <View style={styles.grip} {...drag.panHandlers}>
           <View style={styles.handle} />
@@ -103,15 +109,19 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<Props, "
             <IconButton icon="x" label="Close" variant="plain" onPress={leave} />
           </Stack>
         </View>
-        <ScrollView
-          {...measuring}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {isCramped && hint}
-          {children}
-        </ScrollView>
+        {scroll ? (
+          <ScrollView
+            {...measuring}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {isCramped && hint}
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
         {footer ? <Footer isRuled={overflows}>{footer}</Footer> : null}
       </Animated.View>
       {/* A tap at a moving sheet would land on the scrim, or on the wrong row. */}
@@ -122,6 +132,8 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<Props, "
 
 const useStyles = themedStyles(({ colors, space, radius, size, border }) => ({
   above: { flexGrow: 1, pointerEvents: "none" },
+  least: { flexGrow: 0 },
+  fill: { flex: 1 },
   sheet: {
     flexShrink: 1,
     backgroundColor: colors.page,

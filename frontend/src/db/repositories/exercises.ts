@@ -1,4 +1,5 @@
 import type { CustomExercise } from "@workout/engine/catalog";
+import { eq } from "drizzle-orm";
 import type { Db } from "../database";
 import { customExercises, exerciseNotes } from "../schema/log";
 import { upsert } from "../upsert";
@@ -12,3 +13,8 @@ export const loadNotes = (db: Db) => db.select().from(exerciseNotes);
 
 export const saveNote = (db: Db, id: string, note: string): Promise<void> =>
   upsert(db, exerciseNotes, [{ id, note }]);
+
+export async function deleteCustomExercise(db: Db, id: string): Promise<void> {
+  await db.delete(customExercises).where(eq(customExercises.id, id));
+  await db.delete(exerciseNotes).where(eq(exerciseNotes.id, id));
+}

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type StaticScreenProps } from "@react-navigation/native";
-import { exerciseById, type Exercise } from "@workout/engine/catalog";
+import { exerciseById, isCustomId, type Exercise } from "@workout/engine/catalog";
 import type { FilmLine } from "@workout/engine/film";
 import { memo, useRef } from "react";
 import type { ScrollView } from "react-native";
@@ -8,13 +8,19 @@ import { Screen, Text, useIsCramped } from "@/components/ui";
 import { Anatomy } from "./Anatomy";
 import { Chain } from "./Chain";
 import { Coaching } from "./Coaching";
+import { CustomExerciseDetail } from "./CustomExerciseDetail";
 import { Exclusion } from "./Exclusion";
 import { FilmBox } from "./film/FilmBox";
 import { useFilm } from "./film/useFilm";
 
 export function ExerciseDetailScreen({ route }: StaticScreenProps<{ exerciseId: string }>) {
+  const { exerciseId } = route.params;
+  if (isCustomId(exerciseId)) return <CustomExerciseDetail exerciseId={exerciseId} />;
+  return <CatalogExerciseDetail exercise={exerciseById(exerciseId)} />;
+}
+
+function CatalogExerciseDetail({ exercise }: { exercise: Exercise }) {
   const navigation = useNavigation();
-  const exercise = exerciseById(route.params.exerciseId);
   const scroller = useRef<ScrollView>(null);
   const isCramped = useIsCramped();
   const film = useFilm();

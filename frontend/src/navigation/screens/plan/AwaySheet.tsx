@@ -1,6 +1,7 @@
 import { plusDays, type DateRange, type LocalDate } from "@workout/engine/dates";
 import { goAway, previewAway, type AwayPreview, type Programme } from "@workout/engine/plan";
 import { useState } from "react";
+import { MonthPicker } from "@/components/plan/MonthPicker";
 import { RecoveryWarning } from "@/components/plan/RecoveryWarning";
 import { Button, Sheet, Text } from "@/components/ui";
 import { counted } from "@/constants/labels";
@@ -8,7 +9,6 @@ import { attempt } from "@/stores/attempt";
 import { changePlan } from "@/stores/plan";
 import { useToday } from "@/stores/today";
 import { longDate, rangeLabel } from "@/utils/dateLabels";
-import { MonthPicker } from "./MonthPicker";
 
 const DAYS_OFFERED = 365;
 

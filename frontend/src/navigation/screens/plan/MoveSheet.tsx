@@ -9,6 +9,7 @@ import {
   type Programme,
 } from "@workout/engine/plan";
 import { useState } from "react";
+import { MonthPicker } from "@/components/plan/MonthPicker";
 import { RecoveryWarning } from "@/components/plan/RecoveryWarning";
 import { Button, Sheet, Text } from "@/components/ui";
 import { counted } from "@/constants/labels";
@@ -16,7 +17,6 @@ import { attempt } from "@/stores/attempt";
 import { changePlan } from "@/stores/plan";
 import { useToday } from "@/stores/today";
 import { longDate, shortDate } from "@/utils/dateLabels";
-import { MonthPicker } from "./MonthPicker";
 
 interface Props {
   programme: Programme;

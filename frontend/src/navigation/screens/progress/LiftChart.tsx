@@ -1,10 +1,11 @@
-import { exerciseById } from "@workout/engine/catalog";
 import type { Unit } from "@workout/engine/profile";
 import { formatKg, roundedValue } from "@workout/engine/weights";
 import { useMemo, useState } from "react";
 import { ExerciseStill } from "@/components/ExerciseStill";
-import { Card, Icon, Row, RowGroup, Section, Sheet, Stack, Text } from "@/components/ui";
+import { ExercisePicker } from "@/components/picker/ExercisePicker";
+import { Card, Icon, Row, RowGroup, Section, Stack, Text } from "@/components/ui";
 import { themedStyles } from "@/hooks/useTheme";
+import { exerciseOf } from "@/stores/customExercises";
 import type { Charts } from "@/stores/progress";
 import { Chart } from "./Chart";
 
@@ -42,7 +43,8 @@ export function LiftChart({ lifts, liftId, maxes, unit, onChoose }: Props) {
     );
   }
 
-  const { name, perHand } = exerciseById(liftId);
+  const { name, perHand } = exerciseOf(liftId);
+  const bests = new Map(lifts.map(({ exerciseId, bestKg }) => [exerciseId, bestKg]));
   const trend = trendOf(
     readings.map(({ value }) => value),
     unit,
@@ -70,27 +72,15 @@ export function LiftChart({ lifts, liftId, maxes, unit, onChoose }: Props) {
         )}
       </RowGroup>
       {isChoosing && (
-        <Sheet
-          visible
+        <ExercisePicker
           title="Choose a lift"
-          subtitle="Latest first, with your best estimate."
+          subtitle="With your best estimate."
+          first={{ title: "Latest first", ids: [...bests.keys()] }}
+          accepts={({ id }) => bests.has(id)}
+          detailOf={({ id }) => formatKg(bests.get(id) ?? 0, unit)}
+          onPick={({ id }) => onChoose(id)}
           onClose={() => setChoosing(false)}
-        >
-          <RowGroup>
-            {lifts.map(({ exerciseId, bestKg }) => (
-              <Row
-                key={exerciseId}
-                title={exerciseById(exerciseId).name}
-                value={formatKg(bestKg, unit)}
-                trailing={exerciseId === liftId ? <Icon name="check" size="small" /> : undefined}
-                onPress={() => {
-                  onChoose(exerciseId);
-                  setChoosing(false);
-                }}
-              />
-            ))}
-          </RowGroup>
-        </Sheet>
+        />
       )}
     </>
   );

@@ -4,7 +4,8 @@ import { formatVolume } from "@workout/engine/weights";
 import { memo, useCallback, useState } from "react";
 import { FlatList } from "react-native";
 import { PremiumLock } from "@/components/premium/PremiumLock";
-import { Button, Card, EmptyState, Row, Screen, Stack, Text } from "@/components/ui";
+import { Button, Card, Chip, EmptyState, Row, Screen, Stack, Text } from "@/components/ui";
+import { Unreadable } from "@/components/Unreadable";
 import { workoutTitle } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
 import { useLoaded } from "@/hooks/useLoaded";
@@ -16,7 +17,6 @@ import { useToday } from "@/stores/today";
 import { historyDate } from "@/utils/dateLabels";
 import { wholeMinutes } from "@/utils/timeLabels";
 import { Trends } from "./Trends";
-import { Unreadable } from "./Unreadable";
 
 const FIRST_WORKOUTS = 20;
 
@@ -29,6 +29,7 @@ export function ProgressScreen() {
   const hasLifted = useLog(({ states }) => states.size > 0);
   const [limit, setLimit] = useState(FIRST_WORKOUTS);
   const { value: workouts, retry } = useLoaded(useCallback(() => loadWorkouts(limit), [limit]));
+  const addWorkout = () => navigation.navigate("EditWorkout", {});
 
   if (retry || !(workouts ? workouts.length > 0 : hasLifted)) {
     return (
@@ -42,6 +43,7 @@ export function ProgressScreen() {
               compact
               onPress={() => navigation.navigate("Tabs", { screen: "Today" })}
             />
+            <Button title="Add a past workout" variant="plain" compact onPress={addWorkout} />
           </EmptyState>
         )}
       </Screen>
@@ -61,9 +63,14 @@ export function ProgressScreen() {
             <Text variant="title">Progress</Text>
             <Stack gap="xl">
               {isLocked ? <PremiumLock feature="charts" /> : <Trends unit={unit} />}
-              <Text variant="overline" role="heading">
-                Past workouts
-              </Text>
+              <Stack row>
+                <Stack grow>
+                  <Text variant="overline" role="heading">
+                    Past workouts
+                  </Text>
+                </Stack>
+                <Chip icon="plus" title="Add" label="Add a past workout" onPress={addWorkout} />
+              </Stack>
             </Stack>
           </Stack>
         }

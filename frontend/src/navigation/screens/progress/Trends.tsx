@@ -3,13 +3,13 @@ import { exactValue, formatVolume } from "@workout/engine/weights";
 import { memo, useCallback, useMemo, useState } from "react";
 import { Segments } from "@/components/plan/Segments";
 import { Card, Metric, MetricRow, Section, Stack } from "@/components/ui";
+import { Unreadable } from "@/components/Unreadable";
 import { counted } from "@/constants/labels";
 import { useLoaded } from "@/hooks/useLoaded";
 import { loadCharts, type Charts, type Span } from "@/stores/progress";
 import { useToday } from "@/stores/today";
 import { Chart } from "./Chart";
 import { LiftChart } from "./LiftChart";
-import { Unreadable } from "./Unreadable";
 
 const SPANS: { value: Span; title: string }[] = [
   { value: 12, title: "12 weeks" },

@@ -28,7 +28,9 @@ import { useGate } from "@/hooks/useGate";
 import { hasHadPremium } from "@/stores/gate";
 import { usePlan } from "@/stores/plan";
 import { useToday } from "@/stores/today";
+import { useWorkout } from "@/stores/workout";
 import { longDate, relativeDay } from "@/utils/dateLabels";
+import { OffPlanRows, ResumeOffPlanButton } from "./OffPlanRows";
 import { OpenWorkoutNotice } from "./OpenWorkoutNotice";
 import { StartButton } from "./StartButton";
 import { TodayNotices } from "./TodayNotices";
@@ -66,6 +68,8 @@ function Today({ programme }: { programme: Programme }) {
   const isDayOff = state === "rest" || state === "away" || state === "done";
   const { headline, detail } = wording(programme, view, today, isLocked);
 
+  const isOffPlan = useWorkout(({ open }) => open?.sessionId === null);
+
   const footer = !isLocked && state !== "done" && (
     <>
       <RecoveryWarning backToBack={backToBackToday(programme, today)} />
@@ -81,7 +85,7 @@ function Today({ programme }: { programme: Programme }) {
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={isOffPlan ? <ResumeOffPlanButton /> : footer}>
       <Stack gap="xs">
         <Text variant="overline">{longDate(today)}</Text>
         <Text variant="hero">{headline}</Text>
@@ -114,6 +118,7 @@ function Today({ programme }: { programme: Programme }) {
       {pendingProgressions(programme).map((earned) => (
         <ProgressionNotice key={earned.from} earned={earned} />
       ))}
+      <OffPlanRows missed={state === "missed" && !isLocked ? session : null} />
       <SkipDialog session={skipping} onClose={() => setSkipping(null)} />
     </Screen>
   );

@@ -1,16 +1,23 @@
 import type { Unit } from "@workout/engine/profile";
-import { isSuspiciousJump, type WorkoutEvent, type WorkoutSet } from "@workout/engine/workout";
+import {
+  isSuspiciousJump,
+  type WorkoutEvent,
+  type WorkoutSet,
+  draftOf,
+  readDraft,
+} from "@workout/engine/workout";
 import { useState } from "react";
 import { JumpDialog } from "@/components/progression/JumpDialog";
+import { SetKindChoice } from "@/components/progression/SetKindChoice";
 import { Button, Sheet, Text } from "@/components/ui";
 import { exerciseOf } from "@/stores/customExercises";
 import { send } from "../useOpenWorkout";
-import { draftOf, readDraft } from "./setEntry";
 import { SetFields } from "./SetFields";
 
 export function EditSetSheet({ set, unit, onClose }: { set: WorkoutSet; unit: Unit; onClose: () => void }) {
   const exercise = exerciseOf(set.exerciseId);
   const [draft, setDraft] = useState(() => draftOf(set));
+  const [kind, setKind] = useState(set.kind);
   const [isConfirming, setConfirming] = useState(false);
   const entry = readDraft(draft, exercise, unit);
   const isDone = set.status === "done";
@@ -21,7 +28,7 @@ export function EditSetSheet({ set, unit, onClose }: { set: WorkoutSet; unit: Un
     if (await send(event)) onClose();
   }
 
-  const save = () => closeAfter({ type: "corrected", ...place, change: { ...entry.set } });
+  const save = () => closeAfter({ type: "corrected", ...place, change: { ...entry.set, kind } });
   const isJump = entry.set !== null && isSuspiciousJump(entry.set, set, null);
 
   return (
@@ -51,6 +58,7 @@ export function EditSetSheet({ set, unit, onClose }: { set: WorkoutSet; unit: Un
       ) : (
         <Text color="muted">You skipped this set. Undo that to do it after all.</Text>
       )}
+      {isDone && <SetKindChoice kind={kind} onChange={setKind} />}
       <Button
         title="Undo this set"
         variant="secondary"

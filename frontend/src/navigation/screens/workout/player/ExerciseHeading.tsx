@@ -1,25 +1,30 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Exercise } from "@workout/engine/catalog";
+import { isCustomId, type Exercise } from "@workout/engine/catalog";
+import type { WorkoutItem } from "@workout/engine/workout";
 import { useState } from "react";
+import { ExercisePicker } from "@/components/picker/ExercisePicker";
 import { NoteSheet } from "@/components/progression/NoteSheet";
 import { SwapSheet } from "@/components/swap/SwapSheet";
 import { useSwapSheet } from "@/components/swap/useSwapSheet";
 import { Chip, ChipRow, Stack, Text, useIsCramped } from "@/components/ui";
 import { useNotes } from "@/stores/notes";
+import { send } from "../useOpenWorkout";
 
 interface Props {
   exercise: Exercise;
-  itemId: string;
+  item: WorkoutItem;
   position: string;
 }
 
-export function ExerciseHeading({ exercise, itemId, position }: Props) {
+export function ExerciseHeading({ exercise, item, position }: Props) {
   const navigation = useNavigation();
   const swap = useSwapSheet();
   const note = useNotes((notes) => notes[exercise.id]);
   // The weight and the reps must stay near the top.
   const isCramped = useIsCramped();
   const [isNoting, setNoting] = useState(false);
+  const [isPicking, setPicking] = useState(false);
+  const hasFilm = !isCustomId(exercise.id);
   return (
     <Stack gap="xxs">
       <Text variant="overline">{position}</Text>
@@ -29,14 +34,26 @@ export function ExerciseHeading({ exercise, itemId, position }: Props) {
       {note ? <Text color="muted">{note}</Text> : null}
       <ChipRow>
         <Chip
-          icon={isCramped ? undefined : "play"}
-          title="Video"
+          icon={isCramped ? undefined : hasFilm ? "play" : "clock"}
+          title={hasFilm ? "Video" : "History"}
           onPress={() => navigation.navigate("ExerciseDetail", { exerciseId: exercise.id })}
         />
-        <Chip icon={isCramped ? undefined : "repeat"} title="Swap" onPress={() => swap.open(itemId)} />
+        <Chip
+          icon={isCramped ? undefined : "repeat"}
+          title="Swap"
+          onPress={() => (item.isPlanned ? swap.open(item.id) : setPicking(true))}
+        />
         <Chip icon={isCramped ? undefined : "edit-3"} title="Note" onPress={() => setNoting(true)} />
       </ChipRow>
       <SwapSheet itemId={swap.itemId} onClose={swap.close} />
+      {isPicking && (
+        <ExercisePicker
+          canCreate
+          title={`Swap ${exercise.name}`}
+          onPick={({ id }) => send({ type: "swapped", itemId: item.id, exerciseId: id })}
+          onClose={() => setPicking(false)}
+        />
+      )}
       {isNoting && <NoteSheet exercise={exercise} onClose={() => setNoting(false)} />}
     </Stack>
   );

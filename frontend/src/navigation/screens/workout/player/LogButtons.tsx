@@ -1,6 +1,6 @@
 import { formatSet, doneSets } from "@workout/engine/progression";
 import { weightOf } from "@workout/engine/weights";
-import { isSuspiciousJump, type SetPlace, type WorkoutSet } from "@workout/engine/workout";
+import { isSuspiciousJump, type SetPlace, type WorkoutSet, type Entry } from "@workout/engine/workout";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import { JumpDialog } from "@/components/progression/JumpDialog";
@@ -9,7 +9,6 @@ import type { Advised } from "@/hooks/useAdvice";
 import { themedStyles } from "@/hooks/useTheme";
 import { haptics } from "@/services/haptics";
 import { send } from "../useOpenWorkout";
-import type { Entry } from "./setEntry";
 
 interface Props extends Advised {
   place: SetPlace;

@@ -8,6 +8,7 @@ import { attempt } from "@/stores/attempt";
 import { exerciseOf } from "@/stores/customExercises";
 import { discardWorkout } from "@/stores/workout";
 import { send, type WorkoutView } from "../useOpenWorkout";
+import { AddExercisePicker } from "./AddExercisePicker";
 import { FinishButton } from "./FinishButton";
 
 function ItemRow({
@@ -35,6 +36,7 @@ function ItemRow({
 /** Every block, to take them in another order, and the ways to end the workout. */
 export function OverviewSheet({ workout, onClose }: { workout: WorkoutView; onClose: () => void }) {
   const [isDiscarding, setDiscarding] = useState(false);
+  const [isAdding, setAdding] = useState(false);
   const { open, items } = workout;
   const { sets, cardio } = open;
   const blockNos = open.blocks.map((_, at) => at + 1);
@@ -46,6 +48,7 @@ export function OverviewSheet({ workout, onClose }: { workout: WorkoutView; onCl
     void send({ type: "shown", itemId });
   }
 
+  if (isAdding) return <AddExercisePicker onClose={onClose} />;
   return (
     <Sheet
       visible
@@ -76,6 +79,7 @@ export function OverviewSheet({ workout, onClose }: { workout: WorkoutView; onCl
         </RowGroup>
       )}
       <RowGroup>
+        <Row icon="plus" title="Add an exercise" onPress={() => setAdding(true)} />
         {openExactAlarmSettings && (
           <Row
             icon="bell"

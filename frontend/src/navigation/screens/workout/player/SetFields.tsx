@@ -10,13 +10,13 @@ import {
   usesBarbell,
   type Weight,
 } from "@workout/engine/weights";
+import { errorOf, type Draft, type Entry } from "@workout/engine/workout";
 import type { ReactNode, Ref } from "react";
 import { View, type TextInput } from "react-native";
 import { Card, Row, Text } from "@/components/ui";
 import { themedStyles } from "@/hooks/useTheme";
 import { ownEquipment } from "@/stores/advice";
 import { BigStepper } from "./BigStepper";
-import type { Draft, Entry, Field } from "./setEntry";
 
 interface Props {
   exercise: Exercise;
@@ -30,9 +30,6 @@ interface Props {
   children?: ReactNode;
   weightRef?: Ref<TextInput>;
 }
-
-const errorOf = ({ parsed, text }: Field<unknown>, flagsEmpty: boolean) =>
-  !parsed.ok && (flagsEmpty || text.trim() !== "") ? parsed.error : null;
 
 function WeightField({ exercise, unit, entry: { weight }, onChange, flagsEmpty, weightRef }: Props) {
   const own = ownEquipment.useValue();

@@ -2,7 +2,9 @@ import type { Unit } from "@workout/engine/profile";
 import { formatSet } from "@workout/engine/progression";
 import { MOST_SETS, type ItemProgress, type WorkoutSet } from "@workout/engine/workout";
 import { useState } from "react";
-import { Icon, Row, RowGroup } from "@/components/ui";
+import { SetKindChoice } from "@/components/progression/SetKindChoice";
+import { Icon, Row, RowGroup, Sheet } from "@/components/ui";
+import { SET_KIND_LABELS } from "@/constants/labels";
 import { exerciseOf } from "@/stores/customExercises";
 import { useExerciseState } from "@/stores/log";
 import { send } from "../useOpenWorkout";
@@ -14,17 +16,31 @@ export function SetList({ progress, unit }: { progress: ItemProgress; unit: Unit
   const exercise = exerciseOf(item.exerciseId);
   const lastSets = useExerciseState(exercise.id)?.adviceState?.last.sets;
   const [editing, setEditing] = useState<WorkoutSet | null>(null);
+  const [markedSetNo, setMarkedSetNo] = useState<number | null>(null);
+  const kindOf = (setNo: number) =>
+    logged.find((set) => set.setNo === setNo)?.kind ?? item.drafts[setNo]?.kind ?? "working";
   const hasOpenExtra = item.extraSets > 0 && !logged.some(({ setNo }) => setNo === setCount);
 
   function rowFor(setNo: number) {
-    const last = lastSets?.[setNo - 1];
+    const kind = kindOf(setNo);
+    const asides = logged.filter((set) => set.setNo < setNo && set.kind !== "working").length;
+    const last = lastSets?.[setNo - asides - 1];
     const lastTime = last?.status === "done" ? `Last time ${formatSet(exercise, last, unit)}` : undefined;
+    const subtitle = kind === "working" ? lastTime : SET_KIND_LABELS[kind];
     const set = logged.find((candidate) => candidate.setNo === setNo);
     if (!set) {
       const icon = (
         <Icon name={setNo === openSetNo ? "disc" : "circle"} color={setNo === openSetNo ? "ink" : "muted"} />
       );
-      return <Row key={setNo} leading={icon} title={`Set ${setNo}`} subtitle={lastTime} />;
+      return (
+        <Row
+          key={setNo}
+          leading={icon}
+          title={`Set ${setNo}`}
+          subtitle={subtitle}
+          onPress={setNo === openSetNo ? () => setMarkedSetNo(setNo) : undefined}
+        />
+      );
     }
     const lifted = exerciseOf(set.exerciseId);
     const isDone = set.status === "done";
@@ -34,7 +50,7 @@ export function SetList({ progress, unit }: { progress: ItemProgress; unit: Unit
         key={setNo}
         leading={<Icon name={isDone ? "check-circle" : "minus-circle"} color={isDone ? "live" : "muted"} />}
         title={result}
-        subtitle={lifted === exercise ? lastTime : `${lifted.name}, before the swap`}
+        subtitle={lifted === exercise ? subtitle : `${lifted.name}, before the swap`}
         label={`Edit set ${setNo} of ${lifted.name}: ${result}`}
         trailing={<Icon name="edit-2" size="small" color="muted" />}
         onPress={() => setEditing(set)}
@@ -64,7 +80,32 @@ export function SetList({ progress, unit }: { progress: ItemProgress; unit: Unit
             />
           )
         )}
+        {!item.isPlanned && logged.length === 0 && (
+          <Row
+            icon="x"
+            title="Remove this exercise"
+            label={`Remove ${exercise.name}`}
+            trailing={null}
+            onPress={() => send({ type: "exerciseRemoved", itemId: item.id })}
+          />
+        )}
       </RowGroup>
+      {markedSetNo !== null && (
+        <Sheet
+          visible
+          title={`Set ${markedSetNo}`}
+          subtitle={exercise.name}
+          onClose={() => setMarkedSetNo(null)}
+        >
+          <SetKindChoice
+            kind={kindOf(markedSetNo)}
+            onChange={(kind) => {
+              setMarkedSetNo(null);
+              void send({ type: "entered", itemId: item.id, setNo: markedSetNo, change: { kind } });
+            }}
+          />
+        </Sheet>
+      )}
       {editing && <EditSetSheet set={editing} unit={unit} onClose={() => setEditing(null)} />}
     </>
   );

@@ -1,8 +1,16 @@
 import { countOf, doneSets, formatCount, formatRange } from "@workout/engine/progression";
-import { blockOf, itemAfter, prefill, type ItemProgress, type SetDraft } from "@workout/engine/workout";
+import {
+  blockOf,
+  itemAfter,
+  prefill,
+  type ItemProgress,
+  type SetDraft,
+  readDraft,
+} from "@workout/engine/workout";
 import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import { Button, Stack } from "@/components/ui";
+import { SET_KIND_LABELS } from "@/constants/labels";
 import { useAdvice } from "@/hooks/useAdvice";
 import { attempt } from "@/stores/attempt";
 import { exerciseOf } from "@/stores/customExercises";
@@ -15,7 +23,6 @@ import { Guidance } from "./Guidance";
 import { HoldTimer, useHeldSeconds } from "./HoldTimer";
 import { LogButtons } from "./LogButtons";
 import { PlayerFrame } from "./PlayerFrame";
-import { readDraft } from "./setEntry";
 import { SetFields } from "./SetFields";
 import { SetList } from "./SetList";
 
@@ -39,7 +46,7 @@ export function SetPage({ workout, current }: { workout: WorkoutView; current: I
 
   const place = { itemId: item.id, setNo: openSetNo ?? setCount };
   const key = `${item.id} ${exercise.id} ${place.setNo}`;
-  const setsToday = logged.filter((set) => set.exerciseId === exercise.id);
+  const setsToday = logged.filter((set) => set.exerciseId === exercise.id && set.kind === "working");
   const filled = prefill(advised.request, advised.advice, place.setNo, setsToday);
   const typed = item.drafts[place.setNo];
   const entry = readDraft(
@@ -55,7 +62,9 @@ export function SetPage({ workout, current }: { workout: WorkoutView; current: I
   }
 
   const block = blockOf(items, blockNo);
-  const progress = openSetNo === null ? "Done" : `Set ${openSetNo} of ${setCount}`;
+  const kind = typed?.kind ?? "working";
+  const setName = kind === "working" ? `Set ${openSetNo} of ${setCount}` : SET_KIND_LABELS[kind];
+  const progress = openSetNo === null ? "Done" : setName;
   const { goal } = advised.advice;
   const target =
     goal > countOf(exercise, item.repHigh) ? formatCount(exercise, goal) : formatRange(exercise, item);
@@ -75,7 +84,7 @@ export function SetPage({ workout, current }: { workout: WorkoutView; current: I
         {block.length > 1 && <BlockTabs block={block} current={current} />}
         <ExerciseHeading
           exercise={exercise}
-          itemId={item.id}
+          item={item}
           position={`Block ${blockNo} of ${open.blocks.length} · ${progress}`}
         />
         {openSetNo !== null && (

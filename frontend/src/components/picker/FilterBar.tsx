@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Chip, ChipRow, IconButton, Sheet, Stack, TextField } from "@/components/ui";
 import { EQUIPMENT_LABELS, GYM_LABELS, MUSCLE_LABELS } from "@/constants/labels";
 import { themedStyles } from "@/hooks/useTheme";
-import type { EquipmentFilter, LibraryFilter } from "./sections";
+import type { EquipmentFilter, ExerciseFilter } from "./sections";
 
 const LONGEST_QUERY = 80;
 const EQUIPMENT_FILTERS = [null, "free_weights", ...EQUIPMENT] as const;
@@ -13,14 +13,14 @@ const labelOf = (equipment: EquipmentFilter | null) =>
   equipment ? FILTER_LABELS[equipment] : "Any equipment";
 
 interface Props {
-  filter: LibraryFilter;
-  onChange: (filter: LibraryFilter) => void;
+  filter: ExerciseFilter;
+  onChange: (filter: ExerciseFilter) => void;
 }
 
 export function FilterBar({ filter, onChange }: Props) {
   const styles = useStyles();
   const [isChoosingEquipment, setChoosingEquipment] = useState(false);
-  const change = (part: Partial<LibraryFilter>) => onChange({ ...filter, ...part });
+  const change = (part: Partial<ExerciseFilter>) => onChange({ ...filter, ...part });
   const hasActiveRow = filter.equipment !== null || filter.muscle !== null;
   const equipmentChip = (
     <Chip

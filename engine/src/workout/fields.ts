@@ -1,7 +1,7 @@
-import type { Exercise } from "@workout/engine/catalog";
-import type { Unit } from "@workout/engine/profile";
-import { shownValue, type Parsed, type Weight } from "@workout/engine/weights";
-import { parseLoad, parseReps } from "@workout/engine/workout";
+import type { Exercise } from "../catalog";
+import type { Unit } from "../profile";
+import { shownValue, type Parsed, type Weight } from "../weights";
+import { parseLoad, parseReps } from "./entry";
 
 /**
  * A set being entered. A field holds text once it is typed in, and otherwise the value itself, so that
@@ -38,3 +38,7 @@ export function readDraft(draft: Draft, exercise: Exercise, unit: Unit): Entry {
   const set = reps.parsed.ok && weight.parsed.ok ? { ...weight.parsed.value, reps: reps.parsed.value } : null;
   return { reps, weight: { ...weight, isTyped: typeof draft.weight === "string" }, set };
 }
+
+/** An empty field is no mistake until the trainee tries to save it. */
+export const errorOf = ({ parsed, text }: Field<unknown>, flagsEmpty: boolean): string | null =>
+  !parsed.ok && (flagsEmpty || text.trim() !== "") ? parsed.error : null;

@@ -12,8 +12,8 @@ import { endOfMonth } from "date-fns/endOfMonth";
 import { startOfMonth } from "date-fns/startOfMonth";
 import { useState } from "react";
 import { View } from "react-native";
-import { DayCircle, DayRow, type DayTone } from "@/components/plan/DayCircle";
-import { dayOfMonth, MONDAY_FIRST, sessionOn, shortWeekday, weekRows } from "@/components/plan/weekRows";
+import { DayCircle, DayRow, type DayTone } from "./DayCircle";
+import { dayOfMonth, MONDAY_FIRST, sessionOn, shortWeekday, weekRows } from "./weekRows";
 import { IconButton, Stack, Text } from "@/components/ui";
 import { haptics } from "@/services/haptics";
 import { useToday } from "@/stores/today";
@@ -21,7 +21,7 @@ import { longDate, monthAndYear } from "@/utils/dateLabels";
 
 interface Props {
   /** Its sessions and its time away are marked. */
-  programme: Programme;
+  programme: Programme | null;
   /** The month that it opens on. */
   opensOn: LocalDate;
   allowed: DateRange;
@@ -36,13 +36,13 @@ export function MonthPicker({ programme, opensOn, allowed, picked, canPick = () 
   const today = useToday((state) => state.today);
   const [month, setMonth] = useState(() => startOfMonth(startOfLocalDate(opensOn)));
   const days = eachDayOfInterval({ start: month, end: endOfMonth(month) }).map(localDateOf);
-  const { cycle, memory } = programme;
+  const isAwayOn = (date: LocalDate) => programme !== null && isAway(programme.memory.calendar, date);
   const first = localDateOf(month);
 
   function toneOf(date: LocalDate): DayTone {
     if (isWithin(picked, date)) return "solid";
-    const status = sessionOn(cycle.sessions, date)?.status;
-    if (status !== "done" && isAway(memory.calendar, date)) return "away";
+    const status = sessionOn(programme?.cycle.sessions ?? [], date)?.status;
+    if (status !== "done" && isAwayOn(date)) return "away";
     return status === "done" ? "done" : status && status !== "skipped" ? "training" : "bare";
   }
 
@@ -85,7 +85,7 @@ export function MonthPicker({ programme, opensOn, allowed, picked, canPick = () 
               <DayCircle
                 key={date}
                 text={dayOfMonth(date)}
-                label={isAway(memory.calendar, date) ? `${longDate(date)}, away` : longDate(date)}
+                label={isAwayOn(date) ? `${longDate(date)}, away` : longDate(date)}
                 tone={toneOf(date)}
                 isToday={date === today}
                 selected={isWithin(picked, date)}

@@ -6,8 +6,9 @@ import { describeRecord, type PersonalRecord } from "@workout/engine/stats";
 import { formatVolume } from "@workout/engine/weights";
 import { useCallback } from "react";
 import { ExerciseStill } from "@/components/ExerciseStill";
-import { Badge, Card, Metric, MetricRow, Row, RowGroup, Screen, Stack, Text } from "@/components/ui";
-import { CARDIO_LABELS, counted, workoutTitle } from "@/constants/labels";
+import { Badge, Card, Chip, Metric, MetricRow, Row, RowGroup, Screen, Stack, Text } from "@/components/ui";
+import { Unreadable } from "@/components/Unreadable";
+import { CARDIO_LABELS, counted, SET_KIND_LABELS, workoutTitle } from "@/constants/labels";
 import { useLoaded } from "@/hooks/useLoaded";
 import { themedStyles } from "@/hooks/useTheme";
 import { exerciseOf } from "@/stores/customExercises";
@@ -15,8 +16,8 @@ import { useUnit } from "@/stores/profile";
 import { loadWorkout } from "@/stores/progress";
 import { useToday } from "@/stores/today";
 import { historyDate } from "@/utils/dateLabels";
-import { wholeMinutes } from "@/utils/timeLabels";
-import { Unreadable } from "./Unreadable";
+import { timeSpan, wholeMinutes } from "@/utils/timeLabels";
+import { DeleteWorkoutRow } from "./DeleteWorkoutRow";
 
 export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: string }>) {
   const { workoutId } = route.params;
@@ -36,7 +37,15 @@ export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: stri
   return (
     <Screen
       onBack={navigation.goBack}
-      overline={historyDate(workout.date, today)}
+      headerRight={
+        <Chip
+          icon="edit-2"
+          title="Edit"
+          label="Edit workout"
+          onPress={() => navigation.navigate("EditWorkout", { workoutId })}
+        />
+      }
+      overline={`${historyDate(workout.date, today)} · ${timeSpan(workout)}`}
       title={workoutTitle(workout)}
     >
       <Card>
@@ -44,6 +53,7 @@ export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: stri
           <Metric label="Volume" value={formatVolume(workout.volumeKg, unit)} />
           <Metric label="Time" value={`${wholeMinutes(workout.activeSec)} min`} />
         </MetricRow>
+        {workout.note ? <Text color="muted">{workout.note}</Text> : null}
       </Card>
       <Stack gap="md">
         {exercises.map((logged, position) => (
@@ -59,12 +69,15 @@ export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: stri
           </RowGroup>
         )}
       </Stack>
+      <RowGroup>
+        <DeleteWorkoutRow record={workout} />
+      </RowGroup>
     </Screen>
   );
 }
 
 function Result({
-  logged: { exerciseId, sets },
+  logged: { exerciseId, sets, note },
   records,
   unit,
 }: {
@@ -75,7 +88,7 @@ function Result({
   const navigation = useNavigation();
   const styles = useStyles();
   const exercise = exerciseOf(exerciseId);
-  const notes = [exercise.perHand && "Weight per hand", exercise.unilateral && "Each side"];
+  const notes = [exercise.perHand && "Weight per hand", exercise.unilateral && "Each side", note];
   return (
     <RowGroup>
       <Row
@@ -87,7 +100,9 @@ function Result({
       <Stack style={styles.sets}>
         {sets.map((set, position) => (
           <Stack key={position} row accessible style={styles.set}>
-            <Text color="muted">{`Set ${position + 1}`}</Text>
+            <Text color="muted">
+              {set.kind === "working" ? `Set ${position + 1}` : SET_KIND_LABELS[set.kind]}
+            </Text>
             {set.status === "done" ? (
               <Text variant="row">{formatSet(exercise, set, unit)}</Text>
             ) : (

@@ -1,0 +1,87 @@
+import type { Unit } from "@workout/engine/profile";
+import { fieldLabels } from "@workout/engine/progression";
+import { nextSetForm, type ExerciseForm, type SetForm } from "@workout/engine/workout";
+import { useState } from "react";
+import { ExercisePicker } from "@/components/picker/ExercisePicker";
+import { Card, Chip, ChipRow, IconButton, Stack, Text, TextField } from "@/components/ui";
+import { exerciseOf } from "@/stores/customExercises";
+import { SetColumns, SetEditor } from "./SetEditor";
+
+interface Props {
+  form: ExerciseForm;
+  unit: Unit;
+  flagsEmpty: boolean;
+  /** Null removes the exercise. */
+  onChange: (form: ExerciseForm | null) => void;
+}
+
+export function ExerciseEditor({ form, unit, flagsEmpty, onChange }: Props) {
+  const exercise = exerciseOf(form.exerciseId);
+  const [isReplacing, setReplacing] = useState(false);
+  const { count, weight } = fieldLabels(exercise);
+  const labels = { count, weight: `${weight} (${unit})` };
+  const withSets = (sets: SetForm[]) => onChange({ ...form, sets });
+  return (
+    <Card role="group" aria-label={exercise.name}>
+      <Stack row>
+        <Stack grow>
+          <Text variant="label" role="heading">
+            {exercise.name}
+          </Text>
+        </Stack>
+        <IconButton
+          icon="trash-2"
+          variant="plain"
+          label={`Remove ${exercise.name}`}
+          onPress={() => onChange(null)}
+        />
+      </Stack>
+      <Stack gap="xs">
+        {form.sets.length > 0 && <SetColumns labels={labels} />}
+        {form.sets.map((set, index) => (
+          <SetEditor
+            key={index}
+            {...{ exercise, unit, set, labels, flagsEmpty }}
+            setNo={index + 1}
+            onChange={(changed) =>
+              withSets(form.sets.flatMap((other, at) => (at === index ? (changed ?? []) : other)))
+            }
+          />
+        ))}
+      </Stack>
+      {form.note !== "" && (
+        <TextField
+          label="Note"
+          multiline
+          value={form.note}
+          onChangeText={(note) => onChange({ ...form, note })}
+        />
+      )}
+      <ChipRow>
+        <Chip
+          repeatable
+          icon="plus"
+          title="Add a set"
+          label={`Add a set of ${exercise.name}`}
+          onPress={() => withSets([...form.sets, nextSetForm(form.sets)])}
+        />
+        <Chip
+          icon="repeat"
+          title="Replace"
+          label={`Replace ${exercise.name}`}
+          onPress={() => setReplacing(true)}
+        />
+      </ChipRow>
+      {isReplacing && (
+        <ExercisePicker
+          canCreate
+          title={`Replace ${exercise.name}`}
+          subtitle="Its sets stay as they are."
+          accepts={({ timed }) => timed === exercise.timed}
+          onPick={({ id }) => onChange({ ...form, exerciseId: id })}
+          onClose={() => setReplacing(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,148 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { doneSets } from "@workout/engine/progression";
+import { nextSetForm, readForm, suspiciousWeight, type WorkoutForm } from "@workout/engine/workout";
+import { useEffect, useState } from "react";
+import { ExercisePicker } from "@/components/picker/ExercisePicker";
+import { JumpDialog } from "@/components/progression/JumpDialog";
+import { Button, Dialog, InlineError, Screen, Stack, Text, TextField } from "@/components/ui";
+import { workoutTitle } from "@/constants/labels";
+import { now } from "@/services/clock";
+import { attempt } from "@/stores/attempt";
+import { exerciseOf } from "@/stores/customExercises";
+import { changeLog, stateOf, type WorkoutRecord } from "@/stores/log";
+import { addPastWorkout } from "@/stores/pastWorkouts";
+import { useUnit } from "@/stores/profile";
+import { showToast } from "@/stores/toast";
+import { ExerciseEditor } from "./ExerciseEditor";
+import { healthNote } from "./healthNote";
+import { WhenFields } from "./WhenFields";
+
+const latestWeights = (exerciseId: string) => doneSets(stateOf(exerciseId)?.adviceState?.last.sets ?? []);
+
+interface Props {
+  initial: WorkoutForm;
+  /** Null for a workout that is being added. */
+  record: WorkoutRecord | null;
+}
+
+export function WorkoutEditor({ initial, record }: Props) {
+  const isNew = record === null;
+  const navigation = useNavigation();
+  const unit = useUnit();
+  const [untouched] = useState(initial);
+  const [form, setForm] = useState(untouched);
+  const [stage, setStage] = useState<"editing" | "refused" | "confirming" | "saved">("editing");
+  const [isAdding, setAdding] = useState(false);
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  const change = (part: Partial<WorkoutForm>) => setForm((before) => ({ ...before, ...part }));
+  const setting = { exerciseOf, unit, now: now() };
+  const result = readForm(form, setting);
+  const doubt = stage === "confirming" ? suspiciousWeight(form, setting, latestWeights) : null;
+
+  usePreventRemove(form !== untouched && stage !== "saved", ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (stage === "saved") navigation.goBack();
+  }, [stage, navigation]);
+
+  async function save() {
+    if (!result.ok) return;
+    setStage("editing");
+    if (!(await attempt(() => (isNew ? addPastWorkout(result.value) : changeLog({ save: [result.value] })))))
+      return;
+    showToast(isNew ? "The workout is added." : "Saved. Your weights, records and charts are up to date.");
+    setStage("saved");
+  }
+
+  function check() {
+    if (!result.ok) return setStage("refused");
+    return suspiciousWeight(form, setting, latestWeights) ? setStage("confirming") : save();
+  }
+
+  const footnote = record ? healthNote(record) : "A workout added here is not sent to your health app.";
+  return (
+    <Screen
+      onBack={navigation.goBack}
+      backIcon="close"
+      header={
+        <Text variant="heading" role="heading">
+          {isNew ? "Add a workout" : "Edit workout"}
+        </Text>
+      }
+      footer={
+        <>
+          {stage === "refused" && !result.ok ? <InlineError message={result.error} /> : null}
+          <Button title="Save workout" onPress={check} />
+        </>
+      }
+    >
+      <Stack gap="md">
+        <TextField
+          label="Name"
+          value={form.title}
+          placeholder={workoutTitle({ kind: form.base.kind })}
+          onChangeText={(title) => change({ title })}
+        />
+        <WhenFields form={form} onChange={change} />
+      </Stack>
+      {form.exercises.map((exercise, position) => (
+        <ExerciseEditor
+          key={position}
+          form={exercise}
+          unit={unit}
+          flagsEmpty={stage === "refused"}
+          onChange={(changed) =>
+            change({
+              exercises: form.exercises.flatMap((other) => (other === exercise ? (changed ?? []) : other)),
+            })
+          }
+        />
+      ))}
+      <Button title="Add an exercise" icon="plus" variant="secondary" onPress={() => setAdding(true)} />
+      <TextField
+        label="Note"
+        multiline
+        value={form.note}
+        hint={footnote ?? undefined}
+        onChangeText={(note) => change({ note })}
+      />
+      {isAdding && (
+        <ExercisePicker
+          canCreate
+          title="Add an exercise"
+          onPick={({ id }) => {
+            const added = {
+              exerciseId: id,
+              planItemId: null,
+              prescription: null,
+              note: "",
+              sets: [nextSetForm([])],
+            };
+            change({ exercises: [...form.exercises, added] });
+          }}
+          onClose={() => setAdding(false)}
+        />
+      )}
+      {doubt && (
+        <JumpDialog
+          exercise={exerciseOf(doubt.exerciseId)}
+          unit={unit}
+          weight={doubt.weight}
+          last={doubt.last}
+          confirmTitle="Yes, save it"
+          onConfirm={save}
+          onCancel={() => setStage("editing")}
+        />
+      )}
+      <Dialog
+        visible={leaving !== null}
+        destructive
+        title="Leave without saving?"
+        message="Your changes will be lost."
+        confirmTitle="Leave"
+        cancelTitle="Keep editing"
+        onConfirm={() => leaving && navigation.dispatch(leaving)}
+        onCancel={() => setLeaving(null)}
+      />
+    </Screen>
+  );
+}

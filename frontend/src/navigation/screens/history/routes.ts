@@ -1,0 +1,4 @@
+import { EditWorkoutScreen } from "./EditWorkoutScreen";
+import { PastWorkoutScreen } from "./PastWorkoutScreen";
+
+export const historyRoutes = { PastWorkout: PastWorkoutScreen, EditWorkout: EditWorkoutScreen };

@@ -1,3 +1,0 @@
-import { PastWorkoutScreen } from "./PastWorkoutScreen";
-
-export const progressRoutes = { PastWorkout: PastWorkoutScreen };

@@ -1,0 +1,95 @@
+import { plusDays, startOfLocalDate, type LocalDate } from "@workout/engine/dates";
+import { newWorkout, type Workout } from "@workout/engine/log";
+import {
+  estimatedMinutes,
+  finishSession,
+  isDeloadWeek,
+  itemsOf,
+  nextSession,
+  startSession,
+  type PlanItem,
+  type PlanSession,
+} from "@workout/engine/plan";
+import { countOf } from "@workout/engine/progression";
+import { formOf, type ExerciseForm, type WorkoutForm } from "@workout/engine/workout";
+import { setHours } from "date-fns/setHours";
+import { randomUUID } from "expo-crypto";
+import { write } from "@/db/database";
+import { suggestedKg } from "./advice";
+import { exerciseOf } from "./customExercises";
+import { changeLogIn } from "./log";
+import { changePlanIn, currentProgramme, storeProgramme } from "./plan";
+import { currentProfile, useProfile } from "./profile";
+import { loadWorkout } from "./progress";
+import { useToday } from "./today";
+
+const USUAL_HOUR = 18;
+const USUAL_MINUTES = 60;
+
+/** A workout of the log, a missed session of the plan, or with neither a new workout. */
+export type EditTarget = {
+  workoutId?: string;
+  sessionId?: string;
+};
+
+function blankWorkout(date: LocalDate, minutes: number): Workout {
+  const start = setHours(startOfLocalDate(date), USUAL_HOUR).getTime();
+  const bodyMassKg = useProfile.getState().profile?.bodyMassKg ?? null;
+  return newWorkout({ id: randomUUID(), date, start, end: start + minutes * 60_000, bodyMassKg });
+}
+
+/** As the player would have filled it in. */
+function asPlanned(item: PlanItem, { date, weekNo }: PlanSession): ExerciseForm {
+  const { id, exerciseId, sets, repLow, repHigh } = item;
+  const weightKg = suggestedKg(item, date);
+  const weight = weightKg === null ? "" : { weightKg, unit: currentProfile().unit };
+  const set = {
+    weight,
+    reps: countOf(exerciseOf(exerciseId), repLow),
+    kind: "working",
+    logged: null,
+  } as const;
+  const prescription = { sets, repLow, repHigh, deload: isDeloadWeek(weekNo) };
+  return {
+    exerciseId,
+    planItemId: id,
+    prescription,
+    note: "",
+    sets: Array.from({ length: sets }, () => set),
+  };
+}
+
+function formOfSession(sessionId: string): WorkoutForm | null {
+  const { phase, sessions } = currentProgramme().cycle;
+  const session = sessions.find(({ id }) => id === sessionId);
+  if (!session) return null;
+  const minutes = estimatedMinutes({ ...session, cardio: null }, phase, currentProfile());
+  const form = formOf({ ...blankWorkout(session.date, minutes), sessionId, kind: session.kind });
+  return { ...form, exercises: itemsOf(session).map((item) => asPlanned(item, session)) };
+}
+
+/** `record` is null for a workout that is not yet in the log. */
+export async function loadForm({ workoutId, sessionId }: EditTarget) {
+  const record = workoutId ? ((await loadWorkout(workoutId))?.record ?? null) : null;
+  if (workoutId) return record && { record, form: formOf(record) };
+  const yesterday = plusDays(useToday.getState().today, -1);
+  const form = sessionId ? formOfSession(sessionId) : formOf(blankWorkout(yesterday, USUAL_MINUTES));
+  return form && { record, form };
+}
+
+/** Adds a workout that was done but not logged. If it was the plan's next session, that is then done too. */
+export const addPastWorkout = (workout: Workout): Promise<void> =>
+  write(async (transaction) => {
+    const { programme } = await changeLogIn(transaction, { save: [workout] });
+    if (!programme) return;
+    const { id: sessionId, status } = nextSession(programme);
+    if (sessionId !== workout.sessionId || status !== "planned")
+      return storeProgramme(transaction, programme);
+    await changePlanIn(transaction, (_, context) =>
+      finishSession(
+        startSession(programme, context),
+        { sessionId, date: workout.date, cardioCompleted: false },
+        context,
+      ),
+    );
+  });
