@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 import { describe, expect, it } from "vitest";
 import { catalog } from "../src/catalog";
 import { PROFILE } from "../src/plan/testing/plans";
+import { strongFile } from "../src/transfer/testing/files";
 import { runCoach } from "./commands";
 import { LONGEST_LINE_BYTES } from "./lines";
 
@@ -39,6 +40,32 @@ describe("with --json", () => {
     const [found] = parsed(await coach(["catalog", "--search", "dumbell curl", "--json"]));
     expect(found[0].id).toBe("dumbbell-curl");
     expect(found.length).toBeLessThan(30);
+  });
+
+  it("prints an import, and asks for a unit that the file lacks", async () => {
+    const file = strongFile({
+      "2027-01-04 18:00:00": ["Squat (Barbell),1,135,5", "Brace,1,0,0,0,30", "Squat,2,135,0"],
+    });
+    expect(parsed(await coach(["import", "-", "--unit", "LBS", "--json"], file))).toMatchObject([
+      {
+        workouts: [
+          {
+            date: "2027-01-04",
+            exercises: [
+              {
+                name: "Squat (Barbell)",
+                exerciseId: "barbell-back-squat",
+                sets: [{ kind: "working", reps: 5, weight: 135, unit: "lb" }],
+              },
+              { name: "Brace", exerciseId: null, sets: [{ seconds: 30 }] },
+            ],
+          },
+        ],
+        leftOut: [{ line: 4, reason: "No reps or time" }],
+      },
+    ]);
+    await expect(coach(["import", "-"], file)).rejects.toThrow("--unit kg or --unit lb");
+    await expect(coach(["import", "missing.csv"])).rejects.toThrow("Cannot read missing.csv");
   });
 
   it("answers a plan request", async () => {

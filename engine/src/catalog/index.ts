@@ -7,5 +7,6 @@ export * from "./traits";
 export * from "./vocabulary";
 export { searchExercises } from "./search";
 export { matchName } from "./names/match";
+export { termsOfTyped } from "./names/terms";
 export { strongNameOf } from "./names/otherApps";
 export { folded, wordsOf } from "./spelling";

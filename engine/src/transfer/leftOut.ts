@@ -1,16 +1,12 @@
+import { groupedBy } from "./lists";
 import type { LeftOutRow } from "./types";
 
 const LINES_SHOWN = 5;
 
 /** The commonest reason first. */
 export function leftOutByReason(rows: readonly LeftOutRow[]): { reason: string; lines: number[] }[] {
-  const groups = new Map<string, number[]>();
-  for (const { line, reason } of rows) {
-    if (!groups.has(reason)) groups.set(reason, []);
-    groups.get(reason)!.push(line);
-  }
-  return [...groups]
-    .map(([reason, lines]) => ({ reason, lines }))
+  return [...groupedBy(rows, ({ reason }) => reason)]
+    .map(([reason, group]) => ({ reason, lines: group.map(({ line }) => line) }))
     .sort((a, b) => b.lines.length - a.lines.length);
 }
 

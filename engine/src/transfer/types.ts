@@ -24,8 +24,9 @@ export interface FileExercise {
   /** FitNotes's body part. */
   category: string;
   sets: number;
-  /** The median weight of its working sets, as written. */
+  /** The median and the 90th percentile of its working sets' weights, as written. */
   usualKg: number;
+  heavyKg: number;
   /** Null when it becomes a custom exercise. */
   exerciseId: string | null;
 }

@@ -90,7 +90,11 @@ function withoutGear(entries: Entry[], loaded: boolean | undefined, saysWeighted
   const unloaded = loaded === false ? withGear(entries, "bodyweight") : null;
   if (unloaded) return unloaded;
   const bare = (source: Entry["source"]) => entries.filter((entry) => entry.source === source && !entry.gear);
-  const found = agreed([bare("otherApp"), bare("name"), entries].find(({ length }) => length > 0) ?? []);
+  // "Lower back machine" is an alias, but "lower back" names no exercise.
+  const isNamed = entries.some(({ source, gear }) => source !== "alias" || !gear);
+  const found = agreed(
+    [bare("otherApp"), bare("name")].find(({ length }) => length > 0) ?? (isNamed ? entries : []),
+  );
   // Loaded lunges or calf raises could be with dumbbells, a bar or a machine.
   const hidesGear =
     found?.loadType === "bodyweight" && loaded && !saysWeighted && !TAKES_WEIGHT.includes(found.movement);
@@ -129,5 +133,9 @@ export function matchName(name: string, loaded?: boolean): string | null {
   const terms = termsOfTyped(name);
   if (terms.words.length === 0) return null;
   const isPress = terms.words.includes("press") && (terms.gear !== null || terms.words.length > 2);
-  return (lookUp(terms, loaded) ?? (isPress ? lookUp(reworded(terms), loaded) : null))?.id ?? null;
+  const found = lookUp(terms, loaded) ?? (isPress ? lookUp(reworded(terms), loaded) : null);
+  // A weight on a band move is the band's rating, which the catalog's move would take for added load.
+  return !found || (loaded && found.loadType === "bodyweight" && found.equipment.includes("band"))
+    ? null
+    : found.id;
 }

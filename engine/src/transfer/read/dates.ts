@@ -85,7 +85,7 @@ function wallTimeOf(parts: Parts, months: Map<string, number>, dayFirst: boolean
     month = months.get(parts.words.findLast((word) => months.has(word)) ?? "") ?? NaN;
     [year, day] = yearFirst ? [a, b] : [b, a];
   } else if (parts.numbers.length !== 3) return null;
-  if (year < 100) year += year < FIRST_YEAR % 100 ? 2000 : 1900;
+  if (parts.numbers.every(({ length }) => length <= 2)) year += year < FIRST_YEAR % 100 ? 2000 : 1900;
   if (year < FIRST_YEAR || year > LAST_YEAR || !isExists(year, month - 1, day) || Number.isNaN(parts.sec))
     return null;
   return {

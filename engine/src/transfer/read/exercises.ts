@@ -1,15 +1,24 @@
 import { exerciseById, matchName } from "../../catalog";
 import { weightOf } from "../../weights";
-import { CUSTOM_MARK, keyOfName } from "../names";
-import { median } from "../median";
+import { CUSTOM_MARK, idOfExportName, keyOfName } from "../names";
+import { groupedBy, quantile } from "../lists";
+import { remembering } from "../remembering";
 import type { FileExercise, SourceApp } from "../types";
-import { remembering, type SetRow } from "./rows";
+import type { SetRow } from "./rows";
 
 const assistedName = (name: string) => (/assist/i.test(name) ? name : `${name} (Assisted)`);
 
-/** Elsewhere this could be any fly, but Strong's own is the machine. */
-const meaningIn = (app: SourceApp, name: string) =>
-  app === "strong" && name === "Chest Fly" ? "Pec Deck" : name;
+/** Names that are doubtful in general, but are one exercise in Strong's own list. */
+const IN_STRONG = new Map([
+  ["Chest Fly", "Pec Deck"],
+  ["Triceps Extension (Cable)", "Overhead Cable Triceps Extension"],
+]);
+
+function matchIn(app: SourceApp, name: string, loaded: boolean): string | null {
+  if (name.endsWith(CUSTOM_MARK)) return null;
+  if (app === "own") return idOfExportName(name) ?? matchName(name, loaded);
+  return matchName((app === "strong" && IN_STRONG.get(name)) || name, loaded);
+}
 
 /** The distinct exercises of a file, each with its match, and the key of the one that a row belongs to. */
 export function nameExercises(rows: readonly SetRow[], app: SourceApp) {
@@ -17,21 +26,16 @@ export function nameExercises(rows: readonly SetRow[], app: SourceApp) {
   const nameOf = (row: SetRow) => (row.helped ? assistedName(row.name) : row.name);
   const keyOf = (row: SetRow) => keyOfText(nameOf(row)) + (row.timed ? " #timed" : "");
 
-  const byKey = new Map<string, SetRow[]>();
-  for (const row of rows) {
-    const key = keyOf(row);
-    const group = byKey.get(key);
-    if (group) group.push(row);
-    else byKey.set(key, [row]);
-  }
+  const byKey = groupedBy(rows, keyOf);
 
   const exercises = [...byKey].map(([key, sets]): FileExercise => {
     const { timed, category } = sets[0]!;
     const name = nameOf(sets[0]!);
     const working = sets.filter(({ kind }) => kind !== "warm_up");
-    const usualKg = median(working.map(({ value, unit }) => weightOf(value, unit).weightKg));
-    const match = name.endsWith(CUSTOM_MARK) ? null : matchName(meaningIn(app, name), usualKg > 0);
-    const hasTwin = timed && byKey.has(keyOfText(name));
+    const weightsKg = working.map(({ value, unit }) => weightOf(value, unit).weightKg);
+    const usualKg = quantile(weightsKg, 0.5);
+    const match = matchIn(app, name, usualKg > 0);
+    const hasTwin = app !== "own" && timed && byKey.has(keyOfText(name));
     return {
       key,
       name: name.replace(CUSTOM_MARK, "") + (hasTwin ? " (timed)" : ""),
@@ -39,6 +43,7 @@ export function nameExercises(rows: readonly SetRow[], app: SourceApp) {
       category: category.trim(),
       sets: sets.length,
       usualKg,
+      heavyKg: quantile(weightsKg, 0.9),
       exerciseId: match !== null && exerciseById(match).timed === timed ? match : null,
     };
   });

@@ -1,13 +1,15 @@
 import { daysBetween, type LocalDate } from "../../dates";
 import type { Unit } from "../../profile";
-import { fromCell } from "../cells";
+import { LONGEST_NOTE, noteOf } from "../cells";
+import { remembering } from "../remembering";
 import type { FileEntry, FileHistory, FileWorkout, LeftOutRow } from "../types";
 import type { WallTime } from "./dates";
 import { nameExercises } from "./exercises";
 import { secondsOf } from "./numbers";
 import type { ExportFile } from "./open";
-import { NOTE_ROW, remembering, setReader, type SetRow } from "./rows";
-import { weightReader, type Written } from "./weights";
+import { NOTE_ROW, setReader, type SetRow } from "./rows";
+import { TYPO, typosAmong } from "./typos";
+import { weightReader } from "./weights";
 
 export interface Answers {
   /** For weights whose unit the file does not give. */
@@ -20,16 +22,13 @@ export interface Answers {
 
 /** A workout that seems longer was left open. */
 const LONGEST_WORKOUT_SEC = 5 * 3600;
-const LONGEST_NOTE = 2000;
+const LONGEST_TITLE = 80;
 
 interface Draft extends Omit<FileWorkout, "entries"> {
-  sets: (SetRow & { note: string })[];
+  sets: SetRow[];
   /** From rows that are only a note, by exercise. */
   notes: Map<string, string>;
 }
-
-/** Strong and Hevy write a line break as \n. */
-const noteOf = (cell = "") => cell && fromCell(cell).replace(/\\n/g, "\n").trim().slice(0, LONGEST_NOTE);
 
 const joined = (notes: (string | undefined)[]) =>
   [...new Set(notes.filter(Boolean))].join("\n").slice(0, LONGEST_NOTE);
@@ -52,6 +51,7 @@ function draftsOf(file: ExportFile, { unit, dayFirst = false, latest }: Answers)
   const { at } = file.layout;
   const readSet = setReader(file.layout, file.decimalMark, file.unit ?? unit ?? "kg");
   const startOf = remembering((text) => file.dates.read(text.trim(), dayFirst));
+  const titleOf = remembering((text) => noteOf(text).normalize("NFC").slice(0, LONGEST_TITLE));
   const drafts = new Map<string, Draft>();
   const leftOut: LeftOutRow[] = [];
 
@@ -66,7 +66,7 @@ function draftsOf(file: ExportFile, { unit, dayFirst = false, latest }: Answers)
     else if (latest && start.date > latest) leftOut.push({ line, reason: "Dated in the future" });
     if (!start || (latest && start.date > latest)) continue;
 
-    const name = cells[at.workout]?.trim() ?? "";
+    const name = titleOf(cells[at.workout] ?? "");
     const key = `${start.date} ${start.sec} ${cells[at.workoutNo]} ${name}`;
     let draft = drafts.get(key);
     if (!draft) {
@@ -75,7 +75,7 @@ function draftsOf(file: ExportFile, { unit, dayFirst = false, latest }: Answers)
         date: start.date,
         startSec: start.sec,
         lengthSec,
-        name: noteOf(name).slice(0, 80),
+        name: name,
         note: "",
         sets: [],
         notes: new Map(),
@@ -83,21 +83,29 @@ function draftsOf(file: ExportFile, { unit, dayFirst = false, latest }: Answers)
       drafts.set(key, draft);
     }
     draft.note ||= noteOf(cells[at.workoutNote]);
-    const note = noteOf(cells[at.note]);
-    if (typeof set !== "string") draft.sets.push(Object.assign(set, { note }));
-    else if (set === NOTE_ROW) draft.notes.set(cells[at.exercise]!.trim(), note);
+    if (typeof set !== "string") draft.sets.push(set);
+    else if (set === NOTE_ROW) draft.notes.set(cells[at.exercise]!.trim(), noteOf(cells[at.note]));
   }
-  return { drafts: [...drafts.values()].filter(({ sets }) => sets.length > 0), leftOut };
+
+  const all = [...drafts.values()];
+  // What our own export holds, the trainee has already seen and kept.
+  const typos = typosAmong(file.layout.app === "own" ? [] : all.flatMap(({ sets }) => sets));
+  if (typos.size > 0) for (const draft of all) draft.sets = draft.sets.filter((set) => !typos.has(set));
+  for (const { line } of typos) leftOut.push({ line, reason: TYPO });
+  return {
+    drafts: all.filter(({ sets }) => sets.length > 0),
+    leftOut: leftOut.sort((a, b) => a.line - b.line),
+  };
 }
 
 /** Gathers each exercise's sets, which a superset interleaves. Numbers that start again mean it was done twice. */
-function groupsOf<Row extends SetRow>(rows: Row[], keyOf: (row: SetRow) => string): Row[][] {
-  const groups: Row[][] = [];
-  const open = new Map<string, { rows: Row[]; orders: Set<number> }>();
+function groupsOf(rows: SetRow[], keyOf: (row: SetRow) => string, interleaves: boolean): SetRow[][] {
+  const groups: SetRow[][] = [];
+  const open = new Map<string, { rows: SetRow[]; orders: Set<number> }>();
   let previous = "";
   for (const row of rows) {
     const key = keyOf(row);
-    let group = open.get(key);
+    let group = interleaves || key === previous ? open.get(key) : undefined;
     const warmsUpAgain = row.kind === "warm_up" && key !== previous && group?.rows.at(-1)!.kind !== "warm_up";
     if (!group || (row.order === null ? warmsUpAgain : group.orders.has(row.order))) {
       open.set(key, (group = { rows: [], orders: new Set() }));
@@ -122,8 +130,8 @@ export function readHistory(file: ExportFile, answers: Answers = {}): FileHistor
   const weightsOf = weightReader(rows, app === "own");
 
   const workouts = drafts.map(({ sets, notes, ...workout }): FileWorkout => {
-    const groups = groupsOf(sets, keyOf);
-    const weights = weightsOf(groups.flat() as Written[]);
+    const groups = groupsOf(sets, keyOf, app !== "own");
+    const weights = weightsOf(groups.flat());
     let next = 0;
     const entries = groups.map((group): FileEntry => {
       // A mark that we cannot read is a warm-up when it comes before the numbered sets.

@@ -20,8 +20,11 @@ export function decimalMarkOf(texts: Iterable<string>): string | null {
 
 /** An empty cell is 0. NaN when it is no number, or could be either of two. */
 export function numberOf(text: string, decimalMark: string | null): number {
-  const digits = text.replace(/(\d)[\s'’](?=\d{3}\b)/g, "$1").replace("\u2212", "-");
-  if (digits === "" || /^(-|n\/?a|nan|null)$/i.test(digits)) return 0;
+  const digits = text
+    .normalize("NFKC")
+    .replace(/(\d)[\s'’](?=\d{3}\b)/g, "$1")
+    .replace("\u2212", "-");
+  if (digits === "" || digits === "-") return 0;
   if (couldBeThousands(digits) && !(decimalMark && digits.includes(decimalMark)))
     return decimalMark ? Number(digits.replace(/[.,]/, "")) : NaN;
   const ungrouped = digits.replace(/^(-?\d{1,3})([.,])(\d{3})(?!\2)([.,]\d+)$/, "$1$3$4");

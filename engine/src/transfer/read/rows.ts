@@ -2,7 +2,8 @@ import { folded } from "../../catalog";
 import type { Unit } from "../../profile";
 import { countOf, MOST_REPS, type Effort, type SetKind } from "../../progression";
 import { MOST_KG, weightOf } from "../../weights";
-import { fromCell } from "../cells";
+import { fromCell, noteOf } from "../cells";
+import { remembering } from "../remembering";
 import { isCardio, isHelped, isTimed } from "./kinds";
 import type { Layout } from "./layouts";
 import { couldBeThousands, numberOf, secondsOf, unitNamed } from "./numbers";
@@ -10,7 +11,9 @@ import type { TableRow } from "./table";
 import type { Written } from "./weights";
 
 export interface SetRow extends Written {
+  line: number;
   name: string;
+  note: string;
   /** Its number within the exercise, where it has one. */
   order: number | null;
   /** Null for a mark in a language that we do not know. */
@@ -35,16 +38,6 @@ const KINDS: [RegExp, SetKind][] = [
 
 const effortOf = (rpe: number): Effort | null =>
   rpe >= 1 && rpe <= 10 ? (rpe <= 7 ? "easy" : rpe <= 9 ? "right" : "hard") : null;
-
-/** A file repeats the same few texts thousands of times. */
-export function remembering<Value>(read: (text: string) => Value): (text: string) => Value {
-  const known = new Map<string, Value>();
-  return (text) => {
-    let value = known.get(text);
-    if (value === undefined) known.set(text, (value = read(text)));
-    return value;
-  };
-}
 
 const WITH_UNIT = /^(.*\d)\s*(kgs?|lbs?)$/i;
 
@@ -71,11 +64,15 @@ const notANumber = (what: string, text: string) =>
 
 /** Gives a function that reads a row as a set, or says why it is none. */
 export function setReader(layout: Layout, decimalMark: string | null, fileUnit: Unit) {
-  const { at } = layout;
+  const { at, app } = layout;
   const short = (read: typeof numberOf) =>
     remembering((text) => (text.length > LONGEST_NUMBER ? NaN : read(text.trim(), decimalMark)));
   const [number, seconds] = [short(numberOf), short(secondsOf)];
-  const nameOf = remembering((text) => fromCell(text).replace(/\s+/g, " "));
+  const nameOf = remembering((text) =>
+    fromCell(text)
+      .replace(/[^!-~\u00a1-\uffff]+|\s+/g, " ")
+      .trim(),
+  );
   const kindOf = remembering((mark) => KINDS.find(([pattern]) => pattern.test(folded(mark)))?.[1] ?? null);
   const [cardio, timedByName, helpedByName] = [
     remembering(isCardio),
@@ -105,7 +102,8 @@ export function setReader(layout: Layout, decimalMark: string | null, fileUnit: 
     if (Number.isNaN(value)) return notANumber("weight", weight.text);
     if (Number.isNaN(reps)) return notANumber("rep count", cells[at.reps]!.trim());
 
-    if (reps === 0) {
+    // Our own export holds only sets, and a set may have no reps.
+    if (reps === 0 && app !== "own") {
       if (kind === null && mark.length > 1 && value === 0)
         return time > 0 ? "A rest timer, not a set" : NOTE_ROW;
       const hasDistance = number(cells[at.distance] ?? "") !== 0;
@@ -118,10 +116,10 @@ export function setReader(layout: Layout, decimalMark: string | null, fileUnit: 
       if (Number.isNaN(time)) return notANumber("time", cells[at.seconds]!.trim());
       if (time <= 0) return hasDistance ? "A distance, with no reps or time" : "No reps or time";
     }
-    const timed = reps === 0 || (time > 0 && timedByName(name));
+    const timed = time > 0 ? reps === 0 || timedByName(name) : reps === 0 && timedByName(name);
     if (timed && time > MOST_SECONDS) return `Over ${MOST_SECONDS} seconds, the most that a set can hold`;
     if (!timed && reps > MOST_REPS) return `Over ${MOST_REPS} reps, the most that a set can hold`;
-    if (!timed && reps < 1) return "Under one rep";
+    if (!timed && reps !== 0 && reps < 1) return "Under one rep";
 
     const unit = weight.unit ?? fileUnit;
     if (value < 0 && !helpedByName(name)) return "A negative weight";
@@ -130,12 +128,14 @@ export function setReader(layout: Layout, decimalMark: string | null, fileUnit: 
 
     const order = at.order >= 0 && cells[at.order] ? number(cells[at.order]!) : NaN;
     return {
+      line,
       name,
+      note: noteOf(cells[at.note]),
       order: Number.isNaN(order) ? null : order,
       kind,
       timed,
       // Half a rep was not completed.
-      count: timed ? time : Math.floor(reps),
+      count: timed ? Math.max(0, time || 0) : Math.floor(reps),
       value: Math.abs(value),
       unit,
       helped: value < 0,

@@ -10,48 +10,60 @@ export interface Written {
 const OTHER: Record<Unit, Unit> = { kg: "lb", lb: "kg" };
 /** Hevy rounds a converted weight to two decimals, not always to the nearest. */
 const ROUNDING = 0.0065;
+/** Strong has converted at both 0.453592 and 0.45359237. */
+const RATE_ERROR = 2e-6;
+const FLOAT_ERROR = 1e-6;
+const SHARE_CONVERTED = 0.7;
 
-const nearest = (value: number, step: number) => Math.round(value / step) * step;
-const isMultiple = (value: number, step: number) => Math.abs(value - nearest(value, step)) < 1e-4;
-const isPlates = (value: number) => isMultiple(value, 0.25);
-const isTyped = (value: number) => Math.abs(value - nearest(value, 0.001)) < 1e-9;
+const nearest = (value: number, step: number) => Number((Math.round(value / step) * step).toFixed(3));
+const isMultiple = (value: number, step: number) => Math.abs(value - nearest(value, step)) < FLOAT_ERROR / 2;
 
-/** The weight in the other unit that an app would have converted into this number, if there is one. */
-function originalOf({ value, unit }: Written): Weight | null {
-  const [step, tolerance] = isTyped(value) ? [0.5, ROUNDING] : [0.01, value * 2e-6];
-  const other = exactValue(weightOf(value, unit).weightKg, OTHER[unit]);
-  const original = weightOf(Math.round(nearest(other, step) * 100) / 100, OTHER[unit]);
-  return Math.abs(exactValue(original.weightKg, unit) - value) <= tolerance + 1e-6 ? original : null;
+/** The multiple of `step` in the other unit that converts into this number, if there is one. */
+function originalOf({ value, unit }: Written, step: number, tolerance: number): Weight | null {
+  const original = weightOf(
+    nearest(exactValue(weightOf(value, unit).weightKg, OTHER[unit]), step),
+    OTHER[unit],
+  );
+  return value > 0 && Math.abs(exactValue(original.weightKg, unit) - value) <= tolerance ? original : null;
+}
+
+function readingsOf(written: Written, isOwn: boolean) {
+  const { value, unit } = written;
+  const tolerance = FLOAT_ERROR + (isOwn ? 0 : value * RATE_ERROR);
+  const certain = isMultiple(value, 0.01) ? null : originalOf(written, 0.01, tolerance);
+  return {
+    asWritten: weightOf(nearest(value, isMultiple(value, 0.001) ? 0.001 : 0.01), unit),
+    isPlates: isMultiple(value, 0.25),
+    certain,
+    possible: certain ?? (isOwn ? null : originalOf(written, 0.5, ROUNDING)),
+  };
 }
 
 /**
  * Apps export every weight in one unit, so 135 lb becomes 61.23492 or 61.24 kg. This gives each weight back as it
  * was typed. A short decimal may be a coincidence, so it counts only in a file where most odd weights convert.
  */
-export function weightReader(all: readonly Written[], exactOnly: boolean) {
-  const known = { kg: new Map<number, Weight | null>(), lb: new Map<number, Weight | null>() };
-  const original = (written: Written) => {
-    const cache = known[written.unit];
-    if (!cache.has(written.value)) cache.set(written.value, written.value > 0 ? originalOf(written) : null);
-    return cache.get(written.value)!;
-  };
-  const odd = all.filter(({ value }) => !isPlates(value));
-  const converts = !exactOnly && odd.filter(original).length > odd.length * 0.7;
-  const isConverted = (written: Written) =>
-    !isPlates(written.value) && (converts || !isTyped(written.value)) && original(written) !== null;
+export function weightReader(all: readonly Written[], isOwn: boolean) {
+  type Readings = ReturnType<typeof readingsOf>;
+  const known = { kg: new Map<number, Readings>(), lb: new Map<number, Readings>() };
+  function read(written: Written): Readings {
+    let readings = known[written.unit].get(written.value);
+    if (!readings) known[written.unit].set(written.value, (readings = readingsOf(written, isOwn)));
+    return readings;
+  }
+  const odd = all.map(read).filter(({ isPlates }) => !isPlates);
+  const converts = odd.filter(({ possible }) => possible).length > odd.length * SHARE_CONVERTED;
 
   /** Reads the weights of one workout. */
   return (workout: readonly Written[]): Weight[] => {
-    // 63.5 kg is also 140 lb: it goes with the rest of its workout.
-    const converted = converts ? workout.filter(isConverted).length : 0;
-    const mostly = converted > workout.filter((written) => written.value > 0 && !original(written)).length;
-    return workout.map(
-      (written) =>
-        ((mostly || isConverted(written)) && original(written)) ||
-        weightOf(
-          isTyped(written.value) ? Number(written.value.toFixed(3)) : Number(written.value.toFixed(2)),
-          written.unit,
-        ),
+    const weights = workout.map(read);
+    if (!converts) return weights.map(({ certain, asWritten }) => certain ?? asWritten);
+    // 63.5 kg is also 140 lb: it goes with most of its workout.
+    const converted = weights.filter(({ isPlates, possible }) => possible && !isPlates).length;
+    const mostly =
+      converted > weights.filter(({ possible, asWritten }) => !possible && asWritten.weightKg > 0).length;
+    return weights.map(({ isPlates, possible, asWritten }) =>
+      possible && (mostly || !isPlates) ? possible : asWritten,
     );
   };
 }
