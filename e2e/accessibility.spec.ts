@@ -48,7 +48,7 @@ for (const phone of PHONES) {
     peek: ({ page, stop }, use) => use((name) => stop(name, dialog(page)).then(() => dismiss(page))),
   });
 
-  test.describe(phone.name, () => {
+  test.describe(phone.name, { tag: "@long" }, () => {
     test.use({ viewport: phone.viewport });
     test.slow();
 

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { watchDatabase } from "./support/faults";
 import { answerQuestions, choose, onboard, tapButton } from "./support/onboarding";
 import { seedApp } from "./support/seed";
 import { expect, openApp, openTab, test } from "./support/test";
@@ -82,13 +83,14 @@ test("the plan that is revealed is the plan that is kept", async ({ page }) => {
 });
 
 test("answers outlive a kill, and Back shows them", async ({ page }) => {
+  const databaseIdle = await watchDatabase(page);
   await openApp(page);
   await tapButton(page, "Build my plan");
   for (const title of ["Get stronger", "Advanced", "Other", "5 days"]) await choose(page, title);
   await tapButton(page, "Continue");
   await expect(question(page, "How long is a session?")).toBeVisible();
-  // The draft is saved behind the screen, which has no sign of it to wait for.
-  await page.waitForTimeout(1000);
+  // The draft is saved behind the screen.
+  await databaseIdle();
   await page.reload();
 
   await expect(question(page, "How long is a session?")).toBeVisible();

@@ -13,6 +13,8 @@ import {
 } from "./support/workout";
 
 const RELOADS = 100;
+/** They are shared among tests, which run side by side. */
+const RELOADS_A_TEST = 25;
 const SHOWN_KEY = "sets shown";
 
 /** What is tapped, and how soon after the tap the page dies. */
@@ -65,10 +67,7 @@ async function expectLogToBe(page: Page, expected: string[]) {
   expect(labels.map((label) => label.match(/: (\d+|Skipped)/)?.[1]).sort()).toEqual([...expected].sort());
 }
 
-test(`reloading at ${RELOADS} random points loses no set that showed as done and doubles none`, async ({
-  page,
-}) => {
-  test.setTimeout(20 * 60_000);
+async function reloadAt(page: Page, first: number) {
   await seedApp(page, { sessionMinutes: 75, premium: true });
   await startWorkout(page);
   let day = 4;
@@ -82,7 +81,7 @@ test(`reloading at ${RELOADS} random points loses no set that showed as done and
     await startWorkout(page);
   }
 
-  for (const [index, point] of points.entries()) {
+  for (const [index, point] of [...points.entries()].slice(first, first + RELOADS_A_TEST)) {
     if (log.length === (await setCounts(page)).total) await checkAndFinish();
     await showOpenSet(page);
     // Each set's reps are its own mark.
@@ -108,5 +107,17 @@ test(`reloading at ${RELOADS} random points loses no set that showed as done and
     await CONTROLS.skip(page).click();
     await expectSetsLogged(page, log.length + 1);
   }
-  await expectLogToBe(page, log);
-});
+  await checkAndFinish();
+}
+
+for (let first = 0; first < RELOADS; first += RELOADS_A_TEST) {
+  const span = `${first + 1} to ${first + RELOADS_A_TEST} of ${RELOADS}`;
+  test(
+    `reloading at random points loses no set that showed as done and doubles none: ${span}`,
+    { tag: "@long" },
+    ({ page }) => {
+      test.slow();
+      return reloadAt(page, first);
+    },
+  );
+}

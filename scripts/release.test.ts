@@ -3,8 +3,10 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { exportApp, phoneBundle } from "./expo";
+import { ROOT } from "./run";
 
-const PLATFORMS = ["ios", "android", "web"];
+const PHONES = ["ios", "android"];
+const PLATFORMS = [...PHONES, "web"];
 const HERMES_MAGIC = "c61fbc03c103191f";
 const STAND_INS = [
   "local-mode",
@@ -19,9 +21,13 @@ const STAND_INS = [
 const FIXED_TOKEN = "local-stand-in-token";
 
 const folder = mkdtempSync(join(tmpdir(), "workout-export-"));
+// `npm test` has just exported it.
+const isSiteBuilt = Boolean(process.env.DIST_IS_BUILT);
+const LOCAL_SITE = isSiteBuilt ? join(ROOT, "dist/web") : join(folder, "local");
 
 function codeOf(mode, platform) {
-  const scripts = join(folder, mode, "_expo/static/js", platform);
+  const site = mode === "local" && platform === "web" ? LOCAL_SITE : join(folder, mode);
+  const scripts = join(site, "_expo/static/js", platform);
   return Buffer.concat(readdirSync(scripts).map((name) => readFileSync(join(scripts, name))));
 }
 
@@ -30,8 +36,8 @@ const holds = (code) => (text) => code.includes(text) || code.includes(text, 0, 
 
 // In this order and with one cache, which is how a stand-in would leak into a release.
 beforeAll(() => {
-  for (const mode of ["local", "release"])
-    exportApp({ mode, platforms: PLATFORMS, folder: join(folder, mode) });
+  exportApp({ mode: "local", platforms: isSiteBuilt ? PHONES : PLATFORMS, folder: join(folder, "local") });
+  exportApp({ mode: "release", platforms: PLATFORMS, folder: join(folder, "release") });
 }, 1_200_000);
 
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -48,7 +54,7 @@ describe.each(PLATFORMS)("%s", (platform) => {
   });
 });
 
-test.each(["ios", "android"])("the %s release is Hermes bytecode", (phone) => {
+test.each(PHONES)("the %s release is Hermes bytecode", (phone) => {
   const { bytecode } = phoneBundle(join(folder, "release"), phone);
   expect(readFileSync(bytecode).toString("hex", 0, 8)).toBe(HERMES_MAGIC);
 });

@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 /** Two touches at one spot, whatever is there by the second. */
 export async function doubleTap(control: Locator, gapMs = 120) {
@@ -41,4 +41,19 @@ export function limitFileWrites(page: Page, allowed: number, then: "refuse" | "d
     },
     [allowed, then] as const,
   );
+}
+
+/** Call it before the app opens. Returns a function that waits until the database has answered every request. */
+export async function watchDatabase(page: Page) {
+  await page.addInitScript(() => {
+    const { postMessage } = Worker.prototype;
+    const answered = () => window.unanswered--;
+    window.unanswered = 0;
+    Worker.prototype.postMessage = function (...message) {
+      window.unanswered++;
+      this.addEventListener("message", answered);
+      postMessage.apply(this, message);
+    };
+  });
+  return () => expect.poll(() => page.evaluate(() => window.unanswered)).toBe(0);
 }

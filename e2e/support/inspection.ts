@@ -46,8 +46,11 @@ export async function enlargeText(page: Page, scale: number) {
 }
 
 async function axeFaults(page: Page) {
+  // Left alone, the builder sends all of axe to the page twice for every run.
+  const hasAxe = await Promise.all(page.frames().map((frame) => frame.evaluate(() => "axe" in window)));
+  const axeSource = hasAxe.every(Boolean) ? "/* It is there already. */" : undefined;
   // The legacy mode spares opening a blank page for every run.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ["violations"] })
     .analyze();
@@ -114,7 +117,7 @@ export function inspector(page: Page, phone: Phone) {
     await field.click();
     await field.scrollIntoViewIfNeeded();
     for (const control of [field, button])
-      await expect.soft(control, `${name}, with the keyboard`).toBeInViewport({ ratio: 0.98, timeout: 3000 });
+      await expect.soft(control, `${name}, with the keyboard`).toBeInViewport({ ratio: 0.98 });
     await savePicture(page, `${width}-keyboard/${name}`, false);
     await page.setViewportSize(phone.viewport);
   }

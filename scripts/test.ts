@@ -1,0 +1,64 @@
+/** `npm test`: every check, overlapped. A stage's output is shown only if it fails, and only a failed build stops others. */
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { constants, setPriority } from "node:os";
+import { ROOT } from "./run";
+
+/** These run two at a time beside the build and then the browser. */
+const STAGES_ON_SOURCE = ["lint", "typecheck", "audit:plans", "test:phones"];
+/** These follow, and read the films and the web app that the build has made. */
+const STAGES_ON_BUILD = ["test:bundles", "test:unit", "test:postgres"];
+
+const failed: string[] = [];
+const began = Date.now();
+
+const clockTime = (since: number) => new Date(Date.now() - since).toISOString().slice(14, 19);
+
+async function runStage(
+  name: string,
+  priority: number = constants.priority.PRIORITY_NORMAL,
+): Promise<boolean> {
+  const start = Date.now();
+  console.log(`${clockTime(began)}  …  ${name}`);
+  const stage = spawn("npm", ["run", "-s", name], {
+    cwd: ROOT,
+    env: { ...process.env, DIST_IS_BUILT: "1" },
+    stdio: ["ignore", "pipe", "pipe"],
+  });
+  if (stage.pid && priority > 0) setPriority(stage.pid, priority);
+  const output: Buffer[] = [];
+  for (const stream of [stage.stdout, stage.stderr]) stream.on("data", (chunk: Buffer) => output.push(chunk));
+  const [code] = await once(stage, "close");
+  const text = Buffer.concat(output).toString();
+  const tally =
+    text
+      .match(/^.*\d+ (passed|violations).*$/gm)
+      ?.at(-1)
+      ?.trim() ?? "";
+  if (code !== 0) {
+    failed.push(name);
+    console.log(text);
+  }
+  console.log(`${clockTime(began)}  ${code === 0 ? "✓" : "✗"}  ${name} in ${clockTime(start)}  ${tally}`);
+  return code === 0;
+}
+
+const built = runStage("build");
+const waiting = [...STAGES_ON_SOURCE, ...STAGES_ON_BUILD];
+
+/** At a low priority, so that they take only the time that the browser leaves. */
+async function runWaitingStages(): Promise<void> {
+  for (let name = waiting.shift(); name; name = waiting.shift()) {
+    if (STAGES_ON_SOURCE.includes(name) || (await built))
+      await runStage(name, constants.priority.PRIORITY_BELOW_NORMAL);
+  }
+}
+
+await Promise.all([
+  built.then((isBuilt) => isBuilt && runStage("test:browser")),
+  runWaitingStages(),
+  runWaitingStages(),
+]);
+
+console.log(failed.length > 0 ? `Failed: ${failed.join(", ")}` : `All passed in ${clockTime(began)}.`);
+process.exitCode = failed.length > 0 ? 1 : 0;
