@@ -8,10 +8,10 @@ import { findSubjects } from "./subjects";
 
 /** A miss in the correct form usually recurs in each mistake, so those wait until it is fixed. */
 function report(misses: readonly Miss[]): string[] {
-  const inCorrectForm = new Set(misses.filter(({ fault }) => !fault).map(({ check }) => check));
+  const inCorrectForm = new Set(misses.filter(({ fault, move }) => !fault && !move).map(({ check }) => check));
   return misses
     .filter(({ fault, check }) => !fault || !inCorrectForm.has(check))
-    .map(({ fault, check, detail }) => `  ${fault ? `[${fault}] ` : ""}${check}: ${detail}`);
+    .map(({ fault, move, check, detail }) => `  ${fault ?? move ? `[${fault ?? move}] ` : ""}${check}: ${detail}`);
 }
 
 runCommand("npm run -s films:check -- [ids or families] [--probe] [--fault id]", async () => {

@@ -13,7 +13,7 @@ import type { Subject } from "./subjects";
 
 export const SHEET_SIZE = 1896;
 export const FILMS_PER_SHEET = 4;
-const TITLE_HEIGHT = 22;
+export const TITLE_HEIGHT = 22;
 const NOTE_HEIGHT = 16;
 const GAP = 2;
 

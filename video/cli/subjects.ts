@@ -3,6 +3,7 @@ import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { catalog, type Exercise } from "@workout/engine/catalog";
+import { withActs, type Film as WrittenFilm } from "../src/films/starts/start";
 import type { Film } from "../src/motion/types";
 import { VIDEO_ROOT } from "../src/sources";
 
@@ -11,13 +12,15 @@ export interface Subject {
   film: Film;
 }
 
+type Written = Omit<Subject, "film"> & { film: WrittenFilm };
+
 const FILMS_FOLDER = join(VIDEO_ROOT, "src/films");
 
 /** `path` is a family's folder, or a file in it. */
-async function subjectsIn(path: string): Promise<Subject[]> {
+async function subjectsIn(path: string): Promise<Written[]> {
   const exports = (await import(pathToFileURL(join(FILMS_FOLDER, path)).href)) as Record<
     string,
-    Partial<Record<string, Film>>
+    Partial<Record<string, WrittenFilm>>
   >;
   const byVideoId = new Map(catalog.map((exercise) => [exercise.videoId, exercise]));
   return Object.values(exports).flatMap((films) =>
@@ -28,7 +31,7 @@ async function subjectsIn(path: string): Promise<Subject[]> {
   );
 }
 
-async function allSubjects(): Promise<Subject[]> {
+async function allSubjects(): Promise<Written[]> {
   const families = readdirSync(FILMS_FOLDER, { withFileTypes: true }).filter((entry) => entry.isDirectory());
   const loading = families.map(({ name }) =>
     subjectsIn(name).catch((error: Error) => {
@@ -43,7 +46,7 @@ async function allSubjects(): Promise<Subject[]> {
 export async function findSubjects(names: string[]): Promise<Subject[]> {
   const paths = readdirSync(FILMS_FOLDER, { recursive: true, encoding: "utf8" });
   const found = new Map<string, Subject>();
-  let everything: Subject[] | undefined;
+  let everything: Written[] | undefined;
   for (const name of names) {
     const path = paths.find((candidate) => candidate === name || candidate === `${name}.ts`);
     const subjects = path
@@ -52,7 +55,7 @@ export async function findSubjects(names: string[]): Promise<Subject[]> {
           ({ exercise }) => name === "all" || name === exercise.videoId,
         );
     if (!subjects.length) throw new Error(`No film or family is called "${name}".`);
-    for (const subject of subjects) found.set(subject.exercise.id, subject);
+    for (const { exercise, film } of subjects) found.set(exercise.id, { exercise, film: withActs(film) });
   }
   return [...found.values()];
 }

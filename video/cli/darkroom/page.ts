@@ -1,6 +1,7 @@
 /** Runs in the browser, where it turns pictures into PNGs. */
 import { assembleAthlete } from "../../src/athlete/mesh";
 import { unpackParts } from "../../src/athlete/pack";
+import { Takes } from "../../src/film/shots";
 import { Take } from "../../src/stage/take";
 import { paintBackdrop } from "../../src/stage/overlay";
 import { drawGuides, Stage, type Shot } from "../../src/stage/stage";
@@ -20,10 +21,10 @@ const pen = paper.getContext("2d", { willReadFrequently: true })!;
 
 globalThis.develop = ({ film, muscles, build, width, height, framedAt, cells, labels }) => {
   const correct = new Take(film, undefined, framedAt);
-  const faults = new Set(cells.flatMap(({ fault }) => fault ?? []));
-  const mistakes = new Map([...faults].map((fault) => [fault, new Take(film, fault)]));
-  const shots = cells.map(({ fault, mistaken, ...cell }): Shot => {
-    const mistake = fault === undefined ? undefined : mistakes.get(fault);
+  const takes = new Takes(film);
+  const shots = cells.map(({ fault, mistaken, act, ...cell }): Shot => {
+ if (act) return { ...cell, take: takes.ofAct(act), framed: [takes.ofAct(act)] };
+    const mistake = fault === undefined ? undefined : takes.of(fault);
     if (!mistake) return { ...cell, take: correct, framed: [correct] };
     return { ...cell, take: mistaken ? mistake : correct, framed: [correct, mistake] };
   });

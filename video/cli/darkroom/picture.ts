@@ -1,5 +1,6 @@
 import type { Build } from "@workout/engine/film";
 import type { WorkedMuscles } from "../../src/athlete/tint";
+import type { ActName } from "../../src/motion/acts/types";
 import type { Film } from "../../src/motion/types";
 import type { Shot } from "../../src/stage/stage";
 
@@ -7,6 +8,8 @@ export interface Cell extends Omit<Shot, "take" | "framed"> {
   /** The mistake that this cell acts out or is compared with. */
   fault?: string;
   mistaken?: boolean;
+  /** The act that `progress` is of, in place of the lift. */
+  act?: ActName;
 }
 
 export interface Label {

@@ -98,7 +98,7 @@ describe("a planted error is caught", () => {
     const [sample] = sampleClip(FILMS[CURL]);
     sample.bones.handL.position.y -= 0.002;
     const findings = new Findings();
-    checkJoints(FILMS[CURL], sample, findings);
+    checkJoints(sample, findings);
     expect(findings.misses.map((miss) => miss.check)).toEqual(["boneLength"]);
   });
 

@@ -4,7 +4,7 @@ import type { Shape } from "../motion/types";
 import { vec } from "../rig/math";
 import { ballAt, HEAD_LINKS, LEG_LINKS, TRUNK_LINKS, type Link } from "../rig/parts";
 import { BONES, SIDES, type Side } from "../rig/skeleton";
-import type { Findings, Sample } from "./findings";
+import type { Findings, Shown } from "./findings";
 import { describe, distanceTo, lowestOf } from "./solids";
 
 /** A hand closes round handles and cups loads, so only pads and frames are kept out of it. */
@@ -12,7 +12,7 @@ const mayTouch = (shape: Shape, bone: string) =>
   bone.startsWith("hand") && shape.role !== "pad" && shape.role !== "frame";
 
 /** The skin that the page draws, against the floor and every prop. */
-export function checkSkin(athlete: Athlete, build: string, sample: Sample, findings: Findings) {
+export function checkSkin(athlete: Athlete, build: string, sample: Shown, findings: Findings) {
   const { positions, bones, count } = skinAthlete(athlete, sample);
   const patches = BONES.map((bone) => ({ bone, bounds: new Box3(), starts: [] as number[] }));
   const point = vec();
@@ -45,7 +45,7 @@ interface Flesh {
   radii: readonly [number, number];
 }
 
-function fleshOf(sample: Sample, links: readonly Link[], sides: readonly Side[]): Flesh[] {
+function fleshOf(sample: Shown, links: readonly Link[], sides: readonly Side[]): Flesh[] {
   return sides.flatMap((side) =>
     links.map(([from, to]) => {
       const [start, end] = [ballAt(sample.bones, from, side), ballAt(sample.bones, to, side)];
@@ -71,7 +71,7 @@ const FOREARM: Link[] = [["elbow", "wrist"]];
 const FIST: Link[] = [["wrist", "fist"]];
 
 /** Limbs through the body or each other, and thin rods, which can pass between the skin's vertices. */
-export function checkFlesh(sample: Sample, findings: Findings) {
+export function checkFlesh(sample: Shown, findings: Findings) {
   const { progress } = sample;
   const trunk = [...fleshOf(sample, TRUNK_LINKS, SIDES), ...fleshOf(sample, HEAD_LINKS, ["L"])];
   const arm = (side: Side) =>

@@ -1,7 +1,7 @@
 import { Line3, type Vector3 } from "three";
 import { armRig, legRig } from "../motion/pose";
 import type { Film, Shape } from "../motion/types";
-import type { Prop } from "../props/types";
+import { equipmentOf } from "../props/shapes";
 import { vec } from "../rig/math";
 import { ballAt, BALLS, onSide, pointOf, skinOf, type BallName, type Part } from "../rig/parts";
 import { SIDES, type Side } from "../rig/skeleton";
@@ -10,11 +10,6 @@ import { describe, distanceTo, lowestOf, probesOf } from "./solids";
 
 /** Metres within which two things count as touching. */
 const TOUCHING = 0.012;
-
-export const equipmentOf = (props: readonly Prop[]): string[] =>
-  props.flatMap((prop) =>
-    prop.kind === "group" ? [...(prop.equipment ? [prop.equipment] : []), ...equipmentOf(prop.parts)] : [],
-  );
 
 function toNearestHandle(sample: Sample, side: Side): number {
   const grip = pointOf(sample, `hand${side}`);
@@ -56,16 +51,13 @@ export function checkGrips(film: Film, samples: readonly Sample[], findings: Fin
   }
 }
 
-/** Every prop is joined to the floor, or carried; and a body that is off the floor has something under it. */
-export function checkGrounding(film: Film, sample: Sample, findings: Findings) {
-  const solids = sample.shapes.map((shape) => ({ shape, distance: distanceTo(shape), ...probesOf(shape) }));
+/** Every prop is joined to the floor, or carried by one of the body's balls. */
+export function checkFloating(shapes: readonly Shape[], balls: readonly ReturnType<typeof ballAt>[], findings: Findings) {
+  const solids = shapes.map((shape) => ({ shape, distance: distanceTo(shape), ...probesOf(shape) }));
   type Solid = (typeof solids)[number];
   const gap = ({ distance }: Solid, { x, y, z }: Vector3) => distance(x, y, z);
   const reaches = (from: Solid, to: Solid) =>
     from.points.some((point) => gap(to, point) < from.reach + TOUCHING);
-  const balls = SIDES.flatMap((side) =>
-    Object.keys(BALLS).map((name) => ballAt(sample.bones, name as BallName, side)),
-  );
   const isCarried = (solid: Solid) =>
     !["frame", "pad"].includes(solid.shape.role) &&
     balls.some(({ centre, radius }) => gap(solid, centre) < radius + 2 * TOUCHING);
@@ -75,7 +67,16 @@ export function checkGrounding(film: Film, sample: Sample, findings: Findings) {
       if (!held.has(solid) && (reaches(solid, holder) || reaches(holder, solid))) held.add(solid);
   }
   for (const solid of solids) if (!held.has(solid)) findings.fail("floats", describe(solid.shape));
+}
 
+/** No prop floats, and a body that is off the floor has something under it. */
+export function checkGrounding(film: Film, sample: Sample, findings: Findings) {
+  const balls = SIDES.flatMap((side) =>
+    Object.keys(BALLS).map((name) => ballAt(sample.bones, name as BallName, side)),
+  );
+  checkFloating(sample.shapes, balls, findings);
+
+  const solids = sample.shapes.map(distanceTo);
   const { on } = film.setup.support;
   const planted = SIDES.filter((side) => legRig(film.setup, side) === "planted" && film.play !== "cycle");
   const resting: Part[] = [...(on === "feet" ? [] : [on]), ...planted.map((side) => `foot${side}` as const)];
@@ -83,7 +84,7 @@ export function checkGrounding(film: Film, sample: Sample, findings: Findings) {
     const skin = skinOf(sample, part);
     const grips = SIDES.map((side) => ({ centre: pointOf(sample, onSide(part, side)), radius: 0.002 }));
     const gaps = (skin.length > 0 ? skin : grips).flatMap(({ centre, radius }) =>
-      [centre.y, ...solids.map((solid) => gap(solid, centre))].map((distance) => distance - radius),
+      [centre.y, ...solids.map((solid) => solid(centre.x, centre.y, centre.z))].map((distance) => distance - radius),
     );
     findings.within("gapUnderBody", part, Math.min(...gaps), sample.progress);
   }

@@ -1,8 +1,12 @@
 import type { frameAt } from "../motion/frame";
+import type { Frame } from "../motion/types";
 
 export type Sample = ReturnType<typeof frameAt> & { progress: number };
 
-/** Millimetres, but for `turn`, which is degrees. */
+/** A frame, with the progress that a miss in it is reported at. */
+export type Shown = Frame & { progress: number };
+
+/** Millimetres, but for the turns, which are degrees. */
 export const LIMITS = {
   boneLength: 1,
   footSlide: 1,
@@ -20,12 +24,20 @@ export const LIMITS = {
   gapUnderBody: 15,
   /** In a 128th of a rep. */
   turn: 15,
+  /** In a twelfth of a second of an act, as is `jump`. */
+  actTurn: 40,
+  jump: 300,
+  /** Between the end of the set-up and the start of the lift. */
+  seam: 3,
+  propIntoProp: 10,
 };
 
 export interface Miss {
   check: string;
   /** The mistake that it is in; none for the correct form. */
   fault?: string;
+  /** The move of an act that it is in. */
+  move?: string;
   detail: string;
 }
 

@@ -2,10 +2,13 @@ import type { Exercise } from "@workout/engine/catalog";
 import { loadAthlete } from "../athlete";
 import { clipFor, frameAt } from "../motion/frame";
 import type { Film } from "../motion/types";
+import { equipmentOf } from "../props/shapes";
+import { checkActs } from "./acts";
 import { checkFlesh, checkSkin } from "./collisions";
-import { checkGrips, checkGrounding, equipmentOf } from "./equipment";
+import { checkGrips, checkGrounding } from "./equipment";
 import { Findings, type Miss, type Sample } from "./findings";
 import { checkMistake } from "./mistakes";
+import { checkNamedProps } from "./namedProps";
 import { checkBalance, checkFeet, checkJoints, checkSmoothness } from "./skeleton";
 
 export type { Miss } from "./findings";
@@ -31,7 +34,7 @@ function checkClip(film: Film, fault: string | undefined, samples: readonly Samp
       findings.within("ruleUnmet", JSON.stringify(unmet.rule), unmet.miss, index / (film.keys.length - 1));
   });
   samples.forEach((sample, index) => {
-    checkJoints(film, sample, findings);
+    checkJoints(sample, findings);
     if (fault === undefined) checkBalance(film, sample, findings);
     if (index % 2 === 0) checkFlesh(sample, findings);
     if (index % SKIN_EVERY > 0) return;
@@ -43,7 +46,7 @@ function checkClip(film: Film, fault: string | undefined, samples: readonly Samp
   return findings;
 }
 
-/** Everything that is wrong with a film's motion, in correct form and in each mistake. */
+/** Everything that is wrong with a film's motion, in correct form, in each mistake and in its acts. */
 export function checkMotion(film: Film): Miss[] {
   if (film.keys.length < 2) return [{ check: "keys", detail: "a film needs at least two" }];
   const correct = sampleClip(film);
@@ -55,7 +58,7 @@ export function checkMotion(film: Film): Miss[] {
     checkMistake(film, fault, measure, { correct, faulty }, found);
     return found.misses.map((miss) => ({ ...miss, fault }));
   });
-  return [...findings.misses, ...inMistakes];
+  return [...findings.misses, ...inMistakes, ...checkActs(film, athletes)];
 }
 
 /** Where a film disagrees with its exercise. */
@@ -73,13 +76,14 @@ export function checkAgainstCatalog(film: Film, exercise: Exercise): Miss[] {
       String((film.cueMoments ?? Object.keys(exercise.cues)).length),
       String(Object.keys(exercise.cues).length),
     ],
+    ["setupLines", String((film.acts?.setup.beats ?? exercise.setup).length), String(exercise.setup.length)],
   ] as const;
   return comparisons
     .filter(([, inFilm, inCatalog]) => inFilm !== inCatalog)
-    .map(([check, inFilm, inCatalog]) => ({
+    .map(([check, inFilm, inCatalog]): Miss => ({
       check,
       detail: `the film has ${inFilm}, the catalog ${inCatalog}`,
-    }));
+    })).concat(checkNamedProps(film, exercise.setup));
 }
 
 /** The ids of films that show the same thing, compared as they are drawn rather than as they are written. */

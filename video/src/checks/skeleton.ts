@@ -1,6 +1,7 @@
 import { basesOf, centreOfMass } from "../motion/balance";
 import { clipFor, loadOf } from "../motion/frame";
-import { armRig, legRig } from "../motion/pose";
+import { legRig } from "../motion/pose";
+import type { Posture } from "../motion/posture";
 import type { Film } from "../motion/types";
 import { DEGREE } from "../rig/math";
 import type { Body } from "../rig/parts";
@@ -34,20 +35,25 @@ const JOINT_RANGES: Partial<Record<GaugeName, readonly [number, number]>> = {
   neckFlexion: [-60, 62],
 };
 
-export function checkJoints(film: Film, sample: Sample, findings: Findings) {
-  const { bones, posture, progress, unmet } = sample;
+export function checkJoints(sample: Sample, findings: Findings) {
+  const { posture, progress, unmet } = sample;
   if (unmet) findings.within("ruleUnmet", JSON.stringify(unmet.rule), unmet.miss, progress);
+  checkLimbs(sample, posture.spans, findings);
+}
+
+export function checkLimbs(sample: Body & { progress: number }, spans: Posture["spans"], findings: Findings) {
+  const { bones, progress } = sample;
   for (const side of SIDES) {
     for (const [from, to, length] of BONE_LENGTHS) {
       const actual = bones[`${from}${side}`].position.distanceTo(bones[`${to}${side}`].position);
       findings.within("boneLength", from + side, Math.abs(actual - length), progress);
     }
-    const legShort = posture.spans[`knee${side}`] - LEG.upper - LEG.lower;
+    const legShort = spans[`knee${side}`] - LEG.upper - LEG.lower;
     findings.within("footSlide", `leg${side} cannot reach its foot`, legShort, progress);
-    const armShort = posture.spans[`elbow${side}`] - ARM.upper - ARM.lower;
+    const armShort = spans[`elbow${side}`] - ARM.upper - ARM.lower;
     findings.within(
       "handToGrip",
-      `arm${side} (${armRig(film.setup, side).from}) falls short`,
+      `arm${side} falls short`,
       armShort,
       progress,
     );
@@ -89,7 +95,7 @@ export function checkBalance(film: Film, { posture, progress }: Sample, findings
   }
 }
 
-function sharpestTurn(from: Body, to: Body): [Bone, number] {
+export function sharpestTurn(from: Body, to: Body): [Bone, number] {
   const turns = SOLVED_BONES.map(
     (bone) => from.bones[bone].rotation.angleTo(to.bones[bone].rotation) / DEGREE,
   );

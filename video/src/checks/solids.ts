@@ -37,7 +37,7 @@ export function distanceTo(shape: Shape): Distance {
   };
 }
 
-const centreOf = (shape: Shape) =>
+export const centreOf = (shape: Shape) =>
   "position" in shape ? shape.position : shape.from.clone().lerp(shape.to, 0.5);
 
 /** Points that, with `reach` round each, roughly fill a shape. */

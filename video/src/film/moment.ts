@@ -1,5 +1,6 @@
 /** The film as a pure function of time. */
 import { MathUtils } from "three";
+import type { ActName } from "../motion/acts/types";
 import { worstMoment } from "../motion/frame";
 import type { Film, Guide, View } from "../motion/types";
 import { gripOf } from "../stage/grip";
@@ -22,6 +23,8 @@ export interface Moment {
   breath?: Breath;
   /** Acted out beside the correct form. */
   fault?: string;
+  /** The act that `progress` is of, in place of the lift. */
+  act?: ActName;
 }
 
 /** Out from a camera towards the side and back, as `share` goes from 0 to 1. */
@@ -66,12 +69,22 @@ function mistakeAt(film: Film, scene: Scene, elapsed: number): Moment {
   return { scene, progress, view, guide, fault, tint: 0, closeUp: closeUpOf(film, fault) };
 }
 
+function actedAt({ scenes }: Timeline, scene: Scene, seconds: number, stillCamera: boolean): Moment {
+  const { act, from, to, view, seconds: length } = scene.acted!;
+  const elapsed = Math.max(0, seconds - scene.start);
+  const progress = MathUtils.lerp(from, to, elapsed >= length ? 1 : elapsed / length);
+  const before = scenes[scenes.indexOf(scene) - 1]?.acted;
+  const turned = before?.act === act ? between(before.view, view, moved(elapsed, stillCamera)) : view;
+  return { scene, act, progress, view: turned, tint: act === "setup" ? 1 : 0 };
+}
+
 /** With `stillCamera`, for reduced motion, the camera cuts from view to view and never drifts. */
 export function momentAt(timeline: Timeline, seconds: number, stillCamera = false): Moment {
   const { film } = timeline.script;
   const scene = sceneAt(timeline, seconds);
   const { kind, start, end, reps } = scene.chapter;
   const elapsed = Math.max(0, seconds - start);
+  if (scene.acted) return actedAt(timeline, scene, seconds, stillCamera);
   if (kind === "mistake") return mistakeAt(film, scene, elapsed);
 
   const [first, second] = film.views;

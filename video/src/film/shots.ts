@@ -1,5 +1,7 @@
 /** Fills the screen for a moment: one shot, or a mistake beside the correct form. */
 import { MathUtils } from "three";
+import type { ActName } from "../motion/acts/types";
+import { remembered } from "../motion/frame";
 import type { Film, View } from "../motion/types";
 import { pixelsPerMetre, type Box } from "../stage/framing";
 import { framingOf, type Shot } from "../stage/stage";
@@ -22,12 +24,16 @@ const inset = ({ x, y, width, height }: Box, top: number): Box => ({
 export class Takes {
   private readonly byFault = new Map<string | undefined, Take>();
 
+  private readonly byAct = new Map<ActName, Take>();
+
   constructor(private readonly film: Film) {}
 
+  ofAct(act: ActName): Take {
+    return remembered(this.byAct, act, () => Take.ofAct(this.film, act));
+  }
+
   of(fault?: string): Take {
-    const take = this.byFault.get(fault) ?? new Take(this.film, fault);
-    this.byFault.set(fault, take);
-    return take;
+    return remembered(this.byFault, fault, () => new Take(this.film, fault));
   }
 }
 
@@ -39,7 +45,7 @@ export function shotsFor(takes: Takes, moment: Moment, screen: Box, turn: View =
     MathUtils.clamp(moment.view[1] + turn[1], ...ELEVATION_RANGE),
   ] as const;
   const shared = { progress, tint, guide, closeUp, view };
-  const correct = takes.of();
+  const correct = moment.act ? takes.ofAct(moment.act) : takes.of();
   if (fault === undefined)
     return [{ ...shared, take: correct, framed: [correct], box: inset(screen, MARGIN), headroom: MARGIN }];
 

@@ -1,6 +1,7 @@
 import { linesOf } from "@workout/engine/film";
 import { describe, expect, it } from "vitest";
-import { peakOf, worstMoment } from "../motion/frame";
+import { actFrameAt } from "../motion/acts/act";
+import { frameAt, peakOf, worstMoment } from "../motion/frame";
 import { allScripts } from "../page/scripts";
 import { gripOf } from "../stage/grip";
 import { momentAt } from "./moment";
@@ -29,7 +30,9 @@ describe.each([...scripts])("the film of %s", (_, script) => {
 
   it("never jumps, and stops each mistake where it is plainest", () => {
     const moments = every(0.02, 0, timeline.seconds).map((seconds) => momentAt(timeline, seconds));
-    const steps = moments.slice(1).map(({ progress }, at) => Math.abs(progress - moments[at].progress));
+    const steps = moments.slice(1).flatMap(({ progress, act }, at) =>
+      // The camera cuts into an act and out of it.
+      act === moments[at].act ? Math.abs(progress - moments[at].progress) : []);
     const wraps = script.film.play === "cycle";
     expect(Math.max(...steps.map((step) => (wraps ? Math.min(step, 1 - step) : step)))).toBeLessThan(0.1);
     for (const fault of Object.keys(script.faults)) {
@@ -43,13 +46,15 @@ describe.each([...scripts])("the film of %s", (_, script) => {
 });
 
 describe("a timeline", () => {
-  it("runs set-up, two angles, each fault with its fix, and a recap", () => {
+  it("runs set-up, two angles, each fault with its fix, the ways out and a recap", () => {
     const { chapters, scenes } = timelineOf(squat);
     expect(chapters.map(({ title }) => title)).toEqual([
       "Set-up",
       "Technique",
       "Second angle",
       ...Object.values(squat.faults).map(({ text }) => text),
+      "Finish",
+      "If you get stuck",
       "Recap",
     ]);
     expect(scenes.filter(({ line }) => line?.kind === "fault").flatMap(({ caption }) => caption)).toEqual(
@@ -69,6 +74,20 @@ describe("a timeline", () => {
       undefined,
       undefined,
     ]);
+  });
+
+  it("acts each set-up line while it shows, and hands over to the lift", () => {
+    const timeline = timelineOf(squat);
+    const barAt = (seconds) => {
+      const { act, progress } = momentAt(timeline, seconds);
+      return actFrameAt(squat.film, act, progress).shapes[0].from;
+    };
+    const travels = linesOf(squat).setup.map((line) => {
+      const { start, end } = sceneOf(timeline, line);
+      return barAt(start).distanceTo(barAt(end - 0.01)) > 0.3;
+    });
+    expect(travels).toEqual(squat.setup.map((line) => line.includes("steps back")));
+    expect(barAt(sceneOf(timeline, linesOf(squat).setup.at(-1)).end - 0.01).distanceTo(frameAt(squat.film, 0).shapes[0].from)).toBeLessThan(0.003);
   });
 
   it("moves in on a small lift after its first cue, and on a small fault", () => {
@@ -128,7 +147,8 @@ describe("a timeline", () => {
   it("uses only the film's own cameras under reduced motion", () => {
     const timeline = timelineOf(squat);
     const cameras = [...squat.film.views, ...Object.values(squat.film.mistakes).map(({ view }) => view)];
-    cameras.push(gripOf(squat.film).view);
+    const { setup, finish, stuck } = squat.film.acts;
+    cameras.push(gripOf(squat.film).view, ...[setup, finish, stuck].flatMap(({ beats }) => beats.map(({ view }) => view)));
     for (const seconds of every(0.3, 0, timeline.seconds))
       expect(cameras).toContain(momentAt(timeline, seconds, true).view);
   });

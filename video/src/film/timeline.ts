@@ -1,6 +1,10 @@
-/** Cuts a script into scenes: set-up, the lift with its cues, a second angle, each mistake, and a recap. */
+/** Cuts a script into scenes: set-up, the lift with its cues, a second angle, each mistake, the ways out, and a recap. */
 import { isSameLine, linesOf, type FilmLine } from "@workout/engine/film";
+import { MathUtils } from "three";
+import { beatsOf } from "../motion/acts/act";
+import type { ActName } from "../motion/acts/types";
 import { peakOf } from "../motion/frame";
+import type { View } from "../motion/types";
 import { gripOf } from "../stage/grip";
 import { beatSeconds, repSeconds, secondsToMoment, type Rhythm } from "./rep";
 import type { Script } from "./script";
@@ -16,6 +20,10 @@ const SECOND_ANGLE_SECONDS = 5;
 /** The close look at the grip, with the moves in and out. */
 const GRIP_SECONDS = 3.6;
 const RECAP_SECONDS = 5;
+const REST_AFTER_BEAT = 0.3;
+/** Shares of the time that an act takes at its own pace. */
+const QUICKEST_ACTING = 0.75;
+const SLOWEST_ACTING = 1.5;
 /** Reading times are stretched by the first of these that brings the film within its limits. */
 const PACES = Array.from({ length: 15 }, (_, step) => [1 + step * 0.1, 1 - (step + 1) * 0.05]).flat();
 const USUAL_CUE_MOMENTS = [0, 0.2, 1, 1.3];
@@ -26,7 +34,7 @@ export interface Span {
 }
 
 export interface Chapter extends Span {
-  kind: "setup" | "lift" | "angle" | "mistake" | "recap";
+  kind: "setup" | "lift" | "angle" | "mistake" | "finish" | "stuck" | "recap";
   title: string;
   /** The athlete's reps, which began at `from` (before the chapter, if they run on from the last one). */
   reps: { rhythm: Rhythm; from: number };
@@ -39,6 +47,8 @@ export interface Scene extends Span {
   line: FilmLine | null;
   /** The close look at the grip, which ends the set-up. */
   showsGrip?: boolean;
+  /** The part of an act that is played while the caption shows. */
+  acted?: { act: ActName; from: number; to: number; seconds: number; view: View };
 }
 
 export interface Timeline {
@@ -48,7 +58,7 @@ export interface Timeline {
   seconds: number;
 }
 
-type Words = Pick<Scene, "heading" | "caption" | "line" | "showsGrip"> & { seconds: number };
+type Words = Pick<Scene, "heading" | "caption" | "line" | "showsGrip" | "acted"> & { seconds: number };
 type Draft = Pick<Chapter, "kind" | "title"> & { words: Words[] };
 
 const total = (parts: { seconds: number }[]) => parts.reduce((sum, { seconds }) => sum + seconds, 0);
@@ -106,12 +116,26 @@ function draftChapters(script: Script, pace: number): Draft[] {
       words: [{ heading: line.text, caption: [fix], line, seconds }],
     };
   };
+  // A film that is short of time hurries its acts a little, and none slows them to fill it.
+  const acting = (act: ActName, words: Words[]): Words[] =>
+    beatsOf(film, act).map(({ from, to, view, seconds: natural }, at) => {
+      const seconds = natural * MathUtils.clamp(pace, QUICKEST_ACTING, 1);
+      const whole = Math.max(words[at]!.seconds, seconds + REST_AFTER_BEAT);
+      const stretched = Math.min(seconds * SLOWEST_ACTING, whole - REST_AFTER_BEAT);
+      return { ...words[at]!, seconds: whole, acted: { act, from, to, view, seconds: stretched } };
+    });
+  const wayOut = (kind: "finish" | "stuck"): Draft[] => {
+    const title = CHAPTER_TITLES[kind];
+    const words = film.acts?.[kind]?.beats.map(({ say = "" }) => ({ heading: title, caption: [say], line: null, seconds: reading(say) }));
+    return words ? [{ kind, title, words: acting(kind, words) }] : [];
+  };
+  const setupWords = numbered("Set-up", setup, script.setup.map(reading));
   const grip = gripOf(film) ? [{ ...GRIP_WORDS, line: null, showsGrip: true, seconds: GRIP_SECONDS }] : [];
   return [
     {
       kind: "setup",
       title: CHAPTER_TITLES.setup,
-      words: [...numbered("Set-up", setup, script.setup.map(reading)), ...grip],
+      words: [...(film.acts ? acting("setup", setupWords) : setupWords), ...grip],
     },
     {
       kind: "lift",
@@ -120,6 +144,8 @@ function draftChapters(script: Script, pace: number): Draft[] {
     },
     plain("angle", [secondAngleCaption(script)], SECOND_ANGLE_SECONDS),
     ...faults.map(mistake),
+    ...wayOut("finish"),
+    ...wayOut("stuck"),
     plain("recap", cueTexts, RECAP_SECONDS),
   ];
 }
@@ -137,6 +163,8 @@ export function timelineOf(script: Script): Timeline {
     const length = total(words);
     const performing = {
       setup: 0,
+ finish: 0,
+ stuck: 0,
       lift: bothAngles,
       angle: bothAngles,
       mistake: length - FREEZE_SECONDS,

@@ -3,6 +3,7 @@ import { catalog } from "@workout/engine/catalog";
 import { describe, expect, it } from "vitest";
 import { FILMS } from ".";
 import { checkAgainstCatalog, checkMotion, findTwins } from "../checks";
+import { actFrameAt } from "../motion/acts/act";
 import { frameAt } from "../motion/frame";
 
 const videoIds = catalog.map(({ videoId }) => videoId);
@@ -30,7 +31,8 @@ describe.each(Object.entries(FILMS))("%s", (id, film) => {
     const json = JSON.stringify(film);
     const drawn = (source) => {
       const { bones, shapes } = frameAt(source, 0.4);
-      return JSON.stringify([bones, shapes]);
+      const acted = source.acts && actFrameAt(source, "setup", 0.4);
+      return JSON.stringify([bones, shapes, acted]);
     };
     expect(drawn(JSON.parse(json))).toBe(drawn(film));
     expect(gzipSync(json).length).toBeLessThan(5000);

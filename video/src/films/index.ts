@@ -17,10 +17,12 @@ import { SQUATS } from "./squats";
 import { TRICEPS_EXTENSIONS } from "./triceps-extensions";
 import { TRUNK_MOVES } from "./trunk-moves";
 import { VERTICAL_PULLS } from "./vertical-pulls";
-import type { Film, Films } from "./kit";
+import { remembered } from "../motion/frame";
+import type { Film } from "../motion/types";
+import type { Films } from "./kit";
+import { withActs } from "./starts/start";
 
-/** Every film, by the catalog's `videoId`. */
-export const FILMS: Films = {
+const WRITTEN: Films = {
   ...BRIDGES_AND_HIPS,
   ...CALVES,
   ...CARRIES,
@@ -40,6 +42,13 @@ export const FILMS: Films = {
   ...TRUNK_MOVES,
   ...VERTICAL_PULLS,
 };
+
+const acted = new Map<string, Film>();
+
+/** Every film, by the catalog's `videoId`. Its acts are worked out when it is first asked for. */
+export const FILMS: Readonly<Record<string, Film>> = {};
+for (const [id, film] of Object.entries(WRITTEN))
+  Object.defineProperty(FILMS, id, { enumerable: true, get: () => remembered(acted, id, () => withActs(film)) });
 
 export function filmOf({ videoId }: Exercise): Film {
   const film = FILMS[videoId];

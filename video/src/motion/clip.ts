@@ -1,4 +1,4 @@
-import type { Field, Pose, PoseChange, Rule } from "./pose";
+import type { Field, Pose, PoseChange, Rule, Setup } from "./pose";
 import { postureOf, type Setting } from "./posture";
 import { settle, type Settled } from "./settle";
 import type { Film, Mistake } from "./types";
@@ -46,7 +46,7 @@ function progressWithin(film: Film, range: Mistake["range"], progress: number): 
 }
 
 const varies = (rules: readonly Rule[], field: Field) => rules.some(({ vary }) => vary === field);
-const standingRules = (film: Film) => (film.setup.support.rules ?? []).filter((rule) => !rule.placing);
+export const standingRules = (setup: Setup) => (setup.support.rules ?? []).filter((rule) => !rule.placing);
 
 /** Puts the first key in place, with the pelvis over the origin. */
 export function placeFilm(film: Film, load: number): Setting {
@@ -59,7 +59,7 @@ export function placeFilm(film: Film, load: number): Setting {
 }
 
 export function clipOf(film: Film, setting: Setting, mistake?: Mistake): Clip {
-  const rules = standingRules(film);
+  const rules = standingRules(film.setup);
   const { first } = setting;
   const placed: PoseChange = Object.fromEntries(
     (film.setup.support.rules ?? []).map(({ vary }) => [vary, first && valueOf(first.values, vary)]),

@@ -1,5 +1,6 @@
 import type { Vector3 } from "three";
 import { shapesOf } from "../props/shapes";
+import type { Scene } from "../props/spots";
 import { toWorld, vec } from "../rig/math";
 import { pointOf, type Body } from "../rig/parts";
 import { SIDES, SOLVED_BONES, twistBones } from "../rig/skeleton";
@@ -19,7 +20,7 @@ interface Prepared {
 
 const preparedFilms = new WeakMap<Film, Prepared>();
 
-function remembered<Key, Value>(
+export function remembered<Key, Value>(
   store: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
   key: Key,
   make: () => Value,
@@ -39,6 +40,15 @@ const prepare = (film: Film) =>
     moments: new Map(),
   }));
 
+export const settingOf = (film: Film) => prepare(film).setting;
+
+/** What the props are built against. */
+export const sceneOf = (film: Film, body: Body): Scene => ({
+  body,
+  correctAt: (moment) => remembered(prepare(film).moments, moment, () => clipFor(film).at(moment).posture),
+  peak: peakOf(film),
+});
+
 export function clipFor(film: Film, fault?: string): Clip {
   const { setting, clips } = prepare(film);
   return remembered(clips, fault, () => {
@@ -53,13 +63,11 @@ export function frameAt(film: Film, progress: number, fault?: string): Frame & S
   const settled = clipFor(film, fault).at(Math.max(0, Math.min(1, progress)));
   const { posture } = settled;
   for (const side of SIDES) twistBones(posture.bones, side);
-  const correctAt = (moment: number) =>
-    remembered(prepare(film).moments, moment, () => clipFor(film).at(moment).posture);
   return {
     ...settled,
     bones: posture.bones,
     hands: posture.hands,
-    shapes: shapesOf(film.props, { body: posture, correctAt, peak: peakOf(film) }),
+    shapes: shapesOf(film.props, sceneOf(film, posture)),
     focus: pointOf(posture, film.focus ?? (loadOf(film) > 0 ? "hand" : "hips")),
   };
 }

@@ -2,6 +2,7 @@ import type { Quaternion, Vector3 } from "three";
 import type { Measurement } from "../checks/measurements";
 import type { Prop } from "../props/types";
 import type { Body, Part as BodyPart } from "../rig/parts";
+import type { Acts } from "./acts/types";
 import type { Pose, PoseChange, Setup } from "./pose";
 
 export type Finish = "steel" | "frame" | "pad" | "rubber" | "iron" | "cable" | "band";
@@ -10,6 +11,8 @@ export type Finish = "steel" | "frame" | "pad" | "rubber" | "iron" | "cable" | "
 export type Role = "pad" | "handle" | "load" | "frame" | "cable";
 
 interface Part {
+  /** What a caption calls it, and what a set-up adjusts it by. */
+  name?: string;
   finish: Finish;
   role: Role;
   /** May be faded when it comes between the camera and the athlete. */
@@ -90,4 +93,6 @@ export interface Film {
   cueMoments?: readonly number[];
   /** By the catalog's fault id. */
   mistakes: Readonly<Record<string, Mistake>>;
+  /** The way into the lift and out of it, made from the film's `start`. */
+  acts?: Acts;
 }

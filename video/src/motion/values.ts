@@ -58,6 +58,15 @@ export function add(values: Values, change: readonly (readonly [Field, number])[
   return sum;
 }
 
+/** The same values with some fields written over them, one-sided fields last. */
+export function overwrite(values: Values, pose: PoseChange): Values {
+  const written = copy(values);
+  const slots = fieldsOf(pose).map(([field, value]) => [...slotsOf(written, field), value] as const);
+  for (const [groups, name, value] of slots.sort(([a], [b]) => b.length - a.length))
+    for (const group of groups) group[name] = value;
+  return written;
+}
+
 export const evened = (values: Values): Values => ({ ...values, L: values.both, R: values.both });
 
 const LEFTWARDS = new Set("hipX yaw roll hipTwist sideBend twist neckTurn handAcross".split(" "));

@@ -83,6 +83,7 @@ export function pageOf(script: Script, { styles, scriptPath, athletePath }: Shar
         <span id="divider" hidden></span>
         <span id="mistake" hidden>${icon("cross")}Mistake</span><span id="correct" hidden>${icon("tick")}Correct</span>
       </div>
+      <button id="skip">Skip to the lift</button>
       <p id="notice" role="alert" hidden></p>
       <div id="caption">${timeline.scenes.map(captionOf).join("")}<span id="breath"></span></div>
       ${controlsOf(timeline)}

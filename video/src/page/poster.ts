@@ -90,8 +90,8 @@ function shapeStrokes(shape: Shape, opacity: number): Stroke[] {
 }
 
 export function posterOf(film: Film): string {
-  const take = new Take(film);
-  const [view] = film.views;
+  const take = film.acts ? Take.ofAct(film, "setup") : new Take(film);
+  const view = film.acts?.setup.beats[0]!.view ?? film.views[0];
   const camera = cameraFor(framingOf([take]), view, BOX);
   camera.updateMatrixWorld();
   const { bones, shapes } = take.samples[0]!;

@@ -83,6 +83,13 @@ h1 {
   height: 15px;
   stroke-width: 3;
 }
+#skip {
+  grid-area: 1 / 1;
+  place-self: start end;
+  z-index: 1;
+  padding: 0 14px;
+  text-shadow: 0 0 4px #000;
+}
 #notice {
   grid-area: 1 / 1;
   z-index: 1;

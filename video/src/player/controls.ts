@@ -61,6 +61,11 @@ export function bindControls(playback: Playback): void {
   position.addEventListener("pointerdown", () => playback.update({ waiting: true }));
   for (const event of ["pointerup", "pointercancel"])
     position.addEventListener(event, () => playback.update({ waiting: false }));
+  const lift = playback.timeline.chapters.find(({ kind }) => kind === "lift")!;
+  onClick("skip", () => {
+ playback.update({ seconds: lift.start, playing: true });
+ byId("play").focus({ preventScroll: true });
+ });
   bindMenu(playback);
   bindFullScreen(playback);
 }
@@ -83,6 +88,7 @@ export function showControls({ state, timeline, ended }: Playback, { scene, brea
   byId("track").style.setProperty("--played", String(position.valueAsNumber / timeline.seconds));
   setText(byId("time"), clockText(state.seconds));
 
+  byId("skip").hidden = scene.chapter.kind !== "setup";
   setText(byId("breath"), breath ? BREATH_LABELS[breath] : "");
   byId("caption")
     .querySelectorAll("section")

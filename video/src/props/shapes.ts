@@ -4,10 +4,11 @@ import { SIDES } from "../rig/skeleton";
 import { locate, type Scene } from "./spots";
 import type { Look, Prop, Spot } from "./types";
 
-const PAINTED_FRAME: Required<Look> = { finish: "frame", role: "frame", mayFade: false, mayCrop: false };
+const PAINTED_FRAME: Required<Look> = { name: "", finish: "frame", role: "frame", mayFade: false, mayCrop: false };
 
 function build(prop: Prop, scene: Scene, inherited: Required<Look>): Shape[] {
   const look = {
+    name: prop.name ?? inherited.name,
     finish: prop.finish ?? inherited.finish,
     role: prop.role ?? inherited.role,
     mayFade: prop.mayFade ?? inherited.mayFade,
@@ -38,3 +39,9 @@ function build(prop: Prop, scene: Scene, inherited: Required<Look>): Shape[] {
 
 export const shapesOf = (props: readonly Prop[], scene: Scene): Shape[] =>
   props.flatMap((prop) => build(prop, scene, PAINTED_FRAME));
+
+export const equipmentOf = (props: readonly Prop[]): string[] =>
+  props.flatMap((prop) =>
+    prop.kind === "group" ? [...(prop.equipment ? [prop.equipment] : []), ...equipmentOf(prop.parts)] : [],
+  );
+

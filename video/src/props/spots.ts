@@ -8,6 +8,8 @@ export interface Scene {
   body: Body;
   correctAt(progress: number): Body;
   peak: number;
+  /** How far an act lets the load hang, from 0 to 1. */
+  hanging?: number;
   side?: Side;
   /** The enclosing group's axes. */
   origin?: Transform;
@@ -60,7 +62,8 @@ function step(scene: Scene, on: Spot, steps: Steps): Transform {
   if (aim) spot.rotation = basis(locate(moment, aim).position.sub(spot.position), axisOf(spot, X));
   if (spin) {
     const sign = signOf(scene);
-    spot.rotation = chain(spot.rotation, turn(X, spin[0]), turn(Y, sign * spin[1]), turn(Z, sign * spin[2]));
+    const kept = steps.unlessHanging ? 1 - (scene.hanging ?? 0) : 1;
+    spot.rotation = chain(spot.rotation, turn(X, spin[0] * kept), turn(Y, sign * spin[1]), turn(Z, sign * spin[2]));
   }
   if (local) spot.position = toWorld(spot, sided(scene, local));
   const { position } = spot;

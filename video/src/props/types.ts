@@ -20,6 +20,8 @@ export interface Steps {
   aim?: Spot;
   /** Turns it about its own X, Y and Z axes. */
   spin?: Triple;
+  /** The spin is undone while an act lets the load hang. */
+  unlessHanging?: boolean;
   /** A move along its own axes. */
   local?: Triple;
   /** A move along the world's axes. */
@@ -46,6 +48,7 @@ export type Spot =
   | { pivotOf: Spot; towards: Triple; length: number };
 
 export interface Look {
+  name?: string;
   finish?: Finish;
   role?: Role;
   mayFade?: boolean;

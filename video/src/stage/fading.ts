@@ -8,6 +8,8 @@ import type { Take } from "./take";
 import { towardsCamera } from "./framing";
 
 const FADED = 0.12;
+/** In an act the equipment is what the captions are about, and the athlete is only passing behind it. */
+const FADED_IN_ACT = 0.45;
 /** Views are judged this many degrees apart, and blended in between. */
 const STEP = 6;
 const CAMERA_DISTANCE = 7;
@@ -93,11 +95,12 @@ function hiders(take: Take, view: View): boolean[] {
 
 /** One opacity for each of the take's shapes. A shape that fades in any of `takes` fades in all, so they compare. */
 export function opacities(takes: readonly Take[], [azimuth, elevation]: View): number[] {
+  const faded = takes[0]!.act ? FADED_IN_ACT : FADED;
   const before = Math.floor(azimuth / STEP) * STEP;
   const opacitiesAt = (angle: number) => {
     const view = [MathUtils.euclideanModulo(angle, 360), Math.round(elevation / STEP) * STEP] as const;
     const lists = takes.map((take) => hiders(take, view));
-    return lists[0]!.map((_, shape) => (lists.some((list) => list[shape]) ? FADED : 1));
+    return lists[0]!.map((_, shape) => (lists.some((list) => list[shape]) ? faded : 1));
   };
   const after = opacitiesAt(before + STEP);
   return opacitiesAt(before).map(

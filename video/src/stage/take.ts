@@ -1,6 +1,8 @@
-/** A film's motion, correct or with one mistake, and what the camera needs to know about all of it. */
+/** A film's motion, correct or with one mistake, or one of its acts, and what the camera needs to know about all of it. */
 import { Box3, Sphere, type Vector3 } from "three";
 import type { WorkingSides } from "../athlete/tint";
+import { actFrameAt } from "../motion/acts/act";
+import type { ActName } from "../motion/acts/types";
 import { frameAt } from "../motion/frame";
 import type { Film, Frame, Shape } from "../motion/types";
 import { vec } from "../rig/math";
@@ -9,6 +11,7 @@ import { placeBalls, REGIONS, WHOLE_BODY, type Ball, type Region } from "./regio
 import { workingSides } from "./working";
 
 const STEPS = 12;
+const ACT_STEPS = 36;
 /** The camera makes room for equipment up to this far from the athlete, who would otherwise be small. */
 const EQUIPMENT_MARGIN = 0.24;
 /** Round a pulley or a hinge, enough to show what it is fixed to. */
@@ -35,6 +38,9 @@ const isOfBarbell = (shape: Shape) =>
   shape.kind === "plate" ||
   (shape.kind === "rod" && shape.role === "handle" && shape.from.distanceTo(shape.to) > LONG_BAR);
 
+/** What an act's captions are about. */
+const isNamed = ({ name, role }: Shape) => name && name !== "rack" && role !== "cable";
+
 /** A cycle holds two reps. */
 function wholeMotion({ play }: Film): number[] {
   const steps = play === "cycle" ? STEPS * 2 : STEPS;
@@ -60,8 +66,9 @@ export class Take {
     readonly film: Film,
     readonly fault?: string,
     private readonly moments = wholeMotion(film),
+    readonly act?: ActName,
   ) {
-    this.samples = moments.map((progress) => frameAt(film, progress, fault));
+    this.samples = moments.map((progress) => this.frameAt(progress));
     this.working = workingSides(film, fault);
     const athlete = this.sweep(WHOLE_BODY);
     const room = new Box3().setFromPoints(athlete.map(({ center }) => center));
@@ -74,7 +81,7 @@ export class Take {
     const narrow = new Box3(near.min.clone().setX(room.min.x), near.max.clone().setX(room.max.x));
     const equipment = this.samples.flatMap(({ shapes }, step) =>
       shapes
-        .filter((shape) => !shape.mayCrop && step % (STEPS / 2) === 0)
+        .filter((shape) => (!shape.mayCrop || (act && isNamed(shape))) && step % (STEPS / 2) === 0)
         .flatMap((shape) => {
           const { min, max } = isOfBarbell(shape) ? narrow : near;
           const travel = this.travelAt(moments[step]!);
@@ -93,6 +100,11 @@ export class Take {
     this.anchors = anchorsOf(this.samples).map((anchor) => new Sphere(anchor, ANCHOR_ROOM));
   }
 
+  static ofAct(film: Film, act: ActName): Take {
+    const moments = Array.from({ length: ACT_STEPS + 1 }, (_, step) => step / ACT_STEPS);
+    return new Take(film, undefined, moments, act);
+  }
+
   private sweep(balls: readonly Ball[], margin?: number): Sphere[] {
     return this.samples.flatMap(({ bones }, step) =>
       placeBalls(balls, bones, margin).map((ball) =>
@@ -109,12 +121,12 @@ export class Take {
   }
 
   travelAt(progress: number): Vector3 {
-    return vec(0, 0, (this.film.travel ?? 0) * progress);
+    return vec(0, 0, this.act ? 0 : (this.film.travel ?? 0) * progress);
   }
 
   frameAt(progress: number): Frame {
     if (this.latest?.progress !== progress)
-      this.latest = { progress, frame: frameAt(this.film, progress, this.fault) };
+      this.latest = { progress, frame: this.act ? actFrameAt(this.film, this.act, progress) : frameAt(this.film, progress, this.fault) };
     return this.latest.frame;
   }
 }

@@ -1,9 +1,10 @@
 /** All that a family's films need. */
-import type { Film } from "../../motion/types";
+import type { Film } from "../starts/start";
 
 export type { ArmRig, Pose, PoseChange, Rule, Setup } from "../../motion/pose";
-export type { Film, Mistake } from "../../motion/types";
 export type { Look, Prop, Spot } from "../../props/types";
+export type { Mistake } from "../../motion/types";
+export type { Film };
 export * from "../../props/kit/bands";
 export * from "../../props/kit/benches";
 export * from "../../props/kit/cables";
@@ -12,6 +13,7 @@ export * from "../../props/kit/machines";
 export * from "../../props/kit/pieces";
 export * from "../../props/kit/stations";
 export * from "./faceDown";
+export * from "../starts";
 export * from "./holdingOn";
 export * from "./keys";
 export * from "./legBands";

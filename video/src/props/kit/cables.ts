@@ -13,6 +13,7 @@ import {
   group,
   handle,
   handleEnd,
+  named,
   pair,
   STEEL,
   tube,
@@ -22,6 +23,12 @@ import {
 const STRAP: Look = { finish: "rubber", role: "cable" };
 const SLAB = 0.045;
 const ROPE_RADIUS = 0.012;
+/** Through the lowest plate that rises, with its knob towards the athlete. */
+const PIN = group(
+  { name: "pin", finish: "band" },
+  tube([[0, 0.07 + 4 * SLAB, 0], [0, 0.07 + 4 * SLAB, -0.075]], 0.006),
+  ball([0, 0.07 + 4 * SLAB, -0.075], 0.018),
+);
 
 /** A stack in its frame, standing on `base`. Its upper plates rise as the two spots draw apart. */
 export function weightStack(base: Spot, pull: readonly [Spot, Spot], height = 1.5): Prop {
@@ -53,7 +60,7 @@ export function weightStack(base: Spot, pull: readonly [Spot, Spot], height = 1.
       WIRE,
     ),
     ...slabs(0, 4),
-    group({ at: at([0, 0, 0], { liftedBy: pull }) }, ...slabs(4, 5)),
+    group({ at: at([0, 0, 0], { liftedBy: pull }) }, ...slabs(4, 5), PIN),
   );
 }
 
@@ -143,10 +150,9 @@ export function cableStation({ pulley: [x, y, z], attachment, side, boom = 0.13 
   const [hook, ...held] = attach(attachment, worldPulley);
   return group(
     { equipment: "cable", side, at: at([x * flip, 0, z], { spin: [0, facing, 0] }) },
-    ...held,
-    tube([hook, pulley], 0.004, WIRE),
+    named("pulley", ...held, tube([hook, pulley], 0.004, WIRE)),
     group(
-      BACKDROP,
+      { ...BACKDROP, name: "pulley" },
       { kind: "plate", from: [-0.012, y, 0.045], to: [0.012, y, 0.045], radius: 0.048, ...STEEL },
       tube(
         [
@@ -155,6 +161,9 @@ export function cableStation({ pulley: [x, y, z], attachment, side, boom = 0.13 
         ],
         0.022,
       ),
+    ),
+    group(
+      BACKDROP,
       block([0, top / 2, boom], [0.06, top, 0.06]),
       block([0, top, boom + 0.1], [0.06, 0.06, 0.26]),
       block([0, 0.02, boom + 0.05], [0.56, 0.04, 0.16]),

@@ -106,7 +106,7 @@ export function kettlebell(hands: Side | "each" | "both", carriage: Carriage = "
   const steps: Record<Carriage, Steps> = {
     hanging: { aim: at("hand", { offset: [0, 1, 0] }) },
     inline: {},
-    racked: { spin: [133, 0, 0] },
+    racked: { spin: [133, 0, 0], unlessHanging: true },
     byHorns: { tilt: 0, offset: [0, 0.05, 0] },
   };
   const half = hands === "both" ? 0.095 : 0.068;

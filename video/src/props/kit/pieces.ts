@@ -46,6 +46,8 @@ export const group = (options: Omit<Group, "kind" | "parts">, ...parts: Prop[]):
 });
 /** Write the left one; the right is its mirror. */
 export const pair = (...parts: Prop[]) => group({ side: "both" }, ...parts);
+/** A part that a caption names or a set-up adjusts. It never fades. */
+export const named = (name: string, ...parts: Prop[]) => group({ name, mayFade: false }, ...parts);
 export const tagged = (equipment: Equipment, ...parts: Prop[]) => group({ equipment }, ...parts);
 
 /** A tube through a spot, along its X. */

@@ -9,6 +9,7 @@ import {
   fixed,
   GRIPPED,
   group,
+  named,
   pair,
   post,
   STEEL,
@@ -16,7 +17,7 @@ import {
   tube,
 } from "./pieces";
 
-const UPRIGHT_X = 0.6;
+export const UPRIGHT_X = 0.6;
 
 interface RackOptions {
   z: number;
@@ -24,19 +25,21 @@ interface RackOptions {
   hooks: number;
   /** The height of the safety arms, which reach towards the origin. */
   safeties?: number;
+  /** How long the safety arms are. */
+  reach?: number;
 }
 
-export function rack({ z, hooks, safeties }: RackOptions): Prop {
+export function rack({ z, hooks, safeties, reach = 0.75 }: RackOptions): Prop {
   const inwards = -Math.sign(z);
   const arm = (height: number, length: number) =>
     block([UPRIGHT_X, height - 0.035, z + (inwards * length) / 2], [0.045, 0.04, length]);
   return group(
-    BACKDROP,
+    { ...BACKDROP, name: "rack" },
     pair(
       block([UPRIGHT_X, (hooks + 0.2) / 2, z], [0.06, hooks + 0.2, 0.06]),
       block([UPRIGHT_X, 0.02, z + inwards * 0.2], [0.07, 0.04, 0.8]),
-      arm(hooks, 0.12),
-      ...(safeties ? [arm(safeties, 0.75)] : []),
+      named("hooks", arm(hooks, 0.12)),
+      ...(safeties ? [named("safeties", { ...arm(safeties, reach), finish: "band" })] : []),
     ),
   );
 }
