@@ -19,9 +19,15 @@ function momentsOf({ exercise, film }: Subject, large: boolean) {
     const isShown = (at: number) => act !== "finish" || (passages.length - 1 - at) % 3 === 0;
     return passages.flatMap(({ start, seconds, beat }, at) => {
       const { view, say = exercise.setup[beat] ?? "" } = beats[beat]!;
-      const times = [...(at === 0 && act === "setup" ? [0] : []), ...(large && act !== "finish" ? [0.5] : []), 1];
+      const times = [
+        ...(at === 0 && act === "setup" ? [0] : []),
+        ...(large && act !== "finish" ? [0.5] : []),
+        1,
+      ];
       const name = `${act} move ${at + 1}`;
-      return isShown(at) ? times.map((time) => ({ act, view, progress: (start + seconds * time) / whole, name, say })) : [];
+      return isShown(at)
+        ? times.map((time) => ({ act, view, progress: (start + seconds * time) / whole, name, say }))
+        : [];
     });
   });
 }
@@ -32,7 +38,12 @@ export function actStripOf(subject: Subject, { large, build, view }: StripOption
   const height = large ? SHEET_SIZE : SHEET_SIZE / FILMS_PER_SHEET;
   const moments = momentsOf(subject, large);
   const columns = Math.ceil(large ? Math.sqrt(moments.length) : moments.length / 2);
-  const boxes = grid(moments.length, columns, { x: 0, y: TITLE_HEIGHT, width: SHEET_SIZE, height: height - TITLE_HEIGHT });
+  const boxes = grid(moments.length, columns, {
+    x: 0,
+    y: TITLE_HEIGHT,
+    width: SHEET_SIZE,
+    height: height - TITLE_HEIGHT,
+  });
   return {
     film,
     muscles: musclesOf(exercise),
@@ -41,14 +52,26 @@ export function actStripOf(subject: Subject, { large, build, view }: StripOption
     height,
     cells: moments.map(({ act, progress, view: own }, at) => {
       const box = boxes[at]!;
-      return { act, progress, view: view ?? own, tint: 0, box: { ...box, y: box.y + NOTE_HEIGHT, height: box.height - NOTE_HEIGHT } };
+      return {
+        act,
+        progress,
+        view: view ?? own,
+        tint: 0,
+        box: { ...box, y: box.y + NOTE_HEIGHT, height: box.height - NOTE_HEIGHT },
+      };
     }),
     labels: [
       { text: exercise.videoId, x: 4, y: 17, colour: "#fff", size: 17 },
       ...moments.flatMap(({ act, name, say }, at) => {
         const { x, y, width } = boxes[at]!;
         const lines = [name, say.slice(0, width / CHARACTER_WIDTH)];
-        return lines.map((text, row) => ({ text, x: x + 3, y: y + 12 * (row + 1), colour: COLOURS[act], size: 11 }));
+        return lines.map((text, row) => ({
+          text,
+          x: x + 3,
+          y: y + 12 * (row + 1),
+          colour: COLOURS[act],
+          size: 11,
+        }));
       }),
     ],
   };

@@ -8,10 +8,15 @@ import { findSubjects } from "./subjects";
 
 /** A miss in the correct form usually recurs in each mistake, so those wait until it is fixed. */
 function report(misses: readonly Miss[]): string[] {
-  const inCorrectForm = new Set(misses.filter(({ fault, move }) => !fault && !move).map(({ check }) => check));
+  const inCorrectForm = new Set(
+    misses.filter(({ fault, move }) => !fault && !move).map(({ check }) => check),
+  );
   return misses
     .filter(({ fault, check }) => !fault || !inCorrectForm.has(check))
-    .map(({ fault, move, check, detail }) => `  ${fault ?? move ? `[${fault ?? move}] ` : ""}${check}: ${detail}`);
+    .map(
+      ({ fault, move, check, detail }) =>
+        `  ${(fault ?? move) ? `[${fault ?? move}] ` : ""}${check}: ${detail}`,
+    );
 }
 
 runCommand("npm run -s films:check -- [ids or families] [--probe] [--fault id]", async () => {

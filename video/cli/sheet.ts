@@ -38,7 +38,14 @@ runCommand(USAGE, async () => {
   const text = { type: "string" } as const;
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { out: text, build: text, view: text, at: text, large: { type: "boolean" }, acts: { type: "boolean" } },
+    options: {
+      out: text,
+      build: text,
+      view: text,
+      at: text,
+      large: { type: "boolean" },
+      acts: { type: "boolean" },
+    },
   });
   const { out, at: moments, ...options } = v.parse(flags, values);
   if (!positionals.length) throw new Error("Name a film or a family.");
@@ -51,7 +58,10 @@ runCommand(USAGE, async () => {
       const strips = new Map<string, Buffer>();
       for (const subject of subjects.slice(first, first + perSheet)) {
         try {
-          strips.set(subject.exercise.videoId, await develop((options.acts ? actStripOf : stripOf)(subject, { ...options, moments })));
+          strips.set(
+            subject.exercise.videoId,
+            await develop((options.acts ? actStripOf : stripOf)(subject, { ...options, moments })),
+          );
         } catch (error) {
           console.error(`${subject.exercise.videoId} could not be drawn: ${(error as Error).message}`);
           process.exitCode = 1;

@@ -1,4 +1,4 @@
-/** Sets and marks a blind review: can someone who sees no words tell the exercise, and the mistake? */
+/** Sets and marks a blind review: can someone who sees no words tell the exercise, each step of its set-up, and the mistake? */
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join, relative } from "node:path";
 import { parseArgs } from "node:util";
@@ -7,10 +7,10 @@ import { runCommand } from "../command";
 import { inDarkroom } from "../darkroom";
 import { saveStacked } from "../darkroom/stack";
 import { findSubjects } from "../subjects";
-import { exercisePapers, mistakePapers, numbered, QUESTIONS_PER_IMAGE, STRIP } from "./papers";
+import { exercisePapers, mistakePapers, numbered, QUESTIONS_PER_IMAGE, setupPapers, STRIP } from "./papers";
 import { mark, type AnswerKey, type Question } from "./quiz";
 
-const USAGE = `npm run -s films:blind -- exercises|mistakes [video ids or families] --out <folder> --key <file>
+const USAGE = `npm run -s films:blind -- exercises|setups|mistakes [video ids or families] --out <folder> --key <file>
   --seed <text>   the draw and every order follow from it
   --count 100     how many to draw (all unless told)
 npm run -s films:blind -- score --key <file> --answers <file>`;
@@ -20,8 +20,14 @@ const KINDS = {
     papers: exercisePapers,
     instructions:
       "Each numbered strip shows one exercise in six pictures, in reading order: three moments from one camera, " +
-      "then more from a second, and last a close look at the grip if the hands hold something. Worked muscles are red. " +
+      "then more from a second, and last a close look at the grip if the hands hold something. " +
       'Choose its name from the options. Answer as JSON, by number: {"1": {"choice": "<an option>"}, ...}',
+  },
+  setups: {
+    papers: setupPapers,
+    instructions:
+      "Each numbered strip shows one step of getting ready for an exercise, in four pictures from left to right. " +
+      'Choose the line that describes it. Answer as JSON, by number: {"1": {"choice": "<an option>"}, ...}',
   },
   mistakes: {
     papers: mistakePapers,
@@ -106,6 +112,7 @@ runCommand(USAGE, async () => {
   });
   const [action, ...names] = positionals;
   if (action === "score") return score(values);
-  if (action !== "exercises" && action !== "mistakes") throw new Error("Say exercises, mistakes or score.");
+  if (action !== "exercises" && action !== "setups" && action !== "mistakes")
+    throw new Error("Say exercises, setups, mistakes or score.");
   await setReview(action, names, values);
 });

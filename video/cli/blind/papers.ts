@@ -1,8 +1,9 @@
 /** Pictures for a blind review. Nothing in them but the lift itself gives the answer away. */
-import { catalog } from "@workout/engine/catalog";
+import { catalog, type Exercise } from "@workout/engine/catalog";
 import { BUILDS } from "@workout/engine/film";
 import { musclesOf } from "../../src/athlete/tint";
 import { closeUpOf } from "../../src/film/moment";
+import { beatsOf } from "../../src/motion/acts/act";
 import { peakOf, worstMoment } from "../../src/motion/frame";
 import type { Film } from "../../src/motion/types";
 import { gripOf } from "../../src/stage/grip";
@@ -17,6 +18,8 @@ export const QUESTIONS_PER_IMAGE = 3;
 /** The question's number stands above its pictures. */
 const HEADING = 28;
 const AREA = { x: 0, y: HEADING, width: STRIP.width, height: STRIP.height - HEADING };
+const SETUP_PICTURES = 4;
+const FAULT_OPTIONS = 4;
 const HALF_WIDTH = 588;
 const HALVES = {
   left: { ...AREA, width: HALF_WIDTH },
@@ -62,7 +65,7 @@ function liftCells(film: Film): UnplacedCell[] {
       .map((progress) => ({ progress, view: film.views[1], closeUp: closeUpOf(film) })),
   ];
   if (grip) cells.push({ progress: 0, view: grip.view, closeUp: { on: "grip", share: 1 } });
-  return cells.map((cell) => ({ ...cell, tint: 1 }));
+  return cells.map((cell) => ({ ...cell, tint: 0 }));
 }
 
 export function exercisePapers(subjects: Subject[], seed: string, count?: number): Paper[] {
@@ -76,6 +79,46 @@ export function exercisePapers(subjects: Subject[], seed: string, count?: number
         picture: pictureOf(subject, cells, seed),
         question: { options: shuffledText(names, `${seed}/${exercise.id}`) },
         answer: { videoId: exercise.videoId, choice: exercise.name },
+      };
+    });
+}
+
+/** The exercise's own faults, and its neighbours' to make up the number. */
+function faultOptions(exercise: Exercise): string[] {
+  const others = closestNeighbours(exercise, catalog).concat(
+    catalog.filter(({ pattern }) => pattern === exercise.pattern),
+  );
+  const byId = new Map<string, string>();
+  for (const [id, { text }] of [exercise, ...others].flatMap(({ faults }) => Object.entries(faults)))
+    if (!byId.has(id)) byId.set(id, text);
+  return [...new Set(byId.values())].slice(0, FAULT_OPTIONS);
+}
+
+/** What is done while one set-up line shows, to be matched to its words among the exercise's other lines. */
+export function setupPapers(subjects: Subject[], seed: string, count?: number): Paper[] {
+  const lines = subjects.flatMap((subject) =>
+    (subject.film.acts ? beatsOf(subject.film, "setup") : []).map((beat, at) => ({
+      subject,
+      beat,
+      at,
+      name: `${subject.exercise.id}/${at}`,
+    })),
+  );
+  return shuffled(lines, seed, ({ name }) => name)
+    .slice(0, count)
+    .map(({ subject, beat: { from, to, view }, at, name }) => {
+      const { exercise } = subject;
+      const cells = grid(SETUP_PICTURES, SETUP_PICTURES, AREA).map((box, step): Cell => ({
+        act: "setup",
+        progress: from + ((to - from) * step) / (SETUP_PICTURES - 1),
+        view,
+        tint: 0,
+        box,
+      }));
+      return {
+        picture: pictureOf(subject, cells, seed),
+        question: { exercise: exercise.name, options: shuffledText(exercise.setup, `${seed}/${name}`) },
+        answer: { videoId: exercise.videoId, choice: exercise.setup[at]! },
       };
     });
 }
@@ -111,10 +154,7 @@ export function mistakePapers(subjects: Subject[], seed: string, count?: number)
         picture: pictureOf(subject, cells, seed),
         question: {
           exercise: exercise.name,
-          options: shuffledText(
-            Object.values(exercise.faults).map(({ text }) => text),
-            `${seed}/${name}`,
-          ),
+          options: shuffledText(faultOptions(exercise), `${seed}/${name}`),
         },
         answer: { videoId: exercise.videoId, choice: exercise.faults[fault]!.text, side },
       };

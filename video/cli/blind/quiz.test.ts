@@ -1,7 +1,7 @@
 import { catalog, exerciseById } from "@workout/engine/catalog";
 import { describe, expect, it } from "vitest";
 import { findSubjects } from "../subjects";
-import { exercisePapers, mistakePapers, STRIP } from "./papers";
+import { exercisePapers, mistakePapers, setupPapers, STRIP } from "./papers";
 import { closestNeighbours, mark } from "./quiz";
 
 const subjects = await findSubjects(["squats", "chest-presses", "hinges"]);
@@ -36,13 +36,25 @@ describe("a blind review", () => {
   it("shows a mistake on the side that its key says, with no word, guide or tint", () => {
     const papers = mistakePapers(subjects, "a");
     expect(new Set(papers.map(({ answer }) => answer.side))).toEqual(new Set(["left", "right"]));
-    for (const { picture, answer } of papers) {
+    for (const { picture, question, answer } of papers) {
+      expect(new Set(question.options).size).toBe(4);
+      expect(question.options).toContain(answer.choice);
       expect(picture.labels).toEqual([]);
       for (const { box, mistaken, guide, tint } of picture.cells) {
         expect(mistaken).toBe(box.x < STRIP.width / 2 === (answer.side === "left"));
         expect([guide, tint]).toEqual([undefined, 0]);
       }
     }
+  });
+
+  it("asks about each set-up line, with the pictures of its own moves", () => {
+    const { setup } = exerciseById("barbell-back-squat");
+    const papers = setupPapers(
+      subjects.filter(({ exercise }) => exercise.setup === setup),
+      "a",
+    );
+    const startOf = ({ picture }) => picture.cells[0].progress;
+    expect(papers.sort((a, b) => startOf(a) - startOf(b)).map(({ answer }) => answer.choice)).toEqual(setup);
   });
 
   it("marks a wrong side, a wrong choice and silence as misses", () => {

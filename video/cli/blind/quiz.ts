@@ -7,7 +7,7 @@ const NEIGHBOURS = 5;
 export interface Question {
   number: number;
   image: string;
-  /** Given only with a mistake, whose question is what goes wrong in it. */
+  /** Given unless the question is which exercise it is. */
   exercise?: string;
   options: string[];
 }

@@ -23,7 +23,7 @@ globalThis.develop = ({ film, muscles, build, width, height, framedAt, cells, la
   const correct = new Take(film, undefined, framedAt);
   const takes = new Takes(film);
   const shots = cells.map(({ fault, mistaken, act, ...cell }): Shot => {
- if (act) return { ...cell, take: takes.ofAct(act), framed: [takes.ofAct(act)] };
+    if (act) return { ...cell, take: takes.ofAct(act), framed: [takes.ofAct(act)] };
     const mistake = fault === undefined ? undefined : takes.of(fault);
     if (!mistake) return { ...cell, take: correct, framed: [correct] };
     return { ...cell, take: mistaken ? mistake : correct, framed: [correct, mistake] };

@@ -14,8 +14,16 @@ describe("a planted error in an act is caught", () => {
   it.each([
     ["a bar with no rack under it", "floats", (film) => (film.acts.scenery = [])],
     ["an athlete in the air", "gapUnderBody", (film) => (film.acts.stances[0].pose.footY = 0.2)],
-    ["a walk through a post", "propIntoSkin", (film) => film.acts.scenery.push(block([0, 0.5, 0.3], [0.4, 1, 0.2]))],
-    ["a bar through a post", "propIntoProp", (film) => film.acts.scenery.push(block([0.55, 1, 0.4], [0.06, 2, 0.2]))],
+    [
+      "a walk through a post",
+      "propIntoSkin",
+      (film) => film.acts.scenery.push(block([0, 0.5, 0.3], [0.4, 1, 0.2])),
+    ],
+    [
+      "a bar through a post",
+      "propIntoProp",
+      (film) => film.acts.scenery.push(block([0.55, 1, 0.4], [0.06, 2, 0.2])),
+    ],
     ["hands that slide along the bar", "handToGrip", (film) => (lastOf(film).pose = { handOut: 0.33 })],
     ["a set-up that ends somewhere else", "seam", (film) => (lastOf(film).at = [0, 0.1])],
     ["a part that leaps", "jump", (film) => (film.acts.stances[0].parts = { hooks: [0, 6, 0] })],
@@ -28,10 +36,16 @@ describe("a planted error in an act is caught", () => {
 
 it("fails a set-up line that names an absent prop", () => {
   const absent = (line) => checkNamedProps(FILMS[PRESS], [line]).length;
-  expect(["Take the bar from the rack.", "Set the safety arms.", "Sit on a bench."].map(absent)).toEqual([0, 1, 1]);
+  expect(["Take the bar from the rack.", "Set the safety arms.", "Sit on a bench."].map(absent)).toEqual([
+    0, 1, 1,
+  ]);
 });
 
 it("names the beats when a line is tied to one that the start lacks", () => {
-  const film = { ...FILMS["bodyweight-squat"], setup: STANDING, start: { by: stepIn(), lines: ["stand", "grip"] } };
+  const film = {
+    ...FILMS["bodyweight-squat"],
+    setup: STANDING,
+    start: { by: stepIn(), lines: ["stand", "grip"] },
+  };
   expect(() => withActs(film)).toThrow("stand, ready");
 });

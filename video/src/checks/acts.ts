@@ -19,7 +19,9 @@ const SOLE_DOWN = 0.001;
 const LONG_BAR = 1;
 
 function checkSupported(frame: Shown, findings: Findings) {
-  const balls = SIDES.flatMap((side) => Object.keys(BALLS).map((name) => ballAt(frame.bones, name as BallName, side)));
+  const balls = SIDES.flatMap((side) =>
+    Object.keys(BALLS).map((name) => ballAt(frame.bones, name as BallName, side)),
+  );
   let gap = Math.min(...balls.map(({ centre, radius }) => centre.y - radius));
   for (const shape of gap * 1000 > LIMITS.gapUnderBody ? frame.shapes : []) {
     const distance = distanceTo(shape);
@@ -43,7 +45,12 @@ function checkLoads(before: Frame, frame: Shown, findings: Findings) {
   frame.shapes.forEach((shape, at) => {
     if (!moved[at] || (shape.role !== "load" && shape.role !== "handle")) return;
     for (const obstacle of obstacles)
-      findings.within("propIntoProp", `${describe(shape)} and ${describe(obstacle)}`, depthIn(shape, obstacle), frame.progress);
+      findings.within(
+        "propIntoProp",
+        `${describe(shape)} and ${describe(obstacle)}`,
+        depthIn(shape, obstacle),
+        frame.progress,
+      );
   });
 }
 
@@ -58,7 +65,10 @@ function checkStep(before: Frame, frame: Shown, findings: Findings) {
   for (const side of SIDES) {
     if ([before, frame].some((each) => restingLevel(each, `foot${side}`, Y) > SOLE_DOWN)) continue;
     const slid = (["toe", "heel"] as const).map((part) =>
-      pointOf(frame, `${part}${side}`).sub(pointOf(before, `${part}${side}`)).setY(0).length(),
+      pointOf(frame, `${part}${side}`)
+        .sub(pointOf(before, `${part}${side}`))
+        .setY(0)
+        .length(),
     );
     findings.within("footSlide", `foot${side} moves without lifting`, Math.min(...slid), progress);
   }
@@ -69,15 +79,27 @@ function checkBarGrip(first: Frame, frame: Shown, findings: Findings) {
   const hand = pointOf(first, "handL");
   const isOnBar = first.shapes.some(
     (shape) =>
-      shape.kind === "rod" && shape.role === "handle" && shape.from.distanceTo(shape.to) > LONG_BAR && distanceTo(shape)(hand.x, hand.y, hand.z) < 0,
+      shape.kind === "rod" &&
+      shape.role === "handle" &&
+      shape.from.distanceTo(shape.to) > LONG_BAR &&
+      distanceTo(shape)(hand.x, hand.y, hand.z) < 0,
   );
-  if (isOnBar) findings.within("handToGrip", "hands slide along the bar", Math.abs(width(frame) - width(first)), frame.progress);
+  if (isOnBar)
+    findings.within(
+      "handToGrip",
+      "hands slide along the bar",
+      Math.abs(width(frame) - width(first)),
+      frame.progress,
+    );
 }
 
 function checkPassage(passage: Passage, athletes: [string, Athlete][], findings: Findings) {
   const { from, to } = passage;
   const steps = 4 * Math.ceil((passage.seconds * SAMPLES_PER_SECOND) / 4);
-  const frames = Array.from({ length: steps + 1 }, (_, step) => ({ ...passage.frameAt(step / steps), progress: step / steps }));
+  const frames = Array.from({ length: steps + 1 }, (_, step) => ({
+    ...passage.frameAt(step / steps),
+    progress: step / steps,
+  }));
   for (const [progress, { posture, unmet }] of [from, to].entries()) {
     if (unmet) findings.within("ruleUnmet", JSON.stringify(unmet.rule), unmet.miss, progress);
     checkLimbs({ ...posture, progress }, posture.spans, findings);
@@ -92,9 +114,12 @@ function checkPassage(passage: Passage, athletes: [string, Athlete][], findings:
     if (from.stance.holding && to.stance.holding) checkBarGrip(frames[0]!, frame, findings);
   });
   // Skinning is the slow part: one build half-way, and the other at the end.
-  athletes.forEach(([build, athlete], at) => checkSkin(athlete, build, frames[(steps * (at + 1)) / 2]!, findings));
+  athletes.forEach(([build, athlete], at) =>
+    checkSkin(athlete, build, frames[(steps * (at + 1)) / 2]!, findings),
+  );
   // What has been let go, or is still to be taken, must rest on something other than the athlete.
-  if (Boolean(from.stance.holding) !== Boolean(to.stance.holding)) checkFloating(frames[0]!.shapes, [], findings);
+  if (Boolean(from.stance.holding) !== Boolean(to.stance.holding))
+    checkFloating(frames[0]!.shapes, [], findings);
 }
 
 /** A move that two acts share is checked once. */
@@ -107,7 +132,12 @@ export function checkActs(film: Film, athletes: Record<string, Athlete>): Miss[]
       if (!seen.has(passage.key)) checkPassage(passage, Object.entries(athletes), findings);
       seen.add(passage.key);
       if (name === "setup" && at === passages.length - 1)
-        findings.within("seam", "the set-up ends away from the lift", difference(passage.frameAt(1), frameAt(film, 0)), 1);
+        findings.within(
+          "seam",
+          "the set-up ends away from the lift",
+          difference(passage.frameAt(1), frameAt(film, 0)),
+          1,
+        );
       return findings.misses.map((miss) => ({ ...miss, move: `${name} move ${at + 1}` }));
     });
   });

@@ -52,7 +52,11 @@ export function checkGrips(film: Film, samples: readonly Sample[], findings: Fin
 }
 
 /** Every prop is joined to the floor, or carried by one of the body's balls. */
-export function checkFloating(shapes: readonly Shape[], balls: readonly ReturnType<typeof ballAt>[], findings: Findings) {
+export function checkFloating(
+  shapes: readonly Shape[],
+  balls: readonly ReturnType<typeof ballAt>[],
+  findings: Findings,
+) {
   const solids = shapes.map((shape) => ({ shape, distance: distanceTo(shape), ...probesOf(shape) }));
   type Solid = (typeof solids)[number];
   const gap = ({ distance }: Solid, { x, y, z }: Vector3) => distance(x, y, z);
@@ -84,7 +88,9 @@ export function checkGrounding(film: Film, sample: Sample, findings: Findings) {
     const skin = skinOf(sample, part);
     const grips = SIDES.map((side) => ({ centre: pointOf(sample, onSide(part, side)), radius: 0.002 }));
     const gaps = (skin.length > 0 ? skin : grips).flatMap(({ centre, radius }) =>
-      [centre.y, ...solids.map((solid) => solid(centre.x, centre.y, centre.z))].map((distance) => distance - radius),
+      [centre.y, ...solids.map((solid) => solid(centre.x, centre.y, centre.z))].map(
+        (distance) => distance - radius,
+      ),
     );
     findings.within("gapUnderBody", part, Math.min(...gaps), sample.progress);
   }

@@ -83,7 +83,8 @@ export function checkAgainstCatalog(film: Film, exercise: Exercise): Miss[] {
     .map(([check, inFilm, inCatalog]): Miss => ({
       check,
       detail: `the film has ${inFilm}, the catalog ${inCatalog}`,
-    })).concat(checkNamedProps(film, exercise.setup));
+    }))
+    .concat(checkNamedProps(film, exercise.setup));
 }
 
 /** The ids of films that show the same thing, compared as they are drawn rather than as they are written. */

@@ -51,12 +51,7 @@ export function checkLimbs(sample: Body & { progress: number }, spans: Posture["
     const legShort = spans[`knee${side}`] - LEG.upper - LEG.lower;
     findings.within("footSlide", `leg${side} cannot reach its foot`, legShort, progress);
     const armShort = spans[`elbow${side}`] - ARM.upper - ARM.lower;
-    findings.within(
-      "handToGrip",
-      `arm${side} falls short`,
-      armShort,
-      progress,
-    );
+    findings.within("handToGrip", `arm${side} falls short`, armShort, progress);
     for (const [name, [least, most]] of Object.entries(JOINT_RANGES)) {
       const angle = GAUGES[name as GaugeName](sample, side);
       findings.atMost("jointLimit", `${name} ${side}`, angle, most, progress, "°");

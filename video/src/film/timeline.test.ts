@@ -32,7 +32,8 @@ describe.each([...scripts])("the film of %s", (_, script) => {
     const moments = every(0.02, 0, timeline.seconds).map((seconds) => momentAt(timeline, seconds));
     const steps = moments.slice(1).flatMap(({ progress, act }, at) =>
       // The camera cuts into an act and out of it.
-      act === moments[at].act ? Math.abs(progress - moments[at].progress) : []);
+      act === moments[at].act ? Math.abs(progress - moments[at].progress) : [],
+    );
     const wraps = script.film.play === "cycle";
     expect(Math.max(...steps.map((step) => (wraps ? Math.min(step, 1 - step) : step)))).toBeLessThan(0.1);
     for (const fault of Object.keys(script.faults)) {
@@ -87,7 +88,11 @@ describe("a timeline", () => {
       return barAt(start).distanceTo(barAt(end - 0.01)) > 0.3;
     });
     expect(travels).toEqual(squat.setup.map((line) => line.includes("steps back")));
-    expect(barAt(sceneOf(timeline, linesOf(squat).setup.at(-1)).end - 0.01).distanceTo(frameAt(squat.film, 0).shapes[0].from)).toBeLessThan(0.003);
+    expect(
+      barAt(sceneOf(timeline, linesOf(squat).setup.at(-1)).end - 0.01).distanceTo(
+        frameAt(squat.film, 0).shapes[0].from,
+      ),
+    ).toBeLessThan(0.003);
   });
 
   it("moves in on a small lift after its first cue, and on a small fault", () => {
@@ -148,7 +153,10 @@ describe("a timeline", () => {
     const timeline = timelineOf(squat);
     const cameras = [...squat.film.views, ...Object.values(squat.film.mistakes).map(({ view }) => view)];
     const { setup, finish, stuck } = squat.film.acts;
-    cameras.push(gripOf(squat.film).view, ...[setup, finish, stuck].flatMap(({ beats }) => beats.map(({ view }) => view)));
+    cameras.push(
+      gripOf(squat.film).view,
+      ...[setup, finish, stuck].flatMap(({ beats }) => beats.map(({ view }) => view)),
+    );
     for (const seconds of every(0.3, 0, timeline.seconds))
       expect(cameras).toContain(momentAt(timeline, seconds, true).view);
   });

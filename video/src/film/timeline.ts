@@ -126,7 +126,12 @@ function draftChapters(script: Script, pace: number): Draft[] {
     });
   const wayOut = (kind: "finish" | "stuck"): Draft[] => {
     const title = CHAPTER_TITLES[kind];
-    const words = film.acts?.[kind]?.beats.map(({ say = "" }) => ({ heading: title, caption: [say], line: null, seconds: reading(say) }));
+    const words = film.acts?.[kind]?.beats.map(({ say = "" }) => ({
+      heading: title,
+      caption: [say],
+      line: null,
+      seconds: reading(say),
+    }));
     return words ? [{ kind, title, words: acting(kind, words) }] : [];
   };
   const setupWords = numbered("Set-up", setup, script.setup.map(reading));
@@ -163,8 +168,8 @@ export function timelineOf(script: Script): Timeline {
     const length = total(words);
     const performing = {
       setup: 0,
- finish: 0,
- stuck: 0,
+      finish: 0,
+      stuck: 0,
       lift: bothAngles,
       angle: bothAngles,
       mistake: length - FREEZE_SECONDS,

@@ -3,7 +3,14 @@ import type { Guide } from "../motion/types";
 import type { Breath } from "./rep";
 import type { Script } from "./script";
 
-export const CHAPTER_TITLES = { setup: "Set-up", lift: "Technique", angle: "Second angle", finish: "Finish", stuck: "If you get stuck", recap: "Recap" };
+export const CHAPTER_TITLES = {
+  setup: "Set-up",
+  lift: "Technique",
+  angle: "Second angle",
+  finish: "Finish",
+  stuck: "If you get stuck",
+  recap: "Recap",
+};
 
 export const GRIP_WORDS = { heading: "The grip", caption: ["See which way the palms face."] };
 

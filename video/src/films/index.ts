@@ -48,7 +48,10 @@ const acted = new Map<string, Film>();
 /** Every film, by the catalog's `videoId`. Its acts are worked out when it is first asked for. */
 export const FILMS: Readonly<Record<string, Film>> = {};
 for (const [id, film] of Object.entries(WRITTEN))
-  Object.defineProperty(FILMS, id, { enumerable: true, get: () => remembered(acted, id, () => withActs(film)) });
+  Object.defineProperty(FILMS, id, {
+    enumerable: true,
+    get: () => remembered(acted, id, () => withActs(film)),
+  });
 
 export function filmOf({ videoId }: Exercise): Film {
   const film = FILMS[videoId];

@@ -63,9 +63,9 @@ export function bindControls(playback: Playback): void {
     position.addEventListener(event, () => playback.update({ waiting: false }));
   const lift = playback.timeline.chapters.find(({ kind }) => kind === "lift")!;
   onClick("skip", () => {
- playback.update({ seconds: lift.start, playing: true });
- byId("play").focus({ preventScroll: true });
- });
+    playback.update({ seconds: lift.start, playing: true });
+    byId("play").focus({ preventScroll: true });
+  });
   bindMenu(playback);
   bindFullScreen(playback);
 }

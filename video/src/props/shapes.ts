@@ -4,7 +4,13 @@ import { SIDES } from "../rig/skeleton";
 import { locate, type Scene } from "./spots";
 import type { Look, Prop, Spot } from "./types";
 
-const PAINTED_FRAME: Required<Look> = { name: "", finish: "frame", role: "frame", mayFade: false, mayCrop: false };
+const PAINTED_FRAME: Required<Look> = {
+  name: "",
+  finish: "frame",
+  role: "frame",
+  mayFade: false,
+  mayCrop: false,
+};
 
 function build(prop: Prop, scene: Scene, inherited: Required<Look>): Shape[] {
   const look = {
@@ -44,4 +50,3 @@ export const equipmentOf = (props: readonly Prop[]): string[] =>
   props.flatMap((prop) =>
     prop.kind === "group" ? [...(prop.equipment ? [prop.equipment] : []), ...equipmentOf(prop.parts)] : [],
   );
-

@@ -63,7 +63,12 @@ function step(scene: Scene, on: Spot, steps: Steps): Transform {
   if (spin) {
     const sign = signOf(scene);
     const kept = steps.unlessHanging ? 1 - (scene.hanging ?? 0) : 1;
-    spot.rotation = chain(spot.rotation, turn(X, spin[0] * kept), turn(Y, sign * spin[1]), turn(Z, sign * spin[2]));
+    spot.rotation = chain(
+      spot.rotation,
+      turn(X, spin[0] * kept),
+      turn(Y, sign * spin[1]),
+      turn(Z, sign * spin[2]),
+    );
   }
   if (local) spot.position = toWorld(spot, sided(scene, local));
   const { position } = spot;

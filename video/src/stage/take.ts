@@ -126,7 +126,12 @@ export class Take {
 
   frameAt(progress: number): Frame {
     if (this.latest?.progress !== progress)
-      this.latest = { progress, frame: this.act ? actFrameAt(this.film, this.act, progress) : frameAt(this.film, progress, this.fault) };
+      this.latest = {
+        progress,
+        frame: this.act
+          ? actFrameAt(this.film, this.act, progress)
+          : frameAt(this.film, progress, this.fault),
+      };
     return this.latest.frame;
   }
 }

@@ -23,9 +23,17 @@ interface Options {
 }
 
 /** The two stances that take a part and move it into place. */
-export function setting(lift: Lift, stance: Stance, part: string, hands: Hands, by: Triple, pose: PoseChange = {}): [Stance, Stance] {
+export function setting(
+  lift: Lift,
+  stance: Stance,
+  part: string,
+  hands: Hands,
+  by: Triple,
+  pose: PoseChange = {},
+): [Stance, Stance] {
   const back = tripleOf(vec(...by).negate());
-  const withHands = (places: Hands) => lift.reaching(stance, places, "free", { palm: 70, flare: 30, ...pose });
+  const withHands = (places: Hands) =>
+    lift.reaching(stance, places, "free", { palm: 70, flare: 30, ...pose });
   return [like(withHands(movedHands(hands, back)), {}, { parts: { [part]: back } }), withHands(hands)];
 }
 
@@ -35,23 +43,38 @@ export const beforeSetting = ([{ parts }]: [Stance, Stance], ...stances: Stance[
 
 /** A beat called `part`, in which the part of that name is set. */
 export const adjusting =
-  (part: string, { by, hand = "R", grab = [0, 0.045, 0], facing, distance = 0.42, via = [], pose }: Options): Adjustment =>
+  (
+    part: string,
+    { by, hand = "R", grab = [0, 0.045, 0], facing, distance = 0.42, via = [], pose }: Options,
+  ): Adjustment =>
   (way, lift) => {
-    const shapes = lift.shapesAt(lift.ready).filter(({ name, role }) => name === part && role !== "handle" && role !== "cable");
+    const shapes = lift
+      .shapesAt(lift.ready)
+      .filter(({ name, role }) => name === part && role !== "handle" && role !== "cable");
     if (shapes.length === 0) throw new Error(`The film has no part called "${part}".`);
     const pads = shapes.filter(({ role }) => role === "pad");
     const bounds = boundsOf(pads.length > 0 ? pads : shapes);
-    const place = bounds.getCenter(vec()).setY(bounds.max.y).add(vec(...grab));
+    const place = bounds
+      .getCenter(vec())
+      .setY(bounds.max.y)
+      .add(vec(...grab));
     const hands = hand === "both" ? bothHands(tripleOf(place)) : { [hand]: tripleOf(place) };
     const ahead = Z.clone().applyQuaternion(turn(Y, facing ?? 0));
     const aside = { L: -0.15, R: 0.15, both: 0 }[hand];
-    const { x, z } = (hand === "both" ? place.clone().setX(0) : place.clone()).addScaledVector(ahead, -distance).addScaledVector(Y.clone().cross(ahead), aside);
-    const beside = facing === undefined ? { ...way.from, parts: undefined } : standing({ at: [x, z], facing });
+    const { x, z } = (hand === "both" ? place.clone().setX(0) : place.clone())
+      .addScaledVector(ahead, -distance)
+      .addScaledVector(Y.clone().cross(ahead), aside);
+    const beside =
+      facing === undefined ? { ...way.from, parts: undefined } : standing({ at: [x, z], facing });
     const steps = setting(lift, beside, part, hands, by, pose);
     const passing = via.map((at) => standing({ at, facing }));
     const onward = facing === undefined ? [beside] : [beside, ...passing, way.from];
     // What later beats set is still to be set during this one.
     const pending = (stance: Stance) => ({ ...stance, parts: { ...way.from.parts, ...stance.parts } });
     const [from] = beforeSetting(steps, beside);
-    return { ...way, from: pending(from!), beats: { [part]: [...steps, ...onward].map(pending), ...way.beats } };
+    return {
+      ...way,
+      from: pending(from!),
+      beats: { [part]: [...steps, ...onward].map(pending), ...way.beats },
+    };
   };

@@ -27,11 +27,23 @@ export const upToBar = (): Kind => (lift) => {
   const z = lift.where("hand").z - 0.28;
   const onBox = standing({ at: [0, z] }, { footY: height });
   const { palm, flare, shrug } = lift.body.values.L;
-  const grip = lift.reaching(onBox, lift.handsAt(lift.ready, SIDES), lift.hold, { palm, flare, shrug, pitch: 4 });
-  const oneUp = standing({ at: [0, z] }, { support: { on: "feet" }, footYL: height, footZR: -0.42, heelR: 18, hipZ: -0.26, pitch: 14 });
+  const grip = lift.reaching(onBox, lift.handsAt(lift.ready, SIDES), lift.hold, {
+    palm,
+    flare,
+    shrug,
+    pitch: 4,
+  });
+  const oneUp = standing(
+    { at: [0, z] },
+    { support: { on: "feet" }, footYL: height, footZR: -0.42, heelR: 18, hipZ: -0.26, pitch: 14 },
+  );
   return {
     from: standing({ at: [0, z - 0.42] }),
-    beats: { stepUp: [oneUp, onBox], grip: [grip], hang: [lift.ready] },
+    beats: {
+      stepUp: [oneUp, onBox],
+      grip: [grip],
+      hang: [like(lift.ready, { hip: 28, knee: 48 }), lift.ready],
+    },
     finish: { say: "Put your feet back on the box before you let go, and step down." },
     scenery: [box([0, 0, z], [0.5, height, 0.3])],
     view: [55, 8],
@@ -59,7 +71,11 @@ function ontoFront(lift: Lift): Way {
   const z = lift.where(part).z - lift.where(part, fours).z;
   const [from, ...kneel] = kneelingAt(z);
   const { handTurn, flare } = lift.body.values.L;
-  const down = like(fours, { handTurn, flare, elbow: 30 }, { at: [0, z], ...(onHands && { hands: lift.handsAt(lift.ready, SIDES) }) });
+  const down = like(
+    fours,
+    { handTurn, flare, elbow: 30 },
+    { at: [0, z], ...(onHands && { hands: lift.handsAt(lift.ready, SIDES) }) },
+  );
   return { from, beats: { kneel, hands: [down], ready: [lift.ready] }, finish: { say: GET_UP } };
 }
 
@@ -67,10 +83,29 @@ function ontoBack(lift: Lift): Way {
   const feet = { ...lift.feet, footZ: Math.min(lift.feet.footZ, 0.52) };
   const { z } = lift.where("hips");
   const from = standing({ at: [0, z + feet.footZ] }, { ...feet, footZ: 0 });
-  const squat = like(from, { support: { on: "feet" }, knee: 128, hipZ: -0.24, pitch: 22, round: 24, raise: 60, elbow: 20 });
-  const onFloor = { ...ON_BACK, support: { on: "hips", height: 0.003 }, ...feet, arms: OPEN, raise: 55, elbow: 20 } as const;
+  const squat = like(from, {
+    support: { on: "feet" },
+    knee: 128,
+    hipZ: -0.24,
+    pitch: 22,
+    round: 24,
+    raise: 60,
+    elbow: 20,
+  });
+  const onFloor = {
+    ...ON_BACK,
+    support: { on: "hips", height: 0.003 },
+    ...feet,
+    arms: OPEN,
+    raise: 55,
+    elbow: 20,
+  } as const;
   const sitting: Stance = { at: [0, z], pose: { ...onFloor, pitch: -28, spine: 24 } };
-  const leaning = like(lyingBack(lift, { ...onFloor, pitch: -68, spine: 26, neck: 20, raise: 15, spread: 32 }), {}, { at: [0, z] });
+  const leaning = like(
+    lyingBack(lift, { ...onFloor, pitch: -68, spine: 26, neck: 20, raise: 15, spread: 32 }),
+    {},
+    { at: [0, z] },
+  );
   const isDown = lift.body.values.trunk.pitch < -70;
   return {
     from,
@@ -89,5 +124,9 @@ export const downToFloor = (): Kind => (lift) => {
   if (!lift.film.setup.support.on.startsWith("knee")) return ontoBack(lift);
   const [from, half, both] = kneelingAt(0);
   const isHalf = lift.film.setup.support.on !== "knee";
-  return { from, beats: { kneel: isHalf ? [half] : [half, both], ready: [lift.ready] }, finish: { say: GET_UP } };
+  return {
+    from,
+    beats: { kneel: isHalf ? [half] : [half, both], ready: [lift.ready] },
+    finish: { say: GET_UP },
+  };
 };

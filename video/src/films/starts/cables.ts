@@ -15,16 +15,29 @@ export const fromPulley =
     const pulley = boundsOf(wheel).getCenter(vec());
     const ahead = pulley.clone().setY(0).normalize();
     const facing = Math.atan2(ahead.x, ahead.z) / DEGREE;
-    const rest = pulley.clone().addScaledVector(ahead, pulley.y > 1 ? -0.08 : -hangs).setY(pulley.y - (pulley.y > 1 ? hangs : 0));
+    const rest = pulley
+      .clone()
+      .addScaledVector(ahead, pulley.y > 1 ? -0.08 : -hangs)
+      .setY(pulley.y - (pulley.y > 1 ? hangs : 0));
     const { sides } = lift;
     const apart = sides.length > 1 ? lift.where("handL").distanceTo(lift.where("handR")) / 2 : 0;
     const hands: Hands = Object.fromEntries(
-      sides.map((side) => [side, tripleOf(vec(SIGN[side] * apart, 0, 0).applyQuaternion(turn(Y, facing)).add(rest))]),
+      sides.map((side) => [
+        side,
+        tripleOf(
+          vec(SIGN[side] * apart, 0, 0)
+            .applyQuaternion(turn(Y, facing))
+            .add(rest),
+        ),
+      ]),
     );
     const { x, z } = pulley.clone().addScaledVector(ahead, -AT_STATION);
     const from = standing({ at: [x, z], facing });
     const { palm } = lift.body.values[sides[0]!];
-    const taken = { ...lift.reaching(from, hands, lift.hold, { palm, flare: 20, shrug: pulley.y > 1.6 ? 12 : 0 }), holding: true };
+    const taken = {
+      ...lift.reaching(from, hands, lift.hold, { palm, flare: 20, shrug: pulley.y > 1.6 ? 12 : 0 }),
+      holding: true,
+    };
     return {
       from,
       beats: { grip: [taken], stepBack: [lift.ready] },

@@ -26,7 +26,10 @@ const halfGrip = (lift: Lift) => lift.where("handL").distanceTo(lift.where("hand
 function loaded(lift: Lift, arms: Arms): Arms {
   const [only, other] = lift.sides;
   if (other) return arms;
-  const fields = Object.entries(arms).map(([field, value]) => [field === "arms" ? `arm${only}` : field + only!, value]);
+  const fields = Object.entries(arms).map(([field, value]) => [
+    field === "arms" ? `arm${only}` : field + only!,
+    value,
+  ]);
   return Object.fromEntries(fields) as Arms;
 }
 
@@ -35,58 +38,105 @@ function hanging(lift: Lift): Arms {
   const { palm } = lift.body.values.L;
   if (lift.hold === "rails") return { arms: gripping("rails"), handOut: halfGrip(lift), handUp: -1 };
   if (!isBar(lift)) return loaded(lift, { ...ARMS_HANGING, spread: 14 });
-  return { ...BAR_HANGING, handOut: halfGrip(lift), palm, flare: palm < 0 ? 0 : 45, handForward: halfGrip(lift) < 0.15 ? 0.3 : 0 };
+  return {
+    ...BAR_HANGING,
+    handOut: halfGrip(lift),
+    palm,
+    flare: palm < 0 ? 0 : 45,
+    handForward: halfGrip(lift) < 0.15 ? 0.3 : 0,
+  };
 }
 
 /** The shapes that go with the hands from `ready` to a stance. */
 function loadAt(lift: Lift, stance: Stance): Shape[] {
   const before = lift.shapesAt(like(lift.ready, {}, { at: [0, 5] }));
-  return lift.shapesAt(stance).filter((shape, at) => boxOf(shape).position.distanceTo(boxOf(before[at]!).position) > 1);
+  return lift
+    .shapesAt(stance)
+    .filter((shape, at) => boxOf(shape).position.distanceTo(boxOf(before[at]!).position) > 1);
 }
 
 const lowestOf = (shape: Shape) =>
-  shape.kind === "box" ? boundsOf([shape]).min.y : ("position" in shape ? shape.position.y : Math.min(shape.from.y, shape.to.y)) - shape.radius;
+  shape.kind === "box"
+    ? boundsOf([shape]).min.y
+    : ("position" in shape ? shape.position.y : Math.min(shape.from.y, shape.to.y)) - shape.radius;
 const bottomOf = (lift: Lift, stance: Stance) => Math.min(...loadAt(lift, stance).map(lowestOf));
 
 /** Elbows bent, the weights ahead of the waist: half-way from hanging to the shoulders or the knees. */
-const HALF_CURLED: Arms = { arms: { by: "angles", from: "world", hold: "free" }, raise: 12, spread: 8, elbow: 82 };
+const HALF_CURLED: Arms = {
+  arms: { by: "angles", from: "world", hold: "free" },
+  raise: 12,
+  spread: 8,
+  elbow: 82,
+};
 
 /** From the hang up to a lift that starts at the shoulders or above. */
 function raising(lift: Lift, upright: Stance): Stance[] {
   const side = lift.sides[0]!;
   if (lift.where(`hand${side}`).y < lift.where("chest").y - 0.1) return [];
-  return [like(upright, isBar(lift) ? { handUp: -0.35, handForward: 0.42, flare: 35, knee: 20 } : { ...loaded(lift, HALF_CURLED), knee: 20 })];
+  return [
+    like(
+      upright,
+      isBar(lift)
+        ? { handUp: -0.35, handForward: 0.42, flare: 35, knee: 20 }
+        : { ...loaded(lift, HALF_CURLED), knee: 20 },
+    ),
+  ];
 }
 
 /** For a standing lift with a barbell, a trap bar or kettlebells. Beats: `stand`, `grip`, and `lift` unless the lift starts there. */
-export const offTheFloor = (): Kind => (lift): Way => {
-  const { feet } = lift;
-  const say = "Lower the weight to the floor with a flat back, then let go.";
-  const upright = standing({}, feet);
-  const from = standing({ at: [0, -0.4] });
-  const hovering = (down: Stance) => lift.reaching(upright, movedHands(lift.handsAt(down), [0, 0.3, 0.08]), "open", { palm: 60, flare: 30 });
-  if (bottomOf(lift, lift.ready) < ON_FLOOR)
-    return { from, beats: { stand: [upright], grip: [hovering(lift.ready), lift.ready] }, finish: { say, until: upright } };
+export const offTheFloor =
+  (): Kind =>
+  (lift): Way => {
+    const { feet } = lift;
+    const say = "Lower the weight to the floor with a flat back, then let go.";
+    const upright = standing({}, feet);
+    const from = standing({ at: [0, -0.4] });
+    const hovering = (down: Stance) =>
+      lift.reaching(upright, movedHands(lift.handsAt(down), [0, 0.3, 0.08]), "open", { palm: 60, flare: 30 });
+    if (bottomOf(lift, lift.ready) < ON_FLOOR)
+      return {
+        from,
+        beats: { stand: [upright], grip: [hovering(lift.ready), lift.ready] },
+        finish: { say, until: upright },
+      };
 
-  const hung = { ...standing({}, { ...feet, ...hanging(lift) }), holding: true, hangs: true };
-  const hand = `hand${lift.sides[0]!}` as const;
-  const bent = like(hung, { knee: 78, pitch: 66, neck: -14, retract: -16, shrug: -6, round: 4, ...(isBar(lift) ? { handForward: -0.16 } : loaded(lift, { spread: 12 })) });
-  const atHeight = (height: number) => like(bent, { settle: [touch(hand, height, "knee")] });
-  const down = atHeight(0.3 - bottomOf(lift, atHeight(0.3)));
-  const atKnees = like(hung, { knee: 36, pitch: 56, neck: -10, handForward: -0.12 });
-  const isBentOver = lift.body.values.trunk.pitch > 45;
-  return {
-    from,
-    beats: { stand: [upright], grip: [hovering(down), down], lift: [atKnees, ...(isBentOver ? [] : [hung, ...raising(lift, hung)]), lift.ready] },
-    finish: { say, until: upright },
+    const hung = { ...standing({}, { ...feet, ...hanging(lift) }), holding: true, hangs: true };
+    const hand = `hand${lift.sides[0]!}` as const;
+    const bent = like(hung, {
+      knee: 78,
+      pitch: 66,
+      neck: -14,
+      retract: -16,
+      shrug: -6,
+      round: 4,
+      ...(isBar(lift) ? { handForward: -0.16 } : loaded(lift, { spread: 12 })),
+    });
+    const atHeight = (height: number) => like(bent, { settle: [touch(hand, height, "knee")] });
+    const down = atHeight(0.3 - bottomOf(lift, atHeight(0.3)));
+    const atKnees = like(hung, { knee: 36, pitch: 56, neck: -10, handForward: -0.12 });
+    const isBentOver = lift.body.values.trunk.pitch > 45;
+    return {
+      from,
+      beats: {
+        stand: [upright],
+        grip: [hovering(down), down],
+        lift: [atKnees, ...(isBentOver ? [] : [hung, ...raising(lift, hung)]), lift.ready],
+      },
+      finish: { say, until: upright },
+    };
   };
-};
 
 /** The athlete stands at `z` and takes the load off a stand ahead. */
 function takingAt(lift: Lift, z: number) {
   const from = standing({ at: [0, z] });
-  const arms = isBar(lift) ? hanging(lift) : loaded(lift, { arms: gripping("rails"), handOut: 0.22, handUp: -1 });
-  const taken = like(from, { ...arms, ...loaded(lift, { handForward: 0.2 }), knee: 26, pitch: 54, neck: -10 }, { holding: true });
+  const arms = isBar(lift)
+    ? hanging(lift)
+    : loaded(lift, { arms: gripping("rails"), handOut: 0.22, handUp: -1 });
+  const taken = like(
+    from,
+    { ...arms, ...loaded(lift, { handForward: 0.2 }), knee: 26, pitch: 54, neck: -10 },
+    { holding: true },
+  );
   const lifted = like(taken, { pitch: 38, knee: 20 });
   const bounds = boundsOf(loadAt(lift, taken));
   const [middle, size, top] = [bounds.getCenter(vec()), bounds.getSize(vec()), bottomOf(lift, taken)];
@@ -100,28 +150,47 @@ function seatedWith(lift: Lift): Way {
   const holding = (stance: Stance): Stance => ({ ...stance, holding: true });
   const onThighs = isBar(lift)
     ? { ...hanging(lift), handUp: -0.5, handForward: 0.5 }
-    : loaded(lift, { arms: gripping("free"), handOut: 0.19, handUp: -0.5, handForward: 0.5, palm: 0, flare: 8 });
+    : loaded(lift, {
+        arms: gripping("free"),
+        handOut: 0.19,
+        handUp: -0.5,
+        handForward: 0.5,
+        palm: 0,
+        flare: 8,
+      });
   const sit = sittingDown(lift, onThighs).map(holding);
   sit[1] = like(sit[1]!, loaded(lift, { handUp: -0.4, handForward: 0.42 }));
   const sitting = sit[2]!;
   const base = { from, scenery, view: [60, 14] } as const;
   if (!isLying(lift))
-    return { ...base, beats: { take, sit, raise: [lift.ready] }, finish: { say: "Bring the weight to your thighs, stand up with it and put it back." } };
+    return {
+      ...base,
+      beats: { take, sit, raise: [lift.ready] },
+      finish: { say: "Bring the weight to your thighs, stand up with it and put it back." },
+    };
 
-  const close = isBar(lift) ? { ...onThighs, flare: 30 } : { ...onThighs, ...loaded(lift, { handOut: 0.27, palm: 10, flare: 25 }) };
-  const leaning = holding(lyingBack(lift, { ...close, ...loaded(lift, { handUp: 0.05, handForward: 0.45 }) }));
+  const close = isBar(lift)
+    ? { ...onThighs, flare: 30 }
+    : { ...onThighs, ...loaded(lift, { handOut: 0.27, palm: 10, flare: 25 }) };
+  const leaning = holding(
+    lyingBack(lift, { ...close, ...loaded(lift, { handUp: 0.05, handForward: 0.45 }) }),
+  );
   const atChest = like(lift.ready, { ...close, ...loaded(lift, { handUp: 0.36, handForward: 0.28 }) });
   return {
     ...base,
     beats: { take, sit, lie: [leaning, atChest], raise: [lift.ready] },
     finish: { say: "Lower the weight to your chest, tuck your chin and rock up to sitting.", until: sitting },
-    stuck: lift.film.effort === "back" && lift.has("dumbbell") ? {
-      from: { lift: 0.6, holding: true },
-      beats: {
-        "If a rep stalls, lower the dumbbells and pull them in to your chest. Never drop them out wide.": [atChest],
-        "Tip them towards your thighs and let their weight rock you up.": [leaning, sitting],
-      },
-    } : undefined,
+    stuck:
+      lift.film.effort === "back" && lift.has("dumbbell")
+        ? {
+            from: { lift: 0.6, holding: true },
+            beats: {
+              "If a rep stalls, lower the dumbbells and pull them in to your chest. Never drop them out wide.":
+                [atChest],
+              "Tip them towards your thighs and let their weight rock you up.": [leaning, sitting],
+            },
+          }
+        : undefined,
   };
 }
 
@@ -146,14 +215,37 @@ export const offAStand = (): Kind => (lift) => {
 export const barOverHips = (): Kind => (lift) => {
   const { z } = lift.where("hips");
   const legsOut = { legs: "plumb", hip: 85, hipOut: 6, knee: 2, ankle: -20 } as const;
-  const from: Stance = { at: [0, z], pose: { ...ON_BACK, support: { on: "hips", height: 0.009, rules: [touch("heel", 0.002, "hip")] }, ...legsOut, pitch: 0, spine: 12, arms: OPEN, raise: 25, spread: 16, elbow: 50 } };
-  const onBar = (ahead: number, height: number, pose: Pose) =>
-    ({ ...lift.reaching(from, bothHands([halfGrip(lift), height, z + ahead]), "bar", { palm: 90, flare: 55, ...pose }), holding: true });
+  const from: Stance = {
+    at: [0, z],
+    pose: {
+      ...ON_BACK,
+      support: { on: "hips", height: 0.009, rules: [touch("heel", 0.002, "hip")] },
+      ...legsOut,
+      pitch: 0,
+      spine: 12,
+      arms: OPEN,
+      raise: 25,
+      spread: 16,
+      elbow: 50,
+    },
+  };
+  const onBar = (ahead: number, height: number, pose: Pose) => ({
+    ...lift.reaching(from, bothHands([halfGrip(lift), height, z + ahead]), "bar", {
+      palm: 90,
+      flare: 55,
+      ...pose,
+    }),
+    holding: true,
+  });
   const leaning = { pitch: Math.max(-30, lift.body.values.trunk.pitch), spine: 0 };
   const rolled = onBar(0.17, ON_THIGHS, { pitch: -8, spine: 6 });
   return {
     from,
-    beats: { roll: [onBar(0.48, 0.225, { pitch: 14, spine: 24 }), rolled], lean: [onBar(0.13, ON_THIGHS, leaning)], feet: [lift.ready] },
+    beats: {
+      roll: [onBar(0.48, 0.225, { pitch: 14, spine: 24 }), rolled],
+      lean: [onBar(0.13, ON_THIGHS, leaning)],
+      feet: [lift.ready],
+    },
     finish: { say: "Lower your hips, straighten your legs and roll the bar off towards your feet." },
   };
 };

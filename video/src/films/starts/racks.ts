@@ -41,7 +41,10 @@ function smithStuck(lift: Lift, after: readonly Stance[]): NonNullable<Way["stuc
     from: { lift: 1, holding: true },
     beats: {
       "If the bar stalls, roll your wrists until the hooks catch.": [halfWay, hooked(lift, halfWay)],
-      "Let go only once it hangs. If you miss, the stops take it.": after.map((stance) => ({ ...stance, ...HOOKED })),
+      "Let go only once it hangs. If you miss, the stops take it.": after.map((stance) => ({
+        ...stance,
+        ...HOOKED,
+      })),
     },
   };
 }
@@ -61,7 +64,12 @@ export const offSmithHooks = (): Kind => (lift) => {
     from: from!,
     beats: { stops: stopping, grip: gripping.map(onHooks), unrack: [under, lift.ready] },
     finish: { say: "Roll your wrists to hook the bar, and check that it holds.", until: stopping.at(-1) },
-    stuck: smithStuck(lift, [lift.letGo({ lift: 0.6 }, { raise: 40, spread: 35, elbow: 80, knee: lift.see({ lift: 0.6 }).values.L.knee + 12 })]),
+    stuck: smithStuck(lift, [
+      lift.letGo(
+        { lift: 0.6 },
+        { raise: 40, spread: 35, elbow: 80, knee: lift.see({ lift: 0.6 }).values.L.knee + 12 },
+      ),
+    ]),
     props: [...lift.film.props, smithStops(stops, z)],
     scenery: [smithHooks([y - 0.025, stalled], z)],
   };
@@ -77,19 +85,40 @@ export const outOfRack =
     const z = lift.where("hand", under).z + ON_HOOK;
     const [free, ...grip] = gettingUnder(lift, under);
     const beats = { grip, unrack: [lifted], walkOut: [lift.ready] };
-    const finish = { say: "Walk in until the bar touches both uprights, then lower it onto the hooks.", until: free };
+    const finish = {
+      say: "Walk in until the bar touches both uprights, then lower it onto the hooks.",
+      until: free,
+    };
     const view = [125, 10] as const;
     if (!hasSafeties) return { from: free, beats, finish, view, scenery: [rack({ z, hooks })] };
 
     const safeties = lift.lowest("hand") - 0.02;
     const inside = standing({ at: [0, z - 0.62] });
-    const set = setting(lift, inside, "safeties", bothHands([UPRIGHT_X - 0.02, safeties + 0.035, z - 0.55]), [0, -0.12, 0]);
+    const set = setting(
+      lift,
+      inside,
+      "safeties",
+      bothHands([UPRIGHT_X - 0.02, safeties + 0.035, z - 0.55]),
+      [0, -0.12, 0],
+    );
     const bottom: Stance = { lift: 1, holding: true };
     const { pitch, round } = lift.see(bottom).values.trunk;
-    const down = like(bottom, { pitch: pitch + 8, round: round + 10, settle: [touch("hand", safeties, "knee")] });
+    const down = like(bottom, {
+      pitch: pitch + 8,
+      round: round + 10,
+      settle: [touch("hand", safeties, "knee")],
+    });
     const bar = lift.where("hand", down);
     const clear = standing({ at: [0, isOnBack(lift) ? 0.42 : -0.35] }, lift.feet);
-    const released = lift.letGo(down, { round: round + 22, pitch: pitch + 6, raise: 80, spread: 18, elbow: 110, neck: 0, knee: lift.see(down).values.L.knee + 1 });
+    const released = lift.letGo(down, {
+      round: round + 22,
+      pitch: pitch + 6,
+      raise: 80,
+      spread: 18,
+      elbow: 110,
+      neck: 0,
+      knee: lift.see(down).values.L.knee + 1,
+    });
     return {
       from: beforeSetting(set, inside)[0]!,
       beats: { safeties: [...set, free], ...beats },
@@ -102,7 +131,7 @@ export const outOfRack =
           "If you cannot stand up, sink straight down until the safety arms take the bar.": [down],
           "Let go, move out from under it and stand. Unload the bar before you lift it back.": [
             released,
-            like(clear, { knee: 86, pitch: 34, round: 18, raise: 35, elbow: 50 }),
+            like(clear, { knee: 96, pitch: 40, round: 32, raise: 35, elbow: 50 }),
             clear,
           ],
         },
@@ -124,27 +153,44 @@ function lyingUnder(lift: Lift, racked: Stance, part: string, grab: readonly [nu
 export const benchFromRack = (): Kind => (lift) => {
   const top = lift.where("hand");
   const eyes = lift.where("head").z + 0.02;
-  const lifted = like(lift.ready, { flare: 50 }, { hands: bothHands([lift.where("handL").x, top.y - 0.06, eyes]) });
+  const lifted = like(
+    lift.ready,
+    { flare: 50 },
+    { hands: bothHands([lift.where("handL").x, top.y - 0.06, eyes]) },
+  );
   const racked = like(lifted, {}, { hands: movedHands(lifted.hands!, [0, -0.03, 0]) });
   const bottom: Stance = { lift: 1, holding: true };
   const chest = lift.where("hand", bottom);
   const safeties = chest.y - 0.005;
-  const { from, lie, set, lying, grip } = lyingUnder(lift, racked, "safeties", [UPRIGHT_X - 0.07, safeties - 0.02, chest.z + 0.08]);
+  const { from, lie, set, lying, grip } = lyingUnder(lift, racked, "safeties", [
+    UPRIGHT_X - 0.07,
+    safeties - 0.02,
+    chest.z + 0.08,
+  ]);
   const onArms = (z: number) => ({ holding: true, hands: bothHands([lift.where("handL").x, safeties, z]) });
   const flat = like(bottom, { round: 6, retract: 0 }, onArms(chest.z + 0.02));
   const hips = lift.where("hips").z;
   const z = eyes - ON_HOOK;
-  const holdingBar = (stance: Stance, along: number) => ({ ...lift.reaching(stance, onArms(along).hands, "bar", { palm: lift.body.values.L.palm, flare: 50 }), holding: true });
+  const holdingBar = (stance: Stance, along: number) => ({
+    ...lift.reaching(stance, onArms(along).hands, "bar", { palm: lift.body.values.L.palm, flare: 50 }),
+    holding: true,
+  });
   return {
     from,
     beats: { lie, safeties: set, grip, unrack: [lifted, lift.ready] },
-    finish: { say: "Lock your arms, move the bar back to the uprights, then lower it onto the hooks.", moves: [lifted, racked, lying] },
+    finish: {
+      say: "Lock your arms, move the bar back to the uprights, then lower it onto the hooks.",
+      moves: [lifted, racked, lying],
+    },
     view: [50, 18],
     stuck: {
       from: { lift: 0.7, holding: true },
       view: [50, 16],
       beats: {
-        "If the bar stalls, lower it to your chest and flatten your back: the safety arms take it.": [bottom, flat],
+        "If the bar stalls, lower it to your chest and flatten your back: the safety arms take it.": [
+          bottom,
+          flat,
+        ],
         "Roll it towards your hips, never your neck, and sit up.": [
           holdingBar(flat, hips),
           holdingBar(lyingBack(lift), hips + 0.14),

@@ -9,13 +9,27 @@ import type { Kind } from "./start";
 export function sittingDown(lift: Lift, arms?: Partial<Setup> & Pose): [Stance, Stance, Stance] {
   const { stance, toeOut, footZ } = lift.feet;
   const upright = standing({ at: [0, footZ] }, { stance, toeOut, ...arms });
-  const halfWay = like(upright, { support: { on: "feet" }, knee: 68, pitch: 36, hipZ: -0.27, neck: -14, raise: 20, elbow: 50, ...arms });
+  const halfWay = like(upright, {
+    support: { on: "feet" },
+    knee: 68,
+    pitch: 36,
+    hipZ: -0.27,
+    neck: -14,
+    raise: 20,
+    elbow: 50,
+    ...arms,
+  });
   return [upright, halfWay, lift.sitting(arms)];
 }
 
 /** Half-way between sitting up and the lift's own lean, with the chin tucked. */
 export const lyingBack = (lift: Lift, pose: Partial<Setup> & Pose = {}): Stance =>
-  lift.sitting({ pitch: lift.body.values.trunk.pitch * 0.72, spine: -lift.body.values.trunk.pitch * 0.3, neck: 24, ...pose });
+  lift.sitting({
+    pitch: lift.body.values.trunk.pitch * 0.72,
+    spine: -lift.body.values.trunk.pitch * 0.3,
+    neck: 24,
+    ...pose,
+  });
 
 const LYING = -45;
 export const isLying = ({ body }: Lift) => body.values.trunk.pitch < LYING;
@@ -47,7 +61,14 @@ export const sitWithBar = (): Kind => (lift) => {
   const feet = { stance: 0.29, toeOut: 10 };
   const from = standing({ at: [0, 0.02] }, feet);
   const { palm, flare } = lift.body.values.L;
-  const taken = { ...lift.reaching(from, movedHands(lift.handsAt(lift.ready), [0, 0.3, 0.06]), lift.hold, { palm, flare, shrug: 14 }), holding: true };
+  const taken = {
+    ...lift.reaching(from, movedHands(lift.handsAt(lift.ready), [0, 0.3, 0.06]), lift.hold, {
+      palm,
+      flare,
+      shrug: 14,
+    }),
+    holding: true,
+  };
   const seated = like(lift.ready, { ...feet, footZ: 0.08, heel: 14 });
   return {
     from,
@@ -70,8 +91,15 @@ export const intoLegPress = (): Kind => (lift) => {
   const tucked = (bend: number, rest = {}) => pressing(bend, { holding: false, ...rest });
   return {
     from: { ...lift.sitting({ pitch: -20, footZ: 0.5, stance: 0.17 }), ...SLED_RESTS },
-    beats: { sit: [settled], feet: [tucked(95, SLED_RESTS), racked], release: [pressing(knee, SLED_RESTS), lift.ready] },
-    finish: { say: "Press up, swing the catches in and feel them take the sled before your feet come off.", until: settled },
+    beats: {
+      sit: [settled],
+      feet: [tucked(95, SLED_RESTS), racked],
+      release: [pressing(knee, SLED_RESTS), lift.ready],
+    },
+    finish: {
+      say: "Press up, swing the catches in and feel them take the sled before your feet come off.",
+      until: settled,
+    },
     view: [105, 16],
     stuck: {
       from: { lift: 0.7, holding: true },
@@ -80,6 +108,12 @@ export const intoLegPress = (): Kind => (lift) => {
         "Take your feet off only once it rests there, then unload it.": [{ ...settled, parts: undefined }],
       },
     },
-    props: [...lift.film.props, sledStops(lift.body.values.L.slope, [racked, sunk].map((stance) => lift.where("foot", stance).distanceTo(lift.where("foot"))))],
+    props: [
+      ...lift.film.props,
+      sledStops(
+        lift.body.values.L.slope,
+        [racked, sunk].map((stance) => lift.where("foot", stance).distanceTo(lift.where("foot"))),
+      ),
+    ],
   };
 };

@@ -3,7 +3,15 @@ import { Box3, type Vector3 } from "three";
 import { placeStance } from "../../motion/acts/stance";
 import type { Stance } from "../../motion/acts/types";
 import { frameAt, peakOf, sceneOf } from "../../motion/frame";
-import { armRig, legRig, LIMB_FIELDS, type ArmRig, type Pose, type PoseChange, type Setup } from "../../motion/pose";
+import {
+  armRig,
+  legRig,
+  LIMB_FIELDS,
+  type ArmRig,
+  type Pose,
+  type PoseChange,
+  type Setup,
+} from "../../motion/pose";
 import type { Posture } from "../../motion/posture";
 import type { Film, Shape } from "../../motion/types";
 import { equipmentOf, shapesOf } from "../../props/shapes";
@@ -20,18 +28,35 @@ type Change = Partial<Setup> & Pose;
 
 /** Shoulder to wrist, with the elbow just soft. */
 const EASY_REACH = 0.555;
-const ARM_FIELDS = ["shrug", "retract", "raise", "plane", "spread", "rotate", "elbow", "palm", "wrist", "flare", "handTurn", "handTilt"] as const;
+const ARM_FIELDS = [
+  "shrug",
+  "retract",
+  "raise",
+  "plane",
+  "spread",
+  "rotate",
+  "elbow",
+  "palm",
+  "wrist",
+  "flare",
+  "handTurn",
+  "handTilt",
+] as const;
 export const OPEN: ArmRig = { by: "angles", from: "chest", hold: "open" };
 export const gripping = (hold: ArmRig["hold"]): ArmRig => ({ by: "reach", from: "world", hold });
 
 export const tripleOf = ({ x, y, z }: Vector3): Triple => [x, y, z];
-export const boundsOf = (shapes: readonly Shape[]) => new Box3().setFromPoints(shapes.flatMap((shape) => cornersOf(boxOf(shape))));
+export const boundsOf = (shapes: readonly Shape[]) =>
+  new Box3().setFromPoints(shapes.flatMap((shape) => cornersOf(boxOf(shape))));
 
 /** The same stance with other fields, and with whatever else `rest` changes. */
 export const like = (stance: Stance, pose: Change, rest: Omit<Stance, "pose" | "lift"> = {}) =>
   ({ ...stance, pose: { ...stance.pose, ...pose }, ...rest }) as Stance;
 
-export const standing = (place: Place = {}, pose: Change = {}): Stance => ({ pose: { ...STANDING, arms: { ...OPEN, from: "world" }, spread: 11, ...pose }, ...place });
+export const standing = (place: Place = {}, pose: Change = {}): Stance => ({
+  pose: { ...STANDING, arms: { ...OPEN, from: "world" }, spread: 11, ...pose },
+  ...place,
+});
 
 export const bothHands = ([x, y, z]: Triple): Hands => ({ L: [x, y, z], R: [-x, y, z] });
 
@@ -60,7 +85,10 @@ export class Lift {
   }
 
   shapesAt(stance: Stance): Shape[] {
-    return shapesOf(this.film.props, { ...sceneOf(this.film, this.see(stance)), hanging: Number(stance.hangs ?? 0) });
+    return shapesOf(this.film.props, {
+      ...sceneOf(this.film, this.see(stance)),
+      hanging: Number(stance.hangs ?? 0),
+    });
   }
 
   has(equipment: string): boolean {
@@ -84,19 +112,34 @@ export class Lift {
   lowest(part: Part): number {
     const { film } = this;
     const clips = [undefined, ...Object.keys(film.mistakes)];
-    return Math.min(...clips.flatMap((fault) => [0, peakOf(film)].map((at) => pointOf(frameAt(film, at, fault), part).y)));
+    return Math.min(
+      ...clips.flatMap((fault) => [0, peakOf(film)].map((at) => pointOf(frameAt(film, at, fault), part).y)),
+    );
   }
 
   /** Where the feet are when the athlete sits down for this lift. */
   get feet() {
     const { stance, footZ, toeOut } = this.body.values.L;
-    return legRig(this.film.setup, "L") === "planted" ? { stance, footZ, toeOut } : { stance: 0.2, footZ: 0.44, toeOut: 12 };
+    return legRig(this.film.setup, "L") === "planted"
+      ? { stance, footZ, toeOut }
+      : { stance: 0.2, footZ: 0.44, toeOut: 12 };
   }
 
   /** Upright where the lift has the hips, with the hands over the thighs. */
   sitting(pose: Change = {}): Stance {
     const height = restingLevel(this.body, "hips", Y);
-    return { pose: { ...seated(height), ...this.feet, arms: OPEN, raise: 14, elbow: 62, palm: 60, pitch: 4, ...pose } };
+    return {
+      pose: {
+        ...seated(height),
+        ...this.feet,
+        arms: OPEN,
+        raise: 14,
+        elbow: 62,
+        palm: 60,
+        pitch: 4,
+        ...pose,
+      },
+    };
   }
 
   /** A stance of the lift with the hands off the equipment, and the arms as `pose` has them. */
@@ -104,7 +147,11 @@ export class Lift {
     const { support } = this.film.setup;
     const rules = support.rules?.filter((rule) => !/hand|elbow|fist/.test(JSON.stringify(rule)));
     const relaxed = Object.fromEntries(ARM_FIELDS.map((field) => [field, LIMB_FIELDS[field]]));
-    return like(stance, { support: { ...support, rules }, settle: [], armL: OPEN, armR: OPEN, ...relaxed, ...pose }, { holding: false });
+    return like(
+      stance,
+      { support: { ...support, rules }, settle: [], armL: OPEN, armR: OPEN, ...relaxed, ...pose },
+      { holding: false },
+    );
   }
 
   /** The hands go to their places, and a standing athlete bends no further than that needs. */
@@ -113,10 +160,16 @@ export class Lift {
     const rigs = Object.fromEntries(sides.map((side) => [`arm${side}`, gripping(hold)]));
     const upright = like(stance, { ...rigs, ...pose }, { hands });
     if (stance.lift !== undefined || stance.pose.support.on !== "feet") return upright;
-    const excess = (each: Stance) => Math.max(...sides.map((side) => this.see(each).spans[`elbow${side}`])) - EASY_REACH;
+    const excess = (each: Stance) =>
+      Math.max(...sides.map((side) => this.see(each).spans[`elbow${side}`])) - EASY_REACH;
     let best = upright;
     for (let bend = 0.05; bend < 1.01 && excess(best) > 0; bend += 0.05) {
-      const bent = like(upright, { knee: 4 + 100 * bend, pitch: 68 * bend ** 0.8, neck: -12 * bend, round: 16 * bend ** 4 });
+      const bent = like(upright, {
+        knee: 4 + 100 * bend,
+        pitch: 68 * bend ** 0.8,
+        neck: -12 * bend,
+        round: 16 * bend ** 4,
+      });
       if (excess(bent) < excess(best)) best = bent;
     }
     return best;

@@ -49,14 +49,20 @@ function movesByLine(beats: Beats, lines: readonly string[]): Stance[][] {
   const names = Object.keys(beats);
   const acted = lines.filter((line) => line !== "still").map((line) => names.indexOf(line));
   if (acted[0] !== 0 || acted.some((beat, at) => beat <= (acted[at - 1] ?? -1)))
-    throw new Error(`The lines ${lines.join(", ")} must start with the first of these beats and keep their order: ${names.join(", ")}.`);
+    throw new Error(
+      `The lines ${lines.join(", ")} must start with the first of these beats and keep their order: ${names.join(", ")}.`,
+    );
   return lines.map((line) => {
     if (line === "still") return [];
     const own = names.indexOf(line);
-    return Object.values(beats).slice(own, acted.find((beat) => beat > own)).flat();
+    return Object.values(beats)
+      .slice(
+        own,
+        acted.find((beat) => beat > own),
+      )
+      .flat();
   });
 }
-
 
 function backwards(route: readonly Stance[], { until = route[0]! }: Way["finish"]): Stance[] {
   return route.slice(route.indexOf(until), -1).reverse();
@@ -69,11 +75,19 @@ export function withActs({ start, ...film }: Film): ActedFilm {
   const { by, adjust = [], until = {}, lines, views } = start;
   const changes = Object.values(until);
   const before = (beat: number): Stance =>
-    changes.slice(beat).reduceRight<Stance>((stance, change) => like(stance, { settle: film.keys[0]?.settle, ...change }), { lift: 0, holding: true });
+    changes
+      .slice(beat)
+      .reduceRight<Stance>((stance, change) => like(stance, { settle: film.keys[0]?.settle, ...change }), {
+        lift: 0,
+        holding: true,
+      });
   const settling = Object.fromEntries(Object.keys(until).map((name, at) => [name, [before(at + 1)]]));
   const own = by(new Lift(film, before(0)));
   const props = own.props ?? film.props;
-  const way = adjust.reduceRight((later, adjustment) => adjustment(later, new Lift({ ...film, props }, before(0))), own);
+  const way = adjust.reduceRight(
+    (later, adjustment) => adjustment(later, new Lift({ ...film, props }, before(0))),
+    own,
+  );
 
   const written: string[] = [];
   const indexOf = (stance: Stance) => {
@@ -86,17 +100,28 @@ export function withActs({ start, ...film }: Film): ActedFilm {
     beats: beats.map((beat) => ({ ...beat, moves: beat.moves.map(indexOf) })),
   });
   const byLine = movesByLine({ ...way.beats, ...settling }, lines);
-  const setup = actOf(way.from, byLine.map((moves, at) => ({ moves, view: views?.[at] ?? view })));
+  const setup = actOf(
+    way.from,
+    byLine.map((moves, at) => ({ moves, view: views?.[at] ?? view })),
+  );
   const leaving = own.finish.moves ?? backwards([own.from, ...Object.values(own.beats).flat()], own.finish);
   const isCarriedOff = leaving[0]?.holding;
   const unsettling = isCarriedOff ? changes.map((_, at) => before(at)).reverse() : [];
   // A lift that starts with the load down is seen coming down from its last rep.
-  const lastRep: Stance[] = film.effort !== "back" && film.play !== "cycle" ? [{ lift: 1, holding: true }] : [];
+  const lastRep: Stance[] =
+    film.effort !== "back" && film.play !== "cycle" ? [{ lift: 1, holding: true }] : [];
   const [last, ...moves] = [...lastRep, before(changes.length), ...unsettling, ...leaving];
   const finish = actOf(last!, [{ moves, say: start.finish ?? own.finish.say, view: views?.at(-1) ?? view }]);
   const stuck =
     own.stuck &&
-    actOf(own.stuck.from, Object.entries(own.stuck.beats).map(([say, moves]) => ({ say, moves, view: own.stuck!.view ?? view })));
+    actOf(
+      own.stuck.from,
+      Object.entries(own.stuck.beats).map(([say, moves]) => ({ say, moves, view: own.stuck!.view ?? view })),
+    );
   const stances = written.map((json) => JSON.parse(json) as Stance);
-  return { ...film, props, acts: { stances, scenery: own.scenery ?? [], setup, finish, ...(stuck && { stuck }) } };
+  return {
+    ...film,
+    props,
+    acts: { stances, scenery: own.scenery ?? [], setup, finish, ...(stuck && { stuck }) },
+  };
 }

@@ -26,7 +26,8 @@ export interface Passage {
 }
 
 function shifted(shape: Shape, by: Vector3): Shape {
-  const move = (point: Vector3) => (point.y < ON_FLOOR ? point : vec(Math.sign(point.x) * by.x, by.y, by.z).add(point));
+  const move = (point: Vector3) =>
+    point.y < ON_FLOOR ? point : vec(Math.sign(point.x) * by.x, by.y, by.z).add(point);
   return "position" in shape
     ? { ...shape, position: move(shape.position) }
     : { ...shape, from: move(shape.from), to: move(shape.to) };
@@ -35,7 +36,12 @@ function shifted(shape: Shape, by: Vector3): Shape {
 /** Between two moments of the lift itself, the lift is played. */
 function withinLift(film: Film, { stance: from }: Placed, { stance: to }: Placed): Move | undefined {
   const [start, end] = [from.lift, to.lift];
-  if (start === undefined || end === undefined || [from, to].some(({ pose, at, hands }) => pose ?? at ?? hands)) return undefined;
+  if (
+    start === undefined ||
+    end === undefined ||
+    [from, to].some(({ pose, at, hands }) => pose ?? at ?? hands)
+  )
+    return undefined;
   return {
     seconds: Math.max(SHORTEST_MOVE, Math.abs(end - start) * film.tempo.back),
     at: (time) => liftFrameAt(film, MathUtils.lerp(start, end, eased(time))).posture,
@@ -57,21 +63,31 @@ function planPassages(film: Film, name: ActName): Passage[] {
     const [from, to] = [placed[at]!, placed[at + 1]!];
     const backwards = route[at]! > route[at + 1]!;
     const [first, second] = backwards ? [to, from] : [from, to];
- const move = withinLift(film, first, second) ?? moveBetween(first, second);
-    const holder = placed.slice(0, at + 1).reverse().find(isHolding) ?? placed.find(isHolding)!;
-    const resting = isHolding(from) && isHolding(to) ? undefined : shapesAround(holder.posture, hangOf(holder));
+    const move = withinLift(film, first, second) ?? moveBetween(first, second);
+    const holder =
+      placed
+        .slice(0, at + 1)
+        .reverse()
+        .find(isHolding) ?? placed.find(isHolding)!;
+    const resting =
+      isHolding(from) && isHolding(to) ? undefined : shapesAround(holder.posture, hangOf(holder));
     const parts = new Set([from, to].flatMap(({ stance }) => Object.keys(stance.parts ?? {})));
 
     function frameAt(time: number) {
       const body = move.at(backwards ? 1 - time : time);
-      const shapes = (resting ?? shapesAround(body, MathUtils.lerp(hangOf(from), hangOf(to), eased(time)))).map((shape) => {
+      const shapes = (
+        resting ?? shapesAround(body, MathUtils.lerp(hangOf(from), hangOf(to), eased(time)))
+      ).map((shape) => {
         if (!parts.has(shape.name!)) return shape;
         const offset = ({ stance }: Placed) => vec(...(stance.parts?.[shape.name!] ?? []));
         return shifted(shape, offset(from).lerp(offset(to), eased(time)));
       });
       return { ...body, shapes, focus: pointOf(body, "hips") };
     }
-    const key = route.slice(at, at + 2).sort().join();
+    const key = route
+      .slice(at, at + 2)
+      .sort()
+      .join();
     const start = now;
     now += move.seconds;
     return { from, to, key, beat, start, seconds: move.seconds, frameAt };
@@ -81,7 +97,11 @@ function planPassages(film: Film, name: ActName): Passage[] {
 const planned = new WeakMap<Film, Map<ActName, Passage[]>>();
 
 export const passagesOf = (film: Film, name: ActName): Passage[] =>
-  remembered(remembered(planned, film, () => new Map()), name, () => planPassages(film, name));
+  remembered(
+    remembered(planned, film, () => new Map()),
+    name,
+    () => planPassages(film, name),
+  );
 
 const endOf = ({ start, seconds }: Passage) => start + seconds;
 

@@ -27,7 +27,8 @@ export interface Footwork {
 }
 
 const toeOf = ({ posture }: Placed, side: Side): Transform => posture.bones[`toe${side}`];
-const middleOf = (placed: Placed) => toeOf(placed, "L").position.clone().lerp(toeOf(placed, "R").position, 0.5);
+const middleOf = (placed: Placed) =>
+  toeOf(placed, "L").position.clone().lerp(toeOf(placed, "R").position, 0.5);
 const isPlanted = ({ setup, posture }: Placed) =>
   SIDES.some((side) => legRig(setup, side) === "planted") || restingLevel(posture, "foot", Y) < HIGHEST_STEP;
 
@@ -52,7 +53,9 @@ function planSteps(from: Placed, to: Placed, moving: Side[], turned: number, wal
 }
 
 export function footworkOf(from: Placed, to: Placed): Footwork {
-  const moving = SIDES.filter((side) => toeOf(from, side).position.distanceTo(toeOf(to, side).position) > STAYS);
+  const moving = SIDES.filter(
+    (side) => toeOf(from, side).position.distanceTo(toeOf(to, side).position) > STAYS,
+  );
   const turned = (to.stance.facing ?? 0) - (from.stance.facing ?? 0);
   const walks = moving.length === 2 && [from, to].every(({ setup }) => setup.support.on === "feet");
   // Feet that hang, or are on a sled, move together.
@@ -67,7 +70,12 @@ export function footworkOf(from: Placed, to: Placed): Footwork {
   }
 
   function at(side: Side, time: number) {
-    if (!steps.some(([mover]) => mover === side)) return { share: eased(time), lift: 0, toe: toeOf(from, side).position.clone().lerp(toeOf(to, side).position, eased(time)) };
+    if (!steps.some(([mover]) => mover === side))
+      return {
+        share: eased(time),
+        lift: 0,
+        toe: toeOf(from, side).position.clone().lerp(toeOf(to, side).position, eased(time)),
+      };
     const now = time * steps.length;
     const index = Math.max(
       steps.findIndex(([mover]) => mover === side),

@@ -38,13 +38,18 @@ export interface Move {
   at(time: number): Body & Pick<Posture, "spans">;
 }
 
-const slerp = (from: Transform, to: Transform, share: number) => from.rotation.clone().slerp(to.rotation, share);
+const slerp = (from: Transform, to: Transform, share: number) =>
+  from.rotation.clone().slerp(to.rotation, share);
 
 /** A palm turns over by way of facing inwards, even when the other way round is shorter. */
 function turnWrist(side: Side, from: Quaternion, to: Quaternion, share: number): Quaternion {
   const neutral = turn(Y, -SIGN[side] * 90);
-  const [start, end] = [from, to].map((each) => each.toArray().map((part) => part * Math.sign(each.dot(neutral))));
-  return new Quaternion().fromArray(start!.map((part, at) => MathUtils.lerp(part, end![at]!, share))).normalize();
+  const [start, end] = [from, to].map((each) =>
+    each.toArray().map((part) => part * Math.sign(each.dot(neutral))),
+  );
+  return new Quaternion()
+    .fromArray(start!.map((part, at) => MathUtils.lerp(part, end![at]!, share)))
+    .normalize();
 }
 
 function turnJoints(from: Skeleton, to: Skeleton, share: number): Skeleton {
@@ -77,7 +82,6 @@ const LIMBS: Record<Goal["limb"], [LimbBuild, typeof ARM_BONES | typeof LEG_BONE
 };
 const rootOf = (bones: Skeleton, { limb, side }: Goal) => bones[`${LIMBS[limb][1][0]}${side}`];
 
-
 /** Moves the body until every limb reaches its goal. */
 function giveWay(body: Body, goals: readonly Goal[]): void {
   const move = (by: Vector3) => Object.values(body.bones).forEach(({ position }) => position.add(by));
@@ -96,7 +100,10 @@ function liftHips(bones: Skeleton, by: number): void {
   const pivot = bones.neck.position.clone();
   const trunk = bones.pelvis.position.clone().sub(pivot);
   const isLevel = Math.abs(trunk.y) < trunk.length() / 2;
-  const tip = new Quaternion().setFromUnitVectors(trunk.clone().normalize(), vec(0, by, 0).add(trunk).normalize());
+  const tip = new Quaternion().setFromUnitVectors(
+    trunk.clone().normalize(),
+    vec(0, by, 0).add(trunk).normalize(),
+  );
   for (const { position, rotation } of Object.values(bones)) {
     if (!isLevel) position.y += by;
     else {
@@ -126,7 +133,11 @@ function reach(bones: Skeleton, goal: Goal): number {
 function easeAnkle(bones: Skeleton, goal: Goal): Goal {
   const flexion = Math.asin(axisOf(goal, Z).dot(axisOf(bones[`shin${goal.side}`], Y))) / DEGREE;
   const rotation = chain(goal.rotation, turn(X, Math.max(0, flexion - MOST_ANKLE_BEND)));
-  return { ...goal, rotation, position: toWorld(goal, TOE_JOINT).sub(TOE_JOINT.clone().applyQuaternion(rotation)) };
+  return {
+    ...goal,
+    rotation,
+    position: toWorld(goal, TOE_JOINT).sub(TOE_JOINT.clone().applyQuaternion(rotation)),
+  };
 }
 
 const gripOf = (bones: Skeleton, side: Side) => toWorld(bones[`hand${side}`], GRIP);
@@ -140,7 +151,8 @@ export function moveBetween(from: Placed, to: Placed): Move {
   /** A hand that stays put, goes from place to place, or takes a load straight up or along, is led by its place in the room. */
   const isLed = (side: Side) => {
     const way = gripOf(end, side).sub(gripOf(start, side));
-    if (way.length() < STAYS || (!footwork.walks && from.stance.hands?.[side] && to.stance.hands?.[side])) return true;
+    if (way.length() < STAYS || (!footwork.walks && from.stance.hands?.[side] && to.stance.hands?.[side]))
+      return true;
     return carries && !footwork.walks && Math.min(Math.abs(way.y), Math.hypot(way.x, way.z)) < STAYS;
   };
   const led = SIDES.filter(isLed);
@@ -159,14 +171,19 @@ export function moveBetween(from: Placed, to: Placed): Move {
     const rig = rigs.find(({ stop }) => stop);
     if (rig) {
       // The stop lets go near a stance that does without it.
-      const weights = [from, to].map(({ stance }, at) => (rigs[at]!.stop && !stance.hands ? 1 : 20 * Math.abs(share - at)));
+      const weights = [from, to].map(({ stance }, at) =>
+        rigs[at]!.stop && !stance.hands ? 1 : 20 * Math.abs(share - at),
+      );
       grip.lerp(barStop(bones, axisOf(bones.chest, X), rig)(grip.clone()), Math.min(1, ...weights));
     }
     const { rotation } = bones[`hand${side}`];
     const shoulder = toLocal(bones.chest, bones[`upperArm${side}`].position);
     const arm = toLocal(bones.chest, wristFor(grip, rotation)).sub(shoulder);
     const { x } = arm;
-    arm.setX(0).clampLength(0, Math.sqrt((ARM.upper + ARM.lower) ** 2 - x ** 2)).setX(x);
+    arm
+      .setX(0)
+      .clampLength(0, Math.sqrt((ARM.upper + ARM.lower) ** 2 - x ** 2))
+      .setX(x);
     return { side, limb: "arm", rotation, position: toWorld(bones.chest, arm.add(shoulder)) };
   }
 
@@ -175,9 +192,11 @@ export function moveBetween(from: Placed, to: Placed): Move {
     const share = footwork.walks ? (feet[0]!.share + feet[1]!.share + eased(time)) / 3 : eased(time);
     const bones = turnJoints(start, end, share);
     // A hand closes as it arrives, and opens as it leaves.
-    const shape = (side: Side) => (time > (to.posture.hands[side] === "grip" ? 0.85 : 0.15) ? to : from).posture.hands[side];
+    const shape = (side: Side) =>
+      (time > (to.posture.hands[side] === "grip" ? 0.85 : 0.15) ? to : from).posture.hands[side];
     const body = { bones, hands: { L: shape("L"), R: shape("R") } };
-    const toeRotation = (side: Side) => slerp(start[`toe${side}`], end[`toe${side}`], feet[SIDES.indexOf(side)]!.share);
+    const toeRotation = (side: Side) =>
+      slerp(start[`toe${side}`], end[`toe${side}`], feet[SIDES.indexOf(side)]!.share);
     const goals = feet.map(({ side, share: along, toe, lift }): Goal => {
       const rotation = slerp(start[`foot${side}`], end[`foot${side}`], along);
       const foot = { position: toe.clone().sub(TOE_JOINT.clone().applyQuaternion(rotation)), rotation };
@@ -190,7 +209,8 @@ export function moveBetween(from: Placed, to: Placed): Move {
     const spans = { elbowL: 0, elbowR: 0, kneeL: 0, kneeR: 0 };
     for (let pass = 0; pass <= KNEE_PASSES; pass++) {
       giveWay(body, goals);
-      for (const goal of goals) spans[`${goal.limb === "arm" ? "elbow" : "knee"}${goal.side}`] = reach(bones, goal);
+      for (const goal of goals)
+        spans[`${goal.limb === "arm" ? "elbow" : "knee"}${goal.side}`] = reach(bones, goal);
       const sunk = -restingLevel(body, "knee", Y);
       if (sunk < STAYS / 2 || pass === KNEE_PASSES) break;
       liftHips(bones, sunk);
@@ -199,14 +219,19 @@ export function moveBetween(from: Placed, to: Placed): Move {
     for (const side of carries ? SIDES : [])
       if (!led.includes(side)) spans[`elbow${side}`] = reach(bones, carriedGoal(bones, side, share));
     for (const side of SIDES) {
-      bones[`toe${side}`] = { position: toWorld(bones[`foot${side}`], TOE_JOINT), rotation: toeRotation(side) };
+      bones[`toe${side}`] = {
+        position: toWorld(bones[`foot${side}`], TOE_JOINT),
+        rotation: toeRotation(side),
+      };
       twistBones(bones, side);
     }
     return { ...body, spans };
   }
 
   const parts = ["head", "hips", "handL", "handR", "footL", "footR"] as const;
-  const furthest = Math.max(...parts.map((part) => pointOf(from.posture, part).distanceTo(pointOf(to.posture, part))));
+  const furthest = Math.max(
+    ...parts.map((part) => pointOf(from.posture, part).distanceTo(pointOf(to.posture, part))),
+  );
   const seconds = Math.max(footwork.steps * SECONDS_PER_STEP, SHORTEST_MOVE + furthest / METRES_PER_SECOND);
   return { seconds, at };
 }

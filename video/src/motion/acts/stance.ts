@@ -37,7 +37,13 @@ export function placeStance(film: Film, stance: Stance): Placed {
   for (const side of SIDES) {
     const place = hands?.[side];
     if (place)
-      spans[`elbow${side}`] = poseArm(bones, values, side, armRig(solved.setup, side), toLocal(room, vec(...place)));
+      spans[`elbow${side}`] = poseArm(
+        bones,
+        values,
+        side,
+        armRig(solved.setup, side),
+        toLocal(room, vec(...place)),
+      );
     twistBones(bones, side);
   }
   for (const [bone, { position, rotation }] of Object.entries(bones))

@@ -9,7 +9,10 @@ export type ActName = (typeof ACT_NAMES)[number];
 
 /** A pose on the way into or out of a lift. Each has its own support, and the move between two is worked out. */
 export type Stance = (
-  | /** The lift at this progress, with `pose` written over it. */ { lift: number; pose?: Partial<Setup> & Pose }
+  | /** The lift at this progress, with `pose` written over it. */ {
+      lift: number;
+      pose?: Partial<Setup> & Pose;
+    }
   | { lift?: undefined; pose: Setup & Pose }
 ) & {
   /** Where its origin is on the floor, and how far it is turned to the left. */

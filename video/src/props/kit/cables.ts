@@ -26,7 +26,13 @@ const ROPE_RADIUS = 0.012;
 /** Through the lowest plate that rises, with its knob towards the athlete. */
 const PIN = group(
   { name: "pin", finish: "band" },
-  tube([[0, 0.07 + 4 * SLAB, 0], [0, 0.07 + 4 * SLAB, -0.075]], 0.006),
+  tube(
+    [
+      [0, 0.07 + 4 * SLAB, 0],
+      [0, 0.07 + 4 * SLAB, -0.075],
+    ],
+    0.006,
+  ),
   ball([0, 0.07 + 4 * SLAB, -0.075], 0.018),
 );
 

@@ -13,9 +13,39 @@ export const smithStops = (height: number, z: number): Prop =>
 /** A hook at each end of the bar, and behind it a post with a peg for each of the bar's `heights`. */
 export const smithHooks = (heights: readonly number[], z: number): Prop =>
   pair(
-    group({ at: at("hand", { tilt: 0, x: PEG_X }) }, named("hooks", tube([[0, -0.02, 0.02], [0, 0.1, 0.02], [0, 0.1, -0.06], [0, 0.06, -0.06]], 0.011, CATCH))),
-    tube([[RAIL_X, 0.02, z - 0.085], [RAIL_X, 2.25, z - 0.085]], 0.012),
-    ...heights.map((height) => tube([[RAIL_X, height + 0.08, z - 0.085], [PEG_X - 0.02, height + 0.08, z - 0.085]], 0.009, STEEL)),
+    group(
+      { at: at("hand", { tilt: 0, x: PEG_X }) },
+      named(
+        "hooks",
+        tube(
+          [
+            [0, -0.02, 0.02],
+            [0, 0.1, 0.02],
+            [0, 0.1, -0.06],
+            [0, 0.06, -0.06],
+          ],
+          0.011,
+          CATCH,
+        ),
+      ),
+    ),
+    tube(
+      [
+        [RAIL_X, 0.02, z - 0.085],
+        [RAIL_X, 2.25, z - 0.085],
+      ],
+      0.012,
+    ),
+    ...heights.map((height) =>
+      tube(
+        [
+          [RAIL_X, height + 0.08, z - 0.085],
+          [PEG_X - 0.02, height + 0.08, z - 0.085],
+        ],
+        0.009,
+        STEEL,
+      ),
+    ),
   );
 
 /** Beside a `sled`'s rails: catches that swing in under it, and stops lower down. Each is so far below its start. */

@@ -155,7 +155,11 @@ export function sled(slope: number, soles = skin(["toe", "foot"], -slope)): Prop
 /** Rollers that hold the thighs down, on a post between the knees. */
 export function thighRollers(): Prop {
   const axle = at(rollerAxle("thigh", "front"), { when: 0, local: [0, 0.012, -0.09] });
-  return group({}, named("thighPads", roller(axle, 0.26), post(axle, [0.1, 0.08])), floorRail(axle, [0, 0, 0]));
+  return group(
+    {},
+    named("thighPads", roller(axle, 0.26), post(axle, [0.1, 0.08])),
+    floorRail(axle, [0, 0, 0]),
+  );
 }
 
 export const seatHandles = () => fixedHandles(fixed("hips", { offset: [0, -0.22, 0.04] }));
