@@ -1,6 +1,7 @@
 import {
   at,
   band,
+  downToFloor,
   HIPS_DOWN,
   HIPS_STAY_LOW,
   keep,
@@ -52,6 +53,7 @@ const BAND_ACROSS_HIPS = pair(
 export const BRIDGES: Films = {
   "glute-bridge": {
     ...BRIDGE,
+    start: { by: downToFloor(), until: { heels: { footZ: 0.6 } }, lines: ["sit", "heels"] },
     setup: withPalmsOnFloor(SHOULDERS_ON_FLOOR),
     mistakes: { hipsStayLow: HIPS_STAY_LOW, feetTooFarOut: FEET_TOO_FAR_ON_FLOOR },
   },

@@ -2,6 +2,7 @@ import {
   ARMS_CROSSED,
   at,
   BACK_ARCHES,
+  barOverHips,
   BENCH_HEIGHT,
   block,
   bridging,
@@ -128,6 +129,7 @@ export const THRUSTS: Films = {
   },
   "barbell-hip-thrust": {
     ...THRUST,
+    start: { by: barOverHips(), lines: ["roll", "lean", "feet"] },
     setup: { ...AGAINST_BENCH, ...BAR_ON_HIPS },
     props: [BENCH, ...paddedBarbell()],
     guide: "path",

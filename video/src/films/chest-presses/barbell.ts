@@ -4,6 +4,7 @@ import {
   BACK_LIFTS,
   BAR_IN_HANDS,
   barbell,
+  benchFromRack,
   block,
   declineBench,
   flatBench,
@@ -61,6 +62,7 @@ const barOverNeck = (end: PoseChange): Mistake => ({
 export const BARBELL_PRESSES: Films = {
   "barbell-bench-press": {
     ...PRESS,
+    start: { by: benchFromRack(), lines: ["lie", "safeties", "grip", "unrack"] },
     setup: { ...ON_FLAT, ...GRIP },
     keys: [
       { ...LOCKED_OUT, flare: 50 },

@@ -11,6 +11,7 @@ import {
   kettlebell,
   LIFT_FIRST,
   LOWER_FIRST,
+  offAStand,
   ON_DECLINE,
   ON_FLAT,
   ON_FLOOR,
@@ -72,6 +73,7 @@ const leftArmOnly = (path: readonly Pose[]): Pose[] =>
 export const DUMBBELL_PRESSES: Films = {
   "dumbbell-bench-press": {
     ...PRESS,
+    start: { by: offAStand(), lines: ["take", "lie", "raise"] },
     setup: { ...ON_FLAT, ...OVERHAND },
     keys: WIDE_PATH,
     props: [dumbbells(), flatBench()],

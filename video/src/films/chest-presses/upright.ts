@@ -1,5 +1,6 @@
 /** Presses from a machine's seat, and standing at the cables. */
 import {
+  adjusting,
   cableStation,
   chestPress,
   handLevers,
@@ -9,6 +10,7 @@ import {
   reclined,
   seatWithBack,
   SIDE,
+  sitDown,
   stackFor,
   STRIDING,
   WEIGHTS_IN_HANDS,
@@ -52,6 +54,11 @@ const STAYS_OUT: Mistake = {
 export const UPRIGHT_PRESSES: Films = {
   "machine-chest-press": {
     ...PRESS,
+    start: {
+      by: sitDown(),
+      adjust: [adjusting("seat", { by: [0, 0.07, 0], facing: 180, distance: 0.5, grab: [0, 0.05, 0.08] })],
+      lines: ["seat", "sit", "grip"],
+    },
     setup: { ...reclined(80), ...WEIGHTS_IN_HANDS, palm: 90, retract: 6 },
     keys: [
       { handOut: 0.36, handUp: -0.17, handForward: 0.3, flare: 45 },

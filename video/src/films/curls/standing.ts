@@ -7,6 +7,7 @@ import {
   ezBar,
   FRONT,
   kettlebellByHorns,
+  offAStand,
   SHOULDERS_SHRUG,
   SIDE,
   STANDING,
@@ -34,7 +35,11 @@ const BAR_CURL = {
 };
 
 export const STANDING_CURLS: Films = {
-  "dumbbell-curl": { ...DUMBBELL_CURL, setup: { ...STANDING, palm: -85, spread: 13 } },
+  "dumbbell-curl": {
+    ...DUMBBELL_CURL,
+    setup: { ...STANDING, palm: -85, spread: 13 },
+    start: { by: offAStand(), lines: ["take", "raise"] },
+  },
   "hammer-curl": {
     ...DUMBBELL_CURL,
     setup: { ...STANDING, spread: 10 },

@@ -11,6 +11,7 @@ import {
   kettlebell,
   KNEES_CAVE,
   LIFT_FIRST,
+  offTheFloor,
   OPEN_HANDS,
   rack,
   SIDE,
@@ -115,6 +116,11 @@ export const DEADLIFTS: Films = {
   },
   "barbell-deadlift": {
     ...LIFT_FIRST,
+    start: {
+      by: offTheFloor(),
+      until: { chest: { round: 14, hunch: 10, neck: 0 } },
+      lines: ["stand", "grip", "chest"],
+    },
     setup: AT_THE_BAR,
     keys: [reachingDown(BAR_ON_FLOOR, { pitch: 70 }), AT_THE_KNEES, LOCKED_OUT],
     props: [barbell()],

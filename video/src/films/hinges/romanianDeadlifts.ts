@@ -19,6 +19,7 @@ import {
   LOWER_FIRST,
   onOneLeg,
   OPEN_HANDS,
+  outOfRack,
   pair,
   ruled,
   SIDE,
@@ -129,6 +130,7 @@ export const ROMANIAN_DEADLIFTS: Films = {
   },
   "barbell-romanian-deadlift": {
     ...HINGE,
+    start: { by: outOfRack(), lines: ["grip", "unrack"] },
     setup: { ...STANDING, ...BAR_HANGING, hunch: -4 },
     keys: [TALL, { ...HINGED, handForward: -0.24 }],
     props: [barbell()],

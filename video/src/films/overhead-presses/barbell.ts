@@ -3,6 +3,7 @@ import {
   BAR_IN_HANDS,
   barbell,
   inclineBench,
+  outOfRack,
   rack,
   ruled,
   seated,
@@ -34,6 +35,7 @@ const ON_SHOULDERS: Pose = { ...AT_COLLARBONES, flare: 0, retract: -6 };
 export const BARBELL_PRESSES: Films = {
   "barbell-overhead-press": {
     ...PRESS,
+    start: { by: outOfRack(), lines: ["grip", "unrack"] },
     setup: { ...STANDING, ...GRIP },
     keys: [
       { ...AT_COLLARBONES, pitch: -4 },

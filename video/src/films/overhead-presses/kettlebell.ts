@@ -1,6 +1,7 @@
 import {
   FRONT,
   kettlebell,
+  offTheFloor,
   OPEN_HANDS,
   SIDE,
   STANDING,
@@ -16,6 +17,7 @@ const ONE_BELL: Setup = { ...STANDING, armL: WEIGHTS_IN_HANDS.arms, stance: 0.17
 export const KETTLEBELL_PRESSES: Films = {
   "one-arm-kettlebell-press": {
     ...BELL_PRESS,
+    start: { by: offTheFloor(), lines: ["stand", "lift"] },
     setup: { ...ONE_BELL, spreadR: 24 },
     keys: [
       { handOutL: 0.12, handUpL: 0.04, handForwardL: 0.31, flareL: 0, palmL: -22 },

@@ -3,6 +3,7 @@ import {
   at,
   band,
   BENCH_HEIGHT,
+  downToFloor,
   dumbbellAt,
   fixed,
   flatBench,
@@ -43,6 +44,7 @@ const BAND_OVER_BACK = pair(
 export const PUSH_UPS: Films = {
   "push-up": {
     ...PUSH_UP,
+    start: { by: downToFloor(), lines: ["kneel", "ready"] },
     setup: { ...onHands(), ...HANDS },
     keys: downTo(116),
     mistakes: { hipsSag: hipsSag(26), elbowsFlare: elbowsFlare(HANDS_TOO_HIGH, 40) },

@@ -16,6 +16,7 @@ import {
   landmine,
   leansBack,
   LIFT_FIRST,
+  offTheFloor,
   orbit,
   pair,
   placing,
@@ -43,6 +44,7 @@ const T_BAR = [
 export const BENT_OVER_ROWS: Films = {
   "barbell-row": {
     ...LIFT_FIRST,
+    start: { by: offTheFloor(), until: { hinge: { pitch: 0, knee: 4, neck: 0 } }, lines: ["stand", "hinge"] },
     setup: { ...STANDING, ...BAR_HANGING, handOut: 0.29, stance: 0.14, knee: 32, pitch: 62, neck: -10 },
     keys: [
       { ...HANG, flare: 30 },

@@ -9,7 +9,9 @@ import {
   HEELS_LIFT,
   keep,
   landmine,
+  offSmithHooks,
   orbit,
+  outOfRack,
   ruled,
   SIDE,
   smithMachine,
@@ -23,6 +25,11 @@ const LANDMINE_HINGE = [0, 0.07, 2.15] as const;
 export const BARBELL_SQUATS: Films = {
   "barbell-back-squat": {
     ...SQUAT,
+    start: {
+      by: outOfRack({ safeties: true }),
+      until: { feet: { stance: 0.12, toeOut: 8 } },
+      lines: ["safeties", "grip", "unrack", "feet"],
+    },
     setup: { ...SQUAT_STANCE, ...BAR_ON_BACK },
     keys: [
       { knee: 5, pitch: 8 },
@@ -115,6 +122,7 @@ export const BARBELL_SQUATS: Films = {
   },
   "smith-machine-squat": {
     ...SQUAT,
+    start: { by: offSmithHooks(), lines: ["stops", "grip", "unrack"] },
     setup: {
       ...ruled(BRACED, keep("hand", "z", "hipZ")),
       ...BAR_ON_BACK,

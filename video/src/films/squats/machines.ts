@@ -3,6 +3,7 @@ import {
   group,
   IN_LEG_PRESS,
   IN_SEATED_PRESS,
+  intoLegPress,
   keep,
   KNEES_CAVE,
   legPress,
@@ -61,6 +62,7 @@ export const MACHINE_SQUATS: Films = {
   },
   "leg-press": {
     ...SLED_PRESS,
+    start: { by: intoLegPress(), lines: ["sit", "feet", "release"] },
     setup: IN_LEG_PRESS,
     props: [legPress(30, SLED_SLOPE)],
     focus: "foot",

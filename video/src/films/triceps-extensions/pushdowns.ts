@@ -1,5 +1,6 @@
 /** Extensions with the elbows low: pushdowns, kickbacks and the machine. */
 import {
+  adjusting,
   at,
   balance,
   BAR_SWUNG,
@@ -8,6 +9,7 @@ import {
   dumbbell,
   fixed,
   floorRail,
+  fromPulley,
   group,
   handle,
   handleEnd,
@@ -90,6 +92,19 @@ const ONE_ARM_PUSHDOWN: Film = {
 export const PUSHDOWNS: Films = {
   "cable-pushdown": {
     ...EXTENSION,
+    start: {
+      by: fromPulley(),
+      adjust: [
+        adjusting("pulley", {
+          by: [0, 0.3, 0],
+          grab: [-0.075, -0.08, -0.02],
+          facing: 0,
+          distance: 0.3,
+          pose: { shrugR: 14, palm: 0 },
+        }),
+      ],
+      lines: ["pulley", "grip", "stepBack"],
+    },
     setup: { ...AT_STACK, ...BAR_SWUNG, palm: 90, handOut: 0.19, flare: 12 },
     keys: [
       { elbow: 108, raise: 16 },

@@ -11,6 +11,7 @@ import {
   LIFT_FIRST,
   pullUpBar,
   ruled,
+  upToBar,
   type Films,
   type Mistake,
   type Pose,
@@ -82,6 +83,7 @@ const strand = (x: number): Spot[] => [
 export const PULL_UPS: Films = {
   "pull-up": {
     ...PULL_UP,
+    start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
     setup: { ...HANGING, handOut: 0.255 },
     keys: pullUp(38, 0.27),
     mistakes: { legsSwing: LEGS_SWING, halfRange: HALF_REP },

@@ -1,4 +1,5 @@
 import {
+  adjusting,
   BACK_ROUNDS,
   BAR_IN_HANDS,
   cableStation,
@@ -13,6 +14,7 @@ import {
   seated,
   SHRUGS_TO_EARS,
   SIDE,
+  sitWithBar,
   torsoTwists,
   WEIGHTS_IN_HANDS,
   type Films,
@@ -38,6 +40,11 @@ export const SHRUGS: Mistake = {
 export const PULLDOWNS: Films = {
   "lat-pulldown": {
     ...PULLDOWN,
+    start: {
+      by: sitWithBar(),
+      adjust: [adjusting("thighPads", { by: [0, -0.08, 0], hand: "both", grab: [0.2, 0.06, 0] })],
+      lines: ["thighPads", "grip"],
+    },
     setup: { ...UNDER_PADS, ...BAR_IN_HANDS, handOut: 0.38 },
     keys: [
       { ...STRETCH, flare: 55 },
