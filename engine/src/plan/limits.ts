@@ -92,30 +92,42 @@ export interface LimitedSession {
   minutes: number;
 }
 
-/** The session as it will be trained. Items keep their ids, and what they ask for is that day's prescription. */
-export function withinLimits(
+/** A session's estimate on a day with these limits. */
+export const minutesWithin = (
   session: PlanSession,
-  { minutes, oneAtATime }: Limits,
-  { cycle: { phase }, memory: { builtFor } }: Programme,
-): LimitedSession {
-  const blocks = oneAtATime ? session.blocks.flatMap((block) => straightSets(block)) : session.blocks;
-  const whole = oneAtATime ? { ...session, blocks } : session;
-  const wholeMinutes = estimatedMinutes(whole, phase, builtFor);
-  if (minutes === null || wholeMinutes <= minutes) return { session: whole, minutes: wholeMinutes };
+  { minutes }: Limits,
+  { cycle, memory }: Programme,
+): number =>
+  estimatedMinutes(
+    session,
+    cycle.phase,
+    minutes !== null && minutes <= SHORT_MINUTES ? { sessionMinutes: SHORT_MINUTES } : memory.builtFor,
+  );
 
-  const length = minutes <= SHORT_MINUTES ? ({ sessionMinutes: SHORT_MINUTES } as const) : builtFor;
-  const minutesOf = (cut: Cut) => estimatedMinutes(trainedAs(session, cut, oneAtATime), phase, length);
-  const { always, optional } = priorities(session, builtFor.goal === "fat_loss");
+/** The session as it will be trained. Items keep their ids, and what they ask for is that day's prescription. */
+export function withinLimits(session: PlanSession, limits: Limits, programme: Programme): LimitedSession {
+  const { minutes: most, oneAtATime } = limits;
+  const timed = (trained: PlanSession) => ({
+    session: trained,
+    minutes: minutesWithin(trained, limits, programme),
+  });
+  const whole = timed(
+    oneAtATime ? { ...session, blocks: session.blocks.flatMap((block) => straightSets(block)) } : session,
+  );
+  if (most === null || whole.minutes <= most) return whole;
+
+  const shortened = (cut: Cut) => timed(trainedAs(session, cut, oneAtATime));
+  const { always, optional } = priorities(session, programme.memory.builtFor.goal === "fat_loss");
   let cut = always.reduce<Cut>((least, add) => add(least), { sets: {}, cardio: false });
-  for (const add of optional) if (minutesOf(add(cut)) <= minutes) cut = add(cut);
-  return { session: trainedAs(session, cut, oneAtATime), minutes: minutesOf(cut) };
+  for (const add of optional) if (shortened(add(cut)).minutes <= most) cut = add(cut);
+  return shortened(cut);
 }
 
 /** The lengths worth offering: shorter than the whole session, and no shorter than its main lifts. */
 export function shorterLengths(session: PlanSession, oneAtATime: boolean, programme: Programme): number[] {
-  const minutesWithin = (minutes: number | null) =>
+  const lengthFor = (minutes: number | null) =>
     withinLimits(session, { minutes, oneAtATime }, programme).minutes;
-  const [least, whole] = [minutesWithin(0), minutesWithin(null)];
+  const [least, whole] = [lengthFor(0), lengthFor(null)];
   const lengths = new Set(OFFERED_MINUTES.map((minutes) => Math.max(minutes, least)));
-  return [...lengths].filter((minutes) => minutes < whole && minutesWithin(minutes) <= minutes);
+  return [...lengths].filter((minutes) => minutes < whole && lengthFor(minutes) <= minutes);
 }

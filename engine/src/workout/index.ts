@@ -7,6 +7,7 @@ export * from "./intervals";
 export * from "./openWorkout";
 export * from "./progress";
 export * from "./reducer";
+export * from "./sessionInHand";
 export { sittingsOf, sittingStart } from "./sittings";
 export * from "./upcoming";
 export * from "./warmUp";

@@ -57,7 +57,13 @@ export const openWorkoutSchema = v.object({
   gymId: v.nullable(v.string()),
   /** A workout finishes under the entitlement that it started with. */
   premium: v.boolean(),
-  blocks: v.array(v.object({ items: v.array(itemSchema) })),
+  blocks: v.array(
+    v.object({
+      items: v.array(itemSchema),
+      /** The trainee has split the pair into straight sets. */
+      oneAtATime: v.optional(v.boolean()),
+    }),
+  ),
   /** In the order that they were logged. */
   sets: v.array(setSchema),
   /** The item on screen; null for the cardio, or the end of the workout. */

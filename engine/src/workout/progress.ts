@@ -6,6 +6,8 @@ export interface ItemProgress {
   /** From 1. */
   blockNo: number;
   slot: "A" | "B";
+  /** Its block is done as straight sets. */
+  oneAtATime: boolean;
   /** Planned and extra sets, and any warm-ups and drop sets on top of them. */
   setCount: number;
   /** By set number. */
@@ -18,7 +20,7 @@ const workingCount = (sets: readonly WorkoutSet[]) => sets.filter(({ kind }) => 
 
 /** Every item, in the workout's order. */
 export function progressOf({ blocks, sets }: Pick<OpenWorkout, "blocks" | "sets">): ItemProgress[] {
-  return blocks.flatMap(({ items }, blockIndex) =>
+  return blocks.flatMap(({ items, oneAtATime = false }, blockIndex) =>
     items.map((item, position): ItemProgress => {
       const logged = sets.filter((set) => set.itemId === item.id).sort((a, b) => a.setNo - b.setNo);
       const wanted = item.sets + item.extraSets + logged.length - workingCount(logged);
@@ -29,6 +31,7 @@ export function progressOf({ blocks, sets }: Pick<OpenWorkout, "blocks" | "sets"
         item,
         blockNo: blockIndex + 1,
         slot: position === 0 ? "A" : "B",
+        oneAtATime,
         setCount,
         logged,
         openSetNo: first <= setCount ? first : null,
@@ -47,7 +50,8 @@ function turnIn(block: readonly ItemProgress[]): ItemProgress | null {
   return block
     .filter(isOpen)
     .reduce<ItemProgress | null>(
-      (turn, next) => (turn && workingCount(turn.logged) <= workingCount(next.logged) ? turn : next),
+      (turn, next) =>
+        turn && (turn.oneAtATime || workingCount(turn.logged) <= workingCount(next.logged)) ? turn : next,
       null,
     );
 }
@@ -56,7 +60,8 @@ function turnIn(block: readonly ItemProgress[]): ItemProgress | null {
 export function itemAfter(all: readonly ItemProgress[], from: ItemProgress): ItemProgress | null {
   const open = all.filter(isOpen);
   const block = blockOf(open, from.blockNo);
-  if (block.length > 0) return block.find(({ item }) => item.id !== from.item.id) ?? turnIn(block);
+  const isWanted = ({ item }: ItemProgress) => (item.id === from.item.id) === from.oneAtATime;
+  if (block.length > 0) return block.find(isWanted) ?? turnIn(block);
   const next = open.find(({ blockNo }) => blockNo > from.blockNo) ?? open[0];
   return next ? turnIn(blockOf(all, next.blockNo)) : null;
 }
@@ -64,6 +69,7 @@ export function itemAfter(all: readonly ItemProgress[], from: ItemProgress): Ite
 /** Seconds of rest after a set of `from`: its own before its partner, and otherwise the block's full rest. */
 export function restAfter(all: readonly ItemProgress[], from: ItemProgress): number {
   const next = itemAfter(all, from);
-  if (next?.blockNo === from.blockNo && next.item.id !== from.item.id) return from.item.restSec;
+  const alternates = !from.oneAtATime && next?.blockNo === from.blockNo && next.item.id !== from.item.id;
+  if (alternates) return from.item.restSec;
   return Math.max(...blockOf(all, from.blockNo).map(({ item }) => item.restSec));
 }

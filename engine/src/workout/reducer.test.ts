@@ -26,6 +26,20 @@ describe("the order of sets", () => {
     return played;
   }
 
+  it("runs one pair as straight sets with full rests, from wherever it has got to, and can pair it again", () => {
+    const split = (oneAtATime) => ({ type: "pairingChanged", blockNo: 1, oneAtATime });
+    const onB = after(
+      opened([
+        { "1A": 2, "1B": 2 },
+        { "2A": 1, "2B": 1 },
+      ]),
+      logged("1A", 1),
+      split(true),
+    );
+    expect(play(onB)).toEqual(["1B 90", "1B 90", "1A 90", "2A 30", "2B end"]);
+    expect(play(after(onB, split(false)))).toEqual(["1B 90", "1A 30", "1B 90", "2A 30", "2B end"]);
+  });
+
   it("alternates A and B, with the full rest once one is left alone", () => {
     expect(play(opened([{ "1A": 3, "1B": 1 }]))).toEqual(["1A 30", "1B 90", "1A 90", "1A end"]);
     const extra = after(

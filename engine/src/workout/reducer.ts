@@ -33,6 +33,7 @@ export type WorkoutEvent =
   | { type: "setAdded" | "setRemoved" | "holdStarted" | "exerciseRemoved"; itemId: string }
   | { type: "exerciseAdded"; target: ItemTarget }
   | { type: "swapped"; itemId: string; exerciseId: string }
+  | { type: "pairingChanged"; blockNo: number; oneAtATime: boolean }
   | { type: "shown"; itemId: string | null }
   | { type: "restLengthened"; seconds: number }
   | { type: "intervalsControlled"; command: IntervalsCommand }
@@ -48,8 +49,9 @@ const withItem = (
   change: (item: WorkoutItem) => WorkoutItem,
 ): OpenWorkout => ({
   ...open,
-  blocks: open.blocks.map(({ items }) => ({
-    items: items.map((item) => (item.id === id ? change(item) : item)),
+  blocks: open.blocks.map((block) => ({
+    ...block,
+    items: block.items.map((item) => (item.id === id ? change(item) : item)),
   })),
 });
 
@@ -126,7 +128,7 @@ function removeExercise(open: OpenWorkout, itemId: string): OpenWorkout {
   return {
     ...withoutHoldOf(open, itemId),
     blocks: open.blocks
-      .map(({ items }) => ({ items: items.filter(({ id }) => id !== itemId) }))
+      .map((block) => ({ ...block, items: block.items.filter(({ id }) => id !== itemId) }))
       .filter(({ items }) => items.length > 0),
     itemId: open.itemId === itemId ? (itemAfter(others, removed)?.item.id ?? null) : open.itemId,
   };
@@ -192,6 +194,13 @@ export function workoutAfter(before: OpenWorkout, event: WorkoutEvent, now: Inst
         exerciseId: event.exerciseId,
         drafts: {},
       }));
+    case "pairingChanged": {
+      const { blockNo, oneAtATime } = event;
+      return {
+        ...open,
+        blocks: open.blocks.map((block, at) => (at === blockNo - 1 ? { ...block, oneAtATime } : block)),
+      };
+    }
     case "shown":
       return { ...open, itemId: event.itemId };
     case "holdStarted":

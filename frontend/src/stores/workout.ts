@@ -6,6 +6,7 @@ import {
   PlanError,
   REP_RANGES,
   startSession,
+  withinLimits,
   type PlanSession,
 } from "@workout/engine/plan";
 import {
@@ -23,6 +24,7 @@ import { loadOpenWorkout, saveOpenWorkout } from "@/db/repositories/openWorkout"
 import { now } from "@/services/clock";
 import { suggestedKg } from "./advice";
 import { isOffPlanLocked, isSessionLocked } from "./gate";
+import { limitsOn } from "./limits";
 import { stateOf, type WorkoutRecord } from "./log";
 import { changePlanIn, currentProgramme } from "./plan";
 import { usePremium } from "./premium";
@@ -105,7 +107,7 @@ const begin = (sessionFor: (transaction: Transaction) => Promise<PlanSession | n
     await storeWorkout(transaction, { open, summary: null });
   });
 
-/** Starts the next session today. */
+/** Starts the next session today, within today's limits. */
 export const startWorkout = (): Promise<void> =>
   begin(async (transaction) => {
     const { isPremium } = usePremium.getState();
@@ -115,7 +117,8 @@ export const startWorkout = (): Promise<void> =>
     const { programme } = await changePlanIn(transaction, (plan, context) =>
       startSession(plan, context, (item) => suggestedKg(item, context.today)),
     );
-    return nextSession(programme);
+    const session = nextSession(programme);
+    return withinLimits(session, limitsOn(session.date), programme).session;
   });
 
 export function canTrainOffPlan(): boolean {

@@ -2,9 +2,7 @@ import type { LocalDate } from "@workout/engine/dates";
 import {
   backToBackToday,
   pendingProgressions,
-  NO_LIMITS,
   todayView,
-  withinLimits,
   type PlanSession,
   type Programme,
   type TodayView,
@@ -14,12 +12,9 @@ import { ProgressionNotice } from "@/components/plan/CycleNotices";
 import { LoggedWorkoutLink } from "@/components/plan/LoggedWorkoutLink";
 import { NoPlan } from "@/components/plan/NoPlan";
 import { RecoveryWarning } from "@/components/plan/RecoveryWarning";
-import { SessionBlocks } from "@/components/plan/SessionBlocks";
 import { SessionCard } from "@/components/plan/SessionCard";
 import { placeInCycle } from "@/components/plan/sessionFacts";
-import { SessionMetrics } from "@/components/plan/SessionMetrics";
 import { SkipDialog } from "@/components/plan/SkipDialog";
-import { WeekEffort } from "@/components/plan/WeekEffort";
 import { WeekGrid } from "@/components/plan/WeekGrid";
 import { PremiumLock } from "@/components/premium/PremiumLock";
 import { Button, Screen, Section, Stack, Text } from "@/components/ui";
@@ -34,6 +29,7 @@ import { OffPlanRows, ResumeOffPlanButton } from "./OffPlanRows";
 import { OpenWorkoutNotice } from "./OpenWorkoutNotice";
 import { StartButton } from "./StartButton";
 import { TodayNotices } from "./TodayNotices";
+import { TodaySession } from "./TodaySession";
 
 export function TodayScreen() {
   const programme = usePlan((state) => state.programme);
@@ -67,6 +63,7 @@ function Today({ programme }: { programme: Programme }) {
   const isLocked = useGate().isSessionLocked(session);
   const isDayOff = state === "rest" || state === "away" || state === "done";
   const { headline, detail } = wording(programme, view, today, isLocked);
+  const notices = <TodayNotices programme={programme} view={view} today={today} />;
 
   const isOffPlan = useWorkout(({ open }) => open?.sessionId === null);
 
@@ -94,19 +91,15 @@ function Today({ programme }: { programme: Programme }) {
       <OpenWorkoutNotice today={today} />
       {isDayOff && <WeekGrid programme={programme} dates={[today]} />}
       {state === "done" && <LoggedWorkoutLink date={today} />}
-      {!isDayOff && !isLocked && (
-        <Stack gap="md">
-          <SessionMetrics {...withinLimits(session, NO_LIMITS, programme)} />
-          <WeekEffort programme={programme} weekNo={session.weekNo} />
-        </Stack>
-      )}
-      {!isLocked && <TodayNotices programme={programme} view={view} today={today} />}
       {isDayOff || isLocked ? (
-        <Section title={state === "missed" ? "Where you left off" : "Up next"}>
-          <SessionCard programme={programme} session={session} />
-        </Section>
+        <>
+          {!isLocked && notices}
+          <Section title={state === "missed" ? "Where you left off" : "Up next"}>
+            <SessionCard programme={programme} session={session} />
+          </Section>
+        </>
       ) : (
-        <SessionBlocks programme={programme} session={session} />
+        <TodaySession programme={programme} view={view} notices={notices} />
       )}
       {isLocked && (
         <PremiumLock

@@ -1,7 +1,7 @@
 import { formatRange } from "@workout/engine/progression";
 import { blockOf, type ItemProgress } from "@workout/engine/workout";
 import { useState } from "react";
-import { Badge, Dialog, Icon, Row, RowGroup, Sheet } from "@/components/ui";
+import { Badge, Dialog, Icon, Row, RowGroup, Sheet, ToggleRow } from "@/components/ui";
 import { CARDIO_LABELS, counted, workoutTitle } from "@/constants/labels";
 import { openExactAlarmSettings } from "@/services/exactAlarms";
 import { attempt } from "@/stores/attempt";
@@ -67,6 +67,15 @@ export function OverviewSheet({ workout, onClose }: { workout: WorkoutView; onCl
               onPress={() => show(progress.item.id)}
             />
           ))}
+          {workout.current?.blockNo === blockNo && blockOf(items, blockNo).length > 1 && (
+            <ToggleRow
+              icon="users"
+              title="One at a time"
+              subtitle="Straight sets for this pair, with full rests"
+              value={workout.current.oneAtATime}
+              onChange={(oneAtATime) => void send({ type: "pairingChanged", blockNo, oneAtATime })}
+            />
+          )}
         </RowGroup>
       ))}
       {cardio && (
