@@ -4,7 +4,7 @@ import { exercisesShown, expectWeek, headline, openSession, pickDay, skipShownSe
 import { seedApp } from "./support/seed";
 import { settingsRow, tapSetting } from "./support/settings";
 import { expect, openTab, reopenAt, test } from "./support/test";
-import { trainBriefly } from "./support/workout";
+import { logSet, startWorkout, trainBriefly } from "./support/workout";
 
 async function openPlanRow(page: Page, title: string) {
   await openTab(page, "Plan");
@@ -133,4 +133,35 @@ test("sessions keep their local days when the clocks go forward", async ({ page 
   await reopenAt(page, "2027-03-28T23:15:00Z");
   await expect(page.getByText("Monday 29 March")).toBeVisible();
   await expect(page.getByText("Full body, missed on Sunday 28 March.")).toBeVisible();
+});
+
+test("today's limits shorten the workout and split its pairs, and lapse overnight", async ({ page }) => {
+  await seedApp(page, { sessionMinutes: 60 });
+  const planned = await exercisesShown(page);
+  await tapButton(page, "Short on time");
+  await page.getByRole("radio", { name: /^25 minutes/ }).click();
+  await page.getByRole("checkbox", { name: "One at a time" }).click();
+  await expect(page.getByText(/^Straight sets, with full rests\. Left out: /)).toBeVisible();
+  const limited = await exercisesShown(page);
+  expect(limited[0]).toBe(planned[0]);
+  expect(limited.length).toBeLessThan(planned.length);
+
+  await reopenAt(page, "2027-01-05T09:00:00Z");
+  expect(await exercisesShown(page)).toEqual(planned);
+  await startWorkout(page);
+  await tapButton(page, "Whole workout");
+  await page.getByRole("switch", { name: "One at a time" }).click();
+  await tapButton(page, "Close");
+  await logSet(page);
+  await expect(page.getByText(/^Block 1 of \d · Set 2 of/)).toBeVisible();
+});
+
+test("the next phase can be picked", async ({ page }) => {
+  await seedApp(page, { daysPerWeek: 2, premium: true, workouts: 7 });
+  await openPlanRow(page, "Change next phase");
+  await page.getByRole("radio", { name: /^Endurance/ }).click();
+  await expect(page.getByText("Cycle 2, your pick")).toBeVisible();
+  await openTab(page, "Today");
+  await trainBriefly(page);
+  await expect(page.getByText("New cycle: Endurance")).toBeVisible();
 });
