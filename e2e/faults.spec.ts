@@ -32,7 +32,7 @@ test("with no space left, Finish says so above its dialog, and Retry stores the 
   await askToFinish(page);
   await limitFileWrites(page, 0);
   await tapButton(page, "Finish now");
-  await expect(page.getByText("the phone has no free space")).toBeVisible();
+  await expect(page.getByText("That could not be saved")).toBeVisible();
   await limitFileWrites(page, Infinity);
   await tapButton(page, "Retry");
   await tapButton(page, "Done");

@@ -14,7 +14,7 @@ export async function attempt(change: () => Promise<unknown>): Promise<boolean> 
       console.warn(error);
       const message = isDiskFull(error)
         ? "That could not be saved, because the phone has no free space."
-        : "Something went wrong, and nothing was changed.";
+        : "That could not be saved. Nothing was changed.";
       showToast(message, { title: "Retry", onPress: () => attempt(change) });
     }
     return false;
