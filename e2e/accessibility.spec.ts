@@ -1,6 +1,6 @@
 import { test as base, expect, type Page } from "@playwright/test";
 import { exerciseNamed } from "./support/catalog";
-import { enlargeText, faultsOn, inspector, PHONES } from "./support/inspection";
+import { faultsOn, PHONES } from "./support/inspection";
 import { openExercise, searchField } from "./support/library";
 import { choose, tapButton } from "./support/onboarding";
 import { openSession, pickDay, showWeek, skipAhead } from "./support/plan";
@@ -8,6 +8,7 @@ import { buyPremium, purchase } from "./support/premium";
 import { seedApp } from "./support/seed";
 import { createAccount, flipInLocalMode, pickBackup, saveBackup, tapSetting } from "./support/settings";
 import { openApp, openTab, reopenAt } from "./support/test";
+import { dialog, dismiss, tourOn } from "./support/tour";
 import {
   finishWorkout,
   logButton,
@@ -23,33 +24,16 @@ const BENCH = exerciseNamed("Barbell Bench Press");
 
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 const heading = (page: Page, name: string | RegExp) => page.getByRole("heading", { name, exact: true });
-const dialog = (page: Page) => page.getByRole("dialog").last();
 
-async function dismiss(page: Page) {
-  const before = await page.locator("[aria-modal=true]").count();
-  await page.keyboard.press("Escape");
-  await expect(page.locator("[aria-modal=true]")).toHaveCount(before - 1);
-}
-
-async function goToStation(page: Page, name: RegExp) {
+async function goToExercise(page: Page, name: RegExp) {
   await tapButton(page, "Whole workout");
   await dialog(page).getByRole("button", { name }).first().click();
 }
 
 for (const phone of PHONES) {
-  const test = base.extend<ReturnType<typeof inspector> & { peek: (name: string) => Promise<void> }>({
-    page: async ({ page }, use) => {
-      await enlargeText(page, phone.textScale);
-      await use(page);
-    },
-    stop: ({ page }, use) => use(inspector(page, phone).stop),
-    withKeyboard: ({ page }, use) => use(inspector(page, phone).withKeyboard),
-    /** Inspects the sheet or dialog that has just opened, and closes it. */
-    peek: ({ page, stop }, use) => use((name) => stop(name, dialog(page)).then(() => dismiss(page))),
-  });
+  const test = tourOn(phone);
 
   test.describe(phone.name, { tag: "@long" }, () => {
-    test.use({ viewport: phone.viewport });
     test.slow();
 
     test("onboarding", async ({ page, stop, peek }) => {
@@ -201,7 +185,7 @@ for (const phone of PHONES) {
       await openTab(page, "Plan");
       await stop("resume-pill", button(page, /^Back to your workout/));
       await button(page, /^Back to your workout/).click();
-      await goToStation(page, /^Bike/);
+      await goToExercise(page, /^Bike/);
       await stop("intervals", button(page, "Start intervals"));
       await tapButton(page, "Start intervals");
       await stop("intervals-running", button(page, "Pause"));
@@ -221,9 +205,9 @@ for (const phone of PHONES) {
         premium: true,
       });
       await startWorkout(page);
-      await goToStation(page, / s$/);
+      await goToExercise(page, / s$/);
       await stop("player-timed", button(page, "Time this set"));
-      await goToStation(page, /^Bird Dog/);
+      await goToExercise(page, /^Bird Dog/);
       await stop("player-bodyweight", button(page, "Add weight"));
       for (let left = (await setCounts(page)).total; left > 0; left--) await logSet(page);
       await stop("all-sets-done", "That was the last set");

@@ -2,7 +2,7 @@ import { afterEach, describe, expect, it, vi } from "vitest";
 import { exerciseById } from "../catalog";
 import { parseTimeOfDay } from "../dates";
 import { weightOf } from "../weights";
-import { formOf, nextSetForm, readForm, suspiciousWeight } from ".";
+import { formOf, nextSetForm, readForm, suspiciousWeight, withSetChanged } from ".";
 import { after, at, BENCH, finished, logged, opened } from "./testing/workouts";
 
 const SETTING = { exerciseOf: exerciseById, unit: "kg", now: at("12:00", 20) };
@@ -70,6 +70,13 @@ describe("sets", () => {
       { status: "skipped" },
       { ...weightOf(135, "lb"), reps: 12, status: "done", effort: null, loggedAt: null },
     ]);
+  });
+
+  it("that are being added follow a weight typed above them, and logged ones never do", () => {
+    const empty = nextSetForm([]);
+    const sets = [empty, empty, { ...empty, weight: "40" }, { ...empty, logged: {} }];
+    const weights = withSetChanged(sets, 0, { ...empty, weight: "60" }).map(({ weight }) => weight);
+    expect(weights).toEqual(["60", "60", "40", ""]);
   });
 
   it("are refused by name, and one at least must be done", () => {

@@ -61,6 +61,16 @@ export function nextSetForm(sets: readonly SetForm[]): SetForm {
   return { reps, weight, kind: "working", logged: null };
 }
 
+/** Null removes the set. A new weight carries on to the later sets that are being added with the same one. */
+export function withSetChanged(sets: readonly SetForm[], index: number, changed: SetForm | null): SetForm[] {
+  const follows = (set: SetForm, at: number) =>
+    at > index && !set.logged && set.weight === sets[index]?.weight;
+  return sets.flatMap((set, at) => {
+    if (at === index) return changed ?? [];
+    return changed && follows(set, at) ? { ...set, weight: changed.weight } : set;
+  });
+}
+
 const refuse = (error: string) => ({ ok: false, error }) as const;
 
 type Times = Pick<Workout, "start" | "end" | "activeSec">;

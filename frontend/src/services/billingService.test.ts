@@ -1,6 +1,6 @@
 import { NO_ENTITLEMENT } from "@workout/engine/account";
 import { beforeEach, expect, test, vi } from "vitest";
-import { DAY, fakeStoreModule, MONDAY, monthly } from "@/testing/outside";
+import { DAY, fakeStoreModule, MONDAY, monthly } from "@/testing/storeAndBackend";
 import { STORE_UNAVAILABLE } from "../../modules/store-billing";
 import { billingService } from "./billingService";
 

@@ -13,7 +13,7 @@ vi.mock("@react-native-community/netinfo", () => ({
 }));
 vi.mock("./workoutAlerts", () => ({ watchWorkoutAlerts: () => undefined }));
 // A store and a backend that never answer.
-vi.mock("./outside", () => ({ syncWithOutside: () => new Promise(() => undefined) }));
+vi.mock("./syncServices", () => ({ syncServices: () => new Promise(() => undefined) }));
 
 const PAGE_BYTES = 4096;
 let healthy: Uint8Array;

@@ -6,7 +6,7 @@ import { prepareStandIns } from "@/services/standIns";
 import { attempt } from "./attempt";
 import { hydrateStores } from "./hydrate";
 import { useNetwork, watchNetwork } from "./network";
-import { syncWithOutside } from "./outside";
+import { syncServices } from "./syncServices";
 import { refreshPlan } from "./plan";
 import { refreshToday, useToday } from "./today";
 import { followClock } from "./workout";
@@ -26,7 +26,7 @@ export const useLaunch = create<Launch>(() => ({ status: "opening" }));
 
 function keepUpToDate(): void {
   const replan = () => void attempt(refreshPlan);
-  const sync = () => void syncWithOutside();
+  const sync = () => void syncServices();
   const comeForward = () => {
     refreshToday();
     followClock().catch(console.warn);

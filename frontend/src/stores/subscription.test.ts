@@ -1,7 +1,7 @@
 import { NO_ENTITLEMENT } from "@workout/engine/account";
 import { afterAll, beforeEach, describe, expect, test, vi } from "vitest";
 import { freshApp } from "@/testing/app";
-import { DAY, MONDAY, monthly } from "@/testing/outside";
+import { DAY, MONDAY, monthly } from "@/testing/storeAndBackend";
 import { storeBilling as store } from "../../modules/store-billing";
 import { removeAccount, signIn, signOut } from "./account";
 import { hydrateStores } from "./hydrate";
@@ -21,10 +21,10 @@ vi.mock("expo-secure-store", () => ({
 }));
 vi.mock("../../modules/store-billing", async (original) => ({
   ...(await original()),
-  storeBilling: (await import("@/testing/outside")).fakeStoreModule(),
+  storeBilling: (await import("@/testing/storeAndBackend")).fakeStoreModule(),
 }));
 vi.mock("@/api/backendUrl", async () => {
-  phone.backend = await (await import("@/testing/outside")).scriptedBackend();
+  phone.backend = await (await import("@/testing/storeAndBackend")).scriptedBackend();
   return { backendUrl: phone.backend.url };
 });
 

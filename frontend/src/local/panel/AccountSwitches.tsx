@@ -3,7 +3,7 @@ import { addYears } from "date-fns/addYears";
 import { useEffect, useState } from "react";
 import { InlineError, RowGroup, Section, ToggleRow } from "@/components/ui";
 import { now } from "@/services/clock";
-import { syncWithOutside } from "@/stores/outside";
+import { syncServices } from "@/stores/syncServices";
 import { getStandIn, putStandIn, type StandIn } from "../standInAccount";
 import { Choices } from "./Choices";
 
@@ -19,7 +19,7 @@ export function AccountSwitches() {
   const [standIn, setStandIn] = useState<StandIn | Error>();
   useEffect(() => void getStandIn().then(setStandIn, setStandIn), []);
   const change = (change: Partial<StandIn>) =>
-    void putStandIn(change).then(setStandIn, setStandIn).then(syncWithOutside);
+    void putStandIn(change).then(setStandIn, setStandIn).then(syncServices);
 
   return (
     <Section title="Stand-in account" footer={"Email: local@example.com\nPassword: local-password"}>

@@ -1,9 +1,9 @@
 import type { Unit } from "@workout/engine/profile";
 import { fieldLabels } from "@workout/engine/progression";
-import { nextSetForm, type ExerciseForm, type SetForm } from "@workout/engine/workout";
+import { nextSetForm, withSetChanged, type ExerciseForm, type SetForm } from "@workout/engine/workout";
 import { useState } from "react";
 import { ExercisePicker } from "@/components/picker/ExercisePicker";
-import { Card, Chip, ChipRow, IconButton, Stack, Text, TextField } from "@/components/ui";
+import { Card, Chip, ChipRow, IconButton, Stack, Text, TextField, useIsCramped } from "@/components/ui";
 import { exerciseOf } from "@/stores/customExercises";
 import { SetColumns, SetEditor } from "./SetEditor";
 
@@ -21,8 +21,10 @@ export function ExerciseEditor({ form, unit, flagsEmpty, onChange }: Props) {
   const { count, weight } = fieldLabels(exercise);
   const labels = { count, weight: `${weight} (${unit})` };
   const withSets = (sets: SetForm[]) => onChange({ ...form, sets });
+  // The fields need the width that a card's padding would take.
+  const Frame = useIsCramped() ? Stack : Card;
   return (
-    <Card role="group" aria-label={exercise.name}>
+    <Frame role="group" aria-label={exercise.name}>
       <Stack row>
         <Stack grow>
           <Text variant="label" role="heading">
@@ -43,9 +45,7 @@ export function ExerciseEditor({ form, unit, flagsEmpty, onChange }: Props) {
             key={index}
             {...{ exercise, unit, set, labels, flagsEmpty }}
             setNo={index + 1}
-            onChange={(changed) =>
-              withSets(form.sets.flatMap((other, at) => (at === index ? (changed ?? []) : other)))
-            }
+            onChange={(changed) => withSets(withSetChanged(form.sets, index, changed))}
           />
         ))}
       </Stack>
@@ -82,6 +82,6 @@ export function ExerciseEditor({ form, unit, flagsEmpty, onChange }: Props) {
           onClose={() => setReplacing(false)}
         />
       )}
-    </Card>
+    </Frame>
   );
 }

@@ -6,8 +6,21 @@ import { attempt } from "@/stores/attempt";
 import { canTrainOffPlan, startWorkoutOffPlan, useWorkout } from "@/stores/workout";
 import { longDate } from "@/utils/dateLabels";
 
-/** Training that the plan did not see. `missed` is its session that is overdue and open to the trainee. */
-export function OffPlanRows({ missed }: { missed: PlanSession | null }) {
+export function LogMissedRow({ session }: { session: PlanSession }) {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <Row
+        icon="check"
+        title="I did it, but did not log it"
+        subtitle={`Add it to ${longDate(session.date)}.`}
+        onPress={() => navigation.navigate("EditWorkout", { sessionId: session.id })}
+      />
+    </RowGroup>
+  );
+}
+
+export function StartOffPlanRow() {
   const navigation = useNavigation();
   const gate = useGate();
   if (useWorkout((state) => state.open !== null)) return null;
@@ -19,14 +32,6 @@ export function OffPlanRows({ missed }: { missed: PlanSession | null }) {
 
   return (
     <RowGroup>
-      {missed && (
-        <Row
-          icon="check"
-          title="I did it, but did not log it"
-          subtitle={`Add it to ${longDate(missed.date)}.`}
-          onPress={() => navigation.navigate("EditWorkout", { sessionId: missed.id })}
-        />
-      )}
       <Row
         icon="plus"
         title="Start a workout of your own"

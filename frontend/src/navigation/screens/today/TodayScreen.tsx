@@ -25,7 +25,7 @@ import { usePlan } from "@/stores/plan";
 import { useToday } from "@/stores/today";
 import { useWorkout } from "@/stores/workout";
 import { longDate, relativeDay } from "@/utils/dateLabels";
-import { OffPlanRows, ResumeOffPlanButton } from "./OffPlanRows";
+import { LogMissedRow, ResumeOffPlanButton, StartOffPlanRow } from "./OffPlanRows";
 import { OpenWorkoutNotice } from "./OpenWorkoutNotice";
 import { StartButton } from "./StartButton";
 import { TodayNotices } from "./TodayNotices";
@@ -89,6 +89,7 @@ function Today({ programme }: { programme: Programme }) {
         <Text color="muted">{detail}</Text>
       </Stack>
       <OpenWorkoutNotice today={today} />
+      {state === "missed" && !isLocked && <LogMissedRow session={session} />}
       {isDayOff && <WeekGrid programme={programme} dates={[today]} />}
       {state === "done" && <LoggedWorkoutLink date={today} />}
       {isDayOff || isLocked ? (
@@ -111,7 +112,7 @@ function Today({ programme }: { programme: Programme }) {
       {pendingProgressions(programme).map((earned) => (
         <ProgressionNotice key={earned.from} earned={earned} />
       ))}
-      <OffPlanRows missed={state === "missed" && !isLocked ? session : null} />
+      <StartOffPlanRow />
       <SkipDialog session={skipping} onClose={() => setSkipping(null)} />
     </Screen>
   );

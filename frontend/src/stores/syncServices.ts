@@ -2,6 +2,6 @@ import { syncHealth } from "./health";
 import { refreshEntitlement } from "./subscription";
 
 /** Catches up with the store, the backend and the health store. Never rejects. */
-export async function syncWithOutside(): Promise<void> {
+export async function syncServices(): Promise<void> {
   await Promise.all([refreshEntitlement().catch(console.warn), syncHealth()]);
 }
