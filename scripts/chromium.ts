@@ -36,6 +36,12 @@ export function lightChromiumOptions(): LaunchOptions {
   const shell = process.env.CHROMIUM_PATH ? null : which.sync("chromium-headless-shell", { nothrow: true });
   return {
     executablePath: shell ?? executablePath,
-    args: [...args, "--disable-gpu-compositing", "--disable-gpu-rasterization"],
+    args: [
+      ...args,
+      "--disable-gpu-compositing",
+      "--disable-gpu-rasterization",
+      // As on Android. Without it the shell never tells NetInfo that it has gone offline.
+      "--enable-network-information-downlink-max",
+    ],
   };
 }
