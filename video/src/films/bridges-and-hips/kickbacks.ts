@@ -116,7 +116,19 @@ export const KICKBACKS: Films = {
       stopsShort: stopsShort({ name: "hipFlexion", above: 20 }, "bodyLine", 0.35),
     },
   },
-  "cable-glute-kickback": STANDING_KICKBACK,
+  "cable-glute-kickback": {
+    ...STANDING_KICKBACK,
+    mistakes: {
+      ...STANDING_KICKBACK.mistakes,
+      torsoSwings: {
+        start: { pitch: -10 },
+        end: { pitch: 26, hipL: -24, hipZ: -0.1 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "torsoLean", above: 45 },
+      },
+    },
+  },
   "band-glute-kickback": {
     ...STANDING_KICKBACK,
     setup: {

@@ -9,6 +9,7 @@ import {
   PADDED,
   seatHandles,
   seatWithBack,
+  skipsTheStretch,
   stackFor,
   STEEL,
   stopsShort,
@@ -71,6 +72,12 @@ export const HIP_MACHINES: Films = {
     mistakes: {
       stopsShort: legsStopShort({ name: "kneeWidth", below: 560 }),
       torsoSwings: LEAVES_THE_PAD,
+      hipsLift: {
+        end: { hipY: 0.1, hipZ: 0.05, hip: -13, pitch: -7 },
+        view: [75, 6],
+        guide: "hips",
+        measure: { name: "offset", of: "hips", axis: "y", above: 35 },
+      },
     },
   },
   "machine-hip-adduction": {
@@ -80,6 +87,7 @@ export const HIP_MACHINES: Films = {
     mistakes: {
       stopsShort: legsStopShort({ name: "kneeWidth", above: 400 }),
       leansForward: LEAVES_THE_PAD,
+      noStretch: { ...skipsTheStretch({ name: "kneeWidth", below: 560 }, "knees", 0.6), view: [0, 24] },
     },
   },
 };

@@ -125,7 +125,7 @@ export const THRUSTS: Films = {
     setup: { ...AGAINST_BENCH, ...DUMBBELL_ON_HIPS, stance: 0.15 },
     props: [BENCH, dumbbellOnHips()],
     views: [[55, 18], SIDE],
-    mistakes: { hipsStayLow: HIPS_STAY_LOW, backArches: ARCHES_AT_THE_TOP },
+    mistakes: { hipsStayLow: HIPS_STAY_LOW, backArches: ARCHES_AT_THE_TOP, feetTooFarOut: FEET_TOO_FAR },
   },
   "barbell-hip-thrust": {
     ...THRUST,

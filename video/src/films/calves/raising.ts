@@ -1,5 +1,14 @@
 /** What calf raises share. */
-import { box, LIFT_FIRST, SIDE, stopsShort, type Film, type Mistake, type Pose } from "../kit";
+import {
+  box,
+  LIFT_FIRST,
+  SIDE,
+  skipsTheStretch,
+  stopsShort,
+  type Film,
+  type Mistake,
+  type Pose,
+} from "../kit";
 
 export const CALF_RAISE = {
   ...LIFT_FIRST,
@@ -22,3 +31,5 @@ export const KNEES_BEND: Mistake = {
   guide: "knees",
   measure: { name: "kneeBend", side: "L", above: 22 },
 };
+
+export const HEELS_NEVER_DROP = skipsTheStretch({ name: "heelLift", side: "L", above: 0 }, "heels", 0.6);

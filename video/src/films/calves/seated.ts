@@ -35,7 +35,15 @@ import {
   type Setup,
   type Spot,
 } from "../kit";
-import { CALF_RAISE, FROM_A_STRETCH, HEELS_STAY_LEVEL, KNEES_BEND, STEP_HEIGHT, stepAt } from "./raising";
+import {
+  CALF_RAISE,
+  FROM_A_STRETCH,
+  HEELS_NEVER_DROP,
+  HEELS_STAY_LEVEL,
+  KNEES_BEND,
+  STEP_HEIGHT,
+  stepAt,
+} from "./raising";
 
 const FOOT_Z = 0.42;
 /** The hands ride on whatever lies on the thighs, so far `above` and `behind` the knees. */
@@ -120,7 +128,7 @@ export const SEATED_CALF_RAISES: Films = {
     keys: FROM_A_STRETCH,
     props: [SEATED_CALF_MACHINE],
     views: [[60, 12], SIDE],
-    mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, leansBack: LEANS_BACK },
+    mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, leansBack: LEANS_BACK, noStretch: HEELS_NEVER_DROP },
   },
   "leg-press-calf-raise": CALF_PRESS,
   "seated-leg-press-calf-raise": {

@@ -39,6 +39,7 @@ import {
 import {
   CALF_RAISE,
   FROM_A_STRETCH,
+  HEELS_NEVER_DROP,
   HEELS_STAY_LEVEL,
   HEELS_STAY_LOW,
   KNEES_BEND,
@@ -104,7 +105,7 @@ export const STANDING_CALF_RAISES: Films = {
     ...CALF_RAISE,
     setup: { ...FEET_PARALLEL, ...ARMS_HANGING, spread: 12 },
     props: [dumbbells()],
-    mistakes: { heelsBarelyRise: HEELS_STAY_LOW, kneesBend: KNEES_BEND },
+    mistakes: { heelsBarelyRise: HEELS_STAY_LOW, kneesBend: KNEES_BEND, leansForward: LEANS_FORWARD },
   },
   "barbell-calf-raise": {
     ...CALF_RAISE,
@@ -140,7 +141,7 @@ export const STANDING_CALF_RAISES: Films = {
     setup: { ...BRACED, ...UNDER_YOKE, toeOut: 3, footY: STEP_HEIGHT, hipZ: 0.09 },
     keys: FROM_A_STRETCH,
     props: [CALF_MACHINE],
-    mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, kneesBend: KNEES_BEND },
+    mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, kneesBend: KNEES_BEND, noStretch: HEELS_NEVER_DROP },
   },
   "donkey-calf-raise": {
     ...CALF_RAISE,

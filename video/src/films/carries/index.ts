@@ -1,5 +1,6 @@
 import {
   ARMS_HANGING,
+  CHIN_TO_CHEST,
   cycleOf,
   dumbbell,
   dumbbells,
@@ -77,7 +78,7 @@ export const CARRIES: Films = {
     ...WALK,
     setup: AT_THE_SIDES,
     props: [dumbbells()],
-    mistakes: { shouldersSlump: SLUMPS, leansForward: LEANS_FORWARD },
+    mistakes: { shouldersSlump: SLUMPS, leansForward: LEANS_FORWARD, headDrops: CHIN_TO_CHEST },
   },
   "trap-bar-carry": {
     ...WALK,
@@ -102,6 +103,7 @@ export const CARRIES: Films = {
     mistakes: {
       leansSideways: { ...leansTo(1), always: { ...leansTo(1).always, spreadL: -6, spreadR: 16 } },
       shouldersSlump: SLUMPS,
+      leansAway: { ...leansTo(-1), always: { ...leansTo(-1).always, spreadL: 8 } },
     },
   },
   "goblet-carry": {

@@ -8,6 +8,7 @@ import {
   dumbbellAt,
   fixed,
   floorRail,
+  HEAD_CRANES,
   LIFT_FIRST,
   LOWER_FIRST,
   machine,
@@ -20,6 +21,7 @@ import {
   stackFor,
   standingPad,
   stopsShort,
+  throughout,
   type Films,
   type Setup,
 } from "../kit";
@@ -62,6 +64,7 @@ export const BACK_EXTENSIONS: Films = {
     mistakes: {
       backArches: RISES_PAST_THE_LINE,
       stopsShort: stopsShort({ name: "hipFlexion", below: 50 }, "spine", 0.3),
+      headCranes: throughout(HEAD_CRANES),
     },
   },
   "dumbbell-back-extension": {

@@ -166,6 +166,11 @@ export const DEADLIFTS: Films = {
     mistakes: {
       backRounds: STARTS_ROUNDED,
       kneesCave: atStart({ ...KNEES_CAVE, end: { kneeOut: -24 } }),
+      hipsRiseFirst: {
+        ...HIPS_RISE_FIRST,
+        middle: { knee: -18, pitch: 38 },
+        measure: { name: "torsoLean", at: "middle", above: 50 },
+      },
     },
   },
   "rack-pull": {

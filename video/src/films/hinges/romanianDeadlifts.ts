@@ -126,7 +126,7 @@ export const ROMANIAN_DEADLIFTS: Films = {
     setup: { ...STANDING, ...DUMBBELLS_IN_FRONT },
     keys: [TALL, { ...HINGED, handForward: -0.24 }],
     props: [dumbbells()],
-    mistakes: { backRounds: BACK_ROUNDS, weightDrifts: loadDrifts("peak") },
+    mistakes: { backRounds: BACK_ROUNDS, weightDrifts: loadDrifts("peak"), squatsTheHinge: SQUATS_WITH_LOAD },
   },
   "barbell-romanian-deadlift": {
     ...HINGE,

@@ -77,7 +77,7 @@ export const SWINGS: Films = {
     setup: WIDE_STANCE,
     keys: SWING_KEYS,
     props: [kettlebell("both", "inline")],
-    mistakes: { squatsTheHinge: SQUATS_THE_SWING, leansBack: LEANS_BACK },
+    mistakes: { squatsTheHinge: SQUATS_THE_SWING, leansBack: LEANS_BACK, backRounds: atStart(BACK_ROUNDS) },
   },
   "single-arm-kettlebell-swing": {
     ...SWING,

@@ -86,3 +86,23 @@ export const PELVIS_ROLLS = {
   hipTurnL: -30,
   hipTurnR: 30,
 };
+
+/** The chin goes to the chest: the head hangs or, lying on the back, lifts. */
+export const CHIN_TO_CHEST: Mistake = {
+  always: { neck: 44, chin: 8 },
+  view: SIDE,
+  guide: "neck",
+  measure: { name: "neckFlexion", above: 28 },
+};
+
+/** The rep starts from `share` of its range, so it misses the stretch; the measurement is read there. */
+export const skipsTheStretch = (
+  measure: Mistake["measure"],
+  guide: Mistake["guide"],
+  share = 0.5,
+): Mistake => ({
+  range: [share, 1],
+  view: SIDE,
+  guide,
+  measure: { at: "start", ...measure },
+});

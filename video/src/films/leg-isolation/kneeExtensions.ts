@@ -42,6 +42,12 @@ export const KNEE_EXTENSIONS: Films = {
         guide: "hips",
         measure: { name: "offset", of: "hips", axis: "y", above: 35 },
       },
+      torsoSwings: {
+        start: { pitch: 32, hunch: 12 },
+        view: SIDE,
+        guide: "spine",
+        measure: { name: "torsoLean", above: 5 },
+      },
     },
   },
   "seated-dumbbell-leg-extension": {

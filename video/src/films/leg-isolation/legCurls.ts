@@ -25,6 +25,7 @@ import {
   seatHandles,
   seatWithBack,
   SIDE,
+  skipsTheStretch,
   stackFor,
   standingPad,
   stopsShort,
@@ -74,6 +75,8 @@ function seatedLegCurl(): Prop {
   );
 }
 
+const NEVER_STRAIGHTENS = skipsTheStretch({ name: "kneeBend", above: 40 }, "knees");
+
 export const LEG_CURLS: Films = {
   "lying-leg-curl": {
     ...CURL,
@@ -92,7 +95,7 @@ export const LEG_CURLS: Films = {
     },
     keys: [{ knee: 10 }, { knee: 118 }],
     props: [lyingLegCurl()],
-    mistakes: { hipsLift: HIPS_LIFT, stopsShort: curlStopsShort() },
+    mistakes: { hipsLift: HIPS_LIFT, stopsShort: curlStopsShort(), noStretch: NEVER_STRAIGHTENS },
   },
   "seated-leg-curl": {
     ...CURL,
@@ -108,6 +111,7 @@ export const LEG_CURLS: Films = {
         guide: "hips",
         measure: { name: "offset", of: "hips", axis: "z", above: 50 },
       },
+      noStretch: NEVER_STRAIGHTENS,
     },
   },
   "dumbbell-leg-curl": {

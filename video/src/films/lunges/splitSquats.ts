@@ -65,7 +65,7 @@ export const SPLIT_SQUATS: Films = {
     setup: { ...SPLIT, ...DUMBBELLS_AT_SIDES },
     keys: SPLIT_KEYS,
     props: [dumbbells()],
-    mistakes: { stopsShort: STAYS_HIGH, kneesCave: KNEE_CAVES },
+    mistakes: { stopsShort: STAYS_HIGH, kneesCave: KNEE_CAVES, heelsLift: HEEL_LIFTS },
   },
   "bulgarian-split-squat": {
     ...LUNGE,
@@ -75,6 +75,7 @@ export const SPLIT_SQUATS: Films = {
     mistakes: {
       heelsLift: { ...HEEL_LIFTS, end: { heelL: 38, kneeL: 14, hipZ: 0.17 } },
       kneesCave: KNEE_CAVES,
+      stopsShort: STAYS_HIGH,
     },
   },
   "barbell-bulgarian-split-squat": {

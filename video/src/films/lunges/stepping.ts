@@ -65,6 +65,7 @@ export const STEPPING_LUNGES: Films = {
     mistakes: {
       backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, pitch: 12 } },
       stopsShort: STAYS_HIGH,
+      kneesCave: KNEE_CAVES,
     },
   },
   "barbell-reverse-lunge": {
@@ -99,6 +100,7 @@ export const STEPPING_LUNGES: Films = {
     mistakes: {
       kneesCave: KNEE_CAVES,
       chestDrops: { ...CHEST_FALLS, end: { ...CHEST_FALLS.end, spread: 3 } },
+      heelsLift: { ...HEEL_LIFTS, measure: { ...HEEL_LIFTS.measure, at: "peak" } },
     },
   },
   "goblet-curtsy-lunge": {

@@ -1,6 +1,7 @@
 import {
   alternating,
   BACK_ARCHES,
+  CHIN_TO_CHEST,
   cycleOf,
   HIPS_PIKE,
   HIPS_SAG,
@@ -25,7 +26,12 @@ const PLANK = {
 const kneesDown = (hip: number, knee: number): Pose => ({ hip, knee, settle: [touch("knee", 0, "knee")] });
 
 export const FRONT_PLANKS: Films = {
-  plank: { ...PLANK, setup: ON_FOREARMS, keys: [kneesDown(14, 30), { hip: 4 }] },
+  plank: {
+    ...PLANK,
+    setup: ON_FOREARMS,
+    keys: [kneesDown(14, 30), { hip: 4 }],
+    mistakes: { ...PLANK.mistakes, headDrops: CHIN_TO_CHEST },
+  },
   "knee-plank": {
     ...PLANK,
     setup: {

@@ -2,7 +2,9 @@ import {
   ALL_FOURS,
   alternating,
   BACK_ARCHES,
+  CHIN_TO_CHEST,
   cycleOf,
+  HEAD_CRANES,
   HOLD,
   ON_BACK,
   OPEN_HANDS,
@@ -40,6 +42,7 @@ export const REACHES: Films = {
         guide: "knees",
         measure: { name: "hipFlexion", above: 112 },
       },
+      headCranes: { ...CHIN_TO_CHEST, view: [-90, 4] },
     },
   },
   "hollow-body-hold": {
@@ -95,6 +98,7 @@ export const REACHES: Films = {
         guide: "hips",
         measure: { name: "hipTilt", above: 12 },
       },
+      headCranes: HEAD_CRANES,
     },
   },
 };

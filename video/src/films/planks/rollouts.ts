@@ -47,8 +47,21 @@ const rollout = (roller: Prop, axle: number, handOut: number): Film => ({
   },
 });
 
+const WHEEL = rollout(abWheel(), 0.09, 0.11);
+
 export const ROLLOUTS: Films = {
-  "ab-wheel-rollout": rollout(abWheel(), 0.09, 0.11),
+  "ab-wheel-rollout": {
+    ...WHEEL,
+    mistakes: {
+      ...WHEEL.mistakes,
+      elbowsBend: {
+        end: { elbow: 44, raise: -18, hip: 6 },
+        view: SIDE,
+        guide: "elbows",
+        measure: { name: "elbowBend", above: 35 },
+      },
+    },
+  },
   "barbell-rollout": {
     ...rollout(barbell({ plates: "small" }), 0.14, 0.23),
     views: [

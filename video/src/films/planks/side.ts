@@ -53,6 +53,12 @@ export const SIDE_PLANKS: Films = {
         guide: "shoulders",
         measure: { name: "shoulderTurn", above: 20 },
       },
+      hipsBend: {
+        end: { hip: 44, yaw: -20, palmL: -22 },
+        view: [15, 50],
+        guide: "spine",
+        measure: { name: "hipFlexion", above: 25 },
+      },
     },
   },
   "knee-side-plank": {

@@ -52,7 +52,7 @@ export const HANDHELD_SQUATS: Films = {
     setup: { ...SQUAT_STANCE, ...DUMBBELL_AT_CHEST },
     keys: UPRIGHT_SQUAT,
     props: [GOBLET_DUMBBELL],
-    mistakes: { chestDrops: CHEST_DROPS, kneesCave: KNEES_KNOCK },
+    mistakes: { chestDrops: CHEST_DROPS, kneesCave: KNEES_KNOCK, heelsLift: ONTO_THE_TOES },
   },
   "kettlebell-goblet-squat": {
     ...SQUAT,

@@ -25,7 +25,7 @@ import { HACK_SQUAT, HACK_TILT, ON_HACK_PLATFORM } from "./stations";
 
 const SLED_PRESS = {
   ...LOWER_FIRST,
-  keys: [{ knee: 14 }, { knee: 92 }],
+  keys: [{ knee: 20 }, { knee: 92 }],
   views: [[125, 22], SIDE],
   guide: "knees",
 } satisfies Partial<Film>;
@@ -58,6 +58,7 @@ export const MACHINE_SQUATS: Films = {
         measure: { name: "offset", of: "heel", axis: "y", above: 30 },
       },
       stopsShort: HALF_SQUAT,
+      kneesCave: { ...KNEES_CAVE, view: [0, 24] },
     },
   },
   "leg-press": {
@@ -74,6 +75,13 @@ export const MACHINE_SQUATS: Films = {
         measure: { name: "offset", of: "hips", axis: "y", above: 35 },
       },
       kneesCave: { ...KNEES_CAVE, view: OVER_THE_HEAD },
+      stopsShort: stopsShort({ name: "kneeBend", below: 60 }, "knees", 0.35),
+      kneesLock: {
+        start: { knee: -26 },
+        view: SIDE,
+        guide: "knees",
+        measure: { name: "kneeBend", below: 5 },
+      },
     },
   },
   "single-leg-leg-press": {

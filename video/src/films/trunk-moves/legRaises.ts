@@ -3,6 +3,7 @@ import {
   BACK_ARCHES,
   balance,
   block,
+  CHIN_TO_CHEST,
   dipBars,
   fixed,
   floorRail,
@@ -119,6 +120,13 @@ export const LEG_RAISES: Films = {
         guide: "spine",
         measure: { name: "offset", of: "hips", axis: "y", at: "peak", below: 50 },
       },
+      headCranes: {
+        ...CHIN_TO_CHEST,
+        always: undefined,
+        start: { neck: 52, chin: 10 },
+        end: { neck: 10 },
+        measure: { ...CHIN_TO_CHEST.measure, at: "start" },
+      },
     },
   },
   "lying-leg-raise": {
@@ -165,7 +173,16 @@ export const LEG_RAISES: Films = {
       [40, 8],
       [72, 4],
     ],
-    mistakes: { bodySwings: BODY_SWINGS, stopsShort: KNEES_STAY_LOW },
+    mistakes: {
+      bodySwings: BODY_SWINGS,
+      stopsShort: KNEES_STAY_LOW,
+      elbowsBend: {
+        end: { handUp: -0.24, shrug: -8 },
+        view: [40, 8],
+        guide: "elbows",
+        measure: { name: "elbowBend", above: 45 },
+      },
+    },
   },
   "hanging-leg-raise": {
     ...RAISE,

@@ -87,6 +87,7 @@ export const LOADED_CRUNCHES: Films = {
         guide: "elbows",
         measure: { name: "offset", of: "hand", from: "head", axis: "y", below: -180 },
       },
+      stopsShort: stopsShort({ name: "spineFlexion", below: 30 }, "spine", 0.3),
     },
   },
   "machine-crunch": {

@@ -1,25 +1,18 @@
 import {
   alternating,
   cycleOf,
+  HEAD_CRANES,
   LIFT_FIRST,
   OPEN_HANDS,
   prone,
   SIDE,
   type Films,
-  type Mistake,
   type Setup,
 } from "../kit";
 
 const PRONE_LIFT = { props: [], views: [[50, 18], SIDE], guide: "spine" } as const;
 const FACE_DOWN: Setup = { ...prone(), ...OPEN_HANDS, knee: 0, ankle: -51 };
 const ARMS_OVERHEAD: Setup = { ...FACE_DOWN, raise: 164, spread: 12, palm: 90, shrug: 20, hipOut: 4 };
-
-const HEAD_CRANES: Mistake = {
-  end: { neck: -48 },
-  view: SIDE,
-  guide: "neck",
-  measure: { name: "neckFlexion", below: -30 },
-};
 
 export const PRONE_LIFTS: Films = {
   "prone-back-extension": {

@@ -182,7 +182,19 @@ export const TWISTS: Films = {
       },
     },
   },
-  "cable-woodchop": WOODCHOP,
+  "cable-woodchop": {
+    ...WOODCHOP,
+    mistakes: {
+      ...WOODCHOP.mistakes,
+      elbowsBend: {
+        middle: { handForward: -0.4 },
+        end: { handForward: -0.3, handUp: 0.26 },
+        view: [-80, 8],
+        guide: "elbows",
+        measure: { name: "elbowBend", at: "peak", above: 70 },
+      },
+    },
+  },
   "dumbbell-woodchop": {
     ...LIFT_FIRST,
     setup: {
@@ -224,7 +236,13 @@ export const TWISTS: Films = {
       }),
     },
   },
-  "pallof-press": PALLOF_PRESS,
+  "pallof-press": {
+    ...PALLOF_PRESS,
+    mistakes: {
+      ...PALLOF_PRESS.mistakes,
+      stopsShort: { ...stopsShort({ name: "elbowBend", above: 60 }, "elbows", 0.35), view: [-80, 8] },
+    },
+  },
   "dumbbell-side-bend": {
     ...LOWER_FIRST,
     setup: {
