@@ -19,15 +19,19 @@ const FOLDER = join(VIDEO_ROOT, "../frontend/assets/stills");
 /** 56 points on the densest phone screens. */
 const PIXELS = 168;
 const SHEET = { columns: 18, tilePixels: 112 };
-/** Well into the rep, where a lift looks most like itself. */
-const TELLING_PROGRESS = 0.7;
+
+/** Where a lift looks most like itself: well into the rep, or low down if it ends by just standing. */
+function tellingProgress({ exercise, film }: Subject): number {
+  if (film.play === "hold" || film.play === "cycle") return peakOf(film);
+  return exercise.movement.endsWith("deadlift") && film.effort === "out" ? 0.25 : 0.7;
+}
 
 const fileOf = (id: string) => join(FOLDER, `${id}.webp`);
 /** Mixes the builds through the lists, and gives the same one whatever else is in the catalog. */
 const buildOf = (id: string) => BUILDS[createHash("sha256").update(id).digest()[0]! % BUILDS.length]!;
 
 function stillOf({ exercise, film }: Subject): Picture {
-  const progress = peakOf(film) * (film.play === "hold" || film.play === "cycle" ? 1 : TELLING_PROGRESS);
+  const progress = tellingProgress({ exercise, film });
   const size = { width: PIXELS * 2, height: PIXELS * 2 };
   return {
     ...size,

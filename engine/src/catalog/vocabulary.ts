@@ -71,7 +71,7 @@ export const MOVEMENTS = [
   "good_morning",
   "hip_thrust",
   "swing",
-  "clean",
+  "olympic_lift",
   "back_extension",
   // isolation
   "chest_fly",

@@ -32,7 +32,7 @@ const BRIDGE = {
   ...LIFT_FIRST,
   keys: [HIPS_DOWN, HIPS_UP],
   props: [],
-  views: [[55, 22], SIDE],
+  views: [[60, 8], SIDE],
   guide: "hips",
 } as const;
 const FEET_TOO_FAR_ON_FLOOR: Mistake = { ...FEET_TOO_FAR, end: { pitch: 8 } };
@@ -64,7 +64,6 @@ export const BRIDGES: Films = {
       { ...HIPS_DOWN, hipR: 138 },
       { ...HIPS_UP, hipR: 112 },
     ],
-    views: [[-55, 20], SIDE],
     mistakes: {
       oneHipDrops: {
         ...ONE_HIP_DROPS,
@@ -77,7 +76,7 @@ export const BRIDGES: Films = {
     ...BRIDGE,
     setup: { ...SHOULDERS_ON_FLOOR, ...DUMBBELL_ON_HIPS, stance: 0.18 },
     props: [dumbbellOnHips()],
-    views: [[70, 30], SIDE],
+    views: [[64, 12], SIDE],
     mistakes: { hipsStayLow: HIPS_STAY_LOW, kneesCave: KNEES_FALL_IN },
   },
   "barbell-glute-bridge": {

@@ -69,6 +69,10 @@ export const HIP_MACHINES: Films = {
     ...THIGH_MACHINE,
     keys: [{ hipOut: 0 }, { hipOut: 42 }],
     props: [thighMachine("outside")],
+    views: [
+      [68, 16],
+      [0, 24],
+    ],
     mistakes: {
       stopsShort: legsStopShort({ name: "kneeWidth", below: 560 }),
       torsoSwings: LEAVES_THE_PAD,

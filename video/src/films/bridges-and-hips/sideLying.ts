@@ -29,7 +29,7 @@ const ON_THE_SIDE = {
   ...LIFT_FIRST,
   props: [],
   views: [
-    [-30, 22],
+    [-60, 30],
     [0, 8],
   ],
   guide: "path",
@@ -63,7 +63,7 @@ const overBench = (on: "kneeR" | "footR"): Setup => ({
   wristL: 0,
 });
 
-const COPENHAGEN = { ...HOLD, views: [[25, 14], FRONT], guide: "spine" } as const;
+const COPENHAGEN = { ...HOLD, views: [[25, 2], FRONT], guide: "spine" } as const;
 
 const hipsSag = (end: PoseChange): Mistake => ({
   end,
@@ -72,11 +72,15 @@ const hipsSag = (end: PoseChange): Mistake => ({
   measure: { name: "sideBend", at: "peak", above: 12 },
 });
 
+/** Shows the upper glute. */
+const FROM_BEHIND = [-155, 28] as const;
+
 export const SIDE_LYING_HIPS: Films = {
   "side-lying-hip-abduction": {
     ...ON_THE_SIDE,
     setup: { ...HEAD_ON_ARM, hipL: 35, kneeL: 75 },
     keys: [{ hipOutR: -2 }, { hipOutR: 42 }],
+    views: [FROM_BEHIND, FRONT],
     focus: "ankleR",
     mistakes: {
       legDriftsForward: {
@@ -97,10 +101,7 @@ export const SIDE_LYING_HIPS: Films = {
       { hipR: 43, hipOutR: 13, hipTurnR: 21 },
       { hipR: 34, hipOutR: 28, hipTurnR: 42 },
     ],
-    views: [
-      [-15, 20],
-      [-60, 16],
-    ],
+    views: [FROM_BEHIND, [-25, 20]],
     focus: "kneeR",
     mistakes: {
       hipsRollBack: hipsRollBack({ hipTurnL: 24, hipR: -4 }),

@@ -49,7 +49,7 @@ function towerBeside(side: Side, x: number, z: number): Prop[] {
   ];
 }
 
-const CABLE_SWEEP = { ...LIFT_FIRST, views: [[42, 8], FRONT], guide: "path", focus: "ankleL" } as const;
+const CABLE_SWEEP = { ...LIFT_FIRST, views: [[145, 8], FRONT], guide: "path", focus: "ankleL" } as const;
 
 const leansSideways = (end: PoseChange): Mistake => ({
   end,
@@ -133,7 +133,7 @@ export const STANDING_HIPS: Films = {
       { stanceL: 0.46, stanceR: -0.14, hipX: 0.3 },
     ],
     props: [0.052, 0.066, 0.08].map(bandLoop),
-    views: [[35, 10], FRONT],
+    views: [[145, 10], FRONT],
     guide: "knees",
     cueMoments: [0, 0.1, 0.5],
     mistakes: {

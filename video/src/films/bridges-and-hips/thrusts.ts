@@ -65,7 +65,7 @@ const THRUST = {
   ...LIFT_FIRST,
   keys: [LOWERED, LEVEL],
   props: [BENCH],
-  views: [[50, 20], SIDE],
+  views: [[55, 8], SIDE],
   guide: "hips",
 } as const;
 
@@ -124,7 +124,6 @@ export const THRUSTS: Films = {
     ...THRUST,
     setup: { ...AGAINST_BENCH, ...DUMBBELL_ON_HIPS, stance: 0.15 },
     props: [BENCH, dumbbellOnHips()],
-    views: [[55, 18], SIDE],
     mistakes: { hipsStayLow: HIPS_STAY_LOW, backArches: ARCHES_AT_THE_TOP, feetTooFarOut: FEET_TOO_FAR },
   },
   "barbell-hip-thrust": {

@@ -119,7 +119,7 @@ export const SEATED_CALF_RAISES: Films = {
       flatBench({ under: [0, 0, -0.02], across: true }),
       stepAt(FOOT_Z),
     ],
-    views: [[50, 8], SIDE],
+    views: [[68, 6], SIDE],
     mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, leansBack: LEANS_BACK },
   },
   "machine-seated-calf-raise": {
@@ -127,7 +127,7 @@ export const SEATED_CALF_RAISES: Films = {
     setup: { ...seatedWithHands(0.22, 0.08), ...WEIGHTS_IN_HANDS, handOut: 0.16 },
     keys: FROM_A_STRETCH,
     props: [SEATED_CALF_MACHINE],
-    views: [[60, 12], SIDE],
+    views: [[115, 8], SIDE],
     mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, leansBack: LEANS_BACK, noStretch: HEELS_NEVER_DROP },
   },
   "leg-press-calf-raise": CALF_PRESS,

@@ -59,7 +59,7 @@ export const HAMSTRING_BRIDGES: Films = {
     setup: { ...LYING, toes: 38, toeOut: 3, neck: 30 },
     keys: WALKOUT,
     props: [],
-    views: [[55, 18], SIDE],
+    views: [[60, 3], SIDE],
     guide: "hips",
     focus: "ankleL",
     mistakes: {
@@ -91,7 +91,7 @@ export const HAMSTRING_BRIDGES: Films = {
     },
     keys: [HIPS_DOWN, { pitch: -118, neck: 34 }],
     props: [flatBench({ under: [0, 0, 0.8], across: true })],
-    views: [[120, 20], SIDE],
+    views: [[66, 2], SIDE],
     guide: "hips",
     mistakes: {
       hipsStayLow: HIPS_STAY_LOW,
@@ -107,7 +107,7 @@ export const HAMSTRING_BRIDGES: Films = {
       { pitch: -99, hip: 92, knee: 18, ankle: -5 },
     ],
     props: [block(at("heel", { tilt: 0, y: TOWEL / 2 }), [0.46, TOWEL, 0.26], { ...PADDED, finish: "band" })],
-    views: [[70, 10], SIDE],
+    views: [[60, 3], SIDE],
     guide: "hips",
     focus: "ankle",
     mistakes: {
@@ -129,7 +129,7 @@ export const HAMSTRING_BRIDGES: Films = {
       { pitch: -113, neck: 28, hipR: 172 },
     ],
     props: [],
-    views: [[70, 10], SIDE],
+    views: [[60, 3], SIDE],
     guide: "hips",
     mistakes: {
       hipsStayLow: stopsShort({ name: "offset", of: "hips", axis: "y", below: 70 }, "hips", 0.25),

@@ -102,7 +102,7 @@ export const LEG_CURLS: Films = {
     setup: inMachineSeat(INCLINE),
     keys: [{ knee: 6 }, { knee: 108 }],
     props: [seatedLegCurl()],
-    views: [[50, 12], SIDE],
+    views: [[62, 0], SIDE],
     mistakes: {
       stopsShort: curlStopsShort(),
       hipsSlideForward: {

@@ -18,7 +18,7 @@ import {
 const PLANK = {
   ...HOLD,
   props: [],
-  views: [[55, 14], SIDE],
+  views: [[62, 1], SIDE],
   guide: "bodyLine",
   mistakes: { hipsSag: { ...HIPS_SAG, end: { hip: -19, round: -30 } }, hipsPike: HIPS_PIKE },
 } as const;
@@ -69,7 +69,6 @@ export const FRONT_PLANKS: Films = {
     ...PLANK,
     setup: { ...ON_FOREARMS, raise: 40, elbow: 50, shrug: 16 },
     keys: [kneesDown(12, 24), { hip: 4, round: 8 }],
-    views: [[65, 12], SIDE],
     mistakes: {
       hipsSag: {
         ...HIPS_SAG,

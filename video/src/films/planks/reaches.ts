@@ -87,7 +87,7 @@ export const REACHES: Films = {
     ),
     setup: { ...ALL_FOURS, neck: 0, flare: 20 },
     props: [],
-    views: [[50, 16], SIDE],
+    views: [[65, 32], SIDE],
     guide: "spine",
     focus: "handL",
     mistakes: {

@@ -29,7 +29,7 @@ const rollout = (roller: Prop, axle: number, handOut: number): Film => ({
     { hip: -62, raise: 58, knee: 35, shrug: 14 },
   ],
   props: [roller],
-  views: [[55, 14], SIDE],
+  views: [[62, 1], SIDE],
   guide: "spine",
   focus: "hand",
   mistakes: {
@@ -65,7 +65,7 @@ export const ROLLOUTS: Films = {
   "barbell-rollout": {
     ...rollout(barbell({ plates: "small" }), 0.14, 0.23),
     views: [
-      [40, 16],
+      [48, 6],
       [78, 6],
     ],
   },

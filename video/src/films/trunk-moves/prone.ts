@@ -10,7 +10,7 @@ import {
   type Setup,
 } from "../kit";
 
-const PRONE_LIFT = { props: [], views: [[50, 18], SIDE], guide: "spine" } as const;
+const PRONE_LIFT = { props: [], views: [[70, 36], SIDE], guide: "spine" } as const;
 const FACE_DOWN: Setup = { ...prone(), ...OPEN_HANDS, knee: 0, ankle: -51 };
 const ARMS_OVERHEAD: Setup = { ...FACE_DOWN, raise: 164, spread: 12, palm: 90, shrug: 20, hipOut: 4 };
 
