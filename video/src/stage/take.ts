@@ -41,9 +41,9 @@ const isOfBarbell = (shape: Shape) =>
 /** What an act's captions are about. */
 const isNamed = ({ name, role }: Shape) => name && name !== "rack" && role !== "cable";
 
-/** A cycle holds two reps. */
-function wholeMotion({ play }: Film): number[] {
-  const steps = play === "cycle" ? STEPS * 2 : STEPS;
+/** A cycle holds two reps, and a long one needs a step for every key. */
+function wholeMotion({ play, keys }: Film): number[] {
+  const steps = Math.max(play === "cycle" ? STEPS * 2 : STEPS, keys.length - 1);
   return Array.from({ length: steps + 1 }, (_, step) => step / steps);
 }
 
