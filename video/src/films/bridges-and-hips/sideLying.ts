@@ -29,7 +29,7 @@ const ON_THE_SIDE = {
   ...LIFT_FIRST,
   props: [],
   views: [
-    [-60, 30],
+    [-150, 40],
     [0, 8],
   ],
   guide: "path",

@@ -61,7 +61,7 @@ export const DEADLIFTS: Films = {
     setup: { ...STANDING, ...BELL_HANGING, stance: 0.23, toeOut: 15 },
     keys: [reachingDown(0.265, { pitch: 70, handForward: -0.28 }), { ...LOCKED_OUT, handForward: 0.3 }],
     props: [kettlebell("both")],
-    views: [[108, 8], SIDE],
+    views: [[58, 10], SIDE],
     guide: "path",
     mistakes: {
       backRounds: STARTS_ROUNDED,
