@@ -44,8 +44,17 @@ test("a double tap on Save a backup saves one file", async ({ page }) => {
     window.files = 0;
     HTMLAnchorElement.prototype.click = () => window.files++;
   });
-  // Late enough for the first backup to be done.
-  await doubleTap(settingsRow(page, "Save a backup"), 250);
-  await settingsRow(page, "Save a backup").click({ trial: true });
-  expect(await page.evaluate(() => window.files)).toBe(1);
+  const save = settingsRow(page, "Save a backup");
+  const files = () => page.evaluate(() => window.files);
+  await save.hover();
+  // With time stopped, the second tap is a quick one although it waits for the first backup to be done.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await save.click();
+  await expect.poll(files).toBe(1);
+  await expect(save).toBeEnabled();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+  await save.click({ trial: true });
+  expect(await files()).toBe(1);
 });

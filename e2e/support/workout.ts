@@ -7,7 +7,7 @@ export const logButton = (page: Page) => page.getByRole("button", { name: /^Log 
 export const nextTime = (page: Page, exercise: string) =>
   page.getByRole("group", { name: `Next time: ${exercise}`, exact: true });
 
-const progress = (page: Page) => page.getByRole("progressbar", { name: /sets logged$/ });
+const progress = (page: Page) => page.getByRole("progressbar", { name: /sets? logged$/ });
 
 export async function setCounts(page: Page) {
   const [logged, total] = ((await progress(page).getAttribute("aria-label")) ?? "").split(" of ");

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation, useNavigationState } from "@react-navigation/native";
 import { View } from "react-native";
 import { Icon, Stack, Text, Touchable, useIsCramped } from "@/components/ui";
+import { counted } from "@/constants/labels";
 import { useNow } from "@/hooks/useNow";
 import { themedStyles } from "@/hooks/useTheme";
 import { exerciseOf } from "@/stores/customExercises";
@@ -28,7 +29,7 @@ export function ResumePill() {
   if (!workout || isCovered || isOnToday) return null;
   const { open, setCount, current } = workout;
   const place = [
-    `${open.sets.length} of ${setCount} sets`,
+    `${open.sets.length} of ${counted(setCount, "set")}`,
     ...(current ? [exerciseOf(current.item.exerciseId).name] : []),
   ];
   return (

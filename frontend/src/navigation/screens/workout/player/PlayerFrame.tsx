@@ -3,6 +3,7 @@ import { sittingStart, type OpenWorkout } from "@workout/engine/workout";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import type { ScrollView } from "react-native";
 import { IconButton, ProgressBar, Screen, Stack, Text } from "@/components/ui";
+import { counted } from "@/constants/labels";
 import { useNow } from "@/hooks/useNow";
 import { exerciseOf } from "@/stores/customExercises";
 import { showToast } from "@/stores/toast";
@@ -58,7 +59,7 @@ export function PlayerFrame({ workout, footer, children }: Props) {
             <Elapsed open={open} />
             <ProgressBar
               value={sets.length / Math.max(1, setCount)}
-              label={`${sets.length} of ${setCount} sets logged`}
+              label={`${sets.length} of ${counted(setCount, "set")} logged`}
             />
           </Stack>
         </Stack>
