@@ -85,6 +85,7 @@ export const BARBELL_PRESSES: Films = {
     mistakes: {
       elbowsFlare: elbowsFlare({ handForward: -0.08, handUp: 0.08, flare: 42 }, [0, 50]),
       hipsLift: HIPS_LEAVE_SEAT,
+      halfRange: HALF_REPS,
     },
   },
   "decline-barbell-bench-press": {
@@ -92,7 +93,7 @@ export const BARBELL_PRESSES: Films = {
     setup: { ...ON_DECLINE, ...GRIP, flare: 58 },
     keys: [LOCKED_OUT, { handUp: 0.2, handForward: 0.24 }],
     props: [barbell(), declineBench(15), rack({ z: -0.8, hooks: 1.12 })],
-    views: [[62, 16], SIDE],
+    views: [[128, 24], SIDE],
     mistakes: {
       barDrifts: barOverNeck({ handForward: -0.4, handUp: 0.06, flare: 25 }),
       halfRange: HALF_REPS,
@@ -103,7 +104,10 @@ export const BARBELL_PRESSES: Films = {
     setup: { ...ON_FLAT, ...CLOSE_GRIP, flare: 20 },
     keys: [LOCKED_OUT, { handUp: 0.66, handForward: 0.24 }, { handUp: 0.18, handForward: 0.34 }],
     props: IN_RACK,
-    views: GRIP_VIEWS,
+    views: [
+      [52, 14],
+      [14, 34],
+    ],
     mistakes: {
       elbowsFlare: { ...elbowsWing({ handForward: -0.14, flare: 30 }), always: HANDS_SPREAD },
       hipsLift: HIPS_LEAVE_BENCH,
@@ -163,7 +167,10 @@ export const BARBELL_PRESSES: Films = {
     setup: { ...onRails(ON_FLAT), ...CLOSE_GRIP, flare: 20, handForward: 0.29 },
     keys: [{ handUp: 0.955 }, { handUp: 0.2 }],
     props: [...SMITH_WITH_STOPS, flatBench()],
-    views: GRIP_VIEWS,
+    views: [
+      [52, 14],
+      [14, 34],
+    ],
     mistakes: {
       elbowsFlare: {
         ...elbowsWing({ flare: 30 }),

@@ -1,4 +1,5 @@
 import {
+  at,
   atStart,
   BACK_LIFTS,
   cableStation,
@@ -54,6 +55,13 @@ const inclined = (path: readonly Pose[]) =>
 const FROM_WIDE = { handForward: -0.26, handOut: 0.05, flare: 36 };
 const FROM_TUCKED = { handForward: -0.33, handOut: 0.16, flare: 64 };
 
+const driftsWide = (view: Mistake["view"]): Mistake => ({
+  end: { handOut: 0.26, handUp: -0.02 },
+  view,
+  guide: "elbows",
+  measure: { name: "gripWidth", above: 1000 },
+});
+
 const twistsToWeight = (end: PoseChange): Mistake => ({
   end,
   view: [180, 16],
@@ -70,6 +78,9 @@ const leftArmOnly = (path: readonly Pose[]): Pose[] =>
     settle,
   }));
 
+/** Upright, with its ball between the palms. */
+const BELL_IN_PALMS = { ...kettlebell("both"), at: at("hand", { tilt: 0, offset: [0, 0.19, 0] }) };
+
 export const DUMBBELL_PRESSES: Films = {
   "dumbbell-bench-press": {
     ...PRESS,
@@ -77,7 +88,11 @@ export const DUMBBELL_PRESSES: Films = {
     setup: { ...ON_FLAT, ...OVERHAND },
     keys: WIDE_PATH,
     props: [dumbbells(), flatBench()],
-    mistakes: { elbowsFlare: elbowsFlare(FROM_WIDE), halfRange: HALF_REPS },
+    mistakes: {
+      elbowsFlare: elbowsFlare(FROM_WIDE),
+      halfRange: HALF_REPS,
+      weightsDriftWide: driftsWide([0, 24]),
+    },
   },
   "incline-dumbbell-press": {
     ...PRESS,
@@ -87,6 +102,7 @@ export const DUMBBELL_PRESSES: Films = {
     mistakes: {
       elbowsFlare: elbowsFlare(FROM_WIDE, [0, 50]),
       hipsLift: HIPS_LEAVE_SEAT,
+      halfRange: HALF_REPS,
     },
   },
   "decline-dumbbell-press": {
@@ -94,15 +110,10 @@ export const DUMBBELL_PRESSES: Films = {
     setup: { ...ON_DECLINE, ...OVERHAND },
     keys: WIDE_PATH,
     props: [dumbbells(), declineBench(15)],
-    views: [[62, 18], SIDE],
+    views: [[128, 24], SIDE],
     mistakes: {
       elbowsFlare: elbowsFlare(FROM_WIDE, [180, 65]),
-      weightsDriftWide: {
-        end: { handOut: 0.26, handUp: -0.02 },
-        view: [180, 20],
-        guide: "elbows",
-        measure: { name: "gripWidth", above: 1000 },
-      },
+      weightsDriftWide: driftsWide([180, 20]),
     },
   },
   "dumbbell-floor-press": {
@@ -224,5 +235,26 @@ export const DUMBBELL_PRESSES: Films = {
     ],
     focus: "handL",
     mistakes: { elbowsFlare: elbowsFlare(FROM_WIDE), halfRange: { ...HALF_REPS, view: [20, 16] } },
+  },
+  "two-hand-kettlebell-floor-press": {
+    ...PRESS,
+    setup: {
+      ...ON_FLOOR,
+      arms: { by: "reach", from: "world", hold: "open", cupped: true },
+      handOut: 0.09,
+      wrist: 20,
+      flare: 30,
+    },
+    keys: [
+      { handUp: 0.95, handForward: 0.12 },
+      { handUp: 0.45, handForward: 0.28 },
+    ],
+    props: [BELL_IN_PALMS],
+    views: [[30, 36], SIDE],
+    focus: "hand",
+    mistakes: {
+      elbowsFlare: elbowsWing({ handForward: -0.17, flare: 52 }),
+      backArches: atStart(BACK_LIFTS),
+    },
   },
 };

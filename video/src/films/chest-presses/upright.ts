@@ -68,6 +68,7 @@ export const UPRIGHT_PRESSES: Films = {
     mistakes: {
       backLeavesPad: backLeavesPad({ handForward: -0.2, handUp: 0.04 }),
       elbowsFlare: elbowsRise({ flare: 55, shrug: 8, handUp: 0.02 }),
+      halfRange: STAYS_OUT,
     },
   },
   "incline-machine-press": {

@@ -3,13 +3,15 @@ import {
   cableStation,
   FRONT,
   HANDS_ON_HIPS,
+  RIGHT_HAND_ON_HIP,
   SIDE,
   STANDING,
   STRIDING,
+  torsoTwists,
   type Film,
   type Films,
 } from "../kit";
-import { CURL, ELBOWS_DRIFT, HEAVES, WRISTS_CURL } from "./curling";
+import { CURL, ELBOWS_DRIFT, HALF_RANGE, HEAVES, WRISTS_CURL } from "./curling";
 
 const LOW_PULLEY = [0, 0.16, 0.72] as const;
 const FACING_THE_STACK = { ...CURL, views: [[52, 8], SIDE] } as const;
@@ -30,6 +32,7 @@ const CABLE_CURL: Film = {
       end: { pitch: -10, round: -16, knee: 8 },
     },
     elbowsDriftForward: ELBOWS_DRIFT,
+    halfRange: HALF_RANGE,
   },
 };
 
@@ -109,6 +112,21 @@ export const CABLE_CURLS: Films = {
     mistakes: {
       wristsDrop: WRISTS_CURL,
       elbowsDriftForward: ELBOWS_DRIFT,
+    },
+  },
+  "one-arm-cable-curl": {
+    ...FACING_THE_STACK,
+    setup: { ...STANDING, ...RIGHT_HAND_ON_HIP, knee: 8, palmL: -85, spreadL: 10 },
+    keys: [
+      { elbowL: 12, raiseL: 8 },
+      { elbowL: 132, raiseL: 10 },
+    ],
+    props: [cableStation({ pulley: [0.22, 0.16, 0.72], attachment: "handle", side: "L" })],
+    views: [[62, 8], SIDE],
+    focus: "handL",
+    mistakes: {
+      elbowsDriftForward: { ...ELBOWS_DRIFT, end: { raiseL: 52, elbowL: -24 } },
+      torsoTwists: torsoTwists({ twist: 38 }, [95, 14]),
     },
   },
 };

@@ -13,7 +13,7 @@ import {
   STANDING,
   type Films,
 } from "../kit";
-import { CURL, ELBOWS_DRIFT, HALF_RANGE, HEAVES } from "./curling";
+import { CURL, ELBOWS_DRIFT, HALF_RANGE, HEAVES, WRISTS_CURL } from "./curling";
 
 const DUMBBELL_CURL = {
   ...CURL,
@@ -22,7 +22,7 @@ const DUMBBELL_CURL = {
     { elbow: 135, raise: 10 },
   ],
   props: [dumbbells()],
-  mistakes: { torsoSwings: HEAVES, elbowsDriftForward: ELBOWS_DRIFT },
+  mistakes: { torsoSwings: HEAVES, elbowsDriftForward: ELBOWS_DRIFT, halfRange: HALF_RANGE },
 };
 
 const BAR_CURL = {
@@ -88,7 +88,11 @@ export const STANDING_CURLS: Films = {
       [20, 12],
       [65, 6],
     ],
-    mistakes: { torsoSwings: HEAVES, halfRange: { ...HALF_RANGE, view: [65, 6] } },
+    mistakes: {
+      torsoSwings: HEAVES,
+      halfRange: { ...HALF_RANGE, view: [65, 6] },
+      elbowsDriftForward: { ...ELBOWS_DRIFT, view: [70, 6] },
+    },
   },
   "reverse-barbell-curl": {
     ...BAR_CURL,
@@ -116,5 +120,41 @@ export const STANDING_CURLS: Films = {
     ],
     props: [kettlebellByHorns(72)],
     views: [[45, 8], SIDE],
+  },
+  "reverse-dumbbell-curl": {
+    ...DUMBBELL_CURL,
+    setup: { ...STANDING, palm: 85, spread: 11 },
+    keys: [
+      { elbow: 12, raise: 8 },
+      { elbow: 130, raise: 10 },
+    ],
+    mistakes: { wristsDrop: WRISTS_CURL, elbowsDriftForward: ELBOWS_DRIFT },
+  },
+  "self-resisted-curl": {
+    ...CURL,
+    setup: {
+      ...STANDING,
+      armL: { by: "reach", from: "chest", hold: "free" },
+      armR: { by: "reach", from: "chest", hold: "open", cupped: true },
+      handOutL: 0.03,
+      handOutR: -0.02,
+      palmL: -75,
+      palmR: 75,
+      flareL: 12,
+      flareR: 45,
+      retractR: -14,
+    },
+    keys: [
+      { handUpL: -0.86, handForwardL: 0.38, handUpR: -0.71, handForwardR: 0.36 },
+      { handUpL: -0.5, handForwardL: 0.6, handUpR: -0.41, handForwardR: 0.45 },
+      { handUpL: -0.14, handForwardL: 0.53, handUpR: -0.15, handForwardR: 0.34 },
+    ],
+    props: [],
+    views: [[48, 10], SIDE],
+    focus: "handL",
+    mistakes: {
+      halfRange: { ...HALF_RANGE, measure: { name: "elbowBend", at: "start", side: "L", above: 65 } },
+      shrugs: { ...SHOULDERS_SHRUG, end: { shrug: 32 } },
+    },
   },
 };

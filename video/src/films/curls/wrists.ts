@@ -1,5 +1,6 @@
 import {
   barbell,
+  cableStation,
   dumbbells,
   flatBench,
   LIFT_FIRST,
@@ -113,5 +114,14 @@ export const WRIST_CURLS: Films = {
     ...BAR_OVER_KNEES,
     setup: { ...BAR_OVER_KNEES.setup, palm: 90 },
     keys: [{ wrist: -50 }, { wrist: 55 }],
+  },
+  "cable-wrist-curl": {
+    ...PALMS_UP,
+    setup: { ...BAR_OVER_KNEES.setup, palm: -90 },
+    props: [cableStation({ pulley: [0, 0.14, 1.05], attachment: "bar" }), flatBench()],
+    views: [
+      [42, 22],
+      [75, 10],
+    ],
   },
 };

@@ -1,4 +1,17 @@
-import { anchoredBand, atStart, between, FRONT, LIFT_FIRST, SIDE, STANDING, type Films } from "../kit";
+import {
+  anchoredBand,
+  atStart,
+  bandUnderFeet,
+  between,
+  FRONT,
+  LIFT_FIRST,
+  RIGHT_HAND_ON_HIP,
+  SIDE,
+  STANDING,
+  TORSO_SWINGS,
+  torsoTwists,
+  type Films,
+} from "../kit";
 import { elbowsBend, SHRUGS, SPLIT_STANCE, TRACED } from "./flies";
 import { STRAIGHT_ARM_PULLDOWN } from "./pullovers";
 
@@ -35,5 +48,51 @@ export const BAND_FLIES: Films = {
     ],
     props: [anchoredBand([0, 2.05, 1.35])],
     views: [[115, 8], SIDE],
+  },
+  "low-to-high-band-fly": {
+    ...LIFT_FIRST,
+    ...TRACED,
+    setup: { ...STANDING, stance: 0.2, knee: 8, palm: -90, elbow: 16 },
+    keys: [
+      { raise: 2, spread: 26, rotate: 0 },
+      { raise: 74, spread: -2, rotate: -14, retract: -8 },
+    ],
+    props: [bandUnderFeet()],
+    views: [[32, 8], SIDE],
+    mistakes: {
+      torsoSwings: { ...TORSO_SWINGS, start: { ...TORSO_SWINGS.start, raise: 14 } },
+      shrugs: SHRUGS,
+    },
+  },
+  "one-arm-band-fly": {
+    ...LIFT_FIRST,
+    ...TRACED,
+    setup: {
+      ...STANDING,
+      ...RIGHT_HAND_ON_HIP,
+      stance: 0.2,
+      knee: 10,
+      raiseL: 76,
+      rotateL: -80,
+      palmL: -80,
+      elbowL: 24,
+    },
+    keys: [
+      { spreadL: 78, retractL: 10 },
+      { spreadL: -8, retractL: -10 },
+    ],
+    props: [anchoredBand([1.5, 1.35, -0.35], { side: "L" })],
+    views: [
+      [12, 10],
+      [35, 30],
+    ],
+    mistakes: {
+      torsoTwists: torsoTwists({ twist: -38, spreadL: 44 }, [10, 22]),
+      elbowsBend: {
+        ...atStart(elbowsBend([10, 22])),
+        start: { elbowL: 68 },
+        measure: { name: "elbowBend", side: "L", above: 55 },
+      },
+    },
   },
 };

@@ -66,6 +66,14 @@ export const FLIES: Films = {
     ...lyingFly([0, 20]),
     setup: { ...ON_FLAT, ...HUGGING },
     props: [dumbbells(), flatBench()],
+    mistakes: {
+      ...lyingFly([0, 20]).mistakes,
+      backArches: {
+        ...BACK_LIFTS,
+        end: { round: -34, hunch: -4 },
+        measure: { name: "spineFlexion", below: -26 },
+      },
+    },
   },
   "incline-dumbbell-fly": {
     ...lyingFly([0, 8]),
@@ -77,7 +85,7 @@ export const FLIES: Films = {
     setup: { ...ON_DECLINE, ...HUGGING, raise: 70 },
     props: [dumbbells(), declineBench(15)],
     views: [
-      [68, 22],
+      [130, 24],
       [180, 18],
     ],
   },
@@ -131,6 +139,7 @@ export const FLIES: Films = {
         guide: "spine",
         measure: { name: "torsoLean", above: 28 },
       },
+      shrugs: SHRUGS,
     },
   },
   "low-to-high-cable-fly": {
@@ -179,6 +188,12 @@ export const FLIES: Films = {
         measure: { name: "spineFlexion", above: 15 },
       },
       shrugs: { ...throughout(SHOULDERS_SHRUG), always: { shrug: 20 }, start: { shrug: 12 } },
+      halfRange: {
+        range: [0.55, 1],
+        view: [0, 16],
+        guide: "elbows",
+        measure: { name: "gripWidth", at: "start", below: 1200 },
+      },
     },
   },
 };

@@ -11,6 +11,7 @@ import {
   LOWER_FIRST,
   ON_FLOOR,
   reclined,
+  SHRUGS_TO_EARS,
   SIDE,
   STANDING,
   stopsShort,
@@ -35,6 +36,13 @@ const CUPPING = {
   elbow: 24,
   flare: 25,
 } as const;
+
+const ARMS_DROP: Mistake = {
+  end: { raise: 32, shrug: 6 },
+  view: SIDE,
+  guide: "elbows",
+  measure: { name: "offset", of: "hand", from: "shoulder", axis: "y", below: -100 },
+};
 
 const elbowsBend = (end: PoseChange): Mistake => ({
   end,
@@ -71,6 +79,7 @@ export const STRAIGHT_ARM_PULLDOWN: Film = {
       guide: "spine",
       measure: { name: "torsoLean", above: 45 },
     },
+    shrugs: SHRUGS_TO_EARS,
   },
 };
 
@@ -86,6 +95,7 @@ export const PULLOVERS: Films = {
     mistakes: {
       backArches: BACK_LIFTS,
       elbowsBend: elbowsBend({ elbow: 56, raise: -24, wrist: -30 }),
+      armsDropTooLow: ARMS_DROP,
     },
   },
   "kettlebell-floor-pullover": {
@@ -116,12 +126,7 @@ export const PULLOVERS: Films = {
     props: [barbell({ plates: "small" }), BENCH],
     mistakes: {
       backArches: BACK_LIFTS,
-      armsDropTooLow: {
-        end: { raise: 32, shrug: 6 },
-        view: SIDE,
-        guide: "elbows",
-        measure: { name: "offset", of: "hand", from: "shoulder", axis: "y", below: -100 },
-      },
+      armsDropTooLow: ARMS_DROP,
     },
   },
   "straight-arm-pulldown": STRAIGHT_ARM_PULLDOWN,

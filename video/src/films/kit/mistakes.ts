@@ -52,6 +52,13 @@ export const SHOULDERS_SHRUG: Mistake = {
   measure: { name: "shrug", above: 18 },
 };
 
+export const HEAD_POKES: Mistake = {
+  end: { chin: 36, hunch: 12, neck: -4 },
+  view: SIDE,
+  guide: "neck",
+  measure: { name: "neckCrane", above: 20 },
+};
+
 /** For a body held in one line from the toes. */
 export const HIPS_SAG: Mistake = {
   end: { hip: -15, round: -24 },

@@ -1,7 +1,10 @@
-/** The mistakes of rows, pulldowns and kickbacks. */
+/** What rows, pulldowns and kickbacks share. */
 import type { PoseChange } from "../../motion/pose";
 import type { Mistake } from "../../motion/types";
 import { BACK_ROUNDS, SHOULDERS_SHRUG, SIDE, stopsShort, throughout } from "./mistakes";
+
+/** Over the hip, where the muscles of a bent-over back show. */
+export const FROM_BEHIND = [[126, 26], SIDE] as const;
 
 /** Roundest at the bottom, where no elbow hides the spine. */
 export const BACK_STAYS_ROUND: Mistake = {

@@ -45,7 +45,7 @@ export const DUMBBELL_PRESSES: Films = {
   "seated-dumbbell-shoulder-press": {
     ...ON_BENCH,
     keys: PALMS_FORWARD,
-    mistakes: { backArches: ARCHES_OFF_PAD, halfRange: STAYS_HIGH },
+    mistakes: { backArches: ARCHES_OFF_PAD, halfRange: STAYS_HIGH, weightsDriftWide: DRIFTS_WIDE },
   },
   "standing-dumbbell-shoulder-press": {
     ...PRESS,
@@ -54,7 +54,11 @@ export const DUMBBELL_PRESSES: Films = {
     props: [dumbbells()],
     views: [[40, 8], FRONT],
     focus: "handL",
-    mistakes: { leansBack: LEANS_BACK, weightsDriftWide: DRIFTS_WIDE },
+    mistakes: {
+      leansBack: LEANS_BACK,
+      weightsDriftWide: DRIFTS_WIDE,
+      halfRange: { ...NO_LOCKOUT, view: [20, 6] },
+    },
   },
   "arnold-press": {
     ...ON_BENCH,
@@ -100,7 +104,7 @@ export const DUMBBELL_PRESSES: Films = {
     setup: { ...halfKneeling("L"), ...RIGHT_HAND_ON_HIP, armL: WEIGHTS_IN_HANDS.arms },
     keys: ONE_ARM_PATH,
     props: [dumbbell("L")],
-    views: [[40, 8], SIDE],
+    views: [[-28, 8], SIDE],
     focus: "handL",
     mistakes: {
       backArches: { ...BACK_ARCHES, end: { round: -38, pitch: -13, hipL: -8 } },

@@ -3,6 +3,7 @@ import {
   BAR_IN_HANDS,
   halfKneeling,
   handLevers,
+  HEAD_POKES,
   inclineBench,
   keep,
   landmine,
@@ -21,7 +22,7 @@ import { AGAINST_PAD, ARCHES_OFF_PAD, BACKREST, PRESS, STAYS_HIGH } from "./pres
 const HINGE = [-0.2, 0.07, 1.95] as const;
 const KNEELING_HINGE = [-0.2, 0.07, 2.05] as const;
 const RIGHT_SIDE = [-90, 4] as const;
-const LANDMINE_PRESS = { ...PRESS, views: [[-55, 8], RIGHT_SIDE], focus: "handR" } as const;
+const LANDMINE_PRESS = { ...PRESS, views: [[48, 8], RIGHT_SIDE], focus: "handR" } as const;
 const BAR_END = { armR: WEIGHTS_IN_HANDS.arms, handOutR: 0.2 };
 
 /** Presses along a lever, a rail or a landmine's arc. */
@@ -46,7 +47,11 @@ export const GUIDED_PRESSES: Films = {
       [75, 6],
     ],
     focus: "handL",
-    mistakes: { backArches: ARCHES_OFF_PAD, halfRange: STAYS_HIGH },
+    mistakes: {
+      backArches: ARCHES_OFF_PAD,
+      halfRange: STAYS_HIGH,
+      headPokes: { ...HEAD_POKES, end: { chin: 44, neck: 10 }, view: [65, 4] },
+    },
   },
   "smith-machine-shoulder-press": {
     ...PRESS,

@@ -25,6 +25,7 @@ export const KETTLEBELL_PRESSES: Films = {
       { handOutL: 0.21, handUpL: 1, handForwardL: 0.02, shrugL: 22, flareL: 45, palmL: 70 },
     ],
     props: [kettlebell("L", "racked")],
+    views: [[-24, 8], SIDE],
     mistakes: { leansSideways: LEANS_SIDEWAYS, weightDrifts: DRIFTS_FORWARD },
   },
   "double-kettlebell-press": {

@@ -88,6 +88,7 @@ export const DIPS: Films = {
     mistakes: {
       shouldersSinkTooLow: sinks({ handUp: 0.22, pitch: 10, hip: 10, retract: -14 }),
       shrugs: SHRUGS,
+      halfRange: stopsShort({ name: "elbowBend", below: 75 }, "elbows", 0.25),
     },
   },
   "assisted-dip": {
@@ -105,7 +106,7 @@ export const DIPS: Films = {
       { pitch: 22, handUp: -0.58, handForward: -0.22, retract: 8, neck: -8 },
     ],
     props: [ASSISTED_DIP],
-    views: [[125, 10], SIDE],
+    views: [[55, 8], SIDE],
     mistakes: {
       shrugs: { ...SHRUGS, view: [180, 6] },
       halfRange: stopsShort({ name: "elbowBend", below: 75 }, "elbows", 0.25),
@@ -129,6 +130,7 @@ export const DIPS: Films = {
       { pitch: 12, handUp: -0.56, handForward: -0.38, retract: 14, neck: -8 },
     ],
     props: [flatBench({ under: at("hand", { offset: [0, 0, -0.1] }), across: true })],
+    views: [[122, 12], SIDE],
     mistakes: {
       hipsDriftFromBench: {
         end: { pitch: -28, handForward: -0.12, handUp: -0.1, flare: 8, neck: 20 },
@@ -163,6 +165,7 @@ export const DIPS: Films = {
       ),
     ],
     focus: "hand",
+    views: [[122, 12], SIDE],
     mistakes: {
       shrugs: {
         ...throughout(SHOULDERS_SHRUG),

@@ -48,7 +48,7 @@ export const ONE_SIDED_PUSH_UPS: Films = {
     ),
     setup: { ...onHands(), ...HANDS, hipOut: 2 },
     views: [
-      [60, 30],
+      [32, 16],
       [20, 55],
     ],
     guide: "knees",
@@ -97,7 +97,7 @@ export const ONE_SIDED_PUSH_UPS: Films = {
       wristR: 22,
     },
     keys: [TOP, { elbow: 112, retractL: 8 }],
-    views: [[35, 26], SIDE],
+    views: [[28, 12], SIDE],
     mistakes: { torsoTwists: torsoTwists({ twist: -36 }), hipsSag: hipsSag(26) },
   },
 };

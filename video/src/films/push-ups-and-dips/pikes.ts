@@ -1,7 +1,8 @@
-import { BENCH_HEIGHT, onHands, SIDE, type Films, type Mistake } from "../kit";
+import { at, BENCH_HEIGHT, box, onHands, SIDE, type Films, type Mistake } from "../kit";
 import { BENCH_UNDER_TOES, elbowsFlare, PUSH_UP } from "./pushing";
 
-const PIKE = { ...PUSH_UP, views: [[60, 12], SIDE], guide: "spine", focus: "head" } as const;
+const PIKE = { ...PUSH_UP, views: [[30, 10], SIDE], guide: "spine", focus: "head" } as const;
+const STEP_HEIGHT = 0.35;
 const HANDS = { handOut: 0.27, handTurn: 8, flare: 20 };
 const ELBOWS_FLARE = elbowsFlare({ handOut: 0.12, handTurn: -30 }, 49, [0, 30]);
 
@@ -33,5 +34,18 @@ export const PIKE_PUSH_UPS: Films = {
     ],
     props: [BENCH_UNDER_TOES],
     mistakes: { hipsDrop: hipsDrop(-54, 0.56), elbowsFlare: ELBOWS_FLARE },
+  },
+  "incline-pike-push-up": {
+    ...PIKE,
+    setup: { ...onHands({ hands: STEP_HEIGHT }), ...HANDS, handUp: -0.72, handForward: 0.69 },
+    keys: [
+      { elbow: 8, pitch: 95, hip: 90, shrug: 20, ankle: 6, toeBend: 16 },
+      { elbow: 108, pitch: 90, hip: 62, shrug: 8, ankle: 2, toeBend: 34, neck: -12 },
+    ],
+    props: [box(at("hand", { offset: [0, 0, 0.16] }), [0.95, STEP_HEIGHT, 0.52])],
+    mistakes: {
+      hipsDrop: { ...hipsDrop(-42, 0.36), measure: { name: "hipFlexion", below: 48 } },
+      elbowsFlare: { ...ELBOWS_FLARE, view: [10, 50] },
+    },
   },
 };

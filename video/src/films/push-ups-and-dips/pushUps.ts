@@ -47,7 +47,12 @@ export const PUSH_UPS: Films = {
     start: { by: downToFloor(), lines: ["kneel", "ready"] },
     setup: { ...onHands(), ...HANDS },
     keys: downTo(116),
-    mistakes: { hipsSag: hipsSag(26), elbowsFlare: elbowsFlare(HANDS_TOO_HIGH, 40) },
+    mistakes: {
+      hipsSag: hipsSag(26),
+      elbowsFlare: elbowsFlare(HANDS_TOO_HIGH, 40),
+      halfRange: HALF_REPS,
+      headPokes: HEAD_POKES,
+    },
   },
   "incline-push-up": {
     ...PUSH_UP,
@@ -61,7 +66,7 @@ export const PUSH_UPS: Films = {
     },
     keys: downTo(112),
     props: [flatBench({ under: at("hand", { offset: [0, 0, 0.07] }), across: true })],
-    views: [[60, 16], SIDE],
+    views: [[38, 12], SIDE],
     mistakes: {
       hipsSag: hipsSag(10),
       elbowsFlare: elbowsFlare({ ...HANDS_TOO_HIGH, handForward: 0.1 }, 40),
@@ -134,7 +139,10 @@ export const PUSH_UPS: Films = {
     ...PUSH_UP,
     setup: { ...onHands(), handOut: 0.08, handForward: -0.1, handTurn: -26, flare: 28 },
     keys: downTo(112),
-    views: HAND_VIEWS,
+    views: [
+      [125, 20],
+      [15, 20],
+    ],
     mistakes: {
       elbowsFlare: {
         ...elbowsFlare({ handForward: 0.14, handTurn: -20 }, 52),
@@ -148,7 +156,10 @@ export const PUSH_UPS: Films = {
     setup: { ...onHands(), ...HANDS },
     keys: downTo(116),
     props: [BAND_OVER_BACK],
-    views: [[50, 26], SIDE],
+    views: [
+      [32, 14],
+      [60, 30],
+    ],
     mistakes: { hipsSag: hipsSag(26), headPokes: HEAD_POKES },
   },
   "wall-push-up": {
@@ -163,7 +174,7 @@ export const PUSH_UPS: Films = {
     keys: downTo(104),
     props: [wall(0.715)],
     views: [
-      [75, 8],
+      [48, 8],
       [135, 10],
     ],
     mistakes: {

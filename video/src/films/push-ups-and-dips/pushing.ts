@@ -4,7 +4,7 @@ import { flatBench, HIPS_SAG, LOWER_FIRST, SIDE, stopsShort, type Mistake, type 
 export const PUSH_UP = {
   ...LOWER_FIRST,
   props: [],
-  views: [[50, 16], SIDE],
+  views: [[32, 10], SIDE],
   guide: "bodyLine",
   focus: "chest",
 } as const;

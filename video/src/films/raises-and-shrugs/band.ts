@@ -1,8 +1,8 @@
-import { anchoredBand, ARMS_HANGING, bandUnderFeet, STANDING, type Films } from "../kit";
+import { anchoredBand, ARMS_HANGING, bandUnderFeet, HEAD_POKES, STANDING, type Films } from "../kit";
 import { FORWARDS, SIDEWAYS, TO_THE_SIDES } from "./raises";
 import { elbowsBend, FLY_ARMS, HEAVES, HITCHES_UP, RAISE } from "./raising";
 import { FACE_PULL } from "./rearFlies";
-import { HEAD_POKES, SHRUG } from "./shrugs";
+import { SHRUG } from "./shrugs";
 
 export const BAND_RAISES: Films = {
   "band-lateral-raise": {

@@ -43,10 +43,19 @@ export const PRONE_RAISES: Films = {
       { spread: 88, retract: 12 },
     ],
     views: [
-      [55, 16],
-      [5, 16],
+      [138, 32],
+      [5, 14],
     ],
-    mistakes: { chestLifts: CHEST_LIFTS, elbowsBend: elbowsBend([15, 16]) },
+    mistakes: {
+      chestLifts: CHEST_LIFTS,
+      elbowsBend: elbowsBend([15, 16]),
+      armsSweepTowardHips: {
+        end: { raise: -74, spread: -48 },
+        view: [170, 50],
+        guide: "elbows",
+        measure: { name: "armRaise", at: "peak", below: 60 },
+      },
+    },
   },
   "incline-y-raise": {
     ...FACE_DOWN,
@@ -56,8 +65,8 @@ export const PRONE_RAISES: Films = {
       { raise: 168, spread: 36, shrug: 14, retract: 8 },
     ],
     views: [
+      [140, 36],
       [65, 14],
-      [170, 45],
     ],
     mistakes: {
       chestLifts: CHEST_LIFTS,
@@ -120,8 +129,8 @@ export const PRONE_RAISES: Films = {
       { retract: 28, shrug: 8, hunch: -3 },
     ],
     views: [
+      [145, 32],
       [70, 12],
-      [150, 35],
     ],
     guide: "shoulders",
     mistakes: {

@@ -1,5 +1,6 @@
 import {
   at,
+  BACK_ARCHES,
   BAR_SWUNG,
   barbell,
   cableStation,
@@ -72,7 +73,7 @@ export const RAISES: Films = {
     setup: { ...LEFT_ARM_WORKS, stance: 0.12, plane: 0, spreadL: 10, palmL: 85, elbow: 10 },
     keys: [{ raiseL: -4 }, { raiseL: 86, shrugL: 4, spreadL: 6 }],
     props: [cableStation({ pulley: [0.33, 0.15, -0.6], attachment: "handle", side: "L" })],
-    views: [[50, 8], SIDE],
+    views: [[24, 8], SIDE],
     mistakes: { torsoSwings: HEAVES, shrugs: { ...LEFT_HITCHES_UP, view: [-12, 8] } },
   },
   "dumbbell-lateral-raise": {
@@ -80,7 +81,16 @@ export const RAISES: Films = {
     setup: { ...STANDING, ...TO_THE_SIDES, pitch: 4 },
     keys: TO_SHOULDER_HEIGHT,
     props: [dumbbells()],
-    mistakes: { shrugs: HITCHES_UP, torsoSwings: HEAVES },
+    mistakes: {
+      shrugs: HITCHES_UP,
+      torsoSwings: HEAVES,
+      elbowsDrop: {
+        end: { raise: -38, elbow: 62, rotate: 62 },
+        view: FRONT,
+        guide: "elbows",
+        measure: { name: "armRaise", at: "peak", below: 62 },
+      },
+    },
   },
   "seated-lateral-raise": {
     ...SIDEWAYS,
@@ -150,7 +160,14 @@ export const RAISES: Films = {
       { raiseL: 87, shrugL: 5 },
     ],
     props: [cableStation({ pulley: [-0.62, 0.15, 0.26], attachment: "handle", side: "L" })],
-    mistakes: { shrugs: LEFT_HITCHES_UP, leansSideways: TIPS_AWAY },
+    mistakes: {
+      shrugs: LEFT_HITCHES_UP,
+      leansSideways: TIPS_AWAY,
+      elbowsBend: {
+        ...elbowsBend([20, 24], { elbowL: 80 }),
+        measure: { name: "elbowBend", side: "L", above: 50 },
+      },
+    },
   },
   "machine-lateral-raise": {
     ...SIDEWAYS,
@@ -178,6 +195,24 @@ export const RAISES: Films = {
     mistakes: {
       torsoSwings: { ...HEAVES, start: { ...HEAVES.start, raise: 22 } },
       shrugs: { ...HITCHES_UP, view: [165, 8] },
+    },
+  },
+  "cable-y-raise": {
+    ...SIDEWAYS,
+    setup: { ...STANDING, stance: 0.16, knee: 8, spread: 0, elbow: 12, palm: 30 },
+    keys: [
+      { raise: 24, plane: -8 },
+      { raise: 80, plane: 42, shrug: 5 },
+      { raise: 142, plane: 66, shrug: 18, rotate: 30 },
+    ],
+    props: [cableStation({ pulley: [-0.55, 0.15, 0.85], attachment: "handle", side: "both" })],
+    views: [
+      [150, 10],
+      [62, 8],
+    ],
+    mistakes: {
+      backArches: { ...BACK_ARCHES, end: { round: -38, pitch: -12 } },
+      elbowsBend: elbowsBend([170, 8], { elbow: 70, raise: -36, rotate: 30 }),
     },
   },
 };

@@ -12,6 +12,7 @@ import {
   flush,
   group,
   HEAD_ON_FOLDED_ARM,
+  HEAD_POKES,
   PADDED,
   placing,
   post,
@@ -19,6 +20,7 @@ import {
   SIDE,
   SIDE_LYING,
   STANDING,
+  stopsShort,
   throughout,
   touch,
   WEIGHTS_IN_HANDS,
@@ -89,6 +91,7 @@ export const FACE_PULL: Film = {
       ...risesUp({ pitch: -20, round: -16, knee: 8, handForward: 0.06 }, -12),
       view: SIDE,
     },
+    headPokes: { ...HEAD_POKES, view: [70, 4] },
   },
 };
 
@@ -99,7 +102,7 @@ export const REAR_FLIES: Films = {
     keys: [{ spread: 5, retract: -10 }, OPEN],
     props: [dumbbells()],
     views: [
-      [55, 14],
+      [138, 32],
       [5, 14],
     ],
     mistakes: {
@@ -109,6 +112,7 @@ export const REAR_FLIES: Films = {
         always: { round: 40, hunch: 18, neck: 12, raise: 36 },
         view: [110, 4],
       },
+      elbowsBend: elbowsBend([15, 14]),
     },
   },
   "seated-reverse-fly": {
@@ -126,7 +130,7 @@ export const REAR_FLIES: Films = {
     keys: [{ spread: 13, retract: -8 }, OPEN],
     props: [dumbbells(), flatBench({ under: [0, 0, -0.52] })],
     views: [
-      [55, 14],
+      [138, 32],
       [5, 14],
     ],
     mistakes: {
@@ -143,7 +147,7 @@ export const REAR_FLIES: Films = {
     ],
     props: [dumbbell("R"), LONG_BENCH],
     views: [
-      [-35, 16],
+      [155, 24],
       [65, 14],
     ],
     focus: "handR",
@@ -179,6 +183,7 @@ export const REAR_FLIES: Films = {
         view: [105, 6],
       },
       shrugs: { ...HITCHES_UP, end: { shrug: 34, raise: -9, neck: 8 }, view: [178, 8] },
+      halfRange: { ...stopsShort({ name: "gripWidth", below: 1200 }, "elbows"), view: [175, 35] },
     },
   },
   "cable-reverse-fly": {
@@ -204,8 +209,8 @@ export const REAR_FLIES: Films = {
     ],
     props: [band("handL", "handR")],
     views: [
+      [150, 16],
       [30, 14],
-      [160, 16],
     ],
     guide: "shoulders",
     mistakes: {

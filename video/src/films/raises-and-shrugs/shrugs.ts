@@ -7,14 +7,16 @@ import {
   dumbbells,
   FRONT,
   handLevers,
+  HEAD_POKES,
   keep,
+  kettlebell,
   LIFT_FIRST,
   machine,
   ruled,
-  SIDE,
   smithMachine,
   STANDING,
   trapBar,
+  WEIGHTS_IN_HANDS,
   type Films,
   type Mistake,
   type Pose,
@@ -26,18 +28,12 @@ export const SHRUG = {
   tempo: { out: 1, pause: 0.9, back: 1.6, rest: 0.5 },
   keys: [{ shrug: -9 }, { shrug: 36 }],
   views: [
-    [25, 8],
-    [175, 8],
+    [150, 10],
+    [10, 8],
   ],
   guide: "shoulders",
 } as const;
 
-export const HEAD_POKES: Mistake = {
-  end: { chin: 36, hunch: 12, neck: -4 },
-  view: SIDE,
-  guide: "neck",
-  measure: { name: "neckCrane", above: 20 },
-};
 const KNEES_BOUNCE: Mistake = {
   start: { knee: 50, pitch: 8 },
   end: { heel: 14 },
@@ -92,6 +88,7 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
     mistakes: {
       elbowsBend: elbowsBend([60, 6], { elbow: 75, raise: -32, spread: 6 }),
       headPokes: HEAD_POKES,
+      kneesBounce: KNEES_BOUNCE,
     },
   },
   "barbell-shrug": {
@@ -111,8 +108,8 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
     },
     props: [trapBar()],
     views: [
-      [25, 16],
-      [175, 10],
+      [150, 16],
+      [15, 16],
     ],
     mistakes: {
       elbowsBend: elbowsBend([50, 10], { handUp: 0.2, flare: 15 }),
@@ -167,6 +164,20 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
     mistakes: {
       kneesBounce: { ...KNEES_BOUNCE, start: { knee: 44, pitch: 8, raise: -6 }, end: {}, view: [45, 6] },
       headPokes: HEAD_POKES,
+    },
+  },
+  "kettlebell-upright-row": {
+    ...UPRIGHT_ROW,
+    setup: { ...STANDING, ...WEIGHTS_IN_HANDS, palm: 90, handOut: 0.05, stance: 0.18 },
+    keys: [
+      { handUp: -0.95, handForward: 0.32, flare: 60 },
+      { handUp: -0.62, handForward: 0.38, flare: 80, shrug: 3, wrist: -8 },
+      { handUp: -0.24, handForward: 0.4, flare: 82, shrug: 8, wrist: -25 },
+    ],
+    props: [kettlebell("both")],
+    mistakes: {
+      elbowsPullTooHigh: { ...ELBOWS_TOO_HIGH, end: { handUp: 0.24, flare: 34, shrug: 16, wrist: -10 } },
+      torsoSwings: { ...HEAVES, end: { ...HEAVES.end, handForward: 0.26 } },
     },
   },
 };

@@ -7,6 +7,7 @@ import {
   BELL_HANGING,
   between,
   dumbbells,
+  FROM_BEHIND,
   GRIPPED,
   halfPull,
   handle,
@@ -21,7 +22,6 @@ import {
   pair,
   placing,
   ruled,
-  SIDE,
   smithMachine,
   STANDING,
   STRIDING,
@@ -51,7 +51,7 @@ export const BENT_OVER_ROWS: Films = {
       { handUp: -0.43, handForward: -0.27, retract: 16, flare: 32 },
     ],
     props: [barbell({ plates: "small" })],
-    views: [[48, 10], SIDE],
+    views: FROM_BEHIND,
     guide: "path",
     mistakes: {
       backRounds: BACK_STAYS_ROUND,
@@ -67,7 +67,7 @@ export const BENT_OVER_ROWS: Films = {
       { handUp: -0.6, handForward: -0.27, retract: 16, flare: 10 },
     ],
     props: [barbell({ plates: "small" })],
-    views: [[38, 6], SIDE],
+    views: FROM_BEHIND,
     guide: "path",
     mistakes: {
       backRounds: BACK_STAYS_ROUND,
@@ -83,7 +83,7 @@ export const BENT_OVER_ROWS: Films = {
       { handUp: -0.28, handForward: -0.27, retract: 16, flare: 50 },
     ],
     props: [barbell()],
-    views: [[40, 12], SIDE],
+    views: FROM_BEHIND,
     guide: "path",
     mistakes: {
       backRounds: { ...BACK_STAYS_ROUND, always: { ...BACK_STAYS_ROUND.always, pitch: -8 } },
@@ -98,7 +98,7 @@ export const BENT_OVER_ROWS: Films = {
       { handUp: -0.42, handForward: -0.34, handOut: 0.27, retract: 18, flare: 14 },
     ],
     props: [dumbbells()],
-    views: [[45, 10], SIDE],
+    views: FROM_BEHIND,
     guide: "path",
     mistakes: {
       backRounds: BACK_STAYS_ROUND,
@@ -122,7 +122,7 @@ export const BENT_OVER_ROWS: Films = {
       { handUp: -0.56, handForward: -0.1, retract: 16, flare: 38 },
     ],
     props: T_BAR,
-    views: [[68, 14], SIDE],
+    views: FROM_BEHIND,
     guide: "path",
     mistakes: {
       backRounds: BACK_STAYS_ROUND,
@@ -146,7 +146,7 @@ export const BENT_OVER_ROWS: Films = {
       { handUp: -0.56, handForward: -0.14, retract: 16, flare: 42 },
     ],
     props: [kettlebell("both")],
-    views: [[62, 14], SIDE],
+    views: FROM_BEHIND,
     guide: "path",
     mistakes: {
       backRounds: BACK_STAYS_ROUND,
@@ -178,6 +178,24 @@ export const BENT_OVER_ROWS: Films = {
     mistakes: {
       backRounds: { ...BACK_STAYS_ROUND, view: [70, 6] },
       halfRange: halfPull([65, 6], 0.25),
+    },
+  },
+  "barbell-rear-delt-row": {
+    ...LIFT_FIRST,
+    setup: { ...STANDING, ...BAR_HANGING, handOut: 0.46, stance: 0.15, knee: 34, pitch: 72, neck: -8 },
+    keys: [
+      { ...HANG, flare: 70 },
+      { handUp: -0.4, handForward: 0, retract: 14, flare: 84 },
+    ],
+    props: [barbell({ plates: "small" })],
+    views: [
+      [140, 36],
+      [25, 12],
+    ],
+    guide: "elbows",
+    mistakes: {
+      backRounds: BACK_STAYS_ROUND,
+      torsoSwings: leansBack({ pitch: -36, knee: -14, handUp: -0.04, handForward: 0.3 }, 48),
     },
   },
 };

@@ -3,6 +3,7 @@ import {
   barbell,
   dumbbells,
   flatBench,
+  FROM_BEHIND,
   halfPull,
   LIFT_FIRST,
   prone,
@@ -48,7 +49,7 @@ export const CHEST_SUPPORTED_ROWS: Films = {
     props: [dumbbells(), proneBench(30)],
     views: [[135, 20], SIDE],
     guide: "path",
-    mistakes: { chestLifts: chestLifts(), shrugs: SHRUGS },
+    mistakes: { chestLifts: chestLifts(), shrugs: SHRUGS, halfRange: halfPull(SIDE, 0.25) },
   },
   "dumbbell-rear-delt-row": {
     ...LIFT_FIRST,
@@ -87,7 +88,7 @@ export const CHEST_SUPPORTED_ROWS: Films = {
     setup: { ...ON_INCLINE, ...BAR_IN_HANDS, handOut: 0.31, flare: 40 },
     keys: [HANG, { handUp: -0.56, handForward: -0.03, retract: 18 }],
     props: [barbell({ plates: "small" }), overhangingBench(30)],
-    views: [[42, 12], SIDE],
+    views: FROM_BEHIND,
     guide: "path",
     mistakes: {
       chestLifts: chestLifts({ handUp: -0.22, handForward: 0.24 }),
@@ -115,7 +116,7 @@ export const CHEST_SUPPORTED_ROWS: Films = {
       { handUp: -0.46, handForward: 0.06, retract: 18 },
     ],
     props: [tBarMachine(42)],
-    views: [[50, 12], SIDE],
+    views: FROM_BEHIND,
     guide: "path",
     focus: "hand",
     mistakes: {

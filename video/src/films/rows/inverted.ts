@@ -27,7 +27,7 @@ const INVERTED_ROW = {
   ...LIFT_FIRST,
   keys: [HANG, TOP],
   props: [rackedBar()],
-  views: [[55, 16], SIDE],
+  views: [[125, 3], SIDE],
   guide: "bodyLine",
   focus: "chest",
 } as const;
@@ -92,7 +92,6 @@ export const INVERTED_ROWS: Films = {
     setup: { ...underBar(TABLE_HEIGHT), ...GRIP, pitch: -86, handForward: 0.3 },
     keys: [HANG, { ...TOP, elbow: 112 }],
     props: [table(TABLE_HEIGHT)],
-    views: [[118, 6], SIDE],
     mistakes: {
       hipsSag: { ...SAGS, always: {}, end: { hip: 28, round: 10, elbow: -4 }, middle: { hip: -8 } },
       halfRange: halfPull(SIDE, 0.4),

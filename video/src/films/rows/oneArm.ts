@@ -8,6 +8,7 @@ import {
   cycleOf,
   dumbbell,
   dumbbellAt,
+  FROM_BEHIND,
   HIPS_SAG,
   HOLDING_ON,
   keep,
@@ -64,12 +65,18 @@ export const ONE_ARM_ROWS: Films = {
     setup: { ...KNEE_ON_BENCH, armL: WEIGHTS_IN_HANDS.arms, handOutL: 0.23 },
     keys: [HANG, { handUpL: -0.28, handForwardL: -0.36, handOutL: 0.26, retractL: 16, flareL: 12 }],
     props: [dumbbell("L"), BENCH_UNDER_KNEE],
-    views: [[55, 12], SIDE],
+    views: FROM_BEHIND,
     guide: "path",
     focus: "handL",
     mistakes: {
       torsoTwists: torsoTwists({ twist: 36, handOutL: -0.02 }, [10, 12]),
       backRounds: BACK_STAYS_ROUND,
+      elbowsFlare: {
+        end: { handForwardL: 0.42, handOutL: 0.08, flareL: 66, shrugL: 16 },
+        view: [165, 45],
+        guide: "elbows",
+        measure: { name: "elbowFlare", side: "L", above: 45 },
+      },
     },
   },
   "one-arm-kettlebell-row": {
@@ -80,7 +87,7 @@ export const ONE_ARM_ROWS: Films = {
       { handUpL: -0.44, handForwardL: -0.4, handOutL: 0.28, retractL: 16, flareL: 14 },
     ],
     props: [kettlebell("L")],
-    views: [[50, 10], SIDE],
+    views: FROM_BEHIND,
     guide: "path",
     focus: "handL",
     mistakes: {
@@ -126,8 +133,8 @@ export const ONE_ARM_ROWS: Films = {
     },
     props: [kettlebell("each")],
     views: [
+      [126, 26],
       [30, 12],
-      [75, 8],
     ],
     guide: "spine",
     mistakes: {
@@ -150,7 +157,7 @@ export const ONE_ARM_ROWS: Films = {
       hipOut: 11,
     },
     props: [pair(dumbbellAt(at("hand", { tilt: 0, spin: [0, 90, 0] })))],
-    views: [[45, 14], SIDE],
+    views: [[112, 34], SIDE],
     guide: "bodyLine",
     focus: "handL",
     mistakes: {

@@ -31,7 +31,7 @@ const FEET_ON_PLATES: Setup = {
 };
 const AT_CHEST_PAD: Setup = { ...seated(0.46), ...WEIGHTS_IN_HANDS, pitch: 6, stance: 0.22, footZ: 0.46 };
 
-export const ROW = { ...LIFT_FIRST, views: [[125, 14], SIDE], guide: "path", focus: "hand" } as const;
+export const ROW = { ...LIFT_FIRST, views: [[132, 14], SIDE], guide: "path", focus: "hand" } as const;
 
 const ROCKS: Mistake = {
   ...leansBack({ pitch: -28, handUp: 0.28, handForward: 0.2 }, -18),
@@ -50,8 +50,7 @@ export const UPRIGHT_ROWS: Films = {
       { pitch: -4, handUp: -0.5, handForward: 0.36, retract: 18, hunch: -6, flare: 32 },
     ],
     props: [seatedRow()],
-    views: [[55, 20], SIDE],
-    mistakes: { torsoSwings: ROCKS, backRounds: atStart(BACK_ROUNDS) },
+    mistakes: { torsoSwings: ROCKS, backRounds: atStart(BACK_ROUNDS), shrugs: SHRUGS_TO_EARS },
   },
   "wide-grip-cable-row": {
     ...ROW,
@@ -85,7 +84,6 @@ export const UPRIGHT_ROWS: Films = {
       { handOutL: 0.21, handUpL: -0.5, handForwardL: 0.2, retractL: 18, flareL: 12 },
     ],
     props: [seatedRow("handle", "L")],
-    views: [[50, 20], SIDE],
     focus: "handL",
     mistakes: {
       torsoTwists: torsoTwists({ twist: 44, handOutL: 0.05 }, [85, 24]),
@@ -100,7 +98,6 @@ export const UPRIGHT_ROWS: Films = {
       { handUp: -0.52, handForward: 0.26, retract: 18, hunch: -6, flare: 34 },
     ],
     props: [cableStation({ pulley: [0, 1.02, 0.95], attachment: "closeGrip" })],
-    views: [[120, 10], SIDE],
     mistakes: {
       leansBack: leansBack({ pitch: -32, round: -10, handUp: 0.2, handForward: 0.28 }, -10),
       shrugs: SHRUGS_TO_EARS,
@@ -117,6 +114,7 @@ export const UPRIGHT_ROWS: Films = {
     mistakes: {
       chestLifts: CHEST_LEAVES_PAD,
       shrugs: SHRUGS_ON_LEVERS,
+      halfRange: halfPull(SIDE, 0.33),
     },
   },
   "machine-high-row": {

@@ -1,7 +1,7 @@
 import { anchoredBand, atStart, SIDE, type Films } from "../kit";
-import { elbowsFlare, FISTS_SWUNG } from "./extending";
+import { elbowsFlare, FISTS_SWUNG, NO_LOCKOUT } from "./extending";
 import { ARCHES, LUNGING_AWAY } from "./overhead";
-import { AT_STACK, ELBOWS_DRIFT, EXTENSION, NO_LOCKOUT } from "./pushdowns";
+import { AT_STACK, ELBOWS_DRIFT, EXTENSION } from "./pushdowns";
 
 export const BAND_EXTENSIONS: Films = {
   "band-pushdown": {

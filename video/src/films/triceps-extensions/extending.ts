@@ -1,7 +1,10 @@
-import { SIDE, type ArmRig, type Mistake, type PoseChange } from "../kit";
+import { SIDE, stopsShort, type ArmRig, type Mistake, type PoseChange } from "../kit";
 
 /** Like `BAR_SWUNG`, for hands that are free to part and turn. */
 export const FISTS_SWUNG: ArmRig = { by: "swing", from: "chest", hold: "free" };
+
+export const NO_LOCKOUT = stopsShort({ name: "elbowBend", above: 35 }, "elbows");
+export const BARELY_LOWERS = stopsShort({ name: "elbowBend", below: 70 }, "elbows");
 
 export const elbowsFlare = (end: PoseChange, view: Mistake["view"], above = 22): Mistake => ({
   end,

@@ -23,7 +23,7 @@ import {
   type Film,
   type Films,
 } from "../kit";
-import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./extending";
+import { BARELY_LOWERS, elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./extending";
 
 const SKULL_CRUSHER = { ...LOWER_FIRST, views: [[50, 18], SIDE], guide: "elbows" } as const;
 const FROM_THE_FEET = [8, 35] as const;
@@ -43,7 +43,7 @@ const WITH_EZ_BAR: Film = {
     [35, 22],
     [90, 14],
   ],
-  mistakes: { elbowsFlare: BAR_FLARES, upperArmsSwing: BECOMES_PULLOVER },
+  mistakes: { elbowsFlare: BAR_FLARES, upperArmsSwing: BECOMES_PULLOVER, halfRange: BARELY_LOWERS },
 };
 
 const WITH_DUMBBELLS: Film = {
@@ -57,6 +57,7 @@ const WITH_DUMBBELLS: Film = {
   mistakes: {
     elbowsFlare: elbowsFlare({ flare: 48, handOut: 0.03 }, FROM_THE_FEET),
     upperArmsSwing: upperArmsMove({ end: { raise: -62, elbow: 6 } }, { name: "armRaise", below: 60 }),
+    halfRange: BARELY_LOWERS,
   },
 };
 

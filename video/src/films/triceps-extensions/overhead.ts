@@ -19,7 +19,7 @@ import {
   type Mistake,
   type Setup,
 } from "../kit";
-import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./extending";
+import { BARELY_LOWERS, elbowsFlare, FISTS_SWUNG, NO_LOCKOUT, upperArmsMove } from "./extending";
 
 /** Upright, with its top head resting on both palms. */
 const ON_PALMS = at("hand", { tilt: 0, offset: [0, -0.066, -0.015], spin: [0, 0, 90] });
@@ -55,6 +55,7 @@ export const OVERHEAD_EXTENSIONS: Films = {
     mistakes: {
       elbowsFlare: atStart(elbowsFlare({ flare: 60, handOut: 0.05 }, [10, 6])),
       backArches: { ...ARCHES, always: { round: -42, pitch: 2 } },
+      halfRange: NO_LOCKOUT,
     },
   },
   "seated-overhead-dumbbell-extension": {
@@ -72,11 +73,15 @@ export const OVERHEAD_EXTENSIONS: Films = {
       { raise: 170, elbow: 126, flare: 14, wrist: -20 },
     ],
     props: [dumbbellAt(ON_PALMS), flatBench()],
-    views: [[130, 10], SIDE],
+    views: [
+      [48, 6],
+      [110, 6],
+    ],
     guide: "elbows",
     mistakes: {
       elbowsFlare: elbowsFlare({ flare: 62, handOut: 0.03 }, [10, 8]),
       backArches: ARCHES,
+      halfRange: BARELY_LOWERS,
     },
   },
   "one-arm-overhead-dumbbell-extension": {
@@ -94,8 +99,8 @@ export const OVERHEAD_EXTENSIONS: Films = {
     keys: [{ elbowL: 6 }, { elbowL: 120 }],
     props: [dumbbell("L")],
     views: [
+      [48, 6],
       [125, 8],
-      [75, 6],
     ],
     guide: "path",
     focus: "handL",

@@ -28,7 +28,6 @@ import {
   SIDE,
   stackFor,
   STANDING,
-  stopsShort,
   STRIDING,
   throughout,
   torsoTwists,
@@ -37,12 +36,11 @@ import {
   type Prop,
   type Setup,
 } from "../kit";
-import { elbowsFlare, FISTS_SWUNG, upperArmsMove } from "./extending";
+import { elbowsFlare, FISTS_SWUNG, NO_LOCKOUT, upperArmsMove } from "./extending";
 
 export const AT_STACK: Setup = { ...STANDING, knee: 16, pitch: 14 };
 export const EXTENSION = { ...LIFT_FIRST, guide: "elbows", focus: "hand" } as const;
 const LEFT_ARM_EXTENSION = { ...LIFT_FIRST, guide: "path", focus: "handL" } as const;
-export const NO_LOCKOUT = stopsShort({ name: "elbowBend", above: 35 }, "elbows");
 
 export const ELBOWS_DRIFT = upperArmsMove(
   { start: { raise: 50, elbow: -8 } },
@@ -79,7 +77,10 @@ const ONE_ARM_PUSHDOWN: Film = {
     { elbowL: 8, raiseL: 14 },
   ],
   props: [cableStation({ pulley: [0.2, 2, 0.62], attachment: "handle", side: "L" })],
-  views: [[55, 12], SIDE],
+  views: [
+    [118, 8],
+    [55, 10],
+  ],
   mistakes: {
     elbowsDriftForward: upperArmsMove(
       { start: { raiseL: 52, elbowL: -8 } },
@@ -112,8 +113,8 @@ export const PUSHDOWNS: Films = {
     ],
     props: [cableStation({ pulley: [0, 2, 0.62], attachment: "bar" })],
     views: [
-      [52, 10],
-      [105, 6],
+      [118, 8],
+      [55, 10],
     ],
     mistakes: {
       elbowsDriftForward: ELBOWS_DRIFT,
@@ -123,6 +124,7 @@ export const PUSHDOWNS: Films = {
         guide: "spine",
         measure: { name: "torsoLean", above: 26 },
       },
+      halfRange: NO_LOCKOUT,
     },
   },
   "rope-pushdown": {
@@ -133,10 +135,14 @@ export const PUSHDOWNS: Films = {
       { elbow: 8, raise: 24, handOut: 0.2, palm: 30 },
     ],
     props: [cableStation({ pulley: [0, 2, 0.6], attachment: "rope" })],
-    views: [[-50, 8], SIDE],
+    views: [
+      [118, 8],
+      [55, 10],
+    ],
     mistakes: {
       elbowsFlare: throughout(elbowsFlare({ flare: 45, handOut: 0.04 }, [180, 8], 18)),
       halfRange: NO_LOCKOUT,
+      elbowsDriftForward: ELBOWS_DRIFT,
     },
   },
   "one-arm-reverse-grip-pushdown": ONE_ARM_PUSHDOWN,
@@ -191,9 +197,23 @@ export const PUSHDOWNS: Films = {
   "one-arm-cable-pushdown": {
     ...ONE_ARM_PUSHDOWN,
     setup: { ...ONE_ARM_PUSHDOWN.setup, palmL: 85 },
+  },
+  "cross-cable-triceps-extension": {
+    ...EXTENSION,
+    setup: { ...STANDING, knee: 10, pitch: 8, raise: 42, spread: 28, rotate: -52 },
+    keys: [{ elbow: 112 }, { elbow: 8 }],
+    props: [cableStation({ pulley: [-0.55, 2, 0.95], attachment: "handle", side: "both" })],
     views: [
-      [112, 8],
-      [55, 12],
+      [140, 10],
+      [0, 8],
     ],
+    focus: "handL",
+    mistakes: {
+      upperArmsSwing: upperArmsMove(
+        { start: { raise: 34, spread: 6 }, end: { raise: -38 } },
+        { name: "armForward", at: "peak", below: 18 },
+      ),
+      halfRange: { ...NO_LOCKOUT, view: [0, 8] },
+    },
   },
 };

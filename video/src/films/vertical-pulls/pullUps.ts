@@ -2,6 +2,7 @@ import {
   alternating,
   at,
   band,
+  box,
   cycleOf,
   fixed,
   flush,
@@ -54,6 +55,19 @@ const LEGS_KICK: Mistake = {
   measure: { name: "hipFlexion", above: 35 },
 };
 const LEGS_SWING: Mistake = { ...LEGS_KICK, start: { hip: -25, knee: 35, round: -14 } };
+/** The shoulders roll up and forwards to get the chin over. */
+const HUNCHES: Mistake = {
+  end: { shrug: 38, retract: -20, hunch: 12, handUp: 0.04 },
+  view: [172, 8],
+  guide: "shoulders",
+  measure: { name: "shrug", above: 18, at: "peak" },
+};
+const NO_HANG: Mistake = {
+  range: [0.5, 1],
+  view: [150, 6],
+  guide: "elbows",
+  measure: { name: "elbowBend", at: "start", above: 60 },
+};
 const HALF_REP = halfPull([160, 6]);
 const HALF_REP_FROM_SIDE = halfPull([65, 4]);
 const HIPS_FOLD: Mistake = {
@@ -62,6 +76,10 @@ const HIPS_FOLD: Mistake = {
   guide: "spine",
   measure: { name: "hipFlexion", above: 35 },
 };
+
+/** A doorway's bar is low enough for the feet to stay on a box. */
+const LOW_BAR = 1.89;
+const BOX_HEIGHT = 0.45;
 
 const onBar = (x: number, y: number, z: number) => fixed("hand", { x, offset: [0, y, z] });
 const HITCH = onBar(0.15, -0.05, 0);
@@ -86,17 +104,21 @@ export const PULL_UPS: Films = {
     start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
     setup: { ...HANGING, handOut: 0.255 },
     keys: pullUp(38, 0.27),
-    mistakes: { legsSwing: LEGS_SWING, halfRange: HALF_REP },
+    mistakes: { legsSwing: LEGS_SWING, halfRange: HALF_REP, stopsShort: NO_HANG, shrugs: HUNCHES },
   },
   "chin-up": {
     ...PULL_UP,
     setup: { ...HANGING, ...UNDERHAND },
     keys: pullUp(6, 0.3),
     views: [
+      [122, 6],
       [35, 6],
-      [120, 6],
     ],
-    mistakes: { legsSwing: LEGS_SWING, halfRange: HALF_REP_FROM_SIDE },
+    mistakes: {
+      legsSwing: LEGS_SWING,
+      halfRange: HALF_REP_FROM_SIDE,
+      stopsShort: { ...NO_HANG, view: [65, 4] },
+    },
   },
   "neutral-grip-pull-up": {
     ...PULL_UP,
@@ -131,7 +153,7 @@ export const PULL_UPS: Films = {
       [150, 8],
       [85, 4],
     ],
-    mistakes: { halfRange: HALF_REP, hipsSitBack: HIPS_FOLD },
+    mistakes: { halfRange: HALF_REP, hipsSitBack: HIPS_FOLD, shrugs: HUNCHES },
   },
   "assisted-chin-up": {
     ...PULL_UP,
@@ -153,8 +175,8 @@ export const PULL_UPS: Films = {
       band(...turnRoundBar(0.135), ...turnRoundBar(0.165), ...strand(0.055), ...strand(-0.055).reverse()),
     ],
     views: [
+      [125, 6],
       [-30, 6],
-      [80, 4],
     ],
     mistakes: {
       legsSwing: { ...LEGS_KICK, end: { hip: 48, pitch: -10 } },
@@ -166,8 +188,8 @@ export const PULL_UPS: Films = {
     setup: { ...HANGING, handOut: 0.25, hip: 90, knee: 0, round: 10 },
     keys: pullUp(35, 0.28),
     views: [
+      [120, 6],
       [50, 8],
-      [100, 4],
     ],
     mistakes: {
       legsDrop: {
@@ -201,5 +223,24 @@ export const PULL_UPS: Films = {
         measure: { name: "elbowBend", below: 110, at: "peak", side: "L" },
       },
     },
+  },
+  "foot-assisted-pull-up": {
+    ...PULL_UP,
+    tempo: { ...PULL_UP.tempo, back: 3 },
+    setup: {
+      ...hanging("bar", LOW_BAR),
+      legs: "planted",
+      handOut: 0.27,
+      footY: BOX_HEIGHT,
+      footZ: 0.2,
+      heel: 14,
+    },
+    keys: pullUp(40, 0.27),
+    props: [pullUpBar(), box([0, 0, 0.29], [0.5, BOX_HEIGHT, 0.36])],
+    views: [
+      [135, 8],
+      [75, 6],
+    ],
+    mistakes: { halfRange: HALF_REP, shrugs: HUNCHES },
   },
 };

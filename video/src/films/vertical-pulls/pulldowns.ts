@@ -51,7 +51,17 @@ export const PULLDOWNS: Films = {
       { ...CHEST_UP, handUp: 0.03, handForward: 0.22, flare: 15 },
     ],
     props: [latPulldown()],
-    mistakes: { leansBack: LIES_BACK, halfRange: HALF_REP },
+    mistakes: {
+      leansBack: LIES_BACK,
+      halfRange: HALF_REP,
+      shrugs: SHRUGS,
+      barTooLow: {
+        end: { handUp: -0.52, handForward: 0.16, pitch: 8, hunch: 14, retract: -16, neck: 12 },
+        view: [70, 6],
+        guide: "path",
+        measure: { name: "offset", of: "hand", from: "shoulder", axis: "y", below: -150 },
+      },
+    },
   },
   "close-grip-lat-pulldown": {
     ...PULLDOWN,
@@ -61,13 +71,13 @@ export const PULLDOWNS: Films = {
       { ...CHEST_UP, handUp: -0.04, handForward: 0.38, flare: 22 },
     ],
     props: [latPulldown("closeGrip")],
-    views: [[45, 10], SIDE],
     mistakes: {
       leansBack: LIES_BACK,
       backRounds: {
         ...BACK_ROUNDS,
         end: { round: 38, hunch: 22, pitch: 4, neck: 6, retract: -22, handForward: 0.1 },
       },
+      halfRange: halfPull(),
     },
   },
   "reverse-grip-lat-pulldown": {
@@ -76,8 +86,8 @@ export const PULLDOWNS: Films = {
     keys: [STRETCH, { ...CHEST_UP, handUp: 0.02, handForward: 0.32 }],
     props: [latPulldown("bar")],
     views: [
+      [122, 8],
       [40, 10],
-      [115, 8],
     ],
     mistakes: { leansBack: LIES_BACK, shrugs: SHRUGS },
   },
@@ -97,8 +107,8 @@ export const PULLDOWNS: Films = {
     ],
     props: [latPulldown("handle", "L")],
     views: [
+      [130, 10],
       [50, 10],
-      [135, 10],
     ],
     guide: "path",
     focus: "handL",
@@ -120,7 +130,7 @@ export const PULLDOWNS: Films = {
       { handOutL: 0.24, handUpL: -0.24, handForwardL: 0.32, shrugL: -4, retractL: 14, flareL: 10 },
     ],
     props: [cableStation({ pulley: [0.19, 2.05, 1.05], attachment: "handle", side: "L" })],
-    views: [[55, 10], SIDE],
+    views: [[122, 10], SIDE],
     guide: "path",
     focus: "handL",
     mistakes: {
@@ -136,7 +146,6 @@ export const PULLDOWNS: Films = {
       { ...CHEST_UP, pitch: -3, handOut: 0.22, handUp: -0.12, handForward: 0.3, flare: 18 },
     ],
     props: [cableStation({ pulley: [0, 2.05, 0.7], attachment: "rope" })],
-    views: [[50, 10], SIDE],
     mistakes: {
       leansBack: leansBack({ pitch: -24, hip: 20, handUp: 0.16, handForward: 0.04 }, -16),
       shrugs: SHRUGS,
@@ -151,7 +160,6 @@ export const PULLDOWNS: Films = {
       { handUp: 0.06, handForward: 0.22, shrug: -3, retract: 12, hunch: -6, flare: 20 },
     ],
     props: [pulldownMachine()],
-    views: [[50, 10], SIDE],
     mistakes: {
       leansBack: leansBack({ pitch: -26, handUp: 0.08, handForward: 0.32 }, -18),
       halfRange: { ...HALF_REP, view: [40, 8] },
