@@ -121,8 +121,7 @@ test("a session can be moved or skipped from its preview", async ({ page }) => {
 });
 
 test("sessions keep their local days when the clocks go forward", async ({ page }) => {
-  await reopenAt(page, "2027-03-26T23:00:00Z");
-  await seedApp(page, { premium: true });
+  await seedApp(page, { premium: true, startedAt: "2027-03-26T23:00:00Z" });
   await trainBriefly(page);
   await expectWeek(page, 1, ["Friday 26 March, Done", "Sunday 28 March", "Tuesday 30 March"]);
   await expectWeek(page, 2, ["Friday 2 April", "Sunday 4 April", "Tuesday 6 April"]);

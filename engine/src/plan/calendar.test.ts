@@ -99,6 +99,12 @@ describe("the queue", () => {
     expect(todayView(finish(opened, on(jan(18))).programme, jan(18)).state).toBe("due");
   });
 
+  it("counts a missed session that was done after all on its own day, whatever has changed since", () => {
+    const behind = choose(trainSessions(planFor(), 1), [2, 4, 6], 7);
+    const { programme } = finish(startSession(behind, on(jan(7))), on(jan(7)), { date: jan(6) });
+    expect(todayView(programme, jan(7))).toMatchObject({ state: "due", session: { dayNo: 3 } });
+  });
+
   it("moves up to today after seven days away, and not after six", () => {
     const plan = trainSessions(planFor(), 1);
     expect(withDates(plan, jan(12))).toBe(plan);

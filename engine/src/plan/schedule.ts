@@ -78,7 +78,7 @@ function lastDayUsed(
 
 /** A cycle's last session is followed by one like its first. */
 function repeatsMuscles(sessions: readonly PlanSession[], session: PlanSession): boolean {
-  const following = sessions.slice(sessions.indexOf(session) + 1).find(isOpen) ?? sessions[0];
+  const following = sessions.slice(sessions.findIndex(({ id }) => id === session.id) + 1).find(isOpen) ?? sessions[0];
   return shareMuscles(session, following ?? session);
 }
 
@@ -89,15 +89,18 @@ const passedTo = (calendar: Calendar, date: LocalDate, usedUntil: LocalDate): Ca
   moves: movesWhere(calendar.moves, (moved) => moved > date),
 });
 
-/** The facts once `session`, the next one, has been trained on `date`. */
-export function afterTraining({ cycle, memory }: Programme, session: PlanSession, date: LocalDate): Calendar {
+/** The facts once `session`, the next one, has been trained on its date. */
+export function afterTraining({ cycle, memory }: Programme, session: PlanSession, today: LocalDate): Calendar {
+  const { date } = session;
   // Time away that was booked over a workout does not make it an early one.
   const away = memory.calendar.away.filter((period) => !isWithin(period, date));
-  const known = credible({ ...memory.calendar, away }, date);
+  const known = credible({ ...memory.calendar, away }, today);
   const used = lastDayUsed(known, date, nextTurn(known, session, date), () =>
     repeatsMuscles(cycle.sessions, session),
   );
-  return { ...passedTo(memory.calendar, date, used), lastTrainedOn: date };
+  // A workout that is added afterwards may be older than the last one.
+  const last = known.lastTrainedOn && known.lastTrainedOn <= today ? laterOf(known.lastTrainedOn, date) : date;
+  return { ...passedTo(memory.calendar, date, laterOf(used, last)), lastTrainedOn: last };
 }
 
 /** The facts once `session` has been skipped. Its day stays empty, and so does the day it was moved from. */
@@ -134,7 +137,7 @@ function turnsOf(programme: Programme, today: LocalDate): Map<PlanSession, Turn>
   const { sessions } = programme.cycle;
   const started = sessions.find(({ status }) => status === "in_progress");
   let calendar = credible(
-    started ? afterTraining(programme, started, started.date) : programme.memory.calendar,
+    started ? afterTraining(programme, started, today) : programme.memory.calendar,
     today,
   );
   let previous: Turn | undefined;

@@ -89,8 +89,8 @@ export function finishSession(
   if (!session) return { programme, finishedCycle: null };
   if (session.status !== "in_progress") throw new PlanError("That session has not been started.");
   const cardio = session.cardio && { ...session.cardio, completed: cardioCompleted };
-  const calendar = afterTraining(programme, session, date);
-  return close(programme, { ...session, date, cardio, status: "done" }, calendar, context);
+  const done = { ...session, date, cardio, status: "done" as const };
+  return close(programme, done, afterTraining(programme, done, context.today), context);
 }
 
 /** Skips any open session. Skipping it again changes nothing. */
