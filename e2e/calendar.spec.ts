@@ -73,6 +73,7 @@ test("holidays pause the plan, and can be called off one by one", async ({ page 
   await reopenAt(page, "2027-01-12T09:00:00Z");
   await expect(headline(page, "Enjoy the break.")).toBeVisible();
   await tapButton(page, "I am back");
+  await tapButton(page, "End time away");
   await expectWeek(page, 1, ["Monday 4 January, Done", "Wednesday 13 January", "Monday 18 January"]);
   await openPlanRow(page, "15 Jan");
   await tapButton(page, "Remove time away");
@@ -109,7 +110,7 @@ test("a session can be moved or skipped from its preview", async ({ page }) => {
   await expect(page.getByText("10 later sessions will move to make way.")).toBeVisible();
   await pickDay(page, "Thursday 7 January");
   await expect(page.getByText("No other session moves.")).toBeVisible();
-  await expect(page.getByText("Full body on Thu 7 Jan and again on Fri 8 Jan")).toBeVisible();
+  await expect(page.getByText("full body on Thu 7 Jan and again on Fri 8 Jan")).toBeVisible();
   await tapButton(page, "Move to Thu 7 Jan");
   await tapButton(page, "Back");
 

@@ -232,6 +232,7 @@ describe("time away", () => {
     const behind = trainSessions(planFor(), 1);
     expect(previewAway(behind, trip(11, 24), jan(9))).toMatchObject({ moved: { length: 9 }, missed: 2 });
     const booked = book(behind, trip(11, 24), 9);
+    expect(previewAway(booked, trip(27, 28), jan(9)).missed).toBe(0);
     expect(todayView(booked, jan(10)).state).toBe("missed");
     expect(datesOf(withDates(booked, jan(11)), 3)).toEqual(january(4, 25, 27));
   });

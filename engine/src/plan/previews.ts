@@ -34,9 +34,11 @@ export interface AwayPreview extends ChangePreview {
 export function previewAway(programme: Programme, period: DateRange, today: LocalDate): AwayPreview {
   const away = goAway(programme, period, { today });
   const dates = away.cycle.sessions.filter(isPlanned).map(({ date }) => date);
+  // By the day of leaving they may have moved up, or waited for other time away.
+  const isStillMissed = todayView(programme, period.from).session.date === dates[0];
   return {
     ...previewChange(programme, away, today),
-    missed: dates.filter((date) => date < today).length,
+    missed: isStillMissed ? dates.filter((date) => date < today).length : 0,
     backOn: dates.find((date) => date > period.until) ?? null,
   };
 }

@@ -8,9 +8,9 @@ import { relativeDay, shortDate } from "@/utils/dateLabels";
 function wording({ first, second }: BackToBack, today: LocalDate): string {
   const when = (date: LocalDate) =>
     date <= plusDays(today, 1) ? relativeDay(date, today) : `on ${shortDate(date)}`;
-  const [earlier, later] = [SESSION_KIND_LABELS[first.kind], SESSION_KIND_LABELS[second.kind].toLowerCase()];
-  const again = first.kind === second.kind ? "again" : later;
-  return `${earlier} ${when(first.date)} and ${again} ${when(second.date)}: the same muscles get no day to recover.`;
+  const kindOf = ({ kind }: BackToBack["first"]) => SESSION_KIND_LABELS[kind].toLowerCase();
+  const again = first.kind === second.kind ? "again" : kindOf(second);
+  return `This would work the same muscles two days running: ${kindOf(first)} ${when(first.date)} and ${again} ${when(second.date)}.`;
 }
 
 /** It goes just above the button that would put the same muscles on consecutive days. */

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { comeBack, type TodayView } from "@workout/engine/plan";
+import type { TodayView } from "@workout/engine/plan";
+import { useState } from "react";
+import { EndAwayDialog } from "@/components/plan/EndAwayDialog";
 import { Button } from "@/components/ui";
 import { attempt } from "@/stores/attempt";
-import { changePlan } from "@/stores/plan";
 import { startWorkout } from "@/stores/workout";
 
 const TITLES = {
@@ -12,14 +13,21 @@ const TITLES = {
   rest: "Train early",
 } as const;
 
+function ComeBackButton() {
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Button title="I am back" variant="secondary" onPress={() => setAsking(true)} />
+      {isAsking && <EndAwayDialog onClose={() => setAsking(false)} />}
+    </>
+  );
+}
+
 /** Opens the next session in the player. There is never a second one in a day, and none while away. */
 export function StartButton({ state }: Pick<TodayView, "state">) {
   const navigation = useNavigation();
   if (state === "done") return null;
-  if (state === "away")
-    return (
-      <Button title="I am back" variant="secondary" onPress={() => attempt(() => changePlan(comeBack))} />
-    );
+  if (state === "away") return <ComeBackButton />;
   const start = async () => {
     if (await attempt(startWorkout)) navigation.navigate("Workout");
   };
