@@ -1,4 +1,5 @@
 import { termsOfTyped, type CustomExercise, type Muscle } from "../catalog";
+import { customNameOf } from "./names";
 import type { FileExercise } from "./types";
 
 /** Words in a name that give away its lead muscle. The first line that fits wins. */
@@ -10,7 +11,7 @@ const CLUES: [RegExp, Muscle | null][] = [
   [/curl.*leg|hamstring|nordic|glute ham|romanian|stiffleg|good morning/, "hamstrings"],
   [/tricep|skullcrusher|pushdown|jm|french/, "triceps"],
   [/shrug/, "traps"],
-  [/fly.*reverse|facepull|rear/, "rear_delts"],
+  [/fly.*reverse|face.*pull|rear/, "rear_delts"],
   [/lateral.*raise|upright/, "side_delts"],
   [/squat|lunge|stepup|leg.*press|extension.*leg|sled|jump/, "quads"],
   [/adduction/, "adductors"],
@@ -51,7 +52,7 @@ export function customExerciseFor(
   const likelyGear = /clean|snatch|jerk|squat|deadlift|bench|overhead/.test(text) ? "barbell" : "machine";
   return {
     id,
-    name,
+    name: customNameOf(name),
     timed,
     muscle: muscleOf(text, category),
     equipment: gear ?? (isBodyweight ? "bodyweight" : likelyGear),

@@ -6,3 +6,4 @@ export * from "./leftOut";
 export { exportCsv } from "./export";
 export { otherReadingOf, readingQuestions, type OtherReading, type ReadingQuestion } from "./readings";
 export * from "./toLog";
+export { mainLiftsOf } from "./mainLifts";

@@ -7,6 +7,10 @@ export const CUSTOM_MARK = " [custom]";
 export const keyOfName = (name: string): string =>
   wordsOf(name.replace(/\+/g, " plus ").replace(CUSTOM_MARK, " own custom")).join(" ") || name;
 
+/** The name that it gets as a custom exercise, which no catalog exercise may share. */
+export const customNameOf = (name: string): string =>
+  catalog.some((exercise) => exercise.name.toLowerCase() === name.toLowerCase()) ? `${name} (own)` : name;
+
 let idsByName: Map<string, string> | undefined;
 
 export function idOfExportName(name: string): string | undefined {

@@ -3,7 +3,7 @@ import { customExerciseId, exerciseById, isExerciseId, type CustomExercise } fro
 import { newWorkout, type Workout } from "../log";
 import { importKeyOf, startOf, withoutLogged } from "./alreadyLogged";
 import { customExerciseFor } from "./customs";
-import { keyOfName } from "./names";
+import { customNameOf, keyOfName } from "./names";
 import { otherReadingOf, weightConverter } from "./readings";
 import { READINGS, type FileExercise, type FileHistory, type FileWorkout, type Reading } from "./types";
 
@@ -47,7 +47,9 @@ export function matchesOf(
   function idFor(found: FileExercise): string | null {
     const choice = chosen.get(found.key)?.exerciseId;
     if (choice && exerciseOf(choice)?.timed === found.timed) return choice;
-    const namesake = namesakes.get(`${keyOfName(found.name)} ${found.timed}`) ?? null;
+    const called = (name: string) => namesakes.get(`${keyOfName(name)} ${found.timed}`);
+    const namesake =
+      called(found.name) ?? (customs.length > 0 ? called(customNameOf(found.name)) : null) ?? null;
     if (choice === null) return namesake;
     // Our own export marks a custom exercise that shares a catalog name.
     return app === "own" ? (found.exerciseId ?? namesake) : (namesake ?? found.exerciseId);

@@ -134,7 +134,7 @@ describe("weights that were logged another way", () => {
 });
 
 describe("the export", () => {
-  const customs = ["=1+1", "Squat", "Dip", 'Жим "стоя", 2', "Running"].map((name, at) => ({
+  const customs = ["=1+1", "Squat", "Chest Dip", 'Жим "стоя", 2', "Running"].map((name, at) => ({
     id: `custom:${at}`,
     name,
     muscle: null,

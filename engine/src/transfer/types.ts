@@ -27,6 +27,8 @@ export interface FileExercise {
   /** The median and the 90th percentile of its working sets' weights, as written. */
   usualKg: number;
   heavyKg: number;
+  /** The median as a bare number, for a file whose unit is yet to be asked. */
+  usualValue: number;
   /** Null when it becomes a custom exercise. */
   exerciseId: string | null;
 }

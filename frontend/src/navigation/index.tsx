@@ -6,6 +6,7 @@ import { useProfile } from "@/stores/profile";
 import { OnboardingScreen } from "./onboarding/OnboardingScreen";
 import { exerciseRoutes } from "./screens/exercise/routes";
 import { historyRoutes } from "./screens/history/routes";
+import { importRoutes } from "./screens/import/routes";
 import { planRoutes } from "./screens/plan/routes";
 import { premiumRoutes } from "./screens/premium/routes";
 import { workoutRoutes } from "./screens/workout/routes";
@@ -18,6 +19,7 @@ const RootStack = createNativeStackNavigator({
     Onboarding: { screen: OnboardingScreen, options: { gestureEnabled: false } },
     ...exerciseRoutes,
     ...historyRoutes,
+    ...importRoutes,
     ...planRoutes,
     ...premiumRoutes,
     ...workoutRoutes,

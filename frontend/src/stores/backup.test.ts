@@ -19,7 +19,7 @@ import { storeSession } from "./session";
 import { useWorkout } from "./workout";
 
 const phone = vi.hoisted(() => ({ saved: "", picked: null, keychain: new Map() }));
-vi.mock("@/services/backupFiles", () => ({
+vi.mock("@/services/files", () => ({
   offerFile: async (_name, text) => (phone.saved = text),
   pickFile: async () => phone.picked,
   discardCopies: () => undefined,

@@ -4,7 +4,7 @@ import { readBackup, writeBackup, type Backup, type BackupFault } from "@/db/bac
 import { read } from "@/db/database";
 import { dumpPersonalData, NO_DATA } from "@/db/repositories/allData";
 import { workoutRecords } from "@/db/schema/log";
-import { discardCopies, offerFile, pickFile, type PickedFile } from "@/services/backupFiles";
+import { discardCopies, offerFile, pickFile, type PickedFile } from "@/services/files";
 import { now } from "@/services/clock";
 import { signOut } from "./account";
 import { setHealthSync } from "./health";
@@ -30,7 +30,7 @@ export interface ChosenBackup extends Backup {
 
 export async function saveBackup(): Promise<void> {
   const text = await writeBackup(await read(dumpPersonalData), now());
-  await offerFile(`workout-plan-backup-${localDateOf(now())}.json`, text);
+  await offerFile(`workout-plan-backup-${localDateOf(now())}.json`, text, "backup");
 }
 
 async function backupIn(file: PickedFile): Promise<Backup | keyof typeof FAULTS> {
@@ -41,7 +41,7 @@ async function backupIn(file: PickedFile): Promise<Backup | keyof typeof FAULTS>
 
 /** Has the trainee pick a file, and checks it without changing anything. Null when they pick none. */
 export async function chooseBackup(): Promise<ChosenBackup | { refusal: string } | null> {
-  const file = await pickFile();
+  const file = await pickFile("backup");
   if (!file) return null;
   const backup = await backupIn(file).finally(discardCopies);
   if (typeof backup === "string") return { refusal: `“${file.name}” ${FAULTS[backup]} Nothing was changed.` };

@@ -25,12 +25,16 @@ export function readCustomName({ id, name: typed }: Pick<CustomExercise, "id" | 
     : { ok: true, value: name };
 }
 
-/** Whether the log or the open workout names it. */
-export function isInUse(exerciseId: string): boolean {
+export function isInOpenWorkout(exerciseId: string): boolean {
   const { open } = useWorkout.getState();
-  const inHand = open ? [...workoutItems(open), ...open.sets] : [];
-  return stateOf(exerciseId) !== undefined || inHand.some((part) => part.exerciseId === exerciseId);
+  return (
+    open !== null && [...workoutItems(open), ...open.sets].some((part) => part.exerciseId === exerciseId)
+  );
 }
+
+/** Whether the log or the open workout names it. */
+export const isInUse = (exerciseId: string): boolean =>
+  stateOf(exerciseId) !== undefined || isInOpenWorkout(exerciseId);
 
 /** Makes or changes one. Its volume, records and advice then follow what it now is. */
 export const saveCustomExercise = (custom: CustomExercise): Promise<void> =>

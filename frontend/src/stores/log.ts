@@ -31,6 +31,8 @@ export const stateOf = (exerciseId: string): ExerciseState | undefined =>
 export const useExerciseState = (exerciseId: string): ExerciseState | undefined =>
   useLog(({ states }) => states.get(exerciseId));
 
+export const useHasHistory = (): boolean => useLog(({ states }) => states.size > 0);
+
 async function replayWholeLog(db: Db): Promise<Map<string, ExerciseState>> {
   const replayed = replay(await loadLog(db), lookupWith(await loadCustomExercises(db)));
   await clearDerived(db);
@@ -43,6 +45,8 @@ export async function hydrateLog({ db, afterCommit }: Transaction): Promise<void
   afterCommit(() => useLog.setState({ states }));
 }
 
+const WORKOUTS_A_WRITE = 150;
+
 export interface LogChange {
   /** New workouts, and corrected ones under their old ids. */
   save?: readonly Workout[];
@@ -51,6 +55,8 @@ export interface LogChange {
   redefined?: readonly string[];
   /** Whether the new workouts go to the health store. A correction never does. */
   forHealthStore?: boolean;
+  /** Told how many workouts are written so far. */
+  onSaved?: (workouts: number) => void;
 }
 
 export interface LogOutcome {
@@ -65,7 +71,7 @@ export interface LogOutcome {
 /** Every change to the log, with all that follows from it. A transaction may make one. */
 export async function changeLogIn(
   { db, afterCommit }: Transaction,
-  { save = [], remove = [], redefined = [], forHealthStore = false }: LogChange,
+  { save = [], remove = [], redefined = [], forHealthStore = false, onSaved }: LogChange,
 ): Promise<LogOutcome> {
   const exerciseOf = lookupWith(await loadCustomExercises(db));
   const removed = await loadLog(db, { workoutIds: [...remove, ...save.map(({ id }) => id)] });
@@ -78,7 +84,10 @@ export async function changeLogIn(
     healthSyncState: healthStates.get(workout.id) ?? (forHealthStore ? "pending" : "off"),
   }));
   await deleteWorkouts(db, [...healthStates.keys()]);
-  await insertWorkouts(db, records);
+  for (let first = 0; first < records.length; first += WORKOUTS_A_WRITE) {
+    await insertWorkouts(db, records.slice(first, first + WORKOUTS_A_WRITE));
+    onSaved?.(Math.min(records.length, first + WORKOUTS_A_WRITE));
+  }
 
   const { onward, afresh } = exercisesToReplay(removed, save, stateOf);
   for (const exerciseId of redefined) afresh.add(exerciseId);

@@ -23,14 +23,16 @@ export function definePreference<Value extends NonNullable<unknown>>(
     return latest.value;
   }
   const get = (): Value => select(usePreferences.getState());
+  /** As part of a larger transaction. */
+  async function setIn({ db, afterCommit }: Transaction, value: Value): Promise<void> {
+    await savePreference(db, name, value);
+    afterCommit(() => usePreferences.setState({ [name]: value }));
+  }
   /** Each edit sees the one before, so that quick taps build on each other. */
   const edit = (change: (value: Value) => Value): Promise<void> =>
-    write(async ({ db, afterCommit }) => {
-      const value = change(get());
-      await savePreference(db, name, value);
-      afterCommit(() => usePreferences.setState({ [name]: value }));
-    });
+    write((transaction) => setIn(transaction, change(get())));
   return {
+    setIn,
     useValue: (): Value => usePreferences(select),
     get,
     edit,

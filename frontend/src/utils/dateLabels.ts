@@ -9,6 +9,8 @@ export const longDate = written("EEEE d MMMM");
 export const shortDate = written("EEE d MMM");
 /** "4 Jan". */
 export const dayAndMonth = written("d MMM");
+/** "4 Jan 2027". */
+export const fullDate = written("d MMM yyyy");
 /** "January 2027". */
 export const monthAndYear = written("MMMM yyyy");
 /** "Monday". */

@@ -30,6 +30,9 @@ const TAKES_WEIGHT: readonly Movement[] = [
   "rotation",
 ];
 
+const isPressMachine = ({ equipment, muscles, pattern }: Exercise) =>
+  equipment[0] === "machine" && pattern === "push" && muscles[0] === "chest";
+
 /** Words that may be dropped from a name, with the exercises of which they say nothing new. */
 const IMPLIED: [string, (exercise: Exercise) => boolean][] = [
   ["weighted", ({ loadType }) => loadType !== "assisted"],
@@ -37,6 +40,8 @@ const IMPLIED: [string, (exercise: Exercise) => boolean][] = [
   ["plateloaded", () => true],
   ["straightbar", ({ equipment, name }) => equipment[0] === "cable" && !/rope/i.test(name)],
   ["rope", ({ equipment, movement }) => equipment[0] === "cable" && movement !== "row"],
+  ["horizontal", isPressMachine],
+  ["vertical", isPressMachine],
   ["alternating", ({ equipment }) => equipment[0] === "dumbbell"],
   [
     "standing",
@@ -87,7 +92,13 @@ function withGear(entries: Entry[], gear: Equipment) {
 
 /** A name without equipment means what other apps or the catalog call so, or else the only such exercise. */
 function withoutGear(entries: Entry[], loaded: boolean | undefined, saysWeighted: boolean) {
-  const unloaded = loaded === false ? withGear(entries, "bodyweight") : null;
+  const unloaded =
+    loaded === false
+      ? withGear(
+          entries.filter(({ source }) => source !== "alias"),
+          "bodyweight",
+        )
+      : null;
   if (unloaded) return unloaded;
   const bare = (source: Entry["source"]) => entries.filter((entry) => entry.source === source && !entry.gear);
   // "Lower back machine" is an alias, but "lower back" names no exercise.
@@ -95,10 +106,11 @@ function withoutGear(entries: Entry[], loaded: boolean | undefined, saysWeighted
   const found = agreed(
     [bare("otherApp"), bare("name")].find(({ length }) => length > 0) ?? (isNamed ? entries : []),
   );
+  if (found?.loadType !== "bodyweight" || !loaded || saysWeighted || TAKES_WEIGHT.includes(found.movement))
+    return found;
+  if (found.movement === "leg_curl") return withGear(entries, "machine") ?? found;
   // Loaded lunges or calf raises could be with dumbbells, a bar or a machine.
-  const hidesGear =
-    found?.loadType === "bodyweight" && loaded && !saysWeighted && !TAKES_WEIGHT.includes(found.movement);
-  return hidesGear ? null : found;
+  return entries.some(({ exercise }) => exercise?.loadType === "external") ? null : found;
 }
 
 function lookUp({ words, gear }: Terms, loaded: boolean | undefined): Exercise | null {
@@ -134,8 +146,8 @@ export function matchName(name: string, loaded?: boolean): string | null {
   if (terms.words.length === 0) return null;
   const isPress = terms.words.includes("press") && (terms.gear !== null || terms.words.length > 2);
   const found = lookUp(terms, loaded) ?? (isPress ? lookUp(reworded(terms), loaded) : null);
-  // A weight on a band move is the band's rating, which the catalog's move would take for added load.
-  return !found || (loaded && found.loadType === "bodyweight" && found.equipment.includes("band"))
+  // A weight on a band-assisted move is help, which the catalog's move would take for added load.
+  return !found || (loaded && found.loadType === "bodyweight" && /assisted/i.test(found.name))
     ? null
     : found.id;
 }

@@ -80,8 +80,8 @@ function dictionary() {
   return { english: [...english], known: new Set([...english, ...stems(Object.values(TRANSLATIONS))]) };
 }
 
-/** Mends "closegrip" and "dumbel", but only where one reading is possible. */
-function mended(stem: string): string[] {
+/** Mends "closegrip" and "dumbel", but only where one reading is possible. Null otherwise. */
+function mended(stem: string): string[] | null {
   const { known, english } = (spelling ??= dictionary());
   if (stem.length < SHORTEST_TYPO || known.has(stem)) return [stem];
   for (let cut = 3; cut <= stem.length - 3; cut++) {
@@ -89,8 +89,21 @@ function mended(stem: string): string[] {
     if (halves.every((half) => known.has(half))) return halves;
   }
   const near = wordsNear(stem, english).filter((word) => Math.abs(word.length - stem.length) <= 1);
-  return new Set(near.map((word) => JSON.stringify(termsFrom([word])))).size === 1 ? [near[0]!] : [stem];
+  return new Set(near.map((word) => JSON.stringify(termsFrom([word])))).size === 1 ? [near[0]!] : null;
 }
 
+/** "#2", "5x5", "RPE 8" and "1:00" say how a lift was programmed, not which it is. */
+const BOOKKEEPING = /#\d+|\b\d+\s?x\s?\d+\b|\brpe\s?\d+|\b\d+:\d\d\b/gi;
+
 /** For names as people type them. */
-export const termsOfTyped = (name: string): Terms => termsFrom(stemsOf(name).flatMap(mended));
+export function termsOfTyped(name: string): Terms {
+  // One word that stays unknown rules out a match, and mending is slow.
+  let isLost = false;
+  return termsFrom(
+    stemsOf(name.replace(BOOKKEEPING, " ")).flatMap((stem) => {
+      const words = isLost ? null : mended(stem);
+      isLost = words === null;
+      return words ?? stem;
+    }),
+  );
+}

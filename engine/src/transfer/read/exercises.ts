@@ -1,5 +1,5 @@
 import { exerciseById, matchName } from "../../catalog";
-import { weightOf } from "../../weights";
+import { roundedValue, weightOf } from "../../weights";
 import { CUSTOM_MARK, idOfExportName, keyOfName } from "../names";
 import { groupedBy, quantile } from "../lists";
 import { remembering } from "../remembering";
@@ -43,6 +43,7 @@ export function nameExercises(rows: readonly SetRow[], app: SourceApp) {
       category: category.trim(),
       sets: sets.length,
       usualKg,
+      usualValue: roundedValue(usualKg, sets[0]!.unit),
       heavyKg: quantile(weightsKg, 0.9),
       exerciseId: match !== null && exerciseById(match).timed === timed ? match : null,
     };

@@ -145,6 +145,12 @@ describe("other files", () => {
       Buffer.from(STRONG.replaceAll("Legs", "Rücken"), "latin1"),
       /encoding is not UTF-8/,
     ],
+    ["one of a million lines", bytesOf(STRONG + "\nx".repeat(1e6)), /million lines/],
+    [
+      "one of names without end",
+      bytesOf([STRONG, ...Array.from({ length: 2001 }, (_, at) => `,,,name ${at}`)].join("\n")),
+      /2000 exercises/,
+    ],
     ["one over 50 MB", new Uint8Array(LARGEST_EXPORT_BYTES + 1), /over 50 MB/],
   ])("refuses %s, and says why", (_, bytes, cause) =>
     expect(openExport(bytes)).toEqual({ ok: false, error: expect.stringMatching(cause) }),

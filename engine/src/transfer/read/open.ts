@@ -5,6 +5,8 @@ import { decimalMarkOf } from "./numbers";
 import { weightCell } from "./rows";
 import { tableOf, type Table } from "./table";
 
+const MOST_NAMES = 2000;
+
 /** A file that is known to be an export, with what must be asked before it can be read. */
 export interface ExportFile extends Table {
   dates: FileDates;
@@ -22,15 +24,21 @@ export function openExport(bytes: Uint8Array): Parsed<ExportFile> {
   const { layout, rows } = table.value;
   if (rows.length === 0) return { ok: false, error: "This export has a header, but no sets." };
 
-  const [dateTexts, numbers] = [new Set<string>(), new Set<string>()];
+  const [dateTexts, numbers, names] = [new Set<string>(), new Set<string>(), new Set<string | undefined>()];
   let [stated, hasBareWeights] = [null as Unit | null, false];
   for (const { cells } of rows) {
     dateTexts.add(cells[layout.at.date]?.trim() ?? "").add(cells[layout.at.end]?.trim() ?? "");
     const { text, unit } = weightCell(layout, cells);
     numbers.add(text).add(cells[layout.at.reps] ?? "");
+    names.add(cells[layout.at.exercise]);
     stated ??= unit;
     hasBareWeights ||= unit === null && /[1-9]/.test(text);
   }
+  if (names.size > MOST_NAMES)
+    return {
+      ok: false,
+      error: `This file names over ${MOST_NAMES} exercises, so its columns are probably out of place.`,
+    };
 
   const dates = datesOf(dateTexts);
   const lineOf = (text: string) =>

@@ -6,6 +6,9 @@ import { layoutOf, type Layout } from "./layouts";
 export const LARGEST_EXPORT_BYTES = 50 * 1024 * 1024;
 export const TOO_LARGE = "This file is over 50 MB, which is too large for a workout export.";
 
+/** A lifetime of training is a tenth of this, and a phone could not hold many more. */
+const MOST_LINES = 1_000_000;
+
 /** Enough for a title or two, the header and a row. */
 const HEAD_BYTES = 8192;
 const HEAD_ROWS = 20;
@@ -49,6 +52,12 @@ function rowsOf(text: string, delimiter: string, preview = 0): TableRow[] {
   return rows;
 }
 
+function hasTooManyLines(text: string): boolean {
+  let at = -1;
+  for (let lines = 0; lines < MOST_LINES; lines++) if ((at = text.indexOf("\n", at + 1)) < 0) return false;
+  return true;
+}
+
 function headerOf(head: string) {
   for (const delimiter of DELIMITERS) {
     const rows = rowsOf(head, delimiter, HEAD_ROWS);
@@ -88,6 +97,11 @@ export function tableOf(bytes: Uint8Array): Parsed<Table> {
       error: "This file's encoding is not UTF-8. Save it again as “CSV UTF-8”, or use the original export.",
     };
   }
+  if (hasTooManyLines(text))
+    return {
+      ok: false,
+      error: "This file has over a million lines, which is too many for a workout export.",
+    };
   return {
     ok: true,
     value: { layout: header.layout, rows: rowsOf(text, header.delimiter).slice(header.index + 1) },

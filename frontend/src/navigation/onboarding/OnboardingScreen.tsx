@@ -61,7 +61,10 @@ export function OnboardingScreen() {
     );
   }
   if (step === 0 || !profile.success) {
-    return <WelcomeStep onStart={() => setDraft({ answers, step: 1 })} onLookAround={leave} />;
+    // An import from the welcome may have set the unit meanwhile.
+    return (
+      <WelcomeStep onStart={() => setDraft({ ...onboardingDraft.get(), step: 1 })} onLookAround={leave} />
+    );
   }
   const finish = () => finishOnboarding({ ...profile.output, healthSync: answers.healthSync === true });
   return (

@@ -1,7 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { Button, Screen, Stack, Text } from "@/components/ui";
+import { Button, Chip, Screen, Stack, Text } from "@/components/ui";
+import { useRestoreBackup } from "@/components/useRestoreBackup";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
+import { useHasHistory } from "@/stores/log";
 import mark from "../../../assets/mark.json";
 
 interface Props {
@@ -12,6 +15,8 @@ interface Props {
 export function WelcomeStep({ onStart, onLookAround }: Props) {
   const { colors, size } = useTheme();
   const styles = useStyles();
+  const navigation = useNavigation();
+  const restore = useRestoreBackup(useHasHistory());
   return (
     <Screen
       footer={
@@ -36,10 +41,20 @@ export function WelcomeStep({ onStart, onLookAround }: Props) {
           Your own plan, the right weight for each set, and a video to show you how.
         </Text>
       </Stack>
+      <View style={styles.ways}>
+        <Chip icon="log-in" title="Import workouts" onPress={() => navigation.navigate("Import")} />
+        <Chip
+          icon="download"
+          title={restore.isReading ? "Reading the file…" : "Restore a backup"}
+          onPress={restore.choose}
+        />
+      </View>
+      {restore.dialog}
     </Screen>
   );
 }
 
-const useStyles = themedStyles(() => ({
+const useStyles = themedStyles(({ space }) => ({
+  ways: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: space.sm },
   mark: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
 }));

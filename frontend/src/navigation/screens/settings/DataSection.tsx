@@ -1,22 +1,21 @@
-import { format } from "date-fns/format";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Dialog, Row, RowGroup } from "@/components/ui";
-import { counted } from "@/constants/labels";
+import { useRestoreBackup } from "@/components/useRestoreBackup";
 import { attempt } from "@/stores/attempt";
-import { chooseBackup, deleteAllData, restoreBackup, saveBackup, type ChosenBackup } from "@/stores/backup";
+import { deleteAllData, saveBackup } from "@/stores/backup";
+import { saveCsvExport } from "@/stores/csvExport";
+import { useHasHistory } from "@/stores/log";
 import { showToast } from "@/stores/toast";
 
-type Question = "delete" | ChosenBackup | { refusal: string } | null;
-
-function describe({ fileName, savedAt, workouts }: ChosenBackup, replaces: boolean): string {
-  const contents = `“${fileName}” was saved on ${format(savedAt, "d MMMM yyyy")} and holds ${counted(workouts, "workout")}.`;
-  return replaces ? `${contents} It replaces the plan and history on this phone.` : contents;
-}
-
-export function DataSection({ hasData }: { hasData: boolean }) {
-  const [question, setQuestion] = useState<Question>(null);
-  const [running, setRunning] = useState<"save" | "choose" | "replace" | null>(null);
-  const dismiss = () => setQuestion(null);
+export function DataSection({ hasProfile }: { hasProfile: boolean }) {
+  const navigation = useNavigation();
+  const hasHistory = useHasHistory();
+  const hasData = hasProfile || hasHistory;
+  const restore = useRestoreBackup(hasData);
+  const [isAskingToDelete, setAskingToDelete] = useState(false);
+  const [running, setRunning] = useState<"save" | "export" | "delete" | null>(null);
+  const disabled = running !== null || restore.isReading;
 
   async function run(name: NonNullable<typeof running>, work: () => Promise<void>) {
     setRunning(name);
@@ -24,52 +23,26 @@ export function DataSection({ hasData }: { hasData: boolean }) {
     setRunning(null);
   }
 
-  const replacing = (work: () => Promise<void>, done: string) => ({
-    visible: true,
-    busy: running === "replace",
-    onCancel: () => running === null && dismiss(),
-    onConfirm: () => run("replace", () => work().then(() => showToast(done))),
-  });
-
-  function dialog() {
-    if (question === null) return null;
-    if (question === "delete") {
-      return (
-        <Dialog
-          destructive
-          title="Delete all data?"
-          message="Your profile, plan and history are erased from this phone for good, and you are signed out. This does not cancel your subscription: do that in your App Store or Google Play account."
-          confirmTitle="Delete everything"
-          {...replacing(deleteAllData, "All data is deleted. No subscription was cancelled.")}
-        />
-      );
-    }
-    if ("refusal" in question) {
-      return (
-        <Dialog
-          visible
-          title="That file cannot be restored"
-          message={question.refusal}
-          confirmTitle="OK"
-          cancelTitle={null}
-          onConfirm={dismiss}
-          onCancel={dismiss}
-        />
-      );
-    }
-    return (
-      <Dialog
-        destructive={hasData}
-        title="Restore this backup?"
-        message={describe(question, hasData)}
-        confirmTitle={hasData ? "Replace and restore" : "Restore"}
-        {...replacing(() => restoreBackup(question), "Your backup is restored.")}
-      />
-    );
-  }
-
   return (
     <>
+      <RowGroup title="Other apps">
+        <Row
+          icon="log-in"
+          title="Import workouts"
+          subtitle="From Strong, Hevy or FitNotes"
+          disabled={disabled}
+          onPress={() => navigation.navigate("Import")}
+        />
+        {hasHistory && (
+          <Row
+            icon="file-text"
+            title={running === "export" ? "Preparing the export…" : "Export as CSV"}
+            subtitle="Every set, for a spreadsheet or another app"
+            disabled={disabled}
+            onPress={() => run("export", saveCsvExport)}
+          />
+        )}
+      </RowGroup>
       <RowGroup
         title="Your data"
         footer="Your plan and history are only on this phone. Keep a backup somewhere else in case you lose it."
@@ -78,25 +51,39 @@ export function DataSection({ hasData }: { hasData: boolean }) {
           <Row
             icon="upload"
             title={running === "save" ? "Preparing the backup…" : "Save a backup"}
-            disabled={running !== null}
+            disabled={disabled}
             onPress={() => run("save", saveBackup)}
           />
         )}
         <Row
           icon="download"
-          title={running === "choose" ? "Reading the file…" : "Restore from a backup"}
-          disabled={running !== null}
-          onPress={() => run("choose", async () => setQuestion(await chooseBackup()))}
+          title={restore.isReading ? "Reading the file…" : "Restore from a backup"}
+          disabled={disabled}
+          onPress={restore.choose}
         />
         <Row
           icon="trash-2"
           title="Delete all data"
           destructive
-          disabled={running !== null}
-          onPress={() => setQuestion("delete")}
+          disabled={disabled}
+          onPress={() => setAskingToDelete(true)}
         />
       </RowGroup>
-      {dialog()}
+      {restore.dialog}
+      <Dialog
+        visible={isAskingToDelete}
+        busy={running === "delete"}
+        destructive
+        title="Delete all data?"
+        message="Your profile, plan and history are erased from this phone for good, and you are signed out. This does not cancel your subscription: do that in your App Store or Google Play account."
+        confirmTitle="Delete everything"
+        onConfirm={() =>
+          run("delete", () =>
+            deleteAllData().then(() => showToast("All data is deleted. No subscription was cancelled.")),
+          )
+        }
+        onCancel={() => running === null && setAskingToDelete(false)}
+      />
     </>
   );
 }

@@ -25,7 +25,7 @@ export function SettingsScreen() {
       )}
       <PremiumSection />
       <AccountSection />
-      <DataSection hasData={profile !== null} />
+      <DataSection hasProfile={profile !== null} />
       <StandInsSection />
       <Text variant="hint">
         This app is not medical advice. Ask a doctor before you train with an injury or illness, or while

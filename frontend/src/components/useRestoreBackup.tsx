@@ -1,0 +1,55 @@
+import { format } from "date-fns/format";
+import { useState } from "react";
+import { Dialog } from "@/components/ui";
+import { counted } from "@/constants/labels";
+import { attempt } from "@/stores/attempt";
+import { chooseBackup, restoreBackup, type ChosenBackup } from "@/stores/backup";
+import { showToast } from "@/stores/toast";
+
+function describe({ fileName, savedAt, workouts }: ChosenBackup, replaces: boolean): string {
+  const contents = `“${fileName}” was saved on ${format(savedAt, "d MMMM yyyy")} and holds ${counted(workouts, "workout")}.`;
+  return replaces ? `${contents} It replaces the plan and history on this phone.` : contents;
+}
+
+/** `choose` has the trainee pick a backup. Render `dialog`, which asks before restoring it. */
+export function useRestoreBackup(hasData: boolean) {
+  const [chosen, setChosen] = useState<ChosenBackup | { refusal: string } | null>(null);
+  const [isBusy, setBusy] = useState(false);
+  const dismiss = () => !isBusy && setChosen(null);
+
+  async function run(work: () => Promise<void>) {
+    setBusy(true);
+    await attempt(work);
+    setBusy(false);
+  }
+
+  const dialog =
+    chosen &&
+    ("refusal" in chosen ? (
+      <Dialog
+        visible
+        title="That file cannot be restored"
+        message={chosen.refusal}
+        confirmTitle="OK"
+        cancelTitle={null}
+        onConfirm={dismiss}
+        onCancel={dismiss}
+      />
+    ) : (
+      <Dialog
+        visible
+        busy={isBusy}
+        destructive={hasData}
+        title="Restore this backup?"
+        message={describe(chosen, hasData)}
+        confirmTitle={hasData ? "Replace and restore" : "Restore"}
+        onConfirm={() => run(() => restoreBackup(chosen).then(() => showToast("Your backup is restored.")))}
+        onCancel={dismiss}
+      />
+    ));
+  return {
+    choose: () => run(async () => setChosen(await chooseBackup())),
+    isReading: isBusy && !chosen,
+    dialog,
+  };
+}

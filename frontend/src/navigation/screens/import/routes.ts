@@ -1,0 +1,3 @@
+import { ImportScreen } from "./ImportScreen";
+
+export const importRoutes = { Import: ImportScreen };
