@@ -7,6 +7,10 @@ function phone(platform) {
     testMatch: ["<rootDir>/src/**/*.test.tsx"],
     setupFilesAfterEnv: ["<rootDir>/src/testing/phoneSetup.ts"],
     transform: { ...preset.transform, "\\.sql$": "<rootDir>/src/testing/sqlAsText.js" },
+    // The text decoder is published only as an ES module.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(@exodus/bytes|"),
+    ),
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
       "^expo-sqlite$": "<rootDir>/src/testing/sqlite.ts",

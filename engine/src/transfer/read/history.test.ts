@@ -53,7 +53,7 @@ describe("rows", () => {
 
   it("leaves out a lone 550 among 50s, but not a heavy single", () => {
     const fifties = Array.from({ length: 12 }, (_, at) => `Squat,${at + 1},50,5`);
-    expect(historyOf(workout(...fifties, "Squat,13,550,5", "Squat,14,120,1")).leftOut).toEqual([
+    expect(historyOf(workout(...fifties, "Squat,13,550,5", "Squat,14,210,1")).leftOut).toEqual([
       { line: 14, reason: expect.stringContaining("typo") },
     ]);
   });

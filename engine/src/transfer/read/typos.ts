@@ -21,7 +21,13 @@ export function typosAmong(rows: readonly SetRow[]): Set<SetRow> {
       if (sets.length < FEWEST_TO_JUDGE) return [];
       const weightsKg = sets.map(kgOf);
       const limitKg = Math.max(LIGHTEST_TYPO_KG, quantile(weightsKg, 0.9) * TIMES_TOO_HEAVY);
-      const over = sets.filter((_, at) => weightsKg[at]! > limitKg);
+      // A real jump in weight costs most of the reps.
+      const fewestReps =
+        quantile(
+          sets.map(({ count }) => count),
+          0.5,
+        ) / 2;
+      const over = sets.filter(({ count }, at) => weightsKg[at]! > limitKg && count >= fewestReps);
       return over.length <= MOST_TYPOS ? over : [];
     }),
   );
