@@ -37,6 +37,10 @@ describe("entries", () => {
     expect(repeats(catalog.map(({ faults }) => JSON.stringify(faults)))).toEqual([]);
   });
 
+  it("show three mistakes or more when they are staples", () => {
+    expect(idsWhere(({ tier, faults }) => tier === "staple" && Object.keys(faults).length < 3)).toEqual([]);
+  });
+
   it("are not variations of tempo", () => {
     expect(idsWhere(({ name }) => /\b(tempo|paused?|slow|21s)\b/i.test(name))).toEqual([]);
   });
@@ -117,8 +121,8 @@ describe("equipment tags", () => {
 });
 
 describe("coverage", () => {
-  it("has 320 exercises, 190 of them within free weights", () => {
-    expect(catalog.length).toBeGreaterThanOrEqual(320);
+  it("has 420 exercises, 190 of them within free weights", () => {
+    expect(catalog.length).toBeGreaterThanOrEqual(420);
     expect(freeWeights.length).toBeGreaterThanOrEqual(190);
   });
 

@@ -27,7 +27,7 @@ const LOADS: Record<Joint, JointLoad> = {
   shoulders: {
     movements: ["dip", "upright_row", "rollout"],
     named:
-      /overhead-squat|waiters-carry|cross-body-carry|deficit-push-up|archer|wide-grip-pull-up|wide-push-up|behind-the-neck|snatch|get-up/,
+      /overhead-squat|waiters-carry|cross-body-carry|deficit-push-up|archer|wide-grip-pull-up|wide-grip-bench|wide-push-up|behind-the-neck|snatch|get-up/,
     alsoWhen: (exercise) =>
       (movesAs(exercise, "overhead_press") && exercise.equipment[0] !== "landmine") ||
       movesAs(exercise, "overhead_triceps_extension") ||
@@ -39,7 +39,7 @@ const LOADS: Record<Joint, JointLoad> = {
   lower_back: {
     movements: ["good_morning", "swing", "back_extension", "rollout"],
     named:
-      /^bent-over|-bent-over|gorilla|superman|sit-up|v-up|twist|side-bend|lying-leg-raise|push-press|z-press|^barbell-overhead-press|clean|snatch|windmill/,
+      /^bent-over|-bent-over|gorilla|two-hand-kettlebell-row|smith-machine-row|superman|sit-up|v-up|twist|side-bend|lying-leg-raise|push-press|z-press|^barbell-overhead-press|clean|snatch|windmill/,
     alsoWhen: (exercise) =>
       exercise.loadsSpine ||
       (movesAs(exercise, "deadlift", "romanian_deadlift") &&
@@ -50,7 +50,7 @@ const LOADS: Record<Joint, JointLoad> = {
   wrists: {
     movements: ["push_up", "wrist_curl", "rollout"],
     named:
-      /push-up|bench-dip|high-plank|bear-|shoulder-tap|plank-drag|mountain-climber|renegade|bodyweight-triceps|barbell-front-squat|overhead-squat|bottoms-up|reverse-grip-bench|clean|handstand/,
+      /push-up|bench-dip|high-plank|bear-|shoulder-tap|plank-drag|mountain-climber|renegade|bodyweight-triceps|wall-triceps|barbell-front-squat|overhead-squat|bottoms-up|reverse-grip-bench|clean|handstand/,
     alsoWhen: (exercise) =>
       onStraightBar(exercise) &&
       movesAs(

@@ -121,6 +121,7 @@ export const stills: Record<string, number | undefined> = {
   "plate-loaded-low-row": require("./plate-loaded-low-row.webp"),
   "smith-machine-row": require("./smith-machine-row.webp"),
   "barbell-rear-delt-row": require("./barbell-rear-delt-row.webp"),
+  "split-stance-dumbbell-row": require("./split-stance-dumbbell-row.webp"),
   "dumbbell-fly": require("./dumbbell-fly.webp"),
   "incline-dumbbell-fly": require("./incline-dumbbell-fly.webp"),
   "decline-dumbbell-fly": require("./decline-dumbbell-fly.webp"),

@@ -104,10 +104,7 @@ export const BARBELL_PRESSES: Films = {
     setup: { ...ON_FLAT, ...CLOSE_GRIP, flare: 20 },
     keys: [LOCKED_OUT, { handUp: 0.66, handForward: 0.24 }, { handUp: 0.18, handForward: 0.34 }],
     props: IN_RACK,
-    views: [
-      [52, 14],
-      [14, 34],
-    ],
+    views: GRIP_VIEWS,
     mistakes: {
       elbowsFlare: { ...elbowsWing({ handForward: -0.14, flare: 30 }), always: HANDS_SPREAD },
       hipsLift: HIPS_LEAVE_BENCH,
@@ -167,10 +164,7 @@ export const BARBELL_PRESSES: Films = {
     setup: { ...onRails(ON_FLAT), ...CLOSE_GRIP, flare: 20, handForward: 0.29 },
     keys: [{ handUp: 0.955 }, { handUp: 0.2 }],
     props: [...SMITH_WITH_STOPS, flatBench()],
-    views: [
-      [52, 14],
-      [14, 34],
-    ],
+    views: GRIP_VIEWS,
     mistakes: {
       elbowsFlare: {
         ...elbowsWing({ flare: 30 }),

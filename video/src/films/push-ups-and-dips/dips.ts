@@ -165,7 +165,10 @@ export const DIPS: Films = {
       ),
     ],
     focus: "hand",
-    views: [[122, 12], SIDE],
+    views: [
+      [104, 10],
+      [45, 8],
+    ],
     mistakes: {
       shrugs: {
         ...throughout(SHOULDERS_SHRUG),

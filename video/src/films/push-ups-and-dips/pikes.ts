@@ -1,7 +1,7 @@
 import { at, BENCH_HEIGHT, box, onHands, SIDE, type Films, type Mistake } from "../kit";
 import { BENCH_UNDER_TOES, elbowsFlare, PUSH_UP } from "./pushing";
 
-const PIKE = { ...PUSH_UP, views: [[30, 10], SIDE], guide: "spine", focus: "head" } as const;
+const PIKE = { ...PUSH_UP, views: [[42, 5], SIDE], guide: "spine", focus: "head" } as const;
 const STEP_HEIGHT = 0.35;
 const HANDS = { handOut: 0.27, handTurn: 8, flare: 20 };
 const ELBOWS_FLARE = elbowsFlare({ handOut: 0.12, handTurn: -30 }, 49, [0, 30]);

@@ -73,7 +73,7 @@ export const RAISES: Films = {
     setup: { ...LEFT_ARM_WORKS, stance: 0.12, plane: 0, spreadL: 10, palmL: 85, elbow: 10 },
     keys: [{ raiseL: -4 }, { raiseL: 86, shrugL: 4, spreadL: 6 }],
     props: [cableStation({ pulley: [0.33, 0.15, -0.6], attachment: "handle", side: "L" })],
-    views: [[24, 8], SIDE],
+    views: [[-38, 8], SIDE],
     mistakes: { torsoSwings: HEAVES, shrugs: { ...LEFT_HITCHES_UP, view: [-12, 8] } },
   },
   "dumbbell-lateral-raise": {

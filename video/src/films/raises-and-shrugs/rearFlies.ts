@@ -209,7 +209,7 @@ export const REAR_FLIES: Films = {
     ],
     props: [band("handL", "handR")],
     views: [
-      [150, 16],
+      [118, 36],
       [30, 14],
     ],
     guide: "shoulders",

@@ -29,6 +29,7 @@ import {
   torsoTwists,
   touch,
   WEIGHTS_IN_HANDS,
+  type Film,
   type Films,
   type Setup,
 } from "../kit";
@@ -59,6 +60,23 @@ const SPLIT_STANCE: Setup = {
   handTiltR: -25,
 };
 
+const HAND_ON_THIGH: Film = {
+  ...LIFT_FIRST,
+  setup: SPLIT_STANCE,
+  keys: [
+    { ...HANG, handOutL: 0.2 },
+    { handUpL: -0.44, handForwardL: -0.4, handOutL: 0.28, retractL: 16, flareL: 14 },
+  ],
+  props: [kettlebell("L")],
+  views: FROM_BEHIND,
+  guide: "path",
+  focus: "handL",
+  mistakes: {
+    torsoTwists: torsoTwists({ twist: 40 }, [10, 12]),
+    backRounds: { ...BACK_STAYS_ROUND, always: { ...BACK_STAYS_ROUND.always, pitch: -6 } },
+  },
+};
+
 export const ONE_ARM_ROWS: Films = {
   "one-arm-dumbbell-row": {
     ...LIFT_FIRST,
@@ -79,22 +97,7 @@ export const ONE_ARM_ROWS: Films = {
       },
     },
   },
-  "one-arm-kettlebell-row": {
-    ...LIFT_FIRST,
-    setup: SPLIT_STANCE,
-    keys: [
-      { ...HANG, handOutL: 0.2 },
-      { handUpL: -0.44, handForwardL: -0.4, handOutL: 0.28, retractL: 16, flareL: 14 },
-    ],
-    props: [kettlebell("L")],
-    views: FROM_BEHIND,
-    guide: "path",
-    focus: "handL",
-    mistakes: {
-      torsoTwists: torsoTwists({ twist: 40 }, [10, 12]),
-      backRounds: { ...BACK_STAYS_ROUND, always: { ...BACK_STAYS_ROUND.always, pitch: -6 } },
-    },
-  },
+  "one-arm-kettlebell-row": HAND_ON_THIGH,
   "meadows-row": {
     ...LIFT_FIRST,
     setup: { ...ruled(SPLIT_STANCE, orbit("handL", MEADOWS_HINGE, "handOutL")), palmL: 90, handOutL: 0.17 },
@@ -165,4 +168,5 @@ export const ONE_ARM_ROWS: Films = {
       hipsSag: throughout(HIPS_SAG),
     },
   },
+  "split-stance-dumbbell-row": { ...HAND_ON_THIGH, props: [dumbbell("L")] },
 };
