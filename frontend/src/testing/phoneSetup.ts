@@ -26,3 +26,11 @@ jest.mock("react-native-webview/lib/RNCWebViewNativeComponent", () => ({
   default: "RNCWebView",
   Commands: { postMessage: jest.fn() },
 }));
+// It takes Node's Buffer as a sign of Node's TextDecoder. A phone has neither, only Expo's, which reads UTF-8 alone.
+jest.mock("@exodus/bytes/encoding-lite.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const decoder = jest.requireActual("@exodus/bytes/encoding-lite.js");
+  globalThis.Buffer = Buffer;
+  return decoder;
+});
