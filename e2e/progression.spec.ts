@@ -63,13 +63,14 @@ test("acceptance 4: two sessions below 8 reps with 60 kg suggest 54 kg", async (
     await expect(nextTime(page, BENCH).getByText(suggestion, { exact: true })).toBeVisible();
   }
 
-  await nextTime(page, BENCH).getByRole("checkbox", { name: "Load 52.5 kg" }).click();
-  await expect(nextTime(page, BENCH)).toContainText("52.5 kg is the nearest real load");
+  await expect(nextTime(page, BENCH)).toContainText("Load 55 kg: the nearest real weight.");
   await reachBenchPress(page, 13);
-  await expect(weightField(page)).toHaveValue("52.5");
+  await expect(weightField(page)).toHaveValue("55");
+  await page.getByRole("checkbox", { name: "Use 54 kg" }).click();
+  await expect(weightField(page)).toHaveValue("54");
 });
 
-test("the trainee's own plates decide the suggestion", async ({ page }) => {
+test("the trainee's own plates decide the load", async ({ page }) => {
   await openTab(page, "Settings");
   await page.getByRole("button", { name: /^Your weights/ }).click();
   await tapButton(page, "More 20 kg plates");
@@ -78,7 +79,7 @@ test("the trainee's own plates decide the suggestion", async ({ page }) => {
   await reachBenchPress(page, 4);
   await logExercise(page, BENCH, { weight: 60, reps: 12 });
   await finishWorkout(page);
-  await expect(nextTime(page, BENCH)).toContainText("the next load you own, 65 kg");
+  await expect(nextTime(page, BENCH)).toContainText("Load 65 kg: the nearest you own.");
 });
 
 test("a swap to dumbbells starts from an empty field, labelled per hand", async ({ page }) => {
@@ -90,4 +91,23 @@ test("a swap to dumbbells starts from an empty field, labelled per hand", async 
   await page.getByRole("button", { name: /^Swap in Dumbbell Bench Press/ }).click();
   await expect(page.getByRole("textbox", { name: "Weight per hand (kg)" })).toHaveValue("");
   await expect(page.getByText(`${BENCH}, before the swap`)).toBeVisible();
+});
+
+test("a first weight is offered, the effort tap moves it, and a failed set lightens the next", async ({
+  page,
+}) => {
+  await reachBenchPress(page, 4);
+  await expect(weightField(page)).toHaveValue("");
+  await page.getByRole("checkbox", { name: /^Try [\d.]+ kg, from your/ }).click();
+  await expect(weightField(page)).not.toHaveValue("");
+  await logSet(page, { weight: 40, reps: 12 });
+  await page.getByRole("checkbox", { name: "Too easy" }).click();
+  await showExercise(page, BENCH);
+  await expect(weightField(page)).toHaveValue("52.5");
+
+  await logSet(page, { reps: 4 });
+  await showExercise(page, BENCH);
+  await expect(page.getByText("4 reps fell short of the range, so this set is 45 kg.")).toBeVisible();
+  await page.getByRole("checkbox", { name: "Keep 52.5 kg" }).click();
+  await expect(logButton(page)).toHaveText("Log 8 × 52.5 kg");
 });

@@ -56,7 +56,7 @@ test(
     await test.step("24 days away", async () => {
       await trainee.wakeOn("2027-02-08");
       await expect(shown(page, "Your last workout was 24 days ago.")).toBeVisible();
-      await trainee.train({ easeBackIn: true });
+      await trainee.train();
       await trainee.keepTraining(1);
     });
 

@@ -22,10 +22,9 @@ function rowFor(policy: Policy) {
     "below the range": percent(shareOf(tallies, "belowRange")),
     "for the worst lifter": percent(Math.max(...tallies.map((tally) => shareOf([tally], "belowRange")))),
     "too light": percent(shareOf(tallies, "tooLight")),
+    "of that, first in a new range": percent(shareOf(tallies, "tooLightConverted")),
   };
 }
 
 console.log(`${count} simulated lifters, a year each, seed ${values.seed}`);
-console.table(
-  Object.fromEntries((Object.keys(POLICIES) as Policy[]).map((policy) => [policy, rowFor(policy)])),
-);
+console.table(Object.fromEntries(POLICIES.map((policy) => [policy, rowFor(policy)])));

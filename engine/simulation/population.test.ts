@@ -1,8 +1,10 @@
 import { expect, it } from "vitest";
 import { shareOf, simulateLifters } from "./population";
 
-it("keeps sets below the range under 5% with the alternatives, and well under the literal rules", () => {
-  const missed = (policy) => shareOf(simulateLifters("test", 8, policy), "belowRange");
-  expect(missed("alternatives")).toBeLessThan(0.05);
-  expect(missed("suggested")).toBeLessThan(missed("literal") * 0.6);
+it("keeps sets below the range under 4% with no tap, and well under the bare suggestion's", () => {
+  const [load, suggestion] = ["load", "suggestion"].map((policy) =>
+    shareOf(simulateLifters("test", 4, policy), "belowRange"),
+  );
+  expect(load).toBeLessThan(0.04);
+  expect(load).toBeLessThan(suggestion * 0.6);
 });

@@ -100,7 +100,6 @@ export const browserPhone = (page: Page): Phone => ({
     return { blocks, intervals: intervals?.match(/\d+/g)!.map(Number) ?? null };
   },
   start: () => startWorkout(page),
-  chooseAlternative: (name) => page.getByRole("checkbox", { name }).click(),
   expectTurn: ({ name }, done, total) =>
     expect(page.getByRole("tab", { selected: true, name: `${name}, ${done} of ${total} set` })).toBeVisible(),
   expectWeightOffered: (weight) => expect(weightField(page)).toHaveValue(String(weight ?? "")),

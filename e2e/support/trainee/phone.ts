@@ -51,8 +51,6 @@ export interface Phone {
   /** The session that is due, which must be in this phase and week. */
   readToday(phase: string, weekNo: number): Promise<Session>;
   start(): Promise<void>;
-  /** Takes the alternative with this label for the exercise in hand. */
-  chooseAlternative(label: string): Promise<void>;
   expectTurn(exercise: Exercise, done: number, total: number): Promise<void>;
   expectWeightOffered(weight: number | null): Promise<void>;
   /** Without a weight, logs the one that is offered. */

@@ -1,6 +1,6 @@
-import type { Exercise } from "@workout/engine/catalog";
+import { isSmallLift, type Exercise } from "@workout/engine/catalog";
 
-// The rules of docs/progression.md, worked out afresh from what a test typed. Nothing here may come from the
+// The rules of docs/progression.md, worked out afresh from what a test typed. No rule here may come from the
 // engine, or a wrong rule would agree with itself. Weights are in the trainee's unit.
 
 export type Unit = "kg" | "lb";
@@ -20,28 +20,107 @@ export interface Outing {
   counts: number[];
 }
 
+/** What the trainee's notebook says of an exercise, and of the day. */
+export interface Notes {
+  exercise: Exercise;
+  outings: Outing[];
+  /** Every weight that any exercise has lifted from the same dumbbells or kettlebells. */
+  sharedWeights: number[];
+  unit: Unit;
+  /** In the unit. */
+  bodyMass: number;
+  phase: Phase;
+  isDeload: boolean;
+  /** The longest recent gap between workouts since the exercise was last done. */
+  daysOff: number;
+}
+
 const HAIR = 1e-6;
 const STEP = { kg: 2.5, lb: 5 };
-const BAR = { kg: 20, lb: 45 };
+const BARS: Record<string, Record<Unit, number>> = {
+  barbell: { kg: 20, lb: 45 },
+  trap_bar: { kg: 25, lb: 55 },
+  ez_bar: { kg: 10, lb: 25 },
+};
+/** What an estimated 1RM takes the body to weigh when no mass is set. */
+const ASSUMED_BODY_MASS = { kg: 72, lb: 72 / 0.45359237 };
 
 const ladder = (from: number, to: number, step: number) =>
   Array.from({ length: (to - from) / step + 1 }, (_, rung) => from + rung * step);
 
-function realLoads({ equipment: [carrier], loadType }: Exercise, unit: Unit): number[] {
-  if (loadType !== "external") return ladder(0, 1000, STEP[unit]);
-  if (carrier === "barbell") return ladder(BAR[unit], 1000, STEP[unit]);
+const barOf = ({ equipment, loadType }: Exercise, unit: Unit) =>
+  loadType === "external" ? BARS[equipment[0]]?.[unit] : undefined;
+
+function usualLoads(exercise: Exercise, unit: Unit): number[] {
+  const [carrier] = exercise.equipment;
+  if (exercise.loadType !== "external") return ladder(0, 1000, STEP[unit]);
   if (carrier === "dumbbell")
     return unit === "kg"
       ? [...ladder(1, 9, 1), ...ladder(10, 1000, 2.5)]
       : [...ladder(2.5, 17.5, 2.5), ...ladder(20, 1000, 5)];
   if (carrier === "kettlebell" && unit === "kg") return [...ladder(4, 14, 2), ...ladder(16, 1000, 4)];
-  return ladder(STEP[unit], 1000, STEP[unit]);
+  return ladder(barOf(exercise, unit) ?? STEP[unit], 1000, STEP[unit]);
 }
 
-export function roundedDown(exercise: Exercise, weight: number, unit: Unit): number {
-  const loads = realLoads(exercise, unit);
-  return loads.filter((load) => load <= weight + HAIR).pop() ?? loads[0];
+/** The middle gap between the six weights nearest to the working one, where a rack could have it as its step. */
+function stepShown(
+  weights: number[],
+  working: number,
+  usualStep: number,
+  widest: number,
+): number | undefined {
+  const near = [...new Set(weights)]
+    .sort((a, b) => Math.abs(a - working) - Math.abs(b - working) || a - b)
+    .slice(0, 6);
+  near.sort((a, b) => a - b);
+  const gaps = near
+    .slice(1)
+    .map((weight, at) => weight - near[at])
+    .filter((gap) => gap >= 0.75 * usualStep);
+  gaps.sort((a, b) => a - b);
+  const [lower, upper] = [gaps[Math.ceil(gaps.length / 2) - 1], gaps[Math.floor(gaps.length / 2)]];
+  const gap = upper - lower > 1 ? lower : upper;
+  return gap <= Math.min(widest, working * (gaps.length > 1 ? 1 / 3 : 0.15) + HAIR) ? gap : undefined;
 }
+
+/** A usual gym's loads, or those that the weights lifted so far show. */
+function realLoads({ exercise, outings, sharedWeights, unit }: Notes, working: number): number[] {
+  const usual = usualLoads(exercise, unit);
+  if (barOf(exercise, unit) || working === 0) return usual;
+  const carrier = exercise.equipment[0] as string;
+  const own = outings.map(({ weight }) => weight).filter(Boolean);
+  const known = [...new Set([...own, ...sharedWeights])];
+  const next = usual.findIndex((load) => load > working);
+  const usualStep = usual[next] - usual[next - 1];
+  const widest = ({ dumbbell: { kg: 5, lb: 10 }, kettlebell: { kg: 4, lb: 9 } }[carrier] ?? {
+    kg: 10,
+    lb: 20,
+  })[unit];
+  const isOfEvenRack =
+    carrier === "dumbbell" && unit === "kg" && !usual.includes(working) && working % 2 === 0;
+  const step =
+    stepShown(own, working, usualStep, widest) ??
+    stepShown(known, working, usualStep, usualStep) ??
+    (isOfEvenRack ? 2 : usualStep);
+  const guessed =
+    step === usualStep ? usual : ladder(working % step, 1000, step).filter((load) => load >= step / 2);
+  const clearance = step * (step === usualStep ? 0.25 : 0.75);
+  const loads = [
+    ...known,
+    ...guessed.filter((load) => known.every((weight) => Math.abs(weight - load) >= clearance)),
+  ];
+  return [...(exercise.loadType === "external" ? [] : [0]), ...loads].sort((a, b) => a - b);
+}
+
+const atMost = (loads: number[], weight: number) =>
+  loads.filter((load) => load <= weight + HAIR).pop() ?? loads[0];
+
+export const roundedDown = (exercise: Exercise, weight: number, unit: Unit) =>
+  atMost(usualLoads(exercise, unit), weight);
+
+/** The lighter on a tie. */
+const nearest = (loads: number[], weight: number): number | undefined =>
+  loads.toSorted((a, b) => Math.abs(a - weight) - Math.abs(b - weight) + (a - b) * HAIR)[0];
 
 export const nearestHalf = (value: number) => Math.round(value * 2 + HAIR) / 2;
 export const countPerRep = (exercise: Exercise) => (exercise.timed ? 5 : 1);
@@ -58,35 +137,59 @@ function run(history: Outing[], passes: (outing: Outing) => boolean): number {
   return history.length - 1 - history.findLastIndex((outing) => outing.phase !== phase || !passes(outing));
 }
 
-/** The next weight, or null with no history. */
-export function suggestion(exercise: Exercise, history: Outing[], phase: Phase, unit: Unit): number | null {
-  const last = history.at(-1);
+/** The suggestion, and the load in the field. Null with no history. These trainees add no weight to their bodies. */
+export function advice(notes: Notes): { suggestion: number; load: number } | null {
+  const { exercise, outings, phase, unit, bodyMass, daysOff } = notes;
+  const full = outings.filter(({ isDeload }) => !isDeload);
+  const last = full.at(-1) ?? outings.at(-1);
   if (!last) return null;
-  const { weight } = last;
-  const isAssisted = exercise.loadType === "assisted";
-  const isBarbell = exercise.equipment[0] === "barbell" && exercise.loadType === "external";
-  if (weight === 0 && !isAssisted) return 0;
-  if (last.phase !== phase) {
-    if (isAssisted) return weight;
-    const reps = Math.min(Math.max(...last.counts) / countPerRep(exercise), last.phase.high);
-    const converted = epley(weight, reps) / epley(1, phase.convertsFor);
-    const real = roundedDown(exercise, Math.min(converted, weight * 1.15), unit);
-    // Off a bar, the weight that was lifted counts as a real load.
-    if (converted > weight - HAIR) return isBarbell ? real : Math.max(real, weight);
-    return Math.min(real, weight);
-  }
-  const step = STEP[unit] * (["squat", "hinge"].includes(exercise.pattern) ? 2 : 1);
-  if (topped(exercise, last)) return isAssisted ? Math.max(0, weight - step) : weight + step;
-  const misses = run(history, ({ counts }) => Math.min(...counts) < phase.low * countPerRep(exercise));
-  if (misses === 0 || misses % 2 === 1) return weight;
-  if (isAssisted) return weight + step;
-  return Math.max(nearestHalf(weight * 0.9), isBarbell ? BAR[unit] : 0);
-}
+  if (exercise.loadType === "bodyweight") return { suggestion: 0, load: 0 };
 
-/** The suggestion for someone who chose to ease back in, some days after their last weight. */
-export function eased(exercise: Exercise, suggested: number, last: number, days: number, unit: Unit): number {
-  if (days < 21) return suggested;
-  return roundedDown(exercise, Math.min(suggested, last) * (days < 56 ? 0.9 : 0.8), unit);
+  // An assisted move is reckoned in what is left of the body, so that more is always harder.
+  const isAssisted = exercise.loadType === "assisted";
+  const flip = (weight: number) => (isAssisted ? Math.round((bodyMass - weight) * 1e4) / 1e4 : weight);
+  const loads = realLoads(notes, last.weight)
+    .map(flip)
+    .sort((a, b) => a - b);
+  const working = flip(last.weight);
+  const lighterNear = (from: number, weight: number) =>
+    nearest(
+      loads.filter((load) => load < from - HAIR),
+      weight,
+    ) ?? from;
+  const step = STEP[unit] * (["squat", "hinge"].includes(exercise.pattern) ? 2 : 1);
+  const counts = last.counts.map((count) => count / countPerRep(exercise));
+  const misses = last.isDeload
+    ? 0
+    : run(full, (outing) => Math.min(...outing.counts) < phase.low * countPerRep(exercise));
+  let [suggestion, load] = [working, working];
+
+  if (last.phase !== phase) {
+    const converted =
+      epley(working, Math.min(Math.max(...counts), last.phase.high)) / epley(1, phase.convertsFor);
+    const real = atMost(loads, Math.min(converted, working * 1.15));
+    const staysPut = last.isDeload || (phase.high <= 6 && isSmallLift(exercise));
+    suggestion = load =
+      converted < working - HAIR ? Math.min(real, working) : staysPut ? working : Math.max(real, working);
+  } else if (!last.isDeload && topped(exercise, last) && last.weight > 0) {
+    suggestion = Math.min(working + step, isAssisted ? bodyMass : Infinity);
+    const heavier = loads.filter((one) => one > working + HAIR);
+    load = nearest(heavier, suggestion)!;
+    if (Math.max(load, suggestion) > working * 1.25 + HAIR) load = heavier[0];
+    const repsNeeded = Math.min(phase.high + 8, 30 * (epley(load / working, phase.low) - 1));
+    if (load > (working * 4) / 3 + HAIR && Math.min(...counts) < repsNeeded - HAIR) load = working;
+  } else if (misses > 0 && misses % 2 === 0) {
+    suggestion = isAssisted
+      ? working - step
+      : Math.max(nearestHalf(working * 0.9), barOf(exercise, unit) ?? 0);
+    load = suggestion < working ? lighterNear(working, suggestion) : working;
+  }
+
+  const share = daysOff >= 240 ? 0.7 : daysOff >= 56 ? 0.8 : daysOff >= 21 ? 0.9 : null;
+  const base = last.phase === phase ? working : load;
+  if (share) load = Math.min(load, lighterNear(base, base * share));
+  else if (notes.isDeload) load = Math.min(load, working);
+  return { suggestion: flip(suggestion), load: flip(load) };
 }
 
 /** Whether the last outing earns the next step of the chain, if the trainee can take it. */
@@ -103,9 +206,17 @@ export function volume(exercise: Exercise, { weight, counts }: Outing): number {
   return isLoaded(exercise) ? sum(counts) * weight * copies : 0;
 }
 
+const countsTheBody = ({ id, loadType }: Exercise) =>
+  loadType === "assisted" ||
+  (loadType === "bodyweight" && /(^dip|pull-up|chin-up)$/.test(id) && !id.startsWith("band"));
+
 /** 0 when the outing gives none. */
-export const estimatedMax = (exercise: Exercise, { weight, counts }: Outing) =>
-  isLoaded(exercise) ? epley(weight, Math.max(...counts)) : 0;
+export function estimatedMax(exercise: Exercise, { weight, counts }: Outing, unit: Unit): number {
+  const body = countsTheBody(exercise) ? ASSUMED_BODY_MASS[unit] : 0;
+  return exercise.timed
+    ? 0
+    : epley(exercise.loadType === "assisted" ? body - weight : body + weight, Math.max(...counts));
+}
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
@@ -141,8 +252,8 @@ export function records(exercise: Exercise, history: Outing[], unit: Unit): stri
     lines.push(`${exercise.timed ? "Longest time" : "Most reps"}: ${count}${isBare ? "" : ` × ${load}`}`);
   }
 
-  const best = Math.max(...before.map((outing) => estimatedMax(exercise, outing)));
-  if (best > 0 && estimatedMax(exercise, last) > best + HAIR)
-    lines.push(`Estimated 1RM: ${nearestHalf(estimatedMax(exercise, last))} ${unit}`);
+  const best = Math.max(...before.map((outing) => estimatedMax(exercise, outing, unit)));
+  if (exercise.loadType === "external" && best > 0 && estimatedMax(exercise, last, unit) > best + HAIR)
+    lines.push(`Estimated 1RM: ${nearestHalf(estimatedMax(exercise, last, unit))} ${unit}`);
   return lines;
 }

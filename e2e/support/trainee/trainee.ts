@@ -8,6 +8,8 @@ const SET_MINUTES = 2;
 
 interface Habits {
   unit: reckon.Unit;
+  /** What the app takes it to be, by gender. */
+  bodyMassKg: number;
   /** From 0 for Monday. */
   weekdays: number[];
   /** The first weight on a compound lift with a barbell or a machine. Other moves start at a share of it. */
@@ -30,8 +32,6 @@ export class Trainee {
   readonly earned = new Set<string>();
   /** What Today listed for each session trained. */
   readonly seen: Session[] = [];
-  /** The app remembers the choice for each exercise. */
-  private readonly easesBackIn = new Set<Exercise>();
   private sessionsBehind = 0;
   private readonly history = new Map<Exercise, (reckon.Outing & { day: string })[]>();
   private readonly workouts: { day: string; volume: number; minutes: number }[] = [];
@@ -53,14 +53,35 @@ export class Trainee {
 
   private outingsOf = (exercise: Exercise) => this.history.get(exercise) ?? [];
 
-  private suggestionFor(exercise: Exercise, phase = this.place.phase) {
-    const { unit } = this.habits;
-    const outings = this.outingsOf(exercise);
-    const weight = reckon.suggestion(exercise, outings, phase, unit);
-    if (weight === null || !this.easesBackIn.has(exercise)) return weight;
-    const last = outings.at(-1)!;
-    return reckon.eased(exercise, weight, last.weight, daysBetween(last.day, this.today), unit);
+  /** The longest gap between workouts since a day, of those that ended in the last three weeks. */
+  private daysOffSince(lastDone: string): number {
+    const days = [...this.workouts.map(({ day }) => day).filter((day) => day >= lastDone), this.today];
+    const gaps = days
+      .slice(1)
+      .map((day, at) => (daysBetween(day, this.today) < 21 ? daysBetween(days[at], day) : 0));
+    return Math.max(0, ...gaps);
   }
+
+  private adviceFor(exercise: Exercise, phase = this.place.phase) {
+    const { unit, bodyMassKg } = this.habits;
+    const outings = this.outingsOf(exercise);
+    const [carrier] = exercise.equipment;
+    const sharedWeights = [...this.history]
+      .filter(([other]) => ["dumbbell", "kettlebell"].includes(carrier) && other.equipment[0] === carrier)
+      .flatMap(([, lifted]) => lifted.map(({ weight }) => weight));
+    return reckon.advice({
+      exercise,
+      outings,
+      sharedWeights,
+      unit,
+      bodyMass: unit === "kg" ? bodyMassKg : bodyMassKg / 0.45359237,
+      phase,
+      isDeload: this.place.weekNo === 4,
+      daysOff: this.daysOffSince(outings.at(-1)?.day ?? this.today),
+    });
+  }
+
+  private loadFor = (exercise: Exercise) => this.adviceFor(exercise)?.load ?? null;
 
   async wakeOn(day: string) {
     this.today = day;
@@ -84,8 +105,8 @@ export class Trainee {
     }
   }
 
-  /** From Today, through the player and Summary, back to Today. After a break, the first lift can be eased. */
-  async train({ easeBackIn = false } = {}) {
+  /** From Today, through the player and Summary, back to Today. */
+  async train() {
     const { phone, habits } = this;
     const { weekNo, dayNo } = this.place;
     const { blocks, intervals } = await this.readToday();
@@ -93,12 +114,10 @@ export class Trainee {
     const lifted = liftedBlocks.flat();
     await phone.start();
     const start = await phone.now();
-    if (easeBackIn) {
-      const [{ exercise }] = lifted;
-      this.easesBackIn.add(exercise);
-      await phone.chooseAlternative(`Ease back in: ${this.suggestionFor(exercise)} ${habits.unit}`);
-    }
-    for (const block of liftedBlocks) await this.liftBlock(block);
+    const outings = [];
+    for (const block of liftedBlocks) outings.push(...(await this.liftBlock(block)));
+    for (const { exercise, outing } of outings)
+      this.history.set(exercise, [...this.outingsOf(exercise), outing]);
     await phone.expectSetsLogged(setsIn(lifted));
     if (intervals && liftedBlocks.length === blocks.length) await phone.runIntervals();
     const minutes = ((await phone.now()) - start) / 60_000;
@@ -112,13 +131,13 @@ export class Trainee {
     const items = session.blocks.flat();
     for (const { exercise, range, load } of items) {
       const [low, high] = [phase.low, phase.high].map((reps) => reps * reckon.countPerRep(exercise));
-      const weight = this.suggestionFor(exercise);
+      const weight = this.loadFor(exercise);
       const [place, unit] = [`${exercise.name} on ${this.today}`, this.habits.unit];
       assert.deepEqual(
         [place, range, load],
         [
           place,
-          `${low}–${high} ${exercise.timed ? "s" : "reps"}`,
+          exercise.timed && low < 30 ? "30 s" : `${low}–${high} ${exercise.timed ? "s" : "reps"}`,
           weight === null ? null : reckon.loadWords(exercise, weight, unit),
         ],
       );
@@ -159,7 +178,7 @@ export class Trainee {
     const { phone } = this;
     const { phase, weekNo } = this.place;
     const plans = pair.map((item) => {
-      const suggested = this.suggestionFor(item.exercise);
+      const suggested = this.loadFor(item.exercise);
       const weight = suggested ?? this.firstWeight(item.exercise);
       return { ...item, suggested, weight, counts: this.countsFor(item) };
     });
@@ -172,10 +191,10 @@ export class Trainee {
         await phone.logSet(counts[set], choosesWeight && suggested === null ? weight : undefined);
       }
     }
-    for (const { exercise, weight, counts } of plans) {
-      const outing = { day: this.today, phase, isDeload: weekNo === 4, weight, counts };
-      this.history.set(exercise, [...this.outingsOf(exercise), outing]);
-    }
+    return plans.map(({ exercise, weight, counts }) => ({
+      exercise,
+      outing: { day: this.today, phase, isDeload: weekNo === 4, weight, counts },
+    }));
   }
 
   private checkSummary(summary: Summary, lifted: Item[], minutes: number) {
@@ -196,7 +215,7 @@ export class Trainee {
     const stillToCome = this.lineup.slice(dayNo + 1).flat();
     for (const exercise of exercises) {
       const isDoneWithPhase = weekNo === 4 && !stillToCome.some((item) => item.exercise === exercise);
-      const weight = this.suggestionFor(exercise, isDoneWithPhase ? nextPhase : phase)!;
+      const weight = this.adviceFor(exercise, isDoneWithPhase ? nextPhase : phase)!.suggestion;
       const place = `${exercise.name} after ${this.today}`;
       assert.deepEqual(
         [place, summary.nextTime[exercise.name]],
@@ -220,7 +239,7 @@ export class Trainee {
       exercise,
       maxes: outings.map((outing) => ({
         day: outing.day,
-        value: reckon.nearestHalf(reckon.estimatedMax(exercise, outing)),
+        value: reckon.nearestHalf(reckon.estimatedMax(exercise, outing, unit)),
       })),
     }));
     return this.phone.expectProgress({

@@ -6,7 +6,7 @@ import type { ExerciseLookup, Workout } from "./types";
 import { inLogOrder, performancesOf } from "./workout";
 
 /** Raise it when a replay would come out differently. Stored results are then rebuilt from the log. */
-export const REPLAY_VERSION = 1;
+export const REPLAY_VERSION = 2;
 
 export const exerciseStateSchema = v.object({
   version: v.literal(REPLAY_VERSION),
@@ -79,8 +79,8 @@ export function replay(
         workoutId: id,
         exerciseId,
         date,
-        estimatedMaxKg: estimatedMaxKg(exercise, sets),
-        records: recordsIn(exercise, bests, sets),
+        estimatedMaxKg: estimatedMaxKg(exercise, sets, logged.bodyMassKg),
+        records: recordsIn(exercise, bests, sets, logged.bodyMassKg),
       });
     }
   }

@@ -20,6 +20,7 @@ export const FOCUS_AREAS = [
 ] as const;
 export const MOST_FOCUS_AREAS = 2;
 export const CARDIO_TYPES = ["none", "run", "bike", "row", "elliptical", "jump_rope"] as const;
+export const BODY_MASS_KG = { least: 25, most: 350 };
 export const UNITS = ["kg", "lb"] as const;
 
 const oneOf = <const Options extends v.PicklistOptions>(field: string, options: Options) =>

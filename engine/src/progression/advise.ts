@@ -1,51 +1,97 @@
-import { rackFor } from "../weights";
-import { adjusted } from "./adjustments";
-import { alternativesTo } from "./alternatives";
-import { countOf, isSameRange, isUnloaded } from "./effort";
+import { isSameWeight, type Weight } from "../weights";
+import { firstWeightFor } from "./firstWeight";
+import { liftOf, type Lift } from "./lift";
+import { lastEffortOf, loadFor } from "./load";
+import { isOverDouble, nextEasier, nextHarder } from "./loading";
 import { nextStepFor } from "./nextStep";
-import { byTheRules, reasonFor, type Lift } from "./rules";
-import type { Advice, AdviceRequest } from "./types";
-import { formatCount, formatRange } from "./wording";
+import { easierThan, otherExerciseFor } from "./otherExercise";
+import { countOf } from "./reps";
+import { isHarder, isUnloaded } from "./resistance";
+import { stallOf } from "./stall";
+import { suggestionFor, type Suggestion } from "./suggestion";
+import type { Action, Advice, AdviceOption, AdviceRequest } from "./types";
+import { formatCount, formatLoad, formatRange, formatSets, optionFor } from "./wording";
 
 function withoutHistory(request: AdviceRequest): Advice {
   const { exercise, repHigh } = request;
   const goal = countOf(exercise, repHigh);
   const top = formatCount(exercise, goal);
   const spare = exercise.timed ? "a little to spare" : "two or three to spare";
-  const [reason, nextStep] = {
-    external: ["Enter your working weight.", `Start light, and add until ${top} leaves you ${spare}.`],
-    assisted: [
-      "Enter your working weight.",
-      `Start with plenty of help, and lower it until ${top} leaves you ${spare}.`,
-    ],
-    bodyweight: ["No weight needed.", `Aim for ${formatRange(exercise, request)} with good form.`],
-  }[exercise.loadType] as [string, string];
-  return { action: "none", weight: null, reason, goal, nextStep, alternatives: [], easierExerciseId: null };
+  const isBodyweight = exercise.loadType === "bodyweight";
+  const first = firstWeightFor(request);
+  return {
+    action: "none",
+    weight: null,
+    reason: isBodyweight ? "No weight needed." : "Enter your working weight.",
+    load: null,
+    move: "none",
+    loadReason: null,
+    goal,
+    nextStep: {
+      external: `Start light, and add until ${top} leaves you ${spare}.`,
+      assisted: `Start with plenty of help, and lower it until ${top} leaves you ${spare}.`,
+      bodyweight: `Aim for ${formatRange(exercise, request)} with good form.`,
+    }[exercise.loadType],
+    options: [],
+    firstWeight: first && { weight: first.weight, label: first.label },
+    stall: null,
+    otherExercise: first?.isTooHeavy ? easierThan(exercise) : null,
+  };
 }
 
-/** What to lift next, why, what earns the step after it, and the alternatives beside it. */
+/** The suggestion where the load left it, the old weight in a new range, and the step that an effort tap hints at. */
+function optionsBeside(lift: Lift, suggestion: Suggestion, load: Weight): AdviceOption[] {
+  const { working, isNewRange, deload } = lift;
+  const isHeld = suggestion.action === "hold" && isSameWeight(load, working) && !deload;
+  const effort = isHeld && !isUnloaded(lift.exercise, working) ? lastEffortOf(lift) : null;
+  const harder = effort === "easy" ? nextHarder(lift, working) : null;
+  const candidates: [AdviceOption["kind"], Weight | null][] = [
+    ["exact", suggestion.weight],
+    ["keep", isNewRange ? working : null],
+    ["heavier", harder && !isOverDouble(lift, harder, working) ? harder : null],
+    ["lighter", effort === "hard" ? nextEasier(lift, working) : null],
+  ];
+  const options: AdviceOption[] = [];
+  for (const [kind, weight] of candidates) {
+    const taken = [load, ...options.map((option) => option.weight)];
+    if (weight && !taken.some((other) => isSameWeight(other, weight)))
+      options.push(optionFor(lift, kind, weight));
+  }
+  return options;
+}
+
+function moveTo({ exercise, working, isNewRange }: Lift, load: Weight): Action {
+  if (isSameWeight(load, working)) return "hold";
+  if (isNewRange) return "convert";
+  return isHarder(exercise, load, working) ? "increase" : "decrease";
+}
+
+/** What to lift next and why: the rule's suggestion, the load for the entry field, and what earns the step after it. */
 export function advise(request: AdviceRequest): Advice {
-  const { exercise, adviceState, unit, choices = {}, ownEquipment = null } = request;
+  const { exercise, adviceState, unit, repHigh } = request;
   if (!adviceState) return withoutHistory(request);
 
-  const lift: Lift = { ...request, adviceState, rack: rackFor(exercise, unit, ownEquipment) };
-  const rule = byTheRules(lift);
-  const proposal = adjusted(lift, rule, choices);
-  // Someone who missed a lower range, with no weight to take off, has no hope of a higher one.
-  const isOutOfReach =
-    (adviceState.missed || adviceState.verdict === "down") &&
-    request.repLow > adviceState.last.repLow &&
-    isUnloaded(exercise, adviceState.working);
-  const stuck =
-    isOutOfReach ||
-    (adviceState.verdict === "down" && isSameRange(adviceState.last, request) && proposal.action === "hold");
+  const lift = liftOf(request, adviceState);
+  const suggestion = suggestionFor(lift);
+  const stall = stallOf(lift, suggestion);
+  const load = loadFor(lift, suggestion, stall);
+  const goal = load.goal ?? countOf(exercise, repHigh);
+  const label = (weight: Weight) => formatLoad(exercise, weight, unit);
+  const sets = formatSets(exercise, lift.basis.sets, unit);
   return {
-    action: proposal.action,
-    weight: proposal.weight,
-    reason: reasonFor(lift, proposal),
-    goal: proposal.goal,
-    nextStep: nextStepFor(lift, proposal),
-    alternatives: alternativesTo(lift, rule, choices),
-    easierExerciseId: stuck ? exercise.progressionOf : null,
+    action: suggestion.action,
+    weight: suggestion.weight,
+    reason: `${sets}${adviceState.beforeDeload ? ", before the deload" : ""}: ${suggestion.because}.`,
+    load: load.weight,
+    move: moveTo(lift, load.weight),
+    loadReason: isSameWeight(load.weight, suggestion.weight)
+      ? null
+      : `Load ${label(load.weight)}: ${load.why}.`,
+    goal,
+    nextStep: nextStepFor(lift, load.weight, goal),
+    options: optionsBeside(lift, suggestion, load.weight),
+    firstWeight: null,
+    stall,
+    otherExercise: otherExerciseFor(lift, load),
   };
 }

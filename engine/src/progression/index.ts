@@ -1,7 +1,19 @@
-export { DAYS_BEFORE_EASING } from "./adjustments";
+export {
+  adviceStateAfter,
+  adviceStateOf,
+  adviceStateSchema,
+  basisOf,
+  hasOutgrown,
+  type AdviceState,
+} from "./adviceState";
 export { advise } from "./advise";
-export { countOf, isHarder, isSameRange, maxFactor, MOST_REPS } from "./effort";
-export { adviceStateSchema, hasOutgrown, adviceStateAfter, adviceStateOf } from "./adviceState";
+export { DAYS_BEFORE_EASING, WORKOUT_DATES_NEEDED } from "./breaks";
+export { asksEffort } from "./effortTap";
+export { rackAround } from "./loading";
+export { nextSet, type NextSet } from "./nextSet";
 export * from "./performance";
+export { countOf, isSameRange, maxFactor, MOST_REPS } from "./reps";
+export { DEFAULT_BODY_MASS_KG, isHarder, liftsTheBody, resistanceKg } from "./resistance";
+export { HEAVY_REP_HIGH } from "./suggestion";
 export * from "./types";
 export * from "./wording";

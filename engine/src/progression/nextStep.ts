@@ -1,20 +1,22 @@
 import { exerciseById } from "../catalog";
-import { isSameWeight } from "../weights";
-import { countOf, isHarder, isSameRange, isUnloaded } from "./effort";
+import { isSameWeight, type Weight } from "../weights";
+import { countForHarderStep, hasOutgrown } from "./adviceState";
+import { plannedCountOf, plannedSetsOf } from "./judge";
+import type { Lift } from "./lift";
 import { doneSets } from "./performance";
-import type { Lift, Proposal } from "./rules";
-import { countForHarderStep, hasOutgrown, plannedSetsOf } from "./adviceState";
+import { isUnloaded } from "./resistance";
+import { hasEarnedStep } from "./suggestion";
 import { formatCount } from "./wording";
 
 /** The sets that fell short of the goal last time, when only reps were missing. */
-function shortfalls(lift: Lift, { weight, goal }: Proposal): { setNo: number; short: number }[] {
-  const { last, working } = lift.adviceState;
-  const sets = doneSets(plannedSetsOf(last));
+function shortfalls(lift: Lift, load: Weight, goal: number): { setNo: number; short: number }[] {
+  const { basis, working, isNewRange } = lift;
+  const sets = doneSets(plannedSetsOf(basis));
   const comparable =
-    isSameRange(last, lift) &&
-    isSameWeight(weight, working) &&
-    sets.length === last.plannedSets &&
-    sets.every((set) => !isHarder(lift.exercise, working, set));
+    !isNewRange &&
+    isSameWeight(load, working) &&
+    sets.length === plannedCountOf(basis) &&
+    sets.every((set) => isSameWeight(set, working));
   if (!comparable) return [];
   return sets
     .map((set, index) => ({ setNo: index + 1, short: goal - set.reps }))
@@ -22,11 +24,11 @@ function shortfalls(lift: Lift, { weight, goal }: Proposal): { setNo: number; sh
 }
 
 /** What earns the next step, in the trainee's own numbers. */
-export function nextStepFor(lift: Lift, proposal: Proposal): string {
+export function nextStepFor(lift: Lift, load: Weight, goal: number): string {
   const { exercise } = lift;
-  const missing = shortfalls(lift, proposal);
-  const unloaded = isUnloaded(exercise, proposal.weight);
-  if (unloaded && lift.adviceState.verdict === "up" && isSameRange(lift.adviceState.last, lift)) {
+  if (lift.deload) return "A deload counts neither for nor against you.";
+  const unloaded = isUnloaded(exercise, load);
+  if (unloaded && hasEarnedStep(lift)) {
     if (exercise.nextProgression === null) return "Beat last time on each set, or add a little weight.";
     const harder = exerciseById(exercise.nextProgression).name;
     if (hasOutgrown(exercise, lift.adviceState))
@@ -35,8 +37,8 @@ export function nextStepFor(lift: Lift, proposal: Proposal): string {
     return `${count} in one set is the mark for ${harder}.`;
   }
   const prize = unloaded ? "the top of the range" : "the next step";
+  const missing = shortfalls(lift, load, goal);
   if (missing.length === 0 || missing.length > 2) {
-    const goal = Math.max(proposal.goal, countOf(exercise, lift.repHigh));
     return `For ${prize}: ${formatCount(exercise, goal)} on every set.`;
   }
   const more = missing.map(({ setNo, short }) => {

@@ -55,3 +55,5 @@ export const doneSets = <Set extends Pick<LoggedSet, "status">>(sets: readonly S
 /** The sets that say something about strength: done, and neither a warm-up nor a drop set. */
 export const workingSets = <Set extends Pick<LoggedSet, "status" | "kind">>(sets: readonly Set[]): Set[] =>
   sets.filter((set) => set.status === "done" && set.kind === "working");
+
+export const weightIn = ({ weightKg, unit }: Weight): Weight => ({ weightKg, unit });

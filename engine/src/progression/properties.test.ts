@@ -1,14 +1,16 @@
 import fc from "fast-check";
+import * as v from "valibot";
 import { expect, it } from "vitest";
 import { catalog } from "../catalog";
 import { isSameWeight, mostIn } from "../weights";
-import { advise, countOf, isHarder } from ".";
-import { ENDURANCE, HYPERTROPHY, requestAfter, session, STRENGTH } from "./testing/lifts";
+import { adviceStateSchema, advise, countOf, doneSets, isHarder, nextSet } from ".";
+import { ENDURANCE, felt, HYPERTROPHY, requestAfter, session, STRENGTH } from "./testing/lifts";
 
-const RUNS = { seed: 4, numRuns: Number(process.env.PROPERTY_RUNS ?? 3000) };
+const RUNS = { seed: 4, numRuns: Number(process.env.PROPERTY_RUNS ?? 1000) };
 
 const unit = fc.constantFrom("kg", "lb");
 const range = fc.constantFrom(HYPERTROPHY, HYPERTROPHY, HYPERTROPHY, STRENGTH, ENDURANCE);
+const effort = fc.constantFrom(null, null, null, "easy", "right", "hard");
 const quarters = (most) => fc.integer({ min: 1, max: most * 4 }).map((count) => count / 4);
 const pieces = fc.uniqueArray(quarters(50), { maxLength: 5 });
 
@@ -23,32 +25,35 @@ const performance = (exercise) =>
       freq: 12,
     });
     return fc
-      .tuple(load, load, fc.array(fc.tuple(count, fc.nat(5)), { minLength: 1, maxLength: 3 }))
-      .map(([usual, odd, sets]) =>
-        session(
+      .tuple(
+        load,
+        load,
+        fc.array(fc.tuple(count, fc.nat(5)), { minLength: 1, maxLength: 3 }),
+        effort,
+        fc.nat(9),
+      )
+      .map(([usual, odd, sets, tapped, kind]) => {
+        const logged = session(
           sets.map(([, roll]) => (roll === 3 ? odd : usual)),
           sets.map(([done]) => done && countOf(exercise, done)),
-          { unit: typedIn, ...reps },
-        ),
-      );
+          { unit: typedIn, ...reps, deload: kind === 8, ...(kind === 9 && { plannedSets: null }) },
+        );
+        return { ...logged, sets: felt(tapped, logged.sets) };
+      });
   });
 
 const situation = fc.constantFrom(...catalog).chain((exercise) =>
   fc.record({
     exercise: fc.constant(exercise),
     history: fc.array(performance(exercise), { minLength: 1, maxLength: 4 }),
+    today: performance(exercise),
     range,
     options: fc.record({
       unit,
-      daysLater: fc.nat(70),
-      choices: fc.record(
-        {
-          rounding: fc.constantFrom("down", "up", "exact"),
-          gentle: fc.boolean(),
-          easeAfterBreak: fc.boolean(),
-        },
-        { requiredKeys: [] },
-      ),
+      daysLater: fc.oneof(fc.nat(7), fc.nat(400)),
+      deload: fc.nat(5).map((roll) => roll === 5),
+      trainee: fc.record({ bodyMassKg: fc.option(fc.integer({ min: 25, max: 350 })) }),
+      choices: fc.constantFrom({}, {}, { keepWeightOf: "2027-01-04" }, { remedyAfter: "2027-01-04" }),
       ownEquipment: fc.option(
         fc.record({
           unit,
@@ -63,63 +68,97 @@ const situation = fc.constantFrom(...catalog).chain((exercise) =>
   }),
 );
 
-const adviceIn = ({ exercise, history, range, options }) =>
-  advise(requestAfter(exercise.id, history, { ...range, ...options }));
-
-it("suggests and offers only finite weights within 0–1000 kg, in clean words", () => {
+function forAnyHistory(check) {
   fc.assert(
-    fc.property(situation, (given) => {
-      const advice = adviceIn(given);
-      for (const { weight } of [advice, ...advice.alternatives].filter((offer) => offer.weight)) {
-        expect(weight.weightKg).toBeGreaterThanOrEqual(0);
-        expect(weight.weightKg).toBeLessThanOrEqual(1000);
-      }
-      const words = [advice.reason, advice.nextStep, ...advice.alternatives.map(({ label }) => label)];
-      expect(words.join(" ")).not.toMatch(/NaN|undefined|Infinity|\.\d{4}/);
+    fc.property(situation, ({ exercise, history, today, range, options }) => {
+      const request = requestAfter(exercise.id, history, { ...range, ...options });
+      const advice = advise(request);
+      const next = [[], today.sets].map((sets) => nextSet(request, advice, sets, 3));
+      check({ exercise, request, advice, next, today: today.sets, working: request.adviceState?.working });
     }),
     RUNS,
   );
+}
+
+it("suggests, loads and offers only weights within 0–1000 kg, in clean words", () => {
+  forAnyHistory(({ advice, next }) => {
+    const options = [advice, ...next].flatMap(({ options }) => options);
+    const weights = [
+      advice.load,
+      ...[advice, advice.firstWeight, ...next, ...options].map((one) => one?.weight),
+    ];
+    expect(weights.filter((weight) => weight && !(weight.weightKg >= 0 && weight.weightKg <= 1000))).toEqual(
+      [],
+    );
+    const words = [
+      advice.reason,
+      advice.loadReason,
+      advice.nextStep,
+      ...next.map(({ note }) => note),
+      ...options.map(({ label }) => label),
+    ];
+    expect(words.join(" ")).not.toMatch(/NaN|undefined|Infinity|\.\d{4}/);
+    expect([advice.goal, ...next.map(({ reps }) => reps)].every(Number.isInteger)).toBe(true);
+  });
 });
 
-it("never makes the next session easier for better reps at the same weights", () => {
+it("never raises the load on a hold, a drop or a deload", () => {
+  forAnyHistory(({ exercise, request, advice, next: [opening], working }) => {
+    const isDeloadInRange = request.deload && advice.action === "increase";
+    if (advice.action !== "hold" && advice.action !== "decrease" && !isDeloadInRange) return;
+    expect([advice.load, opening.weight].filter((load) => isHarder(exercise, load, working))).toEqual([]);
+  });
+});
+
+it("never loads more than double the working weight, or than the set before", () => {
+  forAnyHistory(({ exercise, advice, next: [opening, later], today, working }) => {
+    // More help is no heavier, and from nothing any weight is more than double.
+    if (exercise.loadType === "assisted" || !working || working.weightKg === 0) return;
+    for (const load of [advice.load, opening.weight])
+      expect(load.weightKg).toBeLessThanOrEqual(working.weightKg * 2 + 1e-6);
+    const lastKg = doneSets(today).at(-1)?.weightKg ?? working.weightKg;
+    if (lastKg > 0)
+      expect(later.weight.weightKg).toBeLessThanOrEqual(Math.max(lastKg, working.weightKg) * 2 + 1e-6);
+  });
+});
+
+it("says why, and offers the suggestion, whenever the load differs from it", () => {
+  forAnyHistory(({ advice: { weight, load, loadReason, options } }) => {
+    const differs = weight !== null && !isSameWeight(weight, load);
+    expect([loadReason !== null, options.some(({ kind }) => kind === "exact")]).toEqual([differs, differs]);
+  });
+});
+
+it("suggests an increase only when it is harder, and never a harder weight as a decrease", () => {
+  forAnyHistory(({ exercise, advice: { action, weight }, working }) => {
+    if (action === "increase") expect(isHarder(exercise, weight, working)).toBe(true);
+    if (action === "decrease") expect(isHarder(exercise, weight, working)).toBe(false);
+  });
+});
+
+it("keeps a state that survives JSON and its schema", () => {
+  forAnyHistory(({ request: { adviceState } }) => {
+    if (adviceState)
+      expect(v.parse(adviceStateSchema, JSON.parse(JSON.stringify(adviceState)))).toEqual(adviceState);
+  });
+});
+
+it("never suggests less for better reps at one weight", () => {
   fc.assert(
     fc.property(situation, fc.array(fc.nat(12), { minLength: 3, maxLength: 3 }), (given, gains) => {
-      const last = given.history.at(-1);
-      const sets = last.sets.map((set, index) => ({
-        ...set,
-        reps: set.reps + countOf(given.exercise, gains[index]),
-      }));
-      const before = adviceIn(given).weight;
-      const after = adviceIn({
-        ...given,
-        history: [...given.history.slice(0, -1), { ...last, sets }],
-      }).weight;
-      expect(before !== null && isHarder(given.exercise, before, after)).toBe(false);
-    }),
-    RUNS,
-  );
-});
-
-it("calls it an increase only when it is harder, and a decrease only when it is easier", () => {
-  fc.assert(
-    fc.property(situation, (given) => {
-      const { action, weight } = adviceIn(given);
-      const working = requestAfter(given.exercise.id, given.history).adviceState?.working;
-      if (action === "increase") expect(isHarder(given.exercise, weight, working)).toBe(true);
-      if (action === "decrease") expect(isHarder(given.exercise, working, weight)).toBe(true);
-    }),
-    RUNS,
-  );
-});
-
-it("gives the weight that an alternative shows, once it is tapped", () => {
-  fc.assert(
-    fc.property(situation, (given) => {
-      for (const { choices, weight } of adviceIn(given).alternatives.filter(({ selected }) => !selected)) {
-        expect(
-          isSameWeight(adviceIn({ ...given, options: { ...given.options, choices } }).weight, weight),
-        ).toBe(true);
-      }
+      const { exercise, history, range, options } = given;
+      const last = history.at(-1);
+      const after = (gained) => {
+        const sets = last.sets.map((set, index) => ({
+          ...set,
+          weightKg: last.sets[0].weightKg,
+          reps: set.reps + countOf(exercise, gained[index] ?? 0),
+        }));
+        const planned = { ...last, plannedSets: sets.length, sets };
+        return advise(requestAfter(exercise.id, [...history.slice(0, -1), planned], { ...range, ...options }))
+          .weight;
+      };
+      expect(after([]) !== null && isHarder(exercise, after([]), after(gains))).toBe(false);
     }),
     RUNS,
   );

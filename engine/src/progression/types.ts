@@ -1,39 +1,28 @@
+import * as v from "valibot";
 import type { Exercise } from "../catalog";
 import type { LocalDate } from "../dates";
-import type { Unit } from "../profile";
+import type { Profile, Unit } from "../profile";
 import type { OwnEquipment, Weight } from "../weights";
-import type { LoggedSet, RepRange } from "./performance";
+import type { AdviceState } from "./adviceState";
+import type { RepRange } from "./performance";
 
-/** A performance's working sets, with the range that they are judged by. */
-export interface JudgedPerformance extends RepRange {
-  date: LocalDate;
-  plannedSets: number;
-  deload: boolean;
-  sets: LoggedSet[];
+/** What the trainee has chosen for an exercise. Each holds the date of the session it answers, and lapses with the next. */
+export const choicesSchema = v.object({
+  /** The weight is kept through a change of range. */
+  keepWeightOf: v.optional(v.string()),
+  /** The remedy for a stall is accepted. */
+  remedyAfter: v.optional(v.string()),
+});
+
+export type Choices = v.InferOutput<typeof choicesSchema>;
+
+export interface Trainee extends Pick<Profile, "gender" | "experience"> {
+  bodyMassKg: number | null;
 }
 
-/** All that advice needs of an exercise's history, however long. Plain JSON. */
-export interface AdviceState {
-  /** The latest performance with a set done. */
-  last: JudgedPerformance;
-  working: Weight;
-  verdict: "up" | "hold" | "down";
-  /** The last session had a set below the range, so another one means a drop. */
-  missed: boolean;
-  /** Successive increases, deload sessions aside. */
-  increases: number;
-  /** The lightest load ever lifted, which may reveal a lighter bar. */
-  lightest: Weight;
-}
-
-/** What the trainee has chosen for an exercise. Plain JSON. */
-export interface Choices {
-  /** Which way to go when a suggestion cannot be loaded; "exact" ignores the trainee's own equipment. */
-  rounding?: "down" | "up" | "exact";
-  gentle?: boolean;
-  easeAfterBreak?: boolean;
-  /** The date of the performance whose weight is kept through a change of range. It lapses with the next one. */
-  keepWeightOf?: LocalDate;
+export interface LiftedExercise {
+  exercise: Exercise;
+  adviceState: AdviceState;
 }
 
 export interface AdviceRequest extends RepRange {
@@ -42,33 +31,60 @@ export interface AdviceRequest extends RepRange {
   /** The day that the weight will be lifted. */
   date: LocalDate;
   unit: Unit;
+  trainee: Trainee;
+  deload: boolean;
+  /** The days of the latest workouts of any kind, oldest first, with none left out between them. */
+  workoutDates: readonly LocalDate[];
+  /** Every exercise with a history; this one may be among them. What is read from it is cached by identity. */
+  log: readonly LiftedExercise[];
   choices?: Choices;
   ownEquipment?: OwnEquipment | null;
 }
 
-export interface Suggestion {
-  /** "increase" means harder, so less help on an assisted move. */
-  action: "increase" | "hold" | "decrease" | "convert" | "none";
+/** "increase" means harder, so less help on an assisted move. */
+export type Action = "increase" | "hold" | "decrease" | "convert";
+
+/** Another weight than the one in the field, a tap away. */
+export interface AdviceOption {
+  /** The suggestion where the load differs from it, the weight lifted before a change, or a change that is only offered. */
+  kind: "exact" | "keep" | "lighter" | "heavier";
+  label: string;
+  weight: Weight;
+}
+
+export interface FirstWeight {
+  weight: Weight;
+  /** "Try 40 kg, from your lat pulldown" */
+  label: string;
+}
+
+export interface Stall {
+  /** "No rep or weight gained in 4 sessions." */
+  finding: string;
+  /** A variant has no weight: the trainee swaps to a close exercise. */
+  remedy: { kind: "reset" | "smaller_step"; label: string; weight: Weight } | { kind: "variant" };
+  isAccepted: boolean;
+}
+
+export interface Advice {
+  /** Of the suggestion. */
+  action: Action | "none";
+  /** The suggestion: the progression rule's own number. Null with no history. */
   weight: Weight | null;
   reason: string;
+  /** What the entry field holds for a working set: the suggestion, made real and safe. */
+  load: Weight | null;
+  /** The load beside the working weight; "convert" in a new range. */
+  move: Action | "none";
+  /** Why the load is not the suggestion, or null if it is. */
+  loadReason: string | null;
   /** The reps (seconds, if timed) on every set that earn the next step. */
   goal: number;
-}
-
-/** A switch beside the suggestion. */
-export interface AdviceOption {
-  kind: "keep" | "ease" | "gentle" | "lighter" | "heavier" | "exact";
-  label: string;
-  /** The weight while it is on. */
-  weight: Weight;
-  selected: boolean;
-  /** The choices to remember once it is tapped. */
-  choices: Choices;
-}
-
-export interface Advice extends Suggestion {
   nextStep: string;
-  alternatives: AdviceOption[];
-  /** The easier step of the chain, when the weight can go no lower. */
-  easierExerciseId: string | null;
+  options: AdviceOption[];
+  /** Offered only with no history. */
+  firstWeight: FirstWeight | null;
+  stall: Stall | null;
+  /** Where no weight will do, the way to go, and an exercise that way if there is one. */
+  otherExercise: { way: "easier" | "harder"; exerciseId: string | null } | null;
 }

@@ -1,16 +1,20 @@
 import type { Exercise } from "../catalog";
 import type { Unit } from "../profile";
 import { formatWeight, isSameWeight, type Weight } from "../weights";
-import { countOf, isUnloaded } from "./effort";
 import { doneSets, type LoggedSet, type RepRange } from "./performance";
+import { shownCountOf } from "./reps";
+import { isUnloaded } from "./resistance";
+import type { AdviceOption, AdviceRequest } from "./types";
 
 /** "12 reps", "1 rep" or "60 s". */
 export const formatCount = (exercise: Exercise, count: number): string =>
   exercise.timed ? `${count} s` : `${count} ${count === 1 ? "rep" : "reps"}`;
 
 /** "8–12 reps" or "40–60 s". */
-export const formatRange = (exercise: Exercise, { repLow, repHigh }: RepRange): string =>
-  `${countOf(exercise, repLow)}–${formatCount(exercise, countOf(exercise, repHigh))}`;
+export function formatRange(exercise: Exercise, { repLow, repHigh }: RepRange): string {
+  const [low, high] = [shownCountOf(exercise, repLow), shownCountOf(exercise, repHigh)];
+  return `${low === high ? "" : `${low}–`}${formatCount(exercise, high)}`;
+}
 
 /** "60 kg", "+10 kg", "30 kg of help" or "bodyweight". */
 export function formatLoad(exercise: Exercise, weight: Weight, unit: Unit): string {
@@ -49,3 +53,14 @@ export function fieldLabels(exercise: Exercise): { count: string; weight: string
     weight: `${weight}${exercise.perHand ? " per hand" : ""}`,
   };
 }
+
+const OPTION_VERBS = { exact: "Use", keep: "Keep", lighter: "Drop to", heavier: "Go to" };
+
+export const optionFor = (
+  { exercise, unit }: AdviceRequest,
+  kind: AdviceOption["kind"],
+  weight: Weight,
+): AdviceOption => {
+  const verb = kind === "lighter" && exercise.loadType === "assisted" ? "Use" : OPTION_VERBS[kind];
+  return { kind, label: `${verb} ${formatLoad(exercise, weight, unit)}`, weight };
+};

@@ -1,14 +1,36 @@
 import type { Exercise } from "../catalog";
-import type { Profile } from "../profile";
-import { doneSets, maxFactor, type LoggedSet } from "../progression";
+import {
+  DEFAULT_BODY_MASS_KG,
+  doneSets,
+  liftsTheBody,
+  maxFactor,
+  resistanceKg,
+  workingSets,
+  type LoggedSet,
+} from "../progression";
 
 const movesALoad = (exercise: Exercise): boolean => !exercise.timed && exercise.loadType !== "assisted";
 
-/** The best set's weight × (1 + reps/30), in kilograms. Only loaded reps give one. */
-export function estimatedMaxKg(exercise: Exercise, sets: readonly LoggedSet[]): number | null {
-  if (!movesALoad(exercise)) return null;
-  const lifted = doneSets(sets).filter((set) => set.reps > 0 && set.weightKg > 0);
-  return lifted.length > 0 ? Math.max(...lifted.map((set) => set.weightKg * maxFactor(set.reps))) : null;
+/** For a workout with no body mass of its own. It is the same for everyone, so that a replay needs only the log. */
+export const ASSUMED_BODY_MASS_KG = DEFAULT_BODY_MASS_KG.other;
+
+/**
+ * The best working set's weight × (1 + reps/30), in kilograms. A pull-up's or dip's weight includes the body;
+ * of other moves, only loaded reps give one.
+ */
+export function estimatedMaxKg(
+  exercise: Exercise,
+  sets: readonly LoggedSet[],
+  bodyMassKg: number | null,
+): number | null {
+  if (exercise.timed) return null;
+  const bodyKg = liftsTheBody(exercise) ? (bodyMassKg ?? ASSUMED_BODY_MASS_KG) : 0;
+  let best = 0;
+  for (const { weightKg, reps } of workingSets(sets)) {
+    const kg = bodyKg > 0 ? resistanceKg(exercise, weightKg, bodyKg) : weightKg;
+    if (reps > 0) best = Math.max(best, kg * maxFactor(reps));
+  }
+  return best > 0 ? best : null;
 }
 
 /** Weight × reps, counting both hands and both sides. */
@@ -17,8 +39,6 @@ export function volumeKg(exercise: Exercise, sets: readonly LoggedSet[]): number
   const copies = (exercise.perHand ? 2 : 1) * (exercise.unilateral ? 2 : 1);
   return doneSets(sets).reduce((total, set) => total + set.weightKg * set.reps * copies, 0);
 }
-
-export const DEFAULT_BODY_MASS_KG: Record<Profile["gender"], number> = { female: 65, male: 80, other: 72 };
 
 const LIFTING_MET = 3.5;
 const INTERVALS_MET = 7;

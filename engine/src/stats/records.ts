@@ -1,7 +1,15 @@
 import * as v from "valibot";
 import type { Exercise } from "../catalog";
 import type { Unit } from "../profile";
-import { doneSets, formatLoad, formatSet, isHarder, loggedSetSchema, type LoggedSet } from "../progression";
+import {
+  formatLoad,
+  formatSet,
+  isHarder,
+  liftsTheBody,
+  loggedSetSchema,
+  workingSets,
+  type LoggedSet,
+} from "../progression";
 import { formatKg, isSameWeight, KG_TOLERANCE } from "../weights";
 import { estimatedMaxKg } from "./measures";
 
@@ -16,7 +24,7 @@ export const personalRecordSchema = v.variant("kind", [
 export type PersonalRecord = v.InferOutput<typeof personalRecordSchema>;
 
 export function bestsAfter(exercise: Exercise, bests: Bests, sets: readonly LoggedSet[]): Bests {
-  const hardestFirst = [...bests, ...doneSets(sets)].sort((a, b) =>
+  const hardestFirst = [...bests, ...workingSets(sets)].sort((a, b) =>
     isSameWeight(a, b) ? b.reps - a.reps : isHarder(exercise, a, b) ? -1 : 1,
   );
   const kept: Bests = [];
@@ -26,8 +34,13 @@ export function bestsAfter(exercise: Exercise, bests: Bests, sets: readonly Logg
   return kept;
 }
 
-/** The records that a workout's sets break. A first log is a baseline and breaks none. */
-export function recordsIn(exercise: Exercise, bests: Bests, sets: readonly LoggedSet[]): PersonalRecord[] {
+/** The records that a workout's sets break. A first log is a baseline and breaks none. Old and new estimates take the same body mass, so gaining weight is no record. */
+export function recordsIn(
+  exercise: Exercise,
+  bests: Bests,
+  sets: readonly LoggedSet[],
+  bodyMassKg: number | null,
+): PersonalRecord[] {
   const [hardestBefore] = bests;
   if (!hardestBefore) return [];
   const newBests = bestsAfter(exercise, bests, sets).filter((set) => !bests.includes(set));
@@ -39,12 +52,17 @@ export function recordsIn(exercise: Exercise, bests: Bests, sets: readonly Logge
   const longer = newBests.find((set) => bests.some((best) => isSameWeight(best, set)));
   if (longer) records.push({ kind: "reps", set: longer });
 
-  const kg = estimatedMaxKg(exercise, newBests);
-  const kgBefore = estimatedMaxKg(exercise, bests);
+  // With nothing added to the body, a higher estimate only repeats the record for reps or for help.
+  const loaded = newBests.filter((set) => exercise.loadType !== "assisted" && set.weightKg > 0);
+  const kg = estimatedMaxKg(exercise, loaded, bodyMassKg);
+  const kgBefore = estimatedMaxKg(exercise, bests, bodyMassKg);
   if (kg !== null && kgBefore !== null && kg > kgBefore + KG_TOLERANCE)
     records.push({ kind: "estimatedMax", kg });
   return records;
 }
+
+/** What follows the name of an estimated 1RM that counts the body. */
+export const bodyMassNote = (exercise: Exercise): string => (liftsTheBody(exercise) ? " with body mass" : "");
 
 export function describeRecord(
   exercise: Exercise,
@@ -63,6 +81,6 @@ export function describeRecord(
         value: formatSet(exercise, record.set, unit),
       };
     case "estimatedMax":
-      return { title: "Estimated 1RM", value: formatKg(record.kg, unit) };
+      return { title: `Estimated 1RM${bodyMassNote(exercise)}`, value: formatKg(record.kg, unit) };
   }
 }

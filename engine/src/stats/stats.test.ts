@@ -11,12 +11,28 @@ describe("measures", () => {
   });
 
   it.each([
-    ["assisted-dip", 61],
     ["push-up", 0],
     ["farmers-carry", 30],
   ])("gives %s no 1RM and no volume", (id, weight) => {
     expect(estimatedMaxKg(exerciseById(id), setsOf(weight, [10]))).toBeNull();
     expect(volumeKg(exerciseById(id), setsOf(weight, [10]))).toBe(0);
+  });
+
+  it("counts the body in a pull-up's or dip's 1RM, as it stood that day, and never goes negative", () => {
+    const max = (id, weight, bodyMassKg) => estimatedMaxKg(exerciseById(id), setsOf(weight, [6]), bodyMassKg);
+    expect([max("dip", 20, 80), max("pull-up", 0, 80), max("assisted-dip", 61, 81)]).toEqual([120, 96, 24]);
+    expect(max("pull-up", 0, null)).toBeCloseTo(72 * 1.2);
+    expect(max("assisted-dip", 61, 55)).toBeGreaterThan(0);
+    expect([max("bench-dip", 0, 80), max("band-assisted-pull-up", 0, 80)]).toEqual([null, null]);
+    expect(volumeKg(exerciseById("assisted-dip"), setsOf(61, [10]))).toBe(0);
+  });
+
+  it("takes no 1RM from a warm-up or a drop set", () => {
+    const sets = setsOf([100, 60], [10, 12]).map((set, index) => ({
+      ...set,
+      kind: ["warm_up", "working"][index],
+    }));
+    expect(estimatedMaxKg(exerciseById(BENCH), sets)).toBe(84);
   });
 
   it("labels two 40 lb dumbbells per hand, and counts 800 lb for 10 reps", () => {

@@ -1,5 +1,6 @@
 export * from "./ownEquipment";
 export * from "./parse";
-export { barbellFor, describePlates, emptyBar } from "./plates";
+export { barbellFor, describePlates, usesBar } from "./plates";
 export * from "./rack";
+export * from "./rackFor";
 export * from "./weight";

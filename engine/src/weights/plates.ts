@@ -1,8 +1,13 @@
+import type { Equipment, Exercise } from "../catalog";
 import type { Unit } from "../profile";
 import type { OwnEquipment, Plates } from "./ownEquipment";
 import { exactValue, isHeavier, weightOf, type Weight } from "./weight";
 
-const STANDARD_BAR: Record<Unit, number> = { kg: 20, lb: 45 };
+const USUAL_BARS: Partial<Record<Equipment, Record<Unit, number>>> = {
+  barbell: { kg: 20, lb: 45 },
+  trap_bar: { kg: 25, lb: 55 },
+  ez_bar: { kg: 10, lb: 25 },
+};
 
 const plenty = (weights: number[]): Plates => weights.map((weight) => ({ weight, pairs: Infinity }));
 const GYM_PLATES: Record<Unit, Plates> = {
@@ -10,25 +15,35 @@ const GYM_PLATES: Record<Unit, Plates> = {
   lb: plenty([45, 25, 10, 5, 2.5]),
 };
 
-interface Barbell {
+export const usesBar = ({ loadType, equipment: [carrier] }: Exercise): boolean =>
+  loadType === "external" && carrier in USUAL_BARS;
+
+export interface Barbell {
   unit: Unit;
   bar: number;
   plates: Plates;
 }
 
-/** The trainee's own bar and plates, with a gym's in place of whichever is not listed. */
-export function barbellFor(unit: Unit, own: OwnEquipment | null): Barbell {
-  if (!own || (own.bar === null && own.plates.length === 0)) {
-    return { unit, bar: STANDARD_BAR[unit], plates: GYM_PLATES[unit] };
+/**
+ * The bar and plates of a lift, or null if it has no bar. Whatever the trainee has not listed is a gym's, and
+ * a listed bar is the straight one.
+ */
+export function barbellFor(exercise: Exercise, unit: Unit, own: OwnEquipment | null): Barbell | null {
+  const [carrier] = exercise.equipment;
+  const usual = usesBar(exercise) && USUAL_BARS[carrier];
+  if (!usual) return null;
+  const listedBar = carrier === "barbell" ? (own?.bar ?? null) : null;
+  if (!own || (listedBar === null && own.plates.length === 0)) {
+    return { unit, bar: usual[unit], plates: GYM_PLATES[unit] };
   }
   return {
     unit: own.unit,
-    bar: own.bar ?? STANDARD_BAR[own.unit],
+    bar: listedBar ?? usual[own.unit],
     plates: own.plates.length > 0 ? own.plates : GYM_PLATES[own.unit],
   };
 }
 
-export const emptyBar = ({ bar, unit }: Barbell): Weight => weightOf(bar, unit);
+const emptyBar = ({ bar, unit }: Barbell): Weight => weightOf(bar, unit);
 
 const sideTotalsCache = new WeakMap<Plates, number[]>();
 

@@ -101,7 +101,9 @@ describe("plates", () => {
     [54, "kg", "No plates make this"],
     [15, "kg", "Under the 20 kg bar"],
   ])("loads %d %s", (value, unit, words) => {
-    expect(describePlates(weightOf(value, unit), barbellFor(unit, null))).toBe(words);
+    expect(
+      describePlates(weightOf(value, unit), barbellFor(exerciseById("barbell-bench-press"), unit, null)),
+    ).toBe(words);
   });
 
   const own = {
@@ -113,7 +115,9 @@ describe("plates", () => {
   };
 
   it("puts the heaviest plate back when only lighter ones add up", () => {
-    expect(describePlates(weightOf(80, "kg"), barbellFor("kg", own))).toBe("Each side: 2×15 kg");
+    expect(
+      describePlates(weightOf(80, "kg"), barbellFor(exerciseById("barbell-bench-press"), "kg", own)),
+    ).toBe("Each side: 2×15 kg");
   });
 
   it("steps through exactly the loads that the plates make", () => {

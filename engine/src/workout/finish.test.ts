@@ -98,7 +98,7 @@ describe("a swap part-way", () => {
       ["dumbbell-bench-press", 2, 2],
     ]);
     const { states } = replay(finished(all, at("18:30")), exerciseById);
-    expect([...states.values()].map(({ adviceState }) => adviceState.verdict)).toEqual(["up", "up"]);
+    expect([...states.values()].map(({ adviceState }) => adviceState.increases)).toEqual([1, 1]);
   });
 
   it("leaves the sets that were not done to the new exercise", () => {

@@ -154,7 +154,7 @@ export function suspiciousWeight(
       if (!weight || typeof set.weight !== "string") continue;
       // A warm-up or a drop set is meant to be much lighter.
       const isFar = (other: Weight) =>
-        isSuspiciousJump(weight, other, null) && (set.kind === "working" || isHeavier(weight, other));
+        isSuspiciousJump(weight, other) && (set.kind === "working" || isHeavier(weight, other));
       const [last] = known;
       if (last && known.every(isFar)) return { exerciseId, weight, last: set.logged ?? last };
       if (set.kind === "working" && weight.weightKg > 0) known.push(weight);

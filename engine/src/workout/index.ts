@@ -1,3 +1,4 @@
+export * from "./cue";
 export * from "./entry";
 export * from "./fields";
 export * from "./finish";

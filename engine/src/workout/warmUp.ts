@@ -1,11 +1,12 @@
 import type { Exercise } from "../catalog";
 import type { PlacedItem } from "../plan";
+import { HEAVY_REP_HIGH } from "../progression";
 import {
   isHeavier,
   KG_TOLERANCE,
   loadAtLeast,
   loadAtMost,
-  usesBarbell,
+  usesBar,
   type Rack,
   type Weight,
 } from "../weights";
@@ -15,7 +16,6 @@ interface WarmUpSet extends Weight {
 }
 
 const LAST_BLOCK_WITH_WARM_UP = 2;
-const HEAVY_REP_HIGH = 6;
 const BAR_REPS = 10;
 /** A share of the working weight. Any closer, and a step is not worth changing the plates for. */
 const SMALLEST_STEP = 0.1;
@@ -38,7 +38,7 @@ export function warmUpSets(
     load: loadAtMost(rack, working.weightKg * share),
     reps,
   }));
-  if (usesBarbell(exercise)) steps.unshift({ load: loadAtLeast(rack, 0), reps: BAR_REPS });
+  if (usesBar(exercise)) steps.unshift({ load: loadAtLeast(rack, 0), reps: BAR_REPS });
 
   const sets: WarmUpSet[] = [];
   for (const { load, reps } of steps) {

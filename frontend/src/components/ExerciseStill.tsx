@@ -4,26 +4,25 @@ import { Icon, useIsCramped } from "@/components/ui";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { StillImage } from "./still/StillImage";
 
-/** The small picture on an exercise's row. Decoration: the row names the exercise. */
-export function ExerciseStill({ exerciseId }: { exerciseId: string }) {
+/** An exercise's picture. Decoration: the text beside it names the exercise. */
+export function ExerciseStill({ exerciseId, large }: { exerciseId: string; large?: boolean }) {
   const styles = useStyles();
   const { size } = useTheme();
+  const side = large ? size.largeStill : size.still;
   if (useIsCramped()) return null;
   return (
-    <View aria-hidden style={styles.ground}>
+    <View aria-hidden style={[styles.ground, { width: side, height: side }]}>
       {isCustomId(exerciseId) ? (
         <Icon name="user" color="muted" />
       ) : (
-        <StillImage exerciseId={exerciseId} size={size.still} />
+        <StillImage exerciseId={exerciseId} size={side} />
       )}
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colors, size, radius }) => ({
+const useStyles = themedStyles(({ colors, radius }) => ({
   ground: {
-    width: size.still,
-    height: size.still,
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",

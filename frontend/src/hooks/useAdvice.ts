@@ -1,14 +1,12 @@
-import type { LocalDate } from "@workout/engine/dates";
 import { REP_RANGES } from "@workout/engine/plan";
 import { advise, type Advice, type AdviceRequest } from "@workout/engine/progression";
 import { nextOutingOf } from "@workout/engine/workout";
 import { useMemo } from "react";
-import { ownEquipment, type PlannedExercise } from "@/stores/advice";
+import { adviceRequest, ownEquipment, type PlannedExercise } from "@/stores/advice";
 import { useChoices } from "@/stores/choices";
-import { exerciseOf } from "@/stores/customExercises";
-import { useExerciseState } from "@/stores/log";
+import { useExerciseState, useLog } from "@/stores/log";
 import { usePlan } from "@/stores/plan";
-import { useUnit } from "@/stores/profile";
+import { useProfile } from "@/stores/profile";
 import { useToday } from "@/stores/today";
 
 export interface Advised {
@@ -16,26 +14,37 @@ export interface Advised {
   advice: Advice;
 }
 
-/** What to lift for a planned exercise on a day, kept up to date with the log, the choices and the unit. */
-export function useAdvice({ exerciseId, repLow, repHigh }: PlannedExercise, date: LocalDate): Advised {
-  const adviceState = useExerciseState(exerciseId)?.adviceState ?? null;
+/**
+ * The request for an exercise, kept up to date with the log, the choices and the profile. It is always for today:
+ * the weeks until a later session are not a break.
+ */
+export function useAdviceRequest(
+  { exerciseId, repLow, repHigh }: PlannedExercise,
+  deload = false,
+): AdviceRequest {
+  const log = useLog();
   const choices = useChoices((all) => all[exerciseId]);
-  const unit = useUnit();
+  const profile = useProfile((state) => state.profile);
+  const date = useToday(({ today }) => today);
   const own = ownEquipment.useValue();
-  return useMemo(() => {
-    const exercise = exerciseOf(exerciseId);
-    const request = { exercise, adviceState, choices, repLow, repHigh, date, unit, ownEquipment: own };
-    return { request, advice: advise(request) };
-  }, [exerciseId, repLow, repHigh, adviceState, choices, date, unit, own]);
+  return useMemo(
+    () => adviceRequest({ exerciseId, repLow, repHigh }, { ...log, profile, choices, own, date, deload }),
+    [exerciseId, repLow, repHigh, log, profile, choices, own, date, deload],
+  );
 }
 
-/** The advice for the next time that an exercise comes up. */
-export function useNextAdvice(exerciseId: string): Advised {
+/** What to lift for a planned exercise. */
+export function useAdvice(item: PlannedExercise, deload = false): Advised {
+  const request = useAdviceRequest(item, deload);
+  return useMemo(() => ({ request, advice: advise(request) }), [request]);
+}
+
+/** The advice for the next time that an exercise comes up, and the plan's item for that if there is one. */
+export function useNextAdvice(exerciseId: string): Advised & { itemId: string | null } {
   const programme = usePlan((plan) => plan.programme);
-  const today = useToday((clock) => clock.today);
   const adviceState = useExerciseState(exerciseId)?.adviceState ?? null;
-  const outing = programme
-    ? nextOutingOf(programme, exerciseId, adviceState, today)
-    : { ...REP_RANGES.hypertrophy, date: today };
-  return useAdvice({ exerciseId, ...outing }, outing.date);
+  const { deload, itemId, ...range } = programme
+    ? nextOutingOf(programme, exerciseId, adviceState)
+    : { ...REP_RANGES.hypertrophy, deload: false, itemId: null };
+  return { ...useAdvice({ exerciseId, ...range }, deload), itemId };
 }

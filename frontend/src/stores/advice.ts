@@ -1,30 +1,72 @@
 import type { LocalDate } from "@workout/engine/dates";
-import { advise, type RepRange } from "@workout/engine/progression";
-import { noOwnEquipment, ownEquipmentSchema } from "@workout/engine/weights";
+import type { ExerciseState } from "@workout/engine/log";
+import {
+  advise,
+  type AdviceRequest,
+  type Choices,
+  type LiftedExercise,
+  type RepRange,
+} from "@workout/engine/progression";
+import { noOwnEquipment, ownEquipmentSchema, type OwnEquipment } from "@workout/engine/weights";
 import { useChoices } from "./choices";
 import { exerciseOf } from "./customExercises";
-import { stateOf } from "./log";
+import { useLog } from "./log";
 import { definePreference } from "./preferences";
-import { currentProfile } from "./profile";
+import { useProfile, type StoredProfile } from "./profile";
 
 export type PlannedExercise = RepRange & { exerciseId: string };
 
 export const ownEquipment = definePreference("ownEquipment", ownEquipmentSchema, noOwnEquipment("kg"));
 
-/** The suggestion as things stand, in kilograms, for the plan's own record of it. */
-export function suggestedKg(
+/** All that advice depends on besides the exercise. */
+interface Circumstances extends Pick<AdviceRequest, "date" | "deload" | "workoutDates"> {
+  states: ReadonlyMap<string, ExerciseState>;
+  /** Null for someone who is looking around. */
+  profile: StoredProfile | null;
+  choices: Choices | undefined;
+  own: OwnEquipment;
+}
+
+const logs = new WeakMap<Circumstances["states"], LiftedExercise[]>();
+
+/** The same list for the same states, since the engine caches what it reads from one. */
+function liftedIn(states: Circumstances["states"]): LiftedExercise[] {
+  const log =
+    logs.get(states) ??
+    [...states].flatMap(([id, { adviceState }]) =>
+      adviceState ? [{ exercise: exerciseOf(id), adviceState }] : [],
+    );
+  logs.set(states, log);
+  return log;
+}
+
+export function adviceRequest(
   { exerciseId, repLow, repHigh }: PlannedExercise,
-  date: LocalDate,
-): number | null {
-  const { weight } = advise({
+  { states, profile, own, ...rest }: Circumstances,
+): AdviceRequest {
+  const { unit = "kg", gender = "other", experience = "beginner", bodyMassKg = null } = profile ?? {};
+  return {
     exercise: exerciseOf(exerciseId),
-    adviceState: stateOf(exerciseId)?.adviceState ?? null,
-    choices: useChoices.getState()[exerciseId],
+    adviceState: states.get(exerciseId)?.adviceState ?? null,
+    log: liftedIn(states),
     repLow,
     repHigh,
+    unit,
+    trainee: { gender, experience, bodyMassKg },
+    ownEquipment: own,
+    ...rest,
+  };
+}
+
+/** The suggestion as things stand, in kilograms, for the plan's own record of it. */
+export function suggestedKg(item: PlannedExercise, date: LocalDate): number | null {
+  const request = adviceRequest(item, {
+    ...useLog.getState(),
+    ...useProfile.getState(),
+    choices: useChoices.getState()[item.exerciseId],
+    own: ownEquipment.get(),
     date,
-    unit: currentProfile().unit,
-    ownEquipment: ownEquipment.get(),
+    deload: false,
   });
-  return weight?.weightKg ?? null;
+  return advise(request).weight?.weightKg ?? null;
 }

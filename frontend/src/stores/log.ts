@@ -1,3 +1,4 @@
+import type { LocalDate } from "@workout/engine/dates";
 import {
   exercisesToReplay,
   narrowedTo,
@@ -10,12 +11,13 @@ import {
   type Workout,
 } from "@workout/engine/log";
 import type { Programme } from "@workout/engine/plan";
-import { DEFAULT_BODY_MASS_KG } from "@workout/engine/stats";
+import { DEFAULT_BODY_MASS_KG, WORKOUT_DATES_NEEDED } from "@workout/engine/progression";
 import { create } from "zustand";
 import { read, write, type Db, type Transaction } from "@/db/database";
 import { clearDerived, loadStates, saveDerived } from "@/db/repositories/derived";
 import { loadCustomExercises } from "@/db/repositories/exercises";
 import { deleteWorkouts, insertWorkouts, loadLog, type WorkoutRecord } from "@/db/repositories/log";
+import { latestWorkoutDates } from "@/db/repositories/progress";
 import { lookupWith } from "./customExercises";
 import { storeProgramme, usePlan } from "./plan";
 import { useProfile } from "./profile";
@@ -23,7 +25,11 @@ import { useProfile } from "./profile";
 export type { WorkoutRecord };
 
 /** One state for each exercise that was ever logged, however long the history. Every change to the log sets it anew. */
-export const useLog = create<{ states: ReadonlyMap<string, ExerciseState> }>(() => ({ states: new Map() }));
+export const useLog = create<{
+  states: ReadonlyMap<string, ExerciseState>;
+  /** The latest days with a workout, oldest first. */
+  workoutDates: readonly LocalDate[];
+}>(() => ({ states: new Map(), workoutDates: [] }));
 
 export const stateOf = (exerciseId: string): ExerciseState | undefined =>
   useLog.getState().states.get(exerciseId);
@@ -42,7 +48,8 @@ async function replayWholeLog(db: Db): Promise<Map<string, ExerciseState>> {
 
 export async function hydrateLog({ db, afterCommit }: Transaction): Promise<void> {
   const states = (await loadStates(db)) ?? (await replayWholeLog(db));
-  afterCommit(() => useLog.setState({ states }));
+  const workoutDates = await latestWorkoutDates(db, WORKOUT_DATES_NEEDED);
+  afterCommit(() => useLog.setState({ states, workoutDates }));
 }
 
 const WORKOUTS_A_WRITE = 150;
@@ -100,7 +107,8 @@ export async function changeLogIn(
 
   const kept = [...useLog.getState().states].filter(([id]) => !afresh.has(id));
   const states = new Map([...kept, ...replayed.states]);
-  afterCommit(() => useLog.setState({ states }));
+  const workoutDates = await latestWorkoutDates(db, WORKOUT_DATES_NEEDED);
+  afterCommit(() => useLog.setState({ states, workoutDates }));
   const { programme } = usePlan.getState();
   const changed = [...onward, ...afresh].map(
     (id) => [id, states.get(id)] as [string, ExerciseState | undefined],

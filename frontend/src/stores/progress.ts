@@ -39,8 +39,8 @@ function everyWeek(trained: Week[], from: LocalDate, to: LocalDate): Week[] {
 /** The exercises that have an estimated 1RM: the latest trained first, and of those the heaviest. */
 const chartedLifts = () =>
   [...useLog.getState().states]
-    .flatMap(([exerciseId, { bests, latest }]) => {
-      const bestKg = estimatedMaxKg(exerciseOf(exerciseId), bests);
+    .flatMap(([exerciseId, { bests, latest, adviceState }]) => {
+      const bestKg = estimatedMaxKg(exerciseOf(exerciseId), bests, adviceState?.last.bodyMassKg ?? null);
       return bestKg === null ? [] : [{ exerciseId, bestKg, date: latest.date }];
     })
     .sort((a, b) => (a.date === b.date ? b.bestKg - a.bestKg : a.date < b.date ? 1 : -1));

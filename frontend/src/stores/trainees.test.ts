@@ -42,7 +42,7 @@ test("a beginner trains at home in pounds, logs every set and earns harder moves
     unit: "lb",
   });
   await subscribe();
-  const trainee = new Trainee(storePhone, { unit: "lb", weekdays: [0, 3], strength: 65 });
+  const trainee = new Trainee(storePhone, { unit: "lb", bodyMassKg: 65, weekdays: [0, 3], strength: 65 });
   await trainee.train();
 
   for (const [sessions, nextPhase] of [
@@ -85,6 +85,7 @@ test("an advanced lifter trains on six days with focus and cardio", async () => 
   const blocks = (weekNo, dayNo) => (weekNo === 2 && dayNo === 3 ? 5 : 1);
   const trainee = new Trainee(storePhone, {
     unit: "kg",
+    bodyMassKg: 80,
     weekdays: [0, 1, 2, 3, 4, 5],
     strength: 100,
     blocks,
@@ -120,7 +121,13 @@ test("an advanced lifter trains on six days with focus and cardio", async () => 
 test("someone misses weeks, lets premium lapse and buys it again", async () => {
   await onboard({ goal: "strength", sessionMinutes: 30, cardioType: "bike" });
   // Always short of time: each workout is finished after block 1.
-  const trainee = new Trainee(storePhone, { unit: "kg", weekdays: [0, 2, 4], strength: 50, blocks: () => 1 });
+  const trainee = new Trainee(storePhone, {
+    unit: "kg",
+    bodyMassKg: 80,
+    weekdays: [0, 2, 4],
+    strength: 50,
+    blocks: () => 1,
+  });
 
   async function unlock() {
     await expect(startWorkout()).rejects.toThrow(PlanError);
@@ -145,7 +152,7 @@ test("someone misses weeks, lets premium lapse and buys it again", async () => {
 
   // 24 days away.
   await trainee.wakeOn("2027-02-08");
-  await trainee.train({ easeBackIn: true });
+  await trainee.train();
   await trainee.keepTraining(1);
 
   // Premium lapses, and the history stays.
@@ -165,7 +172,7 @@ test("someone misses weeks, lets premium lapse and buys it again", async () => {
   await trainee.keepTraining(4);
   await trainee.wakeOn("2027-05-21");
   expect(currentProgramme().memory.calendar.lastTrainedOn).toBe("2027-03-19");
-  await trainee.train({ easeBackIn: true });
+  await trainee.train();
   await trainee.keepTraining(7);
   await expectNewCycle(trainee, "endurance");
 

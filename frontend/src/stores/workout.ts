@@ -4,13 +4,13 @@ import {
   abandonSession,
   nextSession,
   PlanError,
-  REP_RANGES,
   startSession,
   withinLimits,
   type PlanSession,
 } from "@workout/engine/plan";
 import {
   beginWorkout,
+  rangeOffPlan,
   workoutAfter,
   type OpenWorkout,
   type SetDraft,
@@ -23,6 +23,7 @@ import { write, type Transaction } from "@/db/database";
 import { loadOpenWorkout, saveOpenWorkout } from "@/db/repositories/openWorkout";
 import { now } from "@/services/clock";
 import { suggestedKg } from "./advice";
+import { exerciseOf } from "./customExercises";
 import { isOffPlanLocked, isSessionLocked } from "./gate";
 import { limitsOn } from "./limits";
 import { stateOf, type WorkoutRecord } from "./log";
@@ -88,11 +89,10 @@ export function enterSet(place: SetPlace, change: SetDraft): Promise<void> {
 
 export const followClock = (): Promise<void> => changeWorkout({ type: "clockChecked" });
 
-/** Outside the plan an exercise is done as it was last time, or else in the phase's range. */
 export function addExercise(exerciseId: string): Promise<void> {
-  const { repLow, repHigh } =
-    stateOf(exerciseId)?.adviceState?.last ?? REP_RANGES[currentProgramme().cycle.phase];
-  const target = { id: randomUUID(), exerciseId, repLow, repHigh, ...ADDED_EXERCISE };
+  const adviceState = stateOf(exerciseId)?.adviceState ?? null;
+  const range = rangeOffPlan(exerciseOf(exerciseId), adviceState, currentProgramme().cycle.phase);
+  const target = { id: randomUUID(), exerciseId, ...range, ...ADDED_EXERCISE };
   return changeWorkout({ type: "exerciseAdded", target });
 }
 

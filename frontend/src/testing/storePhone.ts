@@ -1,6 +1,6 @@
 import { exerciseById } from "@workout/engine/catalog";
-import { isFocusItem, todayView } from "@workout/engine/plan";
-import { formatLoad, formatRange } from "@workout/engine/progression";
+import { isDeloadWeek, isFocusItem, todayView } from "@workout/engine/plan";
+import { formatLoad, formatRange, nextSet } from "@workout/engine/progression";
 import { describeRecord } from "@workout/engine/stats";
 import { formatVolume, shownValue, weightOf } from "@workout/engine/weights";
 import { createElement } from "react";
@@ -8,7 +8,6 @@ import { act, create } from "react-test-renderer";
 import { expect, vi } from "vitest";
 import { PHASE_LABELS } from "@/constants/labels";
 import { useAdvice, useNextAdvice } from "@/hooks/useAdvice";
-import { editChoices } from "@/stores/choices";
 import { finishWorkout } from "@/stores/finishWorkout";
 import { currentProgramme, refreshPlan } from "@/stores/plan";
 import { currentProfile } from "@/stores/profile";
@@ -39,9 +38,16 @@ const wait = async (ms) => void vi.setSystemTime(Date.now() + ms);
 
 export const viewOfToday = () => todayView(currentProgramme(), today());
 
-const advised = (item) => resultOf(useAdvice.bind(null, item, today()));
+const advised = (item) => resultOf(useAdvice.bind(null, item, isDeloadWeek(viewOfToday().session.weekNo)));
 
-const loadIn = ({ advice: { weight }, request }) => weight && formatLoad(request.exercise, weight, unit());
+function weightInField() {
+  const { item, logged } = itemInHand();
+  const { request, advice } = advised(item);
+  return nextSet(request, advice, logged, item.sets).weight;
+}
+
+const wordsFor = (number, { advice, request }) =>
+  advice[number] && formatLoad(request.exercise, advice[number], unit());
 
 /** The app without its screens. */
 export const storePhone: Phone = {
@@ -64,7 +70,7 @@ export const storePhone: Phone = {
       exercise: exerciseById(item.exerciseId),
       sets: item.sets,
       range: formatRange(exerciseById(item.exerciseId), item),
-      load: loadIn(advised(item)),
+      load: wordsFor("load", advised(item)),
       isFocus: isFocusItem(item, session, programme),
     });
     return {
@@ -73,26 +79,16 @@ export const storePhone: Phone = {
     };
   },
   start: startWorkout,
-  async chooseAlternative(label) {
-    const { item } = itemInHand();
-    const { alternatives } = advised(item).advice;
-    expect(alternatives.map((alternative) => alternative.label)).toContain(label);
-    await editChoices(
-      item.exerciseId,
-      alternatives.find((alternative) => alternative.label === label).choices,
-    );
-  },
   async expectTurn({ id }, done, total) {
     const { item, logged } = itemInHand();
     expect([item.exerciseId, logged.length, item.sets]).toEqual([id, done, total]);
   },
   async expectWeightOffered(expected) {
-    const { weight } = advised(itemInHand().item).advice;
+    const weight = weightInField();
     expect(weight && shownValue(weight, unit())).toBe(expected);
   },
   logSet(reps, typed) {
-    const { item, logged } = itemInHand();
-    const offered = logged.at(-1) ?? advised(item).advice.weight;
+    const offered = weightInField();
     return logSetInHand(reps, typed === undefined && offered ? offered : weightOf(typed ?? 0, unit()));
   },
   expectSetsLogged: async (count) => expect(loggedSetCount()).toBe(count),
@@ -114,7 +110,7 @@ export const storePhone: Phone = {
       nextTime: Object.fromEntries(
         results.map(({ exerciseId }) => [
           exerciseById(exerciseId).name,
-          loadIn(resultOf(useNextAdvice.bind(null, exerciseId))),
+          wordsFor("weight", resultOf(useNextAdvice.bind(null, exerciseId))),
         ]),
       ),
       earned: outgrown.map(exerciseById),

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { exerciseById } from "@workout/engine/catalog";
-import type { LocalDate } from "@workout/engine/dates";
 import type { PlanItem } from "@workout/engine/plan";
 import { formatLoad, formatRange } from "@workout/engine/progression";
 import { Icon, IconButton, Stack, Text } from "@/components/ui";
@@ -16,21 +15,21 @@ const WRAPPING = { flexWrap: "wrap", rowGap: 0 } as const;
 
 interface Props {
   item: PlanItem;
-  date: LocalDate;
+  deload: boolean;
   isFocus?: boolean;
   /** Absent once the session is closed, when there is no weight to suggest either. */
   onSwap?: (itemId: string) => void;
 }
 
-export function PlanItemRow({ item, date, isFocus, onSwap }: Props) {
+export function PlanItemRow({ item, deload, isFocus, onSwap }: Props) {
   const navigation = useNavigation();
-  const { advice, request } = useAdvice(item, date);
+  const { advice, request } = useAdvice(item, deload);
   const { exercise, unit } = request;
   const target = `${item.sets} × ${formatRange(exercise, item)}${exercise.unilateral ? " a side" : ""}`;
-  const load = onSwap && advice.weight && formatLoad(exercise, advice.weight, unit);
-  const perHand = load && exercise.perHand && advice.weight?.weightKg ? " per hand" : "";
+  const load = onSwap && advice.load && formatLoad(exercise, advice.load, unit);
+  const perHand = load && exercise.perHand && advice.load?.weightKg ? " per hand" : "";
   const trend =
-    load && (advice.action === "increase" || advice.action === "decrease") ? TRENDS[advice.action] : null;
+    load && (advice.move === "increase" || advice.move === "decrease") ? TRENDS[advice.move] : null;
   const focus = isFocus ? "This week’s focus" : null;
   const origin = item.swappedFrom && `In place of ${exerciseById(item.swappedFrom).name}`;
   return (

@@ -1,6 +1,12 @@
 import { exerciseById } from "@workout/engine/catalog";
-import { laterOf, type LocalDate } from "@workout/engine/dates";
-import { isFocusItem, isOpen, type PlanItem, type PlanSession, type Programme } from "@workout/engine/plan";
+import {
+  isDeloadWeek,
+  isFocusItem,
+  isOpen,
+  type PlanItem,
+  type PlanSession,
+  type Programme,
+} from "@workout/engine/plan";
 import { Fragment, memo } from "react";
 import { View } from "react-native";
 import { SwapSheet } from "@/components/swap/SwapSheet";
@@ -8,7 +14,6 @@ import { useSwapSheet } from "@/components/swap/useSwapSheet";
 import { Card, Stack, Text } from "@/components/ui";
 import { MUSCLE_LABELS } from "@/constants/labels";
 import { themedStyles } from "@/hooks/useTheme";
-import { useToday } from "@/stores/today";
 import { PlanItemRow } from "./PlanItemRow";
 import { SessionExtras } from "./SessionExtras";
 
@@ -24,8 +29,6 @@ interface Props {
 /** A session's paired blocks and cardio, with the swap sheet for its rows. */
 export function SessionBlocks({ programme, session, trained = session }: Props) {
   const swap = useSwapSheet();
-  // A missed session is lifted today at the earliest.
-  const date = useToday(({ today }) => laterOf(session.date, today));
 
   return (
     <Stack gap="gutter">
@@ -35,7 +38,7 @@ export function SessionBlocks({ programme, session, trained = session }: Props) 
           blockNo={at + 1}
           items={items}
           focusItemId={items.find((item) => isFocusItem(item, session, programme))?.id}
-          date={date}
+          deload={isDeloadWeek(session.weekNo)}
           onSwap={isOpen(session) ? swap.open : undefined}
         />
       ))}
@@ -50,11 +53,11 @@ interface BlockProps {
   items: PlanItem[];
   /** The week's added move for a focus area, if it is in this block. */
   focusItemId?: string;
-  date: LocalDate;
+  deload: boolean;
   onSwap?: (itemId: string) => void;
 }
 
-const Block = memo(function Block({ blockNo, items, focusItemId, date, onSwap }: BlockProps) {
+const Block = memo(function Block({ blockNo, items, focusItemId, deload, onSwap }: BlockProps) {
   const styles = useStyles();
   const rests = items.map(({ restSec }) => `${restSec} s`).join(", then ");
   return (
@@ -73,7 +76,7 @@ const Block = memo(function Block({ blockNo, items, focusItemId, date, onSwap }:
                 <View style={styles.rule} />
               </View>
             )}
-            <PlanItemRow item={item} isFocus={item.id === focusItemId} date={date} onSwap={onSwap} />
+            <PlanItemRow item={item} isFocus={item.id === focusItemId} deload={deload} onSwap={onSwap} />
           </Fragment>
         ))}
       </Card>

@@ -1,52 +1,44 @@
 import { exerciseById } from "@workout/engine/catalog";
-import type { Advice } from "@workout/engine/progression";
+import { basisOf, formatLoad, type Advice } from "@workout/engine/progression";
+import { isSameWeight } from "@workout/engine/weights";
 import { Chip, ChipRow, Stack, Text } from "@/components/ui";
 import type { Advised } from "@/hooks/useAdvice";
 import { attempt } from "@/stores/attempt";
 import { editChoices } from "@/stores/choices";
+import { withUnitsAttached } from "./withUnitsAttached";
 
-/** Keeps a line from breaking between a number and its unit. */
-const withUnitsAttached = (text: string) => text.replace(/(\d) (kg|lb|s)\b/g, "$1\u00a0$2");
-
-/** Why an alternative deserves a look, for those that guard against a weight that is too heavy. */
-const CAUTIONS: Partial<Record<Advice["alternatives"][number]["kind"], string>> = {
-  gentle: "That is a big step, and may leave you short of the range.",
-  ease: "It has been weeks since you did this, so think about starting lighter.",
-};
-
-interface Props extends Advised {
-  /** False once the weight for today is settled. */
-  offersAlternatives?: boolean;
-  onChoose?: () => void;
+function otherExerciseLine({ way, exerciseId }: NonNullable<Advice["otherExercise"]>): string {
+  const step = way === "easier" ? "An easier" : "A harder";
+  return `${step} exercise would suit you better${exerciseId ? `, such as ${exerciseById(exerciseId).name}` : ""}.`;
 }
 
-/** Why this weight, what earns the next one, and the alternatives to it. */
-export function AdviceNote({ advice, request, offersAlternatives = true, onChoose }: Props) {
-  const { reason, nextStep, alternatives, easierExerciseId } = advice;
-  const caution = alternatives.map(({ kind, selected }) => !selected && CAUTIONS[kind]).find(Boolean);
+/** In a new rep range, the choice to keep the old weight. It lapses once the exercise is lifted again. */
+function KeepWeight({ advice, request: { exercise, adviceState, choices, unit } }: Advised) {
+  if (!adviceState || advice.action !== "convert" || !advice.weight) return null;
+  if (isSameWeight(advice.weight, adviceState.working)) return null;
+  const { date } = basisOf(adviceState);
+  const isKept = choices?.keepWeightOf === date;
+  return (
+    <ChipRow>
+      <Chip
+        title={`Keep ${formatLoad(exercise, adviceState.working, unit)}`}
+        selected={isKept}
+        onPress={() => attempt(() => editChoices(exercise.id, isKept ? {} : { keepWeightOf: date }))}
+      />
+    </ChipRow>
+  );
+}
+
+/** Why this suggestion, what to load where that differs, and what earns the next step. */
+export function AdviceNote(advised: Advised) {
+  const { reason, loadReason, nextStep, otherExercise } = advised.advice;
   return (
     <Stack gap="xs">
       <Text>{withUnitsAttached(reason)}</Text>
+      {loadReason && <Text variant="row">{withUnitsAttached(loadReason)}</Text>}
       <Text variant="hint">{withUnitsAttached(nextStep)}</Text>
-      {easierExerciseId && (
-        <Text variant="hint">The easier step is {exerciseById(easierExerciseId).name}.</Text>
-      )}
-      {offersAlternatives && caution ? <Text variant="chip">{caution}</Text> : null}
-      {offersAlternatives && alternatives.length > 0 && (
-        <ChipRow>
-          {alternatives.map(({ kind, label, selected, choices }) => (
-            <Chip
-              key={kind}
-              title={label}
-              selected={selected}
-              onPress={() => {
-                onChoose?.();
-                void attempt(() => editChoices(request.exercise.id, choices));
-              }}
-            />
-          ))}
-        </ChipRow>
-      )}
+      {otherExercise && <Text variant="hint">{otherExerciseLine(otherExercise)}</Text>}
+      <KeepWeight {...advised} />
     </Stack>
   );
 }

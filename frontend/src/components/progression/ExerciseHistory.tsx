@@ -1,6 +1,7 @@
 import type { Exercise } from "@workout/engine/catalog";
 import type { Unit } from "@workout/engine/profile";
 import { formatSets } from "@workout/engine/progression";
+import { bodyMassNote } from "@workout/engine/stats";
 import { formatKg } from "@workout/engine/weights";
 import { useCallback, useState } from "react";
 import { Badge, Row, RowGroup } from "@/components/ui";
@@ -36,7 +37,9 @@ export function ExerciseHistory({ exercise, unit }: { exercise: Exercise; unit: 
           title={formatSets(exercise, sets, unit)}
           subtitle={[
             date.startsWith(thisYear) ? shortDate(date) : `${shortDate(date)} ${date.slice(0, 4)}`,
-            ...(estimatedMaxKg === null ? [] : [`estimated 1RM ${formatKg(estimatedMaxKg, unit)}`]),
+            ...(estimatedMaxKg === null
+              ? []
+              : [`estimated 1RM ${formatKg(estimatedMaxKg, unit)}${bodyMassNote(exercise)}`]),
           ].join(" · ")}
           trailing={records.length > 0 && <Badge title="Record" tone="record" />}
         />

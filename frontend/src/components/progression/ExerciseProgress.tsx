@@ -7,6 +7,7 @@ import { AdviceNote } from "./AdviceNote";
 import { ExerciseHistory } from "./ExerciseHistory";
 import { NextWeight } from "./NextWeight";
 import { NoteSheet } from "./NoteSheet";
+import { StallNotice } from "./StallNotice";
 
 /** The trainee's side of an exercise: the next suggestion, the history and their note. */
 export function ExerciseProgress({ exerciseId }: { exerciseId: string }) {
@@ -22,6 +23,7 @@ export function ExerciseProgress({ exerciseId }: { exerciseId: string }) {
             <Card>
               <NextWeight {...advised} />
               <AdviceNote {...advised} />
+              <StallNotice {...advised} />
             </Card>
           </Section>
           <ExerciseHistory key={exerciseId} exercise={exercise} unit={unit} />

@@ -9,8 +9,8 @@ const ACTIONS: Record<Exclude<Advice["action"], "none">, { title: string; icon: 
   convert: { title: "New range", icon: "shuffle" },
 };
 
-/** A suggested weight with the way that it moved. */
-export function NextWeight({ advice: { weight, action }, request: { exercise, unit } }: Advised) {
+/** A suggested weight with the way that it moved, unless the load goes another way. */
+export function NextWeight({ advice: { weight, action, loadReason }, request: { exercise, unit } }: Advised) {
   if (!weight || action === "none") return null;
   const load = formatLoad(exercise, weight, unit);
   return (
@@ -21,7 +21,11 @@ export function NextWeight({ advice: { weight, action }, request: { exercise, un
           {exercise.perHand && weight.weightKg > 0 && <Text variant="hint"> per hand</Text>}
         </Text>
       </Stack>
-      <Badge {...ACTIONS[action]} tone={action === "increase" ? "live" : "neutral"} />
+      {loadReason ? (
+        <Badge title="Suggested" tone="neutral" />
+      ) : (
+        <Badge {...ACTIONS[action]} tone={action === "increase" ? "live" : "neutral"} />
+      )}
     </Stack>
   );
 }

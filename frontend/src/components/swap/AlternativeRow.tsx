@@ -3,7 +3,6 @@ import type { Alternative } from "@workout/engine/swaps";
 import { ExerciseRow } from "@/components/plan/ExerciseRow";
 import { IconButton, Text } from "@/components/ui";
 import { useAdvice } from "@/hooks/useAdvice";
-import { useToday } from "@/stores/today";
 
 interface Props {
   alternative: Alternative;
@@ -13,9 +12,8 @@ interface Props {
 }
 
 export function AlternativeRow({ alternative: { exercise, reasons }, range, onPick, onInspect }: Props) {
-  const today = useToday((state) => state.today);
-  const { advice, request } = useAdvice({ ...range, exerciseId: exercise.id }, today);
-  const load = advice.weight && `Your weight: ${formatLoad(exercise, advice.weight, request.unit)}`;
+  const { advice, request } = useAdvice({ ...range, exerciseId: exercise.id });
+  const load = advice.load && `Your weight: ${formatLoad(exercise, advice.load, request.unit)}`;
   return (
     <ExerciseRow
       exercise={exercise}

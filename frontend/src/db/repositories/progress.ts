@@ -46,6 +46,13 @@ export function latestWorkouts(db: Db, limit: number) {
     .limit(limit);
 }
 
+/** Oldest first. */
+export async function latestWorkoutDates(db: Db, limit: number): Promise<LocalDate[]> {
+  const { date } = workoutRecords;
+  const rows = await db.selectDistinct({ date }).from(workoutRecords).orderBy(desc(date)).limit(limit);
+  return rows.map((row) => row.date).reverse();
+}
+
 export const resultsOf = (db: Db, { id, date }: { id: string; date: LocalDate }, exerciseIds: string[]) =>
   db
     .select()

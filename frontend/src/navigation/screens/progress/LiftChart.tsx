@@ -1,4 +1,6 @@
 import type { Unit } from "@workout/engine/profile";
+import { liftsTheBody } from "@workout/engine/progression";
+import { ASSUMED_BODY_MASS_KG } from "@workout/engine/stats";
 import { formatKg, roundedValue } from "@workout/engine/weights";
 import { useMemo, useState } from "react";
 import { ExerciseStill } from "@/components/ExerciseStill";
@@ -43,7 +45,11 @@ export function LiftChart({ lifts, liftId, maxes, unit, onChoose }: Props) {
     );
   }
 
-  const { name, perHand } = exerciseOf(liftId);
+  const exercise = exerciseOf(liftId);
+  const { name, perHand } = exercise;
+  const bodyMass = liftsTheBody(exercise)
+    ? ` It includes your body mass on the day, or ${formatKg(ASSUMED_BODY_MASS_KG, unit)} where none was set.`
+    : "";
   const bests = new Map(lifts.map(({ exerciseId, bestKg }) => [exerciseId, bestKg]));
   const trend = trendOf(
     readings.map(({ value }) => value),
@@ -51,7 +57,10 @@ export function LiftChart({ lifts, liftId, maxes, unit, onChoose }: Props) {
   );
   return (
     <>
-      <RowGroup title={TITLE} footer="The most you could lift once, estimated from each workout's best set.">
+      <RowGroup
+        title={TITLE}
+        footer={`The most you could lift once, estimated from each workout's best set.${bodyMass}`}
+      >
         <Row
           leading={<ExerciseStill exerciseId={liftId} />}
           title={name}

@@ -1,8 +1,5 @@
-import type { Unit } from "@workout/engine/profile";
+import { BODY_MASS_KG, type Unit } from "@workout/engine/profile";
 import { exactValue, parseWeight, type Parsed } from "@workout/engine/weights";
-
-const LIGHTEST_KG = 25;
-const HEAVIEST_KG = 350;
 
 /** Kilograms, or null for an empty field. */
 export function parseBodyMass(text: string, unit: Unit): Parsed<number | null> {
@@ -10,9 +7,9 @@ export function parseBodyMass(text: string, unit: Unit): Parsed<number | null> {
   const weight = parseWeight(text, unit);
   if (!weight.ok) return weight;
   const { weightKg } = weight.value;
-  if (weightKg >= LIGHTEST_KG && weightKg <= HEAVIEST_KG) return { ok: true, value: weightKg };
-  const lightest = Math.ceil(exactValue(LIGHTEST_KG, unit));
-  const heaviest = Math.floor(exactValue(HEAVIEST_KG, unit));
+  if (weightKg >= BODY_MASS_KG.least && weightKg <= BODY_MASS_KG.most) return { ok: true, value: weightKg };
+  const lightest = Math.ceil(exactValue(BODY_MASS_KG.least, unit));
+  const heaviest = Math.floor(exactValue(BODY_MASS_KG.most, unit));
   return { ok: false, error: `Body mass must be between ${lightest} and ${heaviest} ${unit}.` };
 }
 

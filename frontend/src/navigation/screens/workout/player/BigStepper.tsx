@@ -95,7 +95,8 @@ export function BigStepper({
         <StepButton icon="minus" {...less} />
         <StepButton icon="plus" {...more} />
       </Stack>
-      {error ? <InlineError message={error} /> : children}
+      {error ? <InlineError message={error} /> : null}
+      {children}
     </View>
   );
 }

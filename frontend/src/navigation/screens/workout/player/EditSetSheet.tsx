@@ -29,7 +29,7 @@ export function EditSetSheet({ set, unit, onClose }: { set: WorkoutSet; unit: Un
   }
 
   const save = () => closeAfter({ type: "corrected", ...place, change: { ...entry.set, kind } });
-  const isJump = entry.set !== null && isSuspiciousJump(entry.set, set, null);
+  const isJump = entry.set !== null && isSuspiciousJump(entry.set, set);
 
   return (
     <Sheet

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { isCustomId, type Exercise } from "@workout/engine/catalog";
 import type { WorkoutItem } from "@workout/engine/workout";
 import { useState } from "react";
+import { ExerciseStill } from "@/components/ExerciseStill";
 import { ExercisePicker } from "@/components/picker/ExercisePicker";
 import { NoteSheet } from "@/components/progression/NoteSheet";
 import { SwapSheet } from "@/components/swap/SwapSheet";
@@ -14,9 +15,11 @@ interface Props {
   exercise: Exercise;
   item: WorkoutItem;
   position: string;
+  /** One thing to think of during this set. */
+  cue?: string;
 }
 
-export function ExerciseHeading({ exercise, item, position }: Props) {
+export function ExerciseHeading({ exercise, item, position, cue }: Props) {
   const navigation = useNavigation();
   const swap = useSwapSheet();
   const note = useNotes((notes) => notes[exercise.id]);
@@ -27,11 +30,17 @@ export function ExerciseHeading({ exercise, item, position }: Props) {
   const hasFilm = !isCustomId(exercise.id);
   return (
     <Stack gap="xxs">
-      <Text variant="overline">{position}</Text>
-      <Text variant={isCramped ? "label" : "timer"} role="heading">
-        {exercise.name}
-      </Text>
-      {note ? <Text color="muted">{note}</Text> : null}
+      <Stack row gap="md">
+        {hasFilm && <ExerciseStill exerciseId={exercise.id} large />}
+        <Stack grow gap="xxs">
+          <Text variant="overline">{position}</Text>
+          <Text variant={isCramped ? "label" : "metric"} role="heading">
+            {exercise.name}
+          </Text>
+          {cue ? <Text color="muted">{cue}</Text> : null}
+        </Stack>
+      </Stack>
+      {note ? <Text>{note}</Text> : null}
       <ChipRow>
         <Chip
           icon={isCramped ? undefined : hasFilm ? "play" : "clock"}

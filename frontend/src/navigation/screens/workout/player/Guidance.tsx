@@ -1,10 +1,11 @@
-import { exerciseById } from "@workout/engine/catalog";
+import { exerciseById, type Exercise } from "@workout/engine/catalog";
 import { effortCue } from "@workout/engine/plan";
-import { formatSet } from "@workout/engine/progression";
-import { rackFor, type Weight } from "@workout/engine/weights";
+import { suits } from "@workout/engine/profile";
+import { formatLoad, formatSet, rackAround, type Advice } from "@workout/engine/progression";
+import type { Weight } from "@workout/engine/weights";
 import { warmUpSets, type ItemProgress } from "@workout/engine/workout";
-import { AdviceNote } from "@/components/progression/AdviceNote";
-import { Button, Stack, Text } from "@/components/ui";
+import { withUnitsAttached } from "@/components/progression/withUnitsAttached";
+import { Button, Card, Stack, Text } from "@/components/ui";
 import type { Advised } from "@/hooks/useAdvice";
 import { useGate } from "@/hooks/useGate";
 import { attempt } from "@/stores/attempt";
@@ -12,45 +13,71 @@ import { currentProgramme } from "@/stores/plan";
 import { currentProfile } from "@/stores/profile";
 import { swapPlanItem } from "@/stores/swaps";
 
+/** For an exercise that the trainee has never done: how to get into it, and what to aim for. */
+function FirstTime({ exercise, aim }: { exercise: Exercise; aim: string }) {
+  return (
+    <Card>
+      <Text variant="overline" role="heading">
+        Your first time
+      </Text>
+      <Stack gap="xs">
+        {[...exercise.setup, aim].map((line, index) => (
+          <Text key={line}>
+            {exercise.setup.length > 0 && <Text variant="row">{index + 1}. </Text>}
+            {line}
+          </Text>
+        ))}
+      </Stack>
+    </Card>
+  );
+}
+
+function OtherExercise({ other, itemId }: { other: NonNullable<Advice["otherExercise"]>; itemId: string }) {
+  const gate = useGate();
+  const { way, exerciseId } = other;
+  if (!exerciseId || !suits(exerciseById(exerciseId), currentProfile()))
+    return <Text variant="hint">Swap can offer {way === "easier" ? "an easier" : "a harder"} exercise.</Text>;
+  return (
+    <Button
+      compact
+      variant="secondary"
+      title={`Do ${exerciseById(exerciseId).name} today`}
+      onPress={() =>
+        gate.guard("swaps", () => attempt(() => swapPlanItem({ itemId, exerciseId, scope: "session" })))
+      }
+    />
+  );
+}
+
 interface Props extends Advised {
   sessionId: string | null;
   current: ItemProgress;
   /** The weight in the field. */
   weight: Weight | null;
   hasStarted: boolean;
-  onChoose: () => void;
 }
 
-/** The reason for the weight, the alternatives, the warm-up and how hard to go. */
-export function Guidance({ advice, request, sessionId, current, weight, hasStarted, onChoose }: Props) {
-  const gate = useGate();
+/** How hard to go and the suggestion; before the first set also its reason, the warm-up and the way to the next step. */
+export function Guidance({ advice, request, sessionId, current, weight, hasStarted }: Props) {
   const { item, blockNo } = current;
   const { phase, sessions } = currentProgramme().cycle;
   const weekNo = sessions.find(({ id }) => id === sessionId)?.weekNo;
-  const { exercise, unit, adviceState, ownEquipment = null } = request;
+  const { exercise, unit } = request;
   const warmUp =
     weight && !hasStarted
-      ? warmUpSets(exercise, { ...item, blockNo }, weight, rackFor(exercise, unit, ownEquipment))
+      ? warmUpSets(exercise, { ...item, blockNo }, weight, rackAround(request, weight.weightKg))
       : [];
-  const cue = item.isPlanned && weekNo ? effortCue(item, { phase, weekNo }, currentProfile()) : null;
-  const easier = advice.easierExerciseId;
+  const effort = item.isPlanned && weekNo ? effortCue(item, { phase, weekNo }, currentProfile()) : null;
   return (
     <Stack>
-      {adviceState && (
-        <AdviceNote advice={advice} request={request} offersAlternatives={!hasStarted} onChoose={onChoose} />
-      )}
-      {!adviceState && !hasStarted && <Text>{advice.nextStep}</Text>}
-      {easier && item.isPlanned && !hasStarted && (
-        <Button
-          compact
-          variant="secondary"
-          title={`Do ${exerciseById(easier).name} today`}
-          onPress={() =>
-            gate.guard("swaps", () =>
-              attempt(() => swapPlanItem({ itemId: item.id, exerciseId: easier, scope: "session" })),
-            )
-          }
-        />
+      {effort && <Text variant="row">{effort}</Text>}
+      {advice.weight && (
+        <Text variant="hint">
+          <Text variant="chip">
+            {withUnitsAttached(`Suggested: ${formatLoad(exercise, advice.weight, unit)}. `)}
+          </Text>
+          {withUnitsAttached(hasStarted ? advice.nextStep : `${advice.reason} ${advice.nextStep}`)}
+        </Text>
       )}
       {warmUp.length > 0 && (
         <Text variant="hint">
@@ -58,7 +85,10 @@ export function Guidance({ advice, request, sessionId, current, weight, hasStart
           {warmUp.map((set) => formatSet(exercise, set, unit).replace(/ /g, "\u00a0")).join(", ")}
         </Text>
       )}
-      {cue && (adviceState || hasStarted) && <Text variant="hint">{cue}</Text>}
+      {!advice.weight && !hasStarted && <FirstTime exercise={exercise} aim={advice.nextStep} />}
+      {advice.otherExercise && item.isPlanned && !hasStarted && (
+        <OtherExercise other={advice.otherExercise} itemId={item.id} />
+      )}
     </Stack>
   );
 }

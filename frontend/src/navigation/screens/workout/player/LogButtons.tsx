@@ -1,5 +1,5 @@
-import { formatSet, doneSets } from "@workout/engine/progression";
-import { weightOf } from "@workout/engine/weights";
+import { doneSets, formatSet, type NextSet, type SetKind } from "@workout/engine/progression";
+import { isHeavier, weightOf, type Weight } from "@workout/engine/weights";
 import { isSuspiciousJump, type SetPlace, type WorkoutSet, type Entry } from "@workout/engine/workout";
 import { useState } from "react";
 import { Keyboard } from "react-native";
@@ -13,15 +13,36 @@ import { send } from "../useOpenWorkout";
 interface Props extends Advised {
   place: SetPlace;
   entry: Entry;
+  kind: SetKind;
+  next: NextSet;
+  /** The working sets before this one. */
   setsToday: WorkoutSet[];
   onInvalid: () => void;
 }
 
-export function LogButtons({ advice, request, place, entry: { set }, setsToday, onInvalid }: Props) {
+export function LogButtons({
+  advice,
+  request,
+  place,
+  entry: { set },
+  kind,
+  next,
+  setsToday,
+  onInvalid,
+}: Props) {
   const styles = useStyles();
   const [isConfirming, setConfirming] = useState(false);
   const { exercise, unit, adviceState } = request;
   const lastWeight = doneSets(setsToday).pop() ?? adviceState?.working ?? null;
+
+  const offered = [advice.weight, next.weight, ...next.options.map(({ weight }) => weight)].filter(
+    (weight) => weight !== null,
+  );
+  // A warm-up or a drop set is meant to be much lighter.
+  const isJump = (weight: Weight) =>
+    lastWeight !== null &&
+    isSuspiciousJump(weight, lastWeight, offered) &&
+    (kind === "working" || isHeavier(weight, lastWeight));
 
   async function save() {
     if (!set) return;
@@ -32,7 +53,7 @@ export function LogButtons({ advice, request, place, entry: { set }, setsToday, 
 
   function log() {
     if (!set) onInvalid();
-    else if (isSuspiciousJump(set, lastWeight, advice.weight)) setConfirming(true);
+    else if (isJump(set)) setConfirming(true);
     else void save();
   }
 

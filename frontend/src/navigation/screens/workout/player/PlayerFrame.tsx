@@ -9,6 +9,7 @@ import { exerciseOf } from "@/stores/customExercises";
 import { showToast } from "@/stores/toast";
 import { clockTime } from "@/utils/timeLabels";
 import { send, type WorkoutView } from "../useOpenWorkout";
+import { EffortTap } from "./EffortTap";
 import { JustLogged } from "./JustLogged";
 import { OverviewSheet } from "./OverviewSheet";
 import { RestBar } from "./RestBar";
@@ -72,6 +73,7 @@ export function PlayerFrame({ workout, footer, children }: Props) {
       }
       footer={
         <>
+          {lastSet && <EffortTap workout={workout} set={lastSet} />}
           {open.rest && <RestBar {...open.rest} />}
           {lastSet ? (
             <JustLogged key={sets.length} set={lastSet}>

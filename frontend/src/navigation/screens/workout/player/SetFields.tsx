@@ -1,21 +1,14 @@
 import type { Exercise } from "@workout/engine/catalog";
+import { REP_RANGES } from "@workout/engine/plan";
 import type { Unit } from "@workout/engine/profile";
-import { countOf, fieldLabels, MOST_REPS } from "@workout/engine/progression";
-import {
-  barbellFor,
-  describePlates,
-  loadAbove,
-  loadBelow,
-  rackFor,
-  usesBarbell,
-  type Weight,
-} from "@workout/engine/weights";
+import { countOf, fieldLabels, MOST_REPS, rackAround } from "@workout/engine/progression";
+import { barbellFor, describePlates, loadAbove, loadBelow, type Weight } from "@workout/engine/weights";
 import { errorOf, type Draft, type Entry } from "@workout/engine/workout";
 import type { ReactNode, Ref } from "react";
 import { View, type TextInput } from "react-native";
 import { Card, Row, Text } from "@/components/ui";
+import { useAdviceRequest } from "@/hooks/useAdvice";
 import { themedStyles } from "@/hooks/useTheme";
-import { ownEquipment } from "@/stores/advice";
 import { BigStepper } from "./BigStepper";
 
 interface Props {
@@ -26,18 +19,29 @@ interface Props {
   /** An empty field is no mistake until the trainee tries to log it. */
   flagsEmpty: boolean;
   repsAside?: string;
+  underWeight?: ReactNode;
   /** Under the reps. */
   children?: ReactNode;
   weightRef?: Ref<TextInput>;
 }
 
-function WeightField({ exercise, unit, entry: { weight }, onChange, flagsEmpty, weightRef }: Props) {
-  const own = ownEquipment.useValue();
-  const rack = rackFor(exercise, unit, own);
+function WeightField({
+  exercise,
+  unit,
+  entry: { weight },
+  onChange,
+  flagsEmpty,
+  weightRef,
+  underWeight,
+}: Props) {
+  // The rack is the same in any range.
+  const request = useAdviceRequest({ exerciseId: exercise.id, ...REP_RANGES.hypertrophy });
   const current = weight.parsed.ok ? weight.parsed.value : null;
+  const rack = rackAround(request, (request.adviceState?.working ?? current)?.weightKg ?? 0);
+  const barbell = barbellFor(exercise, unit, request.ownEquipment ?? null);
+  const error = errorOf(weight, flagsEmpty);
   const stepTo = (load: Weight | null) => load && (() => onChange({ weight: load }));
-  const plates =
-    current && usesBarbell(exercise) ? describePlates(current, barbellFor(unit, own)) : undefined;
+  const plates = current && barbell ? describePlates(current, barbell) : undefined;
   return (
     <BigStepper
       inputRef={weightRef}
@@ -45,12 +49,13 @@ function WeightField({ exercise, unit, entry: { weight }, onChange, flagsEmpty, 
       aside={plates}
       keypad="decimal"
       text={weight.text}
-      error={errorOf(weight, flagsEmpty)}
+      error={error}
       onChangeText={(text) => onChange({ weight: text })}
       less={{ label: "Less weight", onPress: stepTo(current && loadBelow(rack, current.weightKg)) }}
       more={{ label: "More weight", onPress: stepTo(loadAbove(rack, current?.weightKg ?? 0)) }}
     >
-      {!weight.parsed.ok && <Text variant="hint">{weight.parsed.error}</Text>}
+      {!weight.parsed.ok && !error && <Text variant="hint">{weight.parsed.error}</Text>}
+      {underWeight}
     </BigStepper>
   );
 }

@@ -1,5 +1,5 @@
 import type { Unit } from "@workout/engine/profile";
-import { formatSet } from "@workout/engine/progression";
+import { basisOf, formatSet } from "@workout/engine/progression";
 import { MOST_SETS, type ItemProgress, type WorkoutSet } from "@workout/engine/workout";
 import { useState } from "react";
 import { SetKindChoice } from "@/components/progression/SetKindChoice";
@@ -14,7 +14,9 @@ import { EditSetSheet } from "./EditSetSheet";
 export function SetList({ progress, unit }: { progress: ItemProgress; unit: Unit }) {
   const { item, slot, logged, setCount, openSetNo } = progress;
   const exercise = exerciseOf(item.exerciseId);
-  const lastSets = useExerciseState(exercise.id)?.adviceState?.last.sets;
+  const adviceState = useExerciseState(exercise.id)?.adviceState;
+  // After a deload, the sets to beat are those before it.
+  const lastSets = adviceState && basisOf(adviceState).sets;
   const [editing, setEditing] = useState<WorkoutSet | null>(null);
   const [markedSetNo, setMarkedSetNo] = useState<number | null>(null);
   const kindOf = (setNo: number) =>

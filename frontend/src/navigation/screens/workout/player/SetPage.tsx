@@ -1,8 +1,8 @@
-import { countOf, doneSets, formatCount, formatRange } from "@workout/engine/progression";
+import { countOf, doneSets, formatCount, formatRange, nextSet } from "@workout/engine/progression";
 import {
   blockOf,
   itemAfter,
-  prefill,
+  cueFor,
   type ItemProgress,
   type SetDraft,
   readDraft,
@@ -14,7 +14,6 @@ import { SET_KIND_LABELS } from "@/constants/labels";
 import { useAdvice } from "@/hooks/useAdvice";
 import { attempt } from "@/stores/attempt";
 import { exerciseOf } from "@/stores/customExercises";
-import { useToday } from "@/stores/today";
 import { enterSet } from "@/stores/workout";
 import { send, type WorkoutView } from "../useOpenWorkout";
 import { BlockTabs } from "./BlockTabs";
@@ -25,6 +24,7 @@ import { LogButtons } from "./LogButtons";
 import { PlayerFrame } from "./PlayerFrame";
 import { SetFields } from "./SetFields";
 import { SetList } from "./SetList";
+import { WeightAdvice } from "./WeightAdvice";
 
 function MoveOnButton({ next }: { next: ItemProgress | null }) {
   const title = next ? `Next: ${exerciseOf(next.item.exerciseId).name}` : "Continue";
@@ -35,10 +35,7 @@ function MoveOnButton({ next }: { next: ItemProgress | null }) {
 export function SetPage({ workout, current }: { workout: WorkoutView; current: ItemProgress }) {
   const { open, items } = workout;
   const { item, blockNo, logged, setCount, openSetNo } = current;
-  const advised = useAdvice(
-    item,
-    useToday(({ today }) => today),
-  );
+  const advised = useAdvice(item, open.deload && item.isPlanned);
   const { exercise, unit } = advised.request;
   const weightInput = useRef<TextInput>(null);
   const [refusedKey, setRefusedKey] = useState<string | null>(null);
@@ -46,14 +43,18 @@ export function SetPage({ workout, current }: { workout: WorkoutView; current: I
 
   const place = { itemId: item.id, setNo: openSetNo ?? setCount };
   const key = `${item.id} ${exercise.id} ${place.setNo}`;
-  const setsToday = logged.filter((set) => set.exerciseId === exercise.id && set.kind === "working");
-  const filled = prefill(advised.request, advised.advice, place.setNo, setsToday);
+  const setsToday = logged.filter(
+    (set) => set.exerciseId === exercise.id && set.kind === "working" && set.setNo < place.setNo,
+  );
+  const next = nextSet(advised.request, advised.advice, setsToday, item.sets);
+  const hasStarted = doneSets(setsToday).length > 0;
   const typed = item.drafts[place.setNo];
   const entry = readDraft(
-    { reps: heldSeconds ?? typed?.reps ?? filled.reps, weight: typed?.weight ?? filled.weight ?? "" },
+    { reps: heldSeconds ?? typed?.reps ?? next.reps, weight: typed?.weight ?? next.weight ?? "" },
     exercise,
     unit,
   );
+  const weight = entry.weight.parsed.ok ? entry.weight.parsed.value : null;
   const edit = (change: SetDraft) => void attempt(() => enterSet(place, change));
 
   function refuse() {
@@ -76,7 +77,15 @@ export function SetPage({ workout, current }: { workout: WorkoutView; current: I
         openSetNo === null ? (
           <MoveOnButton next={itemAfter(items, current)} />
         ) : (
-          <LogButtons {...advised} place={place} entry={entry} setsToday={setsToday} onInvalid={refuse} />
+          <LogButtons
+            {...advised}
+            place={place}
+            entry={entry}
+            kind={kind}
+            next={next}
+            setsToday={setsToday}
+            onInvalid={refuse}
+          />
         )
       }
     >
@@ -86,6 +95,7 @@ export function SetPage({ workout, current }: { workout: WorkoutView; current: I
           exercise={exercise}
           item={item}
           position={`Block ${blockNo} of ${open.blocks.length} · ${progress}`}
+          cue={openSetNo === null ? undefined : cueFor(exercise, setsToday.length)}
         />
         {openSetNo !== null && (
           <>
@@ -97,6 +107,15 @@ export function SetPage({ workout, current }: { workout: WorkoutView; current: I
               flagsEmpty={refusedKey === key}
               repsAside={`Target ${target}`}
               weightRef={weightInput}
+              underWeight={
+                <WeightAdvice
+                  {...advised}
+                  next={next}
+                  weight={weight}
+                  hasStarted={hasStarted}
+                  onChoose={(chosen) => edit({ weight: chosen })}
+                />
+              }
             >
               {exercise.timed && <HoldTimer itemId={item.id} seconds={heldSeconds} />}
             </SetFields>
@@ -104,9 +123,8 @@ export function SetPage({ workout, current }: { workout: WorkoutView; current: I
               {...advised}
               sessionId={open.sessionId}
               current={current}
-              weight={entry.weight.parsed.ok ? entry.weight.parsed.value : null}
-              hasStarted={doneSets(setsToday).length > 0}
-              onChoose={() => edit({ weight: undefined })}
+              weight={weight}
+              hasStarted={hasStarted}
             />
           </>
         )}

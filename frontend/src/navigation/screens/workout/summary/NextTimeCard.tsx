@@ -1,6 +1,7 @@
 import { itemsOf } from "@workout/engine/plan";
 import { AdviceNote } from "@/components/progression/AdviceNote";
 import { NextWeight } from "@/components/progression/NextWeight";
+import { StallNotice } from "@/components/progression/StallNotice";
 import { Card, Stack, Text } from "@/components/ui";
 import { useNextAdvice } from "@/hooks/useAdvice";
 import { usePlan } from "@/stores/plan";
@@ -21,6 +22,7 @@ export function NextTimeCard({ exerciseId }: { exerciseId: string }) {
         <NextWeight {...advised} />
       </Stack>
       <AdviceNote {...advised} />
+      <StallNotice {...advised} />
     </Card>
   );
 }

@@ -2,7 +2,17 @@ import { describe, expect, it } from "vitest";
 import { exerciseById } from "../catalog";
 import { noOwnEquipment } from "../weights";
 import { hasOutgrown, adviceStateOf } from ".";
-import { adviceAfter, BENCH, ENDURANCE, session, SQUAT, STRENGTH, performanceOf } from "./testing/lifts";
+import {
+  adviceAfter,
+  BENCH,
+  ENDURANCE,
+  imported,
+  session,
+  setsOf,
+  SQUAT,
+  STRENGTH,
+  performanceOf,
+} from "./testing/lifts";
 
 const TOP = [12, 12, 12];
 const MISS = [8, 7, 6];
@@ -50,15 +60,15 @@ describe("up", () => {
   it.each([
     ["a skipped set", session(60, [12, null, 12])],
     ["a set never reached", session(60, [12, 12], { plannedSets: 3 })],
-    ["a lighter set", session([60, 60, 50], TOP)],
     ["a set short of the top", session(60, [12, 12, 11])],
     ["an extra set in place of a skipped one", session(60, [12, null, 12, 12], { plannedSets: 3 })],
   ])("is blocked by %s", (_, last) => {
     expect(adviceAfter(BENCH, [last])).toMatchObject({ action: "hold", shown: 60 });
   });
 
-  it("is not blocked by a heavier set or a weak extra one", () => {
-    expect(adviceAfter(BENCH, [session([60, 60, 65], TOP)]).shown).toBe(62.5);
+  it("adds to the heaviest set, and is not blocked by a lighter set or a weak extra one", () => {
+    expect(adviceAfter(BENCH, [session([60, 60, 65], TOP)]).shown).toBe(67.5);
+    expect(adviceAfter(BENCH, [session([60, 60, 50], TOP)]).shown).toBe(62.5);
     expect(adviceAfter(BENCH, [session(60, [...TOP, 5], { plannedSets: 3 })]).shown).toBe(62.5);
   });
 
@@ -68,9 +78,23 @@ describe("up", () => {
 });
 
 describe("hold", () => {
-  it("keeps the most frequent load, the heavier on a tie", () => {
-    expect(adviceAfter(BENCH, [session([65, 60, 60], [9, 9, 9])]).shown).toBe(60);
-    expect(adviceAfter(BENCH, [session([60, 65], [9, 9])]).shown).toBe(65);
+  it("keeps the heaviest load that reached the range, or else the most frequent, the heavier on a tie", () => {
+    expect(adviceAfter(BENCH, [session([65, 60, 60], [9, 9, 9])]).shown).toBe(65);
+    expect(adviceAfter(BENCH, [session([65, 60, 60], [7, 9, 9])]).shown).toBe(60);
+    expect(adviceAfter(BENCH, [session([65, 60, 60], [7, 7, 7])]).shown).toBe(60);
+    expect(adviceAfter(BENCH, [session([60, 65], [7, 7])]).shown).toBe(65);
+  });
+
+  it("counts no warm-up or drop set", () => {
+    const kinds = ["warm_up", "working", "working", "drop"];
+    const sets = setsOf([70, 60, 60, 40], [8, 12, 12, 5]).map((set, index) => ({
+      ...set,
+      kind: kinds[index],
+    }));
+    expect(adviceAfter(BENCH, [session(0, [], { sets, plannedSets: 2 })]).shown).toBe(62.5);
+    expect(adviceAfter(BENCH, [session(0, [], { sets: sets.slice(0, 1), plannedSets: 2 })]).action).toBe(
+      "none",
+    );
   });
 
   it("says what earns the next step", () => {
@@ -97,6 +121,27 @@ describe("down", () => {
     expect(adviceAfter(BENCH, misses(2)).shown).toBe(54);
   });
 
+  it("starts from the heaviest weight missed, and is never above the working weight", () => {
+    const twice = (weights, reps) =>
+      adviceAfter(BENCH, [session(weights, reps), session(weights, reps)]).shown;
+    expect([twice([100, 95], [6, 9]), twice([100, 85], [4, 9]), twice([100, 90], [8, 6])]).toEqual([
+      90, 85, 81,
+    ]);
+  });
+
+  it("takes a short set on the ramp for no miss", () => {
+    const ramp = session([60, 100, 100], [5, 10, 10]);
+    expect(adviceAfter(BENCH, [ramp, ramp])).toMatchObject({ action: "hold", shown: 100 });
+  });
+
+  it.each([
+    ["trap-bar-deadlift", 26, 25],
+    ["ez-bar-curl", 11, 10],
+    ["ez-bar-curl", 20, 18],
+  ])("knows the bar of a %s: %d drops to %d", (id, from, to) => {
+    expect(adviceAfter(id, misses(2, from)).shown).toBe(to);
+  });
+
   it("needs the misses to be successive and in one range", () => {
     expect(adviceAfter(BENCH, [session(60, MISS), session(60, [9]), session(60, MISS)]).action).toBe("hold");
     expect(adviceAfter(BENCH, [session(60, [3], STRENGTH), session(60, MISS)]).action).toBe("hold");
@@ -112,7 +157,7 @@ describe("down", () => {
     expect(adviceAfter(SQUAT, misses(2, 20))).toMatchObject({
       action: "hold",
       shown: 20,
-      easierExerciseId: expect.stringContaining("squat"),
+      otherExercise: { way: "easier", exerciseId: expect.stringContaining("squat") },
     });
   });
 
@@ -134,11 +179,51 @@ describe("a new rep range", () => {
     expect(adviceAfter(BENCH, [last], range)).toMatchObject({ action: "convert", shown });
   });
 
-  it("holds an assisted move", () => {
+  it("counts the body on an assisted or weighted move, as it stood on the day", () => {
     expect(adviceAfter("assisted-dip", [session(30, TOP)], STRENGTH)).toMatchObject({
-      action: "hold",
-      shown: 30,
+      action: "convert",
+      shown: 25,
     });
+    expect(adviceAfter("dip", [session(20, TOP)], STRENGTH).shown).toBe(32.5);
+    expect(adviceAfter("dip", [session(20, TOP, { bodyMassKg: 70 })], STRENGTH).shown).toBe(20);
+  });
+
+  it("keeps a small lift's weight in a heavy range, and lowers it in a light one", () => {
+    const after = (range) => adviceAfter("dumbbell-lateral-raise", [session(10, TOP)], range).shown;
+    expect([after(STRENGTH), after(ENDURANCE)]).toEqual([10, 8]);
+  });
+});
+
+describe("a deload", () => {
+  const deload = (weight, reps) => session(weight, reps, { deload: true });
+
+  it("is no increase and no miss, and breaks no run of misses", () => {
+    expect(adviceAfter(BENCH, [session(60, [10]), deload(60, [12])])).toMatchObject({
+      action: "hold",
+      shown: 60,
+    });
+    expect(adviceAfter(BENCH, [session(60, MISS), deload(60, [5])]).action).toBe("hold");
+    expect(adviceAfter(BENCH, [session(60, MISS), deload(40, [12]), session(60, MISS)]).shown).toBe(54);
+  });
+
+  it("with no full session before it is held, and converted only downward", () => {
+    const after = (range) => adviceAfter(BENCH, [deload(60, TOP)], range).shown;
+    expect([after({}), after(STRENGTH), after(ENDURANCE)]).toEqual([60, 60, 52.5]);
+  });
+});
+
+describe("imported and off-plan work", () => {
+  it.each([
+    ["topped in the range", imported(60, TOP), "increase", 62.5],
+    ["inside the range", imported(60, [10, 9, 7]), "hold", 60],
+    ["sets of five after an unmarked warm-up", imported([60, 100, 100], [10, 5, 5]), "convert", 85],
+    ["sets of twenty", imported(40, [20, 20]), "convert", 45],
+  ])("is judged by its reps: %s", (_, last, action, shown) => {
+    expect(adviceAfter(BENCH, [last])).toMatchObject({ action, shown });
+  });
+
+  it("is never a miss", () => {
+    expect(adviceAfter(BENCH, [imported(60, MISS), imported(60, MISS)]).action).toBe("hold");
   });
 });
 
@@ -199,8 +284,8 @@ describe("light and unloaded moves", () => {
 
   it("offer the easier step when a missed range is followed by a higher one", () => {
     const easierAfter = (reps) =>
-      adviceAfter("decline-push-up", [session(0, reps, STRENGTH)], ENDURANCE).easierExerciseId;
-    expect([easierAfter([4, 3]), easierAfter([6, 6])]).toEqual(["push-up", null]);
+      adviceAfter("decline-push-up", [session(0, reps, STRENGTH)], ENDURANCE).otherExercise?.exerciseId;
+    expect([easierAfter([4, 3]), easierAfter([6, 6])]).toEqual(["push-up", undefined]);
   });
 
   it("do not ask for a mark that is already reached", () => {
