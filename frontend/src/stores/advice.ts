@@ -2,6 +2,7 @@ import type { LocalDate } from "@workout/engine/dates";
 import type { ExerciseState } from "@workout/engine/log";
 import {
   advise,
+  type Advice,
   type AdviceRequest,
   type Choices,
   type LiftedExercise,
@@ -58,15 +59,19 @@ export function adviceRequest(
   };
 }
 
-/** The suggestion as things stand, in kilograms, for the plan's own record of it. */
-export function suggestedKg(item: PlannedExercise, date: LocalDate): number | null {
+/** The advice as things stand. */
+export function adviceOn(item: PlannedExercise, date: LocalDate, deload = false): Advice {
   const request = adviceRequest(item, {
     ...useLog.getState(),
     ...useProfile.getState(),
     choices: useChoices.getState()[item.exerciseId],
     own: ownEquipment.get(),
     date,
-    deload: false,
+    deload,
   });
-  return advise(request).weight?.weightKg ?? null;
+  return advise(request);
 }
+
+/** The suggestion in kilograms, for the plan's own record of it. */
+export const suggestedKg = (item: PlannedExercise, date: LocalDate): number | null =>
+  adviceOn(item, date).weight?.weightKg ?? null;

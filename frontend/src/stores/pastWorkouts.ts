@@ -15,7 +15,7 @@ import { formOf, type ExerciseForm, type WorkoutForm } from "@workout/engine/wor
 import { setHours } from "date-fns/setHours";
 import { randomUUID } from "expo-crypto";
 import { write } from "@/db/database";
-import { suggestedKg } from "./advice";
+import { adviceOn } from "./advice";
 import { exerciseOf } from "./customExercises";
 import { changeLogIn } from "./log";
 import { changePlanIn, currentProgramme, storeProgramme } from "./plan";
@@ -41,10 +41,8 @@ function blankWorkout(date: LocalDate, minutes: number): Workout {
 /** As the player would have filled it in. */
 function asPlanned(item: PlanItem, { date, weekNo }: PlanSession): ExerciseForm {
   const { id, exerciseId, sets, repLow, repHigh } = item;
-  const weightKg = suggestedKg(item, date);
-  const weight = weightKg === null ? "" : { weightKg, unit: currentProfile().unit };
   const set = {
-    weight,
+    weight: adviceOn(item, date, isDeloadWeek(weekNo)).load ?? "",
     reps: countOf(exerciseOf(exerciseId), repLow),
     kind: "working",
     logged: null,
