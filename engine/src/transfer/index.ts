@@ -7,3 +7,4 @@ export { exportCsv } from "./export";
 export { otherReadingOf, readingQuestions, type OtherReading, type ReadingQuestion } from "./readings";
 export * from "./toLog";
 export { mainLiftsOf } from "./mainLifts";
+export { usualUnitOf } from "./usualUnit";

@@ -6,7 +6,8 @@ import { newWorkout } from "../log";
 import { EFFORTS, SET_KINDS } from "../progression";
 import { exactValue, weightOf } from "../weights";
 import { additionsOf, exportCsv, matchesOf, readingQuestions } from ".";
-import { historyOf, strongFile } from "./testing/files";
+import { strongFile } from "./testing/files";
+import { historyOf } from "./testing/reading";
 
 let ids = 0;
 function add(file, { log = [], choices = [], customs = [], unit = "kg" } = {}) {

@@ -9,6 +9,7 @@ import {
   matchesOf,
   openExport,
   TOO_LARGE,
+  usualUnitOf,
   type ExportFile,
   type FileHistory,
   type ImportChoices,
@@ -73,14 +74,9 @@ async function changeImported(transaction: Transaction, change: LogChange, after
 }
 
 /** Someone with no plan yet starts in the unit that they last lifted in. */
-async function adoptUnit(transaction: Transaction, workouts: readonly Workout[]) {
-  const LATEST = 10;
-  const sets = workouts
-    .slice(-LATEST)
-    .flatMap(({ exercises }) => exercises.flatMap((exercise) => exercise.sets));
-  const loaded = sets.filter(({ weightKg }) => weightKg > 0);
-  if (useProfile.getState().profile || loaded.length === 0) return;
-  const unit = loaded.filter((set) => set.unit === "lb").length > loaded.length / 2 ? "lb" : "kg";
+async function adoptUnit(transaction: Transaction, { workouts }: FileHistory) {
+  const unit = usualUnitOf(workouts);
+  if (useProfile.getState().profile || !unit) return;
   const draft = onboardingDraft.get();
   await onboardingDraft.setIn(transaction, { ...draft, answers: { ...draft.answers, unit } });
 }
@@ -111,7 +107,7 @@ export const importHistory = (
       ...imports.get(),
       { id, fileName, customIds: customs.map((custom) => custom.id) },
     ]);
-    await adoptUnit(transaction, workouts);
+    await adoptUnit(transaction, history);
     return { id, fileName, workouts: workouts.length, from: workouts[0]!.date, until: workouts.at(-1)!.date };
   });
 

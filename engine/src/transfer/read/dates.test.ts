@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
-import { historyOf, opened, strongFile } from "../testing/files";
+import { strongFile } from "../testing/files";
+import { historyOf, opened } from "../testing/reading";
 import { datesOf } from "./dates";
 import MONTHS from "./months.json";
 

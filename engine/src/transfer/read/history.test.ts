@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { openExport, readHistory } from "..";
-import { bytesOf, HEVY_HEADER, historyOf, linesOf, longHevyFile, strongFile } from "../testing/files";
+import { bytesOf, HEVY_HEADER, longHevyFile, strongFile } from "../testing/files";
+import { historyOf, linesOf } from "../testing/reading";
 
 const AT = "2027-01-04 18:00:00";
 const workout = (...rows) => strongFile({ [AT]: rows });

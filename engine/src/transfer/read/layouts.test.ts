@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { LARGEST_EXPORT_BYTES, openExport } from "..";
-import { bytesOf, HEVY_HEADER, historyOf, linesOf, opened, STRONG_HEADER } from "../testing/files";
+import { bytesOf, HEVY_HEADER, STRONG_HEADER } from "../testing/files";
+import { historyOf, linesOf, opened } from "../testing/reading";
 
 const SQUATS = ["2027-01-14 barbell-back-squat 82.5kg×5 85kg×3"];
 const two = (header, row) => [header, row(1, "82.5", 5), row(2, "85", 3)].join("\n");

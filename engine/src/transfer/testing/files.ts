@@ -1,5 +1,4 @@
-import { exactValue } from "../../weights";
-import { openExport, readHistory, type Answers } from "..";
+// The browser tests use these too, and cannot load the engine's JSON, so nothing is imported here.
 
 export const STRONG_HEADER =
   "Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps,Distance,Seconds,Notes,Workout Notes,RPE";
@@ -18,31 +17,6 @@ export const strongFile = (workouts: Record<string, string[]>, duration = "1h 5m
       ),
     ),
   ].join("\n");
-
-export function opened(file: string | Uint8Array) {
-  const result = openExport(typeof file === "string" ? bytesOf(file) : file);
-  if (!result.ok) throw new Error(result.error);
-  return result.value;
-}
-
-export const historyOf = (file: string | Uint8Array, answers: Answers = { unit: "kg" }) =>
-  readHistory(opened(file), answers);
-
-/** Each exercise as "2027-01-04 barbell-back-squat W40kg×8 100kg×5". */
-export function linesOf(file: string | Uint8Array, answers?: Answers): string[] {
-  const { workouts, exercises } = historyOf(file, answers);
-  const marks = { working: "", warm_up: "W", drop: "D" };
-  return workouts.flatMap(({ date, entries }) =>
-    entries.map(({ key, sets }) => {
-      const { exerciseId, name, timed } = exercises.find((each) => each.key === key)!;
-      const written = sets.map(
-        (set) =>
-          `${marks[set.kind]}${exactValue(set.weightKg, set.unit)}${set.unit}×${set.reps}${timed ? "s" : ""}`,
-      );
-      return [date, exerciseId ?? `“${name}”`, ...written].join(" ");
-    }),
-  );
-}
 
 const LIFTS = [
   "Squat (Barbell)",

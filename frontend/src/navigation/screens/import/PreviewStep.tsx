@@ -1,5 +1,11 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { withChoice, type Answers, type ImportChoices, type Reading } from "@workout/engine/transfer";
+import {
+  usualUnitOf,
+  withChoice,
+  type Answers,
+  type ImportChoices,
+  type Reading,
+} from "@workout/engine/transfer";
 import { formatKg } from "@workout/engine/weights";
 import { useState } from "react";
 import { Button, Card, Metric, MetricRow, ProgressBar, Screen, Stack, Text } from "@/components/ui";
@@ -90,7 +96,7 @@ export function PreviewStep({ chosen, onBack, onImported }: Props) {
             </Text>
           )}
           {history.workouts.length === 0 && <Text>No row of this file could be read as a set.</Text>}
-          <Text variant="hint">{file.unit ? `${fileName} · weights in ${file.unit}` : fileName}</Text>
+          <Text variant="hint">{file.unit ? `${fileName} · written in ${file.unit}` : fileName}</Text>
         </Stack>
       </Card>
       <FileQuestions
@@ -104,7 +110,7 @@ export function PreviewStep({ chosen, onBack, onImported }: Props) {
           <Question<Reading>
             key={reading}
             title={READING_WORDS[reading].question}
-            hint={`The file has ${example.name} at about ${formatKg(example.usualKg, unit)}. Your answer goes for all such exercises; tap one below to set it apart.`}
+            hint={`The file has ${example.name} at about ${formatKg(example.usualKg, usualUnitOf(workouts) ?? unit)}. Your answer goes for all such exercises; tap one below to set it apart.`}
             options={[
               { value: "as_written", title: READING_WORDS[reading].plain },
               { value: reading, title: READING_WORDS[reading].other },
