@@ -44,7 +44,7 @@ test("a film plays, seeks, turns and changes its athlete", async ({ page, baseUR
   await hears({ type: "playing", line });
   await send({ type: "pause" });
   await expect(button("Play")).toBeVisible();
-  await expect(film.getByText(squat.fixes[0]!)).toBeVisible();
+  await expect(film.getByText(squat.faults.kneesCave!.fix)).toBeVisible();
   await expect(film.getByText("Mistake", { exact: true })).toBeVisible();
 
   const paused = await picture();

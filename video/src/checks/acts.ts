@@ -122,14 +122,15 @@ function checkPassage(passage: Passage, athletes: [string, Athlete][], findings:
     checkFloating(frames[0]!.shapes, [], findings);
 }
 
-/** A move that two acts share is checked once. */
+/** A move that two acts share, or that is part of the lift, is not checked twice. */
 export function checkActs(film: Film, athletes: Record<string, Athlete>): Miss[] {
   const seen = new Set<string>();
   return ACT_NAMES.filter((name) => film.acts?.[name]).flatMap((name) => {
     const passages = passagesOf(film, name);
     return passages.flatMap((passage, at) => {
       const findings = new Findings();
-      if (!seen.has(passage.key)) checkPassage(passage, Object.entries(athletes), findings);
+      if (!seen.has(passage.key) && !passage.isOfLift)
+        checkPassage(passage, Object.entries(athletes), findings);
       seen.add(passage.key);
       if (name === "setup" && at === passages.length - 1)
         findings.within(

@@ -68,13 +68,15 @@ export const adjusting =
       facing === undefined ? { ...way.from, parts: undefined } : standing({ at: [x, z], facing });
     const steps = setting(lift, beside, part, hands, by, pose);
     const passing = via.map((at) => standing({ at, facing }));
-    const onward = facing === undefined ? [beside] : [beside, ...passing, way.from];
+    const onward = facing === undefined ? [] : [beside, ...passing];
     // What later beats set is still to be set during this one.
     const pending = (stance: Stance) => ({ ...stance, parts: { ...way.from.parts, ...stance.parts } });
     const [from] = beforeSetting(steps, beside);
+    // The finish leaves the part as it is set, so it ends where the kind began.
     return {
       ...way,
       from: pending(from!),
-      beats: { [part]: [...steps, ...onward].map(pending), ...way.beats },
+      beats: { [part]: [...[...steps, ...onward].map(pending), way.from], ...way.beats },
+      finish: { until: way.from, ...way.finish },
     };
   };

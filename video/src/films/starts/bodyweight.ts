@@ -1,9 +1,11 @@
 /** Getting into place with nothing to carry: stepping up, reaching a bar and getting down to the floor. */
 import type { Stance } from "../../motion/acts/types";
+import type { PoseChange } from "../../motion/pose";
 import { box } from "../../props/kit/benches";
 import { axisOf, Y, Z } from "../../rig/math";
 import { restingLevel } from "../../rig/parts";
 import { SIDES } from "../../rig/skeleton";
+import { touch } from "../kit/rules";
 import { ALL_FOURS, halfKneeling, KNEELING, ON_BACK } from "../kit/setups";
 import { lyingBack } from "./seats";
 import { like, OPEN, standing, type Lift, type Place } from "./stances";
@@ -13,19 +15,38 @@ import type { Kind, Way } from "./start";
 export const stepIn =
   (from: Place = { at: [0, -0.45] }): Kind =>
   (lift) => {
-    const inPlace = lift.letGo(lift.ready, { spread: 11 });
+    const free = lift.letGo(lift.ready, { spread: 11 });
     return {
       from: standing(from),
-      beats: { stand: [inPlace], ready: [lift.ready] },
+      beats: {
+        stand: [standing({}, lift.feet)],
+        ready: [...(lift.sides.length > 0 ? [free] : []), lift.ready],
+      },
       finish: { say: "Finish the last rep in control, then step away." },
     };
   };
 
+/**
+ * For a lift that no other kind fits. The film opens with the athlete in place, and its `until` acts the rest.
+ * With `arms` the hands start free, posed so, and a beat called `grip` takes hold.
+ */
+export const inPlace =
+  ({ arms }: { arms?: PoseChange } = {}): Kind =>
+  (lift): Way => ({
+    from: arms ? lift.letGo(lift.ready, arms) : lift.ready,
+    beats: arms ? { grip: [lift.ready] } : {},
+    finish: { say: "Finish the last rep in control before you relax." },
+  });
+
 /** For a hang from a pull-up bar, or a support on dip bars. Beats: `stepUp`, `grip`, `hang`. */
 export const upToBar = (): Kind => (lift) => {
-  const height = restingLevel(lift.body, "foot", Y) + 0.16;
-  const z = lift.where("hand").z - 0.28;
-  const onBox = standing({ at: [0, z] }, { footY: height });
+  const bar = lift.where("hand");
+  const isOverhead = bar.y > lift.where("head").y;
+  const height = Math.max(0.12, bar.y - (isOverhead ? 1.93 : 0.86));
+  const z = bar.z - (isOverhead ? 0.28 : 0.06);
+  // Between dip bars there is no room for hanging arms.
+  const arms = isOverhead ? {} : { raise: 42, spread: -6, rotate: -12, elbow: 112 };
+  const onBox = standing({ at: [0, z] }, { footY: height, ...arms });
   const { palm, flare, shrug } = lift.body.values.L;
   const grip = lift.reaching(onBox, lift.handsAt(lift.ready, SIDES), lift.hold, {
     palm,
@@ -35,17 +56,17 @@ export const upToBar = (): Kind => (lift) => {
   });
   const oneUp = standing(
     { at: [0, z] },
-    { support: { on: "feet" }, footYL: height, footZR: -0.42, heelR: 18, hipZ: -0.26, pitch: 14 },
+    { support: { on: "feet" }, footYL: height, footZR: -0.42, heelR: 18, ...arms, hipZ: -0.26, pitch: 14 },
   );
   return {
-    from: standing({ at: [0, z - 0.42] }),
+    from: standing({ at: [0, z - 0.42] }, arms),
     beats: {
       stepUp: [oneUp, onBox],
       grip: [grip],
-      hang: [like(lift.ready, { hip: 28, knee: 48 }), lift.ready],
+      hang: [like(lift.ready, { hip: 28, knee: 48, ankle: -10 }), lift.ready],
     },
     finish: { say: "Put your feet back on the box before you let go, and step down." },
-    scenery: [box([0, 0, z], [0.5, height, 0.3])],
+    scenery: [box([0, 0, z], [0.44, height, 0.3])],
     view: [55, 8],
   };
 };
@@ -70,18 +91,25 @@ function ontoFront(lift: Lift): Way {
   const part = onKnees ? "knee" : onHands ? "hand" : "shoulder";
   const z = lift.where(part).z - lift.where(part, fours).z;
   const [from, ...kneel] = kneelingAt(z);
-  const { handTurn, flare } = lift.body.values.L;
+  const { handTurn, flare, handOut } = lift.body.values.L;
   const down = like(
     fours,
-    { handTurn, flare, elbow: 30 },
+    {
+      handTurn,
+      flare,
+      elbow: 30,
+      ...(onHands && { handOut, pitch: 88, support: { on: "knee", rules: [touch("foot", 0, "knee")] } }),
+    },
     { at: [0, z], ...(onHands && { hands: lift.handsAt(lift.ready, SIDES) }) },
   );
   return { from, beats: { kneel, hands: [down], ready: [lift.ready] }, finish: { say: GET_UP } };
 }
 
-function ontoBack(lift: Lift): Way {
-  const feet = { ...lift.feet, footZ: Math.min(lift.feet.footZ, 0.52) };
-  const { z } = lift.where("hips");
+function ontoBack(
+  lift: Lift,
+  feet = { ...lift.feet, footZ: Math.min(lift.feet.footZ, 0.52) },
+  z = lift.where("hips").z,
+): Way {
   const from = standing({ at: [0, z + feet.footZ] }, { ...feet, footZ: 0 });
   const squat = like(from, {
     support: { on: "feet" },
@@ -114,12 +142,42 @@ function ontoBack(lift: Lift): Way {
   };
 }
 
+/** Onto the back with the head towards +X, and over onto the left side. */
+function ontoSide(lift: Lift): Way {
+  const { x, z } = lift.where("hips");
+  const place = { facing: -90 };
+  const feet = { stance: 0.11, toeOut: 5 };
+  const { from, beats, finish } = ontoBack(lift, { ...feet, footZ: 0.52 }, 0);
+  const turned = (stance: Stance): Stance => ({
+    ...stance,
+    ...place,
+    at: [x - (stance.at?.[1] ?? 0), z - 0.1],
+  });
+  const rolling = turned({
+    pose: {
+      support: { on: "hips", height: 0.004 },
+      legs: "angles",
+      pitch: -72,
+      hipTwist: 48,
+      hip: 60,
+      knee: 70,
+      hipOut: 5,
+      arms: OPEN,
+      raise: 70,
+      spread: 16,
+      elbow: 50,
+    },
+  });
+  return { from: turned(from), beats: { sit: beats.sit!.map(turned), ready: [rolling, lift.ready] }, finish };
+}
+
 /**
- * For a lift on the floor with nothing to carry. Face up or sitting, its beats are `sit` and `ready`.
+ * For a lift on the floor with nothing to carry. Face up, sitting or on the left side, its beats are `sit` and `ready`.
  * Face down they are `kneel`, `hands` and `ready`, and kneeling `kneel` and `ready`.
  */
 export const downToFloor = (): Kind => (lift) => {
   const facing = axisOf(lift.body.bones.chest, Z).y;
+  if (lift.body.values.trunk.roll > 45) return ontoSide(lift);
   if (facing < -0.5) return ontoFront(lift);
   if (!lift.film.setup.support.on.startsWith("knee")) return ontoBack(lift);
   const [from, half, both] = kneelingAt(0);

@@ -33,7 +33,7 @@ export const fromPulley =
     );
     const { x, z } = pulley.clone().addScaledVector(ahead, -AT_STATION);
     const from = standing({ at: [x, z], facing });
-    const { palm } = lift.body.values[sides[0]!];
+    const { palm } = lift.body.values[lift.side];
     const taken = {
       ...lift.reaching(from, hands, lift.hold, { palm, flare: 20, shrug: pulley.y > 1.6 ? 12 : 0 }),
       holding: true,

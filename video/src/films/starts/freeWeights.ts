@@ -19,15 +19,19 @@ const ON_FLOOR = 0.01;
 const ON_THIGHS = 0.248;
 const STEP_BACK = 0.45;
 
-const isBar = (lift: Lift) => lift.hold === "bar" || lift.has("barbell") || lift.has("ez_bar");
+const isBar = (lift: Lift) =>
+  lift.hold === "bar" ||
+  (lift.sides.length > 1 && halfGrip(lift) < 0.1) ||
+  lift.has("barbell") ||
+  lift.has("ez_bar");
 const halfGrip = (lift: Lift) => lift.where("handL").distanceTo(lift.where("handR")) / 2;
 
 /** `arms` for the hands that hold something. An idle arm hangs. */
 function loaded(lift: Lift, arms: Arms): Arms {
-  const [only, other] = lift.sides;
-  if (other) return arms;
+  const only = lift.side;
+  if (lift.sides.length > 1) return arms;
   const fields = Object.entries(arms).map(([field, value]) => [
-    field === "arms" ? `arm${only}` : field + only!,
+    field === "arms" ? `arm${only}` : field + only,
     value,
   ]);
   return Object.fromEntries(fields) as Arms;
@@ -43,7 +47,7 @@ function hanging(lift: Lift): Arms {
     handOut: halfGrip(lift),
     palm,
     flare: palm < 0 ? 0 : 45,
-    handForward: halfGrip(lift) < 0.15 ? 0.3 : 0,
+    handForward: halfGrip(lift) < 0.15 ? 0.36 : 0,
   };
 }
 
@@ -71,7 +75,7 @@ const HALF_CURLED: Arms = {
 
 /** From the hang up to a lift that starts at the shoulders or above. */
 function raising(lift: Lift, upright: Stance): Stance[] {
-  const side = lift.sides[0]!;
+  const side = lift.side;
   if (lift.where(`hand${side}`).y < lift.where("chest").y - 0.1) return [];
   return [
     like(
@@ -101,7 +105,7 @@ export const offTheFloor =
       };
 
     const hung = { ...standing({}, { ...feet, ...hanging(lift) }), holding: true, hangs: true };
-    const hand = `hand${lift.sides[0]!}` as const;
+    const hand = `hand${lift.side}` as const;
     const bent = like(hung, {
       knee: 78,
       pitch: 66,

@@ -1,7 +1,9 @@
 /** The kinds of start. */
 export { adjusting } from "./adjusting";
-export { downToFloor, stepIn, upToBar } from "./bodyweight";
+export { downToFloor, inPlace, stepIn, upToBar } from "./bodyweight";
 export { fromPulley } from "./cables";
 export { barOverHips, offAStand, offTheFloor } from "./freeWeights";
-export { benchFromRack, offSmithHooks, outOfRack } from "./racks";
+export { benchFromRack, benchInSmith, offSmithHooks, outOfRack } from "./racks";
 export { intoLegPress, sitDown, sitWithBar } from "./seats";
+export { like, standing } from "./stances";
+export type { Kind, Start } from "./start";

@@ -23,6 +23,9 @@ const isOnBack = ({ film }: Lift) => armRig(film.setup, "L").stop === "back";
 /** The wrists roll a Smith bar's hooks onto their pegs. */
 const hooked = (lift: Lift, stance: Stance) => like(stance, { wrist: lift.body.values.L.wrist + 24 }, HOOKED);
 
+const onHooks = (stance: Stance) => ({ ...stance, parts: { ...stance.parts, ...HOOKED.parts } });
+const HOOK_IT = "Roll your wrists to hook the bar, and check that it holds.";
+
 /** A standing athlete takes hold of the bar and gets under it, or up to it. */
 function gettingUnder(lift: Lift, under: Stance): [free: Stance, ...Stance[]] {
   const hands = lift.handsAt(under);
@@ -57,13 +60,12 @@ export const offSmithHooks = (): Kind => (lift) => {
   const back = standing({ at: [0, z - 0.6] });
   const stops = lift.lowest("hand") - 0.12;
   const set = setting(lift, back, "stops", bothHands([0.58, stops + 0.04, z - 0.12]), [0, -0.06, 0]);
-  const onHooks = (stance: Stance) => ({ ...stance, parts: { ...stance.parts, ...HOOKED.parts } });
   const [from, ...stopping] = [...beforeSetting(set, back), ...set, free].map(onHooks);
   const stalled = lift.where("hand", { lift: 0.6, holding: true }).y;
   return {
     from: from!,
     beats: { stops: stopping, grip: gripping.map(onHooks), unrack: [under, lift.ready] },
-    finish: { say: "Roll your wrists to hook the bar, and check that it holds.", until: stopping.at(-1) },
+    finish: { say: HOOK_IT, until: stopping.at(-1) },
     stuck: smithStuck(lift, [
       lift.letGo(
         { lift: 0.6 },
@@ -199,5 +201,26 @@ export const benchFromRack = (): Kind => (lift) => {
       },
     },
     props: withRack(lift, rack({ z, hooks: lift.where("hand", racked).y, safeties, reach: hips + 0.36 - z })),
+  };
+};
+
+/** For a press on a bench in a Smith machine, which brings its own stops. Beats: `lie`, `stops`, `grip`, `unrack`. */
+export const benchInSmith = (): Kind => (lift) => {
+  const { x, y, z } = lift.where("handL");
+  const low = like(lift.ready, {}, { hands: bothHands([x, y - 0.03, z]) });
+  const stops = lift.lowest("hand") - 0.12;
+  const { set, lying } = lyingUnder(lift, low, "stops", [0.57, stops + 0.02, z + 0.02]);
+  // The bar hangs over the chest, in the way of a head that lies back, so the film opens with the athlete under it.
+  const [from, ...lie] = beforeSetting(set, like(lying, { footZ: lift.feet.footZ + 0.2, elbow: 60 }), lying);
+  const racked = hooked(lift, low);
+  const stalled = lift.where("hand", { lift: 0.6, holding: true }).y;
+  return {
+    from: onHooks(from!),
+    beats: { lie: lie.map(onHooks), stops: set.map(onHooks), grip: [racked], unrack: [low, lift.ready] },
+    finish: { say: HOOK_IT, moves: [low, racked, onHooks(lying)] },
+    view: [40, 20],
+    stuck: smithStuck(lift, [lift.letGo(lift.ready, { raise: 0, spread: 40, elbow: 50 })]),
+    props: [...lift.film.props, smithStops(stops, z)],
+    scenery: [smithHooks([y - 0.03, stalled], z)],
   };
 };

@@ -100,6 +100,13 @@ export class Lift {
     return holdingSides(frameAt(this.film, 0));
   }
 
+  /** The first of `sides`, for a kind that cannot do without one. */
+  get side(): Side {
+    const [side] = this.sides;
+    if (!side) throw new Error("This start needs a hand that is closed round a handle.");
+    return side;
+  }
+
   get hold(): ArmRig["hold"] {
     return armRig(this.film.setup, this.sides[0] ?? "L").hold;
   }

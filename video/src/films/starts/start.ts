@@ -35,6 +35,10 @@ export interface Start {
   until?: Readonly<Record<string, PoseChange>>;
   /** For each set-up line, the beat that begins with it, or `still` if it only describes what is on show. */
   lines: readonly string[];
+  /** Fields written over the stance that a move ends in, by the move's number on a sheet. */
+  amend?: Readonly<Record<number, PoseChange>>;
+  /** Fields written over that stance to make one more, which the move passes through first. */
+  detour?: Readonly<Record<number, PoseChange>>;
   /** A camera for each set-up line, in place of the kind's. The last also shows the finish. */
   views?: readonly View[];
   /** In place of the kind's caption. */
@@ -70,6 +74,35 @@ function backwards(route: readonly Stance[], { until = route[0]! }: Way["finish"
 
 const rounded = (_: string, value: unknown) => (typeof value === "number" ? Number(value.toFixed(4)) : value);
 
+/** The way with the film's own corrections. */
+function corrected(way: Way, { amend = {}, detour = {} }: Start): Way {
+  const route = [way.from, ...Object.values(way.beats).flat()];
+  const changeOf = (changes: typeof amend, stance: Stance) => changes[route.indexOf(stance)];
+  const amended = new Map(
+    route.map((stance) => {
+      const change = changeOf(amend, stance);
+      return [stance, change ? like(stance, change) : stance];
+    }),
+  );
+  const passing = (stance: Stance) => {
+    const change = changeOf(detour, stance);
+    return [...(change ? [like(stance, change)] : []), amended.get(stance)!];
+  };
+  const { until, moves } = way.finish;
+  return {
+    ...way,
+    from: amended.get(way.from)!,
+    beats: Object.fromEntries(
+      Object.entries(way.beats).map(([name, stances]) => [name, stances.flatMap(passing)]),
+    ),
+    finish: {
+      ...way.finish,
+      until: until && amended.get(until),
+      moves: moves?.map((stance) => amended.get(stance) ?? stance),
+    },
+  };
+}
+
 export function withActs({ start, ...film }: Film): ActedFilm {
   if (!start) return film;
   const { by, adjust = [], until = {}, lines, views } = start;
@@ -84,10 +117,12 @@ export function withActs({ start, ...film }: Film): ActedFilm {
   const settling = Object.fromEntries(Object.keys(until).map((name, at) => [name, [before(at + 1)]]));
   const own = by(new Lift(film, before(0)));
   const props = own.props ?? film.props;
-  const way = adjust.reduceRight(
+  const adjusted = adjust.reduceRight(
     (later, adjustment) => adjustment(later, new Lift({ ...film, props }, before(0))),
     own,
   );
+
+  const way = corrected(adjusted, start);
 
   const written: string[] = [];
   const indexOf = (stance: Stance) => {
@@ -104,8 +139,8 @@ export function withActs({ start, ...film }: Film): ActedFilm {
     way.from,
     byLine.map((moves, at) => ({ moves, view: views?.[at] ?? view })),
   );
-  const leaving = own.finish.moves ?? backwards([own.from, ...Object.values(own.beats).flat()], own.finish);
-  const isCarriedOff = leaving[0]?.holding;
+  const leaving = way.finish.moves ?? backwards([way.from, ...Object.values(way.beats).flat()], way.finish);
+  const isCarriedOff = leaving.length === 0 || leaving[0]!.holding;
   const unsettling = isCarriedOff ? changes.map((_, at) => before(at)).reverse() : [];
   // A lift that starts with the load down is seen coming down from its last rep.
   const lastRep: Stance[] =

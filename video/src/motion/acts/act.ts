@@ -18,6 +18,8 @@ export interface Passage {
   to: Placed;
   /** The same for a move and its reverse. */
   key: string;
+  /** It plays the lift itself. */
+  isOfLift: boolean;
   /** Its beat's position. */
   beat: number;
   start: number;
@@ -63,7 +65,8 @@ function planPassages(film: Film, name: ActName): Passage[] {
     const [from, to] = [placed[at]!, placed[at + 1]!];
     const backwards = route[at]! > route[at + 1]!;
     const [first, second] = backwards ? [to, from] : [from, to];
-    const move = withinLift(film, first, second) ?? moveBetween(first, second);
+    const ofLift = withinLift(film, first, second);
+    const move = ofLift ?? moveBetween(first, second);
     const holder =
       placed
         .slice(0, at + 1)
@@ -90,7 +93,7 @@ function planPassages(film: Film, name: ActName): Passage[] {
       .join();
     const start = now;
     now += move.seconds;
-    return { from, to, key, beat, start, seconds: move.seconds, frameAt };
+    return { from, to, key, isOfLift: Boolean(ofLift), beat, start, seconds: move.seconds, frameAt };
   });
 }
 

@@ -58,8 +58,10 @@ export function footworkOf(from: Placed, to: Placed): Footwork {
   );
   const turned = (to.stance.facing ?? 0) - (from.stance.facing ?? 0);
   const walks = moving.length === 2 && [from, to].every(({ setup }) => setup.support.on === "feet");
-  // Feet that hang, or are on a sled, move together.
-  const steps = isPlanted(from) || isPlanted(to) ? planSteps(from, to, moving, turned, walks) : [];
+  const rolls = [from, to].some(({ posture }) => Math.abs(posture.values.trunk.roll + posture.values.trunk.hipTwist) > 45);
+  // Feet that hang, are on a sled or roll over with the body move together.
+  const steps =
+    !rolls && (isPlanted(from) || isPlanted(to)) ? planSteps(from, to, moving, turned, walks) : [];
 
   function placeAt(side: Side, share: number): Vector3 {
     const offset = (placed: Placed, degrees: number) =>
@@ -73,7 +75,7 @@ export function footworkOf(from: Placed, to: Placed): Footwork {
     if (!steps.some(([mover]) => mover === side))
       return {
         share: eased(time),
-        lift: 0,
+        lift: rolls ? HIGHEST_STEP * Math.sin(Math.PI * time) : 0,
         toe: toeOf(from, side).position.clone().lerp(toeOf(to, side).position, eased(time)),
       };
     const now = time * steps.length;

@@ -19,7 +19,14 @@ const METRES_PER_SECOND = 0.9;
 export const SHORTEST_MOVE = 0.45;
 const GIVING_PASSES = 24;
 const KNEE_PASSES = 6;
-const MOST_ANKLE_BEND = 41;
+const ANKLE_RANGE = [-63, 41] as const;
+/** The fingertips and both edges of an open hand. */
+const HAND_OUTLINE = [
+  vec(0.04, -0.19, 0.02),
+  vec(-0.04, -0.19, 0.02),
+  vec(0.1, -0.09, 0.02),
+  vec(-0.1, -0.09, 0.02),
+];
 const ABOVE_FLOOR: readonly Part[] = ["hips", "waist", "chest", "head"];
 
 const ARM_BONES = ["upperArm", "forearm", "hand"] as const;
@@ -129,15 +136,27 @@ function reach(bones: Skeleton, goal: Goal): number {
   return root.position.distanceTo(position);
 }
 
-/** A heel comes up when the shin leans further over it than an ankle bends. */
-function easeAnkle(bones: Skeleton, goal: Goal): Goal {
-  const flexion = Math.asin(axisOf(goal, Z).dot(axisOf(bones[`shin${goal.side}`], Y))) / DEGREE;
-  const rotation = chain(goal.rotation, turn(X, Math.max(0, flexion - MOST_ANKLE_BEND)));
-  return {
-    ...goal,
-    rotation,
-    position: toWorld(goal, TOE_JOINT).sub(TOE_JOINT.clone().applyQuaternion(rotation)),
-  };
+/** A heel comes up when the shin leans further over it than an ankle bends, and a foot points only so far. */
+function easeAnkle(bones: Skeleton, side: Side): void {
+  const foot = bones[`foot${side}`];
+  const flexion = Math.asin(axisOf(foot, Z).dot(axisOf(bones[`shin${side}`], Y))) / DEGREE;
+  const excess = flexion - MathUtils.clamp(flexion, ...ANKLE_RANGE);
+  if (excess === 0) return;
+  const rotation = chain(foot.rotation, turn(X, excess));
+  const aboutToe = toWorld(foot, TOE_JOINT).sub(TOE_JOINT.clone().applyQuaternion(rotation));
+  reach(bones, { side, limb: "leg", rotation, position: excess > 0 ? aboutToe : foot.position });
+}
+
+/** A free hand that would go through the floor passes over it. */
+function clearFloor(body: Body, side: Side): void {
+  const { position, rotation } = body.bones[`hand${side}`];
+  const tip =
+    body.hands[side] === "grip"
+      ? restingLevel(body, `fist${side}`, Y)
+      : Math.min(...HAND_OUTLINE.map((point) => toWorld({ position, rotation }, point).y));
+  const sunk = -Math.min(tip, restingLevel(body, `wrist${side}`, Y));
+  if (sunk > STAYS)
+    reach(body.bones, { side, limb: "arm", rotation, position: vec(0, sunk, 0).add(position) });
 }
 
 const gripOf = (bones: Skeleton, side: Side) => toWorld(bones[`hand${side}`], GRIP);
@@ -215,7 +234,8 @@ export function moveBetween(from: Placed, to: Placed): Move {
       if (sunk < STAYS / 2 || pass === KNEE_PASSES) break;
       liftHips(bones, sunk);
     }
-    for (const goal of goals.filter(({ limb }) => limb === "leg")) reach(bones, easeAnkle(bones, goal));
+    for (const side of [...SIDES, ...SIDES]) easeAnkle(bones, side);
+    for (const side of carries ? [] : SIDES) if (!led.includes(side)) clearFloor(body, side);
     for (const side of carries ? SIDES : [])
       if (!led.includes(side)) spans[`elbow${side}`] = reach(bones, carriedGoal(bones, side, share));
     for (const side of SIDES) {

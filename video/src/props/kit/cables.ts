@@ -28,12 +28,12 @@ const PIN = group(
   { name: "pin", finish: "band" },
   tube(
     [
-      [0, 0.07 + 4 * SLAB, 0],
-      [0, 0.07 + 4 * SLAB, -0.075],
+      [-0.1, 0.07 + 4 * SLAB, 0],
+      [-0.1, 0.07 + 4 * SLAB, -0.075],
     ],
     0.006,
   ),
-  ball([0, 0.07 + 4 * SLAB, -0.075], 0.018),
+  ball([-0.1, 0.07 + 4 * SLAB, -0.075], 0.018),
 );
 
 /** A stack in its frame, standing on `base`. Its upper plates rise as the two spots draw apart. */

@@ -32,10 +32,10 @@ export const machine = (...parts: Prop[]) => tagged("machine", ...parts);
 export const stackFor = (moving: Spot, [x, z]: readonly [number, number], downAt = 0) =>
   group(
     {},
-    weightStack(at([x, 0, z], { spin: [0, Math.abs(x) > Math.abs(z) ? 90 : 0, 0] }), [
-      moving,
-      fixed(moving, { when: downAt }),
-    ]),
+    weightStack(
+      at([x, 0, z], { spin: [0, Math.abs(x) > Math.abs(z) ? Math.sign(x) * 90 : z < 0 ? 180 : 0, 0] }),
+      [moving, fixed(moving, { when: downAt })],
+    ),
     floorRail([x, 0, z], [0, 0, z], [0, 0, 0]),
   );
 
