@@ -1,6 +1,7 @@
 import {
   at,
   BENCH_HEIGHT,
+  downToFloor,
   flatBench,
   flush,
   FRONT,
@@ -78,6 +79,7 @@ const FROM_BEHIND = [-155, 28] as const;
 export const SIDE_LYING_HIPS: Films = {
   "side-lying-hip-abduction": {
     ...ON_THE_SIDE,
+    start: { by: downToFloor(), lines: ["sit", "ready"] },
     setup: { ...HEAD_ON_ARM, hipL: 35, kneeL: 75 },
     keys: [{ hipOutR: -2 }, { hipOutR: 42 }],
     views: [FROM_BEHIND, FRONT],

@@ -5,6 +5,7 @@ import {
   BAR_IN_HANDS,
   barbell,
   benchFromRack,
+  benchInSmith,
   block,
   declineBench,
   flatBench,
@@ -140,9 +141,10 @@ export const BARBELL_PRESSES: Films = {
   },
   "smith-machine-bench-press": {
     ...PRESS,
+    start: { by: benchInSmith(), lines: ["lie", "stops", "grip", "unrack"] },
     setup: { ...onRails(ON_FLAT), ...GRIP, flare: 55, handForward: 0.21 },
     keys: [{ handUp: 0.975 }, { handUp: 0.15 }],
-    props: [...SMITH_WITH_STOPS, flatBench()],
+    props: [smithMachine(), flatBench()],
     mistakes: {
       elbowsFlare: { ...elbowsFlare({ flare: 33 }), always: LYING_TOO_LOW },
       hipsLift: HIPS_LEAVE_BENCH,

@@ -16,6 +16,7 @@ import {
   ruled,
   seated,
   SIDE,
+  sitDown,
   stopsShort,
   supine,
   throughout,
@@ -31,6 +32,7 @@ const HIGH_BENCH = 0.52;
 export const KNEE_EXTENSIONS: Films = {
   "leg-extension": {
     ...EXTENSION,
+    start: { by: sitDown({ seated: true }), lines: ["sit", "grip"] },
     setup: { ...inMachineSeat(78), handUp: -0.78 },
     keys: [{ knee: 92 }, { knee: 4 }],
     props: [legExtension(78)],

@@ -3,6 +3,7 @@ import {
   BACK_ARCHES,
   CHIN_TO_CHEST,
   cycleOf,
+  downToFloor,
   HIPS_PIKE,
   HIPS_SAG,
   HOLD,
@@ -28,6 +29,7 @@ const kneesDown = (hip: number, knee: number): Pose => ({ hip, knee, settle: [to
 export const FRONT_PLANKS: Films = {
   plank: {
     ...PLANK,
+    start: { by: downToFloor(), lines: ["kneel", "ready"] },
     setup: ON_FOREARMS,
     keys: [kneesDown(14, 30), { hip: 4 }],
     mistakes: { ...PLANK.mistakes, headDrops: CHIN_TO_CHEST },

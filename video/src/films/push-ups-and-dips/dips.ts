@@ -29,6 +29,7 @@ import {
   thighRollers,
   throughout,
   tube,
+  upToBar,
   WEIGHTS_IN_HANDS,
   weightStack,
   type Films,
@@ -79,6 +80,7 @@ const ASSISTED_DIP = machine(
 export const DIPS: Films = {
   dip: {
     ...DIP,
+    start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
     setup: { ...ruled(hanging("rails", 1.25), balance("handForward")), handOut: 0.27, knee: 70, flare: 12 },
     keys: [
       { pitch: 10, hip: 12, handUp: -1, shrug: -4 },

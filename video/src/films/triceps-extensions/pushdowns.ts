@@ -129,6 +129,25 @@ export const PUSHDOWNS: Films = {
   },
   "rope-pushdown": {
     ...EXTENSION,
+    start: {
+      by: fromPulley({ hangs: 0.34 }),
+      adjust: [
+        adjusting("pin", {
+          by: [0, -0.09, 0],
+          hand: "L",
+          facing: 0,
+          distance: 0.5,
+          grab: [-0.025, 0, -0.075],
+          pose: { palm: 0 },
+        }),
+      ],
+      lines: ["pin", "grip", "stepBack"],
+      views: [
+        [-115, 12],
+        [-80, 10],
+        [-80, 10],
+      ],
+    },
     setup: { ...AT_STACK, arms: FISTS_SWUNG, flare: 14 },
     keys: [
       { elbow: 105, raise: 20, handOut: 0.08 },

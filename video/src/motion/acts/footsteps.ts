@@ -58,7 +58,9 @@ export function footworkOf(from: Placed, to: Placed): Footwork {
   );
   const turned = (to.stance.facing ?? 0) - (from.stance.facing ?? 0);
   const walks = moving.length === 2 && [from, to].every(({ setup }) => setup.support.on === "feet");
-  const rolls = [from, to].some(({ posture }) => Math.abs(posture.values.trunk.roll + posture.values.trunk.hipTwist) > 45);
+  const rolls = [from, to].some(
+    ({ posture }) => Math.abs(posture.values.trunk.roll + posture.values.trunk.hipTwist) > 45,
+  );
   // Feet that hang, are on a sled or roll over with the body move together.
   const steps =
     !rolls && (isPlanted(from) || isPlanted(to)) ? planSteps(from, to, moving, turned, walks) : [];
