@@ -159,7 +159,7 @@ function ontoSide(lift: Lift): Way {
       legs: "angles",
       pitch: -72,
       hipTwist: 48,
-      hip: 60,
+      hip: 66,
       knee: 70,
       hipOut: 5,
       arms: OPEN,
