@@ -52,7 +52,11 @@ export function probesOf(shape: Shape): { points: Vector3[]; reach: number } {
   const points = Array.from({ length: count + 1 }, (_, index) =>
     shape.from.clone().lerp(shape.to, index / count),
   );
-  return { points, reach: Math.min(shape.radius, 0.05) };
+  const reach = Math.min(shape.radius, 0.05);
+  // A plate may stand on its rim.
+  const down = vec(0, -1, 0).projectOnPlane(shape.to.clone().sub(shape.from));
+  if (shape.kind === "plate") points.push(down.setLength(shape.radius - reach).add(centreOf(shape)));
+  return { points, reach };
 }
 
 /** Far below a shape, the distance to it is all but the height of its lowest point. */

@@ -60,7 +60,7 @@ export const adjusting =
       .add(vec(...grab));
     const hands = hand === "both" ? bothHands(tripleOf(place)) : { [hand]: tripleOf(place) };
     const ahead = Z.clone().applyQuaternion(turn(Y, facing ?? 0));
-    const aside = { L: -0.23, R: 0.23, both: 0 }[hand];
+    const aside = { L: -0.15, R: 0.15, both: 0 }[hand];
     const { x, z } = (hand === "both" ? place.clone().setX(0) : place.clone())
       .addScaledVector(ahead, -distance)
       .addScaledVector(Y.clone().cross(ahead), aside);

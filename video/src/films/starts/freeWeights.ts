@@ -17,11 +17,12 @@ type Arms = Partial<Setup> & Pose;
 const ON_FLOOR = 0.01;
 /** How high a padded bar is when it lies on the thighs of an athlete sitting on the floor. */
 const ON_THIGHS = 0.248;
+const PUT_IT_DOWN = "Step up to the stand, and bend your knees to put the weight down.";
 const STEP_BACK = 0.45;
 
 const isBar = (lift: Lift) =>
   lift.hold === "bar" ||
-  (lift.sides.length > 1 && halfGrip(lift) < 0.1) ||
+  (lift.has("kettlebell") && halfGrip(lift) < 0.1) ||
   lift.has("barbell") ||
   lift.has("ez_bar");
 const halfGrip = (lift: Lift) => lift.where("handL").distanceTo(lift.where("handR")) / 2;
@@ -130,9 +131,9 @@ export const offTheFloor =
     };
   };
 
-/** The athlete stands at `z` and takes the load off a stand ahead. */
-function takingAt(lift: Lift, z: number) {
-  const from = standing({ at: [0, z] });
+/** The athlete stands there and takes the load off a stand ahead. */
+function takingAt(lift: Lift, z: number, x = 0) {
+  const from = standing({ at: [x, z] });
   const arms = isBar(lift)
     ? hanging(lift)
     : loaded(lift, { arms: gripping("rails"), handOut: 0.22, handUp: -1 });
@@ -198,18 +199,57 @@ function seatedWith(lift: Lift): Way {
   };
 }
 
+/** A stand beside the bench, then round behind the chest pad and down onto it. */
+function proneWith(lift: Lift): Way {
+  const z = lift.where("foot").z - 0.06;
+  const { from, take, scenery } = takingAt(lift, z, -0.75);
+  const behind = like(take.at(-1)!, { stance: 0.16 }, { at: [0, z] });
+  return {
+    from,
+    beats: { take, lie: [behind, lift.ready] },
+    finish: { say: "Let the weights hang, stand up off the pad and put them back." },
+    scenery,
+    view: [-70, 12],
+  };
+}
+
+/** A weight that is cupped, or held against the chest, is taken from a tall stand by bending the knees. */
+function cuppedFrom(lift: Lift): Way {
+  const upright = like(lift.ready, {}, { at: [0, STEP_BACK] });
+  const taken = like(upright, { knee: 48, pitch: 12 });
+  const { x, z } = boundsOf(loadAt(lift, taken)).getCenter(vec());
+  const top = bottomOf(lift, taken);
+  return {
+    from: standing({ at: [0, STEP_BACK - 0.25] }),
+    beats: { take: [taken, upright], stepBack: [lift.ready] },
+    finish: { say: PUT_IT_DOWN },
+    scenery: [
+      group(
+        { name: "stand" },
+        block([x, top - 0.015, z], [0.08, 0.03, 0.08]),
+        post([x, top - 0.03, z], [0.1, 0.26]),
+      ),
+    ],
+    view: [60, 10],
+  };
+}
+
 /**
  * For dumbbells, an EZ bar or a light barbell. Standing, its beats are `take`, `stepBack` and `raise`.
- * On a bench they are `take`, `sit`, `lie` (if the lift does) and `raise`.
+ * On a bench they are `take`, `sit`, `lie` (if the lift does) and `raise`; face down on one, `take` and `lie`.
+ * A cupped weight has no `raise`.
  */
 export const offAStand = (): Kind => (lift) => {
-  if (lift.film.setup.support.on !== "feet") return seatedWith(lift);
+  const isOnBench = lift.film.setup.support.on !== "feet";
+  if (isOnBench)
+    return lift.body.values.trunk.pitch > 20 && lift.where("foot").z < 0 ? proneWith(lift) : seatedWith(lift);
+  if (lift.sides.length === 0) return cuppedFrom(lift);
   const { from, take, scenery } = takingAt(lift, STEP_BACK);
   const inPlace = { ...standing({}, { ...lift.feet, ...hanging(lift) }), holding: true };
   return {
     from,
     beats: { take, stepBack: [inPlace], raise: [...raising(lift, inPlace), lift.ready] },
-    finish: { say: "Step up to the stand, and bend your knees to put the weight down." },
+    finish: { say: PUT_IT_DOWN },
     scenery,
     view: [60, 10],
   };

@@ -134,7 +134,7 @@ export class Lift {
 
   /** Upright where the lift has the hips, with the hands over the thighs. */
   sitting(pose: Change = {}): Stance {
-    const height = restingLevel(this.body, "hips", Y);
+    const height = restingLevel(this.body, "hips", Y) + 0.008;
     return {
       pose: {
         ...seated(height),
