@@ -16,6 +16,7 @@ import { centreOf, describe, distanceTo, probesOf } from "./solids";
 const SAMPLES_PER_SECOND = 12;
 /** A sole this near the floor is on it. */
 const SOLE_DOWN = 0.001;
+const HANGS_WITHIN = 0.2;
 const LONG_BAR = 1;
 
 function checkSupported(frame: Shown, findings: Findings) {
@@ -74,6 +75,15 @@ function checkStep(before: Frame, frame: Shown, findings: Findings) {
   }
 }
 
+/** A handle that is let go hangs from its pulley. */
+function checkSlackCables({ shapes }: Frame, findings: Findings) {
+  for (const shape of shapes) {
+    if (shape.kind !== "rod" || shape.name !== "pulley" || shape.finish !== "cable") continue;
+    const level = shape.to.clone().sub(shape.from).setY(0).length();
+    if (level > HANGS_WITHIN) findings.fail("floats", `${describe(shape)} is let go, and does not hang`);
+  }
+}
+
 function checkBarGrip(first: Frame, frame: Shown, findings: Findings) {
   const width = (each: Frame) => pointOf(each, "handL").distanceTo(pointOf(each, "handR"));
   const hand = pointOf(first, "handL");
@@ -118,8 +128,9 @@ function checkPassage(passage: Passage, athletes: [string, Athlete][], findings:
     checkSkin(athlete, build, frames[(steps * (at + 1)) / 2]!, findings),
   );
   // What has been let go, or is still to be taken, must rest on something other than the athlete.
-  if (Boolean(from.stance.holding) !== Boolean(to.stance.holding))
-    checkFloating(frames[0]!.shapes, [], findings);
+  if (Boolean(from.stance.holding) === Boolean(to.stance.holding)) return;
+  checkFloating(frames[0]!.shapes, [], findings);
+  checkSlackCables(frames[0]!, findings);
 }
 
 /** A move that two acts share, or that is part of the lift, is not checked twice. */

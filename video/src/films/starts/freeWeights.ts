@@ -1,4 +1,5 @@
 /** Free weights: off the floor, off a stand, to the knees and lying back, and over the hips. */
+import { lowestOf } from "../../checks/solids";
 import type { Stance } from "../../motion/acts/types";
 import type { Pose, Setup } from "../../motion/pose";
 import type { Shape } from "../../motion/types";
@@ -60,10 +61,6 @@ function loadAt(lift: Lift, stance: Stance): Shape[] {
     .filter((shape, at) => boxOf(shape).position.distanceTo(boxOf(before[at]!).position) > 1);
 }
 
-const lowestOf = (shape: Shape) =>
-  shape.kind === "box"
-    ? boundsOf([shape]).min.y
-    : ("position" in shape ? shape.position.y : Math.min(shape.from.y, shape.to.y)) - shape.radius;
 const bottomOf = (lift: Lift, stance: Stance) => Math.min(...loadAt(lift, stance).map(lowestOf));
 
 /** Elbows bent, the weights ahead of the waist: half-way from hanging to the shoulders or the knees. */
@@ -216,7 +213,7 @@ function proneWith(lift: Lift): Way {
 /** A weight that is cupped, or held against the chest, is taken from a tall stand by bending the knees. */
 function cuppedFrom(lift: Lift): Way {
   const upright = like(lift.ready, {}, { at: [0, STEP_BACK] });
-  const taken = like(upright, { knee: 48, pitch: 12 });
+  const taken = like(upright, { knee: 44, pitch: 1 });
   const { x, z } = boundsOf(loadAt(lift, taken)).getCenter(vec());
   const top = bottomOf(lift, taken);
   return {
@@ -226,7 +223,7 @@ function cuppedFrom(lift: Lift): Way {
     scenery: [
       group(
         { name: "stand" },
-        block([x, top - 0.015, z], [0.08, 0.03, 0.08]),
+        block([x, top - 0.015, z], [0.14, 0.03, 0.08]),
         post([x, top - 0.03, z], [0.1, 0.26]),
       ),
     ],

@@ -143,9 +143,9 @@ export const PUSHDOWNS: Films = {
       ],
       lines: ["pin", "grip", "stepBack"],
       views: [
-        [-115, 12],
-        [-80, 10],
-        [-80, 10],
+        [100, 12],
+        [80, 10],
+        [80, 10],
       ],
     },
     setup: { ...AT_STACK, arms: FISTS_SWUNG, flare: 14 },
