@@ -35,7 +35,10 @@ describe("a planted error in an act is caught", () => {
 });
 
 it("fails a cable's handle that is left in the air", () => {
-  const film = withActs({ ...FILMS["seated-cable-row"], start: { by: inPlace({ arms: {} }), lines: ["grip"] } });
+  const film = withActs({
+    ...FILMS["seated-cable-row"],
+    start: { by: inPlace({ arms: {} }), lines: ["grip"] },
+  });
   expect(checkActs(film, athletes).map(({ check }) => check)).toContain("floats");
 });
 
@@ -43,7 +46,10 @@ it("corrects a stance on the way in and on the way out", () => {
   const start = { by: stepIn(), lines: ["stand"], amend: { 1: { neck: 9 } }, detour: { 2: { neck: 7 } } };
   const { stances, setup, finish } = withActs({ ...FILMS["bodyweight-squat"], start }).acts;
   const necks = ({ beats }) => beats[0].moves.map((move) => stances[move].pose?.neck);
-  expect([necks(setup), necks(finish)]).toEqual([[9, 7, undefined], [7, 9, undefined]]);
+  expect([necks(setup), necks(finish)]).toEqual([
+    [9, 7, undefined],
+    [7, 9, undefined],
+  ]);
 });
 
 it("fails a set-up line that names an absent prop", () => {

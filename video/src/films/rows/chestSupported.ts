@@ -6,6 +6,7 @@ import {
   FROM_BEHIND,
   halfPull,
   LIFT_FIRST,
+  offAStand,
   prone,
   proneBench,
   SHRUGS_TO_EARS,
@@ -44,6 +45,7 @@ const SHRUGS: Mistake = { ...SHRUGS_TO_EARS, view: [170, 45] };
 export const CHEST_SUPPORTED_ROWS: Films = {
   "chest-supported-dumbbell-row": {
     ...LIFT_FIRST,
+    start: { by: offAStand(), lines: ["take", "lie"] },
     setup: ON_INCLINE,
     keys: [HANG, { handUp: -0.42, handForward: -0.25, handOut: 0.27, retract: 18, flare: 14 }],
     props: [dumbbells(), proneBench(30)],

@@ -5,6 +5,7 @@ import {
   BAR_IN_HANDS,
   cableStation,
   halfPull,
+  inPlace,
   leansBack,
   LIFT_FIRST,
   RIGHT_HAND_RESTS,
@@ -44,6 +45,11 @@ const SHRUGS_ON_LEVERS: Mistake = { ...SHRUGS_TO_EARS, end: { ...SHRUGS_TO_EARS.
 export const UPRIGHT_ROWS: Films = {
   "seated-cable-row": {
     ...ROW,
+    start: {
+      by: inPlace(),
+      until: { lean: { pitch: 12 }, tall: { pitch: 24, round: 8, handUp: -0.2, handForward: 0.98 } },
+      lines: ["lean", "tall"],
+    },
     setup: { ...FEET_ON_PLATES, ...WEIGHTS_IN_HANDS, handOut: 0.075 },
     keys: [
       { pitch: 8, handUp: -0.42, handForward: 0.91, retract: -12, flare: 15 },

@@ -17,6 +17,7 @@ import {
   group,
   kettlebell,
   KNEES_CAVE,
+  offAStand,
   PADDED,
   SIDE,
   STANDING,
@@ -49,6 +50,7 @@ export const HANDHELD_SQUATS: Films = {
   },
   "goblet-squat": {
     ...SQUAT,
+    start: { by: offAStand(), until: { feet: { stance: 0.14, toeOut: 10 } }, lines: ["take", "feet"] },
     setup: { ...SQUAT_STANCE, ...DUMBBELL_AT_CHEST },
     keys: UPRIGHT_SQUAT,
     props: [GOBLET_DUMBBELL],
