@@ -32,9 +32,10 @@ function checkSupported(frame: Shown, findings: Findings) {
 }
 
 function depthIn(load: Shape, obstacle: Shape): number {
-  const distance = distanceTo(obstacle);
-  const { points, reach } = probesOf(load);
-  return Math.max(...points.map(({ x, y, z }) => reach - distance(x, y, z)));
+  const [toObstacle, toLoad] = [distanceTo(obstacle), distanceTo(load)];
+  // Round each probe, the load reaches as far as its nearest surface.
+  const depths = probesOf(load).points.map(({ x, y, z }) => -toLoad(x, y, z) - toObstacle(x, y, z));
+  return Math.max(...depths);
 }
 
 const hasMoved = (shape: Shape, before: Shape) => centreOf(shape).distanceTo(centreOf(before)) > 1e-4;
