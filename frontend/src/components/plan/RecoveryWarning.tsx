@@ -1,6 +1,6 @@
 import { plusDays, type LocalDate } from "@workout/engine/dates";
 import type { BackToBack } from "@workout/engine/plan";
-import { Icon, Stack, Text } from "@/components/ui";
+import { Icon, Stack, Text, useIsCramped } from "@/components/ui";
 import { SESSION_KIND_LABELS } from "@/constants/labels";
 import { useToday } from "@/stores/today";
 import { relativeDay, shortDate } from "@/utils/dateLabels";
@@ -16,13 +16,14 @@ function wording({ first, second }: BackToBack, today: LocalDate): string {
 /** It goes just above the button that would put the same muscles on consecutive days. */
 export function RecoveryWarning({ backToBack }: { backToBack: BackToBack | null }) {
   const today = useToday((state) => state.today);
+  const isCramped = useIsCramped();
   if (!backToBack) return null;
   return (
     <Stack row gap="md" accessible aria-live="polite">
       <Icon name="alert-triangle" />
       <Stack grow>
         <Text variant="hint" color="ink">
-          {wording(backToBack, today)}
+          {isCramped ? "Same muscles two days running." : wording(backToBack, today)}
         </Text>
       </Stack>
     </Stack>
