@@ -6,6 +6,7 @@ import { DeloadNotice } from "@/components/plan/CycleNotices";
 import { Notice } from "@/components/plan/Notice";
 import { repsOfPhase } from "@/components/plan/sessionFacts";
 import { PHASE_LABELS } from "@/constants/labels";
+import { useLog } from "@/stores/log";
 
 /** Longer than any ordinary wait between two sessions. */
 const LONG_BREAK_DAYS = 8;
@@ -23,8 +24,8 @@ export function TodayNotices({ programme, view: { state, session }, today }: Pro
     cycle.index > 1 &&
     session.status === "planned" &&
     !cycle.sessions.some(({ status }) => status === "done");
-  const { lastTrainedOn } = memory.calendar;
-  const daysAway = lastTrainedOn ? daysBetween(lastTrainedOn, today) : 0;
+  // From the log, since a workout outside the plan ends a break too.
+  const daysAway = useLog(({ workoutDates }) => daysBetween(workoutDates.at(-1) ?? today, today));
   return (
     <>
       {(state === "due" || state === "missed") && daysAway >= LONG_BREAK_DAYS && (
