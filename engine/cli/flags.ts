@@ -10,6 +10,8 @@ import   FILE  --unit kg  --dates dmy   (each only where the file does not say)
 plan     --goal build_muscle  --experience intermediate  --days 3  --minutes 60
          --equipment full_gym  --focus glutes,arms  --cardio none  --gender other
          --start 2027-01-04  --cycles 1  --regenerate 0
+         --gear dumbbell,pull_up_bar,band   (in place of --equipment; "bodyweight" for none)
+         --spare knees,lower_back   --familiar sumo-deadlift,dip
 advise   --exercise barbell-bench-press  --reps 8-12  --unit kg  --date 2027-01-08
          --session "2027-01-04 60x12 60x12 60x11"   (once for each session, oldest first)
          A bodyweight set is its reps alone. On a timed move, a rep is 5 seconds.
@@ -28,6 +30,9 @@ const PLAN_FLAGS = {
   days: text,
   minutes: text,
   equipment: text,
+  gear: text,
+  spare: text,
+  familiar: text,
   focus: text,
   cardio: text,
   gender: text,
@@ -82,6 +87,13 @@ const word = (typed: string, joiner = "_") =>
     .toLowerCase()
     .replace(/[\s_-]+/g, joiner);
 
+/** A list parted by commas. */
+const words = (typed: string | undefined, joiner?: string) =>
+  typed
+    ?.split(",")
+    .map((entry) => word(entry, joiner))
+    .filter(Boolean);
+
 export const planRequestOf = (flags: Flags, today: string): unknown => ({
   profile: {
     gender: word(flags.gender ?? "other"),
@@ -90,6 +102,8 @@ export const planRequestOf = (flags: Flags, today: string): unknown => ({
     daysPerWeek: Number(flags.days ?? 3),
     sessionMinutes: Number(flags.minutes ?? 60),
     equipment: word(flags.equipment ?? "full_gym"),
+    gear: words(flags.gear),
+    spare: words(flags.spare),
     focusAreas:
       flags.focus
         ?.split(/[\s,]+/)
@@ -98,6 +112,7 @@ export const planRequestOf = (flags: Flags, today: string): unknown => ({
     cardioType: word(flags.cardio ?? "none"),
     unit: word(flags.unit ?? "kg"),
   },
+  familiar: words(flags.familiar, "-"),
   startDate: flags.start?.trim() ?? today,
   cycles: Number(flags.cycles ?? 1),
   regenerate: Number(flags.regenerate ?? 0),

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { exerciseById } from "../src/catalog";
+import { exerciseById, isExerciseId } from "../src/catalog";
 import { localDateSchema } from "../src/dates";
 import {
   estimatedMinutes,
@@ -20,6 +20,12 @@ const MOST_REGENERATIONS = 20;
 export const planRequestSchema = v.object(
   {
     profile: profileSchema,
+    familiar: v.optional(
+      v.array(
+        v.pipe(v.string(), v.check(isExerciseId, "familiar must hold ids from the catalog.")),
+        "familiar must be a list.",
+      ),
+    ),
     startDate: v.pipe(
       localDateSchema("startDate"),
       v.check((date) => date >= "1900" && date < "3000", "startDate must be in the years 1900 to 2999."),
@@ -32,9 +38,9 @@ export const planRequestSchema = v.object(
 );
 
 export function answerPlan(request: v.InferOutput<typeof planRequestSchema>) {
-  const { profile } = request;
+  const { profile, familiar } = request;
   // The answer shows no ids.
-  const context = { profile, today: request.startDate, newId: () => "" };
+  const context = { profile, familiar, today: request.startDate, newId: () => "" };
   let first = startProgramme(context);
   for (let press = 0; press < request.regenerate; press++) first = regenerate(first, context);
   return {
@@ -97,7 +103,14 @@ function formatSession({ weekNo, dayNo, date, kind, estimatedMinutes, cardio, it
 export function formatPlan({ cycles }: Answer): string {
   return cycles
     .flatMap(({ index, phase, why, sessions }) => [
-      [`Cycle ${index}: ${phase}`, why.phase, why.split, why.pairings, why.goal].join("\n"),
+      [
+        `Cycle ${index}: ${phase}`,
+        why.phase,
+        why.split,
+        why.pairings,
+        why.goal,
+        ...why.gaps.map(({ text }) => text),
+      ].join("\n"),
       table([
         ["Muscle", "Weekly sets", "At least"],
         ...why.volume.map(({ group, sets, target }) => [spoken(group), sets, target || ""]),

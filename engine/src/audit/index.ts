@@ -1,1 +1,3 @@
-export { BASE_PROFILES, sweepProfile, type Finding } from "./sweep";
+export { OTHER_CASES, PRESET_CASES, type Case } from "./cases";
+export { SHARES } from "./shares";
+export { sweepCase, type Depth, type Finding, type SweepResult } from "./sweep";

@@ -1,20 +1,32 @@
 // The audit restates every number of the training rules and borrows none from the planner,
 // so that a mistake in the generator cannot excuse itself.
-import { exerciseById, type Exercise, type Muscle } from "../catalog";
-import { placedItemsOf, type Cycle, type Phase, type PlacedItem, type PlanSession } from "../plan";
-import type { Profile } from "../profile";
+import { exerciseById, type Equipment, type Exercise, type Muscle } from "../catalog";
+import {
+  placedItemsOf,
+  type Cycle,
+  type GapTopic,
+  type Phase,
+  type PlacedItem,
+  type PlanSession,
+  type Programme,
+} from "../plan";
+import type { FocusArea, Profile } from "../profile";
 
 /** One cycle under audit. */
 export interface Subject {
   profile: Profile;
+  plan: Programme;
   cycle: Cycle;
   /** The same cycle made without focus areas; `cycle` itself when there are none. */
   unfocused: Cycle;
   previous: { cycle: Cycle; unfocused: Cycle } | null;
+  /** The harder steps that the trainee has earned so far. */
+  earned: readonly string[];
 }
 
-/** Yields a description of each fault that it finds. */
-export type Check = (subject: Subject) => Iterable<string>;
+/** Yields each fault that it finds. One that a sparse gym could cause names the gap that would explain it. */
+export type Check = (subject: Subject) => Iterable<Fault>;
+export type Fault = string | { detail: string; gap: GapTopic };
 
 export interface Move extends PlacedItem {
   exercise: Exercise;
@@ -51,7 +63,8 @@ export const FULL_WEEKS = [1, 2, 3];
 
 export const placeOf = ({ weekNo, dayNo }: PlanSession): string => `week ${weekNo} day ${dayNo}`;
 
-const isCompound = ({ pattern }: Exercise): boolean => ["push", "pull", "squat", "hinge"].includes(pattern);
+export const isCompound = ({ pattern }: Exercise): boolean =>
+  ["push", "pull", "squat", "hinge"].includes(pattern);
 
 export const isMainLift = (move: Move): boolean => move.slot === "A" && isCompound(move.exercise);
 
@@ -69,6 +82,33 @@ export const BACK: readonly Muscle[] = ["lats", "upper_back"];
 export const PRESSERS: readonly Muscle[] = ["chest", "front_delts", "side_delts"];
 export const PULLERS: readonly Muscle[] = [...BACK, "rear_delts"];
 export const CORE: readonly Muscle[] = ["abs", "obliques"];
+
+export const AREAS: Record<FocusArea, readonly Muscle[]> = {
+  chest: ["chest"],
+  back: BACK,
+  shoulders: ["front_delts", "side_delts", "rear_delts"],
+  arms: ["biceps", "triceps"],
+  core: CORE,
+  glutes: ["glutes"],
+  quads: ["quads"],
+  hamstrings: ["hamstrings"],
+  calves: ["calves"],
+};
+
+export const focusMusclesOf = ({ focusAreas }: Profile): Muscle[] =>
+  focusAreas.flatMap((area) => AREAS[area]);
+
+const FREE_WEIGHTS = ["dumbbell", "barbell", "kettlebell", "bench"];
+
+export const hasFullGym = ({ equipment, gear }: Profile): boolean => equipment === "full_gym" && !gear;
+
+export const hasPiece = (profile: Profile, piece: Equipment): boolean =>
+  piece === "bodyweight" || hasFullGym(profile) || (profile.gear ?? FREE_WEIGHTS).includes(piece);
+
+export const isLeftOutOfEndurance = ({ name, movement, equipment: [tool] }: Exercise): boolean =>
+  /(Front|Zercher|Overhead) Squat/i.test(name) ||
+  movement === "good_morning" ||
+  ((tool === "barbell" || tool === "trap_bar") && movement === "deadlift");
 
 export function modelSeconds(session: PlanSession, phase: Phase, profile: Profile): number {
   const perSet = { hypertrophy: 40, strength: 25, endurance: 58 }[phase];

@@ -12,6 +12,7 @@ import {
   PRESSERS,
   PULLERS,
   usesBarbell,
+  weekOf,
   type Check,
   type Move,
 } from "./measures";
@@ -36,7 +37,12 @@ const opposes = (a: Move, b: Move) =>
       (these.includes(b.lead) && those.includes(a.lead)),
   );
 
-export const pairs: Check = function* ({ cycle }) {
+const isLoadedOnFoot = ({ exercise: { pattern, loadType, movement } }: Move) =>
+  (pattern === "squat" || pattern === "hinge") &&
+  loadType === "external" &&
+  !/leg_press|hip_thrust|back_extension/.test(movement);
+
+export const pairs: Check = function* ({ profile, cycle }) {
   const [leastA, leastB] = cycle.phase === "endurance" ? [15, 45] : [20, 60];
   for (const session of cycle.sessions) {
     const place = placeOf(session);
@@ -50,9 +56,9 @@ export const pairs: Check = function* ({ cycle }) {
       if (!opposes(a, b)) yield `${pair} are not antagonists`;
       if (a.restSec >= b.restSec || a.restSec < leastA || b.restSec < leastB)
         yield `${pair} rests ${a.restSec}/${b.restSec} s`;
-      const barbellPatterns = [a, b].filter(usesBarbell).map(({ exercise }) => exercise.pattern);
-      if (barbellPatterns.includes("squat") && barbellPatterns.includes("hinge"))
-        yield `${pair} is a barbell squat with a barbell hinge`;
+      if (usesBarbell(a) && usesBarbell(b)) yield `${pair} needs two barbells`;
+      if (profile.experience === "beginner" && [a, b].every(isLoadedOnFoot) && [a, b].some(usesBarbell))
+        yield `${pair} is too much for a beginner`;
     }
   }
 };
@@ -86,15 +92,16 @@ export const setsPerExercise: Check = function* ({ profile, unfocused }) {
       if (sets < 2 || sets > most) yield `${placeOf(session)}: ${exerciseId} has ${sets} sets`;
 };
 
-export const duration: Check = function* ({ profile, cycle, unfocused }) {
+export const duration: Check = function* ({ profile, cycle }) {
   const least = profile.experience === "beginner" ? 0 : 55;
-  for (const session of unfocused.sessions.filter(({ weekNo }) => weekNo < 4)) {
-    const percent = (100 * modelSeconds(session, cycle.phase, profile)) / 60 / profile.sessionMinutes;
-    if (percent > 110 || percent < least)
-      yield `${placeOf(session)} takes ${Math.round(percent)}% of the chosen length`;
-  }
+  // Focus may take a 30-minute session over, and the app then says by how much.
+  const most = profile.sessionMinutes === 30 && profile.focusAreas.length > 0 ? Infinity : 110;
   for (const session of cycle.sessions) {
     const minutes = modelSeconds(session, cycle.phase, profile) / 60;
+    const percent = (100 * minutes) / profile.sessionMinutes;
+    const detail = `${placeOf(session)} takes ${Math.round(percent)}% of the chosen length`;
+    if (session.weekNo < 4 && percent > most + 1e-9) yield detail;
+    if (session.weekNo < 4 && percent < least - 1e-9) yield { gap: "length", detail };
     const shown = estimatedMinutes(session, cycle.phase, profile);
     if (Math.abs(shown - minutes) > minutes / 10)
       yield `${placeOf(session)} shows ${shown} minutes and takes ${Math.round(minutes)}`;
@@ -120,16 +127,18 @@ export const recovery: Check = function* ({ cycle, previous }) {
   }
 };
 
-/** What a coach would object to, beyond the numbered rules. */
-export const coaching: Check = function* ({ unfocused: cycle }) {
-  for (const session of cycle.sessions) {
-    const moves = movesOf(session);
+/** Rows that differ in lead muscle, in support or in taking a weight are different exercises. */
+const kindOf = ({ exercise: { movement, loadType, equipment }, lead }: Move) =>
+  movement === "row" ? String([lead, loadType, equipment.includes("bench")]) : movement;
+
+/** Beyond the numbered rules: a coach would not give two versions of one movement in a session. */
+export const twins: Check = function* ({ unfocused, earned }) {
+  for (const session of weekOf(unfocused, 1)) {
+    const moves = movesOf(session).filter(({ exerciseId }) => !earned.includes(exerciseId));
     for (const move of moves) {
-      const twin = moves.find(({ exercise }) => exercise.movement === move.exercise.movement);
+      const twin = moves.find((other) => kindOf(other) === kindOf(move));
       if (twin && twin !== move)
         yield `${placeOf(session)}: ${twin.exerciseId} and ${move.exerciseId} are near-twins`;
-      if (cycle.phase === "strength" && isMainLift(move) && !move.exercise.heavy)
-        yield `${placeOf(session)}: ${move.exerciseId} is no main lift for 4–6 reps`;
     }
   }
 };

@@ -1,5 +1,6 @@
+import { loadsJoint } from "../catalog";
 import type { SessionKind } from "../plan";
-import { FULL_WEEKS, movesOf, placeOf, weekOf, type Check } from "./measures";
+import { FULL_WEEKS, hasPiece, movesOf, placeOf, weekOf, type Check } from "./measures";
 
 const SPLITS: Record<number, SessionKind[]> = {
   2: ["full_body", "full_body"],
@@ -11,7 +12,6 @@ const SPLITS: Record<number, SessionKind[]> = {
 const ROTATION = ["hypertrophy", "strength", "endurance"];
 const REPS = { hypertrophy: "8–12", strength: "4–6", endurance: "12–20" };
 const CAPS = { beginner: 2, intermediate: 3, advanced: 5 };
-const HOME_GYM = ["dumbbell", "barbell", "kettlebell", "bench", "bodyweight"];
 
 export const split: Check = function* ({ profile, cycle }) {
   if (cycle.phase !== ROTATION[(cycle.index - 1) % 3]) yield `the phase is ${cycle.phase}`;
@@ -22,18 +22,17 @@ export const split: Check = function* ({ profile, cycle }) {
   }
 };
 
-export const exerciseFit: Check = function* ({ profile, cycle }) {
+export const exerciseFit: Check = function* ({ profile, cycle, earned }) {
   for (const session of cycle.sessions) {
     for (const { exercise, repLow, repHigh } of movesOf(session)) {
       if (`${repLow}–${repHigh}` !== REPS[cycle.phase])
         yield `${placeOf(session)}: ${exercise.id} has ${repLow}–${repHigh} reps`;
-      if (exercise.difficulty > CAPS[profile.experience])
+      if (exercise.difficulty > CAPS[profile.experience] + (earned.includes(exercise.id) ? 1 : 0))
         yield `${placeOf(session)}: ${exercise.id} is too difficult`;
-      if (
-        profile.equipment === "free_weights" &&
-        exercise.equipment.some((piece) => !HOME_GYM.includes(piece))
-      )
-        yield `${placeOf(session)}: ${exercise.id} needs more than free weights`;
+      if (!exercise.equipment.every((piece) => hasPiece(profile, piece)))
+        yield `${placeOf(session)}: ${exercise.id} needs more than the gym has`;
+      if (profile.spare?.some((joint) => loadsJoint(exercise, joint)))
+        yield `${placeOf(session)}: ${exercise.id} loads a spared joint`;
     }
   }
 };
@@ -47,7 +46,15 @@ export const deload: Check = function* ({ cycle }) {
   }
 };
 
-export const cardio: Check = function* ({ profile, cycle }) {
+export const cardio: Check = function* ({ profile, plan, cycle, previous }) {
+  const [before, now] = [previous?.cycle, cycle].map((some) => some?.sessions[0]?.cardio);
+  // Every ladder has three levels or more.
+  if (
+    before &&
+    now &&
+    now.rounds * now.workSec < before.rounds * before.workSec + (plan.memory.cardioCycles < 3 ? 1 : 0)
+  )
+    yield "cardio does not start above the last cycle's start";
   const lastWork = new Map<number, number>();
   for (const session of cycle.sessions) {
     const type = session.cardio?.type ?? "none";

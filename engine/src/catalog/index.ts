@@ -3,6 +3,7 @@ export * from "./custom";
 export * from "./exercises";
 export type { Exercise } from "./schema";
 export * from "./joints";
+export * from "./popularity";
 export * from "./traits";
 export * from "./vocabulary";
 export { searchExercises } from "./search";

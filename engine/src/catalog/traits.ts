@@ -42,4 +42,24 @@ export function isSmallLift(exercise: Exercise): boolean {
 /** Its form fails before its muscles do, so it is no lift for sets of 20. */
 export const failsWhenTired = ({ id, movement, loadsSpine }: Exercise): boolean =>
   /(front|zercher|overhead)-squat$/.test(id) ||
-  (loadsSpine && (movement === "deadlift" || movement === "good_morning"));
+  movement === "good_morning" ||
+  (loadsSpine && movement === "deadlift");
+
+const isFreeWeight = ({ equipment: [tool] }: Exercise) =>
+  tool === "dumbbell" || tool === "barbell" || tool === "kettlebell";
+
+/** A move that completes a pair on paper, and that hardly any lifter does. */
+export function isFiller(exercise: Exercise): boolean {
+  const { movement } = exercise;
+  if (movement === "toe_raise" || movement === "back_raise") return true;
+  return (
+    (movement === "pullover" || movement === "leg_curl" || movement === "leg_extension") &&
+    isFreeWeight(exercise)
+  );
+}
+
+const ONE_LEG_MOVEMENTS = new Set<Movement>(["lunge", "side_lunge", "step_up", "single_leg_squat"]);
+
+/** The hips and thighs work a leg at a time. */
+export const isSingleLeg = ({ id, movement }: Exercise): boolean =>
+  ONE_LEG_MOVEMENTS.has(movement) || (/single-leg|staggered/.test(id) && !movement.endsWith("calf_raise"));

@@ -1,23 +1,22 @@
 import { exerciseById } from "../catalog";
 import { itemsOf, mapItems } from "./blocks";
-import { intervalsFor } from "./cardio";
-import { focusPlace } from "./design/focus";
-import { movesOf, type Day, type Move } from "./design/model";
+import { movesOf, type TrainingDay, type Move } from "./design/model";
 import { displacedBy } from "./design/replacements";
 import { restsFor } from "./design/rests";
 import { designWeek, type WeekDesign } from "./design/week";
 import { REP_RANGES, setsInWeek, WEEKS_PER_CYCLE } from "./phases";
 import { plannedId } from "./queue";
-import type {
-  CardioBlock,
-  Cycle,
-  Lineup,
-  PlanBlock,
-  PlanItem,
-  PlanMemory,
-  PlanSession,
-  Replacement,
-  SwapScope,
+import {
+  PHASES,
+  type CardioBlock,
+  type Cycle,
+  type Lineup,
+  type PlanBlock,
+  type PlanItem,
+  type PlanMemory,
+  type PlanSession,
+  type Replacement,
+  type SwapScope,
 } from "./types";
 
 type ItemDraft = Omit<PlanItem, "id">;
@@ -37,14 +36,10 @@ export function withSwap(draft: SessionDraft, { from, to }: Replacement, scope: 
   return { ...draft, blocks };
 }
 
-function blocksOf({ blocks }: Day, weekNo: number, design: WeekDesign): SessionDraft["blocks"] {
+function blocksOf({ blocks }: TrainingDay, weekNo: number, design: WeekDesign): SessionDraft["blocks"] {
   const { repLow, repHigh } = REP_RANGES[design.phase];
-  const exerciseOf = ({ place, exercise }: Move) => {
-    const area = design.profile.focusAreas.find((area) => focusPlace(area) === place);
-    return (area && design.focusMoves[area]?.[weekNo]) ?? exercise.id;
-  };
-  const item = (move: Move, restSec: number): ItemDraft => ({
-    exerciseId: exerciseOf(move),
+  const item = (move: Move, restSec: number, exerciseId = move.exercise.id): ItemDraft => ({
+    exerciseId,
     sets: setsInWeek(move.sets, weekNo),
     repLow,
     repHigh,
@@ -54,21 +49,22 @@ function blocksOf({ blocks }: Day, weekNo: number, design: WeekDesign): SessionD
     swapScope: null,
   });
   return blocks.map((block, position) => {
-    const { a, b } = block;
+    const { a, b, focus } = block;
+    const turn = focus && design.chosen.focusMoves[focus]?.[weekNo - 1];
     const rests = restsFor(block, position, design);
-    return { items: [item(a, rests[0]), item(b, rests[1])] };
+    return { items: [item(a, rests[0], turn), item(b, rests[1])] };
   });
 }
 
-function cardioOf({ profile }: WeekDesign, weekNo: number): SessionDraft["cardio"] {
-  const intervals = intervalsFor(profile, weekNo);
+function cardioOf({ profile, intervals: byWeek }: WeekDesign, weekNo: number): SessionDraft["cardio"] {
+  const intervals = byWeek[weekNo - 1];
   if (!intervals || profile.cardioType === "none") return null;
   return { type: profile.cardioType, ...intervals, completed: false };
 }
 
 /** Points each swap at the exercise that it displaces in this design. */
-function aimed(swaps: readonly Replacement[], { days, focusMoves, pool }: WeekDesign): Replacement[] {
-  const rotating = Object.values(focusMoves).flatMap((turns) => Object.values(turns));
+function aimed(swaps: readonly Replacement[], { days, chosen, pool }: WeekDesign): Replacement[] {
+  const rotating = Object.values(chosen.focusMoves).flat();
   return swaps.map((swap) => {
     if (rotating.includes(swap.from) || !pool.canSwapIn(exerciseById(swap.to))) return swap;
     const free = days
@@ -82,10 +78,10 @@ function aimed(swaps: readonly Replacement[], { days, focusMoves, pool }: WeekDe
 export function draftCycle(
   { index, phase }: Pick<Cycle, "index" | "phase">,
   memory: PlanMemory,
-  rejected: Lineup = {},
+  rejected: Lineup = [],
 ) {
   const design = designWeek({ index, phase }, memory, rejected);
-  const { days, lineup, focusMoves, profile, pool } = design;
+  const { days, chosen, profile, pool } = design;
   const cycleSwaps = aimed(memory.cycleSwaps, design);
   const possible = cycleSwaps.filter(({ to }) => pool.canSwapIn(exerciseById(to)));
   const drafts: SessionDraft[] = [];
@@ -98,5 +94,11 @@ export function draftCycle(
       drafts.push(possible.reduce((swapped, swap) => withSwap(swapped, swap, "cycle"), draft));
     });
   }
-  return { drafts, memory: { ...memory, lineup, focusMoves, cycleSwaps }, canSwapIn: pool.canSwapIn };
+  return { drafts, memory: { ...memory, ...chosen, cycleSwaps }, canSwapIn: pool.canSwapIn, design };
+}
+
+/** Throws the PlanError that any later cycle could, so that a request is refused when it is made. */
+export function checkEveryPhase(memory: PlanMemory): void {
+  const afresh = { ...memory, lineup: [], previousLineup: [], liftingSeconds: null };
+  for (const phase of PHASES) designWeek({ index: 1, phase }, afresh, []);
 }

@@ -1,7 +1,10 @@
-import { exerciseById, type Muscle } from "../catalog";
+import { exerciseById, type Exercise, type Muscle } from "../catalog";
 import type { Profile } from "../profile";
 import { itemsOf } from "./blocks";
+import { tagsOf } from "./design/tally";
+import { designWeek } from "./design/week";
 import { draftCycle } from "./draft";
+import { gapsOf, gapTopicsOf, type Gap, type GapTopic } from "./gaps";
 import { forecast, startProgramme } from "./programme";
 import { plannedId } from "./queue";
 import { estimatedMinutes } from "./time";
@@ -23,6 +26,8 @@ interface PlanExplanation {
   goal: string;
   phase: string;
   volume: MuscleVolume[];
+  /** What the gym, the joints spared or the exclusions keep the plan from holding. */
+  gaps: Gap[];
 }
 
 const SPLITS: Record<Profile["daysPerWeek"], string> = {
@@ -36,30 +41,51 @@ const SPLITS: Record<Profile["daysPerWeek"], string> = {
 const PAIRINGS =
   "Each block pairs opposing muscles, such as chest with back, so one recovers while the other works and you finish sooner.";
 
-const GOALS: Record<Profile["goal"], string> = {
-  build_muscle: "To build muscle, isolation work follows the big lifts.",
-  strength: "For strength, the barbell lifts come first and get the most sets.",
-  general_fitness: "For general fitness, single-leg work, core work and carries join the big lifts.",
-  fat_loss: "For fat loss, large movements and shorter rests keep the sessions dense.",
+/** "a, b and c". */
+const listed = (words: string[]) => words.join(", ").replace(/, ([^,]+)$/, " and $1");
+
+/** Each says only what the week's exercises bear out. */
+const GOALS: Record<Profile["goal"], (week: Exercise[]) => string> = {
+  build_muscle: (week) =>
+    week.some(({ pattern }) => pattern === "isolation")
+      ? "To build muscle, isolation work follows the big lifts."
+      : "To build muscle, your time goes to the big lifts.",
+  strength: (week) =>
+    `For strength, the ${week.some(({ equipment }) => equipment[0] === "barbell") ? "barbell" : "biggest"} lifts come first.`,
+  general_fitness(week) {
+    const kinds = [
+      ["single_leg", "single-leg work"],
+      ["own core", "core work"],
+      ["carry pattern", "carries"],
+    ] as const;
+    const held = kinds
+      .filter(([tag]) => week.some((exercise) => tagsOf(exercise).includes(tag)))
+      .map(([, words]) => words);
+    return `For general fitness, the plan has ${listed(["the big lifts", ...held])}.`;
+  },
+  fat_loss: () => "For fat loss, large movements and shorter rests keep the sessions dense.",
 };
 
-const PHASE_AIMS: Record<Phase, string> = {
-  hypertrophy: "This cycle builds muscle with moderate weights.",
-  strength: "This cycle builds strength with heavy weights and longer rests.",
-  endurance: "This cycle builds endurance with light weights and short rests.",
+const PHASE_AIMS: Record<Phase, (hasWeights: boolean) => string> = {
+  hypertrophy: (hasWeights) => `This cycle builds muscle with moderate ${hasWeights ? "weights" : "reps"}.`,
+  strength: (hasWeights) =>
+    `This cycle builds strength with ${hasWeights ? "heavy weights" : "few, slow reps"} and longer rests.`,
+  endurance: (hasWeights) =>
+    `This cycle builds endurance with ${hasWeights ? "light weights" : "high reps"} and short rests.`,
 };
 
 /** "Why this plan": a full week as the plan now stands, with its focus work and cycle swaps. */
 export function explainPlan({ cycle, memory }: Programme): PlanExplanation {
   const profile = memory.builtFor;
-  const items = draftCycle(cycle, memory)
-    .drafts.filter(({ weekNo }) => weekNo === 1)
-    .flatMap(itemsOf);
+  const { drafts, design } = draftCycle(cycle, memory);
+  const items = drafts.filter(({ weekNo }) => weekNo === 1).flatMap(itemsOf);
   return {
     split: SPLITS[profile.daysPerWeek],
     pairings: PAIRINGS,
-    goal: GOALS[profile.goal],
-    phase: PHASE_AIMS[cycle.phase],
+    goal: GOALS[profile.goal](items.map(({ exerciseId }) => exerciseById(exerciseId))),
+    phase: PHASE_AIMS[cycle.phase](
+      items.some(({ exerciseId }) => exerciseById(exerciseId).loadType === "external"),
+    ),
     volume: (Object.keys(MUSCLE_GROUPS) as MuscleGroup[]).map((group) => ({
       group,
       muscles: MUSCLE_GROUPS[group],
@@ -67,8 +93,9 @@ export function explainPlan({ cycle, memory }: Programme): PlanExplanation {
         (sum, { exerciseId, sets }) => sum + sets * setCredit(exerciseById(exerciseId), group),
         0,
       ),
-      target: weeklyTarget(group, profile),
+      target: weeklyTarget(group, design),
     })),
+    gaps: gapsOf(design, cycle, memory),
   };
 }
 
@@ -84,15 +111,14 @@ export function focusOverrunMinutes(profile: Profile): number {
 }
 
 /** Whether an item is the week's added move for a focus area. */
-export function isFocusItem(item: PlanItem, session: PlanSession, { memory }: Programme): boolean {
-  const { weekNo, dayNo, blocks } = session;
-  const planned = plannedId(item);
-  const { focusAreas } = memory.builtFor;
-  const inAddedBlock = blocks.slice(-focusAreas.length).some(({ items }) => items[0]?.id === item.id);
-  // Another day may have the same exercise every week.
-  const isRegular = Object.entries(memory.lineup).some(
-    ([place, id]) => id === planned && place.startsWith(`${dayNo}.`),
-  );
-  const hasItsTurn = focusAreas.some((area) => memory.focusMoves[area]?.[weekNo] === planned);
-  return inAddedBlock && hasItsTurn && !isRegular;
-}
+export const isFocusItem = (
+  item: PlanItem,
+  { weekNo, blocks }: PlanSession,
+  { memory }: Programme,
+): boolean =>
+  blocks.some(({ items }) => items[0]?.id === item.id) &&
+  memory.builtFor.focusAreas.some((area) => memory.focusMoves[area]?.[weekNo - 1] === plannedId(item));
+
+/** The topics of `explainPlan`'s gaps, without the search for their remedies. */
+export const gapTopicsIn = ({ cycle, memory }: Programme): GapTopic[] =>
+  gapTopicsOf(designWeek(cycle, memory, []));

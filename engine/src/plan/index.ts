@@ -5,6 +5,7 @@ export { PlanError } from "./errors";
 export * from "./explain";
 export { isDeloadWeek, phaseAfter, REP_RANGES, WEEKS_PER_CYCLE } from "./phases";
 export * from "./limits";
+export type { Gap, GapTopic } from "./gaps";
 export { planMemorySchema } from "./memory";
 export * from "./preferences";
 export * from "./previews";

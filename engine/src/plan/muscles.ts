@@ -1,4 +1,5 @@
-import type { Exercise, Muscle } from "../catalog";
+import type { Exercise, Movement, Muscle } from "../catalog";
+import { SESSION_KINDS, type SessionKind } from "./types";
 
 export const PRESSING: readonly Muscle[] = ["chest", "front_delts", "side_delts"];
 export const PULLING: readonly Muscle[] = ["lats", "upper_back", "rear_delts"];
@@ -23,7 +24,7 @@ for (const [these, those] of OPPOSITES) {
   for (const muscle of those) opposed.set(muscle, [...(opposed.get(muscle) ?? []), ...these]);
 }
 
-const antagonistsOf = (muscle: Muscle): readonly Muscle[] => opposed.get(muscle) ?? [];
+export const antagonistsOf = (muscle: Muscle): readonly Muscle[] => opposed.get(muscle) ?? [];
 
 /** Their lead muscles oppose, and neither lead is a primary muscle of the other move. */
 export const areAntagonists = (a: Exercise, b: Exercise): boolean =>
@@ -34,6 +35,18 @@ export const areAntagonists = (a: Exercise, b: Exercise): boolean =>
 export const isCompound = ({ pattern }: Exercise): boolean =>
   pattern === "push" || pattern === "pull" || pattern === "squat" || pattern === "hinge";
 
+const MINOR_COMPOUNDS: readonly Movement[] = ["high_row", "upright_row", "back_extension"];
+
 /** Face pulls, upright rows and back extensions are compound by pattern, but train like small moves. */
 export const isBigLift = (exercise: Exercise): boolean =>
-  isCompound(exercise) && !["high_row", "upright_row", "back_extension"].includes(exercise.movement);
+  isCompound(exercise) && !MINOR_COMPOUNDS.includes(exercise.movement);
+
+const UPPER_BODY: readonly Muscle[] = ["biceps", "triceps", "forearms", "traps"];
+
+/** The kinds of session in which a muscle's work belongs. */
+export function dayKindsFor(muscle: Muscle): readonly SessionKind[] {
+  if (PRESSING.includes(muscle)) return ["full_body", "upper", "push"];
+  if (PULLING.includes(muscle)) return ["full_body", "upper", "pull"];
+  if (UPPER_BODY.includes(muscle)) return ["full_body", "upper", "push", "pull"];
+  return muscle === "abs" || muscle === "obliques" ? SESSION_KINDS : ["full_body", "lower", "legs"];
+}

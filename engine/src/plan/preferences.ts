@@ -1,8 +1,7 @@
-import { exerciseById, type Exercise } from "../catalog";
+import { exerciseById } from "../catalog";
 import { DIFFICULTY_CAP, suits } from "../profile";
 import { itemsOf } from "./blocks";
-import { canShareBlock } from "./design/arrivals";
-import { isCompound } from "./muscles";
+import { checkEveryPhase } from "./draft";
 import { rebuild } from "./programme";
 import type { EarnedProgression, PlanContext, PlanMemory, Programme } from "./types";
 
@@ -16,7 +15,9 @@ export function excludeExercise(programme: Programme, exerciseId: string, contex
   const { memory } = programme;
   const { id } = exerciseById(exerciseId);
   if (memory.excluded.includes(id)) return programme;
-  return rebuild(programme, { ...memory, excluded: [...memory.excluded, id] }, context);
+  const stricter = { ...memory, excluded: [...memory.excluded, id] };
+  checkEveryPhase(stricter);
+  return rebuild(programme, stricter, context);
 }
 
 /** Lets it into swaps at once, and into the plan from the next cycle or regeneration. */
@@ -30,25 +31,13 @@ export const pendingProgressions = ({ cycle, memory }: Programme): EarnedProgres
 /** The harder moves that came in with this cycle. */
 export const arrivedProgressions = ({ cycle, memory }: Programme): EarnedProgression[] =>
   memory.progressions.filter(
-    ({ fromCycle, to }) => fromCycle === cycle.index && Object.values(memory.lineup).includes(to),
+    ({ fromCycle, to }) =>
+      fromCycle === cycle.index && memory.lineup.some(({ exerciseId }) => exerciseId === to),
   );
-
-/** Whether the exercise is always paired with a main lift, which stays, that its next step could not join. */
-function isHeldBack(programme: Programme, exerciseId: string, next: Exercise): boolean {
-  const { lineup } = programme.memory;
-  const places = Object.keys(lineup).filter((place) => lineup[place] === exerciseId);
-  const blocks = (place: string) => {
-    const leadId = lineup[place.replace(/B$/, "A")] ?? exerciseId;
-    const step = pendingProgressions(programme).find(({ from, kept }) => from === leadId && !kept);
-    const lead = exerciseById(step?.to ?? leadId);
-    return leadId !== exerciseId && isCompound(lead) && !canShareBlock(lead, next);
-  };
-  return places.length > 0 && places.every(blocks);
-}
 
 /**
  * Books an exercise's next step for the next cycle. Changes nothing when there is none within the trainee's
- * equipment and one level above their difficulty cap, it has no safe place, or it is already booked.
+ * equipment and one level above their difficulty cap, or it is already booked.
  */
 export function recordEarnedProgression(programme: Programme, exerciseId: string): Programme {
   const { builtFor, excluded, progressions } = programme.memory;
@@ -58,7 +47,6 @@ export function recordEarnedProgression(programme: Programme, exerciseId: string
   const withinReach = suits(next, builtFor) && next.difficulty <= DIFFICULTY_CAP[builtFor.experience] + 1;
   if (!withinReach || pendingProgressions(programme).some(({ from }) => from === exerciseId))
     return programme;
-  if (isHeldBack(programme, exerciseId, next)) return programme;
   const earned = { from: exerciseId, to, fromCycle: programme.cycle.index + 1, kept: false };
   return remember(programme, {
     progressions: [...progressions.filter(({ from }) => from !== exerciseId), earned],

@@ -2,8 +2,8 @@ import * as v from "valibot";
 import { exerciseById, type Exercise } from "../catalog";
 import { localDateSchema, plusDays } from "../dates";
 import { profileSchema, type Profile } from "../profile";
-import { mapItems, placedItemsOf } from "./blocks";
-import { lineupToCarry, swappedPlaces } from "./design/week";
+import { itemsOf, mapItems, placedItemsOf } from "./blocks";
+import { firstMemory, forNextCycle, planAlike, withoutLineup, withProfile } from "./design/memory";
 import { draftCycle, withSwap, type SessionDraft } from "./draft";
 import { PlanError } from "./errors";
 import { phaseAfter, WEEKS_PER_CYCLE } from "./phases";
@@ -32,20 +32,6 @@ function checkedProfile(context: PlanContext): Profile {
   if (!result.success) throw new PlanError(result.issues[0].message);
   return result.output.profile;
 }
-
-const differ = (a: Profile, b: Profile, fields: readonly (keyof Profile)[]) =>
-  fields.some((field) => String(a[field]) !== String(b[field]));
-
-/** These decide which exercises are chosen. The others change only how much is done. */
-const SELECTION_FIELDS = ["goal", "experience", "equipment", "daysPerWeek"] as const;
-const PLAN_FIELDS = [
-  ...SELECTION_FIELDS,
-  "gear",
-  "spare",
-  "sessionMinutes",
-  "focusAreas",
-  "cardioType",
-] as const;
 
 /** It has no date until `withDates` gives it one. */
 function sessionFrom({ cardio, ...draft }: SessionDraft, id: string, newId: () => string): PlanSession {
@@ -100,14 +86,7 @@ export function startProgramme(context: PlanContext): Programme {
     weekSizes: {},
     nextPhase: null,
     repeatReason: null,
-    builtFor,
-    variant: 0,
-    lineup: {},
-    previousLineup: {},
-    focusMoves: {},
-    excluded: [],
-    cycleSwaps: [],
-    progressions: [],
+    ...firstMemory(builtFor, context.familiar),
   };
   const name = { index: 1, phase: PHASES[0] };
   return openCycle(name, draftCycle(name, memory), context);
@@ -126,21 +105,20 @@ export const choosePhase = ({ cycle, memory }: Programme, phase: Phase): Program
 export function rollOver(programme: Programme, context: PlanContext): Programme {
   const { cycle, memory } = programme;
   const builtFor = checkedProfile(context);
+  const lastWeek = cycle.sessions.filter(({ weekNo }) => weekNo === cycle.weeks).flatMap(itemsOf);
   const next: PlanMemory = {
-    ...memory,
+    ...withProfile(
+      forNextCycle(
+        memory,
+        lastWeek.map(({ exerciseId }) => exerciseId),
+        context.familiar,
+      ),
+      builtFor,
+    ),
     calendar: calendarFor(afterCycle(programme, context.today), builtFor, context),
     weekSizes: {},
     nextPhase: null,
     repeatReason: null,
-    builtFor,
-    variant: 0,
-    lineup: {},
-    previousLineup: differ(builtFor, memory.builtFor, SELECTION_FIELDS) ? {} : lineupToCarry(cycle, memory),
-    focusMoves: Object.fromEntries(
-      Object.entries(memory.focusMoves).map(([area, turns]) => [area, { 0: turns[cycle.weeks] ?? "" }]),
-    ),
-    cycleSwaps: [],
-    progressions: memory.progressions.filter(({ kept }) => !kept),
   };
   const name = { index: cycle.index + 1, phase: nextPhaseOf(programme) };
   return openCycle(name, draftCycle(name, next), context);
@@ -200,7 +178,7 @@ export function rebuild(
   programme: Programme,
   memory: PlanMemory,
   context: PlanContext,
-  rejected: Lineup = {},
+  rejected: Lineup = [],
 ): Programme {
   const { sessions } = programme.cycle;
   const { drafts, memory: chosen, canSwapIn } = draftCycle(programme.cycle, memory, rejected);
@@ -221,23 +199,22 @@ export function rebuild(
 /** Fits the planned sessions to the profile. Returns the same programme when nothing in it matters to the plan. */
 export function replan(programme: Programme, context: PlanContext): Programme {
   const builtFor = checkedProfile(context);
-  const { memory } = programme;
-  if (!differ(builtFor, memory.builtFor, PLAN_FIELDS)) return programme;
-  const afresh: Partial<Record<"lineup" | "previousLineup", Lineup>> = differ(
-    builtFor,
-    memory.builtFor,
-    SELECTION_FIELDS,
-  )
-    ? { lineup: {}, previousLineup: {} }
-    : {};
-  return rebuild(programme, { ...memory, builtFor, ...afresh }, context);
+  const { cycle, memory } = programme;
+  const { familiar = memory.familiar } = context;
+  // An import changes only a plan that has not begun. Later it counts when exercises are next chosen.
+  const isNew = cycle.index === 1 && cycle.sessions.every(isPlanned);
+  if (isNew && String(familiar) !== String(memory.familiar))
+    return rebuild(programme, withoutLineup(withProfile(memory, builtFor), familiar), context);
+  return planAlike(builtFor, memory.builtFor)
+    ? programme
+    : rebuild(programme, withProfile(memory, builtFor), context);
 }
 
 /** Other exercises for the planned sessions, under the same rules. */
 export function regenerate(programme: Programme, context: PlanContext): Programme {
   const fitted = replan(programme, context);
   const { memory } = fitted;
-  const afresh = { ...memory, lineup: swappedPlaces(memory), variant: memory.variant + 1 };
+  const afresh = { ...withoutLineup(memory, context.familiar), variant: memory.variant + 1 };
   return rebuild(fitted, afresh, context, memory.lineup);
 }
 

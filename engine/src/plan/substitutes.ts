@@ -1,8 +1,10 @@
 import { exerciseById, type Equipment, type Exercise } from "../catalog";
 import { fitsGear } from "../profile";
 import { itemsOf } from "./blocks";
+import { bestFor } from "./design/choice";
 import { poolFor } from "./design/pool";
-import { bestFor } from "./design/selection";
+import { roleLike } from "./design/roles";
+import { isBigLift } from "./muscles";
 import type { PlanSession, Programme } from "./types";
 
 /**
@@ -14,19 +16,25 @@ export function substitutesFor(
   { cycle, memory }: Programme,
   gear: readonly Equipment[],
 ): Map<string, Exercise | null> {
-  const setting = { profile: { ...memory.builtFor, gear: [...gear] }, phase: cycle.phase };
-  const pool = poolFor(setting, memory.excluded, []);
-  const brief = { ...setting, pool, pinned: {}, stale: new Map(), variant: 0 };
+  const setting = { profile: { ...memory.builtFor, gear: [...gear] }, phase: cycle.phase, intervals: [] };
+  const progressions = memory.progressions.filter(({ fromCycle }) => fromCycle <= cycle.index);
+  const criteria = { ...setting, pool: poolFor(setting, { ...memory, progressions, arriving: [] }) };
   const seated = new Map<string, Exercise>();
   for (const { id, exerciseId } of itemsOf(session))
     if (fitsGear(exerciseById(exerciseId), gear)) seated.set(id, exerciseById(exerciseId));
   const substitutes = new Map<string, Exercise | null>();
   for (const { items } of session.blocks)
-    for (const { id, exerciseId } of items.filter((item) => !seated.has(item.id))) {
-      const { muscles, movement } = exerciseById(exerciseId);
-      const role = { leads: [muscles[0]], movements: [movement], otherwise: [] };
-      const partner = items.map((other) => seated.get(other.id)).find(Boolean);
-      const substitute = bestFor({ place: "", role, partner, session: [...seated.values()] }, brief);
+    for (const [at, { id, exerciseId }] of items.entries()) {
+      if (seated.has(id)) continue;
+      const original = exerciseById(exerciseId);
+      const vacancy = {
+        slot: at === 0 ? "A" : "B",
+        role: roleLike(original),
+        isLight: !isBigLift(original),
+        partner: items.map((other) => seated.get(other.id)).find(Boolean),
+        session: [...seated.values()],
+      } as const;
+      const substitute = bestFor(vacancy, criteria);
       substitutes.set(id, substitute ?? null);
       if (substitute) seated.set(id, substitute);
     }

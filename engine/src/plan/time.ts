@@ -24,20 +24,21 @@ export const cardioSeconds = (intervals: Intervals): number => SETUP_SECONDS + i
 interface TimedMove {
   exercise: Exercise;
   sets: number;
-  restSec: number;
 }
 
 /** Sets alternate A, B, A, B, and no rest follows the last. Includes the walk to the next block. */
-export function blockSeconds(a: TimedMove, b: TimedMove, phase: Phase): number {
-  const last = a.sets > b.sets ? a : b;
-  return (
-    SETUP_SECONDS +
-    a.sets * (setSeconds(a.exercise, phase) + a.restSec) +
-    b.sets * (setSeconds(b.exercise, phase) + b.restSec) -
-    last.restSec +
-    CHANGEOVER_SECONDS
-  );
-}
+export const blockSeconds = (
+  a: TimedMove,
+  restAfterA: number,
+  b: TimedMove,
+  restAfterB: number,
+  phase: Phase,
+): number =>
+  SETUP_SECONDS +
+  a.sets * (setSeconds(a.exercise, phase) + restAfterA) +
+  b.sets * (setSeconds(b.exercise, phase) + restAfterB) -
+  (a.sets > b.sets ? restAfterA : restAfterB) +
+  CHANGEOVER_SECONDS;
 
 /** A session's time outside its blocks, less the changeover that its last block does not need. */
 export const overheadSeconds = (phase: Phase, length: Length, cardio: Intervals | null): number =>
@@ -51,7 +52,7 @@ export function estimatedMinutes(
   let seconds = overheadSeconds(phase, length, cardio);
   for (const { items } of blocks) {
     const [a, b] = items.map((item) => ({ ...item, exercise: exerciseById(item.exerciseId) }));
-    if (a) seconds += blockSeconds(a, b ?? { ...a, sets: 0 }, phase);
+    if (a) seconds += blockSeconds(a, a.restSec, b ?? { ...a, sets: 0 }, b?.restSec ?? 0, phase);
   }
   return Math.round(seconds / 60);
 }

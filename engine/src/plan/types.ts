@@ -1,6 +1,7 @@
 import type * as v from "valibot";
 import type { LocalDate } from "../dates";
 import type { CardioType, FocusArea, Profile } from "../profile";
+import type { lineupEntrySchema } from "./design/memory";
 import type { calendarSchema, planMemorySchema } from "./memory";
 
 export const PHASES = ["hypertrophy", "strength", "endurance"] as const;
@@ -87,11 +88,12 @@ export interface EarnedProgression extends Replacement {
   kept: boolean;
 }
 
-/** Exercise ids by their place in the week, such as "2.1A" for day 2, block 1, slot A. */
-export type Lineup = Record<string, string>;
+/** An exercise and its place in the training week. */
+export type LineupEntry = v.InferOutput<typeof lineupEntrySchema>;
+export type Lineup = LineupEntry[];
 
-/** Each area's added move by week number. Week 0 is the previous cycle's last. */
-export type FocusMoves = Partial<Record<FocusArea, Record<number, string>>>;
+/** Each area's added move, from week 1. */
+export type FocusMoves = Partial<Record<FocusArea, string[]>>;
 
 export type Calendar = v.InferOutput<typeof calendarSchema>;
 
@@ -107,6 +109,8 @@ export interface Programme {
 export interface PlanContext {
   /** As it applies now: without focus areas and cardio while they are locked. */
   profile: Profile;
+  /** Ids of exercises that the trainee's imported history shows. The compound lifts among them are preferred. */
+  familiar?: readonly string[];
   today: LocalDate;
   newId: () => string;
 }

@@ -1,5 +1,6 @@
 import type { Exercise, Muscle } from "../catalog";
 import type { Profile } from "../profile";
+import type { Phase } from "./types";
 
 export const MUSCLE_GROUPS = {
   chest: ["chest"],
@@ -19,7 +20,7 @@ export type MuscleGroup = keyof typeof MUSCLE_GROUPS;
 
 export const MAJOR_GROUPS: readonly MuscleGroup[] = ["chest", "back", "quads", "hamstrings", "glutes"];
 
-/** In an ample week, each of these leads an exercise of its own. */
+/** In an ample week outside strength, each of these leads an exercise of its own. */
 export const SMALL_GROUPS: readonly MuscleGroup[] = ["biceps", "triceps", "side_delts", "core"];
 
 const GROUPS: readonly (readonly Muscle[])[] = Object.values(MUSCLE_GROUPS);
@@ -42,8 +43,12 @@ const weeklyMinutes = ({ daysPerWeek, sessionMinutes }: Profile) => daysPerWeek 
 export const isAmpleWeek = (profile: Profile): boolean => weeklyMinutes(profile) >= 240;
 
 /** The fewest weekly sets for a group. */
-export function weeklyTarget(group: MuscleGroup, profile: Profile): number {
-  if (!MAJOR_GROUPS.includes(group)) return isAmpleWeek(profile) && SMALL_GROUPS.includes(group) ? 2 : 0;
+export function weeklyTarget(
+  group: MuscleGroup,
+  { profile, phase }: { profile: Profile; phase: Phase },
+): number {
+  if (!MAJOR_GROUPS.includes(group))
+    return isAmpleWeek(profile) && phase !== "strength" && SMALL_GROUPS.includes(group) ? 2 : 0;
   if (isAmpleWeek(profile)) return 10;
   return weeklyMinutes(profile) >= 135 ? 6 : 4;
 }

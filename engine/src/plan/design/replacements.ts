@@ -4,9 +4,9 @@ import { leadAlike } from "../volume";
 import { isMainLift, type Move } from "./model";
 
 /** Among moves for the same muscle: the same movement first, and an accessory before a main lift. */
-const likeness = ({ exercise, place }: Move, wanted: Exercise) =>
+const likeness = ({ exercise, slot }: Move, wanted: Exercise) =>
   (exercise.movement === wanted.movement ? 4 : 0) +
-  (isMainLift({ place, exercise }) ? 0 : 2) +
+  (isMainLift({ slot, exercise }) ? 0 : 2) +
   (exercise.pattern === wanted.pattern ? 1 : 0);
 
 /** The moves that an exercise could stand in for, the most similar first. */

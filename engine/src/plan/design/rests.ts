@@ -13,18 +13,13 @@ const RESTS: Record<"usual" | "dense", Record<Phase, Rests>> = {
 };
 
 /** `position` counts blocks from 0. */
-export function restsFor(block: Block, position: number, { profile, phase }: Setting): Rests {
-  const dense = profile.sessionMinutes === 30 || profile.goal === "fat_loss";
-  const lighter = phase === "strength" && position >= HEAVY_BLOCKS && !block.unhurried;
+export function restsFor({ rests }: Block, position: number, { profile, phase }: Setting): Rests {
+  const dense = rests === "short" || profile.sessionMinutes === 30 || profile.goal === "fat_loss";
+  const lighter = phase === "strength" && position >= HEAVY_BLOCKS && rests !== "full";
   return RESTS[dense ? "dense" : "usual"][lighter ? "hypertrophy" : phase];
 }
 
 export function secondsOf(block: Block, position: number, setting: Setting): number {
-  const { a, b } = block;
   const rests = restsFor(block, position, setting);
-  return blockSeconds(
-    { exercise: a.exercise, sets: a.sets, restSec: rests[0] },
-    { exercise: b.exercise, sets: b.sets, restSec: rests[1] },
-    setting.phase,
-  );
+  return blockSeconds(block.a, rests[0], block.b, rests[1], setting.phase);
 }

@@ -1,153 +1,189 @@
-import { exerciseById, MOVEMENTS, type Exercise, type Movement } from "../../catalog";
+import { exerciseById, isFiller, isSingleLeg, isSmallLift, type Exercise } from "../../catalog";
+import { fitsGear, gearOf } from "../../profile";
 import { PlanError } from "../errors";
-import { areAntagonists, isCompound } from "../muscles";
-import type { Lineup } from "../types";
-import { crowdingMerit, mainLiftMerit, needsBarbell, partnerMerit } from "./merit";
-import { FEWEST_BLOCKS, FEWEST_SETS, placeOf, type Block, type Day, type Setting } from "./model";
-import type { Pool } from "./pool";
-import { ROLES, type Role } from "./roles";
-import { templatesFor } from "./templates";
+import { isBigLift, isCompound } from "../muscles";
+import type { Lineup, LineupEntry } from "../types";
+import { bestFor, type Criteria } from "./choice";
+import { hasTwin, isTooSlow } from "./clashes";
+import { seatArrivals } from "./earned";
+import { canLead } from "./merit";
+import {
+  FEWEST_BLOCKS,
+  FEWEST_SETS,
+  isMainLift,
+  isThemed,
+  type Block,
+  type Move,
+  type TrainingDay,
+} from "./model";
+import { roleLike, roleOpposite, ROLES } from "./roles";
+import { isLightSeat, Seating, type DaySeats, type Seat, type SeatPair } from "./seating";
+import { LAST_RESORTS, RESERVES, type RolePair } from "./templates";
 
-export interface Brief extends Setting {
-  pool: Pool;
+/** What is decided before any exercise is chosen. */
+export interface Commitments {
   /** Exercises that keep their place if they still fit. */
   pinned: Lineup;
-  /** Points off for exercises that should make way for others, by id. */
-  stale: ReadonlyMap<string, number>;
-  /** Above 0, it breaks near-ties its own way. */
-  variant: number;
+  /** Harder steps to bring in, each with the places of the move that earned it. */
+  arrivals: readonly { step: Exercise; places: Lineup }[];
+  /** The pinned exercises are known to fit the session's length. */
+  pinsFitTime: boolean;
 }
 
-const NEXT_MOVEMENT = -3;
-const OTHERWISE = -50;
-const NEXT_OTHERWISE = -15;
-const SECOND_TIME = -17;
-const MOST_SPINE_LOADS = 2;
-
-export interface Opening {
-  place: string;
-  role: Role;
-  /** Slot A's exercise, when this is slot B. */
-  partner?: Exercise;
-  /** The exercises that the session has so far. */
-  session: readonly Exercise[];
-  accepts?: (exercise: Exercise) => boolean;
+/** An entry's seat. A block that the templates lack was added for it, and is added again. */
+function seatFor({ dayNo, blockNo, slot, exerciseId }: LineupEntry, seating: Seating): Seat | undefined {
+  const day = seating.days[dayNo - 1];
+  const exercise = exerciseById(exerciseId);
+  const [own, opposite] = [roleLike, roleOpposite];
+  const pair =
+    day?.pairs.find((candidate) => candidate.blockNo === blockNo) ??
+    (day &&
+      seating.addPair(
+        day,
+        (slot === "A" ? own : opposite)(exercise),
+        (slot === "A" ? opposite : own)(exercise),
+        blockNo,
+      ));
+  return pair?.[slot];
 }
 
-export function fitsSession(
-  exercise: Exercise,
-  { session, partner, accepts }: Opening,
-  { profile }: Setting,
-): boolean {
-  if (accepts && !accepts(exercise)) return false;
-  let spineLoads = 0;
-  let unilaterals = 0;
-  for (const other of session) {
-    if (other.movement === exercise.movement) return false;
-    if (other.loadsSpine) spineLoads += 1;
-    if (other.unilateral) unilaterals += 1;
+/** An exercise that had to leave gets its place back as soon as it may. */
+function seatPinned(entry: LineupEntry, seating: Seating, criteria: Criteria, pinsFitTime: boolean) {
+  const { pool, profile, phase } = criteria;
+  const seat = seatFor(entry, seating);
+  if (!seat || seat.exercise) return;
+  const offer = (exercise: Exercise) =>
+    pool.allows(exercise) &&
+    (pinsFitTime || !isTooSlow(exercise, seat.day.session, profile)) &&
+    seating.offer(seat, exercise);
+  const current = exerciseById(entry.exerciseId);
+  const original = entry.standsInFor === undefined ? undefined : exerciseById(entry.standsInFor);
+  const suitsPhase = (exercise: Exercise) =>
+    !isMainLift({ slot: entry.slot, exercise }) || canLead(exercise, phase);
+  if (original && suitsPhase(original) && offer(original)) return;
+  seat.standsInFor = entry.standsInFor;
+  if (!offer(current) && !pool.allows(current) && fitsGear(current, gearOf(profile)))
+    seat.standsInFor ??= current.id;
+}
+
+const isVerticalPull = ({ movement }: Exercise) => movement === "vertical_pull";
+
+/** The kind of work that the seat should provide however it scores, while the week has none of it. */
+function dutyOf({ role }: Seat, { profile }: Criteria) {
+  if (role === ROLES.verticalPull) return isVerticalPull;
+  // With no lunges, single-leg work falls to the hips.
+  const providers = profile.spare?.includes("knees")
+    ? [ROLES.legCurl, ROLES.hamstringWork]
+    : [ROLES.singleLeg];
+  return profile.goal === "general_fitness" && providers.includes(role) ? isSingleLeg : undefined;
+}
+
+function fillSeat(seat: Seat, seating: Seating, criteria: Criteria) {
+  if (seat.exercise) return;
+  const vacancy = seating.vacancyAt(seat);
+  const duty = dutyOf(seat, criteria);
+  const isOwed = duty && !seating.days.some(({ session }) => session.some(duty));
+  const suitsStrength = (exercise: Exercise) =>
+    seat.slot === "A" && duty === isSingleLeg ? exercise.heavy : !isSmallLift(exercise);
+  const accepts = (exercise: Exercise) =>
+    duty?.(exercise) === true &&
+    !hasTwin(exercise, vacancy.session) &&
+    (criteria.phase !== "strength" || suitsStrength(exercise));
+  const dutiful = isOwed ? bestFor({ ...vacancy, accepts }, criteria) : undefined;
+  seating.offer(seat, dutiful ?? bestFor(vacancy, criteria));
+}
+
+/** Slot A picks first. If that leaves slot B with nothing, B does, and a pair that is still short gives its exercise back. */
+function completePair({ A, B }: SeatPair, seating: Seating, criteria: Criteria) {
+  fillSeat(A, seating, criteria);
+  if (A.exercise) fillSeat(B, seating, criteria);
+  if (A.exercise && !B.exercise) {
+    seating.vacate(A);
+    fillSeat(B, seating, criteria);
+    if (B.exercise) fillSeat(A, seating, criteria);
   }
-  if (exercise.loadsSpine && spineLoads >= MOST_SPINE_LOADS) return false;
-  // One side at a time takes twice as long.
-  if (exercise.unilateral && unilaterals >= (profile.sessionMinutes === 30 ? 1 : 3)) return false;
-  if (!partner) return true;
-  return areAntagonists(partner, exercise) && !(needsBarbell(partner) && needsBarbell(exercise));
+  if (!A.exercise) seating.vacate(B);
 }
 
-/** From 0 to 6, fixed for an exercise and a variant. */
-function tieBreak(id: string, variant: number): number {
-  if (variant === 0) return 0;
-  const seed = id.length * 131 + id.charCodeAt(0) * 31 + id.charCodeAt(id.length >> 1);
-  return (Math.imul(seed + variant * 7919, 0x9e3779b1) >>> 16) % 7;
+/** Whether a coach would rather leave the seat's block out than train it. */
+function isMakeshift(seat: Seat, earlier: readonly Exercise[], { phase, pool }: Criteria): boolean {
+  const { exercise } = seat;
+  if (!exercise || pool.isEarned(exercise)) return false;
+  if (isFiller(exercise) || exercise.tier === "variant" || hasTwin(exercise, earlier)) return true;
+  return phase === "strength" && isSmallLift(exercise) && !isLightSeat(seat);
 }
 
-/** The exercise with the most points for an opening. `uses` counts this week's choices so far. */
-export function bestFor(
-  opening: Opening,
-  brief: Brief,
-  uses: ReadonlyMap<Exercise, number> = new Map(),
-): Exercise | undefined {
-  const { role, partner } = opening;
-  let best: Exercise | undefined;
-  let most = -Infinity;
-  const consider = (movement: Movement, preference: number) => {
-    for (const { exercise, merit } of brief.pool.of(movement)) {
-      if (!role.leads.includes(exercise.muscles[0])) continue;
-      let points = preference + merit + SECOND_TIME * (uses.get(exercise) ?? 0);
-      points += tieBreak(exercise.id, brief.variant) - (brief.stale.get(exercise.id) ?? 0);
-      points += crowdingMerit(exercise, opening.session, brief);
-      if (partner) points += partnerMerit(exercise, partner);
-      else if (isCompound(exercise)) points += mainLiftMerit(exercise, brief);
-      if (points > most && fitsSession(exercise, opening, brief)) [best, most] = [exercise, points];
-    }
-  };
-  role.movements.forEach((movement, rank) => consider(movement, NEXT_MOVEMENT * rank));
-  if (most < OTHERWISE)
-    role.otherwise.forEach((movement, rank) => consider(movement, OTHERWISE + NEXT_OTHERWISE * rank));
-  // Only a long list of excluded exercises leaves a role with none of its own movements.
-  if (!best) for (const movement of MOVEMENTS) consider(movement, 0);
-  return best;
+const moveAt = ({ exercise, standsInFor }: Seat, slot: Move["slot"]): Move | undefined =>
+  exercise && { slot, exercise, sets: FEWEST_SETS, standsInFor };
+
+function blocksOf(day: DaySeats, criteria: Criteria): Block[] {
+  const blocks: Block[] = [];
+  const earlier: Exercise[] = [];
+  for (const { blockNo, A, B } of day.pairs) {
+    const [a, b] = [moveAt(A, "A"), moveAt(B, "B")];
+    if (!a || !b) continue;
+    const makeshift = isMakeshift(A, earlier, criteria) || isMakeshift(B, earlier, criteria);
+    blocks.push({ blockNo, a, b, rests: "usual", isMakeshift: makeshift });
+    earlier.push(a.exercise, b.exercise);
+  }
+  return blocks;
 }
 
-function pinnedFor(opening: Opening, brief: Brief): Exercise | undefined {
-  const id = brief.pinned[opening.place];
-  const exercise = id === undefined ? undefined : exerciseById(id);
-  return exercise && brief.pool.allows(exercise) && fitsSession(exercise, opening, brief)
-    ? exercise
-    : undefined;
+/** When slot A's role fell to a small move and slot B has a big lift, the big lift goes first. */
+function putBigLiftFirst({ A, B, blockNo }: SeatPair, { phase }: Criteria) {
+  if (blockNo > 2 || isThemed(A.day.kind) || !A.exercise || !B.exercise) return;
+  const hasOpener = A.day.pairs
+    .slice(0, FEWEST_BLOCKS)
+    .some((pair) => pair.A.exercise && isBigLift(pair.A.exercise));
+  if (!isCompound(A.exercise) && isBigLift(B.exercise) && (canLead(B.exercise, phase) || !hasOpener))
+    [A.exercise, B.exercise] = [B.exercise, A.exercise];
+}
+
+function withReserves(day: DaySeats, seating: Seating, criteria: Criteria): Block[] {
+  const add = ([a, b]: RolePair) => completePair(seating.addPair(day, ROLES[a], ROLES[b]), seating, criteria);
+  const own = blocksOf(day, criteria);
+  if (own.length === day.pairs.length && !own.some((block) => block.isMakeshift)) return own;
+  RESERVES[day.kind].forEach(add);
+  for (const roles of LAST_RESORTS) if (day.session.length < 2 * FEWEST_BLOCKS) add(roles);
+  if (day.session.length < 2 * FEWEST_BLOCKS)
+    throw new PlanError("Too few exercises are left for a full session. Allow some again first.");
+  // A further big lift would become a main lift, and stay for good.
+  const isExtraLift = ({ blockNo, a }: Block) =>
+    isMainLift(a) && !own.some((block) => block.blockNo === blockNo);
+  return blocksOf(day, criteria).map((block) =>
+    isExtraLift(block) ? { ...block, isMakeshift: true } : block,
+  );
 }
 
 /** Fills every block of the week's templates, at the fewest sets. Sizing decides which are trained. */
-export function selectWeek(brief: Brief): Day[] {
-  const uses = new Map<Exercise, number>();
-  const days = templatesFor(brief.profile).map(({ kind, pairs }, day) => {
-    const session: Exercise[] = [];
-    const slots = pairs.map(([a, b], block) => ({
-      a: { place: placeOf(day + 1, block + 1, "A"), role: ROLES[a], session },
-      b: { place: placeOf(day + 1, block + 1, "B"), role: ROLES[b], session },
-    }));
-    return { kind, slots };
-  });
-  const slots = days.flatMap((day) => day.slots);
-  const chosen = new Map<string, Exercise>();
+export function selectWeek(
+  { pinned, arrivals, pinsFitTime }: Commitments,
+  criteria: Criteria,
+): TrainingDay[] {
+  const seating = new Seating(criteria);
+  const leads = ({ slot, exerciseId }: LineupEntry) =>
+    isMainLift({ slot, exercise: exerciseById(exerciseId) });
+  const comesFirst = (entry: LineupEntry) =>
+    leads(entry) || criteria.pool.isEarned(exerciseById(entry.exerciseId));
+  const pin = (entry: LineupEntry) => seatPinned(entry, seating, criteria, pinsFitTime);
 
-  const fill = (slot: "a" | "b", choose: (opening: Opening) => Exercise | undefined) => {
-    for (const pair of slots) {
-      const { place, role, session } = pair[slot];
-      const partner = slot === "b" ? chosen.get(pair.a.place) : undefined;
-      if (chosen.has(place) || (slot === "b" && !partner)) continue;
-      const exercise = choose({ place, role, session, partner });
-      if (!exercise) continue;
-      chosen.set(place, exercise);
-      session.push(exercise);
-      uses.set(exercise, (uses.get(exercise) ?? 0) + 1);
-    }
-  };
-  // Exercises that stay are seated first. Of the new ones, the lifts that lead have first pick.
-  const stays = (opening: Opening) => pinnedFor(opening, brief);
-  const best = (opening: Opening) => bestFor(opening, brief, uses);
-  fill("a", stays);
-  fill("b", stays);
-  fill("a", best);
-  fill("b", (opening) => stays(opening) ?? best(opening));
+  pinned.filter(comesFirst).forEach(pin);
+  const steps = arrivals.map(({ step, places }) => ({
+    step,
+    own: places.flatMap((place) => seatFor(place, seating) ?? []),
+  }));
+  seatArrivals(steps, seating, criteria);
+  pinned.filter((entry) => !comesFirst(entry)).forEach(pin);
 
-  const moveAt = ({ place }: Opening) => {
-    const exercise = chosen.get(place);
-    return exercise && { place, exercise, sets: FEWEST_SETS };
-  };
-  return days.map(({ kind, slots }) => {
-    const blocks = slots.flatMap((pair): Block[] => {
-      const [a, b] = [moveAt(pair.a), moveAt(pair.b)];
-      return a && b ? [{ a, b }] : [];
-    });
-    if (blocks.length < FEWEST_BLOCKS)
-      throw new PlanError("Too few exercises are left for a full session. Allow some again first.");
-    return { kind, blocks: inTrainingOrder(blocks) };
-  });
-}
-
-/** Compound lifts first, for when a role fell to another kind of move than its template expected. */
-function inTrainingOrder(blocks: Block[]): Block[] {
-  const leads = ({ a }: Block) => isCompound(a.exercise);
-  return [...blocks.filter(leads), ...blocks.filter((block) => !leads(block))];
+  // The blocks that every session has get first pick, and of those the lifts that lead.
+  const opening = seating.days.flatMap(({ pairs }) => pairs.slice(0, FEWEST_BLOCKS));
+  for (const { A } of opening) fillSeat(A, seating, criteria);
+  for (const pair of [...opening, ...seating.days.flatMap(({ pairs }) => pairs.slice(FEWEST_BLOCKS))])
+    completePair(pair, seating, criteria);
+  for (const pair of opening) putBigLiftFirst(pair, criteria);
+  return seating.days.map((day) => ({
+    dayNo: day.dayNo,
+    kind: day.kind,
+    blocks: withReserves(day, seating, criteria),
+  }));
 }

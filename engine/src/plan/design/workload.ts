@@ -1,49 +1,39 @@
 import type { Exercise, Muscle } from "../../catalog";
-import type { Profile } from "../../profile";
-import { intervalsFor } from "../cardio";
-import { PRESSING, PULLING } from "../muscles";
+import { gearOf } from "../../profile";
+import { isBigLift, isCompound } from "../muscles";
 import { WEEKS_PER_CYCLE } from "../phases";
 import { overheadSeconds } from "../time";
 import { MUSCLE_GROUPS } from "../volume";
-import { FEWEST_BLOCKS, type Block, type Day, type Move, type Setting } from "./model";
+import {
+  FEWEST_BLOCKS,
+  FEWEST_SETS,
+  isThemed,
+  LENGTH,
+  MOST_BLOCKS,
+  movesOf,
+  type Block,
+  type Move,
+  type Setting,
+  type TrainingDay,
+} from "./model";
 import { secondsOf } from "./rests";
+import { tagsOfMove, Tally } from "./tally";
 
-const MOST_SETS: Record<Profile["experience"], { exercise: number; week: number }> = {
-  beginner: { exercise: 3, week: 110 },
-  intermediate: { exercise: 4, week: Infinity },
-  advanced: { exercise: 4, week: Infinity },
+export const CEILINGS = {
+  exercise: { beginner: 3, intermediate: 4, advanced: 4 },
+  beginnerWeek: 110,
+  muscle: { session: 10, week: 20 },
+  back: { session: 12, week: 24 },
+  focusMuscleWeek: 26,
 };
-const MUSCLE_CEILING = { session: 10, week: 20 };
-const BACK_CEILING = { session: 12, week: 24 };
 const PULLS_PER_PRESS = { least: 0.8, most: 1.6 };
 
 const BACK: readonly Muscle[] = MUSCLE_GROUPS.back;
 
-/** Sets by lead muscle and in all. */
-class Tally {
-  sets = 0;
-  pressing = 0;
-  pulling = 0;
-  private back = 0;
-  private led: Partial<Record<Muscle, number>> = {};
-
-  add({ muscles: [lead] }: Exercise, sets: number) {
-    this.sets += sets;
-    this.led[lead] = (this.led[lead] ?? 0) + sets;
-    if (PRESSING.includes(lead)) this.pressing += sets;
-    else if (PULLING.includes(lead)) this.pulling += sets;
-    if (BACK.includes(lead)) this.back += sets;
-  }
-
-  exceeds({ muscles: [lead] }: Exercise, span: "session" | "week"): boolean {
-    if ((this.led[lead] ?? 0) > MUSCLE_CEILING[span]) return true;
-    return BACK.includes(lead) && this.back > BACK_CEILING[span];
-  }
-}
-
-export interface Session extends Day {
-  /** Blocks that wait for room, in order. */
-  spare: Block[];
+/** A day while its blocks and sets are being decided. Its `blocks` are in training order. */
+export interface GrowingDay extends TrainingDay {
+  /** Every block that the day could train, the most wanted first. */
+  candidates: Block[];
   tally: Tally;
 }
 
@@ -51,90 +41,191 @@ export interface Session extends Day {
 export interface Room {
   seconds: number;
   sets: number;
+  leavesTimeForFocus?: boolean;
 }
 
-/** A week that grows a set or a block at a time, and refuses any step that would break a limit. */
+/** Big lifts, then other compound lifts, then isolation work, and focus work last. */
+const stageOf = ({ a: { exercise }, focus }: Block) =>
+  focus ? 3 : isBigLift(exercise) ? 0 : isCompound(exercise) ? 1 : 2;
+
+const inTrainingOrder = (a: Block, b: Block) => stageOf(a) - stageOf(b) || a.blockNo - b.blockNo;
+
+/** A week that changes a set or a block at a time, and keeps count of its sets and time. */
 export class Workload {
-  readonly sessions: Session[];
-  private readonly week = new Tally();
+  readonly days: GrowingDay[];
+  readonly tally = new Tally();
   private readonly overhead: number;
 
   constructor(
-    days: readonly Day[],
-    private readonly setting: Setting,
+    days: readonly TrainingDay[],
+    readonly setting: Setting,
   ) {
-    const { profile, phase } = setting;
-    const longestCardio = intervalsFor(profile, WEEKS_PER_CYCLE - 1);
-    this.overhead = overheadSeconds(phase, profile, longestCardio);
-    this.sessions = days.map(({ kind, blocks }) => {
-      const [opening, spare] = [blocks.slice(0, FEWEST_BLOCKS), blocks.slice(FEWEST_BLOCKS)];
-      const session = { kind, blocks: opening, spare, tally: new Tally() };
-      for (const block of opening) this.countBlock(session, block, 1);
-      return session;
-    });
+    const { profile, phase, intervals } = setting;
+    this.overhead = overheadSeconds(phase, profile, intervals[WEEKS_PER_CYCLE - 2] ?? null);
+    this.days = days.map(({ dayNo, kind, blocks }) => ({
+      dayNo,
+      kind,
+      blocks: [],
+      candidates: blocks,
+      tally: new Tally(),
+    }));
+    // In rounds, so that a gym with few exercises does not spend a muscle's weekly ceiling on its first days.
+    for (let round = 0; round < FEWEST_BLOCKS; round++)
+      for (const day of this.days) {
+        const waiting = day.candidates.filter((block) => !day.blocks.includes(block));
+        const fitting = round > 0 && waiting.some((block) => this.putInUnderCeilings(day, block));
+        if (!fitting && waiting[0]) this.putIn(day, waiting[0]);
+      }
   }
 
-  /** In the week with the most cardio. */
-  seconds({ blocks }: Day): number {
-    return blocks.reduce((sum, block, at) => sum + secondsOf(block, at, this.setting), this.overhead);
+  /** In week 3, the full week with the most cardio. */
+  seconds({ blocks }: Pick<TrainingDay, "blocks">): number {
+    let seconds = this.overhead;
+    let position = 0;
+    for (const block of blocks) seconds += secondsOf(block, position++, this.setting);
+    return seconds;
   }
 
-  addSet(session: Session, move: Move, room: Room): boolean {
-    if (move.sets >= MOST_SETS[this.setting.profile.experience].exercise) return false;
+  /** By how many sets pulling is too far from pressing, either way. */
+  imbalance(): number {
+    const pulling = this.tally.of("pulling");
+    const pressing = this.tally.of("pressing");
+    // In tenths, so that a week exactly on a limit is not off it by rounding.
+    const under = Math.round(10 * PULLS_PER_PRESS.least) * pressing - 10 * pulling;
+    const over = 10 * pulling - Math.round(10 * PULLS_PER_PRESS.most) * pressing;
+    return Math.max(0, under, over) / 10;
+  }
+
+  /** Whether an exercise's lead muscle can take its fewest sets on this day. */
+  hasRoomFor(day: GrowingDay, { muscles: [lead] }: Exercise): boolean {
+    const isUnder = (tag: Muscle | "back", most: typeof CEILINGS.muscle) =>
+      day.tally.of(tag) + FEWEST_SETS <= most.session && this.tally.of(tag) + FEWEST_SETS <= most.week;
+    return isUnder(lead, CEILINGS.muscle) && (!BACK.includes(lead) || isUnder("back", CEILINGS.back));
+  }
+
+  changeSets(day: GrowingDay, move: Move, by: number): void {
+    move.sets += by;
+    this.count(day, move, by);
+  }
+
+  changeExercise(day: GrowingDay, move: Move, exercise: Exercise): void {
+    this.count(day, move, -move.sets);
+    move.exercise = exercise;
+    this.count(day, move, move.sets);
+    day.blocks.sort(inTrainingOrder);
+  }
+
+  putIn(day: GrowingDay, block: Block): void {
+    day.blocks = [...day.blocks, block].sort(inTrainingOrder);
+    this.count(day, block.a, block.a.sets);
+    this.count(day, block.b, block.b.sets);
+  }
+
+  takeOut(day: GrowingDay, block: Block): void {
+    day.blocks = day.blocks.filter((other) => other !== block);
+    this.count(day, block.a, -block.a.sets);
+    this.count(day, block.b, -block.b.sets);
+  }
+
+  /** Adds a set unless that would break a limit or, with `keepsBalance`, tip pulling against pressing. */
+  addSet(day: GrowingDay, move: Move, room: Room, keepsBalance = true): boolean {
+    if (move.sets >= CEILINGS.exercise[this.setting.profile.experience]) return false;
+    // Time is the usual reason to refuse, and the cheapest to check.
     move.sets += 1;
-    this.count(session, move, 1);
-    if (this.withinCeilings(session, move) && this.balanced(move) && this.fits(session, room)) return true;
+    const hasRoom = day.tally.sets < room.sets && this.hasTime(day, room);
     move.sets -= 1;
-    this.count(session, move, -1);
+    if (!hasRoom) return false;
+    const before = keepsBalance ? this.imbalance() : Infinity;
+    this.changeSets(day, move, 1);
+    if (this.imbalance() <= before && this.isUnderCeilings(day, move)) return true;
+    this.changeSets(day, move, -1);
     return false;
   }
 
-  /** Adds one of the session's spare blocks, in its template's order. */
-  addBlock(session: Session, block: Block, room: Room): boolean {
-    const { blocks, spare } = session;
-    if (blocks.includes(block)) return false;
-    session.blocks = [
-      ...blocks.slice(0, FEWEST_BLOCKS),
-      ...spare.filter((other) => other === block || blocks.includes(other)),
-    ];
-    this.countBlock(session, block, 1);
-    const withinCeilings = this.withinCeilings(session, block.a) && this.withinCeilings(session, block.b);
-    if (withinCeilings && this.fits(session, room)) return true;
-    session.blocks = blocks;
-    this.countBlock(session, block, -1);
+  /** Adds one of the day's candidates unless that would break a limit. */
+  addBlock(day: GrowingDay, block: Block, room: Room): boolean {
+    if (day.blocks.length >= MOST_BLOCKS || day.blocks.includes(block)) return false;
+    if (day.tally.sets + block.a.sets + block.b.sets > room.sets) return false;
+    const grown = { dayNo: day.dayNo, kind: day.kind, blocks: [...day.blocks, block].sort(inTrainingOrder) };
+    return this.hasTime(grown, room) && this.putInUnderCeilings(day, block);
+  }
+
+  private putInUnderCeilings(day: GrowingDay, block: Block): boolean {
+    this.putIn(day, block);
+    if (this.isUnderCeilings(day, block.a) && this.isUnderCeilings(day, block.b)) return true;
+    this.takeOut(day, block);
     return false;
   }
 
-  restFully(session: Session, block: Block, room: Room) {
-    block.unhurried = true;
-    block.unhurried = this.seconds(session) <= room.seconds;
+  private count(day: GrowingDay, move: Move, sets: number) {
+    const tags = tagsOfMove(move);
+    day.tally.add(tags, sets);
+    this.tally.add(tags, sets);
   }
 
-  private count(session: Session, { exercise }: Move, sets: number) {
-    session.tally.add(exercise, sets);
-    this.week.add(exercise, sets);
+  private hasTime(day: TrainingDay, room: Room): boolean {
+    return this.seconds(day) <= room.seconds && (!room.leavesTimeForFocus || this.leavesTimeForFocus(day));
   }
 
-  private countBlock(session: Session, { a, b }: Block, sign: 1 | -1) {
-    this.count(session, a, sign * a.sets);
-    this.count(session, b, sign * b.sets);
+  /** Two focus areas can add a set to every exercise of an upper or a lower day. Its first blocks must still fit. */
+  private leavesTimeForFocus(day: TrainingDay): boolean {
+    const { profile, intervals } = this.setting;
+    const isAmple = profile.sessionMinutes >= (intervals.length > 0 ? 75 : 60);
+    if (isAmple || profile.sessionMinutes === 30 || day.kind === "full_body" || isThemed(day.kind))
+      return true;
+    const more = ({ slot, exercise, sets }: Move) => ({ slot, exercise, sets: sets + 1 });
+    const blocks = day.blocks.slice(0, FEWEST_BLOCKS).map(({ blockNo, a, b }): Block => ({
+      blockNo,
+      a: more(a),
+      b: more(b),
+      rests: "short",
+      isMakeshift: false,
+    }));
+    return this.seconds({ blocks }) <= profile.sessionMinutes * 60 * LENGTH.most;
   }
 
-  private withinCeilings({ tally }: Session, { exercise }: Move): boolean {
-    return (
-      !tally.exceeds(exercise, "session") &&
-      !this.week.exceeds(exercise, "week") &&
-      this.week.sets <= MOST_SETS[this.setting.profile.experience].week
+  private isUnderCeilings(
+    day: GrowingDay,
+    {
+      exercise: {
+        muscles: [lead],
+      },
+    }: Move,
+  ): boolean {
+    if (this.setting.profile.experience === "beginner" && this.tally.sets > CEILINGS.beginnerWeek)
+      return false;
+    if (!this.leavesRoomForFocus(day, lead, [lead], CEILINGS.muscle)) return false;
+    return !BACK.includes(lead) || this.leavesRoomForFocus(day, "back", BACK, CEILINGS.back);
+  }
+
+  /**
+   * Focus gives an exercise one more set than this week has, so each is counted with that set. Over the week a
+   * focus muscle has a higher ceiling, and the usual one matters where the focus is on a second primary muscle.
+   */
+  private leavesRoomForFocus(
+    day: GrowingDay,
+    tag: Muscle | "back",
+    leads: readonly Muscle[],
+    most: typeof CEILINGS.muscle,
+  ) {
+    const today = day.tally.of(tag);
+    const thisWeek = this.tally.of(tag);
+    // An exercise has two sets or more, so focus adds half at most.
+    if (1.5 * today <= CEILINGS.muscle.session && 1.5 * thisWeek <= most.week) return true;
+    const ledOn = (other: TrainingDay) =>
+      movesOf(other).filter(({ exercise }) => leads.includes(exercise.muscles[0]));
+    // The back's higher ceiling is kept for focus's added move.
+    if (today + ledOn(day).length > CEILINGS.muscle.session) return false;
+    // A light antagonist can give its place to a move for another muscle, in a gym that has raises.
+    const hasRaises = gearOf(this.setting.profile).some((piece) =>
+      ["dumbbell", "band", "cable"].includes(piece),
     );
-  }
-
-  private balanced({ exercise: { muscles } }: Move): boolean {
-    const ratio = this.week.pulling / this.week.pressing;
-    if (PRESSING.includes(muscles[0])) return ratio >= PULLS_PER_PRESS.least;
-    return !PULLING.includes(muscles[0]) || ratio <= PULLS_PER_PRESS.most;
-  }
-
-  private fits(session: Session, room: Room): boolean {
-    return session.tally.sets <= room.sets && this.seconds(session) <= room.seconds;
+    const led = this.days.flatMap((other) =>
+      ledOn(other).filter(({ slot }) => slot === "A" || !isThemed(other.kind) || !hasRaises),
+    );
+    const shared = led.filter(({ exercise }) => exercise.muscles.some((muscle) => !leads.includes(muscle)));
+    return (
+      thisWeek + shared.length <= most.week && thisWeek + led.length + FEWEST_SETS <= CEILINGS.focusMuscleWeek
+    );
   }
 }

@@ -1,0 +1,124 @@
+import type { Exercise } from "../../catalog";
+import { antagonistsOf } from "../muscles";
+import type { Position } from "../types";
+import { canJoinSession, canShareBlock, hasTwin, isTooSlow } from "./clashes";
+import { crowdingMerit, loadMerit, pairMerit } from "./merit";
+import type { Setting } from "./model";
+import type { Candidate, Pool } from "./pool";
+import { ROLES, type Role } from "./roles";
+
+/** Everything that ranks exercises, whichever slot they are for. */
+export interface Criteria extends Setting {
+  pool: Pool;
+  /** Points off for exercises that should make way for others, by id. */
+  stale?: ReadonlyMap<string, number>;
+  /** The same for every rare variant, so that change alone never brings one in. */
+  rareVariantCost?: number;
+  /** Above 0, it breaks near-ties its own way. */
+  variant?: number;
+}
+
+/** A slot that needs an exercise. */
+export interface Vacancy {
+  slot: Position["slot"];
+  role: Role;
+  /** It is a light antagonist's. */
+  isLight?: boolean;
+  /** The block's other exercise, once it has one. */
+  partner?: Exercise;
+  /** The exercises that the session has so far. */
+  session: readonly Exercise[];
+  /** How often the week has each exercise so far. */
+  uses?: ReadonlyMap<Exercise, number>;
+  accepts?: (exercise: Exercise) => boolean;
+}
+
+/** Points, on the scale of `merit.ts`. */
+const POINTS = {
+  nextMovement: -3,
+  otherwise: -30,
+  nextOtherwise: -8,
+  anyMoveForTheMuscle: -70,
+  anyAntagonist: -130,
+  /** Four times as much for a third time or more. */
+  secondTimeInWeek: -17,
+  twin: -150,
+  oneSideInHalfAnHour: -25,
+  tooSlow: -180,
+  tooSlowInHalfAnHour: -600,
+};
+const TIE_BREAK_RANGE = 7;
+
+/** Whether the exercise breaks no rule of the pair or the session. */
+export const fitsVacancy = (
+  exercise: Exercise,
+  { session, partner, accepts }: Vacancy,
+  { profile }: Setting,
+): boolean =>
+  (!accepts || accepts(exercise)) &&
+  canJoinSession(exercise, session) &&
+  (!partner || canShareBlock(partner, exercise, profile));
+
+/** A few points, fixed for an exercise and a variant. */
+function tieBreak(id: string, variant: number): number {
+  if (variant === 0) return 0;
+  const seed = id.length * 131 + id.charCodeAt(0) * 31 + id.charCodeAt(id.length >> 1);
+  return (Math.imul(seed + variant * 7919, 0x9e3779b1) >>> 16) % TIE_BREAK_RANGE;
+}
+
+/** Never above 0. */
+function companyPoints(exercise: Exercise, vacancy: Vacancy, criteria: Criteria): number {
+  const { session, partner, slot, isLight = false } = vacancy;
+  const { profile, pool } = criteria;
+  let points =
+    crowdingMerit(exercise, session, criteria) +
+    loadMerit(exercise, isLight, vacancy.role.isMinor ?? false, criteria);
+  if (hasTwin(exercise, session)) points += POINTS.twin;
+  if (isTooSlow(exercise, session, profile))
+    points += profile.sessionMinutes === 30 ? POINTS.tooSlowInHalfAnHour : POINTS.tooSlow;
+  else if (exercise.unilateral && profile.sessionMinutes === 30 && vacancy.role !== ROLES.singleLeg)
+    points += POINTS.oneSideInHalfAnHour;
+  if (!partner) return points;
+  return (
+    points +
+    (slot === "A"
+      ? pairMerit(exercise, partner, pool.oneDumbbellPair)
+      : pairMerit(partner, exercise, pool.oneDumbbellPair))
+  );
+}
+
+/** The exercise with the most points for a vacancy. The search widens while a wider one could find better. */
+export function bestFor(vacancy: Vacancy, criteria: Criteria): Exercise | undefined {
+  const { role, partner, slot, uses } = vacancy;
+  const { pool, stale, rareVariantCost = 0, variant = 0 } = criteria;
+  const mostTieBreak = variant === 0 ? 0 : TIE_BREAK_RANGE;
+  let best: Exercise | undefined;
+  let most = -Infinity;
+  const consider = (candidates: readonly Candidate[], preference: number, anyLead = false) => {
+    for (const candidate of candidates) {
+      let points = preference + (slot === "A" ? candidate.leadingMerit : candidate.merit);
+      if (points + mostTieBreak <= most) continue;
+      const { exercise } = candidate;
+      if (!anyLead && !role.leads.includes(exercise.muscles[0])) continue;
+      points +=
+        POINTS.secondTimeInWeek * Math.min(2, uses?.get(exercise) ?? 0) ** 2 + tieBreak(exercise.id, variant);
+      points -= Math.max(stale?.get(exercise.id) ?? 0, exercise.tier === "variant" ? rareVariantCost : 0);
+      if (points <= most) continue;
+      points += companyPoints(exercise, vacancy, criteria);
+      if (points <= most || !fitsVacancy(exercise, vacancy, criteria)) continue;
+      best = exercise;
+      most = points;
+    }
+  };
+  role.movements.forEach((movement, rank) => consider(pool.of(movement), POINTS.nextMovement * rank));
+  if (most < POINTS.otherwise)
+    role.otherwise.forEach((movement, rank) =>
+      consider(pool.of(movement), POINTS.otherwise + POINTS.nextOtherwise * rank),
+    );
+  if (most < POINTS.anyMoveForTheMuscle)
+    for (const lead of role.leads) consider(pool.ledBy(lead), POINTS.anyMoveForTheMuscle);
+  if (partner && !best)
+    for (const lead of antagonistsOf(partner.muscles[0]))
+      consider(pool.ledBy(lead), POINTS.anyAntagonist, true);
+  return best;
+}
