@@ -2,10 +2,11 @@ import { itemsOf, nextSession, regenerate, skipSession } from "@workout/engine/p
 import { beforeEach, expect, test } from "vitest";
 import { ANSWERS, freshApp } from "@/testing/app";
 import { disk } from "@/testing/sqlite";
+import { isSessionLocked } from "./gate";
 import { hydrateStores } from "./hydrate";
 import { changePlan, currentProgramme } from "./plan";
 import { currentProfile } from "./profile";
-import { completeOnboarding, editProfile } from "./profileEdits";
+import { completeOnboarding, editProfile, editTrainingDays } from "./profileEdits";
 
 const count = (table) => disk.database.exec(`SELECT count(*) FROM ${table}`)[0].values[0][0];
 const skipNext = () => changePlan((plan, context) => skipSession(plan, nextSession(plan).id, context));
@@ -39,6 +40,24 @@ test("edits and regeneration are stored as shown and leave no stray rows", async
     const { sessions } = currentProgramme().cycle;
     expect(count("plan_sessions")).toBe(sessions.length);
     expect(count("plan_items")).toBe(sessions.flatMap(itemsOf).length);
+  }
+});
+
+test("fewer training days are stored with the profile, and cost a free trainee no session", async () => {
+  await skipNext();
+  await skipNext();
+  for (const weekdays of [
+    [1, 4],
+    [1, 3, 5],
+  ]) {
+    await editTrainingDays(weekdays);
+    await expectStoredAsShown();
+    const programme = currentProgramme();
+    expect([currentProfile().daysPerWeek, programme.memory.calendar.weekdays]).toEqual([
+      weekdays.length,
+      weekdays,
+    ]);
+    expect(isSessionLocked(programme.cycle, nextSession(programme), false)).toBe(false);
   }
 });
 

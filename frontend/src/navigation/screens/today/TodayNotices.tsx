@@ -32,7 +32,7 @@ export function TodayNotices({ programme, view: { state, session }, today }: Pro
         <Notice
           icon="sunrise"
           title="Welcome back"
-          message={`Your last workout was ${daysAway} days ago. The plan picks up where you left it.${daysAway >= DAYS_BEFORE_EASING ? " Your weights start lighter, to ease you back in." : ""}`}
+          message={`Your last workout was ${daysAway} days ago.${memory.calendar.lastTrainedOn ? " The plan picks up where you left it." : ""}${daysAway >= DAYS_BEFORE_EASING ? " Your weights start lighter, to ease you back in." : ""}`}
         />
       )}
       {isNewCycle && memory.repeatReason && (
