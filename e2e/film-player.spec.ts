@@ -38,6 +38,9 @@ test("a film plays, seeks, turns and changes its athlete", async ({ page, baseUR
   await hears({ type: "loaded" });
   await hears({ type: "ready" });
   await expect.poll(seconds).toBeGreaterThan(0.5);
+  await button("Skip to the lift").click();
+  await expect(position).toHaveAttribute("aria-valuetext", /Technique/);
+  await expect(button("Skip to the lift")).toBeHidden();
 
   const line = { kind: "fault", id: "kneesCave", text: squat.faults.kneesCave!.text } as const;
   await send({ type: "seek", line });
