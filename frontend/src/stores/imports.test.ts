@@ -1,16 +1,20 @@
+import { itemsOf, regenerate } from "@workout/engine/plan";
 import { readHistory } from "@workout/engine/transfer";
 import { weightOf } from "@workout/engine/weights";
 import { beforeEach, expect, test, vi } from "vitest";
-import { ANSWERS, freshApp } from "@/testing/app";
+import { ANSWERS, freshApp, subscribe } from "@/testing/app";
 import { countStatements, damage, failAfter } from "@/testing/faults";
 import { contents, disk, rows } from "@/testing/sqlite";
-import { trainNextSession } from "@/testing/training";
+import { dueSession, trainNextSession } from "@/testing/training";
 import { bytesOf, longHevyFile, strongFile } from "../../../engine/src/transfer/testing/files";
+import { suggestedKg } from "./advice";
 import { saveCsvExport } from "./csvExport";
 import { useCustomExercises } from "./customExercises";
 import { hydrateStores } from "./hydrate";
 import { chooseExport, importChoices, importHistory, loadPastImports, undoImport } from "./imports";
 import { changeLog, loadWholeLog, useLog } from "./log";
+import { onboardingDraft } from "./onboarding";
+import { changePlan, currentProgramme } from "./plan";
 import { completeOnboarding } from "./profileEdits";
 
 const phone = vi.hoisted(() => ({ saved: "", picked: null }));
@@ -36,6 +40,8 @@ const SESSION = [
 ];
 const onDays = (...days) =>
   strongFile(Object.fromEntries(days.map((day) => [`2026-12-${day} 18:00:00`, SESSION])));
+const planned = () => currentProgramme().cycle.sessions.flatMap(itemsOf);
+const plannedIds = () => planned().map(({ exerciseId }) => exerciseId);
 const customNames = () => Object.values(useCustomExercises.getState()).map(({ custom }) => custom.name);
 
 beforeEach(async () => {
@@ -58,6 +64,37 @@ test("the same file twice, then a later export of it, doubles nothing", async ()
   expect(await bringIn(onDays(21, 23, 28))).toMatchObject({ workouts: 1, from: "2026-12-28" });
   expect(await loadWholeLog()).toHaveLength(3);
   expect(customNames()).toEqual(["Katana Thing"]);
+});
+
+test("a first plan takes the history's main lifts, at their weights and in their unit", async () => {
+  await bringIn(onDays(26, 28, 30), { unit: "lb" });
+  expect(onboardingDraft.get().answers.unit).toBe("lb");
+  await completeOnboarding({ ...ANSWERS, unit: "lb" });
+  const squat = itemsOf(dueSession()).find(({ exerciseId }) => exerciseId === "barbell-front-squat");
+  expect(suggestedKg(squat, "2027-01-04")).toBeCloseTo(weightOf(80, "lb").weightKg);
+  expect(plannedIds()).toContain("dumbbell-bench-press");
+});
+
+test("a plan that has not begun follows a later import, and goes back when that is undone", async () => {
+  await completeOnboarding(ANSWERS);
+  const before = plannedIds();
+  expect(itemsOf(dueSession())[0].exerciseId).not.toBe("barbell-front-squat");
+  const { id } = await bringIn(onDays(26, 28, 30));
+  expect(itemsOf(dueSession())[0].exerciseId).toBe("barbell-front-squat");
+  await undoImport(id);
+  expect(plannedIds()).toEqual(before);
+});
+
+test("a cycle that has begun keeps its exercises, until it is regenerated", async () => {
+  await subscribe();
+  await completeOnboarding(ANSWERS);
+  await trainNextSession();
+  const before = plannedIds();
+  await bringIn(onDays(26, 28, 30));
+  expect(plannedIds()).toEqual(before);
+  expect(currentProgramme().memory.familiar).toEqual([]);
+  await changePlan(regenerate);
+  expect(currentProgramme().memory.familiar).toEqual(["barbell-front-squat", "dumbbell-bench-press"]);
 });
 
 test("imported workouts are never due to the health store", async () => {

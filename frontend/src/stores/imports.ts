@@ -70,7 +70,8 @@ async function changeImported(transaction: Transaction, change: LogChange, after
   const familiar = mainLiftsOf(after.filter(({ importId }) => importId !== null));
   await familiarLifts.setIn(transaction, familiar);
   const { profile } = useProfile.getState();
-  if (programme && profile) await storeProgramme(transaction, replan(programme, planContext(profile)));
+  if (programme && profile)
+    await storeProgramme(transaction, replan(programme, { ...planContext(profile), familiar }));
 }
 
 /** Someone with no plan yet starts in the unit that they last lifted in. */

@@ -15,6 +15,7 @@ import { create } from "zustand";
 import { write, type Transaction } from "@/db/database";
 import { loadProgramme, saveCycle, saveProgramme } from "@/db/repositories/plan";
 import { now } from "@/services/clock";
+import { familiarLifts } from "./familiarLifts";
 import { usePremium } from "./premium";
 import { currentProfile } from "./profile";
 
@@ -38,6 +39,7 @@ export function currentProgramme(): Programme {
 /** Without premium, focus areas and cardio stay in the profile but out of the plan. */
 export const planContext = (profile: Profile, isPremium = usePremium.getState().isPremium): PlanContext => ({
   profile: isPremium ? profile : { ...profile, focusAreas: [], cardioType: "none" },
+  familiar: familiarLifts.get(),
   today: localDateOf(now()),
   newId: randomUUID,
 });
