@@ -2,3 +2,13 @@
 export class PlanError extends Error {
   override name = "PlanError";
 }
+
+/** The result, or the plan's refusal to give one. */
+export function orRefusal<Result>(work: () => Result): Result | PlanError {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof PlanError) return error;
+    throw error;
+  }
+}

@@ -1,7 +1,7 @@
 export * from "./blocks";
 export * from "./calendar";
 export * from "./effort";
-export { PlanError } from "./errors";
+export { orRefusal, PlanError } from "./errors";
 export * from "./explain";
 export { isDeloadWeek, phaseAfter, REP_RANGES, WEEKS_PER_CYCLE } from "./phases";
 export * from "./limits";

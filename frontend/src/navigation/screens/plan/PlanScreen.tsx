@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { isDeloadWeek, nextSession, pendingProgressions, type Programme } from "@workout/engine/plan";
 import { useState } from "react";
 import { DeloadNotice, ProgressionNotice } from "@/components/plan/CycleNotices";
+import { GapsNotice } from "@/components/plan/GapsNotice";
 import { NoPlan } from "@/components/plan/NoPlan";
 import { Segments } from "@/components/plan/Segments";
 import { SessionCard } from "@/components/plan/SessionCard";
@@ -38,6 +39,7 @@ function Plan({ programme }: { programme: Programme }) {
           onPress={() => navigation.navigate("WhyThisPlan")}
         />
       </RowGroup>
+      <GapsNotice programme={programme} />
       <PhaseTimeline programme={programme} />
       {pendingProgressions(programme).map((earned) => (
         <ProgressionNotice key={earned.from} earned={earned} />

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import {
   crowdingWarning,
   nextSession,
+  orRefusal,
   PlanError,
   previewChange,
   proposeWeekdays,
@@ -36,14 +37,8 @@ export function WeekdaysScreen() {
 }
 
 /** The plan as it would be, or why it cannot be. */
-function planOn(programme: Programme, weekdays: Weekday[], today: string): Programme | PlanError {
-  try {
-    return withTrainingDays(programme, weekdays, { ...planContext(currentProfile()), today });
-  } catch (error) {
-    if (error instanceof PlanError) return error;
-    throw error;
-  }
-}
+const planOn = (programme: Programme, weekdays: Weekday[], today: string) =>
+  orRefusal(() => withTrainingDays(programme, weekdays, { ...planContext(currentProfile()), today }));
 
 function weekNote(before: Programme, after: Programme): string | undefined {
   const { daysPerWeek } = after.memory.builtFor;

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { explainPlan } from "@workout/engine/plan";
-import { useMemo } from "react";
+import { PlanError } from "@workout/engine/plan";
+import { explanationOf, GapsNotice } from "@/components/plan/GapsNotice";
 import { NoPlan } from "@/components/plan/NoPlan";
 import { repsOfPhase } from "@/components/plan/sessionFacts";
 import { Row, RowGroup, Screen } from "@/components/ui";
@@ -15,18 +15,23 @@ export function WhyThisPlanScreen() {
   const navigation = useNavigation();
   const programme = usePlan((state) => state.programme);
   const profile = useProfile((state) => state.profile);
-  const why = useMemo(() => programme && explainPlan(programme), [programme]);
-  if (!programme || !profile || !why) return <NoPlan title={TITLE} onBack={navigation.goBack} />;
+  if (!programme || !profile) return <NoPlan title={TITLE} onBack={navigation.goBack} />;
+  const why = explanationOf(programme);
   const { phase } = programme.cycle;
   return (
     <Screen title={TITLE} onBack={navigation.goBack}>
-      <RowGroup>
-        <Row icon="calendar" title="The split" subtitle={why.split} />
-        <Row icon="link" title="The pairings" subtitle={why.pairings} />
-        <Row icon="target" title={GOAL_LABELS[profile.goal]} subtitle={why.goal} />
-        <Row icon="flag" title={`${PHASE_LABELS[phase]}, ${repsOfPhase(phase)}`} subtitle={why.phase} />
-      </RowGroup>
-      <WeeklyVolume volume={why.volume} gender={profile.gender} />
+      {!(why instanceof PlanError) && (
+        <>
+          <RowGroup>
+            <Row icon="calendar" title="The split" subtitle={why.split} />
+            <Row icon="link" title="The pairings" subtitle={why.pairings} />
+            <Row icon="target" title={GOAL_LABELS[profile.goal]} subtitle={why.goal} />
+            <Row icon="flag" title={`${PHASE_LABELS[phase]}, ${repsOfPhase(phase)}`} subtitle={why.phase} />
+          </RowGroup>
+          <WeeklyVolume volume={why.volume} gender={profile.gender} />
+        </>
+      )}
+      <GapsNotice programme={programme} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { minutesWithin, withinLimits, type Programme, type TodayView } from "@workout/engine/plan";
 import { sessionInHand } from "@workout/engine/workout";
 import type { ReactNode } from "react";
+import { GapsNotice } from "@/components/plan/GapsNotice";
 import { SessionBlocks } from "@/components/plan/SessionBlocks";
 import { SessionMetrics } from "@/components/plan/SessionMetrics";
 import { WeekEffort } from "@/components/plan/WeekEffort";
@@ -32,6 +33,7 @@ export function TodaySession({ programme, view: { state, session }, notices }: P
       </Stack>
       {notices}
       <SessionBlocks programme={programme} session={session} trained={trained} />
+      <GapsNotice programme={programme} />
     </>
   );
 }
