@@ -4,6 +4,7 @@ import { clipFor, frameAt } from "../motion/frame";
 import type { Film } from "../motion/types";
 import { equipmentOf } from "../props/shapes";
 import { checkActs } from "./acts";
+import { checkCaptions } from "./captions";
 import { checkFlesh, checkSkin } from "./collisions";
 import { checkGrips, checkGrounding } from "./equipment";
 import { Findings, type Miss, type Sample } from "./findings";
@@ -84,7 +85,7 @@ export function checkAgainstCatalog(film: Film, exercise: Exercise): Miss[] {
       check,
       detail: `the film has ${inFilm}, the catalog ${inCatalog}`,
     }))
-    .concat(checkNamedProps(film, exercise.setup));
+    .concat(checkNamedProps(film, exercise.setup), checkCaptions(film));
 }
 
 /** The ids of films that show the same thing, compared as they are drawn rather than as they are written. */

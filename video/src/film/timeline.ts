@@ -8,7 +8,7 @@ import type { View } from "../motion/types";
 import { gripOf } from "../stage/grip";
 import { beatSeconds, repSeconds, secondsToMoment, type Rhythm } from "./rep";
 import type { Script } from "./script";
-import { CHAPTER_TITLES, GRIP_WORDS, secondAngleCaption } from "./wording";
+import { CHAPTER_TITLES, gripWords, secondAngleCaption } from "./wording";
 
 export const SHORTEST_FILM = 45;
 export const LONGEST_FILM = 99;
@@ -135,7 +135,9 @@ function draftChapters(script: Script, pace: number): Draft[] {
     return words ? [{ kind, title, words: acting(kind, words) }] : [];
   };
   const setupWords = numbered("Set-up", setup, script.setup.map(reading));
-  const grip = gripOf(film) ? [{ ...GRIP_WORDS, line: null, showsGrip: true, seconds: GRIP_SECONDS }] : [];
+  const grip = gripOf(film)
+    ? [{ ...gripWords(script), line: null, showsGrip: true, seconds: GRIP_SECONDS }]
+    : [];
   return [
     {
       kind: "setup",

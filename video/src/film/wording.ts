@@ -12,7 +12,10 @@ export const CHAPTER_TITLES = {
   recap: "Recap",
 };
 
-export const GRIP_WORDS = { heading: "The grip", caption: ["See which way the palms face."] };
+export const gripWords = ({ film }: Script) => ({
+  heading: "The grip",
+  caption: [film.captions?.grip ?? "See which way the palms face."],
+});
 
 export const BREATH_LABELS: Record<Breath, string> = {
   in: "Breathe in",
@@ -35,5 +38,5 @@ const WATCH: Record<Guide, string> = {
 
 export function secondAngleCaption({ film, unilateral }: Script): string {
   const otherSide = unilateral && film.play !== "cycle" ? " Do the same on both sides." : "";
-  return WATCH[film.guide] + otherSide;
+  return (film.captions?.angle ?? WATCH[film.guide]) + otherSide;
 }

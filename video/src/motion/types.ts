@@ -89,6 +89,8 @@ export interface Film {
   focus?: BodyPart;
   views: readonly [View, View];
   guide: Guide;
+  /** What to learn from the second angle and, in a film that has one, from the close look at the grip. */
+  captions?: { grip?: string; angle: string };
   /** For each of the catalog's cues, its moment in a rep: 0 the start, 1 the turn, 2 back at the start. */
   cueMoments?: readonly number[];
   /** By the catalog's fault id. */
