@@ -20,7 +20,7 @@ export interface MuscleVolume {
   target: number;
 }
 
-interface PlanExplanation {
+export interface PlanExplanation {
   split: string;
   pairings: string;
   goal: string;
