@@ -1,132 +1,19 @@
-/** Free weights: off the floor, off a stand, to the knees and lying back, and over the hips. */
-import { lowestOf } from "../../checks/solids";
+/** Free weights: off a stand, to the knees and lying back, and over the hips. */
 import type { Stance } from "../../motion/acts/types";
-import type { Pose, Setup } from "../../motion/pose";
-import type { Shape } from "../../motion/types";
+import type { Pose } from "../../motion/pose";
 import { block, group, post } from "../../props/kit/pieces";
 import { vec } from "../../rig/math";
-import { boxOf } from "../../stage/bounds";
 import { touch } from "../kit/rules";
-import { ARMS_HANGING, BAR_HANGING, ON_BACK } from "../kit/setups";
+import { ON_BACK } from "../kit/setups";
+import { bottomOf, halfGrip, hanging, isBar, loadAt, loaded, raising } from "./carrying";
 import { isLying, lyingBack, sittingDown } from "./seats";
-import { bothHands, boundsOf, gripping, like, movedHands, OPEN, standing, type Lift } from "./stances";
+import { bothHands, boundsOf, gripping, like, OPEN, standing, type Lift } from "./stances";
 import type { Kind, Way } from "./start";
 
-type Arms = Partial<Setup> & Pose;
-
-/** A load this near the floor is on it. */
-const ON_FLOOR = 0.01;
 /** How high a padded bar is when it lies on the thighs of an athlete sitting on the floor. */
 const ON_THIGHS = 0.248;
 const PUT_IT_DOWN = "Step up to the stand, and bend your knees to put the weight down.";
 const STEP_BACK = 0.45;
-
-const isBar = (lift: Lift) =>
-  lift.hold === "bar" ||
-  (lift.has("kettlebell") && halfGrip(lift) < 0.1) ||
-  lift.has("barbell") ||
-  lift.has("ez_bar");
-const halfGrip = (lift: Lift) => lift.where("handL").distanceTo(lift.where("handR")) / 2;
-
-/** `arms` for the hands that hold something. An idle arm hangs. */
-function loaded(lift: Lift, arms: Arms): Arms {
-  const only = lift.side;
-  if (lift.sides.length > 1) return arms;
-  const fields = Object.entries(arms).map(([field, value]) => [
-    field === "arms" ? `arm${only}` : field + only,
-    value,
-  ]);
-  return Object.fromEntries(fields) as Arms;
-}
-
-/** The load hangs from straight arms. */
-function hanging(lift: Lift): Arms {
-  const { palm } = lift.body.values.L;
-  if (lift.hold === "rails") return { arms: gripping("rails"), handOut: halfGrip(lift), handUp: -1 };
-  if (!isBar(lift)) return loaded(lift, { ...ARMS_HANGING, spread: 14 });
-  return {
-    ...BAR_HANGING,
-    handOut: halfGrip(lift),
-    palm,
-    flare: palm < 0 ? 0 : 45,
-    handForward: halfGrip(lift) < 0.15 ? 0.36 : 0,
-  };
-}
-
-/** The shapes that go with the hands from `ready` to a stance. */
-function loadAt(lift: Lift, stance: Stance): Shape[] {
-  const before = lift.shapesAt(like(lift.ready, {}, { at: [0, 5] }));
-  return lift
-    .shapesAt(stance)
-    .filter((shape, at) => boxOf(shape).position.distanceTo(boxOf(before[at]!).position) > 1);
-}
-
-const bottomOf = (lift: Lift, stance: Stance) => Math.min(...loadAt(lift, stance).map(lowestOf));
-
-/** Elbows bent, the weights ahead of the waist: half-way from hanging to the shoulders or the knees. */
-const HALF_CURLED: Arms = {
-  arms: { by: "angles", from: "world", hold: "free" },
-  raise: 12,
-  spread: 8,
-  elbow: 82,
-};
-
-/** From the hang up to a lift that starts at the shoulders or above. */
-function raising(lift: Lift, upright: Stance): Stance[] {
-  const side = lift.side;
-  if (lift.where(`hand${side}`).y < lift.where("chest").y - 0.1) return [];
-  return [
-    like(
-      upright,
-      isBar(lift)
-        ? { handUp: -0.35, handForward: 0.42, flare: 35, knee: 20 }
-        : { ...loaded(lift, HALF_CURLED), knee: 20 },
-    ),
-  ];
-}
-
-/** For a standing lift with a barbell, a trap bar or kettlebells. Beats: `stand`, `grip`, and `lift` unless the lift starts there. */
-export const offTheFloor =
-  (): Kind =>
-  (lift): Way => {
-    const { feet } = lift;
-    const say = "Lower the weight to the floor with a flat back, then let go.";
-    const upright = standing({}, feet);
-    const from = standing({ at: [0, -0.4] });
-    const hovering = (down: Stance) =>
-      lift.reaching(upright, movedHands(lift.handsAt(down), [0, 0.3, 0.08]), "open", { palm: 60, flare: 30 });
-    if (bottomOf(lift, lift.ready) < ON_FLOOR)
-      return {
-        from,
-        beats: { stand: [upright], grip: [hovering(lift.ready), lift.ready] },
-        finish: { say, until: upright },
-      };
-
-    const hung = { ...standing({}, { ...feet, ...hanging(lift) }), holding: true, hangs: true };
-    const hand = `hand${lift.side}` as const;
-    const bent = like(hung, {
-      knee: 78,
-      pitch: 66,
-      neck: -14,
-      retract: -16,
-      shrug: -6,
-      round: 4,
-      ...(isBar(lift) ? { handForward: -0.16 } : loaded(lift, { spread: 12 })),
-    });
-    const atHeight = (height: number) => like(bent, { settle: [touch(hand, height, "knee")] });
-    const down = atHeight(0.3 - bottomOf(lift, atHeight(0.3)));
-    const atKnees = like(hung, { knee: 36, pitch: 56, neck: -10, handForward: -0.12 });
-    const isBentOver = lift.body.values.trunk.pitch > 45;
-    return {
-      from,
-      beats: {
-        stand: [upright],
-        grip: [hovering(down), down],
-        lift: [atKnees, ...(isBentOver ? [] : [hung, ...raising(lift, hung)]), lift.ready],
-      },
-      finish: { say, until: upright },
-    };
-  };
 
 /** The athlete stands there and takes the load off a stand ahead. */
 function takingAt(lift: Lift, z: number, x = 0) {

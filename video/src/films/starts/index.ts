@@ -2,8 +2,11 @@
 export { adjusting } from "./adjusting";
 export { downToFloor, inPlace, stepIn, upToBar } from "./bodyweight";
 export { fromPulley } from "./cables";
-export { barOverHips, offAStand, offTheFloor } from "./freeWeights";
-export { benchFromRack, benchInSmith, offSmithHooks, outOfRack } from "./racks";
-export { intoLegPress, sitDown, sitWithBar } from "./seats";
+export { barOverHips, offAStand } from "./freeWeights";
+export { intoLegPress } from "./legPress";
+export { offTheFloor } from "./offTheFloor";
+export { benchFromRack, benchInSmith } from "./racks";
+export { sitDown, sitWithBar } from "./seats";
 export { like, standing } from "./stances";
+export { offSmithHooks, outOfRack } from "./standingRacks";
 export type { Kind, Start } from "./start";

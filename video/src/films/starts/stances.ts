@@ -24,7 +24,7 @@ import { seated, STANDING } from "../kit/setups";
 
 export type Hands = NonNullable<Stance["hands"]>;
 export type Place = Pick<Stance, "at" | "facing">;
-type Change = Partial<Setup> & Pose;
+export type Change = Partial<Setup> & Pose;
 
 /** Shoulder to wrist, with the elbow just soft. */
 const EASY_REACH = 0.555;

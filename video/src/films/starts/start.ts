@@ -3,7 +3,7 @@ import type { Act, Stance } from "../../motion/acts/types";
 import type { PoseChange } from "../../motion/pose";
 import type { Film as ActedFilm, View } from "../../motion/types";
 import type { Prop } from "../../props/types";
-import { Lift, like } from "./stances";
+import { Lift, like, type Change } from "./stances";
 
 /** Stances by the name of the beat that passes through them, in order. */
 export type Beats = Readonly<Record<string, readonly Stance[]>>;
@@ -31,8 +31,8 @@ export interface Start {
   by: Kind;
   /** Done first, in this order. */
   adjust?: readonly Adjustment[];
-  /** Beats after the kind's own. Each gives the fields that differ from the first key until it is acted. */
-  until?: Readonly<Record<string, PoseChange>>;
+  /** Beats after the kind's own. Each gives the fields, rigs or support that differ from the first key until it is acted. */
+  until?: Readonly<Record<string, Change>>;
   /** For each set-up line, the beat that begins with it, or `still` if it only describes what is on show. */
   lines: readonly string[];
   /** Fields written over the stance that a move ends in, by the move's number on a sheet. */

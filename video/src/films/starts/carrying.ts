@@ -1,0 +1,74 @@
+/** How a free weight is held on its way to the lift. */
+import { lowestOf } from "../../checks/solids";
+import type { Stance } from "../../motion/acts/types";
+import type { Pose, Setup } from "../../motion/pose";
+import type { Shape } from "../../motion/types";
+import { boxOf } from "../../stage/bounds";
+import { ARMS_HANGING, BAR_HANGING } from "../kit/setups";
+import { gripping, like, type Lift } from "./stances";
+
+type Arms = Partial<Setup> & Pose;
+
+export const isBar = (lift: Lift) =>
+  lift.hold === "bar" ||
+  (lift.has("kettlebell") && halfGrip(lift) < 0.1) ||
+  lift.has("barbell") ||
+  lift.has("ez_bar");
+export const halfGrip = (lift: Lift) => lift.where("handL").distanceTo(lift.where("handR")) / 2;
+
+/** `arms` for the hands that hold something. An idle arm hangs. */
+export function loaded(lift: Lift, arms: Arms): Arms {
+  const only = lift.side;
+  if (lift.sides.length > 1) return arms;
+  const fields = Object.entries(arms).map(([field, value]) => [
+    field === "arms" ? `arm${only}` : field + only,
+    value,
+  ]);
+  return Object.fromEntries(fields) as Arms;
+}
+
+/** The load hangs from straight arms. */
+export function hanging(lift: Lift): Arms {
+  const { palm } = lift.body.values.L;
+  if (lift.hold === "rails") return { arms: gripping("rails"), handOut: halfGrip(lift), handUp: -1 };
+  if (!isBar(lift)) return loaded(lift, { ...ARMS_HANGING, spread: 14 });
+  return {
+    ...BAR_HANGING,
+    handOut: halfGrip(lift),
+    palm,
+    flare: palm < 0 ? 0 : 45,
+    handForward: halfGrip(lift) < 0.15 ? 0.36 : 0,
+  };
+}
+
+/** The shapes that go with the hands from `ready` to a stance. */
+export function loadAt(lift: Lift, stance: Stance): Shape[] {
+  const before = lift.shapesAt(like(lift.ready, {}, { at: [0, 5] }));
+  return lift
+    .shapesAt(stance)
+    .filter((shape, at) => boxOf(shape).position.distanceTo(boxOf(before[at]!).position) > 1);
+}
+
+export const bottomOf = (lift: Lift, stance: Stance) => Math.min(...loadAt(lift, stance).map(lowestOf));
+
+/** Elbows bent, the weights ahead of the waist: half-way from hanging to the shoulders or the knees. */
+export const HALF_CURLED: Arms = {
+  arms: { by: "angles", from: "world", hold: "free" },
+  raise: 12,
+  spread: 8,
+  elbow: 82,
+};
+
+/** From the hang up to a lift that starts at the shoulders or above. */
+export function raising(lift: Lift, upright: Stance): Stance[] {
+  const side = lift.side;
+  if (lift.where(`hand${side}`).y < lift.where("chest").y - 0.1) return [];
+  return [
+    like(
+      upright,
+      isBar(lift)
+        ? { handUp: -0.35, handForward: 0.42, flare: 35, knee: 20 }
+        : { ...loaded(lift, HALF_CURLED), knee: 20 },
+    ),
+  ];
+}
