@@ -10,7 +10,6 @@ import { showToast } from "@/stores/toast";
 import { clockTime } from "@/utils/timeLabels";
 import { send, type WorkoutView } from "../useOpenWorkout";
 import { EffortTap } from "./EffortTap";
-import { JustLogged } from "./JustLogged";
 import { OverviewSheet } from "./OverviewSheet";
 import { RestBar } from "./RestBar";
 
@@ -75,13 +74,7 @@ export function PlayerFrame({ workout, footer, children }: Props) {
         <>
           {lastSet && <EffortTap workout={workout} set={lastSet} />}
           {open.rest && <RestBar {...open.rest} />}
-          {lastSet ? (
-            <JustLogged key={sets.length} set={lastSet}>
-              {footer}
-            </JustLogged>
-          ) : (
-            footer
-          )}
+          {footer}
         </>
       }
     >
