@@ -5,7 +5,7 @@ import { POLICIES, type Policy } from "./year";
 const MOST_LIFTERS = 10_000;
 
 const { values } = parseArgs({
-  options: { seed: { type: "string", default: "1" }, lifters: { type: "string", default: "200" } },
+  options: { seed: { type: "string", default: "1" }, lifters: { type: "string", default: "50" } },
 });
 const count = Number(values.lifters);
 if (!Number.isInteger(count) || count < 1 || count > MOST_LIFTERS) {

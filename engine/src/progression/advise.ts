@@ -10,13 +10,12 @@ import { isHarder, isUnloaded } from "./resistance";
 import { stallOf } from "./stall";
 import { suggestionFor, type Suggestion } from "./suggestion";
 import type { Action, Advice, AdviceOption, AdviceRequest } from "./types";
-import { formatCount, formatLoad, formatRange, formatSets, optionFor } from "./wording";
+import { formatLoad, formatRange, formatSets, optionFor } from "./wording";
 
 function withoutHistory(request: AdviceRequest): Advice {
   const { exercise, repHigh } = request;
   const goal = countOf(exercise, repHigh);
-  const top = formatCount(exercise, goal);
-  const spare = exercise.timed ? "a little to spare" : "two or three to spare";
+  const target = `${formatRange(exercise, request)} feel like work, with good form`;
   const isBodyweight = exercise.loadType === "bodyweight";
   const first = firstWeightFor(request);
   return {
@@ -28,8 +27,8 @@ function withoutHistory(request: AdviceRequest): Advice {
     loadReason: null,
     goal,
     nextStep: {
-      external: `Start light, and add until ${top} leaves you ${spare}.`,
-      assisted: `Start with plenty of help, and lower it until ${top} leaves you ${spare}.`,
+      external: `Start light, and add until ${target}.`,
+      assisted: `Start with plenty of help, and lower it until ${target}.`,
       bodyweight: `Aim for ${formatRange(exercise, request)} with good form.`,
     }[exercise.loadType],
     options: [],

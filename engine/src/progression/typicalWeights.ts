@@ -54,7 +54,7 @@ const SHARES: Partial<Record<Movement, readonly [number, number, number, number]
   crunch: [0.25, 0.1, 0.55, 0.65],
   rotation: [0.25, 0.11, 0.44, 0.55],
   side_bend: [0.3, 0.28, 0.6, 0.55],
-  carry: [0.9, 0.33, 0.4, 0.9],
+  carry: [1, 0.42, 0.4, 0.9],
 };
 const OTHER_SHARES = [0.5, 0.15, 0.3, 0.5] as const;
 

@@ -1,17 +1,19 @@
 import { describe, expect, it } from "vitest";
 import { exerciseById } from "../catalog";
-import { adviceStateOf } from "../progression";
+import { adviceStateOf, advise } from "../progression";
 import {
   BENCH,
   HYPERTROPHY,
   ENDURANCE,
   imported,
   performanceOf,
+  requestAfter,
+  setsOf,
   session,
   STRENGTH,
 } from "../progression/testing/lifts";
 import { rackFor, weightOf } from "../weights";
-import { cueFor, isSuspiciousJump, parseLoad, rangeOffPlan, warmUpSets } from ".";
+import { cueFor, isSuspiciousJump, logSoFar, parseLoad, rangeOffPlan, warmUpSets } from ".";
 
 const kg = (value) => weightOf(value, "kg");
 describe("the entry fields", () => {
@@ -67,4 +69,11 @@ it("does an exercise off the plan in the range that it was last done in", () => 
       [15, 14],
     ].map((reps) => after(imported(60, reps))),
   ).toEqual([STRENGTH, HYPERTROPHY, ENDURANCE]);
+});
+
+it("takes a first weight from what was lifted earlier in the same workout", () => {
+  const sets = setsOf(100, [10]).map((set) => ({ ...set, exerciseId: BENCH }));
+  const log = logSoFar([], { date: "2027-01-07", sets }, exerciseById);
+  const { firstWeight } = advise(requestAfter("incline-dumbbell-press", [], { log }));
+  expect(firstWeight.label).toMatch(/from your barbell bench press$/);
 });

@@ -5,6 +5,7 @@ export * from "./finish";
 export * from "./form";
 export * from "./hold";
 export * from "./intervals";
+export * from "./logSoFar";
 export * from "./openWorkout";
 export * from "./progress";
 export * from "./reducer";

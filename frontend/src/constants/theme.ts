@@ -99,7 +99,7 @@ const scales = {
     button: 54,
     option: 60,
     still: 56,
-    largeStill: 84,
+    largeStill: 76,
     bar: 4,
     chart: 200,
     barChart: 128,

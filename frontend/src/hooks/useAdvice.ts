@@ -1,9 +1,10 @@
 import { REP_RANGES } from "@workout/engine/plan";
 import { advise, type Advice, type AdviceRequest } from "@workout/engine/progression";
-import { nextOutingOf } from "@workout/engine/workout";
+import { logSoFar, nextOutingOf, type OpenWorkout, type WorkoutItem } from "@workout/engine/workout";
 import { useMemo } from "react";
 import { adviceRequest, ownEquipment, type PlannedExercise } from "@/stores/advice";
 import { useChoices } from "@/stores/choices";
+import { exerciseOf } from "@/stores/customExercises";
 import { useExerciseState, useLog } from "@/stores/log";
 import { usePlan } from "@/stores/plan";
 import { useProfile } from "@/stores/profile";
@@ -37,6 +38,17 @@ export function useAdviceRequest(
 export function useAdvice(item: PlannedExercise, deload = false): Advised {
   const request = useAdviceRequest(item, deload);
   return useMemo(() => ({ request, advice: advise(request) }), [request]);
+}
+
+/** What to lift for an item of the open workout. A first weight also goes by what was lifted earlier in it. */
+export function useWorkoutAdvice(item: WorkoutItem, { date, sets, deload }: OpenWorkout): Advised {
+  const stored = useAdviceRequest(item, deload && item.isPlanned);
+  return useMemo(() => {
+    const request = stored.adviceState
+      ? stored
+      : { ...stored, log: logSoFar(stored.log, { date, sets }, exerciseOf) };
+    return { request, advice: advise(request) };
+  }, [stored, date, sets]);
 }
 
 /** The advice for the next time that an exercise comes up, and the plan's item for that if there is one. */

@@ -34,8 +34,7 @@ export function AdviceNote(advised: Advised) {
   const { reason, loadReason, nextStep, otherExercise } = advised.advice;
   return (
     <Stack gap="xs">
-      <Text>{withUnitsAttached(reason)}</Text>
-      {loadReason && <Text variant="row">{withUnitsAttached(loadReason)}</Text>}
+      <Text>{withUnitsAttached(loadReason ? `${reason} ${loadReason}` : reason)}</Text>
       <Text variant="hint">{withUnitsAttached(nextStep)}</Text>
       {otherExercise && <Text variant="hint">{otherExerciseLine(otherExercise)}</Text>}
       <KeepWeight {...advised} />

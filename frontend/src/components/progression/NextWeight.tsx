@@ -9,23 +9,31 @@ const ACTIONS: Record<Exclude<Advice["action"], "none">, { title: string; icon: 
   convert: { title: "New range", icon: "shuffle" },
 };
 
-/** A suggested weight with the way that it moved, unless the load goes another way. */
-export function NextWeight({ advice: { weight, action, loadReason }, request: { exercise, unit } }: Advised) {
-  if (!weight || action === "none") return null;
-  const load = formatLoad(exercise, weight, unit);
+const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** The weight to load, with the way that it moved, and the suggestion where that is another. */
+export function NextWeight({
+  advice: { weight, load, loadReason, move },
+  request: { exercise, unit },
+}: Advised) {
+  if (!weight || !load || move === "none") return null;
+  const loadWords = formatLoad(exercise, load, unit);
   return (
-    <Stack row>
-      <Stack grow>
-        <Text variant="timer">
-          {load.charAt(0).toUpperCase() + load.slice(1)}
-          {exercise.perHand && weight.weightKg > 0 && <Text variant="hint"> per hand</Text>}
-        </Text>
+    <>
+      <Stack row>
+        <Stack grow>
+          <Text variant="timer">
+            {loadReason ? `Load ${loadWords}` : capitalised(loadWords)}
+            {exercise.perHand && load.weightKg > 0 && <Text variant="hint"> per hand</Text>}
+          </Text>
+        </Stack>
+        <Badge {...ACTIONS[move]} tone={move === "increase" ? "live" : "neutral"} />
       </Stack>
-      {loadReason ? (
-        <Badge title="Suggested" tone="neutral" />
-      ) : (
-        <Badge {...ACTIONS[action]} tone={action === "increase" ? "live" : "neutral"} />
+      {loadReason && (
+        <Text color="muted">
+          Suggested: <Text variant="row">{formatLoad(exercise, weight, unit)}</Text>
+        </Text>
       )}
-    </Stack>
+    </>
   );
 }

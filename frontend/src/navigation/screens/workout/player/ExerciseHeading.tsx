@@ -10,6 +10,7 @@ import { useSwapSheet } from "@/components/swap/useSwapSheet";
 import { Chip, ChipRow, Stack, Text, useIsCramped } from "@/components/ui";
 import { useNotes } from "@/stores/notes";
 import { send } from "../useOpenWorkout";
+import { useIsTight } from "./useIsTight";
 
 interface Props {
   exercise: Exercise;
@@ -25,19 +26,24 @@ export function ExerciseHeading({ exercise, item, position, cue }: Props) {
   const note = useNotes((notes) => notes[exercise.id]);
   // The weight and the reps must stay near the top.
   const isCramped = useIsCramped();
+  const isTight = useIsTight();
   const [isNoting, setNoting] = useState(false);
   const [isPicking, setPicking] = useState(false);
   const hasFilm = !isCustomId(exercise.id);
   return (
     <Stack gap="xxs">
+      <Text variant="overline">{position}</Text>
       <Stack row gap="md">
-        {hasFilm && <ExerciseStill exerciseId={exercise.id} large />}
+        {hasFilm && <ExerciseStill exerciseId={exercise.id} large={!isTight} />}
         <Stack grow gap="xxs">
-          <Text variant="overline">{position}</Text>
-          <Text variant={isCramped ? "label" : "metric"} role="heading">
+          <Text variant={isTight ? "label" : "metric"} role="heading">
             {exercise.name}
           </Text>
-          {cue ? <Text color="muted">{cue}</Text> : null}
+          {cue ? (
+            <Text variant={isTight ? "hint" : "body"} color="muted">
+              {cue}
+            </Text>
+          ) : null}
         </Stack>
       </Stack>
       {note ? <Text>{note}</Text> : null}

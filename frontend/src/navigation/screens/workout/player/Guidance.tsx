@@ -15,13 +15,15 @@ import { swapPlanItem } from "@/stores/swaps";
 
 /** For an exercise that the trainee has never done: how to get into it, and what to aim for. */
 function FirstTime({ exercise, aim }: { exercise: Exercise; aim: string }) {
+  const tap =
+    exercise.loadType === "bodyweight" ? "" : " Say how each set felt, and the next weight follows.";
   return (
     <Card>
       <Text variant="overline" role="heading">
         Your first time
       </Text>
       <Stack gap="xs">
-        {[...exercise.setup, aim].map((line, index) => (
+        {[...exercise.setup, aim + tap].map((line, index) => (
           <Text key={line}>
             {exercise.setup.length > 0 && <Text variant="row">{index + 1}. </Text>}
             {line}
@@ -63,8 +65,9 @@ export function Guidance({ advice, request, sessionId, current, weight, hasStart
   const { phase, sessions } = currentProgramme().cycle;
   const weekNo = sessions.find(({ id }) => id === sessionId)?.weekNo;
   const { exercise, unit } = request;
+  // A first weight is light enough to be its own warm-up.
   const warmUp =
-    weight && !hasStarted
+    weight && advice.load && !hasStarted
       ? warmUpSets(exercise, { ...item, blockNo }, weight, rackAround(request, weight.weightKg))
       : [];
   const effort = item.isPlanned && weekNo ? effortCue(item, { phase, weekNo }, currentProfile()) : null;
@@ -73,9 +76,11 @@ export function Guidance({ advice, request, sessionId, current, weight, hasStart
       {effort && <Text variant="row">{effort}</Text>}
       {advice.weight && (
         <Text variant="hint">
-          <Text variant="chip">
-            {withUnitsAttached(`Suggested: ${formatLoad(exercise, advice.weight, unit)}. `)}
-          </Text>
+          {(hasStarted || !advice.loadReason) && (
+            <Text variant="chip">
+              {withUnitsAttached(`Suggested: ${formatLoad(exercise, advice.weight, unit)}. `)}
+            </Text>
+          )}
           {withUnitsAttached(hasStarted ? advice.nextStep : `${advice.reason} ${advice.nextStep}`)}
         </Text>
       )}

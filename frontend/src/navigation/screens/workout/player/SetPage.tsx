@@ -11,7 +11,7 @@ import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import { Button, Stack } from "@/components/ui";
 import { SET_KIND_LABELS } from "@/constants/labels";
-import { useAdvice } from "@/hooks/useAdvice";
+import { useWorkoutAdvice } from "@/hooks/useAdvice";
 import { attempt } from "@/stores/attempt";
 import { exerciseOf } from "@/stores/customExercises";
 import { enterSet } from "@/stores/workout";
@@ -35,7 +35,7 @@ function MoveOnButton({ next }: { next: ItemProgress | null }) {
 export function SetPage({ workout, current }: { workout: WorkoutView; current: ItemProgress }) {
   const { open, items } = workout;
   const { item, blockNo, logged, setCount, openSetNo } = current;
-  const advised = useAdvice(item, open.deload && item.isPlanned);
+  const advised = useWorkoutAdvice(item, open);
   const { exercise, unit } = advised.request;
   const weightInput = useRef<TextInput>(null);
   const [refusedKey, setRefusedKey] = useState<string | null>(null);
