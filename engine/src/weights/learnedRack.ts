@@ -23,8 +23,12 @@ const NEAR_ENOUGH = 0.75;
 const ascending = (a: number, b: number) => a - b;
 const tidy = (value: number) => Math.round(value * 100) / 100;
 
-const nearestFirst = (values: readonly number[], to: number) =>
-  [...values].sort((a, b) => Math.abs(a - to) - Math.abs(b - to) || a - b);
+/** The values of an ascending list that are nearest to `to`, the lighter on a tie. Still ascending. */
+function nearestIn(sorted: readonly number[], to: number, count: number): number[] {
+  let start = 0;
+  while (to - (sorted[start] ?? to) > (sorted[start + count] ?? Infinity) - to) start++;
+  return sorted.slice(start, start + count);
+}
 
 /** The usual rack's step upward from a value, and whether the value is one of its loads. */
 function usualAt({ loads, step }: UsualRack, value: number): { step: number; isLoad: boolean } {
@@ -41,7 +45,7 @@ function stepShownBy(
   narrowest: number,
   widest: number,
 ): number | null {
-  const near = nearestFirst(lifted, anchor).slice(0, WITNESSES).sort(ascending);
+  const near = nearestIn(lifted, anchor, WITNESSES);
   const gaps = near
     .slice(1)
     .map((value, index) => tidy(value - (near[index] ?? 0)))
@@ -64,13 +68,13 @@ export function learnedRack(
   { lifted, shared }: { lifted: readonly number[]; shared: readonly number[] },
   around: number,
 ): Rack {
-  const known = [...new Set([...lifted, ...shared])];
-  const [anchor] = nearestFirst(known, around);
+  const known = [...new Set([...lifted, ...shared])].sort(ascending);
+  const [anchor] = nearestIn(known, around, 1);
   if (anchor === undefined) return usual;
   const expected = usualAt(usual, anchor);
   const narrowest = expected.step * NEAR_ENOUGH;
   const step =
-    stepShownBy(lifted, anchor, narrowest, usual.widestStep) ??
+    stepShownBy([...lifted].sort(ascending), anchor, narrowest, usual.widestStep) ??
     stepShownBy(known, anchor, narrowest, expected.step) ??
     (expected.isLoad || anchor % 2 !== 0
       ? expected.step
@@ -79,12 +83,17 @@ export function learnedRack(
 
   const guessed = isUsual ? [...usual.loads] : [tidy(anchor - Math.floor(anchor / step - 0.5) * step)];
   const onward = isUsual ? usual.step : step;
-  const heaviest = Math.max(...known);
-  for (let load = guessed.at(-1) ?? 0; load < heaviest + onward / 2;)
-    guessed.push((load = tidy(load + onward)));
-  const unlifted = guessed.filter(
-    (load) =>
-      !known.some((value) => Math.abs(value - load) < step * (isUsual ? 1 - NEAR_ENOUGH : NEAR_ENOUGH)),
-  );
-  return { unit: usual.unit, loads: [...known, ...unlifted].sort(ascending), step: onward };
+  const end = (known.at(-1) ?? 0) + onward / 2;
+  for (let load = guessed.at(-1) ?? 0; load < end;) guessed.push((load = tidy(load + onward)));
+
+  // A guess gives way to a lifted weight beside it. Both lists ascend, so one pass merges them.
+  const clearance = step * (isUsual ? 1 - NEAR_ENOUGH : NEAR_ENOUGH);
+  const loads: number[] = [];
+  let next = 0;
+  for (const load of guessed) {
+    while ((known[next] ?? Infinity) <= load) loads.push(known[next++] ?? 0);
+    const gap = Math.min(load - (known[next - 1] ?? -Infinity), (known[next] ?? Infinity) - load);
+    if (gap >= clearance) loads.push(load);
+  }
+  return { unit: usual.unit, loads, step: onward };
 }

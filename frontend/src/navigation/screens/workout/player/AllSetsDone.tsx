@@ -3,6 +3,7 @@ import { Button, EmptyState, Stack, Text } from "@/components/ui";
 import { currentProfile } from "@/stores/profile";
 import type { WorkoutView } from "../useOpenWorkout";
 import { AddExercisePicker } from "./AddExercisePicker";
+import { EffortTap } from "./EffortTap";
 import { FinishButton } from "./FinishButton";
 import { PlayerFrame } from "./PlayerFrame";
 import { SetList } from "./SetList";
@@ -36,6 +37,7 @@ export function AllSetsDone({ workout }: { workout: WorkoutView }) {
           <Text color="muted">Tap a set to correct it before you finish.</Text>
         </Stack>
       )}
+      <EffortTap workout={workout} place="page" />
       {workout.items.map((progress) => (
         <SetList key={progress.item.id} progress={progress} unit={currentProfile().unit} />
       ))}

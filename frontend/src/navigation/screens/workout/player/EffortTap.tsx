@@ -4,6 +4,7 @@ import { Chip, ChipRow, Stack, Text } from "@/components/ui";
 import { exerciseOf } from "@/stores/customExercises";
 import { useExerciseState } from "@/stores/log";
 import { send, type WorkoutView } from "../useOpenWorkout";
+import { useIsTight } from "./useIsTight";
 
 const EFFORT_LABELS: Record<Effort, string> = { easy: "Too easy", right: "Right", hard: "Too hard" };
 
@@ -12,8 +13,7 @@ const isLastOf = (progress: ItemProgress | undefined, set: WorkoutSet) =>
   (progress.openSetNo === null || workingSets(progress.logged).length >= progress.item.sets) &&
   progress.logged.at(-1) === set;
 
-/** The optional word on the set just logged. It stays until the next set, since the player has moved on to its partner. */
-export function EffortTap({ workout: { open, items }, set }: { workout: WorkoutView; set: WorkoutSet }) {
+function Question({ workout: { open, items }, set }: { workout: WorkoutView; set: WorkoutSet }) {
   const { itemId, setNo, exerciseId } = set;
   const exercise = exerciseOf(exerciseId);
   const adviceState = useExerciseState(exerciseId)?.adviceState ?? null;
@@ -42,4 +42,16 @@ export function EffortTap({ workout: { open, items }, set }: { workout: WorkoutV
       </ChipRow>
     </Stack>
   );
+}
+
+interface Props {
+  workout: WorkoutView;
+  /** It shows in the footer or, where that would leave the fields no room, in the page. */
+  place: "footer" | "page";
+}
+
+/** The optional word on the set just logged. It stays until the next set, since the player has moved on to its partner. */
+export function EffortTap({ workout, place }: Props) {
+  const set = workout.open.sets.at(-1);
+  return useIsTight() === (place === "page") && set ? <Question workout={workout} set={set} /> : null;
 }

@@ -31,7 +31,7 @@ export function ExerciseHeading({ exercise, item, position, cue }: Props) {
   const [isPicking, setPicking] = useState(false);
   const hasFilm = !isCustomId(exercise.id);
   return (
-    <Stack gap="xxs">
+    <Stack gap="xs">
       <Text variant="overline">{position}</Text>
       <Stack row gap="md">
         {hasFilm && <ExerciseStill exerciseId={exercise.id} large={!isTight} />}

@@ -12,7 +12,6 @@ import { send, type WorkoutView } from "../useOpenWorkout";
 import { EffortTap } from "./EffortTap";
 import { OverviewSheet } from "./OverviewSheet";
 import { RestBar } from "./RestBar";
-import { useIsTight } from "./useIsTight";
 
 function Elapsed({ open }: { open: OpenWorkout }) {
   const time = useNow();
@@ -38,8 +37,6 @@ export function PlayerFrame({ workout, footer, children }: Props) {
   const { open, setCount } = workout;
   const { sets } = open;
   const lastSet = sets[sets.length - 1];
-  const isTight = useIsTight();
-  const effortTap = lastSet && <EffortTap workout={workout} set={lastSet} />;
 
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
@@ -75,13 +72,12 @@ export function PlayerFrame({ workout, footer, children }: Props) {
       }
       footer={
         <>
-          {!isTight && effortTap}
+          <EffortTap workout={workout} place="footer" />
           {open.rest && <RestBar {...open.rest} />}
           {footer}
         </>
       }
     >
-      {isTight && effortTap}
       {children}
       {showsOverview && <OverviewSheet workout={workout} onClose={() => setShowsOverview(false)} />}
     </Screen>

@@ -17,6 +17,7 @@ import { exerciseOf } from "@/stores/customExercises";
 import { enterSet } from "@/stores/workout";
 import { send, type WorkoutView } from "../useOpenWorkout";
 import { BlockTabs } from "./BlockTabs";
+import { EffortTap } from "./EffortTap";
 import { ExerciseHeading } from "./ExerciseHeading";
 import { Guidance } from "./Guidance";
 import { HoldTimer, useHeldSeconds } from "./HoldTimer";
@@ -119,6 +120,7 @@ export function SetPage({ workout, current }: { workout: WorkoutView; current: I
             >
               {exercise.timed && <HoldTimer itemId={item.id} seconds={heldSeconds} />}
             </SetFields>
+            <EffortTap workout={workout} place="page" />
             <Guidance
               {...advised}
               sessionId={open.sessionId}
@@ -128,6 +130,7 @@ export function SetPage({ workout, current }: { workout: WorkoutView; current: I
             />
           </>
         )}
+        {openSetNo === null && <EffortTap workout={workout} place="page" />}
       </Stack>
       {[current, ...block.filter((other) => other !== current)].map((shown) => (
         <SetList key={shown.item.id} progress={shown} unit={unit} />
