@@ -44,10 +44,10 @@ test("limits outlast a restart, but not the day", async () => {
 
 test.each([
   ["hold the weight", 9, 60],
-  ["still earn an increase", 12, 62.5],
+  ["still earn an increase", 12, 65],
 ])("sets dropped for time are no misses: two short weeks %s", async (_, lastReps, suggested) => {
-  const bench = () => itemsOf(dueSession()).find(({ exerciseId }) => exerciseId === "barbell-bench-press");
-  const planned = bench();
+  const squat = () => itemsOf(dueSession()).find(({ exerciseId }) => exerciseId === "barbell-back-squat");
+  const planned = squat();
   for (let workout = 0; workout < 6; workout++) {
     vi.setSystemTime(`${dueSession().date}T09:00:00`);
     await limitToday(() => ({ ...NO_LIMITS, minutes: 15 }));
@@ -57,5 +57,5 @@ test.each([
     while (itemInHand()) await logSetInHand(workout < 3 ? 9 : lastReps, weightOf(60, "kg"));
     await finishWorkout();
   }
-  expect(suggestedKg(bench(), dueSession().date)).toBe(suggested);
+  expect(suggestedKg(squat(), dueSession().date)).toBe(suggested);
 });
