@@ -77,11 +77,11 @@ test("from the welcome, through a workout and every tab, to a film", async () =>
   expect(rows("SELECT gender, days_per_week FROM profiles")).toEqual([["female", 2]]);
 
   await logFirstSet();
-  expect(rows("SELECT reps, weight_kg FROM set_logs")).toEqual([[8, 62.5]]);
   expect(scheduleNotificationAsync.mock.lastCall[0].content.title).toBe("Rest is over");
   await finishEarly();
   expectText("Workout complete.");
   expectText("500 kg");
+  expect(rows("SELECT reps, weight_kg FROM set_logs")).toEqual([[8, 62.5]]);
   await tap("Done");
   expectText("Done for today.");
 
@@ -91,6 +91,7 @@ test("from the welcome, through a workout and every tab, to a film", async () =>
   await tap("Progress");
   expectText("Past workouts");
   expectText("500 kg");
+  expect(rows("SELECT reps, weight_kg FROM set_logs")).toEqual([[8, 62.5]]);
   await tap("Settings");
   expectText("Premium is active");
 

@@ -5,7 +5,7 @@ import { syncHealth } from "@/stores/health";
 import { completeOnboarding } from "@/stores/profileEdits";
 import { ANSWERS, freshApp } from "@/testing/app";
 import { trainFor } from "@/testing/history";
-import { disk, insertDisk } from "@/testing/sqlite";
+import { disk, insertDisk, rows } from "@/testing/sqlite";
 import { dueSession } from "@/testing/training";
 import { keyValues, vi } from "./device";
 
@@ -16,8 +16,17 @@ async function keyValueFile() {
   return disk.database.export();
 }
 
+function appFiles(damagedTable?: string) {
+  const whole = disk.database.export();
+  if (!damagedTable) return { "workout.db": whole };
+  // The list of tables is itself on the first page.
+  const [[page] = [1]] = rows(`SELECT rootpage FROM sqlite_master WHERE name = '${damagedTable}'`);
+  const [[size]] = rows("PRAGMA page_size");
+  return { "workout.db": whole.slice().fill(0, (page - 1) * size, page * size), "workout-copy.db": whole };
+}
+
 /** The app's database files by name, and the date of the next session. */
-export async function makeDatabases({ premium, workouts, startedAt, ...answers }) {
+export async function makeDatabases({ premium, workouts, startedAt, damagedTable, ...answers }) {
   vi.setSystemTime(startedAt);
   await freshApp();
   await completeOnboarding({ ...ANSWERS, gender: "male", ...answers });
@@ -26,6 +35,6 @@ export async function makeDatabases({ premium, workouts, startedAt, ...answers }
   await syncHealth();
   return {
     dueOn: dueSession().date,
-    files: { "workout.db": disk.database.export(), ExpoSQLiteStorage: await keyValueFile() },
+    files: { ...appFiles(damagedTable), ExpoSQLiteStorage: await keyValueFile() },
   };
 }

@@ -12,6 +12,10 @@ interface Seed extends Partial<Profile> {
   premium?: boolean;
   /** How many sessions have been trained, each on its date. Past the free week this needs premium. */
   workouts?: number;
+  /** The table whose first page is zeroed. The safety copy is whole. */
+  damagedTable?: string;
+  /** Words that the app opens on, where that is not Today. */
+  opensOn?: string;
   /** When onboarding ended. */
   startedAt?: string | number;
   /** When the app is opened: by default at `startedAt` or, with workouts, on the next session's morning. */
@@ -87,7 +91,7 @@ async function storeFiles(page: Page, worker: string, files: Record<string, Uint
  * Opens the app on Today for someone who is past onboarding: by default an intermediate man who builds muscle in a
  * full gym, 45 minutes on 3 days. The app's own stores make the database, so it is always in the present format.
  */
-export async function seedApp(page: Page, { openAt, realClock, ...seed }: Seed = {}) {
+export async function seedApp(page: Page, { openAt, realClock, opensOn, ...seed }: Seed = {}) {
   const { workouts = 0, startedAt = realClock ? Date.now() : FIRST_DAY } = seed;
   const { loadStores, worker } = await (compiled ??= compile());
   process.env.TZ = await page.evaluate(() => Intl.DateTimeFormat().resolvedOptions().timeZone);
@@ -98,5 +102,5 @@ export async function seedApp(page: Page, { openAt, realClock, ...seed }: Seed =
   await storeFiles(page, worker, files);
   if (realClock) await page.goto("/");
   else await reopenAt(page, openAt ?? (workouts > 0 ? `${dueOn}T09:00:00Z` : startedAt));
-  await expect(page.getByRole("tab", { name: "Today" })).toBeVisible();
+  await expect(opensOn ? page.getByText(opensOn) : page.getByRole("tab", { name: "Today" })).toBeVisible();
 }

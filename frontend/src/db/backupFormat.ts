@@ -1,10 +1,12 @@
 import { isCustomId, isExerciseId } from "@workout/engine/catalog";
 import type { Instant } from "@workout/engine/dates";
+import { parseISO } from "date-fns/parseISO";
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import * as v from "valibot";
 import type { TableDump } from "./bulk";
 import { STORED_VERSION } from "./migrate";
-import { isPersonal, type PersonalData } from "./repositories/allData";
+import { packed, unpacked } from "./packing";
+import { isPersonal, type PersonalData } from "./personalData";
 
 const FORMAT = "personalised-workout-plan-backup";
 /** The format is named at the file's start, so that a cut-off backup can be told from another file. */
@@ -13,14 +15,19 @@ const OPENING_LENGTH = 200;
 const headerSchema = v.looseObject({ format: v.literal(FORMAT), version: v.number() });
 const backupSchema = v.object({
   version: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  savedAt: v.pipe(v.string(), v.isoTimestamp()),
+  savedAt: v.pipe(
+    v.string(),
+    v.transform((text) => parseISO(text).getTime()),
+    v.finite(),
+  ),
   checksum: v.string(),
   tables: v.array(
     v.object({
       name: v.pipe(v.string(), v.toLowerCase(), v.check(isPersonal)),
       columns: v.array(v.string()),
-      // The checksum vouches for the cells.
-      rows: v.custom<unknown[][]>(Array.isArray),
+      dictionaries: v.optional(v.record(v.string(), v.array(v.unknown()))),
+      // The checksum vouches for the cells, and checking each would take seconds.
+      rows: v.custom<unknown[][]>((rows) => Array.isArray(rows) && rows.every(Array.isArray)),
     }),
   ),
 });
@@ -28,13 +35,13 @@ const backupSchema = v.object({
 export type BackupFault = "foreign" | "incomplete" | "newer" | "damaged";
 
 export interface Backup extends PersonalData {
-  savedAt: string;
+  savedAt: Instant;
 }
 
 const checksumOf = (tablesJson: string) => digestStringAsync(CryptoDigestAlgorithm.SHA256, tablesJson);
 
 export async function writeBackup({ version, tables }: PersonalData, time: Instant): Promise<string> {
-  const tablesJson = JSON.stringify(tables);
+  const tablesJson = JSON.stringify(tables.map(packed));
   const header = JSON.stringify({
     format: FORMAT,
     version,
@@ -64,8 +71,9 @@ export async function readBackup(text: string): Promise<Backup | BackupFault> {
   if (!v.is(headerSchema, json)) return "foreign";
   if (json.version > STORED_VERSION) return "newer";
   const parsed = v.safeParse(backupSchema, json, { abortEarly: true });
-  if (!parsed.success) return "damaged";
-  const { version, savedAt, checksum, tables } = parsed.output;
-  if (checksum !== (await checksumOf(JSON.stringify(tables)))) return "damaged";
+  if (!parsed.success || parsed.output.checksum !== (await checksumOf(JSON.stringify(json.tables))))
+    return "damaged";
+  const { version, savedAt } = parsed.output;
+  const tables = parsed.output.tables.map(unpacked);
   return namesUnknownExercise(tables) ? "newer" : { version, savedAt, tables };
 }

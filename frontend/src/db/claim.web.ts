@@ -1,4 +1,4 @@
-import { StorageUnavailable } from "./errors";
+import { StorageInUse } from "./errors";
 
 const LOCK = "database";
 /** Long enough for a reloading page to let go. */
@@ -11,9 +11,7 @@ export const claimDatabase = (): Promise<void> =>
     const holdForever = () => new Promise(() => resolve());
     navigator.locks
       .request(LOCK, { signal: waiting.signal }, holdForever)
-      .catch(() =>
-        reject(new StorageUnavailable("The app is open in another tab. Close that tab, then reload.")),
-      );
+      .catch(() => reject(new StorageInUse("The app is open in another tab. Close that tab, then reload.")));
     // On a slow phone the time can run out before a free lock is handed over, so the browser has the last word.
     const giveUpIfHeld = async () => {
       const { pending = [] } = await navigator.locks.query();

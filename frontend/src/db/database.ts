@@ -1,8 +1,8 @@
 import { sql } from "drizzle-orm";
-import { openDatabaseAsync } from "expo-sqlite";
 import { createQueue } from "@/utils/queue";
 import { claimDatabase } from "./claim";
-import { connect, type Connection } from "./connection";
+import { connect, overwrite, type Connection } from "./connection";
+import { isDamage } from "./errors";
 import { migrate } from "./migrate";
 
 export type Db = Connection["db"];
@@ -13,49 +13,102 @@ export interface Transaction {
   afterCommit: (publish: () => void) => void;
 }
 
-let connection: Connection;
+const DATABASE = "workout.db";
+/** The database as it last was when it passed its check, to repair it from. */
+const SAFETY_COPY = "workout-copy.db";
+const SETTINGS = "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON";
+
+let live: Connection;
+let onDamage: () => void = () => undefined;
 
 // Overlapping transactions on one connection can commit work that they report as failed.
-const enqueue = createQueue();
+const queue = createQueue();
+
+const enqueue = <Result>(work: () => Promise<Result>): Promise<Result> =>
+  queue(() =>
+    work().catch((error: unknown) => {
+      if (isDamage(error)) onDamage();
+      throw error;
+    }),
+  );
+
+/** `listener` hears of every query or check that finds the file damaged. */
+export function watchForDamage(listener: () => void): void {
+  onDamage = listener;
+}
+
+async function withCopy<Result>(use: (copy: Connection) => Promise<Result>): Promise<Result> {
+  const copy = await connect(SAFETY_COPY);
+  return use(copy).finally(copy.close);
+}
+
+async function writeCopy(source: Connection): Promise<void> {
+  let copy = await connect(SAFETY_COPY);
+  try {
+    copy = await overwrite(copy, source);
+  } finally {
+    await copy.close();
+  }
+}
+
+const isEmpty = async ({ db }: Connection) => (await db.get<[number]>(sql`PRAGMA page_count`))[0] === 0;
 
 export const openDatabase = (): Promise<void> =>
-  enqueue(async () => {
+  queue(async () => {
     await claimDatabase();
-    connection = connect(await openDatabaseAsync("workout.db"));
+    live = await connect(DATABASE);
+    // A first launch has no copy either. Otherwise the file was lost, or the app was killed while replacing it.
+    if (await isEmpty(live)) {
+      await withCopy(async (copy) => {
+        if (!(await isEmpty(copy).catch(() => true))) live = await overwrite(live, copy);
+      });
+    }
     // Foreign keys come on afterwards, because a migration that rebuilds a table would trip them.
-    await migrate(connection);
-    await connection.runScript("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
+    await migrate(live);
+    await live.runScript(SETTINGS);
   });
 
-async function transact<Result>(change: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+/** Does `work`, which is given a way to put off what must wait for it, and then does all that. */
+async function publishingAfter<Result>(
+  work: (afterCommit: Transaction["afterCommit"]) => Promise<Result>,
+): Promise<Result> {
   const publishers: (() => void)[] = [];
-  const afterCommit = (publish: () => void) => void publishers.push(publish);
-  const result = await connection.transact(() => change({ db: connection.db, afterCommit }));
+  const result = await work((publish) => void publishers.push(publish));
   for (const publish of publishers) publish();
   return result;
 }
 
 /** Queues a query. Calling `read` or `write` from inside queued work would wait for ever. */
 export const read = <Result>(query: (db: Db) => Promise<Result>): Promise<Result> =>
-  enqueue(() => query(connection.db));
+  enqueue(() => query(live.db));
 
 /** Queues a change that is stored whole or not at all. */
 export const write = <Result>(change: (transaction: Transaction) => Promise<Result>): Promise<Result> =>
-  enqueue(() => transact(change));
+  enqueue(() => publishingAfter((afterCommit) => live.transact(() => change({ db: live.db, afterCommit }))));
 
-/** A `write` that may drop and rebuild tables, as migrations do. References are checked once, at its end. */
-export const rewrite = (
-  change: (transaction: Transaction, connection: Connection) => Promise<void>,
-): Promise<void> =>
+/** Queues a look at the database and its safety copy, either of which may be damaged. */
+export const readWithCopy = <Result>(query: (db: Db, copy: Db) => Promise<Result>): Promise<Result> =>
+  queue(() => withCopy((copy) => query(live.db, copy.db)));
+
+/** Checks every page. If all are sound, renews the safety copy: always, or only when there is none. */
+export const checkAndCopy = (renewal: "always" | "if missing"): Promise<void> =>
   enqueue(async () => {
-    await connection.runScript("PRAGMA foreign_keys = OFF");
-    try {
-      await transact(async (transaction) => {
-        await change(transaction, connection);
-        const broken = await transaction.db.get(sql`SELECT 1 FROM pragma_foreign_key_check LIMIT 1`);
-        if (broken) throw new Error("FOREIGN KEY constraint failed");
-      });
-    } finally {
-      await connection.runScript("PRAGMA foreign_keys = ON").catch(console.warn);
-    }
+    const [finding] = await live.db.get<[string]>(sql`PRAGMA quick_check(1)`);
+    if (finding !== "ok") return onDamage();
+    if (renewal === "always" || (await withCopy(isEmpty).catch(() => true))) await writeCopy(live);
   });
+
+/** Puts `staged` in the place of the database and its copy. `prepare` first works on `staged`, beside the old data. */
+export const replaceDatabase = (
+  staged: Connection,
+  prepare: (transaction: Transaction, old: Db) => Promise<void>,
+): Promise<void> =>
+  queue(() =>
+    publishingAfter(async (afterCommit) => {
+      await prepare({ db: staged.db, afterCommit }, live.db);
+      // The copy goes first, so that a launch finds it if the app dies while a damaged file is being made anew.
+      await writeCopy(staged);
+      live = await overwrite(live, staged);
+      await live.runScript(SETTINGS).catch(console.warn);
+    }),
+  );

@@ -1,9 +1,16 @@
 /** The database cannot be opened, for a reason that the trainee can act on. The message is for them. */
 export class StorageUnavailable extends Error {}
 
-/** SQLite's words for it, and the systems'. In a browser SQLite reports only an I/O error. */
-const DISK_FULL = /disk is full|no space left|out of space/i;
+/** Another tab of the browser has it, so nothing here can read or replace it. */
+export class StorageInUse extends StorageUnavailable {}
 
 /** drizzle's own message quotes the query and its values, so only the innermost error counts. */
+const causeOf = (error: unknown): string =>
+  error instanceof Error && error.cause ? causeOf(error.cause) : String(error);
+
+/** SQLite's words for it, and the systems'. In a browser SQLite reports only an I/O error. */
 export const isDiskFull = (error: unknown): boolean =>
-  error instanceof Error && error.cause ? isDiskFull(error.cause) : DISK_FULL.test(String(error));
+  /disk is full|no space left|out of space/i.test(causeOf(error));
+
+export const isDamage = (error: unknown): boolean =>
+  /disk image is malformed|malformed database|not a database|unsupported file format/i.test(causeOf(error));

@@ -2,7 +2,7 @@ import { beforeAll, expect, test, vi } from "vitest";
 import { completeOnboarding } from "@/stores/profileEdits";
 import { ANSWERS, freshApp } from "@/testing/app";
 import { countStatements, damage, failAfter, fillDisk, killAfter } from "@/testing/faults";
-import { contents, disk, insertDisk, openDatabaseAsync, rows } from "@/testing/sqlite";
+import { contents, disk, insertDisk, rows } from "@/testing/sqlite";
 import { logNextSession, trainNextSession } from "@/testing/training";
 import { connect } from "./connection";
 import { migrate, STORED_VERSION } from "./migrate";
@@ -31,8 +31,8 @@ const state = () => ({
 });
 
 let file, later;
-const install = async () => migrate(connect(await openDatabaseAsync()));
-const update = async () => migrate(connect(await openDatabaseAsync()), [...MIGRATIONS, [later]]);
+const install = async () => migrate(await connect("workout.db"));
+const update = async () => migrate(await connect("workout.db"), [...MIGRATIONS, [later]]);
 
 beforeAll(async () => {
   vi.setSystemTime("2027-01-04T09:00:00");
@@ -69,7 +69,7 @@ test.each([
     const versions = new Map([[after.version, after]]);
     await reset();
     for (let version = state().version; version < after.version; version++) {
-      await migrate(connect(await openDatabaseAsync()), MIGRATIONS.slice(0, version));
+      await migrate(await connect("workout.db"), MIGRATIONS.slice(0, version));
       versions.set(version, state());
     }
     const fail = (skipped) => {

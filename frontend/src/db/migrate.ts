@@ -1,18 +1,16 @@
 import { sql } from "drizzle-orm";
 import type { Connection } from "./connection";
 import { StorageUnavailable } from "./errors";
-import { MIGRATIONS, type MigrationStep } from "./migrations";
+import { MIGRATIONS } from "./migrations";
 
 export const STORED_VERSION = MIGRATIONS.length;
 
-/** Runs steps inside the caller's transaction. */
-export async function runSteps({ db, runScript }: Connection, steps: MigrationStep[]): Promise<void> {
-  for (const step of steps) await (typeof step === "string" ? runScript(step) : step(db));
-}
+export const storedVersion = async (db: Connection["db"]): Promise<number> =>
+  (await db.get<[number]>(sql`PRAGMA user_version`))[0];
 
 /** Each version commits together with its number, so a kill leaves a whole version behind. */
-export async function migrate(connection: Connection, versions = MIGRATIONS): Promise<void> {
-  const [version] = await connection.db.get<[number]>(sql`PRAGMA user_version`);
+export async function migrate({ db, runScript, transact }: Connection, versions = MIGRATIONS): Promise<void> {
+  const version = await storedVersion(db);
   if (version > versions.length) {
     throw new StorageUnavailable(
       "Your data was saved by a newer version of the app. Update the app to open it.",
@@ -20,6 +18,9 @@ export async function migrate(connection: Connection, versions = MIGRATIONS): Pr
   }
   for (const [index, steps] of versions.entries()) {
     if (index < version) continue;
-    await connection.transact(() => runSteps(connection, [...steps, `PRAGMA user_version = ${index + 1}`]));
+    await transact(async () => {
+      for (const step of steps) await (typeof step === "string" ? runScript(step) : step(db));
+      await runScript(`PRAGMA user_version = ${index + 1}`);
+    });
   }
 }

@@ -1,6 +1,5 @@
 import { create } from "zustand";
-import { rewrite, write, type Transaction } from "@/db/database";
-import { replacePersonalData, type PersonalData } from "@/db/repositories/allData";
+import { write, type Transaction } from "@/db/database";
 import { attempt } from "./attempt";
 import { hydrateChoices } from "./choices";
 import { hydrateCustomExercises } from "./customExercises";
@@ -28,12 +27,13 @@ const HYDRATORS = [
   hydrateWorkout,
 ];
 
-async function readStores(transaction: Transaction): Promise<void> {
+export async function readStores(transaction: Transaction): Promise<void> {
   refreshToday();
   for (const hydrate of HYDRATORS) await hydrate(transaction);
 }
 
-async function startOver(): Promise<void> {
+/** Follows `readStores`, once that is committed. */
+export async function startOver(): Promise<void> {
   // A full disk must not keep the trainee from reading what is stored.
   await attempt(refreshPlan);
   useHydration.setState(({ generation }) => ({ generation: generation + 1 }));
@@ -41,10 +41,3 @@ async function startOver(): Promise<void> {
 
 /** Reads every store from the database. */
 export const hydrateStores = (): Promise<void> => write(readStores).then(startOver);
-
-/** The stores are read in the same transaction, so data that does not open replaces nothing. */
-export const replaceAllData = (data: PersonalData): Promise<void> =>
-  rewrite(async (transaction, connection) => {
-    await replacePersonalData(connection, data);
-    await readStores(transaction);
-  }).then(startOver);

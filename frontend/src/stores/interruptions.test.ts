@@ -1,7 +1,7 @@
 import { nextSession } from "@workout/engine/plan";
 import { beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
 import { read } from "@/db/database";
-import { dumpPersonalData, NO_DATA } from "@/db/repositories/allData";
+import { dumpPersonalData, NO_DATA } from "@/db/personalData";
 import { ANSWERS, freshApp, subscribe } from "@/testing/app";
 import { countStatements, damage, failAfter, fillDisk, killAfter } from "@/testing/faults";
 import { trainFor } from "@/testing/history";
@@ -10,12 +10,13 @@ import { logNextSession } from "@/testing/training";
 import { attempt } from "./attempt";
 import { ownEquipment } from "./advice";
 import { finishWorkout } from "./finishWorkout";
-import { hydrateStores, replaceAllData } from "./hydrate";
+import { hydrateStores } from "./hydrate";
 import { changeLog, loadWholeLog, useLog } from "./log";
 import { changePlan, currentProgramme, skipPlannedSession, usePlan } from "./plan";
 import { usePremium } from "./premium";
 import { useProfile } from "./profile";
 import { completeOnboarding, editProfile } from "./profileEdits";
+import { prepareReplacement, putInPlace } from "./replacement";
 import { hideToast, useToast } from "./toast";
 import { discardWorkout, startWorkout, useWorkout } from "./workout";
 
@@ -48,7 +49,7 @@ async function inWorkout(earlier: number) {
 
 let backup, picked;
 const pickWorkout = async () => ([, picked] = await loadWholeLog());
-const restore = () => replaceAllData(backup);
+const restore = async () => putInPlace(await prepareReplacement(backup));
 const skipNext = () => skipPlannedSession(nextSession(currentProgramme()).id);
 
 /** What leads up to a change, and the change. */
@@ -65,7 +66,6 @@ const CHANGES = {
     () => trained(2).then(pickWorkout),
     () => changeLog({ save: [{ ...picked, date: "2026-12-24" }] }),
   ],
-  "a restore": [() => inWorkout(1), restore],
 };
 
 async function install() {
@@ -97,8 +97,6 @@ describe.each(Object.entries(CHANGES))("%s", (name, [prepare, change]) => {
     await freshApp(file);
     before = { stored: contents(), shown: shown() };
     statements = await countStatements(run);
-    // Once committed, a restore turns foreign keys on again and checks the plan, which here writes nothing.
-    if (change === restore) statements -= 3;
     after = { stored: contents(), shown: shown() };
     expect(after.stored).not.toEqual(before.stored);
     expect(after.stored.cycles.length > 1).toBe(name.includes("rolls"));
@@ -127,6 +125,26 @@ describe.each(Object.entries(CHANGES))("%s", (name, [prepare, change]) => {
     }
     expect(damage()).toEqual([]);
   });
+});
+
+test("a restore is all there or not at all, whichever statement fails or is the app's last", async () => {
+  await install();
+  await inWorkout(1);
+  const file = disk.database.export();
+  const personal = () => ({ ...contents(), entitlements: null });
+  const before = [personal(), useWorkout.getState().open];
+  const statements = await countStatements(restore);
+  const after = [personal(), useWorkout.getState().open];
+  expect(after).not.toEqual(before);
+  for (let skipped = 0; skipped < statements; skipped++) {
+    await freshApp(file);
+    failAfter(skipped);
+    const isDone = await attempt(restore);
+    expect([personal(), useWorkout.getState().open]).toEqual(isDone ? after : before);
+    await freshApp(file);
+    await freshApp(await killAfter(skipped, restore));
+    expect([before, after]).toContainEqual([personal(), useWorkout.getState().open]);
+  }
 });
 
 describe("on a full disk", () => {
@@ -192,7 +210,11 @@ describe("at the same moment", () => {
 
   test("a change queued behind a restore builds on the restored data", async () => {
     await trained(1);
-    await Promise.all([restore(), editProfile({ sessionMinutes: 60 }), changePlan((plan) => plan)]);
+    await Promise.all([
+      putInPlace(await prepareReplacement(backup)),
+      editProfile({ sessionMinutes: 60 }),
+      changePlan((plan) => plan),
+    ]);
     const { id, sessionMinutes } = useProfile.getState().profile;
     expect(rows("SELECT id, session_minutes FROM profiles")).toEqual([[id, sessionMinutes]]);
     expect([id]).toEqual(backup.tables.find(({ name }) => name === "profiles").rows.map(([first]) => first));
@@ -203,7 +225,7 @@ describe("at the same moment", () => {
   test("a change queued behind Delete all data brings nothing back", async () => {
     await trained(1);
     await ownEquipment.edit((own) => ({ ...own, dumbbells: [8] }));
-    await Promise.allSettled([replaceAllData(NO_DATA), editProfile({ unit: "lb" })]);
+    await Promise.allSettled([putInPlace(await prepareReplacement(NO_DATA)), editProfile({ unit: "lb" })]);
     const { entitlements: _kept, ...personal } = contents();
     expect(Object.values(personal).flat()).toEqual([]);
   });

@@ -11,6 +11,7 @@ vi.mock("react-native", () => ({ AppState: { addEventListener: () => undefined }
 vi.mock("@react-native-community/netinfo", () => ({
   default: { configure: () => undefined, addEventListener: () => undefined },
 }));
+vi.mock("@/services/restart", () => ({ restartApp: () => undefined }));
 vi.mock("./workoutAlerts", () => ({ watchWorkoutAlerts: () => undefined }));
 // A store and a backend that never answer.
 vi.mock("./syncServices", () => ({ syncServices: () => new Promise(() => undefined) }));
@@ -46,7 +47,11 @@ test.each([
   const file = await makeFile();
   await insertDisk(file);
   await launch();
-  expect(useLaunch.getState()).toEqual({ status: "failed", reason: expect.stringMatching(reason) });
+  expect(useLaunch.getState()).toEqual({
+    status: "failed",
+    reason: expect.stringMatching(reason),
+    canRecover: true,
+  });
   expect(isUntouched(file)).toBe(true);
 });
 
@@ -62,9 +67,12 @@ test.each([
   expect(useLaunch.getState()).toEqual({
     status: "failed",
     reason: expect.stringMatching(/could not be opened/),
+    canRecover: true,
   });
   expect(
-    statements.filter((sql) => !/^(select|BEGIN|ROLLBACK|PRAGMA (user_version$|foreign|secure))/.test(sql)),
+    statements.filter(
+      (sql) => !/^(select|BEGIN|ROLLBACK|PRAGMA (user_version$|page_count|foreign|secure))/.test(sql),
+    ),
   ).toEqual([]);
 });
 

@@ -1,13 +1,15 @@
 import { AppState } from "react-native";
 import { create } from "zustand";
 import { openDatabase } from "@/db/database";
-import { isDiskFull, StorageUnavailable } from "@/db/errors";
+import { isDiskFull, StorageInUse, StorageUnavailable } from "@/db/errors";
+import { restartApp } from "@/services/restart";
 import { prepareStandIns } from "@/services/standIns";
 import { attempt } from "./attempt";
-import { hydrateStores } from "./hydrate";
+import { hydrateStores, useHydration } from "./hydrate";
 import { useNetwork, watchNetwork } from "./network";
-import { syncServices } from "./syncServices";
 import { refreshPlan } from "./plan";
+import { watchStorage } from "./recovery";
+import { syncServices } from "./syncServices";
 import { refreshToday, useToday } from "./today";
 import { followClock } from "./workout";
 import { watchWorkoutAlerts } from "./workoutAlerts";
@@ -20,7 +22,7 @@ function reasonFor(error: unknown): string {
   return isDiskFull(error) ? `${unopened} The phone has no free space: free some, then reload.` : unopened;
 }
 
-type Launch = { status: "opening" | "ready" } | { status: "failed"; reason: string };
+type Launch = { status: "opening" | "ready" } | { status: "failed"; reason: string; canRecover: boolean };
 
 export const useLaunch = create<Launch>(() => ({ status: "opening" }));
 
@@ -33,6 +35,7 @@ function keepUpToDate(): void {
     sync();
   };
   watchNetwork();
+  watchStorage();
   watchWorkoutAlerts();
   setInterval(refreshToday, DATE_CHECK_MS);
   useToday.subscribe(replan);
@@ -52,7 +55,10 @@ export async function launch(): Promise<void> {
     useLaunch.setState({
       status: "failed",
       reason: reasonFor(error),
+      canRecover: !(error instanceof StorageInUse),
     });
+    // Once the data is repaired or replaced, the launch can be made properly.
+    useHydration.subscribe(restartApp);
     return;
   }
   useLaunch.setState({ status: "ready" });

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { Button, Chip, Screen, Stack, Text } from "@/components/ui";
-import { useRestoreBackup } from "@/components/useRestoreBackup";
+import { useRestoreBackup } from "@/components/recovery/useRestoreBackup";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { useHasHistory } from "@/stores/log";
 import mark from "../../../assets/mark.json";

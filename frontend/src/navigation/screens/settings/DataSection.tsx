@@ -1,17 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Dialog, Row, RowGroup } from "@/components/ui";
-import { useRestoreBackup } from "@/components/useRestoreBackup";
+import { useRestoreBackup } from "@/components/recovery/useRestoreBackup";
 import { attempt } from "@/stores/attempt";
 import { deleteAllData, saveBackup } from "@/stores/backup";
+import { lastBackup } from "@/stores/backupReminder";
 import { saveCsvExport } from "@/stores/csvExport";
 import { useHasHistory } from "@/stores/log";
 import { showToast } from "@/stores/toast";
+import { fullDate } from "@/utils/dateLabels";
 
 export function DataSection({ hasProfile }: { hasProfile: boolean }) {
   const navigation = useNavigation();
   const hasHistory = useHasHistory();
   const hasData = hasProfile || hasHistory;
+  const { savedOn } = lastBackup.useValue();
   const restore = useRestoreBackup(hasData);
   const [isAskingToDelete, setAskingToDelete] = useState(false);
   const [running, setRunning] = useState<"save" | "export" | "delete" | null>(null);
@@ -51,6 +54,7 @@ export function DataSection({ hasProfile }: { hasProfile: boolean }) {
           <Row
             icon="upload"
             title={running === "save" ? "Preparing the backup…" : "Save a backup"}
+            subtitle={savedOn ? `Last saved on ${fullDate(savedOn)}` : "None saved yet"}
             disabled={disabled}
             onPress={() => run("save", saveBackup)}
           />

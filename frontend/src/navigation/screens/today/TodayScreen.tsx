@@ -25,6 +25,7 @@ import { usePlan } from "@/stores/plan";
 import { useToday } from "@/stores/today";
 import { useWorkout } from "@/stores/workout";
 import { longDate, relativeDay } from "@/utils/dateLabels";
+import { BackupNotice } from "./BackupNotice";
 import { LogMissedRow, ResumeOffPlanButton, StartOffPlanRow } from "./OffPlanRows";
 import { OpenWorkoutNotice } from "./OpenWorkoutNotice";
 import { StartButton } from "./StartButton";
@@ -89,6 +90,7 @@ function Today({ programme }: { programme: Programme }) {
         <Text color="muted">{detail}</Text>
       </Stack>
       <OpenWorkoutNotice today={today} />
+      {state !== "in_progress" && <BackupNotice cycle={programme.cycle} />}
       {state === "missed" && !isLocked && <LogMissedRow session={session} />}
       {isDayOff && <WeekGrid programme={programme} dates={[today]} />}
       {state === "done" && <LoggedWorkoutLink date={today} />}

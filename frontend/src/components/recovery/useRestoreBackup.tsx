@@ -1,13 +1,14 @@
-import { format } from "date-fns/format";
 import { useState } from "react";
 import { Dialog } from "@/components/ui";
 import { counted } from "@/constants/labels";
 import { attempt } from "@/stores/attempt";
 import { chooseBackup, restoreBackup, type ChosenBackup } from "@/stores/backup";
+import { dropReplacement } from "@/stores/replacement";
 import { showToast } from "@/stores/toast";
+import { fullDate } from "@/utils/dateLabels";
 
-function describe({ fileName, savedAt, workouts }: ChosenBackup, replaces: boolean): string {
-  const contents = `“${fileName}” was saved on ${format(savedAt, "d MMMM yyyy")} and holds ${counted(workouts, "workout")}.`;
+function describe({ fileName, savedOn, workouts, hasPlan }: ChosenBackup, replaces: boolean): string {
+  const contents = `“${fileName}” was saved on ${fullDate(savedOn)} and holds ${counted(workouts, "workout")}${hasPlan ? "" : ", but no plan"}.`;
   return replaces ? `${contents} It replaces the plan and history on this phone.` : contents;
 }
 
@@ -15,7 +16,12 @@ function describe({ fileName, savedAt, workouts }: ChosenBackup, replaces: boole
 export function useRestoreBackup(hasData: boolean) {
   const [chosen, setChosen] = useState<ChosenBackup | { refusal: string } | null>(null);
   const [isBusy, setBusy] = useState(false);
-  const dismiss = () => !isBusy && setChosen(null);
+
+  function dismiss() {
+    if (isBusy) return;
+    if (chosen && "staged" in chosen) dropReplacement(chosen);
+    setChosen(null);
+  }
 
   async function run(work: () => Promise<void>) {
     setBusy(true);

@@ -1,0 +1,63 @@
+import { getTableName } from "drizzle-orm";
+import { create } from "zustand";
+import { checkAndCopy, readWithCopy, watchForDamage } from "@/db/database";
+import type { PersonalData } from "@/db/personalData";
+import { filledFrom, salvage } from "@/db/salvage";
+import { openWorkouts } from "@/db/schema/openWorkout";
+import * as planTables from "@/db/schema/plan";
+import { profiles } from "@/db/schema/profile";
+import { useHydration } from "./hydrate";
+import { useLog } from "./log";
+import { prepareReplacement, type Replacement } from "./replacement";
+
+/** Long enough for a launch or a Summary to have drawn. */
+const CHECK_DELAY_MS = 3000;
+
+const PLAN: string[] = [...Object.values(planTables), openWorkouts].map(getTableName);
+const PROFILE: string = getTableName(profiles);
+
+export const useDamage = create(() => ({ isNoticed: false }));
+
+export const dismissDamage = (): void => useDamage.setState({ isNoticed: false });
+
+/** Checks the database soon after launch and after each change to the log, and keeps a copy of it while it is sound. */
+export function watchStorage(): void {
+  const checkSoon = (renewal: Parameters<typeof checkAndCopy>[0]) =>
+    setTimeout(() => void checkAndCopy(renewal).catch(console.warn), CHECK_DELAY_MS);
+  let timer = checkSoon("if missing");
+  useLog.subscribe(() => {
+    clearTimeout(timer);
+    timer = checkSoon("always");
+  });
+  watchForDamage(() => useDamage.setState({ isNoticed: true }));
+  useHydration.subscribe(dismissDamage);
+}
+
+const withTables = (data: PersonalData, names: string[], from: PersonalData | null): PersonalData => ({
+  ...data,
+  tables: [
+    ...data.tables.filter(({ name }) => !names.includes(name)),
+    ...(from?.version === data.version ? from.tables.filter(({ name }) => names.includes(name)) : []),
+  ],
+});
+
+/** The most that opens of what can be read, with the gaps filled from the safety copy. Null when that is nothing. */
+export async function prepareRepair(): Promise<Replacement | null> {
+  const [live, copy] = await readWithCopy(
+    async (db, copyDb) => [await salvage(db), await salvage(copyDb)] as const,
+  );
+  const filled = live && filledFrom(live, copy);
+  const bestFirst = [
+    filled,
+    filled && copy && withTables(filled, [...PLAN, PROFILE], copy),
+    copy,
+    // The history alone is worth answering the questions again for.
+    filled && withTables(filled, [...PLAN, PROFILE], null),
+  ];
+  for (const data of bestFirst) {
+    const repair = data && (await prepareReplacement(data, true).catch(console.warn));
+    if (repair && (repair.hasPlan || repair.workouts > 0)) return repair;
+    await repair?.staged.close();
+  }
+  return null;
+}

@@ -1,0 +1,41 @@
+import type { Connection } from "@/db/connection";
+import { replaceDatabase } from "@/db/database";
+import type { PersonalData } from "@/db/personalData";
+import { loadEntitlements, saveEntitlements } from "@/db/repositories/entitlement";
+import { giveUpUnsynced } from "@/db/repositories/health";
+import { checkSoundness, type Contents } from "@/db/soundness";
+import { stage } from "@/db/staging";
+import { readStores, startOver } from "./hydrate";
+
+/** Data that has been proved to open, and waits in memory to take the place of what is stored. */
+export interface Replacement extends Contents {
+  staged: Connection;
+}
+
+/** Changes nothing. Rejects if the app could not run on the data. */
+export async function prepareReplacement(data: PersonalData, isSalvaged = false): Promise<Replacement> {
+  const staged = await stage(data, isSalvaged);
+  try {
+    const contents = await checkSoundness(staged.db);
+    // What was unsent when the data was saved may have reached the health store since.
+    await giveUpUnsynced(staged.db);
+    await staged.transact(() => readStores({ db: staged.db, afterCommit: () => undefined }));
+    return { ...contents, staged };
+  } catch (error) {
+    await staged.close();
+    throw error;
+  }
+}
+
+/** Frees its memory. */
+export const dropReplacement = ({ staged }: Replacement): void => void staged.close().catch(console.warn);
+
+/** What the store and the backend said of Premium stays, as far as it can be read. */
+export async function putInPlace(replacement: Replacement): Promise<void> {
+  await replaceDatabase(replacement.staged, async (transaction, old) => {
+    await saveEntitlements(transaction.db, await loadEntitlements(old).catch(() => []));
+    await readStores(transaction);
+  });
+  dropReplacement(replacement);
+  await startOver();
+}
