@@ -4,10 +4,8 @@ import type { Db } from "./database";
 import { STORED_VERSION, storedVersion } from "./migrate";
 import { personalTables, rowsOf, type PersonalData, type TableShape } from "./personalData";
 
-/** How far to look in a table whose last page is lost. Ten years of sets reach about half of it. */
-const FURTHEST_ROW = 2 ** 17;
-/** A damaged table is read in at most this many parts, so that one that is lost whole takes only moments. */
-const MOST_PARTS = 2048;
+/** Past any row of a real table. */
+const FURTHEST_ROW = 2 ** 24;
 
 interface SalvagedTable extends TableDump {
   isWhole: boolean;
@@ -17,31 +15,28 @@ export interface Salvage extends PersonalData {
   tables: SalvagedTable[];
 }
 
-/** Halves a run of rows that cannot be read until only the damaged part is left out. */
-async function readableRows(
-  db: Db,
-  table: TableShape,
-  from: number,
-  count: number,
-  fewest: number,
-): Promise<unknown[][]> {
-  const run = sql`WHERE rowid >= ${from} AND rowid < ${from + count} LIMIT ${count}`;
-  const rows = await rowsOf(db, table, run).catch(() => null);
-  if (rows || count <= fewest) return rows ?? [];
-  const half = Math.ceil(count / 2);
-  const first = await readableRows(db, table, from, half, fewest);
-  return first.concat(await readableRows(db, table, from + half, count - half, fewest));
+const runOfRows = (db: Db, table: TableShape, from: number, count: number) =>
+  rowsOf(db, table, sql`WHERE rowid >= ${from} AND rowid < ${from + count} LIMIT ${count}`).catch(() => null);
+
+/** Halves a run of rows that cannot be read. One that fails at its start, middle and end is taken as lost whole. */
+async function readableRows(db: Db, table: TableShape, from: number, count: number): Promise<unknown[][]> {
+  const rows = await runOfRows(db, table, from, count);
+  if (rows) return rows;
+  const half = Math.floor(count / 2);
+  for (const probe of [from, from + half, from + count - 1]) {
+    if (half === 0 || !(await runOfRows(db, table, probe, 1))) continue;
+    const first = await readableRows(db, table, from, half);
+    return first.concat(await readableRows(db, table, from + half, count - half));
+  }
+  return [];
 }
 
 async function salvageTable(db: Db, table: TableShape): Promise<SalvagedTable> {
   const rows = await rowsOf(db, table).catch(() => null);
   if (rows) return { ...table, rows, isWhole: true };
-  const [last] = await db
-    .get<[number]>(sql`SELECT max(rowid) FROM ${sql.identifier(table.name)}`)
-    .catch(() => [FURTHEST_ROW] as const);
   return {
     ...table,
-    rows: await readableRows(db, table, 1, last, Math.max(1, last / MOST_PARTS)),
+    rows: await readableRows(db, table, 1, FURTHEST_ROW),
     isWhole: false,
   };
 }
