@@ -1,9 +1,11 @@
 import { exerciseById } from "../catalog";
 import { itemsOf, mapItems } from "./blocks";
+import type { DesignMemory } from "./design/memory";
 import { movesOf, type TrainingDay, type Move } from "./design/model";
 import { displacedBy } from "./design/replacements";
 import { restsFor } from "./design/rests";
 import { designWeek, type WeekDesign } from "./design/week";
+import { onFittingDays, withEdits } from "./editedDraft";
 import { REP_RANGES, setsInWeek, WEEKS_PER_CYCLE } from "./phases";
 import { plannedId } from "./queue";
 import {
@@ -63,10 +65,13 @@ function cardioOf({ profile, intervals: byWeek }: WeekDesign, weekNo: number): S
 }
 
 /** Points each swap at the exercise that it displaces in this design. */
-function aimed(swaps: readonly Replacement[], { days, chosen, pool }: WeekDesign): Replacement[] {
-  const rotating = Object.values(chosen.focusMoves).flat();
+function aimed({ cycleSwaps: swaps, edits }: PlanMemory, { days, chosen, pool }: WeekDesign): Replacement[] {
+  const outsideLineup = [
+    ...Object.values(chosen.focusMoves).flat(),
+    ...edits.added.map(({ exerciseId }) => exerciseId),
+  ];
   return swaps.map((swap) => {
-    if (rotating.includes(swap.from) || !pool.canSwapIn(exerciseById(swap.to))) return swap;
+    if (outsideLineup.includes(swap.from) || !pool.canSwapIn(exerciseById(swap.to))) return swap;
     const free = days
       .flatMap(movesOf)
       .filter(({ exercise }) => !swaps.some((other) => other !== swap && other.from === exercise.id));
@@ -82,7 +87,8 @@ export function draftCycle(
 ) {
   const design = designWeek({ index, phase }, memory, rejected);
   const { days, chosen, profile, pool } = design;
-  const cycleSwaps = aimed(memory.cycleSwaps, design);
+  const cycleSwaps = aimed(memory, design);
+  const edits = onFittingDays(memory.edits, design);
   const possible = cycleSwaps.filter(({ to }) => pool.canSwapIn(exerciseById(to)));
   const drafts: SessionDraft[] = [];
   for (let weekNo = 1; weekNo <= WEEKS_PER_CYCLE; weekNo++) {
@@ -91,14 +97,16 @@ export function draftCycle(
     days.forEach((day, at) => {
       const blocks = blocksOf(day, weekNo, design);
       const draft = { weekNo, dayNo: at + 1, kind: day.kind, focusWeekRefresh, blocks, cardio };
-      drafts.push(possible.reduce((swapped, swap) => withSwap(swapped, swap, "cycle"), draft));
+      drafts.push(
+        possible.reduce((swapped, swap) => withSwap(swapped, swap, "cycle"), withEdits(draft, edits, design)),
+      );
     });
   }
-  return { drafts, memory: { ...memory, ...chosen, cycleSwaps }, canSwapIn: pool.canSwapIn, design };
+  return { drafts, memory: { ...memory, ...chosen, cycleSwaps, edits }, canSwapIn: pool.canSwapIn, design };
 }
 
 /** Throws the PlanError that any later cycle could, so that a request is refused when it is made. */
-export function checkEveryPhase(memory: PlanMemory): void {
+export function checkEveryPhase(memory: DesignMemory): void {
   const afresh = { ...memory, lineup: [], previousLineup: [], liftingSeconds: null };
   for (const phase of PHASES) designWeek({ index: 1, phase }, afresh, []);
 }

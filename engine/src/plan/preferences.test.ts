@@ -30,7 +30,7 @@ describe("never give me this exercise", () => {
   it("lasts across cycles, until it is undone", () => {
     const later = nextCycle(nextCycle(excludeExercise(planFor(), BENCH, on(MONDAY))));
     expect(plannedIds(later)).not.toContain(BENCH);
-    expect(allowExercise(later, BENCH).memory.excluded).toEqual([]);
+    expect(allowExercise(later, BENCH, contextOf(later)).memory.excluded).toEqual([]);
   });
 
   it.each(["session", "cycle"])("keeps a swap made for the %s", (scope) => {

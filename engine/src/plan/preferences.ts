@@ -1,7 +1,9 @@
 import { exerciseById } from "../catalog";
-import { DIFFICULTY_CAP, suits } from "../profile";
+import { DIFFICULTY_CAP, suits, type Profile } from "../profile";
 import { itemsOf } from "./blocks";
+import { firstMemory } from "./design/memory";
 import { checkEveryPhase } from "./draft";
+import { PlanError } from "./errors";
 import { rebuild } from "./programme";
 import type { EarnedProgression, PlanContext, PlanMemory, Programme } from "./types";
 
@@ -20,13 +22,54 @@ export function excludeExercise(programme: Programme, exerciseId: string, contex
   return rebuild(programme, stricter, context);
 }
 
-/** Lets it into swaps at once, and into the plan from the next cycle or regeneration. */
-export const allowExercise = (programme: Programme, exerciseId: string): Programme =>
-  remember(programme, { excluded: programme.memory.excluded.filter((id) => id !== exerciseId) });
+/** Gives an excluded exercise back its place. */
+export function allowExercise(programme: Programme, exerciseId: string, context: PlanContext): Programme {
+  const { memory } = programme;
+  if (!memory.excluded.includes(exerciseId)) return programme;
+  const standIns = memory.lineup.filter(({ standsInFor }) => standsInFor === exerciseId);
+  const leaves = (id: string) =>
+    standIns.some((entry) => entry.exerciseId === id) &&
+    memory.lineup.every((entry) => entry.exerciseId !== id || standIns.includes(entry));
+  // A swap of its stand-in belongs to the place, and would otherwise fall to some other exercise.
+  const cycleSwaps = memory.cycleSwaps.map((swap) =>
+    leaves(swap.from) ? { ...swap, from: exerciseId } : swap,
+  );
+  const excluded = memory.excluded.filter((id) => id !== exerciseId);
+  return rebuild(programme, { ...memory, excluded, cycleSwaps }, context);
+}
 
-/** The harder moves that the next cycle will bring, and those that the trainee has turned down. */
+/** Refuses a profile that would leave some later cycle with too few exercises. */
+export function checkPlannable(profile: Profile, excluded: readonly string[] = []): void {
+  try {
+    checkEveryPhase({ ...firstMemory(profile), excluded: [...excluded] });
+  } catch (error) {
+    if (!(error instanceof PlanError)) throw error;
+    const remedies = [
+      "add some equipment",
+      ...(profile.spare?.length ? ["go easy on fewer joints"] : []),
+      ...(excluded.length > 0 ? ["allow some excluded exercises again"] : []),
+    ];
+    throw new PlanError(
+      `That leaves too few exercises for a full session. You could ${remedies.join(", or ")}.`,
+    );
+  }
+}
+
+const isWithinReach = (exerciseId: string, { builtFor, excluded }: PlanMemory): boolean => {
+  const exercise = exerciseById(exerciseId);
+  const isAllowed = suits(exercise, builtFor) && !excluded.includes(exerciseId);
+  return isAllowed && exercise.difficulty <= DIFFICULTY_CAP[builtFor.experience] + 1;
+};
+
+const bookedFor = ({ cycle, memory }: Programme, exerciseId: string) =>
+  memory.progressions.find(({ from, fromCycle }) => from === exerciseId && fromCycle > cycle.index);
+
+/**
+ * The harder moves that the next cycle will bring, and those that the trainee has turned down. One that an exclusion,
+ * the gym or a joint now rules out is not promised, but stays booked in case that changes.
+ */
 export const pendingProgressions = ({ cycle, memory }: Programme): EarnedProgression[] =>
-  memory.progressions.filter(({ fromCycle }) => fromCycle > cycle.index);
+  memory.progressions.filter(({ to, fromCycle }) => fromCycle > cycle.index && isWithinReach(to, memory));
 
 /** The harder moves that came in with this cycle. */
 export const arrivedProgressions = ({ cycle, memory }: Programme): EarnedProgression[] =>
@@ -40,22 +83,29 @@ export const arrivedProgressions = ({ cycle, memory }: Programme): EarnedProgres
  * equipment and one level above their difficulty cap, or it is already booked.
  */
 export function recordEarnedProgression(programme: Programme, exerciseId: string): Programme {
-  const { builtFor, excluded, progressions } = programme.memory;
+  const { cycle, memory } = programme;
   const to = exerciseById(exerciseId).nextProgression;
-  if (to === null || excluded.includes(to)) return programme;
-  const next = exerciseById(to);
-  const withinReach = suits(next, builtFor) && next.difficulty <= DIFFICULTY_CAP[builtFor.experience] + 1;
-  if (!withinReach || pendingProgressions(programme).some(({ from }) => from === exerciseId))
-    return programme;
-  const earned = { from: exerciseId, to, fromCycle: programme.cycle.index + 1, kept: false };
+  if (to === null || !isWithinReach(to, memory) || bookedFor(programme, exerciseId)) return programme;
+  // A stand-in for a day, or an exercise added to one workout, has no place for a step to take.
+  if (!cycle.sessions.flatMap(itemsOf).some((item) => item.exerciseId === exerciseId)) return programme;
+  const earned = { from: exerciseId, to, fromCycle: cycle.index + 1, kept: false };
   return remember(programme, {
-    progressions: [...progressions.filter(({ from }) => from !== exerciseId), earned],
+    progressions: [...memory.progressions.filter(({ from }) => from !== exerciseId), earned],
+  });
+}
+
+/** Takes back the step that is booked for the next cycle, if there is one. */
+export function cancelEarnedProgression(programme: Programme, exerciseId: string): Programme {
+  const booked = bookedFor(programme, exerciseId);
+  if (!booked) return programme;
+  return remember(programme, {
+    progressions: programme.memory.progressions.filter((step) => step !== booked),
   });
 }
 
 /** Turns down a pending progression, or with `kept` false takes it after all. */
 export function keepCurrentMove(programme: Programme, exerciseId: string, kept = true): Programme {
-  const pending = pendingProgressions(programme).find(({ from }) => from === exerciseId);
+  const pending = bookedFor(programme, exerciseId);
   return remember(programme, {
     progressions: programme.memory.progressions.map((earned) =>
       earned === pending ? { ...earned, kept } : earned,

@@ -146,7 +146,15 @@ const inQueueOrder = (a: SessionDraft, b: SessionDraft) => a.weekNo - b.weekNo |
 const contentOf = ({ kind, blocks, cardio }: SessionDraft) =>
   JSON.stringify([
     kind,
-    mapItems({ blocks }, (item) => [item.exerciseId, item.sets, item.restSec, item.swappedFrom]),
+    mapItems({ blocks }, (item) => [
+      item.exerciseId,
+      item.sets,
+      item.repLow,
+      item.repHigh,
+      item.restSec,
+      item.swappedFrom,
+      item.swapScope,
+    ]),
     cardio && [cardio.type, cardio.rounds, cardio.workSec, cardio.restSec],
   ]);
 

@@ -1,4 +1,5 @@
 import { earlierOf, type LocalDate } from "../dates";
+import { itemsOf } from "./blocks";
 import { PlanError } from "./errors";
 import type { Calendar, PlanItem, PlanSession, Programme } from "./types";
 
@@ -22,6 +23,14 @@ export function sessionById({ cycle }: Programme, sessionId: string): PlanSessio
   const session = cycle.sessions.find(({ id }) => id === sessionId);
   if (!session) throw new PlanError("That session is no longer in your plan.");
   return session;
+}
+
+export function findItem({ cycle }: Programme, itemId: string): { session: PlanSession; item: PlanItem } {
+  for (const session of cycle.sessions) {
+    const item = itemsOf(session).find(({ id }) => id === itemId);
+    if (item) return { session, item };
+  }
+  throw new PlanError("That exercise is no longer in your plan.");
 }
 
 /** Its week and day, which outlast a change to the number of days. */

@@ -1,30 +1,43 @@
-import { exerciseById, type Exercise } from "../catalog";
+import { exerciseById, isCustomId, type Exercise } from "../catalog";
 import type { Profile } from "../profile";
-import type { CardioBlock, Phase, PlanSession } from "./types";
+import { REP_RANGES } from "./phases";
+import type { CardioBlock, Phase, PlanItem, PlanSession } from "./types";
 
 type Length = Pick<Profile, "sessionMinutes">;
 export type Intervals = Pick<CardioBlock, "rounds" | "workSec" | "restSec">;
 
-const SET_SECONDS: Record<Phase, number> = { hypertrophy: 40, strength: 25, endurance: 58 };
+/** A set of 4–6 reps takes 25 s, one of 8–12 takes 40 and one of 12–20 takes 58. */
+const SET_SECONDS = { base: 10, perRep: 3 };
 const SETUP_SECONDS = 60;
 const CHANGEOVER_SECONDS = 30;
 
 const warmUpSeconds = (phase: Phase, { sessionMinutes }: Length): number =>
   (sessionMinutes === 30 ? 180 : 300) + (phase === "strength" ? 120 : 0);
 
-const setSeconds = (exercise: Exercise, phase: Phase): number =>
-  SET_SECONDS[phase] * (exercise.unilateral ? 2 : 1);
+interface TimedMove {
+  exercise: Pick<Exercise, "unilateral">;
+  sets: number;
+  /** The phase's, unless the trainee has changed it. */
+  range?: Pick<PlanItem, "repLow" | "repHigh">;
+}
+
+function setSeconds({ exercise, range }: TimedMove, phase: Phase): number {
+  const { repLow, repHigh } = range ?? REP_RANGES[phase];
+  return (SET_SECONDS.base + (SET_SECONDS.perRep * (repLow + repHigh)) / 2) * (exercise.unilateral ? 2 : 1);
+}
+
+/** A custom exercise, which can stand in for a day, has no sides. */
+const timed = (item: PlanItem) => ({
+  ...item,
+  exercise: isCustomId(item.exerciseId) ? { unilateral: false } : exerciseById(item.exerciseId),
+  range: item,
+});
 
 /** No rest follows the last round. */
 export const intervalsLengthSec = ({ rounds, workSec, restSec }: Intervals): number =>
   rounds * workSec + (rounds - 1) * restSec;
 
 export const cardioSeconds = (intervals: Intervals): number => SETUP_SECONDS + intervalsLengthSec(intervals);
-
-interface TimedMove {
-  exercise: Exercise;
-  sets: number;
-}
 
 /** Sets alternate A, B, A, B, and no rest follows the last. Includes the walk to the next block. */
 export const blockSeconds = (
@@ -35,8 +48,8 @@ export const blockSeconds = (
   phase: Phase,
 ): number =>
   SETUP_SECONDS +
-  a.sets * (setSeconds(a.exercise, phase) + restAfterA) +
-  b.sets * (setSeconds(b.exercise, phase) + restAfterB) -
+  a.sets * (setSeconds(a, phase) + restAfterA) +
+  b.sets * (setSeconds(b, phase) + restAfterB) -
   (a.sets > b.sets ? restAfterA : restAfterB) +
   CHANGEOVER_SECONDS;
 
@@ -51,7 +64,7 @@ export function estimatedMinutes(
 ): number {
   let seconds = overheadSeconds(phase, length, cardio);
   for (const { items } of blocks) {
-    const [a, b] = items.map((item) => ({ ...item, exercise: exerciseById(item.exerciseId) }));
+    const [a, b] = items.map(timed);
     if (a) seconds += blockSeconds(a, a.restSec, b ?? { ...a, sets: 0 }, b?.restSec ?? 0, phase);
   }
   return Math.round(seconds / 60);

@@ -1,2 +1,3 @@
 export * from "./alternatives";
-export { swapExercise, type Swap } from "./swap";
+export * from "./obstacles";
+export { swapExercise, withStandIn, type Swap } from "./swap";

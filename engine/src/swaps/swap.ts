@@ -1,5 +1,7 @@
 import { exerciseById } from "../catalog";
 import {
+  findItem,
+  isFocusItem,
   itemsOf,
   mapItems,
   PlanError,
@@ -8,8 +10,9 @@ import {
   type Programme,
   type SwapScope,
 } from "../plan";
-import { isOpen, plannedId, withSessions } from "../plan/queue";
-import { suits } from "../profile";
+import { isOpen, isPlanned, plannedId, withSessions } from "../plan/queue";
+import { leadAlike } from "../plan/volume";
+import { checkAllowed } from "./obstacles";
 
 export interface Swap {
   itemId: string;
@@ -19,27 +22,33 @@ export interface Swap {
   suggestedWeight?: number | null;
 }
 
-export function findItem({ cycle }: Programme, itemId: string) {
-  for (const session of cycle.sessions) {
-    const item = itemsOf(session).find(({ id }) => id === itemId);
-    if (item) return { session, item, exercise: exerciseById(item.exerciseId) };
-  }
-  throw new PlanError("That exercise is no longer in your plan.");
-}
+/** An item with another exercise for one day, for showing and training. It is never stored in the plan. */
+export const withStandIn = (item: PlanItem, exerciseId: string): PlanItem =>
+  exerciseId === item.exerciseId
+    ? item
+    : { ...item, exerciseId, swappedFrom: item.exerciseId, swapScope: "session", suggestedWeight: null };
 
-const holds = (session: PlanSession, exerciseId: string) =>
-  itemsOf(session).some((item) => item.exerciseId === exerciseId);
+const holdsElsewhere = (session: PlanSession, item: PlanItem, exerciseId: string) =>
+  itemsOf(session).some((other) => other !== item && other.exerciseId === exerciseId);
 
-function swapped(item: PlanItem, { itemId, exerciseId, scope, suggestedWeight }: Swap): PlanItem {
-  const original = plannedId(item);
-  const undone = original === exerciseId;
-  return {
-    ...item,
-    exerciseId,
-    suggestedWeight: item.id === itemId ? (suggestedWeight ?? null) : null,
-    swappedFrom: undone ? null : original,
-    swapScope: undone ? null : scope,
-  };
+/**
+ * The exercise that has an item's place in the sessions to come. A workout under way keeps its exercises when an
+ * exclusion or an edit changes the plan around it.
+ */
+function successorOf(item: PlanItem, home: PlanSession, { cycle, memory }: Programme): string {
+  const own = plannedId(item);
+  const ahead = cycle.sessions.filter(isPlanned);
+  if (ahead.some((session) => itemsOf(session).some((other) => plannedId(other) === own))) return own;
+  const standIn = memory.lineup.find(({ dayNo, standsInFor }) => dayNo === home.dayNo && standsInFor === own);
+  if (standIn) return standIn.exerciseId;
+  const familiar = new Set(itemsOf(home).map(plannedId));
+  const sameDay = ahead.find(({ dayNo, kind }) => dayNo === home.dayNo && kind === home.kind);
+  const wanted = exerciseById(own);
+  const newcomers = (sameDay ? itemsOf(sameDay) : [])
+    .filter((other) => !familiar.has(plannedId(other)) && !isFocusItem(other, sameDay!, { cycle, memory }))
+    .map((other) => exerciseById(plannedId(other)))
+    .filter((other) => leadAlike(other, wanted));
+  return (newcomers.find(({ pattern }) => pattern === wanted.pattern) ?? newcomers[0])?.id ?? own;
 }
 
 /**
@@ -48,28 +57,51 @@ function swapped(item: PlanItem, { itemId, exerciseId, scope, suggestedWeight }:
  */
 export function swapExercise(programme: Programme, swap: Swap): Programme {
   const { session: home, item: chosen } = findItem(programme, swap.itemId);
-  const { memory } = programme;
   const to = exerciseById(swap.exerciseId);
   if (!isOpen(home)) throw new PlanError("A finished session cannot be changed.");
-  if (holds(home, to.id)) throw new PlanError(`${to.name} is already in this session.`);
-  if (!suits(to, memory.builtFor)) throw new PlanError(`${to.name} needs equipment that you do not have.`);
-  if (memory.excluded.includes(to.id)) throw new PlanError(`You asked never to get ${to.name}.`);
+  if (holdsElsewhere(home, chosen, to.id)) throw new PlanError(`${to.name} is already in this session.`);
+  checkAllowed(to, programme);
 
-  const from = plannedId(chosen);
-  const isTarget = (item: PlanItem) =>
-    item === chosen || (swap.scope === "cycle" && plannedId(item) === from);
-  const changed = withSessions(
-    programme,
-    programme.cycle.sessions.map((session) => {
-      const target = itemsOf(session).find(isTarget);
-      const reachable = session === home || session.status === "planned";
-      if (!target || !reachable || holds(session, to.id)) return session;
-      const blocks = mapItems(session, (item) => (item === target ? swapped(item, swap) : item));
-      return { ...session, blocks };
-    }),
-  );
-  if (swap.scope === "session") return changed;
-  const others = memory.cycleSwaps.filter((earlier) => earlier.from !== from);
-  const cycleSwaps = from === to.id ? others : [...others, { from, to: to.id }];
-  return { ...changed, memory: { ...memory, cycleSwaps } };
+  const isForCycle = swap.scope === "cycle";
+  const from = isForCycle && !isPlanned(home) ? successorOf(chosen, home, programme) : plannedId(chosen);
+  const earlier = programme.memory.cycleSwaps;
+  const others = earlier.filter((other) => other.from !== from && other.from !== plannedId(chosen));
+  const cycleSwaps = !isForCycle ? earlier : from === to.id ? others : [...others, { from, to: to.id }];
+
+  // An item says how it departs from the cycle, so that drafting the sessions again gives them back as they are.
+  function swapped(item: PlanItem): PlanItem {
+    const original = plannedId(item);
+    const usual = cycleSwaps.find((other) => other.from === original)?.to ?? original;
+    const swapScope = to.id !== usual ? swap.scope : to.id === original ? null : "cycle";
+    return {
+      ...item,
+      exerciseId: to.id,
+      suggestedWeight: item === chosen ? (swap.suggestedWeight ?? null) : null,
+      swappedFrom: swapScope && original,
+      swapScope,
+    };
+  }
+  const sessions = programme.cycle.sessions.map((session) => {
+    const isReached = isForCycle && isPlanned(session);
+    const target =
+      session === home
+        ? chosen
+        : isReached
+          ? itemsOf(session).find((item) => plannedId(item) === from)
+          : null;
+    if (!target) return session;
+    const isDouble = holdsElsewhere(session, target, to.id);
+    // A session that has the new exercise already goes back to its own.
+    const changed = isDouble ? unswapped(target, session) : swapped(target);
+    return { ...session, blocks: mapItems(session, (item) => (item === target ? changed : item)) };
+  });
+  const changed = withSessions(programme, sessions);
+  return isForCycle ? { ...changed, memory: { ...programme.memory, cycleSwaps } } : changed;
+}
+
+function unswapped(item: PlanItem, session: PlanSession): PlanItem {
+  const exerciseId = plannedId(item);
+  return item.swapScope === "cycle" && !holdsElsewhere(session, item, exerciseId)
+    ? { ...item, exerciseId, swappedFrom: null, swapScope: null }
+    : item;
 }

@@ -1,4 +1,4 @@
-import type { Equipment, Exercise, Muscle } from "@workout/engine/catalog";
+import type { Equipment, Exercise, Joint, Muscle } from "@workout/engine/catalog";
 import type { Phase, SessionKind } from "@workout/engine/plan";
 import type { CardioType, FocusArea, Profile, Unit } from "@workout/engine/profile";
 import type { SetKind } from "@workout/engine/progression";
@@ -92,6 +92,14 @@ export const EXPERIENCE_LABELS: Record<Profile["experience"], string> = {
 export const GYM_LABELS: Record<Profile["equipment"], string> = {
   full_gym: "Full gym",
   free_weights: "Free weights only",
+};
+
+export const JOINT_LABELS: Record<Joint, string> = {
+  knees: "Knees",
+  shoulders: "Shoulders",
+  lower_back: "Lower back",
+  wrists: "Wrists",
+  elbows: "Elbows",
 };
 
 export const FOCUS_LABELS: Record<FocusArea, string> = {

@@ -1,14 +1,15 @@
-import { REP_RANGES } from "@workout/engine/plan";
+import { itemsOf, REP_RANGES, type PlanSession } from "@workout/engine/plan";
 import { advise, type Advice, type AdviceRequest } from "@workout/engine/progression";
 import { logSoFar, nextOutingOf, type OpenWorkout, type WorkoutItem } from "@workout/engine/workout";
 import { useMemo } from "react";
-import { adviceRequest, ownEquipment, type PlannedExercise } from "@/stores/advice";
+import { adviceRequest, type PlannedExercise } from "@/stores/advice";
 import { useChoices } from "@/stores/choices";
 import { exerciseOf } from "@/stores/customExercises";
 import { useExerciseState, useLog } from "@/stores/log";
 import { usePlan } from "@/stores/plan";
 import { useProfile } from "@/stores/profile";
 import { useToday } from "@/stores/today";
+import { useVenue } from "./useVenue";
 
 export interface Advised {
   request: AdviceRequest;
@@ -17,17 +18,18 @@ export interface Advised {
 
 /**
  * The request for an exercise, kept up to date with the log, the choices and the profile. It is always for today:
- * the weeks until a later session are not a break.
+ * the weeks until a later session are not a break. The weights are those of the gym where `session` is trained.
  */
 export function useAdviceRequest(
   { exerciseId, repLow, repHigh }: PlannedExercise,
   deload = false,
+  session?: PlanSession,
 ): AdviceRequest {
   const log = useLog();
   const choices = useChoices((all) => all[exerciseId]);
   const profile = useProfile((state) => state.profile);
   const date = useToday(({ today }) => today);
-  const own = ownEquipment.useValue();
+  const own = useVenue(session).gym?.weights;
   return useMemo(
     () => adviceRequest({ exerciseId, repLow, repHigh }, { ...log, profile, choices, own, date, deload }),
     [exerciseId, repLow, repHigh, log, profile, choices, own, date, deload],
@@ -35,8 +37,8 @@ export function useAdviceRequest(
 }
 
 /** What to lift for a planned exercise. */
-export function useAdvice(item: PlannedExercise, deload = false): Advised {
-  const request = useAdviceRequest(item, deload);
+export function useAdvice(item: PlannedExercise, deload = false, session?: PlanSession): Advised {
+  const request = useAdviceRequest(item, deload, session);
   return useMemo(() => ({ request, advice: advise(request) }), [request]);
 }
 
@@ -58,5 +60,8 @@ export function useNextAdvice(exerciseId: string): Advised & { itemId: string | 
   const { deload, itemId, ...range } = programme
     ? nextOutingOf(programme, exerciseId, adviceState)
     : { ...REP_RANGES.hypertrophy, deload: false, itemId: null };
-  return { ...useAdvice({ exerciseId, ...range }, deload), itemId };
+  const session = programme?.cycle.sessions.find((planned) =>
+    itemsOf(planned).some(({ id }) => id === itemId),
+  );
+  return { ...useAdvice({ exerciseId, ...range }, deload, session), itemId };
 }

@@ -4,7 +4,9 @@ import { useMemo } from "react";
 import { useTheme } from "@/hooks/useTheme";
 import { useProfile } from "@/stores/profile";
 import { OnboardingScreen } from "./onboarding/OnboardingScreen";
+import { editRoutes } from "./screens/edit/routes";
 import { exerciseRoutes } from "./screens/exercise/routes";
+import { gymRoutes } from "./screens/gyms/routes";
 import { historyRoutes } from "./screens/history/routes";
 import { importRoutes } from "./screens/import/routes";
 import { planRoutes } from "./screens/plan/routes";
@@ -17,7 +19,9 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Tabs,
     Onboarding: { screen: OnboardingScreen, options: { gestureEnabled: false } },
+    ...editRoutes,
     ...exerciseRoutes,
+    ...gymRoutes,
     ...historyRoutes,
     ...importRoutes,
     ...planRoutes,

@@ -8,16 +8,14 @@ import {
   type LiftedExercise,
   type RepRange,
 } from "@workout/engine/progression";
-import { noOwnEquipment, ownEquipmentSchema, type OwnEquipment } from "@workout/engine/weights";
+import type { OwnEquipment } from "@workout/engine/weights";
 import { useChoices } from "./choices";
 import { exerciseOf } from "./customExercises";
+import { venueOn } from "./gyms";
 import { useLog } from "./log";
-import { definePreference } from "./preferences";
 import { useProfile, type StoredProfile } from "./profile";
 
 export type PlannedExercise = RepRange & { exerciseId: string };
-
-export const ownEquipment = definePreference("ownEquipment", ownEquipmentSchema, noOwnEquipment("kg"));
 
 /** All that advice depends on besides the exercise. */
 interface Circumstances extends Pick<AdviceRequest, "date" | "deload" | "workoutDates"> {
@@ -25,7 +23,7 @@ interface Circumstances extends Pick<AdviceRequest, "date" | "deload" | "workout
   /** Null for someone who is looking around. */
   profile: StoredProfile | null;
   choices: Choices | undefined;
-  own: OwnEquipment;
+  own: OwnEquipment | undefined;
 }
 
 const logs = new WeakMap<Circumstances["states"], LiftedExercise[]>();
@@ -65,7 +63,7 @@ export function adviceOn(item: PlannedExercise, date: LocalDate, deload = false)
     ...useLog.getState(),
     ...useProfile.getState(),
     choices: useChoices.getState()[item.exerciseId],
-    own: ownEquipment.get(),
+    own: venueOn(date).gym?.weights,
     date,
     deload,
   });

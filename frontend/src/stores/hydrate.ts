@@ -3,6 +3,7 @@ import { write, type Transaction } from "@/db/database";
 import { attempt } from "./attempt";
 import { hydrateChoices } from "./choices";
 import { hydrateCustomExercises } from "./customExercises";
+import { hydrateGyms } from "./gyms";
 import { hydrateLog } from "./log";
 import { hydrateNotes } from "./notes";
 import { hydratePlan, refreshPlan } from "./plan";
@@ -18,6 +19,7 @@ export const useHydration = create(() => ({ generation: 0 }));
 const HYDRATORS = [
   hydratePreferences,
   hydrateProfile,
+  hydrateGyms,
   hydratePremium,
   hydratePlan,
   hydrateCustomExercises,

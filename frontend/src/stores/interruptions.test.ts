@@ -8,7 +8,7 @@ import { trainFor } from "@/testing/history";
 import { contents, disk, rows } from "@/testing/sqlite";
 import { logNextSession } from "@/testing/training";
 import { attempt } from "./attempt";
-import { ownEquipment } from "./advice";
+import { editWeights } from "./gymEdits";
 import { finishWorkout } from "./finishWorkout";
 import { hydrateStores } from "./hydrate";
 import { changeLog, loadWholeLog, useLog } from "./log";
@@ -224,7 +224,7 @@ describe("at the same moment", () => {
 
   test("a change queued behind Delete all data brings nothing back", async () => {
     await trained(1);
-    await ownEquipment.edit((own) => ({ ...own, dumbbells: [8] }));
+    await editWeights(useProfile.getState().profile.gymId, (own) => ({ ...own, dumbbells: [8] }));
     await Promise.allSettled([putInPlace(await prepareReplacement(NO_DATA)), editProfile({ unit: "lb" })]);
     const { entitlements: _kept, ...personal } = contents();
     expect(Object.values(personal).flat()).toEqual([]);

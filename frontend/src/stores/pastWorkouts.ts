@@ -17,6 +17,7 @@ import { randomUUID } from "expo-crypto";
 import { write } from "@/db/database";
 import { adviceOn } from "./advice";
 import { exerciseOf } from "./customExercises";
+import { sessionIn, venueOn } from "./gyms";
 import { changeLogIn } from "./log";
 import { changePlanIn, currentProgramme, storeProgramme } from "./plan";
 import { currentProfile, useProfile } from "./profile";
@@ -35,7 +36,8 @@ export type EditTarget = {
 function blankWorkout(date: LocalDate, minutes: number): Workout {
   const start = setHours(startOfLocalDate(date), USUAL_HOUR).getTime();
   const bodyMassKg = useProfile.getState().profile?.bodyMassKg ?? null;
-  return newWorkout({ id: randomUUID(), date, start, end: start + minutes * 60_000, bodyMassKg });
+  const gymId = venueOn(date).gym?.id ?? null;
+  return newWorkout({ id: randomUUID(), date, start, end: start + minutes * 60_000, bodyMassKg, gymId });
 }
 
 /** As the player would have filled it in. */
@@ -59,8 +61,9 @@ function asPlanned(item: PlanItem, { date, weekNo }: PlanSession): ExerciseForm 
 
 function formOfSession(sessionId: string): WorkoutForm | null {
   const { phase, sessions } = currentProgramme().cycle;
-  const session = sessions.find(({ id }) => id === sessionId);
-  if (!session) return null;
+  const planned = sessions.find(({ id }) => id === sessionId);
+  if (!planned) return null;
+  const session = sessionIn(venueOn(planned.date), planned, currentProgramme());
   const minutes = estimatedMinutes({ ...session, cardio: null }, phase, currentProfile());
   const form = formOf({ ...blankWorkout(session.date, minutes), sessionId, kind: session.kind });
   return { ...form, exercises: itemsOf(session).map((item) => asPlanned(item, session)) };

@@ -7,11 +7,14 @@ import { haptics } from "@/services/haptics";
 import { ANSWERS, freshApp } from "@/testing/app";
 import { disk, rows } from "@/testing/sqlite";
 import { logSet } from "@/testing/training";
-import { ownEquipment, suggestedKg } from "./advice";
+import { suggestedKg } from "./advice";
 import { finishWorkout } from "./finishWorkout";
 import { editNote, noteOf } from "./notes";
 import { changePlan, currentProgramme, refreshPlan } from "./plan";
 import { usePremium } from "./premium";
+import { editWeights } from "./gymEdits";
+import { gymById } from "./gyms";
+import { currentProfile } from "./profile";
 import { completeOnboarding, editProfile } from "./profileEdits";
 import { swapPlanItem } from "./swaps";
 import {
@@ -305,7 +308,9 @@ test("a workout outside the plan is free for seven days", async () => {
 
 test("quick edits of the trainee's own weights build on each other", async () => {
   await Promise.all(
-    [8, 12].map((weight) => ownEquipment.edit((own) => ({ ...own, dumbbells: [...own.dumbbells, weight] }))),
+    [8, 12].map((weight) =>
+      editWeights(currentProfile().gymId, (own) => ({ ...own, dumbbells: [...own.dumbbells, weight] })),
+    ),
   );
-  expect(ownEquipment.get().dumbbells).toEqual([8, 12]);
+  expect(gymById(currentProfile().gymId).weights.dumbbells).toEqual([8, 12]);
 });

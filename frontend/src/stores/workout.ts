@@ -2,6 +2,7 @@ import { daysBetween, localDateOf } from "@workout/engine/dates";
 import type { ExerciseResult } from "@workout/engine/log";
 import {
   abandonSession,
+  ADDED_EXERCISE,
   nextSession,
   PlanError,
   startSession,
@@ -25,13 +26,12 @@ import { now } from "@/services/clock";
 import { suggestedKg } from "./advice";
 import { exerciseOf } from "./customExercises";
 import { isOffPlanLocked, isSessionLocked } from "./gate";
+import { sessionIn, venueOn } from "./gyms";
 import { limitsOn } from "./limits";
 import { stateOf, type WorkoutRecord } from "./log";
 import { changePlanIn, currentProgramme } from "./plan";
 import { usePremium } from "./premium";
 import { currentProfile } from "./profile";
-
-const ADDED_EXERCISE = { sets: 3, restSec: 90 };
 
 export interface WorkoutSummary {
   record: WorkoutRecord;
@@ -103,11 +103,13 @@ const begin = (sessionFor: (transaction: Transaction) => Promise<PlanSession | n
     const session = await sessionFor(transaction);
     const start = now();
     const { isPremium } = usePremium.getState();
-    const open = beginWorkout(session, { date: localDateOf(start), start, gymId: null, premium: isPremium });
+    const date = localDateOf(start);
+    const gymId = venueOn(date).gym?.id ?? null;
+    const open = beginWorkout(session, { date, start, gymId, premium: isPremium });
     await storeWorkout(transaction, { open, summary: null });
   });
 
-/** Starts the next session today, within today's limits. */
+/** Starts the next session today, in today's gym and within today's limits. */
 export const startWorkout = (): Promise<void> =>
   begin(async (transaction) => {
     const { isPremium } = usePremium.getState();
@@ -118,7 +120,8 @@ export const startWorkout = (): Promise<void> =>
       startSession(plan, context, (item) => suggestedKg(item, context.today)),
     );
     const session = nextSession(programme);
-    return withinLimits(session, limitsOn(session.date), programme).session;
+    const there = sessionIn(venueOn(session.date), session, programme);
+    return withinLimits(there, limitsOn(session.date), programme).session;
   });
 
 export function canTrainOffPlan(): boolean {

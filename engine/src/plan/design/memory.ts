@@ -1,6 +1,7 @@
 // What the generator remembers, and how each event changes it.
 import * as v from "valibot";
 import { FOCUS_AREAS, gearOf, profileSchema, type Profile } from "../../profile";
+import { cycleEditsSchema, NO_EDITS } from "../editsSchema";
 
 const idsSchema = v.array(v.string());
 const replacementSchema = v.object({ from: v.string(), to: v.string() });
@@ -36,6 +37,7 @@ export const designMemorySchema = v.object({
   /** "Never give me this exercise." */
   excluded: idsSchema,
   cycleSwaps: v.array(replacementSchema),
+  edits: cycleEditsSchema,
   progressions: v.array(v.object({ ...replacementSchema.entries, fromCycle: v.number(), kept: v.boolean() })),
 });
 
@@ -69,6 +71,7 @@ export const firstMemory = (builtFor: Profile, familiar: readonly string[] = [])
   familiar: [...familiar],
   excluded: [],
   cycleSwaps: [],
+  edits: NO_EDITS,
   progressions: [],
 });
 
@@ -78,14 +81,19 @@ export const withProfile = <Memory extends DesignMemory>(memory: Memory, builtFo
     ? { ...memory, builtFor }
     : { ...memory, builtFor, lineup: [], previousLineup: [], liftingSeconds: null };
 
-/** Forgets the cycle's exercises, but for those that its swaps replace. */
+const isTouched = (exerciseId: string, { cycleSwaps, edits }: DesignMemory) =>
+  cycleSwaps.some(({ from }) => from === exerciseId) ||
+  exerciseId in edits.changed ||
+  edits.removed.includes(exerciseId);
+
+/** Forgets the cycle's exercises, but for those that the trainee has swapped, changed or removed. */
 export const withoutLineup = <Memory extends DesignMemory>(
   memory: Memory,
   familiar: readonly string[] = memory.familiar,
 ): Memory => ({
   ...memory,
   familiar: [...familiar],
-  lineup: memory.lineup.filter(({ exerciseId }) => memory.cycleSwaps.some(({ from }) => from === exerciseId)),
+  lineup: memory.lineup.filter(({ exerciseId }) => isTouched(exerciseId, memory)),
   liftingSeconds: null,
 });
 
@@ -104,5 +112,6 @@ export const forNextCycle = <Memory extends DesignMemory>(
   cardioCycles: memory.cardioCycles + (memory.builtFor.cardioType === "none" ? 0 : 1),
   familiar: [...familiar],
   cycleSwaps: [],
+  edits: NO_EDITS,
   progressions: memory.progressions.filter(({ kept }) => !kept),
 });

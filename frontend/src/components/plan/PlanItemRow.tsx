@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { exerciseById } from "@workout/engine/catalog";
-import type { PlanItem } from "@workout/engine/plan";
+import { isDeloadWeek, type PlanItem, type PlanSession } from "@workout/engine/plan";
 import { formatLoad, formatRange } from "@workout/engine/progression";
 import { Icon, IconButton, Stack, Text } from "@/components/ui";
 import { useAdvice } from "@/hooks/useAdvice";
@@ -15,15 +15,15 @@ const WRAPPING = { flexWrap: "wrap", rowGap: 0 } as const;
 
 interface Props {
   item: PlanItem;
-  deload: boolean;
+  session: PlanSession;
   isFocus?: boolean;
   /** Absent once the session is closed, when there is no weight to suggest either. */
   onSwap?: (itemId: string) => void;
 }
 
-export function PlanItemRow({ item, deload, isFocus, onSwap }: Props) {
+export function PlanItemRow({ item, session, isFocus, onSwap }: Props) {
   const navigation = useNavigation();
-  const { advice, request } = useAdvice(item, deload);
+  const { advice, request } = useAdvice(item, isDeloadWeek(session.weekNo), session);
   const { exercise, unit } = request;
   const target = `${item.sets} × ${formatRange(exercise, item)}${exercise.unilateral ? " a side" : ""}`;
   const load = onSwap && advice.load && formatLoad(exercise, advice.load, unit);
@@ -31,7 +31,10 @@ export function PlanItemRow({ item, deload, isFocus, onSwap }: Props) {
   const trend =
     load && (advice.move === "increase" || advice.move === "decrease") ? TRENDS[advice.move] : null;
   const focus = isFocus ? "This week’s focus" : null;
-  const origin = item.swappedFrom && `In place of ${exerciseById(item.swappedFrom).name}`;
+  const origin =
+    item.swappedFrom &&
+    item.swappedFrom !== exercise.id &&
+    `In place of ${exerciseById(item.swappedFrom).name}`;
   return (
     <ExerciseRow
       exercise={exercise}

@@ -1,12 +1,4 @@
-import { exerciseById } from "@workout/engine/catalog";
-import {
-  isDeloadWeek,
-  isFocusItem,
-  isOpen,
-  type PlanItem,
-  type PlanSession,
-  type Programme,
-} from "@workout/engine/plan";
+import { isFocusItem, isOpen, type PlanItem, type PlanSession, type Programme } from "@workout/engine/plan";
 import { Fragment, memo } from "react";
 import { View } from "react-native";
 import { SwapSheet } from "@/components/swap/SwapSheet";
@@ -14,20 +6,21 @@ import { useSwapSheet } from "@/components/swap/useSwapSheet";
 import { Card, Stack, Text } from "@/components/ui";
 import { MUSCLE_LABELS } from "@/constants/labels";
 import { themedStyles } from "@/hooks/useTheme";
+import { exerciseOf } from "@/stores/customExercises";
 import { PlanItemRow } from "./PlanItemRow";
 import { SessionExtras } from "./SessionExtras";
 
-const leadOf = ({ exerciseId }: PlanItem) => MUSCLE_LABELS[exerciseById(exerciseId).muscles[0]];
+const leadOf = ({ exerciseId }: PlanItem) => MUSCLE_LABELS[exerciseOf(exerciseId).muscles[0]];
 
 interface Props {
   programme: Programme;
   session: PlanSession;
-  /** The session within the day's limits, if there are any. */
-  trained?: PlanSession;
+  /** The session in that day's gym, and within its limits. */
+  trained: PlanSession;
 }
 
 /** A session's paired blocks and cardio, with the swap sheet for its rows. */
-export function SessionBlocks({ programme, session, trained = session }: Props) {
+export function SessionBlocks({ programme, session, trained }: Props) {
   const swap = useSwapSheet();
 
   return (
@@ -38,7 +31,7 @@ export function SessionBlocks({ programme, session, trained = session }: Props) 
           blockNo={at + 1}
           items={items}
           focusItemId={items.find((item) => isFocusItem(item, session, programme))?.id}
-          deload={isDeloadWeek(session.weekNo)}
+          session={session}
           onSwap={isOpen(session) ? swap.open : undefined}
         />
       ))}
@@ -53,11 +46,11 @@ interface BlockProps {
   items: PlanItem[];
   /** The week's added move for a focus area, if it is in this block. */
   focusItemId?: string;
-  deload: boolean;
+  session: PlanSession;
   onSwap?: (itemId: string) => void;
 }
 
-const Block = memo(function Block({ blockNo, items, focusItemId, deload, onSwap }: BlockProps) {
+const Block = memo(function Block({ blockNo, items, focusItemId, session, onSwap }: BlockProps) {
   const styles = useStyles();
   const rests = items.map(({ restSec }) => `${restSec} s`).join(", then ");
   return (
@@ -76,7 +69,7 @@ const Block = memo(function Block({ blockNo, items, focusItemId, deload, onSwap 
                 <View style={styles.rule} />
               </View>
             )}
-            <PlanItemRow item={item} isFocus={item.id === focusItemId} deload={deload} onSwap={onSwap} />
+            <PlanItemRow item={item} isFocus={item.id === focusItemId} session={session} onSwap={onSwap} />
           </Fragment>
         ))}
       </Card>

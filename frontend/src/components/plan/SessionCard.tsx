@@ -1,9 +1,10 @@
-import { exerciseById } from "@workout/engine/catalog";
 import { estimatedMinutes, isOpen, itemsOf, type PlanSession, type Programme } from "@workout/engine/plan";
 import { ExerciseStill } from "@/components/ExerciseStill";
 import { Card, Icon, Stack, Text, Touchable, useIsCramped } from "@/components/ui";
 import { CARDIO_LABELS, counted, SESSION_KIND_LABELS } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
+import { useSessionThere } from "@/hooks/useVenue";
+import { exerciseOf } from "@/stores/customExercises";
 import { useToday } from "@/stores/today";
 import { longDate, shortDate } from "@/utils/dateLabels";
 import { SessionBadge } from "./SessionBadge";
@@ -12,7 +13,8 @@ import { useOpenSession } from "./useOpenSession";
 
 const LIFTS_SHOWN = 2;
 
-export function SessionCard({ programme, session }: { programme: Programme; session: PlanSession }) {
+export function SessionCard({ programme, session: planned }: { programme: Programme; session: PlanSession }) {
+  const session = useSessionThere(planned, programme);
   const openSession = useOpenSession();
   const isCramped = useIsCramped();
   const isLocked = useGate().isSessionLocked(session);
@@ -21,7 +23,7 @@ export function SessionCard({ programme, session }: { programme: Programme; sess
   const leads = session.blocks
     .slice(0, LIFTS_SHOWN)
     .flatMap(({ items }) => items.slice(0, 1))
-    .map(({ exerciseId }) => exerciseById(exerciseId));
+    .map(({ exerciseId }) => exerciseOf(exerciseId));
   const size = [
     `${estimatedMinutes(session, programme.cycle.phase, programme.memory.builtFor)} min`,
     counted(totalSets(session), "set"),

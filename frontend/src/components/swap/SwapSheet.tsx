@@ -1,27 +1,35 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { exerciseById, type Exercise } from "@workout/engine/catalog";
-import {
-  excludeExercise,
-  itemsOf,
-  type PlanItem,
-  type Programme,
-  type SwapScope,
-} from "@workout/engine/plan";
-import { alternativesFor, NO_ALTERNATIVE } from "@workout/engine/swaps";
-import { useState } from "react";
+import { catalog, exerciseById, isCustomId, type Exercise } from "@workout/engine/catalog";
+import { itemsOf, type PlanSession, type Programme, type SwapScope } from "@workout/engine/plan";
+import { gearOf } from "@workout/engine/profile";
+import { alternativesFor, NO_ALTERNATIVE, obstacleTo } from "@workout/engine/swaps";
+import { useMemo, useState } from "react";
 import { Segments } from "@/components/plan/Segments";
-import { Button, Dialog, EmptyState, Row, RowGroup, Sheet, useIsCramped } from "@/components/ui";
+import { Button, EmptyState, Row, RowGroup, Sheet, useIsCramped } from "@/components/ui";
+import { MUSCLE_LABELS } from "@/constants/labels";
+import { useSessionThere, useVenue } from "@/hooks/useVenue";
 import { haptics } from "@/services/haptics";
 import { attempt } from "@/stores/attempt";
-import { changePlan, usePlan } from "@/stores/plan";
+import { exerciseOf } from "@/stores/customExercises";
+import { stateOf } from "@/stores/log";
+import { usePlan } from "@/stores/plan";
 import { swapPlanItem } from "@/stores/swaps";
 import { showToast } from "@/stores/toast";
 import { AlternativeRow } from "./AlternativeRow";
+import { ExcludeButton } from "./ExcludeButton";
+import { PlanExercisePicker } from "./PlanExercisePicker";
 
 const SCOPES = [
   { value: "session", title: "This session" },
   { value: "cycle", title: "Whole cycle" },
 ] as const;
+
+const hasHistory = (exerciseId: string) => !!stateOf(exerciseId)?.adviceState;
+
+function forSameMuscle({ muscles: [lead] }: Exercise) {
+  const alike = catalog.filter(({ muscles }) => muscles[0] === lead);
+  return { title: MUSCLE_LABELS[lead], ids: alike.map(({ id }) => id) };
+}
 
 interface Props {
   /** Null while closed. */
@@ -31,68 +39,66 @@ interface Props {
 
 export function SwapSheet({ itemId, onClose }: Props) {
   const programme = usePlan((state) => state.programme);
-  const session = programme?.cycle.sessions.find((session) =>
+  if (!programme || itemId === null) return null;
+  const session = programme.cycle.sessions.find((session) =>
     itemsOf(session).some(({ id }) => id === itemId),
   );
-  const item = session && itemsOf(session).find(({ id }) => id === itemId);
-  if (!programme || !session || !item) return null;
-  return (
-    <Alternatives
-      key={item.id}
-      programme={programme}
-      item={item}
-      isUnderWay={session.status === "in_progress"}
-      onClose={onClose}
-    />
-  );
+  return session ? <Alternatives key={itemId} {...{ programme, session, itemId, onClose }} /> : null;
 }
 
 interface AlternativesProps {
   programme: Programme;
-  item: PlanItem;
-  isUnderWay: boolean;
+  session: PlanSession;
+  itemId: string;
   onClose: () => void;
 }
 
-function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProps) {
+function Alternatives({ programme, session, itemId, onClose }: AlternativesProps) {
   const navigation = useNavigation();
   // The sheet steps aside while an alternative's page is open, and comes back as it was.
   const isFocused = useIsFocused();
   const isCramped = useIsCramped();
-  const [scope, setScope] = useState<SwapScope>("session");
-  const [isAsking, setAsking] = useState(false);
-  const { excluded } = programme.memory;
-  const current = exerciseById(item.exerciseId);
-  const isExcluded = excluded.includes(current.id);
-  const original =
-    item.swappedFrom && !excluded.includes(item.swappedFrom) ? exerciseById(item.swappedFrom) : null;
-  const alternatives = alternativesFor(programme, item.id);
+  const { gym, isUsual } = useVenue(session);
+  const trained = useSessionThere(session, programme);
+  const item = itemsOf(trained).find(({ id }) => id === itemId);
+  const [scope, setScope] = useState<SwapScope>((isUsual && item?.swapScope) || "session");
+  const [isSearching, setSearching] = useState(false);
+  const gear = gym && gearOf(gym);
+  const alternatives = useMemo(
+    () => alternativesFor(programme, itemId, { trained, gear, hasHistory }),
+    [programme, itemId, trained, gear],
+  );
+  if (!item) return null;
 
-  async function swapTo({ id, name }: Exercise, reach: SwapScope) {
+  const isUnderWay = session.status === "in_progress";
+  const current = exerciseOf(item.exerciseId);
+  const isExcluded = programme.memory.excluded.includes(current.id);
+  const isTaken = ({ id }: Exercise) => itemsOf(trained).some(({ exerciseId }) => exerciseId === id);
+  const original = item.swappedFrom ? exerciseById(item.swappedFrom) : null;
+  const canGoBack = original && !isTaken(original) && !obstacleTo(original, programme, gear);
+
+  async function swapTo({ id, name }: Exercise) {
+    if (!(await attempt(() => swapPlanItem({ itemId, exerciseId: id, scope })))) return;
     onClose();
-    if (!(await attempt(() => swapPlanItem({ itemId: item.id, exerciseId: id, scope: reach })))) return;
     haptics.success();
-    showToast(`${name} is in for ${reach === "cycle" ? "the rest of this cycle" : "this session"}.`);
+    const reach = scope === "cycle" ? "for the rest of this cycle" : "for this session";
+    showToast(`${name} is in ${isUsual ? reach : `at ${gym?.name}`}.`);
   }
 
-  async function exclude() {
-    setAsking(false);
-    // The plan never changes a workout that is under way, so the trainee picks today's stand-in.
-    if (!isUnderWay) onClose();
-    const saved = await attempt(() =>
-      changePlan((plan, context) => excludeExercise(plan, current.id, context)),
-    );
-    if (saved && !isUnderWay) showToast(`${current.name} is out of your plan.`);
-  }
-
-  const exclusion = !isExcluded && (
-    <Button
-      title="Never give me this exercise"
-      icon="slash"
-      variant="plain"
-      compact
-      onPress={() => setAsking(true)}
-    />
+  const otherWays = (
+    <>
+      <Button
+        title="Search all exercises"
+        icon="search"
+        variant="secondary"
+        compact
+        onPress={() => setSearching(true)}
+      />
+      {!isExcluded && !isCustomId(current.id) && (
+        // The plan never changes a workout that is under way, so the trainee then picks today's stand-in.
+        <ExcludeButton exercise={current} onExcluded={isUnderWay ? undefined : onClose} />
+      )}
+    </>
   );
 
   return (
@@ -101,22 +107,26 @@ function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProp
       title={`Swap ${current.name}`}
       subtitle={
         isExcluded
-          ? "It is out of your future sessions. Pick one for today."
-          : `Best match first.${isUnderWay ? " Your done sets are kept." : ""}`
+          ? "It is out of your future sessions. Pick another."
+          : [
+              "Best match first.",
+              !isUsual && `Only for ${gym?.name}: your plan does not change.`,
+              isUnderWay && "Your done sets are kept.",
+            ]
+              .filter(Boolean)
+              .join(" ")
       }
       onClose={onClose}
-      footer={!isCramped && exclusion}
+      footer={!isCramped && otherWays}
     >
-      {alternatives.length > 0 && (
-        <Segments label="Swap for" options={SCOPES} value={scope} onChange={setScope} />
-      )}
-      {original && (
+      {isUsual && <Segments label="Swap for" options={SCOPES} value={scope} onChange={setScope} />}
+      {canGoBack && (
         <RowGroup>
           <Row
             icon="rotate-ccw"
             title={`Back to ${original.name}`}
             trailing={null}
-            onPress={() => swapTo(original, item.swapScope ?? scope)}
+            onPress={() => swapTo(original)}
           />
         </RowGroup>
       )}
@@ -127,7 +137,8 @@ function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProp
               key={alternative.exercise.id}
               alternative={alternative}
               range={item}
-              onPick={() => swapTo(alternative.exercise, scope)}
+              session={session}
+              onPick={() => swapTo(alternative.exercise)}
               onInspect={() => navigation.navigate("ExerciseDetail", { exerciseId: alternative.exercise.id })}
             />
           ))}
@@ -136,18 +147,22 @@ function Alternatives({ programme, item, isUnderWay, onClose }: AlternativesProp
         <EmptyState
           icon="repeat"
           title={NO_ALTERNATIVE}
-          message="You can keep this exercise, or skip its sets."
+          message="Search for another, keep this one, or skip its sets."
         />
       )}
-      {isCramped && exclusion}
-      <Dialog
-        visible={isAsking}
-        title={`Never plan ${current.name}?`}
-        message="Another exercise takes its place, in this cycle and every later one. You can undo this under Excluded exercises, on the Plan tab."
-        confirmTitle="Exclude it"
-        onConfirm={exclude}
-        onCancel={() => setAsking(false)}
-      />
+      {isCramped && otherWays}
+      {isSearching && (
+        <PlanExercisePicker
+          title={`In place of ${current.name}`}
+          programme={programme}
+          session={trained}
+          gear={gear}
+          takesAny={isUnderWay && scope === "session"}
+          first={forSameMuscle(current)}
+          onPick={swapTo}
+          onClose={() => setSearching(false)}
+        />
+      )}
     </Sheet>
   );
 }

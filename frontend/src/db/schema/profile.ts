@@ -10,7 +10,10 @@ export const profiles = sqliteTable("profiles", {
   experience: text().$type<Profile["experience"]>().notNull(),
   daysPerWeek: integer().$type<Profile["daysPerWeek"]>().notNull(),
   sessionMinutes: integer().$type<Profile["sessionMinutes"]>().notNull(),
+  /** The usual gym, and that gym's preset. */
+  gymId: text().notNull(),
   equipment: text().$type<Profile["equipment"]>().notNull(),
+  spare: json(profileSchema.entries.spare.wrapped).notNull(),
   focusAreas: json(profileSchema.entries.focusAreas).notNull(),
   cardioType: text().$type<Profile["cardioType"]>().notNull(),
   unit: text().$type<Profile["unit"]>().notNull(),

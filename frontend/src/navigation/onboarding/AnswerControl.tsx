@@ -1,7 +1,9 @@
 import { Icon, OptionCard, Stack, Text } from "@/components/ui";
 import { themedStyles } from "@/hooks/useTheme";
 import type { Answers } from "@/stores/onboarding";
+import { EquipmentPicker } from "./EquipmentPicker";
 import { FocusPicker } from "./FocusPicker";
+import { JointPicker } from "./JointPicker";
 import { QUESTIONS, type Choice, type Field } from "./questions";
 import { Wheel } from "./Wheel";
 
@@ -20,7 +22,11 @@ export function AnswerControl({ field, answers, onChange }: Props) {
 
   if (control === "wheel")
     return <Wheel label={name} choices={choices} selected={selected} onSelect={select} />;
-  if (control === "areas") {
+  if (field === "equipment")
+    return <EquipmentPicker equipment={answers.equipment} gear={answers.gear} onChange={onChange} />;
+  if (field === "spare")
+    return <JointPicker joints={answers.spare} onChange={(spare) => onChange({ spare })} />;
+  if (field === "focusAreas") {
     return (
       <FocusPicker
         gender={answers.gender}

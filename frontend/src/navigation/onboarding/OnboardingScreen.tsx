@@ -52,6 +52,7 @@ export function OnboardingScreen() {
       <QuestionStep
         key={field}
         field={field}
+        beside={field === "focusAreas" ? "spare" : undefined}
         answers={answers}
         progress={step / (ASKED.length + 1)}
         onAnswer={answer}

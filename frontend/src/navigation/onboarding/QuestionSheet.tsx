@@ -27,7 +27,8 @@ function OpenQuestion({ field, profile, onSave, onClose }: Props & { field: Prof
 
   function save(answer: Partial<Profile>) {
     onClose();
-    if (field in answer && String(answer[field]) !== String(profile[field])) onSave(answer);
+    const fields = Object.keys(answer) as (keyof Profile)[];
+    if (fields.some((key) => JSON.stringify(answer[key]) !== JSON.stringify(profile[key]))) onSave(answer);
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { Button, ProgressBar, Screen, Stack, Text, useIsCramped } from "@/components/ui";
+import { Button, ProgressBar, Screen, Section, Stack, Text, useIsCramped } from "@/components/ui";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import type { Answers } from "@/stores/onboarding";
 import { AnswerControl, AnswerNote } from "./AnswerControl";
@@ -7,6 +7,8 @@ import { QUESTIONS, type Field } from "./questions";
 
 interface Props {
   field: Field;
+  /** An optional question that shares the screen, and so costs no tap. */
+  beside?: Field;
   answers: Partial<Answers>;
   progress: number;
   onAnswer: (change: Partial<Answers>) => void;
@@ -14,7 +16,7 @@ interface Props {
   onBack: () => void;
 }
 
-export function QuestionStep({ field, answers, progress, onAnswer, onNext, onBack }: Props) {
+export function QuestionStep({ field, beside, answers, progress, onAnswer, onNext, onBack }: Props) {
   const { title, hint, control } = QUESTIONS[field];
   const styles = useStyles();
   const { fadeMs } = useTheme().motion;
@@ -59,6 +61,11 @@ export function QuestionStep({ field, answers, progress, onAnswer, onNext, onBac
             setChosen(takesOneTap);
           }}
         />
+        {beside && (
+          <Section title={QUESTIONS[beside].title} footer={QUESTIONS[beside].hint}>
+            <AnswerControl field={beside} answers={answers} onChange={onAnswer} />
+          </Section>
+        )}
         {!takesOneTap && isCramped && note}
       </Stack>
     </Screen>

@@ -87,6 +87,13 @@ export function RevealStep({ profile, onAnswer, onDone, onBack }: Props) {
             trailing={!isPremium && <PremiumBadge />}
           />
         ))}
+        {!!profile.spare?.length && (
+          <Row
+            title={QUESTIONS.spare.name}
+            value={answerLabel("spare", profile)}
+            onPress={() => setEditing("spare")}
+          />
+        )}
         <Row
           title={QUESTIONS.unit.name}
           value={answerLabel("unit", profile)}

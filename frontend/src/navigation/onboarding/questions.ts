@@ -1,3 +1,4 @@
+import { JOINTS } from "@workout/engine/catalog";
 import { focusOverrunMinutes } from "@workout/engine/plan";
 import {
   CARDIO_TYPES,
@@ -14,6 +15,7 @@ import {
   type Profile,
 } from "@workout/engine/profile";
 import * as v from "valibot";
+import { equipmentLabel } from "@/components/gyms/wording";
 import type { IconName } from "@/components/ui";
 import {
   CARDIO_LABELS,
@@ -23,11 +25,12 @@ import {
   GENDER_LABELS,
   GOAL_LABELS,
   GYM_LABELS,
+  JOINT_LABELS,
   UNIT_LABELS,
 } from "@/constants/labels";
 import type { Answers } from "@/stores/onboarding";
 
-export type Field = Exclude<keyof Answers, "gear" | "spare">;
+export type Field = Exclude<keyof Answers, "gear">;
 export type ProfileField = Field & keyof Profile;
 
 export interface Choice<Value = string | number | boolean> {
@@ -43,11 +46,13 @@ interface Question<Value> {
   title: string;
   hint: string;
   /** Cards take one tap; the others are confirmed with a button. */
-  control: "cards" | "wheel" | "areas";
+  control: "cards" | "wheel" | "chips";
   choices: Choice<Value>[];
   /** What the answers so far mean for this one. */
   note?: (answers: Partial<Answers>) => string | undefined;
 }
+
+type OneOf<Answer> = Answer extends (infer One)[] ? One : Answer;
 
 const choicesOf = <Value extends string>(
   values: readonly Value[],
@@ -73,7 +78,7 @@ function overrunNote(answers: Partial<Answers>): string | undefined {
   return `With your focus areas, the longest session runs about ${counted(minutes, "minute")} over your ${answers.sessionMinutes}.`;
 }
 
-export const QUESTIONS: { [F in Field]: Question<Answers[F] extends (infer One)[] ? One : Answers[F]> } = {
+export const QUESTIONS: { [F in Field]: Question<OneOf<NonNullable<Answers[F]>>> } = {
   goal: {
     name: "Goal",
     title: "What are you training for?",
@@ -144,9 +149,16 @@ export const QUESTIONS: { [F in Field]: Question<Answers[F] extends (infer One)[
     name: "Focus areas",
     title: "Anything to focus on?",
     hint: `Up to ${MOST_FOCUS_AREAS} areas get extra sets and a new isolation move each week, with Premium.`,
-    control: "areas",
+    control: "chips",
     choices: choicesOf(FOCUS_AREAS, FOCUS_LABELS),
     note: overrunNote,
+  },
+  spare: {
+    name: "Go easy on",
+    title: "Go easy on a joint?",
+    hint: "Leaves out the moves that load it most. It is a preference, not treatment: have any pain looked at.",
+    control: "chips",
+    choices: choicesOf(JOINTS, JOINT_LABELS),
   },
   cardioType: {
     name: "Cardio",
@@ -180,6 +192,8 @@ export const QUESTIONS: { [F in Field]: Question<Answers[F] extends (infer One)[
 
 /** An answer in words: "3 days", "Glutes, Arms". */
 export function answerLabel(field: Field, answers: Partial<Answers>): string {
+  const { equipment, gear } = answers;
+  if (field === "equipment" && equipment) return equipmentLabel({ equipment, gear });
   const choices: Choice[] = QUESTIONS[field].choices;
   const titles = [answers[field]]
     .flat()

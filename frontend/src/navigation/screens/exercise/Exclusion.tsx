@@ -10,7 +10,7 @@ export function Exclusion({ exercise: { id } }: { exercise: Exercise }) {
 
   const setExcluded = (exclude: boolean) =>
     changePlan((programme, context) =>
-      exclude ? excludeExercise(programme, id, context) : allowExercise(programme, id),
+      exclude ? excludeExercise(programme, id, context) : allowExercise(programme, id, context),
     );
 
   return (

@@ -9,7 +9,7 @@ import { changePlan, usePlan } from "@/stores/plan";
 import { showToast } from "@/stores/toast";
 
 async function allow({ id, name }: Exercise) {
-  if (await attempt(() => changePlan((plan) => allowExercise(plan, id))))
+  if (await attempt(() => changePlan((plan, context) => allowExercise(plan, id, context))))
     showToast(`${name} is allowed again.`);
 }
 
@@ -25,7 +25,7 @@ export function ExcludedExercisesScreen() {
           message="To keep an exercise out of every cycle, open it in the Library and switch on “Never give me this exercise”."
         />
       ) : (
-        <RowGroup footer="An exercise that you allow is offered in swaps at once. The plan can use it from the next cycle, or when you regenerate.">
+        <RowGroup footer="An exercise that you allow again gets back its place in the plan, and is offered in swaps.">
           {excluded.map(exerciseById).map((exercise) => (
             <ExerciseRow
               key={exercise.id}

@@ -1,13 +1,15 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import {
   isDeloadWeek,
+  minutesWithin,
   NO_LIMITS,
-  withinLimits,
   type PlanSession,
   type Programme,
 } from "@workout/engine/plan";
 import { useState } from "react";
+import { ElsewhereNotice } from "@/components/gyms/Elsewhere";
 import { DeloadNotice } from "@/components/plan/CycleNotices";
+import { EditSessionChip } from "@/components/plan/EditSessionChip";
 import { LoggedWorkoutLink } from "@/components/plan/LoggedWorkoutLink";
 import { SessionBadge } from "@/components/plan/SessionBadge";
 import { SessionBlocks } from "@/components/plan/SessionBlocks";
@@ -15,9 +17,10 @@ import { placeInCycle, sessionStateOn } from "@/components/plan/sessionFacts";
 import { SessionMetrics } from "@/components/plan/SessionMetrics";
 import { SkipDialog } from "@/components/plan/SkipDialog";
 import { PremiumLock } from "@/components/premium/PremiumLock";
-import { Button, EmptyState, Screen, Stack, Text } from "@/components/ui";
+import { Button, ChipRow, EmptyState, Screen, Stack, Text } from "@/components/ui";
 import { SESSION_KIND_LABELS } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
+import { useSessionThere } from "@/hooks/useVenue";
 import { usePlan } from "@/stores/plan";
 import { useToday } from "@/stores/today";
 import { longDate } from "@/utils/dateLabels";
@@ -43,6 +46,7 @@ function Preview({ programme, session }: { programme: Programme; session: PlanSe
   const navigation = useNavigation();
   const today = useToday((state) => state.today);
   const isLocked = useGate().isSessionLocked(session);
+  const there = useSessionThere(session, programme);
   const [asking, setAsking] = useState<"move" | "skip" | null>(null);
   const close = () => setAsking(null);
   const canChange = session.status === "planned" && !isLocked;
@@ -77,10 +81,20 @@ function Preview({ programme, session }: { programme: Programme; session: PlanSe
       {session.status === "done" ? (
         <LoggedWorkoutLink date={session.date} />
       ) : (
-        <SessionMetrics {...withinLimits(session, NO_LIMITS, programme)} />
+        <SessionMetrics session={there} minutes={minutesWithin(there, NO_LIMITS, programme)} />
       )}
+      {canChange && (
+        <ChipRow>
+          <EditSessionChip sessionId={session.id} />
+        </ChipRow>
+      )}
+      {canChange && <ElsewhereNotice planned={session} there={there} />}
       {canChange && isDeloadWeek(session.weekNo) && <DeloadNotice />}
-      {isLocked ? <PremiumLock feature="plan" /> : <SessionBlocks programme={programme} session={session} />}
+      {isLocked ? (
+        <PremiumLock feature="plan" />
+      ) : (
+        <SessionBlocks programme={programme} session={session} trained={there} />
+      )}
       {canChange && asking === "move" && (
         <MoveSheet programme={programme} session={session} onClose={close} />
       )}

@@ -6,6 +6,7 @@ import { useGate } from "@/hooks/useGate";
 import { type ProfileField } from "@/navigation/onboarding/questions";
 import { attempt } from "@/stores/attempt";
 import type { PremiumFeature } from "@/stores/gate";
+import { useGym, useGyms } from "@/stores/gyms";
 import { setHealthSync } from "@/stores/health";
 import { usePlan } from "@/stores/plan";
 import type { StoredProfile } from "@/stores/profile";
@@ -20,6 +21,8 @@ export function TrainingSections({ profile }: { profile: StoredProfile }) {
   const navigation = useNavigation();
   const gate = useGate();
   const excluded = usePlan(({ programme }) => programme?.memory.excluded.length ?? 0);
+  const usualGym = useGym(profile.gymId);
+  const gymCount = useGyms(({ gyms }) => gyms.length);
   const [editing, setEditing] = useState<ProfileField | "bodyMass" | null>(null);
   const close = () => setEditing(null);
 
@@ -54,11 +57,16 @@ export function TrainingSections({ profile }: { profile: StoredProfile }) {
         />
         {answerRow("sessionMinutes")}
         {answerRow("focusAreas", "focus")}
+        {answerRow("spare")}
         {answerRow("cardioType", "cardio")}
       </RowGroup>
-      <RowGroup title="Gym">
+      <RowGroup title={gymCount > 1 ? `Gym · ${usualGym?.name}` : "Gym"}>
         {answerRow("equipment")}
-        <Row title="Your weights" onPress={() => navigation.navigate("OwnEquipment")} />
+        <Row
+          title="Your weights"
+          onPress={() => navigation.navigate("GymWeights", { gymId: profile.gymId })}
+        />
+        <Row title="Your gyms" value={String(gymCount)} onPress={() => navigation.navigate("Gyms")} />
         <Row
           title="Excluded exercises"
           value={excluded > 0 ? String(excluded) : "None"}

@@ -9,6 +9,8 @@ import {
   type Programme,
 } from "@workout/engine/plan";
 import { useState } from "react";
+import { ElsewhereChip } from "@/components/gyms/Elsewhere";
+import { EditSessionChip } from "@/components/plan/EditSessionChip";
 import { totalSets } from "@/components/plan/sessionFacts";
 import { Chip, ChipRow, OptionCard, Sheet, Stack, Text } from "@/components/ui";
 import { counted } from "@/constants/labels";
@@ -17,7 +19,7 @@ import { limitToday } from "@/stores/limits";
 
 interface Props {
   programme: Programme;
-  /** As it is planned. */
+  /** As today's gym has it. */
   session: PlanSession;
   limits: Limits;
 }
@@ -64,6 +66,8 @@ export function TodayLimits({ programme, session, limits }: Props) {
             attempt(() => limitToday((before) => ({ ...before, oneAtATime: !before.oneAtATime })))
           }
         />
+        <ElsewhereChip />
+        <EditSessionChip sessionId={session.id} />
       </ChipRow>
       {(minutes !== null || oneAtATime) && (
         <Text variant="hint" aria-live="polite">

@@ -8,6 +8,7 @@ import {
   type TodayView,
 } from "@workout/engine/plan";
 import { useState } from "react";
+import { ElsewhereRow } from "@/components/gyms/Elsewhere";
 import { ProgressionNotice } from "@/components/plan/CycleNotices";
 import { LoggedWorkoutLink } from "@/components/plan/LoggedWorkoutLink";
 import { NoPlan } from "@/components/plan/NoPlan";
@@ -114,6 +115,7 @@ function Today({ programme }: { programme: Programme }) {
       {pendingProgressions(programme).map((earned) => (
         <ProgressionNotice key={earned.from} earned={earned} />
       ))}
+      {isDayOff && !isLocked && <ElsewhereRow />}
       <StartOffPlanRow />
       <SkipDialog session={skipping} onClose={() => setSkipping(null)} />
     </Screen>

@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { ToastHost } from "@/components/ui";
 import { exerciseRoutes } from "../exercise/routes";
 import { premiumRoutes } from "../premium/routes";
-import { OwnEquipmentScreen } from "./equipment/OwnEquipmentScreen";
 import { WorkoutScreen } from "./WorkoutScreen";
 
 // What the player opens is pushed inside its modal. On the root stack, iOS would present each as another modal.
@@ -22,5 +21,4 @@ export const workoutRoutes = {
     screen: WorkoutStack,
     options: { presentation: "fullScreenModal", animation: "slide_from_bottom" },
   },
-  OwnEquipment: OwnEquipmentScreen,
 } as const;

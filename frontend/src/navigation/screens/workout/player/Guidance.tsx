@@ -1,6 +1,7 @@
-import { exerciseById, type Exercise } from "@workout/engine/catalog";
+import { exerciseById, isCustomId, type Exercise } from "@workout/engine/catalog";
 import { effortCue } from "@workout/engine/plan";
-import { suits } from "@workout/engine/profile";
+import { gearOf } from "@workout/engine/profile";
+import { obstacleTo } from "@workout/engine/swaps";
 import { formatLoad, formatSet, rackAround, type Advice } from "@workout/engine/progression";
 import type { Weight } from "@workout/engine/weights";
 import { warmUpSets, type ItemProgress } from "@workout/engine/workout";
@@ -8,6 +9,7 @@ import { withUnitsAttached } from "@/components/progression/withUnitsAttached";
 import { Button, Card, Stack, Text } from "@/components/ui";
 import type { Advised } from "@/hooks/useAdvice";
 import { useGate } from "@/hooks/useGate";
+import { useVenue } from "@/hooks/useVenue";
 import { attempt } from "@/stores/attempt";
 import { currentProgramme } from "@/stores/plan";
 import { currentProfile } from "@/stores/profile";
@@ -36,8 +38,9 @@ function FirstTime({ exercise, aim }: { exercise: Exercise; aim: string }) {
 
 function OtherExercise({ other, itemId }: { other: NonNullable<Advice["otherExercise"]>; itemId: string }) {
   const gate = useGate();
+  const { gym } = useVenue();
   const { way, exerciseId } = other;
-  if (!exerciseId || !suits(exerciseById(exerciseId), currentProfile()))
+  if (!exerciseId || obstacleTo(exerciseById(exerciseId), currentProgramme(), gym && gearOf(gym)))
     return <Text variant="hint">Swap can offer {way === "easier" ? "an easier" : "a harder"} exercise.</Text>;
   return (
     <Button
@@ -70,7 +73,10 @@ export function Guidance({ advice, request, sessionId, current, weight, hasStart
     weight && advice.load && !hasStarted
       ? warmUpSets(exercise, { ...item, blockNo }, weight, rackAround(request, weight.weightKg))
       : [];
-  const effort = item.isPlanned && weekNo ? effortCue(item, { phase, weekNo }, currentProfile()) : null;
+  const effort =
+    item.isPlanned && weekNo && !isCustomId(exercise.id)
+      ? effortCue(item, { phase, weekNo }, currentProfile())
+      : null;
   return (
     <Stack>
       {effort && <Text variant="row">{effort}</Text>}

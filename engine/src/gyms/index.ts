@@ -1,0 +1,2 @@
+export * from "./gym";
+export * from "./visit";

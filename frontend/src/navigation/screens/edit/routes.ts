@@ -1,0 +1,3 @@
+import { EditSessionScreen } from "./EditSessionScreen";
+
+export const editRoutes = { EditSession: EditSessionScreen };
