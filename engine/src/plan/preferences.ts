@@ -5,6 +5,7 @@ import { firstMemory } from "./design/memory";
 import { checkEveryPhase } from "./draft";
 import { PlanError } from "./errors";
 import { rebuild } from "./programme";
+import { isPlanned } from "./queue";
 import type { EarnedProgression, PlanContext, PlanMemory, Programme } from "./types";
 
 const remember = (programme: Programme, change: Partial<PlanMemory>): Programme => ({
@@ -35,7 +36,12 @@ export function allowExercise(programme: Programme, exerciseId: string, context:
     leaves(swap.from) ? { ...swap, from: exerciseId } : swap,
   );
   const excluded = memory.excluded.filter((id) => id !== exerciseId);
-  return rebuild(programme, { ...memory, excluded, cycleSwaps }, context);
+  // The focus moves take their turns afresh from the first week that has not begun.
+  const weeksBegun = programme.cycle.sessions.findLast((session) => !isPlanned(session))?.weekNo ?? 0;
+  const focusMoves = Object.fromEntries(
+    Object.entries(memory.focusMoves).map(([area, turns]) => [area, turns.slice(0, weeksBegun)]),
+  );
+  return rebuild(programme, { ...memory, excluded, cycleSwaps, focusMoves }, context);
 }
 
 /** Refuses a profile that would leave some later cycle with too few exercises. */

@@ -59,7 +59,7 @@ const shape = ({ cycle }) =>
 describe("allowing an excluded exercise again", () => {
   it.each([
     [{}],
-    [{ daysPerWeek: 5 }],
+    [{ daysPerWeek: 5, focusAreas: ["glutes", "arms"] }],
     [{ experience: "beginner", daysPerWeek: 4, equipment: "free_weights", sessionMinutes: 45 }],
     [{ gear: ["dumbbell", "band"], daysPerWeek: 2, sessionMinutes: 30 }],
   ])("gives it back its place, for %j", (profile) => {
