@@ -90,12 +90,20 @@ export const write = <Result>(change: (transaction: Transaction) => Promise<Resu
 export const readWithCopy = <Result>(query: (db: Db, copy: Db) => Promise<Result>): Promise<Result> =>
   queue(() => withCopy((copy) => query(live.db, copy.db)));
 
-/** Checks every page. If all are sound, renews the safety copy: always, or only when there is none. */
-export const checkAndCopy = (renewal: "always" | "if missing"): Promise<void> =>
+/**
+ * Checks every page, and that `open` can read the data: SQLite does not look inside a long text. If all is sound,
+ * renews the safety copy, always or only when there is none.
+ */
+export const checkAndCopy = (
+  renewal: "always" | "if missing",
+  open: (db: Db) => Promise<unknown>,
+): Promise<void> =>
   enqueue(async () => {
     const [finding] = await live.db.get<[string]>(sql`PRAGMA quick_check(1)`);
     if (finding !== "ok") return onDamage();
-    if (renewal === "always" || (await withCopy(isEmpty).catch(() => true))) await writeCopy(live);
+    if (renewal === "if missing" && !(await withCopy(isEmpty).catch(() => true))) return;
+    await live.transact(() => open(live.db));
+    await writeCopy(live);
   });
 
 /** Puts `staged` in the place of the database and its copy. `prepare` first works on `staged`, beside the old data. */

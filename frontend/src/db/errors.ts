@@ -12,5 +12,7 @@ const causeOf = (error: unknown): string =>
 export const isDiskFull = (error: unknown): boolean =>
   /disk is full|no space left|out of space/i.test(causeOf(error));
 
+/** SQLite's words for it, or stored JSON that no longer parses. */
 export const isDamage = (error: unknown): boolean =>
+  error instanceof SyntaxError ||
   /disk image is malformed|malformed database|not a database|unsupported file format/i.test(causeOf(error));

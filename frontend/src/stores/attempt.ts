@@ -1,5 +1,5 @@
 import { PlanError } from "@workout/engine/plan";
-import { isDamage, isDiskFull } from "@/db/errors";
+import { isDiskFull } from "@/db/errors";
 import { showToast } from "./toast";
 
 /** Runs a change. If it fails, says so and offers it again. Resolves to whether it worked. */
@@ -12,8 +12,6 @@ export async function attempt(change: () => Promise<unknown>): Promise<boolean> 
       showToast(error.message);
     } else {
       console.warn(error);
-      // Damage has a screen of its own.
-      if (isDamage(error)) return false;
       const message = isDiskFull(error)
         ? "That could not be saved, because the phone has no free space."
         : "That could not be saved. Nothing was changed.";

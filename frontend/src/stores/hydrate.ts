@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { write, type Transaction } from "@/db/database";
+import { write, type Db, type Transaction } from "@/db/database";
 import { attempt } from "./attempt";
 import { hydrateChoices } from "./choices";
 import { hydrateCustomExercises } from "./customExercises";
@@ -33,6 +33,9 @@ export async function readStores(transaction: Transaction): Promise<void> {
   refreshToday();
   for (const hydrate of HYDRATORS) await hydrate(transaction);
 }
+
+/** Reads all that a launch would, and shows none of it. */
+export const rehearseLaunch = (db: Db): Promise<void> => readStores({ db, afterCommit: () => undefined });
 
 /** Follows `readStores`, once that is committed. */
 export async function startOver(): Promise<void> {

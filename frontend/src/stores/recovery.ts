@@ -6,7 +6,7 @@ import { filledFrom, salvage } from "@/db/salvage";
 import { openWorkouts } from "@/db/schema/openWorkout";
 import * as planTables from "@/db/schema/plan";
 import { profiles } from "@/db/schema/profile";
-import { useHydration } from "./hydrate";
+import { rehearseLaunch, useHydration } from "./hydrate";
 import { useLog } from "./log";
 import { prepareReplacement, type Replacement } from "./replacement";
 
@@ -23,7 +23,7 @@ export const dismissDamage = (): void => useDamage.setState({ isNoticed: false }
 /** Checks the database soon after launch and after each change to the log, and keeps a copy of it while it is sound. */
 export function watchStorage(): void {
   const checkSoon = (renewal: Parameters<typeof checkAndCopy>[0]) =>
-    setTimeout(() => void checkAndCopy(renewal).catch(console.warn), CHECK_DELAY_MS);
+    setTimeout(() => void checkAndCopy(renewal, rehearseLaunch).catch(console.warn), CHECK_DELAY_MS);
   let timer = checkSoon("if missing");
   useLog.subscribe(() => {
     clearTimeout(timer);

@@ -5,7 +5,7 @@ import { loadEntitlements, saveEntitlements } from "@/db/repositories/entitlemen
 import { giveUpUnsynced } from "@/db/repositories/health";
 import { checkSoundness, type Contents } from "@/db/soundness";
 import { stage } from "@/db/staging";
-import { readStores, startOver } from "./hydrate";
+import { readStores, rehearseLaunch, startOver } from "./hydrate";
 
 /** Data that has been proved to open, and waits in memory to take the place of what is stored. */
 export interface Replacement extends Contents {
@@ -19,7 +19,7 @@ export async function prepareReplacement(data: PersonalData, isSalvaged = false)
     const contents = await checkSoundness(staged.db);
     // What was unsent when the data was saved may have reached the health store since.
     await giveUpUnsynced(staged.db);
-    await staged.transact(() => readStores({ db: staged.db, afterCommit: () => undefined }));
+    await staged.transact(() => rehearseLaunch(staged.db));
     return { ...contents, staged };
   } catch (error) {
     await staged.close();

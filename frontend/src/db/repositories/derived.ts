@@ -5,7 +5,9 @@ import type { Db } from "../database";
 import { exerciseResults, exerciseStates } from "../schema/derived";
 import { workoutExercises } from "../schema/log";
 
-const rowsSchema = v.array(v.object({ id: v.string(), state: exerciseStateSchema }));
+const rowsSchema = v.array(
+  v.object({ id: v.string(), state: v.pipe(v.string(), v.parseJson(), exerciseStateSchema) }),
+);
 
 /** By exercise. Null when they must be replayed: after a migration or a restore, or a change in the rules. */
 export async function loadStates(db: Db): Promise<Map<string, ExerciseState> | null> {
@@ -29,7 +31,7 @@ export async function saveDerived(db: Db, { states, results }: Replay): Promise<
   await insertAll(
     db,
     exerciseStates,
-    [...states].map(([id, state]) => ({ id, state })),
+    [...states].map(([id, state]) => ({ id, state: JSON.stringify(state) })),
   );
   await insertAll(db, exerciseResults, results);
 }

@@ -16,6 +16,6 @@ export const exerciseResults = sqliteTable("exercise_results", {
 /** One row for each exercise in the log, which is all that a launch reads of it. */
 export const exerciseStates = sqliteTable("exercise_states", {
   id: text().primaryKey(),
-  /** Parsed by `loadStates`, which has the caches rebuilt when that fails. */
-  state: text({ mode: "json" }).notNull(),
+  /** JSON, parsed by `loadStates`, which has the caches rebuilt when that fails. */
+  state: text().notNull(),
 });
