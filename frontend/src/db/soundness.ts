@@ -38,6 +38,14 @@ const RULES: Record<string, SQL> = {
 
 function checkPlan(programme: Programme): void {
   nextSession(programme);
+  const { lineup, previousLineup, focusMoves, excluded, cycleSwaps, progressions } = programme.memory;
+  const remembered = [
+    ...[...lineup, ...previousLineup].flatMap(({ exerciseId, standsInFor }) => [exerciseId, standsInFor]),
+    ...[...cycleSwaps, ...progressions].flatMap(({ from, to }) => [from, to]),
+    ...Object.values(focusMoves).flat(),
+    ...excluded,
+  ];
+  for (const exerciseId of remembered) if (exerciseId) exerciseById(exerciseId);
   for (const session of programme.cycle.sessions) {
     const items = itemsOf(session);
     insist(items.length > 0, "a session has no exercises");
