@@ -10,9 +10,13 @@ import { temporaryFolder } from "./testing/database";
 const open = (settings = {}) => openBackend({ ready: new Promise(() => {}) }, settings);
 
 describe("the server", () => {
-  it("answers its probe, with security headers", async () => {
-    const { status, headers } = await (await open()).call("GET /health");
-    expect(status).toBe(200);
+  it.each([
+    [() => Promise.resolve(), 200],
+    [() => Promise.reject(new Error("connection refused")), 503],
+  ])("answers its probe as the database does, with security headers: %#", async (execute, expected) => {
+    const backend = await openBackend({ ready: Promise.resolve({ execute }) });
+    const { status, body, headers } = await backend.call("GET /health");
+    expect([status, body]).toEqual([expected, { ok: expected === 200 }]);
     expect(headers["x-content-type-options"]).toBe("nosniff");
     expect(headers["content-security-policy"]).toContain("default-src 'none'");
   });

@@ -2,15 +2,16 @@ import type { Writable } from "node:stream";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import fastify, { type FastifyInstance } from "fastify";
-import * as v from "valibot";
 import type { Config } from "./config";
 import type { Database } from "./db/database";
 import { logFailure, notFound, sendError } from "./http/errors";
 import { useRateLimits } from "./http/rateLimits";
-import { jsonAnswer, useSchemas } from "./http/schemas";
+import { useSchemas } from "./http/schemas";
 import { addStandIn } from "./local/standIn";
 import { accountRoutes } from "./routes/accounts";
+import { deletionPageRoutes } from "./routes/deletionPage";
 import { entitlementRoutes } from "./routes/entitlement";
+import { healthRoute } from "./routes/health";
 import { videoRoutes } from "./routes/videos";
 import { webAppRoutes } from "./routes/webApp";
 import { createServices } from "./services";
@@ -72,6 +73,7 @@ function useAccounts(app: FastifyInstance, { config, database, now = () => new D
     await useRateLimits(scope, services.rateLimits);
     accountRoutes(scope, services);
     entitlementRoutes(scope, services);
+    scope.register(deletionPageRoutes, services);
   });
 
   const sweeper = setInterval(() => void services.removeExpiredRows().catch(reportFailure), SWEEP_MS).unref();
@@ -85,14 +87,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await useBrowserRules(app, options.config);
   await useSchemas(app);
 
-  const isUp = jsonAnswer("The server is up", v.object({ ok: v.boolean() }));
-  app.get(
-    "/health",
-    { logLevel: "warn", schema: { summary: "Probe", response: { 200: isUp } } },
-    async () => ({
-      ok: true,
-    }),
-  );
+  healthRoute(app, options.database);
   app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());
   useAccounts(app, options);
   app.register(videoRoutes, { folder: options.config.filmsDir });

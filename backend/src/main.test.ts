@@ -1,5 +1,6 @@
-import { spawn } from "node:child_process";
+import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
+import { existsSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { openPostgres } from "./db/postgres";
@@ -28,7 +29,8 @@ function run(settings) {
       headers: { "content-type": "application/json" },
       body: JSON.stringify(body),
     });
-  return { ended, stop, address, post };
+  const health = async () => (await fetch(`${await address()}/health`)).status;
+  return { pid: child.pid, ended, stop, address, post, health };
 }
 
 describe("the command", () => {
@@ -42,6 +44,33 @@ describe("the command", () => {
     const second = run(settings);
     expect((await second.post("/auth/sign-in", credentials)).status).toBe(200);
     expect((await second.stop()).code).toBe(0);
+  });
+
+  it("starts after a kill half-way through the very first start", async () => {
+    const DATA_DIR = join(folder, "killed");
+    const first = run({ DATA_DIR });
+    const hasBegun = () => readdirSync(DATA_DIR).some((name) => existsSync(join(DATA_DIR, name, "PG_VERSION")));
+    await vi.waitUntil(() => existsSync(DATA_DIR) && hasBegun(), { timeout: 300_000, interval: 1 });
+    await first.stop("SIGKILL");
+    const signUp = await run({ DATA_DIR }).post("/auth/sign-up", { email: newEmail(), password: PASSWORD });
+    expect(signUp.status).toBe(201);
+  });
+
+  it.runIf(process.platform === "linux")("says when its disk fails, and recovers with nothing lost", async () => {
+    const server = run({});
+    const limitFileSize = (bytes) => execFileSync("prlimit", [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
+    const credentials = { email: newEmail(), password: PASSWORD };
+    expect((await server.post("/auth/sign-up", credentials)).status).toBe(201);
+
+    // The tables are smaller than this, and the write-ahead log is larger.
+    limitFileSize(1_000_000);
+    expect((await server.post("/auth/sign-in", credentials)).status).toBe(500);
+    expect(await server.health()).toBe(503);
+
+    limitFileSize("unlimited");
+    expect(await server.health()).toBe(200);
+    expect((await server.post("/auth/sign-in", credentials)).status).toBe(200);
+    expect((await server.stop()).code).toBe(0);
   });
 
   it("names a DATA_DIR or a PORT that another server holds", async () => {

@@ -1,4 +1,4 @@
-import type { ProductId, StoreProof } from "@workout/engine/account";
+import type { ProductId, PurchaseMove, StoreProof } from "@workout/engine/account";
 import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from "drizzle-orm/pg-core";
 
 const moment = (name: string) => timestamp(name, { withTimezone: true, precision: 3 });
@@ -38,6 +38,15 @@ export const purchases = pgTable(
   },
   (table) => [primaryKey({ columns: [table.store, table.storeKey] }), index().on(table.accountId)],
 );
+
+/** The last time that a purchase came to an account from another, or left it for another. */
+export const purchaseMoves = pgTable("purchase_moves", {
+  accountId: uuid("account_id")
+    .primaryKey()
+    .references(() => accounts.id, { onDelete: "cascade" }),
+  direction: text("direction").$type<PurchaseMove["direction"]>().notNull(),
+  movedAt: moment("moved_at").notNull(),
+});
 
 export const rateCounters = pgTable("rate_counters", {
   keyHash: text("key_hash").primaryKey(),

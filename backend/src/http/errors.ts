@@ -20,11 +20,16 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError("server_error", "Something went wrong on the server. Try again later.");
 }
 
-export function sendError(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply) {
+/** Sets the reply's status and headers, and returns what the client may be told. */
+export function refuse(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): ApiErrorBody {
   const { code, message, details } = toApiError(error);
   const status = API_ERROR_STATUS[code];
   if (status >= 500) logFailure(request.log, error);
   if (status === 401) reply.header("www-authenticate", "Bearer");
   if (details.retryAfterMs) reply.header("retry-after", Math.ceil(details.retryAfterMs / 1000));
-  void reply.code(status).send({ code, message, field: details.field } satisfies ApiErrorBody);
+  reply.code(status);
+  return { code, message, field: details.field };
 }
+
+export const sendError = (error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply) =>
+  void reply.send(refuse(error, request, reply));

@@ -1,9 +1,12 @@
-import rateLimit, { type FastifyRateLimitStore } from "@fastify/rate-limit";
-import type { FastifyInstance } from "fastify";
+import rateLimit, { normalizeIP, type FastifyRateLimitStore } from "@fastify/rate-limit";
+import type { FastifyInstance, FastifyRequest } from "fastify";
 import { MINUTE_MS, tooManyAttempts, type RateLimitService } from "../services/rateLimits";
 
 /** Requests a minute from one address. Generous, since a gym or a mobile carrier puts many phones behind one. */
 const PER_MINUTE = { signUps: 30, signIns: 30, proofs: 60, others: 600 };
+
+/** The client's address, or for IPv6 its /64, all of which one subscriber holds. */
+export const networkOf = (request: FastifyRequest) => normalizeIP(request.ip);
 
 /** A route's `config`. */
 export const limitedAs = (groupId: keyof typeof PER_MINUTE) => ({

@@ -3,6 +3,7 @@ import { toJsonSchema } from "@valibot/to-json-schema";
 import { API_ERROR_STATUS, apiErrorSchema, type ApiErrorCode } from "@workout/engine/account";
 import type { FastifyInstance, FastifyTypeProvider } from "fastify";
 import * as v from "valibot";
+import manifest from "../../package.json" with { type: "json" };
 import { ApiError } from "../apiError";
 
 type OutputOf<Schema> = Schema extends v.GenericSchema ? v.InferOutput<Schema> : unknown;
@@ -50,7 +51,7 @@ export async function useSchemas(app: FastifyInstance) {
   await app.register(swagger, {
     openapi: {
       openapi: "3.1.0",
-      info: { title: "Personalised Workout Plan backend", version: "1.0.0" },
+      info: { title: "Personalised Workout Plan backend", version: manifest.version },
       components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
     },
     transform: ({ schema, url }) => ({

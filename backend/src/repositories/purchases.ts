@@ -1,6 +1,6 @@
-import { and, eq, isNull, lte, or, sql } from "drizzle-orm";
+import { and, eq, gt, sql } from "drizzle-orm";
 import { prepared, type Database } from "../db/database";
-import { purchases } from "../db/schema";
+import { purchaseMoves, purchases } from "../db/schema";
 import type { Statement } from "../stores/statement";
 
 export function purchaseRepository({ ready }: Database) {
@@ -11,6 +11,18 @@ export function purchaseRepository({ ready }: Database) {
       .from(purchases)
       .where(eq(purchases.accountId, sql.placeholder("accountId")));
   });
+
+  const findMove = prepared(ready, (db) =>
+    db
+      .select({ direction: purchaseMoves.direction, movedAt: purchaseMoves.movedAt })
+      .from(purchaseMoves)
+      .where(
+        and(
+          eq(purchaseMoves.accountId, sql.placeholder("accountId")),
+          gt(purchaseMoves.movedAt, sql.placeholder("since")),
+        ),
+      ),
+  );
 
   return {
     /**
@@ -30,28 +42,40 @@ export function purchaseRepository({ ready }: Database) {
         });
     },
 
-    /** Gives a recorded purchase to the account. False when another account holds it by newer proof. */
-    async claim(accountId: string, { store, storeKey, statedAt }: Statement) {
-      const db = await ready;
-      const claimed = await db
-        .update(purchases)
-        .set({
-          accountId,
-          claimStatedAt: sql`greatest(${purchases.claimStatedAt}, ${statedAt.toISOString()})`,
-        })
-        .where(
-          and(
-            eq(purchases.store, store),
-            eq(purchases.storeKey, storeKey),
-            or(
-              isNull(purchases.accountId),
-              eq(purchases.accountId, accountId),
-              lte(purchases.claimStatedAt, statedAt),
-            ),
-          ),
-        )
-        .returning({ store: purchases.store });
-      return claimed.length > 0;
+    /**
+     * Gives a recorded purchase to the account, and notes a move for both accounts.
+     * False when another account holds it by newer proof.
+     */
+    async claim(accountId: string, { store, storeKey, statedAt }: Statement, movedAt: Date) {
+      const isThis = and(eq(purchases.store, store), eq(purchases.storeKey, storeKey));
+      return (await ready).transaction(async (db) => {
+        const [before] = await db.select().from(purchases).where(isThis).for("update");
+        const holder = before?.accountId;
+        const newestProofAt = new Date(Math.max(Number(before?.claimStatedAt), Number(statedAt)));
+        if (holder && holder !== accountId) {
+          if (newestProofAt > statedAt) return false;
+          await db
+            .insert(purchaseMoves)
+            .values([
+              { accountId: holder, direction: "out", movedAt },
+              { accountId, direction: "in", movedAt },
+            ])
+            .onConflictDoUpdate({
+              target: purchaseMoves.accountId,
+              set: { direction: sql`excluded.direction`, movedAt },
+            });
+        }
+        // A new purchase makes the account's last move old news.
+        if (!holder) await db.delete(purchaseMoves).where(eq(purchaseMoves.accountId, accountId));
+        await db.update(purchases).set({ accountId, claimStatedAt: newestProofAt }).where(isThis);
+        return true;
+      });
+    },
+
+    async lastMove(accountId: string, since: Date) {
+      const query = await findMove();
+      const [move] = await query.execute({ accountId, since });
+      return move;
     },
 
     async heldBy(accountId: string): Promise<Statement[]> {

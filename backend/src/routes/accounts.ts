@@ -1,7 +1,7 @@
 import { sessionSchema, signInSchema, signUpSchema } from "@workout/engine/account";
 import type { FastifyInstance } from "fastify";
 import { bearerToken } from "../http/bearer";
-import { limitedAs } from "../http/rateLimits";
+import { limitedAs, networkOf } from "../http/rateLimits";
 import { BEARER, emptyAnswer, jsonAnswer, refusals, typed } from "../http/schemas";
 import type { Services } from "../services";
 
@@ -19,7 +19,7 @@ export function accountRoutes(app: FastifyInstance, { accounts }: Services) {
         },
       },
     },
-    async (request, reply) => reply.code(201).send(await accounts.signUp(request.body)),
+    async (request, reply) => reply.code(201).send(await accounts.signUp(request.body, networkOf(request))),
   );
 
   typed(app).post(
@@ -35,7 +35,7 @@ export function accountRoutes(app: FastifyInstance, { accounts }: Services) {
         },
       },
     },
-    (request) => accounts.signIn(request.body),
+    (request) => accounts.signIn(request.body, networkOf(request)),
   );
 
   // These two take no body, and clients differ in the content type that they give an empty one.

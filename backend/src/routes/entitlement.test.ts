@@ -10,6 +10,7 @@ const world = useDatabase();
 const folder = temporaryFolder();
 const apple = await fakeAppStore(folder);
 const REJECTED = { status: 422, body: { code: "proof_rejected" } };
+const moved = (direction) => ({ move: { direction, at: new Date(world.time).toISOString() } });
 const premiumUntil = (time, productId = "premium_monthly") => ({
   premium: true,
   productId,
@@ -107,7 +108,7 @@ describe("App Store purchases", () => {
     expect(
       (await backend.prove(second, apple.proof({ ...month, signedDate: world.time }))).body.premium,
     ).toBe(true);
-    expect(await backend.entitlement(first)).toEqual(NO_ENTITLEMENT);
+    expect(await backend.entitlement(first)).toEqual({ ...NO_ENTITLEMENT, ...moved("out") });
     expect((await backend.prove(first, apple.proof(month))).body.code).toBe("proof_outdated");
     expect((await backend.entitlement(second)).premium).toBe(true);
   });
@@ -174,10 +175,27 @@ describe("Google Play purchases", () => {
     expect(play.lookups).toBe(2);
   });
 
-  it("moves to the account that last proved it", async () => {
-    const { backend, token, proof } = await subscriber();
-    expect((await backend.prove(await backend.signUp(), proof)).body.premium).toBe(true);
-    expect(await backend.entitlement(token)).toEqual(NO_ENTITLEMENT);
+  it("moves to the account that last proved it, and tells both for 90 days", async () => {
+    const { backend, token: first, proof, expiry } = await subscriber();
+    const email = newEmail();
+    const second = await backend.signUp(email);
+    for (const [to, from] of [
+      [second, first],
+      [first, second],
+    ]) {
+      world.time += DAY;
+      expect((await backend.prove(to, proof)).body).toEqual({ ...premiumUntil(expiry), ...moved("in") });
+      expect(await backend.entitlement(from)).toEqual({ ...NO_ENTITLEMENT, ...moved("out") });
+    }
+    world.time += 90 * DAY;
+    expect(await backend.entitlement((await backend.signIn(email)).body.token)).toEqual(NO_ENTITLEMENT);
+  });
+
+  it("forgets a move once the account buys anew", async () => {
+    const { play, backend, token, proof, expiry } = await subscriber();
+    await backend.prove(await backend.signUp(), proof);
+    const another = play.set(randomUUID(), "ACTIVE", ["premium_monthly", expiry]);
+    expect((await backend.prove(token, another)).body).toEqual(premiumUntil(expiry));
   });
 
   it("keeps a paid period through an outage, and will not guess beyond it", async () => {

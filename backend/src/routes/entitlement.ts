@@ -1,4 +1,4 @@
-import { entitlementSchema, storeProofSchema } from "@workout/engine/account";
+import { accountEntitlementSchema, storeProofSchema } from "@workout/engine/account";
 import type { FastifyInstance } from "fastify";
 import * as v from "valibot";
 import { bearerToken } from "../http/bearer";
@@ -14,7 +14,7 @@ const SEND_PAYLOAD = "signedPayload must be the App Store's signed text.";
 const notificationSchema = v.object({ signedPayload: v.string(SEND_PAYLOAD) }, SEND_PAYLOAD);
 
 export function entitlementRoutes(app: FastifyInstance, { accounts, entitlements }: Services) {
-  const entitlement = jsonAnswer("The account's entitlement", entitlementSchema);
+  const entitlement = jsonAnswer("The account's entitlement", accountEntitlementSchema);
   const proofRefusals = [
     "invalid_request",
     "too_large",

@@ -2,13 +2,12 @@ import type { Credentials } from "@workout/engine/account";
 import { ApiError } from "../apiError";
 import type { AccountRepository } from "../repositories/accounts";
 import type { SessionRepository } from "../repositories/sessions";
-import { MINUTE_MS, tooManyAttempts, type RateLimitService } from "./rateLimits";
-import { digest, hashPassword, newToken, passwordMatches } from "./secrets";
+import type { GuessService } from "./guesses";
+import type { PasswordService } from "./passwords";
+import { MINUTE_MS } from "./rateLimits";
+import { digest, newToken } from "./secrets";
 
-const SESSION_MS = 90 * 24 * 60 * MINUTE_MS;
-const MOST_GUESSES = 10;
-const GUESS_WINDOW_MS = 15 * MINUTE_MS;
-const guessesAt = (email: string) => `guesses ${email}`;
+export const SESSION_MS = 90 * 24 * 60 * MINUTE_MS;
 
 export const emailTaken = () =>
   new ApiError("email_taken", "That email address already has an account. Sign in instead.", {
@@ -20,11 +19,12 @@ export const unauthorized = () => new ApiError("unauthorized", "You are signed o
 interface Dependencies {
   accounts: AccountRepository;
   sessions: SessionRepository;
-  rateLimits: RateLimitService;
+  passwords: PasswordService;
+  guesses: GuessService;
   now: () => Date;
 }
 
-export function accountService({ accounts, sessions, rateLimits, now }: Dependencies) {
+export function accountService({ accounts, sessions, passwords, guesses, now }: Dependencies) {
   async function startSession(accountId: string) {
     const token = newToken();
     const expiresAt = new Date(now().getTime() + SESSION_MS);
@@ -32,24 +32,28 @@ export function accountService({ accounts, sessions, rateLimits, now }: Dependen
     return { token };
   }
 
+  /** The id of the account that the credentials open. */
+  async function authenticate({ email, password }: Credentials, network: string) {
+    await guesses.admit(email, network);
+    const account = await accounts.findByEmail(email);
+    const matches = await passwords.matches(password, account?.passwordHash);
+    if (!account || !matches) throw wrongCredentials();
+    await guesses.forgive(email, network);
+    return account.id;
+  }
+
   return {
-    async signUp({ email, password }: Credentials) {
-      const accountId = await accounts.create(email, await hashPassword(password));
+    authenticate,
+
+    async signUp({ email, password }: Credentials, network: string) {
+      const accountId = await accounts.create(email, await passwords.hash(password));
       if (!accountId) throw emailTaken();
-      await rateLimits.reset(guessesAt(email));
+      await guesses.forgive(email, network);
       return startSession(accountId);
     },
 
-    async signIn({ email, password }: Credentials) {
-      // Counted before the check, so that guesses sent together cannot all slip under the limit.
-      const guesses = await rateLimits.count(guessesAt(email), GUESS_WINDOW_MS);
-      if (guesses.current > MOST_GUESSES) throw tooManyAttempts(guesses.ttl);
-      const account = await accounts.findByEmail(email);
-      const matches = await passwordMatches(password, account?.passwordHash);
-      if (!account || !matches) throw wrongCredentials();
-      await rateLimits.reset(guessesAt(email));
-      return startSession(account.id);
-    },
+    signIn: async (credentials: Credentials, network: string) =>
+      startSession(await authenticate(credentials, network)),
 
     /** The id of the account that the token signs in to. */
     async identify(token: string) {

@@ -1,9 +1,10 @@
-import { NO_ENTITLEMENT, type Entitlement, type StoreProof } from "@workout/engine/account";
+import { NO_ENTITLEMENT, type AccountEntitlement, type Entitlement, type StoreProof } from "@workout/engine/account";
 import { ApiError } from "../apiError";
 import type { PurchaseRepository } from "../repositories/purchases";
 import type { AppStore } from "../stores/appStore";
 import type { PlayStore } from "../stores/play";
 import { ONLY_PERIOD, proofRejected, storeUnavailable, type Statement } from "../stores/statement";
+import { SESSION_MS } from "./accounts";
 
 /** The longest that a refund on Google Play goes unnoticed. */
 const PLAY_RECHECK_MS = 60 * 60_000;
@@ -67,7 +68,7 @@ export function entitlementService(dependencies: Dependencies) {
     return latest;
   }
 
-  async function current(accountId: string): Promise<Entitlement> {
+  async function entitlementOf(accountId: string): Promise<Entitlement> {
     // Test purchases left by a run in local mode count for nothing in release mode.
     const held = (await purchases.heldBy(accountId)).filter(
       ({ store }) => store !== "test" || acceptsTestStore,
@@ -89,13 +90,22 @@ export function entitlementService(dependencies: Dependencies) {
     return entitlement;
   }
 
+  /** A move is reported for as long as a session lasts, so every phone that was signed in can hear of it. */
+  async function current(accountId: string): Promise<AccountEntitlement> {
+    const [entitlement, move] = await Promise.all([
+      entitlementOf(accountId),
+      purchases.lastMove(accountId, new Date(now().getTime() - SESSION_MS)),
+    ]);
+    return { ...entitlement, move: move && { direction: move.direction, at: move.movedAt.toISOString() } };
+  }
+
   return {
     current,
 
-    async claim(accountId: string, proof: StoreProof): Promise<Entitlement> {
+    async claim(accountId: string, proof: StoreProof): Promise<AccountEntitlement> {
       const statement = await verify(proof);
       await purchases.record(statement);
-      if (!(await purchases.claim(accountId, statement))) {
+      if (!(await purchases.claim(accountId, statement, now()))) {
         throw new ApiError(
           "proof_outdated",
           "Another account holds this purchase. Tap Restore to move it here.",

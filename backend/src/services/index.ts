@@ -8,6 +8,8 @@ import { appStore } from "../stores/appStore";
 import { playStore } from "../stores/play";
 import { accountService } from "./accounts";
 import { entitlementService } from "./entitlements";
+import { guessService } from "./guesses";
+import { passwordService } from "./passwords";
 import { rateLimitService } from "./rateLimits";
 
 interface Dependencies {
@@ -23,7 +25,7 @@ export function createServices({ config, database, now, reportFailure }: Depende
   const rateLimits = rateLimitService(rateCounters, now);
   return {
     rateLimits,
-    accounts: accountService({ accounts: accountRepository(database), sessions, rateLimits, now }),
+    accounts: accountService({ accounts: accountRepository(database), sessions, passwords: passwordService(now), guesses: guessService(rateLimits), now }),
     entitlements: entitlementService({
       purchases: purchaseRepository(database),
       appStore: config.appStore && appStore(config.appStore),

@@ -8,6 +8,10 @@ describe("credentials", () => {
   it.each([
     [" Ana@Example.COM ", "ana@example.com"],
     ["ana@example.com\u00a0\n", "ana@example.com"],
+    ["José@Example.com", "jos\u00e9@example.com"],
+    ["jose\u0301@example.com", "jos\u00e9@example.com"],
+    ["ana@münchen.example", "ana@münchen.example"],
+    ["用户＠例子.example", "用户@例子.example"],
     ["O'Brien+gym@mail.example.co.uk", "o'brien+gym@mail.example.co.uk"],
   ])("reads %j as %j", (typed, email) => {
     expect(v.parse(signUpSchema, { email: typed, password: "long enough" }).email).toBe(email);
@@ -17,6 +21,8 @@ describe("credentials", () => {
     ["", /Enter your email/],
     ["ana @example.com", /no spaces/],
     ["ana.b@example", /like name@example.com/],
+    ["ana\u200b@example.com", /like name@example.com/],
+    ["ana\ud800@example.com", /like name@example.com/],
     ["ana@example,com", /like name@example.com/],
     [`${"a".repeat(250)}@example.com`, /at most 254/],
   ])("names what is wrong with the address %j", (email, message) => {

@@ -8,14 +8,21 @@ const ENTER_EMAIL = "Enter your email address.";
 const ENTER_PASSWORD = "Enter your password.";
 const EMAIL_FORM = "Enter an email address like name@example.com.";
 
+/** Unicode's blocks of alphabets and of East Asian scripts. Spaces, invisible marks and symbols lie between them. */
+const ANY_LETTER = /[\u00c0-\u1fff\u3040-\ud7ff]/g;
+const asciiEmailSchema = v.pipe(v.string(), v.rfcEmail());
+
 const emailSchema = v.pipe(
   v.string(ENTER_EMAIL),
   v.trim(),
+  // Keyboards differ in how they encode an accented letter, and some type a full-width @.
+  v.normalize("NFKC"),
   v.toLowerCase(),
   v.nonEmpty(ENTER_EMAIL),
   v.maxLength(LONGEST_EMAIL, `An email address has at most ${LONGEST_EMAIL} characters.`),
   v.check((email) => !/\s/.test(email), "An email address has no spaces in it."),
-  v.rfcEmail(EMAIL_FORM),
+  // RFC 6531 lets a letter of any script stand wherever an ASCII one may.
+  v.check((email) => v.is(asciiEmailSchema, email.replace(ANY_LETTER, "a")), EMAIL_FORM),
   v.check((email) => email.lastIndexOf(".") > email.indexOf("@"), EMAIL_FORM),
 );
 

@@ -25,6 +25,17 @@ export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 
 export const NO_ENTITLEMENT: Entitlement = { premium: false, productId: null, expiresAt: null };
 
+/** A purchase belongs to one account: it came `in` from another, or went `out` to another. */
+const purchaseMoveSchema = v.object({ direction: v.picklist(["in", "out"]), at: timestampSchema });
+export type PurchaseMove = v.InferOutput<typeof purchaseMoveSchema>;
+
+/** The backend's answer. */
+export const accountEntitlementSchema = v.object({
+  ...entitlementSchema.entries,
+  move: v.optional(purchaseMoveSchema),
+});
+export type AccountEntitlement = v.InferOutput<typeof accountEntitlementSchema>;
+
 const opaqueText = (field: string, longest: number) => {
   const message = `${field} must be the store's own text, of at most ${longest} characters.`;
   return v.pipe(v.string(message), v.maxLength(longest, message), v.regex(/^[\w-][!-~]*$/, message));
