@@ -6,7 +6,7 @@ import { finishWorkout, logSet, startWorkout, trainBriefly } from "./support/wor
 
 const DENIED = /permission was denied.*system settings/;
 
-const healthToggle = (page) => page.getByRole("switch", { name: "Save workouts to health app" });
+const healthToggle = (page) => page.getByRole("switch", { name: "Save workouts to your health app" });
 const syncStates = async (page) =>
   (await storedRows(page, "workout_records")).map((record) => record.health_sync_state);
 const expectWrites = (page, count) =>

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { version } from "./package.json";
 
 const isDevelopment = process.env.APP_VARIANT === "development";
 const appId = `${process.env.APP_ID ?? "app.personalisedworkoutplan"}${isDevelopment ? ".dev" : ""}`;
@@ -7,7 +8,7 @@ const config: ExpoConfig = {
   name: isDevelopment ? "Workout Plan (dev)" : "Workout Plan",
   slug: "personalised-workout-plan",
   scheme: "workoutplan",
-  version: "1.0.0",
+  version,
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
@@ -33,7 +34,7 @@ const config: ExpoConfig = {
     // The first plugin has the last word.
     ...(isDevelopment
       ? ["./modules/withoutPush.ts", "./modules/withoutNativeCode.ts"]
-      : ["./modules/health-store/plugin.ts"]),
+      : ["./modules/storeRelease.ts", "./modules/health-store/plugin.ts"]),
     "expo-font",
     // The app is in English, so a phone set to Arabic or Hebrew must not mirror it.
     ["expo-localization", { supportsRTL: false }],

@@ -18,6 +18,16 @@ const STAND_INS = [
   "nextPurchase",
   "daysAhead",
 ];
+const OWN_NAMES = {
+  ios: ["App Store", "Apple Health", "apps.apple.com/account/subscriptions"],
+  android: [
+    "Google Play",
+    "Health Connect",
+    "play.google.com/store/account/subscriptions",
+    "Android can hold",
+  ],
+  web: ["your phone's app store", "your health app"],
+};
 const FIXED_TOKEN = "local-stand-in-token";
 
 const folder = mkdtempSync(join(tmpdir(), "workout-export-"));
@@ -51,6 +61,13 @@ describe.each(PLATFORMS)("%s", (platform) => {
     const code = codeOf("release", platform);
     expect(holds(code)("Enter your working weight.")).toBe(true);
     expect([...STAND_INS, FIXED_TOKEN].filter(holds(code))).toEqual([]);
+  });
+
+  test("a release bundle names its own store and health store, and no other platform's", () => {
+    const named = Object.values(OWN_NAMES)
+      .flat()
+      .filter(holds(codeOf("release", platform)));
+    expect(named).toEqual(OWN_NAMES[platform]);
   });
 });
 

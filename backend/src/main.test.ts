@@ -49,29 +49,33 @@ describe("the command", () => {
   it("starts after a kill half-way through the very first start", async () => {
     const DATA_DIR = join(folder, "killed");
     const first = run({ DATA_DIR });
-    const hasBegun = () => readdirSync(DATA_DIR).some((name) => existsSync(join(DATA_DIR, name, "PG_VERSION")));
+    const hasBegun = () =>
+      readdirSync(DATA_DIR).some((name) => existsSync(join(DATA_DIR, name, "PG_VERSION")));
     await vi.waitUntil(() => existsSync(DATA_DIR) && hasBegun(), { timeout: 300_000, interval: 1 });
     await first.stop("SIGKILL");
     const signUp = await run({ DATA_DIR }).post("/auth/sign-up", { email: newEmail(), password: PASSWORD });
     expect(signUp.status).toBe(201);
   });
 
-  it.runIf(process.platform === "linux")("says when its disk fails, and recovers with nothing lost", async () => {
-    const server = run({});
-    const limitFileSize = (bytes) => execFileSync("prlimit", [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
-    const credentials = { email: newEmail(), password: PASSWORD };
-    expect((await server.post("/auth/sign-up", credentials)).status).toBe(201);
+  it.runIf(process.platform === "linux")(
+    "says when its disk fails, and recovers with nothing lost",
+    async () => {
+      const server = run({});
+      const limitFileSize = (bytes) => execFileSync("prlimit", [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
+      const credentials = { email: newEmail(), password: PASSWORD };
+      expect((await server.post("/auth/sign-up", credentials)).status).toBe(201);
 
-    // The tables are smaller than this, and the write-ahead log is larger.
-    limitFileSize(1_000_000);
-    expect((await server.post("/auth/sign-in", credentials)).status).toBe(500);
-    expect(await server.health()).toBe(503);
+      // The tables are smaller than this, and the write-ahead log is larger.
+      limitFileSize(1_000_000);
+      expect((await server.post("/auth/sign-in", credentials)).status).toBe(500);
+      expect(await server.health()).toBe(503);
 
-    limitFileSize("unlimited");
-    expect(await server.health()).toBe(200);
-    expect((await server.post("/auth/sign-in", credentials)).status).toBe(200);
-    expect((await server.stop()).code).toBe(0);
-  });
+      limitFileSize("unlimited");
+      expect(await server.health()).toBe(200);
+      expect((await server.post("/auth/sign-in", credentials)).status).toBe(200);
+      expect((await server.stop()).code).toBe(0);
+    },
+  );
 
   it("names a DATA_DIR or a PORT that another server holds", async () => {
     const { port } = new URL(await run({}).address());

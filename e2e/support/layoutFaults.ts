@@ -37,7 +37,8 @@ export function layoutFaults(): string[] {
     const looksTappable =
       style(element).cursor === "pointer" && style(element.parentElement!).cursor !== "pointer";
     if (!(hasRole || looksTappable) || element.closest("[aria-hidden=true]")) return;
-    const name = element.ariaLabel?.trim() || element.textContent.replace(/\p{Co}/gu, "").trim();
+    const labelled = (element as HTMLInputElement).labels?.[0] ?? element;
+    const name = element.ariaLabel?.trim() || labelled.textContent.replace(/\p{Co}/gu, "").trim();
     const box = element.getBoundingClientRect();
     const size = `${Math.round(box.width)}×${Math.round(box.height)}`;
     if (!hasRole) faults.add(`"${name}" has no role`);

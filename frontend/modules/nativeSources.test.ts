@@ -50,7 +50,8 @@ describe.each(["health-store", "store-billing"])("%s", (module) => {
         captured(contract, /(\w+)\(.*\): Promise/g),
       );
       // Every event, outcome and error code in the interface.
-      for (const literal of captured(contract, /(?:[:=|] |<)("\w+")/g)) expect(native).toContain(literal);
+      const shared = extension === ".kt" ? contract : contract.replace(/\/\*\* Android only.*\n.*/g, "");
+      for (const literal of captured(shared, /(?:[:=|] |<)("\w+")/g)) expect(native).toContain(literal);
     },
   );
 });

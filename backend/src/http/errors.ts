@@ -21,7 +21,11 @@ function toApiError(error: FastifyError | ApiError): ApiError {
 }
 
 /** Sets the reply's status and headers, and returns what the client may be told. */
-export function refuse(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): ApiErrorBody {
+export function refuse(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): ApiErrorBody {
   const { code, message, details } = toApiError(error);
   const status = API_ERROR_STATUS[code];
   if (status >= 500) logFailure(request.log, error);

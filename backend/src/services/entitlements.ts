@@ -1,4 +1,9 @@
-import { NO_ENTITLEMENT, type AccountEntitlement, type Entitlement, type StoreProof } from "@workout/engine/account";
+import {
+  NO_ENTITLEMENT,
+  type AccountEntitlement,
+  type Entitlement,
+  type StoreProof,
+} from "@workout/engine/account";
 import { ApiError } from "../apiError";
 import type { PurchaseRepository } from "../repositories/purchases";
 import type { AppStore } from "../stores/appStore";

@@ -25,7 +25,13 @@ export function createServices({ config, database, now, reportFailure }: Depende
   const rateLimits = rateLimitService(rateCounters, now);
   return {
     rateLimits,
-    accounts: accountService({ accounts: accountRepository(database), sessions, passwords: passwordService(now), guesses: guessService(rateLimits), now }),
+    accounts: accountService({
+      accounts: accountRepository(database),
+      sessions,
+      passwords: passwordService(now),
+      guesses: guessService(rateLimits),
+      now,
+    }),
     entitlements: entitlementService({
       purchases: purchaseRepository(database),
       appStore: config.appStore && appStore(config.appStore),

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { UNITS, type Unit } from "../profile";
-import { parseWeight, type Parsed } from "./parse";
+import { parseAnyWeight, type Parsed } from "./parse";
 import { shownValue } from "./weight";
 
 export const MOST_PAIRS = 10;
@@ -47,7 +47,7 @@ export const listsAnything = (own: OwnEquipment): boolean =>
 
 /** Reads the typed weight of a bar, dumbbell or kettlebell, in its unit. */
 export function parsePiece(text: string, unit: Unit): Parsed<number> {
-  const weight = parseWeight(text.trim() || "0", unit);
+  const weight = parseAnyWeight(text.trim() || "0", unit);
   if (!weight.ok) return weight;
   const value = shownValue(weight.value, unit);
   if (v.is(piece, value)) return { ok: true, value };

@@ -36,19 +36,27 @@ function parseNumber(text: string, name: string): Parsed<number> {
   return { ok: true, value: Number(text.replace(",", ".")) };
 }
 
-/** Reads a weight as people type it: a decimal comma or point, spaces around it, and perhaps its unit. */
-export function parseWeight(text: string, unit: Unit): Parsed<Weight> {
+/**
+ * Reads a weight as people type it: a decimal comma or point, spaces around it, and perhaps its unit.
+ * The caller checks the range, so that its message quotes its own limits.
+ */
+export function parseAnyWeight(text: string, unit: Unit, whenBlank = "Enter a number."): Parsed<Weight> {
   const entry = tidy(text);
   const typedUnit = /(kg|lb)s?$/.exec(entry);
   if (typedUnit && typedUnit[1] !== unit) return refuse(`This field is in ${unit}. Units are in Settings.`);
   const digits = entry.slice(0, typedUnit?.index).trim();
-  if (digits === "") return refuse("Enter your working weight.");
+  if (digits === "") return refuse(whenBlank);
   const number = parseNumber(digits, "Weight");
   if (!number.ok) return number;
   if (/[.,]\d{3}\d*[1-9]/.test(digits)) return refuse("Use at most three decimals.");
-  const weight = weightOf(number.value, unit);
-  if (weight.weightKg > MOST_KG) return refuse(`Weight must be between 0 and ${mostIn(unit)} ${unit}.`);
-  return { ok: true, value: weight };
+  return { ok: true, value: weightOf(number.value, unit) };
+}
+
+/** Reads the weight of a set. */
+export function parseWeight(text: string, unit: Unit): Parsed<Weight> {
+  const weight = parseAnyWeight(text, unit, "Enter your working weight.");
+  const isTooHeavy = weight.ok && weight.value.weightKg > MOST_KG;
+  return isTooHeavy ? refuse(`Weight must be between 0 and ${mostIn(unit)} ${unit}.`) : weight;
 }
 
 /** Reads a whole count from 0 to `most`. `name` is plural and capitalised: "Reps", "Seconds". */

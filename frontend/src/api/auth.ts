@@ -8,5 +8,6 @@ export const postSignIn = (data: Credentials) =>
 export const postSignUp = (data: Credentials) =>
   request(sessionSchema, { method: "POST", url: "/auth/sign-up", data });
 
+/** Only an empty answer counts: a Wi-Fi sign-in page also answers 200. */
 export const postSignOut = (token: string) =>
-  request(v.unknown(), { method: "POST", url: "/auth/sign-out", token });
+  request(v.literal(""), { method: "POST", url: "/auth/sign-out", token });

@@ -1,8 +1,8 @@
-import { entitlementSchema, type StoreProof } from "@workout/engine/account";
+import { accountEntitlementSchema, type StoreProof } from "@workout/engine/account";
 import { request } from "./client";
 
 export const getEntitlement = (token: string) =>
-  request(entitlementSchema, { method: "GET", url: "/entitlement", token });
+  request(accountEntitlementSchema, { method: "GET", url: "/entitlement", token });
 
 export const postProof = (token: string, data: StoreProof) =>
-  request(entitlementSchema, { method: "POST", url: "/entitlement", token, data });
+  request(accountEntitlementSchema, { method: "POST", url: "/entitlement", token, data });

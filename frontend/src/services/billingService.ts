@@ -7,6 +7,7 @@ import {
 } from "@workout/engine/account";
 import {
   STORE_UNAVAILABLE,
+  SUSPENDED,
   type StoreBillingModule,
   type StoreProduct,
   type StorePurchase,
@@ -16,6 +17,13 @@ export type { StoreProduct };
 
 export interface BillingFailure {
   error: "cancelled" | "unavailable" | "failed";
+  /** A purchase failed because a subscription is paused or on hold. */
+  isSuspended?: true;
+}
+
+function failureOf({ code }: { code?: string }): BillingFailure {
+  if (code === SUSPENDED) return { error: "failed", isSuspended: true };
+  return { error: code === STORE_UNAVAILABLE ? "unavailable" : "failed" };
 }
 
 export interface StoreEntitlement extends Entitlement {
@@ -55,7 +63,7 @@ export function billingService(store: StoreBillingModule | null): BillingService
     try {
       return await question(store);
     } catch (error) {
-      return { error: (error as { code?: string }).code === STORE_UNAVAILABLE ? "unavailable" : "failed" };
+      return failureOf(error as { code?: string });
     }
   }
 

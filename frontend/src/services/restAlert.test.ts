@@ -15,6 +15,7 @@ vi.mock("expo-notifications", () => ({
   }),
   requestPermissionsAsync: vi.fn(async () => ({ granted: (phone.granted = phone.answer) })),
   cancelAllScheduledNotificationsAsync: async () => void (phone.pending = []),
+  dismissAllNotificationsAsync: async () => void (phone.delivered = []),
   scheduleNotificationAsync: async ({ trigger }) => void phone.pending.push(trigger.seconds),
 }));
 
@@ -42,6 +43,13 @@ test("a rest skipped at once leaves none", async () => {
   scheduleAlerts([]);
   await settled();
   expect(phone.pending).toEqual([]);
+});
+
+test("an alert that was delivered is cleared", async () => {
+  phone.delivered = ["Rest is over"];
+  scheduleAlerts([]);
+  await settled();
+  expect(phone.delivered).toEqual([]);
 });
 
 test("a refusal is not asked about again", async () => {

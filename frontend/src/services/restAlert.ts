@@ -1,6 +1,7 @@
 import {
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
+  dismissAllNotificationsAsync,
   getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -9,6 +10,7 @@ import {
 } from "expo-notifications";
 import { createQueue } from "@/utils/queue";
 import { now } from "./clock";
+import { offerExactAlarms } from "./exactAlarms";
 
 export interface TimerAlert {
   at: number;
@@ -35,6 +37,7 @@ async function mayNotify(): Promise<boolean> {
 
 async function replaceAlerts(alerts: TimerAlert[]): Promise<void> {
   await cancelAllScheduledNotificationsAsync();
+  await dismissAllNotificationsAsync();
   if (alerts.length === 0 || !(await mayNotify())) return;
   for (const { at, title, body } of alerts) {
     const seconds = Math.round((at - now()) / 1000);
@@ -44,12 +47,13 @@ async function replaceAlerts(alerts: TimerAlert[]): Promise<void> {
       trigger: { type: SchedulableTriggerInputTypes.TIME_INTERVAL, seconds, channelId: CHANNEL },
     });
   }
+  await offerExactAlarms();
 }
 
 // In turn, or a slow schedule could land after the cancellation that was meant for it.
 const enqueue = createQueue();
 
-/** Replaces the pending notifications. With no handler set, they show only when the app is not in front. */
+/** Replaces the pending alerts and clears delivered ones. With no handler set, none shows while the app is in front. */
 export function scheduleAlerts(alerts: TimerAlert[]): void {
   enqueue(() => replaceAlerts(alerts)).catch(console.warn);
 }

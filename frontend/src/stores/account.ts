@@ -1,8 +1,9 @@
 import type { Credentials } from "@workout/engine/account";
 import { deleteAccount } from "@/api/account";
-import { postSignIn, postSignOut, postSignUp } from "@/api/auth";
+import { postSignIn, postSignUp } from "@/api/auth";
 import { isUnauthorized, RequestFailed } from "@/api/client";
 import { currentSession, forgetSession, storeSession } from "./session";
+import { deliverSignOuts, oweSignOut } from "./signOuts";
 import { refreshEntitlement } from "./subscription";
 
 /** Why a request did not work, in the trainee's words, and the input that it belongs beside. */
@@ -32,12 +33,13 @@ const entering =
 export const signIn = entering(postSignIn);
 export const signUp = entering(postSignUp);
 
-/** Works offline: a token that the backend was not told about expires by itself. */
+/** Works offline: the backend is told when it can be reached. */
 export async function signOut(): Promise<void> {
   // A token that cannot be read must not stand in the way of removing it, or of Delete all data.
   const session = await currentSession().catch(() => null);
-  if (session) postSignOut(session.token).catch(() => undefined);
+  if (session) await oweSignOut(session.token).catch(console.warn);
   await forgetSession();
+  deliverSignOuts().catch(console.warn);
 }
 
 export async function removeAccount(): Promise<Refusal | null> {

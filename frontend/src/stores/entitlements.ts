@@ -24,7 +24,16 @@ export const recordEntitlement = (
   source: CachedEntitlement["id"],
   { premium, productId, expiresAt }: Entitlement,
 ): Promise<void> =>
-  changeCache(() => [{ id: source, premium, productId, expiresAt, checkedAt: now(), seenAt: now() }]);
+  changeCache(() => [
+    {
+      id: source,
+      premium,
+      productId: premium ? productId : null,
+      expiresAt,
+      checkedAt: now(),
+      seenAt: now(),
+    },
+  ]);
 
 // The expiry date plays no part: a subscription that renews while its owner is offline must not lock them out.
 function aged(cached: CachedEntitlement, time: Instant): CachedEntitlement {

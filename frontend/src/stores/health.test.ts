@@ -66,7 +66,7 @@ test("a write that could not be marked is repeated under the same id, which the 
 
 test.each([
   ["denied", /system settings/],
-  ["unavailable", /Health Connect/],
+  ["unavailable", /no health store was found/],
 ])("a health store that is %s turns sync off, says why and keeps the log", async (refusal, advice) => {
   healthStore.writeWorkout.mockResolvedValue(refusal);
   await trainAndSync();

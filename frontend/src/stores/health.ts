@@ -1,3 +1,4 @@
+import { PLATFORM } from "@/constants/platform";
 import { read, write } from "@/db/database";
 import { giveUpUnsynced, markWorkout, unsyncedWorkouts } from "@/db/repositories/health";
 import { health } from "@/services/health";
@@ -7,10 +8,8 @@ import { storeProfile, useProfile } from "./profile";
 import { showToast } from "./toast";
 
 const REFUSALS: Record<HealthRefusal, string> = {
-  denied:
-    "Health sync is off because permission was denied. Allow this app under Health in your phone's system settings, then turn it on again in Settings.",
-  unavailable:
-    "Health sync is off because no health store was found. On Android, install or update Health Connect.",
+  denied: `Health sync is off because permission was denied. ${PLATFORM.allowHealth}, then turn it on again in Settings.`,
+  unavailable: `Health sync is off because ${PLATFORM.healthMissing}.`,
 };
 
 const storeHealthSync = (healthSync: boolean): Promise<void> =>

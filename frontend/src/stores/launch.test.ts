@@ -12,6 +12,7 @@ vi.mock("@react-native-community/netinfo", () => ({
   default: { configure: () => undefined, addEventListener: () => undefined },
 }));
 vi.mock("@/services/restart", () => ({ restartApp: () => undefined }));
+vi.mock("@/services/timeZone", () => ({ followTimeZone: () => undefined }));
 vi.mock("./workoutAlerts", () => ({ watchWorkoutAlerts: () => undefined }));
 // A store and a backend that never answer.
 vi.mock("./syncServices", () => ({ syncServices: () => new Promise(() => undefined) }));

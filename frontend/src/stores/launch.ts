@@ -4,6 +4,7 @@ import { openDatabase } from "@/db/database";
 import { isDiskFull, StorageInUse, StorageUnavailable } from "@/db/errors";
 import { restartApp } from "@/services/restart";
 import { prepareStandIns } from "@/services/standIns";
+import { followTimeZone } from "@/services/timeZone";
 import { attempt } from "./attempt";
 import { hydrateStores, useHydration } from "./hydrate";
 import { useNetwork, watchNetwork } from "./network";
@@ -34,6 +35,7 @@ function keepUpToDate(): void {
     followClock().catch(console.warn);
     sync();
   };
+  followTimeZone();
   watchNetwork();
   watchStorage();
   watchWorkoutAlerts();

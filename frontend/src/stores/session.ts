@@ -1,4 +1,4 @@
-import { NO_ENTITLEMENT } from "@workout/engine/account";
+import { NO_ENTITLEMENT, type PurchaseMove } from "@workout/engine/account";
 import { create } from "zustand";
 import { secrets } from "@/services/secrets";
 import { recordEntitlement } from "./entitlements";
@@ -10,8 +10,8 @@ interface Session {
   token: string;
 }
 
-/** Null while signed out. */
-export const useSession = create<{ session: Session | null }>(() => ({ session: null }));
+/** `session` is null while signed out. `move` is from the backend's last answer about that account. */
+export const useSession = create<{ session: Session | null; move?: PurchaseMove }>(() => ({ session: null }));
 
 let isLoaded = false;
 
@@ -27,12 +27,12 @@ export async function currentSession(): Promise<Session | null> {
 export async function storeSession(session: Session): Promise<void> {
   await secrets.set(SECRET, JSON.stringify(session));
   isLoaded = true;
-  useSession.setState({ session });
+  useSession.setState({ session }, true);
 }
 
 /** Forgets the token, and any premium that came through the account. */
 export async function forgetSession(): Promise<void> {
   await secrets.remove(SECRET);
-  useSession.setState({ session: null });
+  useSession.setState({ session: null }, true);
   await recordEntitlement("backend", NO_ENTITLEMENT);
 }

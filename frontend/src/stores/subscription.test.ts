@@ -6,7 +6,8 @@ import { storeBilling as store } from "../../modules/store-billing";
 import { removeAccount, signIn, signOut } from "./account";
 import { hydrateStores } from "./hydrate";
 import { usePremium } from "./premium";
-import { useSession } from "./session";
+import { forgetSession, useSession } from "./session";
+import { deliverSignOuts } from "./signOuts";
 import { purchase, refreshEntitlement, restorePurchases } from "./subscription";
 import { useToast } from "./toast";
 
@@ -50,7 +51,8 @@ beforeEach(async () => {
   vi.resetAllMocks();
   store.owned = [];
   await freshApp();
-  await signOut();
+  phone.keychain.clear();
+  await forgetSession();
   phone.backend.requests = [];
   phone.backend.routes = {
     "POST /auth/sign-in": () => [200, { token: "secret" }],
@@ -73,6 +75,16 @@ describe("offline trust", () => {
     expect(await launchAt(MONDAY + 9 * DAY)).toBe(true);
     phone.isOnline = false;
     expect(await launchAt(MONDAY + 16 * DAY)).toBe(true);
+  });
+
+  test("on day 8 it is unconfirmed, and has ended only once the store says so", async () => {
+    await launchAt(MONDAY + 8 * DAY);
+    await launchAt(MONDAY + 9 * DAY);
+    expect(usePremium.getState()).toMatchObject({ isPremium: false, isUnconfirmed: true });
+    phone.isOnline = true;
+    store.owned = [];
+    await launchAt(MONDAY + 40 * DAY);
+    expect(usePremium.getState()).toMatchObject({ isPremium: false, isUnconfirmed: false });
   });
 
   test("setting the clock back neither extends nor revives it", async () => {
@@ -100,10 +112,11 @@ describe("offline trust", () => {
   });
 });
 
-test("a cancelled, failed or pending purchase leaves the tier alone", async () => {
+test("a cancelled, failed, pending or second purchase leaves the tier alone", async () => {
   store.purchase.mockResolvedValueOnce("cancelled").mockRejectedValueOnce(new Error());
   store.purchase.mockResolvedValueOnce("pending");
-  for (const outcome of ["cancelled", "failed", "pending"]) {
+  store.purchase.mockRejectedValueOnce({ code: "ERR_SUSPENDED" });
+  for (const outcome of ["cancelled", "failed", "pending", "suspended"]) {
     expect([await purchase("premium_monthly"), isPremium()]).toEqual([outcome, false]);
   }
 });
@@ -162,8 +175,41 @@ describe.each([
     await signIn(CREDENTIALS);
     expect([isPremium(), phone.keychain.size]).toEqual([true, 1]);
     await leave();
-    expect([isPremium(), isSignedIn(), phone.keychain.size]).toEqual([staysPremium, false, 0]);
+    expect([isPremium(), isSignedIn()]).toEqual([staysPremium, false]);
+    await vi.waitUntil(() => phone.keychain.size === 0, 60_000);
   });
+});
+
+test("sign-outs that do not arrive are sent again until they do, and spare a new session", async () => {
+  const signOuts = () => phone.backend.requests.filter(({ route }) => route === "POST /auth/sign-out");
+  answer("POST /auth/sign-out", [200, "<html>Welcome to our Wi-Fi</html>"]);
+  for (const token of ["first", "second", "third"]) {
+    await signOut();
+    answer("POST /auth/sign-in", [200, { token }]);
+    await signIn(CREDENTIALS);
+  }
+  await vi.waitUntil(() => signOuts().length === 3, 60_000);
+  answer("POST /auth/sign-out", [204]);
+  await deliverSignOuts();
+  await deliverSignOuts();
+  expect(signOuts().slice(3)).toMatchObject([
+    { authorization: "Bearer first" },
+    { authorization: "Bearer second" },
+  ]);
+  expect([...phone.keychain.keys()]).toEqual(["session"]);
+});
+
+test("a purchase that moved out is reported, and comes back by Restore but not by itself", async () => {
+  const moved = (direction) => ({ direction, at: "2027-01-04T08:00:00.000Z" });
+  store.owned = [monthly()];
+  answer("GET /entitlement", [200, { ...NO_ENTITLEMENT, move: moved("out") }]);
+  answer("POST /entitlement", [200, { ...HELD, move: moved("in") }]);
+  await signIn(CREDENTIALS);
+  expect([useSession.getState().move, proofsSent(), isPremium()]).toEqual([moved("out"), [], true]);
+  await restorePurchases();
+  await vi.waitFor(() => expect(useSession.getState().move).toEqual(moved("in")), 60_000);
+  await signOut();
+  expect(useSession.getState().move).toBeUndefined();
 });
 
 test("an answer that arrives after signing out is dropped", async () => {

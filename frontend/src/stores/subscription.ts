@@ -8,7 +8,7 @@ import { ageEntitlements, recordEntitlement } from "./entitlements";
 import { currentSession, forgetSession, useSession } from "./session";
 import { showToast } from "./toast";
 
-type PurchaseOutcome = "premium" | "pending" | BillingFailure["error"];
+type PurchaseOutcome = "premium" | "pending" | "suspended" | BillingFailure["error"];
 type RestoreOutcome = "premium" | "none" | "unreachable";
 
 let storeAnswers = 0;
@@ -34,19 +34,25 @@ const covers = (account: Entitlement, purchase: Entitlement) =>
 
 /**
  * Reads the account's entitlement, and hands over the proof of a purchase or renewal that it lacks.
+ * A purchase that has moved out comes back only when `isAskedFor`, or two phones would pass it to and fro.
  * Resolves to null when the backend gave no answer, and to undefined when nobody is signed in.
  */
-async function askBackend(purchase: StoreEntitlement | null): Promise<Entitlement | null | undefined> {
+async function askBackend(
+  purchase: StoreEntitlement | null,
+  { isAskedFor = false } = {},
+): Promise<Entitlement | null | undefined> {
   const session = await currentSession();
   if (!session) return undefined;
   const isStillSignedIn = () => useSession.getState().session === session;
   try {
     const held = await getEntitlement(session.token);
+    const mayClaim = isAskedFor || held.move?.direction !== "out";
     const answer =
-      purchase?.proof && !covers(held, purchase)
+      purchase?.proof && mayClaim && !covers(held, purchase)
         ? await postProof(session.token, purchase.proof).catch(() => held)
         : held;
     if (!isStillSignedIn()) return undefined;
+    useSession.setState({ move: answer.move });
     await recordEntitlement("backend", answer);
     return answer;
   } catch (error) {
@@ -60,14 +66,17 @@ async function askBackend(purchase: StoreEntitlement | null): Promise<Entitlemen
   }
 }
 
-const tellBackend = (purchase: StoreEntitlement) => void askBackend(purchase).catch(console.warn);
+const tellBackend = (purchase: StoreEntitlement) =>
+  void askBackend(purchase, { isAskedFor: true }).catch(console.warn);
 
 let stopListening: (() => void) | undefined;
 
 /** Asks the store and the backend. What neither confirms is trusted for a while. */
 export async function refreshEntitlement(): Promise<void> {
   stopListening ??= billing.onEntitlementChange((entitlement) => {
-    recordStoreAnswer(entitlement).then(() => tellBackend(entitlement), console.warn);
+    recordStoreAnswer(entitlement)
+      .then(() => askBackend(entitlement))
+      .catch(console.warn);
   });
   try {
     // Offline, both stores answer from a cache of their own, which is no check.
@@ -82,7 +91,7 @@ export const loadProducts = () => billing.getProducts();
 
 export async function purchase(productId: ProductId): Promise<PurchaseOutcome> {
   const result = await billing.purchase(productId);
-  if ("error" in result) return result.error;
+  if ("error" in result) return result.isSuspended ? "suspended" : result.error;
   if (result.pending) return "pending";
   await recordStoreAnswer(result);
   tellBackend(result);

@@ -1,4 +1,5 @@
 import { intervalPhases, workoutItems, type OpenWorkout } from "@workout/engine/workout";
+import { AppState } from "react-native";
 import { now } from "@/services/clock";
 import { haptics } from "@/services/haptics";
 import { scheduleAlerts, type TimerAlert } from "@/services/restAlert";
@@ -47,5 +48,11 @@ function armAlerts(): void {
 /** Keeps the haptics and notifications in step with the workout's deadlines. */
 export function watchWorkoutAlerts(): void {
   useWorkout.subscribe(armAlerts);
+  // Back in the app, delivered alerts are stale, and exact alarms may just have been allowed.
+  AppState.addEventListener("change", (state) => {
+    if (state !== "active") return;
+    armed = undefined;
+    armAlerts();
+  });
   armAlerts();
 }

@@ -11,6 +11,7 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ measurementSystem: "metric", regionCode: "GB" }],
+  getCalendars: jest.fn(() => [{ timeZone: "Europe/London" }]),
 }));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
@@ -18,6 +19,7 @@ jest.mock("expo-notifications", () => ({
   getPermissionsAsync: async () => ({ granted: true }),
   setNotificationChannelAsync: async () => null,
   cancelAllScheduledNotificationsAsync: async () => undefined,
+  dismissAllNotificationsAsync: jest.fn(async () => undefined),
   scheduleNotificationAsync: jest.fn(async () => "id"),
 }));
 jest.mock("react-native-webview/lib/NativeRNCWebViewModule", () => ({}));

@@ -1,9 +1,10 @@
 import type { ReactNode, Ref } from "react";
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
+import { View, type StyleProp, type TextInput, type TextInputProps, type ViewStyle } from "react-native";
 import { MAX_FONT_SCALE } from "@/constants/theme";
 import { themedStyles, useTheme } from "@/hooks/useTheme";
 import { scaledFont } from "./fontScale";
 import { Icon, type IconName } from "./Icon";
+import { Input } from "./Input";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
 
@@ -28,7 +29,7 @@ export function TextField({ label, hideLabel, error, hint, icon, trailing, style
       {!hideLabel && <Text variant="chip">{label}</Text>}
       <View style={[styles.box, !!error && styles.invalid]}>
         {icon && <Icon name={icon} color="muted" />}
-        <TextInput
+        <Input
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}

@@ -28,6 +28,7 @@ import {
   JOINT_LABELS,
   UNIT_LABELS,
 } from "@/constants/labels";
+import { PLATFORM } from "@/constants/platform";
 import type { Answers } from "@/stores/onboarding";
 
 export type Field = Exclude<keyof Answers, "gear">;
@@ -172,8 +173,8 @@ export const QUESTIONS: { [F in Field]: Question<OneOf<NonNullable<Answers[F]>>>
         : undefined,
   },
   healthSync: {
-    name: "Health app",
-    title: "Save workouts to your health app?",
+    name: "Health sync",
+    title: `Save workouts to ${PLATFORM.health}?`,
     hint: "Only each workout's times and estimated calories are written. Nothing is read.",
     control: "cards",
     choices: [

@@ -6,6 +6,7 @@ import { ExercisePicker } from "@/components/picker/ExercisePicker";
 import { JumpDialog } from "@/components/progression/JumpDialog";
 import { Button, Dialog, InlineError, Screen, Stack, Text, TextField } from "@/components/ui";
 import { workoutTitle } from "@/constants/labels";
+import { PLATFORM } from "@/constants/platform";
 import { now } from "@/services/clock";
 import { attempt } from "@/stores/attempt";
 import { exerciseOf } from "@/stores/customExercises";
@@ -58,7 +59,7 @@ export function WorkoutEditor({ initial, record }: Props) {
     return suspiciousWeight(form, setting, latestWeights) ? setStage("confirming") : save();
   }
 
-  const footnote = record ? healthNote(record) : "A workout added here is not sent to your health app.";
+  const footnote = record ? healthNote(record) : `A workout added here is not sent to ${PLATFORM.health}.`;
   return (
     <Screen
       onBack={navigation.goBack}

@@ -1,12 +1,15 @@
 import { useIsFocused, useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import type { ProductId } from "@workout/engine/account";
 import { useEffect, useState } from "react";
+import { PremiumNotices } from "@/components/premium/PremiumNotices";
 import { Button, Card, InlineError, Screen, Stack, Text } from "@/components/ui";
+import { PLATFORM } from "@/constants/platform";
 import { FEATURE_WORDING } from "@/constants/premium";
 import type { BillingFailure, StoreProduct } from "@/services/billingService";
 import { haptics } from "@/services/haptics";
 import { attempt } from "@/stores/attempt";
 import type { PremiumFeature } from "@/stores/gate";
+import { openLink } from "@/stores/links";
 import { useNetwork } from "@/stores/network";
 import { usePremium } from "@/stores/premium";
 import { useSession } from "@/stores/session";
@@ -17,10 +20,13 @@ import { SmallPrint } from "./SmallPrint";
 import { TierTable } from "./TierTable";
 import { useRestore } from "./useRestore";
 
+const { subscriptionsUrl } = PLATFORM;
+
 const SETBACKS = {
   pending: "The store has not confirmed your purchase yet. Premium unlocks by itself once it does.",
   cancelled: "The purchase was cancelled. You have not been charged.",
   unavailable: "The store cannot be reached. Check your connection and try again.",
+  suspended: `Your subscription is paused or waiting for a payment. Resume it in ${PLATFORM.store}; there is no need for a second one.`,
   failed: "The purchase did not go through. Try again.",
 };
 
@@ -69,6 +75,9 @@ export function PaywallScreen({ route }: StaticScreenProps<{ feature?: PremiumFe
   const footer = (
     <>
       {setback && !isPremium ? <InlineError message={setback} /> : null}
+      {setback === SETBACKS.suspended && subscriptionsUrl ? (
+        <Button title="Manage subscription" variant="secondary" onPress={() => openLink(subscriptionsUrl)} />
+      ) : null}
       <Button
         title={product ? `Purchase for ${priceLine(product)}` : "Purchase"}
         variant="premium"
@@ -102,6 +111,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ feature?: PremiumFe
         <Text variant="hero">{name}</Text>
         <Text color="muted">{pitch}</Text>
       </Stack>
+      <PremiumNotices />
       {products && product ? (
         <PlanChoice products={products} selected={product.productId} onSelect={setChoice} />
       ) : (

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Dialog, Row, RowGroup } from "@/components/ui";
 import { useRestoreBackup } from "@/components/recovery/useRestoreBackup";
+import { PLATFORM } from "@/constants/platform";
 import { attempt } from "@/stores/attempt";
 import { deleteAllData, saveBackup } from "@/stores/backup";
 import { lastBackup } from "@/stores/backupReminder";
@@ -79,7 +80,7 @@ export function DataSection({ hasProfile }: { hasProfile: boolean }) {
         busy={running === "delete"}
         destructive
         title="Delete all data?"
-        message="Your profile, plan and history are erased from this phone for good, and you are signed out. This does not cancel your subscription: do that in your App Store or Google Play account."
+        message={`Your profile, plan and history are erased from this phone for good, and you are signed out. This does not cancel your subscription: do that in ${PLATFORM.store}.`}
         confirmTitle="Delete everything"
         onConfirm={() =>
           run("delete", () =>

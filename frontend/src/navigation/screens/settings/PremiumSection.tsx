@@ -1,29 +1,37 @@
 import { useNavigation } from "@react-navigation/native";
 import { format } from "date-fns/format";
 import { Row, RowGroup } from "@/components/ui";
+import { PLATFORM } from "@/constants/platform";
 import { PLAN_LABELS } from "@/constants/premium";
 import { usePremium } from "@/stores/premium";
 import { showToast } from "@/stores/toast";
 import { useRestore } from "../premium/useRestore";
+import { LinkRow } from "./LinkRow";
 
 export function PremiumSection() {
   const navigation = useNavigation();
-  const granted = usePremium((premium) => premium.granted);
+  const { granted, isUnconfirmed } = usePremium();
+  const isThroughAccount = granted?.id === "backend";
   const { isRestoring, restore } = useRestore(showToast);
   const details = [
     granted?.productId && PLAN_LABELS[granted.productId],
     granted?.expiresAt && `paid until ${format(granted.expiresAt, "d MMM yyyy")}`,
-    granted?.id === "backend" && "through your account",
+    isThroughAccount && "through your account",
   ];
 
   return (
     <RowGroup
       title="Premium"
-      footer={granted ? "Change or cancel it in the App Store or Google Play account that paid." : undefined}
+      footer={
+        granted
+          ? `Change or cancel it ${isThroughAccount ? "on the phone that bought it" : `in ${PLATFORM.store}`}.`
+          : undefined
+      }
     >
-      {granted ? (
+      {granted && (
         <Row icon="check-circle" title="Premium is active" subtitle={details.filter(Boolean).join(", ")} />
-      ) : (
+      )}
+      {!granted && !isUnconfirmed && (
         <Row
           icon="unlock"
           title="Get Premium"
@@ -31,6 +39,10 @@ export function PremiumSection() {
           onPress={() => navigation.navigate("Paywall", {})}
         />
       )}
+      {/* Also without Premium, which is how a paused or unpaid subscription looks. */}
+      {PLATFORM.subscriptionsUrl && !isThroughAccount ? (
+        <LinkRow icon="credit-card" title="Manage subscription" url={PLATFORM.subscriptionsUrl} />
+      ) : null}
       <Row
         icon="refresh-cw"
         title={isRestoring ? "Restoring…" : "Restore purchases"}

@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { PremiumNotices } from "@/components/premium/PremiumNotices";
 import { Row, RowGroup, Screen, Text } from "@/components/ui";
 import { useProfile } from "@/stores/profile";
 import { AccountSection } from "./AccountSection";
 import { DataSection } from "./DataSection";
+import { LegalSection } from "./LegalSection";
 import { PremiumSection } from "./PremiumSection";
 import { StandInsSection } from "./StandInsSection";
 import { TrainingSections } from "./TrainingSections";
@@ -23,9 +25,11 @@ export function SettingsScreen() {
           />
         </RowGroup>
       )}
+      <PremiumNotices />
       <PremiumSection />
       <AccountSection />
       <DataSection hasProfile={profile !== null} />
+      <LegalSection />
       <StandInsSection />
       <Text variant="hint">
         This app is not medical advice. Ask a doctor before you train with an injury or illness, or while

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { PremiumBadge } from "@/components/premium/PremiumLock";
 import { Row, RowGroup, ToggleRow } from "@/components/ui";
+import { PLATFORM } from "@/constants/platform";
 import { useGate } from "@/hooks/useGate";
 import { type ProfileField } from "@/navigation/onboarding/questions";
 import { attempt } from "@/stores/attempt";
@@ -86,7 +87,7 @@ export function TrainingSections({ profile }: { profile: StoredProfile }) {
           onPress={() => setEditing("bodyMass")}
         />
         <ToggleRow
-          title="Save workouts to health app"
+          title={`Save workouts to ${PLATFORM.health}`}
           value={profile.healthSync}
           onChange={(isOn) => void attempt(() => setHealthSync(isOn))}
         />

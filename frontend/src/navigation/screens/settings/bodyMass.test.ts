@@ -15,6 +15,8 @@ test("an empty field clears it", () => {
 
 test.each([
   ["7", "kg", "between 25 and 350 kg"],
+  ["2000", "kg", "between 25 and 350 kg"],
+  ["kg", "kg", "Enter a number"],
   ["900", "lb", "between 56 and 771 lb"],
   ["heavy", "kg", "digits only"],
 ])("%j in %s is refused", (text, unit, cause) => {

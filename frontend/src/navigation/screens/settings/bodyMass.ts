@@ -1,10 +1,10 @@
 import { BODY_MASS_KG, type Unit } from "@workout/engine/profile";
-import { exactValue, parseWeight, type Parsed } from "@workout/engine/weights";
+import { exactValue, parseAnyWeight, type Parsed } from "@workout/engine/weights";
 
 /** Kilograms, or null for an empty field. */
 export function parseBodyMass(text: string, unit: Unit): Parsed<number | null> {
   if (text.trim() === "") return { ok: true, value: null };
-  const weight = parseWeight(text, unit);
+  const weight = parseAnyWeight(text, unit);
   if (!weight.ok) return weight;
   const { weightKg } = weight.value;
   if (weightKg >= BODY_MASS_KG.least && weightKg <= BODY_MASS_KG.most) return { ok: true, value: weightKg };

@@ -18,11 +18,13 @@ import { placeInCycle } from "@/components/plan/sessionFacts";
 import { SkipDialog } from "@/components/plan/SkipDialog";
 import { WeekGrid } from "@/components/plan/WeekGrid";
 import { PremiumLock } from "@/components/premium/PremiumLock";
+import { PremiumNotices } from "@/components/premium/PremiumNotices";
 import { Button, Screen, Section, Stack, Text } from "@/components/ui";
 import { SESSION_KIND_LABELS } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
 import { hasHadPremium } from "@/stores/gate";
 import { usePlan } from "@/stores/plan";
+import { usePremium } from "@/stores/premium";
 import { useToday } from "@/stores/today";
 import { useWorkout } from "@/stores/workout";
 import { longDate, relativeDay } from "@/utils/dateLabels";
@@ -38,11 +40,17 @@ export function TodayScreen() {
   return programme ? <Today programme={programme} /> : <NoPlan title="Today" />;
 }
 
-function wording({ cycle }: Programme, { state, session }: TodayView, today: LocalDate, isLocked: boolean) {
+function wording(
+  { cycle }: Programme,
+  { state, session }: TodayView,
+  today: LocalDate,
+  { isLocked, isUnconfirmed }: { isLocked: boolean; isUnconfirmed: boolean },
+) {
   const kind = SESSION_KIND_LABELS[session.kind];
   const place = placeInCycle(cycle, session.weekNo);
   const next = `Next session ${relativeDay(session.date, today)}, ${longDate(session.date)}.`;
   if (state === "done") return { headline: "Done for today.", detail: next };
+  if (isLocked && isUnconfirmed) return { headline: "Connect to carry on.", detail: place };
   if (isLocked && hasHadPremium(cycle))
     return { headline: "Your plan is paused.", detail: `Premium has ended.\n${place}` };
   if (state === "away") return { headline: "Enjoy the break.", detail: next };
@@ -63,8 +71,9 @@ function Today({ programme }: { programme: Programme }) {
   const view = todayView(programme, today);
   const { state, session } = view;
   const isLocked = useGate().isSessionLocked(session);
+  const isUnconfirmed = usePremium((premium) => premium.isUnconfirmed);
   const isDayOff = state === "rest" || state === "away" || state === "done";
-  const { headline, detail } = wording(programme, view, today, isLocked);
+  const { headline, detail } = wording(programme, view, today, { isLocked, isUnconfirmed });
   const notices = <TodayNotices programme={programme} view={view} today={today} />;
 
   const isOffPlan = useWorkout(({ open }) => open?.sessionId === null);
@@ -92,6 +101,7 @@ function Today({ programme }: { programme: Programme }) {
       </Stack>
       <OpenWorkoutNotice today={today} />
       {state !== "in_progress" && <BackupNotice cycle={programme.cycle} />}
+      <PremiumNotices />
       {state === "missed" && !isLocked && <LogMissedRow session={session} />}
       {isDayOff && <WeekGrid programme={programme} dates={[today]} />}
       {state === "done" && <LoggedWorkoutLink date={today} />}
@@ -105,7 +115,7 @@ function Today({ programme }: { programme: Programme }) {
       ) : (
         <TodaySession programme={programme} view={view} notices={notices} />
       )}
-      {isLocked && (
+      {isLocked && !isUnconfirmed && (
         <PremiumLock
           feature="plan"
           title="Keep your plan going"
