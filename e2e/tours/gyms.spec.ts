@@ -36,6 +36,32 @@ for (const phone of PHONES) {
     await stop("settings-own-equipment", dialog(page));
   });
 
+  test(
+    `${phone.name}: editing a session, with no equipment`,
+    { tag: "@long" },
+    async ({ page, stop, peek }) => {
+      await seedApp(page, { gear: [], premium: true });
+      await stop("today-no-equipment", "What this plan lacks");
+      await button(page, /^Swap /)
+        .first()
+        .click();
+      await peek("swap");
+      await tapButton(page, "Edit session");
+      await button(page, /^Change /)
+        .first()
+        .click();
+      await tapButton(page, "Sets, higher");
+      await choose(page, "10–15");
+      await stop("change-item", dialog(page));
+      await tapButton(page, "Save");
+      await button(page, /^Change /)
+        .last()
+        .click();
+      await tapButton(page, "Remove for this cycle");
+      await stop("edit-session", "Removed");
+    },
+  );
+
   test(`${phone.name}: gyms and joints`, { tag: "@long" }, async ({ page, stop, peek, withKeyboard }) => {
     await seedApp(page, { sessionMinutes: 60, premium: true });
     await tapButton(page, "Somewhere else");

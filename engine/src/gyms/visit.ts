@@ -1,6 +1,6 @@
 // Training somewhere else. A visit changes how sessions are trained, and never the plan.
 import * as v from "valibot";
-import { exerciseById } from "../catalog";
+import { exerciseById, isExerciseId } from "../catalog";
 import { plusDays, type LocalDate } from "../dates";
 import { itemsOf, mapItems, substitutesFor, type PlanSession, type Programme } from "../plan";
 import { straightSets } from "../plan/limits";
@@ -16,7 +16,7 @@ export const visitSchema = v.object({
   from: v.string(),
   until: v.string(),
   /** The trainee's own stand-ins, by the id of the exercise in the plan. */
-  picks: v.record(v.string(), v.string()),
+  picks: v.record(v.string(), v.pipe(v.string(), v.check(isExerciseId))),
 });
 export type Visit = v.InferOutput<typeof visitSchema>;
 

@@ -1,13 +1,14 @@
 import { exerciseById, isExerciseId } from "@workout/engine/catalog";
 import type { LocalDate } from "@workout/engine/dates";
 import { itemsOf, nextSession, PHASES, SESSION_KINDS, type Programme } from "@workout/engine/plan";
-import { CARDIO_TYPES, profileSchema, UNITS } from "@workout/engine/profile";
+import { CARDIO_TYPES, GYMS, profileSchema, UNITS } from "@workout/engine/profile";
 import { SET_KINDS } from "@workout/engine/progression";
 import { workoutItems } from "@workout/engine/workout";
 import { sql, type SQL } from "drizzle-orm";
 import * as v from "valibot";
 import type { Db } from "./database";
 import { loadCustomExercises } from "./repositories/exercises";
+import { loadGyms } from "./repositories/gyms";
 import { loadOpenWorkout } from "./repositories/openWorkout";
 import { loadProgramme } from "./repositories/plan";
 import { loadProfile } from "./repositories/profile";
@@ -29,6 +30,8 @@ const areNumbers = (...columns: string[]) =>
 /** What every row of a table must hold, where a column's type does not say it. */
 const RULES: Record<string, SQL> = {
   cycles: sql`${isDate("start_date")} AND phase IN ${PHASES}`,
+  gyms: sql`equipment IN ${GYMS}`,
+  profiles: sql`gym_id IN (SELECT id FROM gyms)`,
   plan_sessions: sql`${isDate("date")} AND kind IN ${SESSION_KINDS}`,
   plan_items: areNumbers("sets", "rep_low", "rep_high", "rest_sec"),
   cardio_blocks: sql`type IN ${CARDIO_TYPES}`,
@@ -38,12 +41,13 @@ const RULES: Record<string, SQL> = {
 
 function checkPlan(programme: Programme): void {
   nextSession(programme);
-  const { lineup, previousLineup, focusMoves, excluded, cycleSwaps, progressions } = programme.memory;
+  const { lineup, previousLineup, focusMoves, excluded, cycleSwaps, progressions, edits } = programme.memory;
   const remembered = [
     ...[...lineup, ...previousLineup].flatMap(({ exerciseId, standsInFor }) => [exerciseId, standsInFor]),
     ...[...cycleSwaps, ...progressions].flatMap(({ from, to }) => [from, to]),
     ...Object.values(focusMoves).flat(),
     ...excluded,
+    ...edits.added.map(({ exerciseId }) => exerciseId),
   ];
   for (const exerciseId of remembered) if (exerciseId) exerciseById(exerciseId);
   for (const session of programme.cycle.sessions) {
@@ -67,6 +71,7 @@ export async function checkSoundness(db: Db): Promise<Contents> {
   ];
   insist(!profile === !programme, "a profile and a plan need each other");
   if (profile) v.parse(profileSchema, profile);
+  await loadGyms(db);
   if (programme) checkPlan(programme);
 
   const underWay = programme?.cycle.sessions.find(({ status }) => status === "in_progress");

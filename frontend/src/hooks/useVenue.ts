@@ -1,4 +1,4 @@
-import { laterOf } from "@workout/engine/dates";
+import { laterOf, type LocalDate } from "@workout/engine/dates";
 import { isOpen, type PlanSession, type Programme } from "@workout/engine/plan";
 import { sessionInHand } from "@workout/engine/workout";
 import { useMemo } from "react";
@@ -8,16 +8,20 @@ import { useProfile } from "@/stores/profile";
 import { useToday } from "@/stores/today";
 import { useWorkout } from "@/stores/workout";
 
-/** Where a session of the plan is trained or, without one, where the trainee is now. */
+export function useVenueOn(date: LocalDate, gymId?: string | null): Venue {
+  // `venueOn` reads these two as well.
+  lastVisit.useValue();
+  useProfile(({ profile }) => profile?.gymId);
+  return useGyms(useShallow(() => venueOn(date, gymId)));
+}
+
+/** Where a session of the plan is trained or, without one, where the trainee is lifting now. */
 export function useVenue(session?: Pick<PlanSession, "id" | "date">): Venue {
   const date = useToday(({ today }) => (session ? laterOf(session.date, today) : today));
   const gymId = useWorkout(({ open }) =>
     open && (!session || open.sessionId === session.id) ? open.gymId : undefined,
   );
-  // A change to either of these is read through the selector below.
-  lastVisit.useValue();
-  useProfile(({ profile }) => profile?.gymId);
-  return useGyms(useShallow(() => venueOn(date, gymId)));
+  return useVenueOn(date, gymId);
 }
 
 /** A session in that day's gym, or as it is being trained. */

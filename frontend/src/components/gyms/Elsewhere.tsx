@@ -6,14 +6,14 @@ import { useState } from "react";
 import { Notice } from "@/components/plan/Notice";
 import { Button, Chip, Row, RowGroup } from "@/components/ui";
 import { counted } from "@/constants/labels";
-import { useVenue } from "@/hooks/useVenue";
+import { useVenue, useVenueOn } from "@/hooks/useVenue";
 import { useToday } from "@/stores/today";
 import { useWorkout } from "@/stores/workout";
 import { longDate } from "@/utils/dateLabels";
 import { ElsewhereSheet } from "./ElsewhereSheet";
 
 export function ElsewhereChip() {
-  const { gym, isUsual } = useVenue();
+  const { gym, isUsual } = useVenueOn(useToday(({ today }) => today));
   const [isAsking, setAsking] = useState(false);
   return (
     <>
@@ -36,7 +36,7 @@ function useLastDay(until: string | undefined): string {
 
 /** For a day with no session on show. */
 export function ElsewhereRow() {
-  const { gym, isUsual, visit } = useVenue();
+  const { gym, isUsual, visit } = useVenueOn(useToday(({ today }) => today));
   const lastDay = useLastDay(visit?.until);
   const [isAsking, setAsking] = useState(false);
   if (useWorkout(({ open }) => open !== null)) return null;
@@ -74,7 +74,7 @@ export function ElsewhereNotice({ planned, there }: { planned: PlanSession; ther
         leftOut.length > 0 &&
           `Nothing there replaces ${leftOut.map(({ exerciseId }) => exerciseById(exerciseId).name).join(", ")}.`,
         lastDay,
-        "Then your plan is as it was.",
+        "Your plan is unchanged.",
       ]
         .filter(Boolean)
         .join(" ")}

@@ -3,7 +3,7 @@ import { VISIT_DAYS, type Gym, type VisitLength } from "@workout/engine/gyms";
 import { useState } from "react";
 import { Segments } from "@/components/plan/Segments";
 import { OptionCard, Row, RowGroup, Sheet, Stack } from "@/components/ui";
-import { useVenue } from "@/hooks/useVenue";
+import { useVenueOn } from "@/hooks/useVenue";
 import { attempt } from "@/stores/attempt";
 import { endVisit, visitGym } from "@/stores/gymEdits";
 import { useGyms } from "@/stores/gyms";
@@ -17,7 +17,7 @@ export function ElsewhereSheet({ onClose }: { onClose: () => void }) {
   const gyms = useGyms((state) => state.gyms);
   const usualId = useProfile(({ profile }) => profile?.gymId);
   const today = useToday((state) => state.today);
-  const { gym: current, visit } = useVenue();
+  const { gym: current, visit } = useVenueOn(today);
   const [length, setLength] = useState<VisitLength>(visit && visit.until > today ? "week" : "today");
   const [isAdding, setAdding] = useState(false);
   const weekEnds = visit && visit.until > today ? visit.until : plusDays(today, VISIT_DAYS.week - 1);

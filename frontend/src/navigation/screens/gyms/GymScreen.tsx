@@ -37,7 +37,9 @@ function GymDetails({ gym }: { gym: Gym }) {
     <Screen title={gym.name} overline={isUsual ? "Your usual gym" : "Gym"} onBack={navigation.goBack}>
       <RowGroup
         footer={
-          isUsual ? "When its equipment changes, your plan keeps every exercise that still fits." : undefined
+          isUsual
+            ? "When its equipment changes, your plan keeps every exercise that still fits. To bring in new equipment at once, regenerate on the Plan tab."
+            : undefined
         }
       >
         <Row title="Name" value={gym.name} onPress={() => setAsking("name")} />

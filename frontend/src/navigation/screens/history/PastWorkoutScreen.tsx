@@ -12,6 +12,7 @@ import { CARDIO_LABELS, counted, SET_KIND_LABELS, workoutTitle } from "@/constan
 import { useLoaded } from "@/hooks/useLoaded";
 import { themedStyles } from "@/hooks/useTheme";
 import { exerciseOf } from "@/stores/customExercises";
+import { gymById, useGyms } from "@/stores/gyms";
 import { useUnit } from "@/stores/profile";
 import { loadWorkout } from "@/stores/progress";
 import { useToday } from "@/stores/today";
@@ -25,6 +26,8 @@ export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: stri
   const today = useToday((state) => state.today);
   const unit = useUnit();
   const { value, retry } = useLoaded(useCallback(() => loadWorkout(workoutId), [workoutId]));
+  // With one gym there is nothing to tell.
+  const gym = useGyms(({ gyms }) => (gyms.length > 1 ? gymById(value?.record.gymId) : undefined));
 
   if (!value) return <Screen onBack={navigation.goBack}>{retry && <Unreadable onRetry={retry} />}</Screen>;
   const { record: workout, results } = value;
@@ -45,7 +48,7 @@ export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: stri
           onPress={() => navigation.navigate("EditWorkout", { workoutId })}
         />
       }
-      overline={`${historyDate(workout.date, today)} · ${timeSpan(workout)}`}
+      overline={[historyDate(workout.date, today), timeSpan(workout), gym?.name].filter(Boolean).join(" · ")}
       title={workoutTitle(workout)}
     >
       <Card>
