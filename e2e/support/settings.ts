@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import type { Browser, Page } from "@playwright/test";
-import { unpacked } from "../../frontend/src/db/packing";
+// The app is no ES module, so Node sees its exports only as one object.
+import packing from "../../frontend/src/db/packing";
 import { tapButton } from "./onboarding";
 import { expect, openTab, test } from "./test";
 
@@ -68,7 +69,7 @@ export async function pickBackup(page: Page, name: string, text: string) {
 
 /** A table's rows as the database holds them, read through a backup. */
 export async function storedRows(page: Page, table: string) {
-  const { columns, rows } = unpacked(
+  const { columns, rows } = packing.unpacked(
     JSON.parse(await saveBackup(page)).tables.find(({ name }) => name === table),
   );
   return rows.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
