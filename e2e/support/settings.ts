@@ -1,9 +1,11 @@
 import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
 import type { Browser, Page } from "@playwright/test";
-// The app is no ES module, so Node sees its exports only as one object.
-import packing from "../../frontend/src/db/packing";
 import { tapButton } from "./onboarding";
 import { expect, openTab, test } from "./test";
+
+// The app is no ES module, and Playwright compiles such a file only when it is required.
+const { unpacked } = createRequire(import.meta.url)("../../frontend/src/db/packing.ts");
 
 export const settingsRow = (page: Page, title: string) =>
   page.getByRole("button", { name: new RegExp(`^${title}(,|$)`) });
@@ -69,7 +71,7 @@ export async function pickBackup(page: Page, name: string, text: string) {
 
 /** A table's rows as the database holds them, read through a backup. */
 export async function storedRows(page: Page, table: string) {
-  const { columns, rows } = packing.unpacked(
+  const { columns, rows } = unpacked(
     JSON.parse(await saveBackup(page)).tables.find(({ name }) => name === table),
   );
   return rows.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
