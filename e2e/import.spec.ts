@@ -20,8 +20,8 @@ test("an import from the welcome shapes the first workout, exports, never double
   ).toBeVisible();
   await exerciseRow(page, "Tricep Thing").click();
   await tapButton(page, "Choose an exercise");
-  await page.getByRole("textbox", { name: "Search exercises" }).fill("rope pushdown");
-  await exerciseRow(page, "Rope Pushdown").click();
+  await page.getByRole("textbox", { name: "Search exercises" }).fill("dumbbell skull");
+  await exerciseRow(page, "Dumbbell Skull Crusher").click();
   await tapButton(page, "Done");
   await tapButton(page, "Import 3 workouts");
   await expect(page.getByText("3 workouts imported.")).toBeVisible();
@@ -29,14 +29,14 @@ test("an import from the welcome shapes the first workout, exports, never double
   await answerQuestions(page);
   await tapButton(page, "Start my plan");
   await startWorkout(page);
-  await expect(page.getByRole("heading", { name: "Barbell Front Squat" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Barbell Front Squat", exact: true })).toBeVisible();
   await expect(weightField(page)).toHaveValue("185");
 
   await page.reload();
   const [download] = await Promise.all([page.waitForEvent("download"), tapSetting(page, "Export as CSV")]);
   const exported = await readFile(await download.path(), "utf8");
   expect(exported).toContain("Bench Press (Dumbbell),1,60,10");
-  expect(exported).toContain("Rope Pushdown,1,40,12");
+  expect(exported).toContain("Skullcrusher (Dumbbell),1,40,12");
 
   await tapSetting(page, "Import workouts");
   await pickExport(page, "ours.csv", exported);

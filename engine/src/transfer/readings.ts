@@ -8,7 +8,7 @@ export type OtherReading = Exclude<Reading, "as_written">;
 const LIGHTEST_BODY_KG = 42;
 /** A pair of dumbbells is lighter than the bar that its lifter presses, so one is under half of it. */
 const ONE_HAND_SHARE = 0.42;
-const HEAVY_DUMBBELL_KG = 40;
+const HEAVY_DUMBBELL_KG = { small: 24, press: 40, other: 50 };
 
 /** The other way in which people log an exercise's weight, if there is one. */
 export function otherReadingOf(found: FileExercise, exerciseId: string | null): OtherReading | null {
@@ -21,12 +21,15 @@ export function otherReadingOf(found: FileExercise, exerciseId: string | null): 
 /** Something to ask once for a file: how its lifter logged a kind of exercise. */
 export interface ReadingQuestion {
   reading: OtherReading;
-  /** The exercise that shows the doubt best. */
-  example: FileExercise;
-  keys: string[];
+  /** Every exercise that it could apply to, and those whose weights suggest that it does. */
+  concerned: FileExercise[];
+  suspects: FileExercise[];
 }
 
-const isPress = ({ pattern }: Exercise) => pattern === "push";
+function heaviestDumbbellKg({ pattern, movement }: Exercise, benchKg: number): number {
+  if (pattern === "push") return Math.min(HEAVY_DUMBBELL_KG.press, benchKg * ONE_HAND_SHARE || Infinity);
+  return pattern === "isolation" && movement !== "shrug" ? HEAVY_DUMBBELL_KG.small : HEAVY_DUMBBELL_KG.other;
+}
 
 /** Asks only where the weights, or the habits of the app's users, leave a doubt. */
 export function readingQuestions(
@@ -35,26 +38,13 @@ export function readingQuestions(
 ): ReadingQuestion[] {
   if (app === "own") return [];
   const benchKg = exercises.find(({ key }) => idOf(key) === "barbell-bench-press")?.heavyKg ?? 0;
-  const pressLimitKg = Math.min(HEAVY_DUMBBELL_KG, benchKg * ONE_HAND_SHARE || Infinity);
-  const seemsBoth = ({ key, usualKg }: FileExercise) => {
-    const exercise = exerciseById(idOf(key)!);
-    return (
-      usualKg >
-      (isPress(exercise)
-        ? pressLimitKg
-        : exercise.pattern === "isolation" && exercise.movement !== "shrug"
-          ? HEAVY_DUMBBELL_KG * 0.6
-          : HEAVY_DUMBBELL_KG * 1.25)
-    );
-  };
+  const seemsBoth = ({ key, usualKg }: FileExercise) =>
+    usualKg > heaviestDumbbellKg(exerciseById(idOf(key)!), benchKg);
   return (["both_hands", "with_body_mass"] as const).flatMap((reading) => {
     const concerned = exercises.filter((found) => otherReadingOf(found, idOf(found.key)) === reading);
+    const suspects = reading === "both_hands" ? concerned.filter(seemsBoth) : concerned;
     // Many of Hevy's users add the two dumbbells up, however light they are.
-    const example =
-      reading === "both_hands"
-        ? (concerned.find(seemsBoth) ?? (app === "hevy" && concerned[0]))
-        : concerned[0];
-    return example ? { reading, example, keys: concerned.map(({ key }) => key) } : [];
+    return (app === "hevy" ? concerned : suspects).length > 0 ? { reading, concerned, suspects } : [];
   });
 }
 

@@ -125,9 +125,17 @@ describe("weights that were logged another way", () => {
 
   it("are not asked about when they look right", () => expect(questionsOf(file(28, 0))).toEqual([]));
 
+  it("are told apart by exercise, since some lifters add up only the heavy ones", () => {
+    const [{ concerned, suspects }] = questionsOf(
+      strongFile({ "2027-01-04": ["Romanian Deadlift (Dumbbell),1,80,8", "Hammer Curl (Dumbbell),1,16,10"] }),
+    );
+    expect(concerned).toHaveLength(2);
+    expect(suspects).toMatchObject([{ exerciseId: "dumbbell-romanian-deadlift" }]);
+  });
+
   it("become one dumbbell and the added load", () => {
-    const choices = questionsOf(file(55, 74)).flatMap(({ keys, reading }) =>
-      keys.map((key) => ({ key, reading })),
+    const choices = questionsOf(file(55, 74)).flatMap(({ concerned, reading }) =>
+      concerned.map(({ key }) => ({ key, reading })),
     );
     const { exercises } = add(file(55, 74), { choices }).workouts[0];
     expect(exercises.flatMap(({ sets }) => sets.map(({ weightKg }) => weightKg))).toEqual([80, 27.5, 0, 10]);
@@ -225,8 +233,8 @@ describe("the export", () => {
       fc.string().map((typed) => typed.replaceAll("\\", "").trim()),
     );
     const weight = fc
-      .tuple(fc.nat(1600), fc.constantFrom("kg", "lb"))
-      .map(([quarters, unit]) => weightOf(quarters / 4, unit));
+      .tuple(fc.nat(3200), fc.constantFrom("kg", "lb"))
+      .map(([eighths, unit]) => weightOf(eighths / 8, unit));
     const anySet = fc
       .tuple(
         fc.record({

@@ -30,7 +30,9 @@ function originalOf({ value, unit }: Written, step: number, tolerance: number): 
 function readingsOf(written: Written, isOwn: boolean) {
   const { value, unit } = written;
   const tolerance = FLOAT_ERROR + (isOwn ? 0 : value * RATE_ERROR);
-  const certain = isMultiple(value, 0.01) ? null : originalOf(written, 0.01, tolerance);
+  // The app takes three decimals. Where a number could have been typed in either unit, the shorter one wins.
+  const step = isOwn && !isMultiple(value, 0.001) ? 0.001 : 0.01;
+  const certain = isMultiple(value, 0.01) ? null : originalOf(written, step, tolerance);
   return {
     asWritten: weightOf(nearest(value, isMultiple(value, 0.001) ? 0.001 : 0.01), unit),
     isPlates: isMultiple(value, 0.25),

@@ -71,7 +71,7 @@ export function MatchSheet({ match: { found, exerciseId, reading }, onChoose, on
           subtitle={found.name}
           initialQuery={queryFor(found.name)}
           accepts={accepts}
-          onPick={({ id }) => onChoose({ exerciseId: id })}
+          onPick={({ id }) => onChoose({ exerciseId: id, reading: reading ?? "as_written" })}
           onClose={() => setPicking(false)}
         />
       )}

@@ -1,23 +1,16 @@
 import { usePreventRemove } from "@react-navigation/native";
-import {
-  usualUnitOf,
-  withChoice,
-  type Answers,
-  type ImportChoices,
-  type Reading,
-} from "@workout/engine/transfer";
-import { formatKg } from "@workout/engine/weights";
+import { usualUnitOf, withChoice, type Answers, type ImportChoices } from "@workout/engine/transfer";
 import { useState } from "react";
 import { Button, Card, Metric, MetricRow, ProgressBar, Screen, Stack, Text } from "@/components/ui";
 import { counted } from "@/constants/labels";
 import { attempt } from "@/stores/attempt";
 import { importChoices, importHistory, type ChosenExport, type PastImport } from "@/stores/imports";
 import { FileQuestions } from "./FileQuestions";
+import { HabitQuestion } from "./HabitQuestion";
 import { LeftOutRows } from "./LeftOutRows";
 import { MatchList } from "./MatchList";
-import { Question } from "./Question";
 import { usePreview } from "./usePreview";
-import { APP_NAMES, READING_WORDS, spanOf } from "./wording";
+import { APP_NAMES, spanOf } from "./wording";
 
 interface Props {
   chosen: ChosenExport;
@@ -38,7 +31,8 @@ export function PreviewStep({ chosen, onBack, onImported }: Props) {
   const unit = file.unit ?? answers.unit;
   const isDated = !file.ambiguousDate || answers.dayFirst !== undefined;
   const isEmpty = isDated && isCurrent && workouts.length === 0;
-  const isAnswered = isDated && unit !== undefined && questions.every(({ answer }) => answer);
+  const isAnswered =
+    isDated && unit !== undefined && questions.every(({ readings }) => readings.every(Boolean));
   const known = history.workouts.length - workouts.length;
 
   const start = () =>
@@ -106,17 +100,12 @@ export function PreviewStep({ chosen, onBack, onImported }: Props) {
         onAnswer={(change) => setAnswers({ ...answers, ...change })}
       />
       {unit &&
-        questions.map(({ reading, example, keys, answer }) => (
-          <Question<Reading>
-            key={reading}
-            title={READING_WORDS[reading].question}
-            hint={`The file has ${example.name} at about ${formatKg(example.usualKg, usualUnitOf(workouts) ?? unit)}. Your answer goes for all such exercises; tap one below to set it apart.`}
-            options={[
-              { value: "as_written", title: READING_WORDS[reading].plain },
-              { value: reading, title: READING_WORDS[reading].other },
-            ]}
-            answer={answer}
-            onAnswer={(value) => choose(...keys.map((key) => ({ key, reading: value })))}
+        questions.map((question) => (
+          <HabitQuestion
+            key={question.reading}
+            {...question}
+            unit={usualUnitOf(workouts) ?? unit}
+            onChoose={choose}
           />
         ))}
       <MatchList matches={matches} onChoose={choose} />

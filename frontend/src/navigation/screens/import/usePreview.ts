@@ -39,10 +39,7 @@ export function usePreview({ file, log }: ChosenExport, answers: Answers, choice
       sets: entries.reduce((total, { sets }) => total + sets.length, 0),
       matches: exercises.map(({ key }) => all.get(key)!),
       questions: readingQuestions({ ...history, exercises }, (key) => all.get(key)!.exerciseId).map(
-        (question) => ({
-          ...question,
-          answer: all.get(question.example.key)!.reading,
-        }),
+        (question) => ({ ...question, readings: question.concerned.map(({ key }) => all.get(key)!.reading) }),
       ),
     };
   }, [history, choices, customs, log]);
