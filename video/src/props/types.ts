@@ -43,7 +43,8 @@ export type Spot =
   | ({ on: Spot } & Steps)
   /** On the skin, with Y pointing into the body. */
   | { against: readonly Part[]; face: Face }
-  | { between: readonly [Spot, Spot]; share: number }
+  /** While an act lets the load hang, it is at the share `hanging` instead. */
+  | { between: readonly [Spot, Spot]; share: number; hanging?: number }
   /** The fixed point `length` from both ends of a moving spot's path, on the side that `towards` points to. */
   | { pivotOf: Spot; towards: Triple; length: number };
 

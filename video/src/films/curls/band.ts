@@ -1,4 +1,4 @@
-import { bandUnderFeet, STANDING, type Films } from "../kit";
+import { bandUnderFeet, ontoBand, STANDING, type Films } from "../kit";
 import { CURL, ELBOWS_DRIFT, HALF_RANGE, HEAVES } from "./curling";
 
 const BAND_CURL = {
@@ -17,12 +17,19 @@ export const BAND_CURLS: Films = {
     ...BAND_CURL,
     setup: { ...ON_THE_BAND, palm: -85 },
     props: [bandUnderFeet()],
+    start: { by: ontoBand(), lines: ["stand", "ready"] },
+    captions: {
+      grip: "Palms forward, wrists straight against the band's pull.",
+      angle: "The elbows stay by the ribs as the band tightens.",
+    },
     mistakes: { elbowsDriftForward: ELBOWS_RISE, halfRange: HALF_RANGE },
   },
   "band-hammer-curl": {
     ...BAND_CURL,
     setup: ON_THE_BAND,
     props: [bandUnderFeet({ bare: true })],
+    start: { by: ontoBand(), lines: ["stand", "ready"] },
+    captions: { angle: "The thumbs lead all the way up, and the elbows stay by the ribs." },
     mistakes: { torsoSwings: HEAVES, elbowsDriftForward: ELBOWS_RISE },
   },
 };

@@ -1,6 +1,7 @@
 import {
   BAR_SWUNG,
   cableStation,
+  fromPulley,
   FRONT,
   HANDS_ON_HIPS,
   RIGHT_HAND_ON_HIP,
@@ -37,7 +38,14 @@ const CABLE_CURL: Film = {
 };
 
 export const CABLE_CURLS: Films = {
-  "cable-curl": CABLE_CURL,
+  "cable-curl": {
+    ...CABLE_CURL,
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Palms up at shoulder width, wrists straight.",
+      angle: "The elbows stay by the ribs, and the cable stays taut at the bottom.",
+    },
+  },
   "rope-hammer-curl": {
     ...FACING_THE_STACK,
     setup: { ...STANDING, arms: { by: "swing", from: "chest", hold: "free" }, knee: 8 },
@@ -46,6 +54,11 @@ export const CABLE_CURLS: Films = {
       { elbow: 128, raise: 12, handOut: 0.14 },
     ],
     props: [cableStation({ pulley: LOW_PULLEY, attachment: "curlRope" })],
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Thumbs up, tight under the knots.",
+      angle: "The elbows stay by the ribs while the thumbs rise to the shoulders.",
+    },
     mistakes: { torsoSwings: HEAVES, elbowsDriftForward: ELBOWS_DRIFT },
   },
   "bayesian-cable-curl": {
@@ -71,6 +84,11 @@ export const CABLE_CURLS: Films = {
     props: [cableStation({ pulley: [0.42, 0.14, -0.8], attachment: "handle", side: "L" })],
     views: [[42, 8], SIDE],
     focus: "handL",
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Palm forward, with the handle deep in the hand.",
+      angle: "The elbow stays behind the body, which keeps the biceps long.",
+    },
     mistakes: {
       elbowsDriftForward: {
         ...ELBOWS_DRIFT,
@@ -91,6 +109,11 @@ export const CABLE_CURLS: Films = {
     keys: [{ elbow: 10 }, { elbow: 128 }],
     props: [cableStation({ pulley: [1.25, 1.68, 0.1], attachment: "handle", side: "both" })],
     views: [[22, 8], FRONT],
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Palms up, wrists in line with the forearms.",
+      angle: "The upper arms stay level while the hands come to the ears.",
+    },
     mistakes: {
       elbowsDrop: {
         end: { raise: -48, shrug: -6 },
@@ -109,6 +132,11 @@ export const CABLE_CURLS: Films = {
   "reverse-cable-curl": {
     ...CABLE_CURL,
     setup: { ...CABLE_CURL.setup, palm: 90 },
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Palms down, knuckles in line with the forearms.",
+      angle: "The elbows stay by the ribs, and the wrists never droop.",
+    },
     mistakes: {
       wristsDrop: WRISTS_CURL,
       elbowsDriftForward: ELBOWS_DRIFT,
@@ -124,6 +152,11 @@ export const CABLE_CURLS: Films = {
     props: [cableStation({ pulley: [0.22, 0.16, 0.72], attachment: "handle", side: "L" })],
     views: [[62, 8], SIDE],
     focus: "handL",
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Palm up, wrist straight.",
+      angle: "The elbow stays under the shoulder, and the chest faces the stack.",
+    },
     mistakes: {
       elbowsDriftForward: { ...ELBOWS_DRIFT, end: { raiseL: 52, elbowL: -24 } },
       torsoTwists: torsoTwists({ twist: 38 }, [95, 14]),

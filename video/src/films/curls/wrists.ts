@@ -3,6 +3,7 @@ import {
   cableStation,
   dumbbells,
   flatBench,
+  fromPulley,
   LIFT_FIRST,
   seated,
   SHOULDERS_SHRUG,
@@ -123,5 +124,10 @@ export const WRIST_CURLS: Films = {
       [42, 22],
       [75, 10],
     ],
+    start: { by: fromPulley(), lines: ["grip", "sit", "raise"] },
+    captions: {
+      grip: "Palms up, thumbs around the bar.",
+      angle: "Only the hands move: the forearms stay on the thighs.",
+    },
   },
 };

@@ -7,6 +7,7 @@ import {
   dumbbell,
   dumbbells,
   flatBench,
+  fromPulley,
   FRONT,
   group,
   OPEN_HANDS,
@@ -74,6 +75,11 @@ export const RAISES: Films = {
     keys: [{ raiseL: -4 }, { raiseL: 86, shrugL: 4, spreadL: 6 }],
     props: [cableStation({ pulley: [0.33, 0.15, -0.6], attachment: "handle", side: "L" })],
     views: [[-38, 8], SIDE],
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Palm facing back, wrist straight.",
+      angle: "The hand swings in one arc and stops at shoulder height.",
+    },
     mistakes: { torsoSwings: HEAVES, shrugs: { ...LEFT_HITCHES_UP, view: [-12, 8] } },
   },
   "dumbbell-lateral-raise": {
@@ -160,6 +166,11 @@ export const RAISES: Films = {
       { raiseL: 87, shrugL: 5 },
     ],
     props: [cableStation({ pulley: [-0.62, 0.15, 0.26], attachment: "handle", side: "L" })],
+    start: { by: fromPulley({ facing: -50 }), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "A loose fist, with the wrist straight.",
+      angle: "The hand sweeps from the far hip out to shoulder height.",
+    },
     mistakes: {
       shrugs: LEFT_HITCHES_UP,
       leansSideways: TIPS_AWAY,
@@ -210,6 +221,11 @@ export const RAISES: Films = {
       [150, 10],
       [62, 8],
     ],
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Thumbs up, wrists straight.",
+      angle: "The hands travel up and out to a Y, and the ribs stay down.",
+    },
     mistakes: {
       backArches: { ...BACK_ARCHES, end: { round: -38, pitch: -12 } },
       elbowsBend: elbowsBend([170, 8], { elbow: 70, raise: -36, rotate: 30 }),

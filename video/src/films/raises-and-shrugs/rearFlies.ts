@@ -10,6 +10,7 @@ import {
   fixed,
   flatBench,
   flush,
+  fromPulley,
   group,
   HEAD_ON_FOLDED_ARM,
   HEAD_POKES,
@@ -195,6 +196,11 @@ export const REAR_FLIES: Films = {
       [145, 22],
       [0, 20],
     ],
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Palms facing each other, elbows just soft.",
+      angle: "The hands sweep out level, and stop in line with the shoulders.",
+    },
     mistakes: {
       elbowsBend: elbowsBend([170, 35], { elbow: 80 }),
       leansBack: { ...risesUp({ pitch: -20, round: -18, knee: 8 }, -12), view: [100, 4] },
@@ -218,5 +224,12 @@ export const REAR_FLIES: Films = {
       backArches: { ...BACK_ARCHES, end: { round: -40, pitch: -10, spread: -6 } },
     },
   },
-  "face-pull": FACE_PULL,
+  "face-pull": {
+    ...FACE_PULL,
+    start: { by: fromPulley({ sets: true }), lines: ["pulley", "grip", "stepBack"] },
+    captions: {
+      grip: "Overhand, with the little fingers against the knots.",
+      angle: "The elbows stay high, and the hands finish beside the ears.",
+    },
+  },
 };

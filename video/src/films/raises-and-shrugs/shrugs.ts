@@ -5,6 +5,7 @@ import {
   barbell,
   cableStation,
   dumbbells,
+  fromPulley,
   FRONT,
   handLevers,
   HEAD_POKES,
@@ -125,6 +126,11 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
       [52, 8],
       [150, 8],
     ],
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Overhand and wide, which leaves the shoulders room.",
+      angle: "The elbows lead, and stop level with the shoulders.",
+    },
     mistakes: {
       elbowsPullTooHigh: {
         ...ELBOWS_TOO_HIGH,
@@ -141,6 +147,11 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
       [140, 10],
       [55, 8],
     ],
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Overhand at shoulder width; the arms only hang.",
+      angle: "The shoulders go straight up and down, without rolling.",
+    },
     mistakes: { elbowsBend: elbowsBend([70, 6], { handUp: 0.26, flare: 20 }), headPokes: HEAD_POKES },
   },
   "smith-machine-shrug": {

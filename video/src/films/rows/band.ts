@@ -4,7 +4,9 @@ import {
   BACK_ROUNDS,
   BACK_STAYS_ROUND,
   bandUnderFeet,
+  fromAnchor,
   leansBack,
+  ontoBand,
   RIGHT_HAND_ON_HIP,
   ruled,
   seated,
@@ -50,6 +52,8 @@ export const BAND_ROWS: Films = {
       { handUp: -0.46, handForward: -0.3, handOut: 0.28, retract: 18, flare: 14 },
     ],
     props: [bandUnderFeet({ bare: true })],
+    start: { by: ontoBand(), lines: ["stand", "ready"] },
+    captions: { angle: "The back holds its angle while the hands travel to the hips." },
     mistakes: {
       backRounds: BACK_STAYS_ROUND,
       torsoSwings: leansBack({ pitch: -38, knee: -14, handUp: -0.12, handForward: 0.25 }, 36),
@@ -72,6 +76,11 @@ export const BAND_ROWS: Films = {
       { handOutL: 0.22, handUpL: -0.5, handForwardL: 0.16, retractL: 18, flareL: 12 },
     ],
     props: [anchoredBand([0.1, 1.12, 1.4], { side: "L" })],
+    start: { by: fromAnchor({ sets: true }), lines: ["anchor", "grip", "stepBack"] },
+    captions: {
+      grip: "Palm in, wrist in line with the band.",
+      angle: "The hand travels straight back to the lower ribs.",
+    },
     mistakes: {
       torsoTwists: torsoTwists({ twist: 44, handOutL: 0.05 }, [85, 24]),
       shrugs: { ...SHRUGS_TO_EARS, end: { shrugL: 37, shrugR: 10, retractL: -12, neck: 10 } },

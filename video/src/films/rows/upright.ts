@@ -4,6 +4,7 @@ import {
   BACK_ROUNDS,
   BAR_IN_HANDS,
   cableStation,
+  fromPulley,
   halfPull,
   inPlace,
   leansBack,
@@ -104,6 +105,11 @@ export const UPRIGHT_ROWS: Films = {
       { handUp: -0.52, handForward: 0.26, retract: 18, hunch: -6, flare: 34 },
     ],
     props: [cableStation({ pulley: [0, 1.02, 0.95], attachment: "closeGrip" })],
+    start: { by: fromPulley({ sets: true }), lines: ["pulley", "grip", "stepBack"] },
+    captions: {
+      grip: "Palms facing each other, wrists straight.",
+      angle: "The handle travels level to the navel, and the trunk stays still.",
+    },
     mistakes: {
       leansBack: leansBack({ pitch: -32, round: -10, handUp: 0.2, handForward: 0.28 }, -10),
       shrugs: SHRUGS_TO_EARS,

@@ -1,46 +1,194 @@
-/** Taking a cable's handle from its pulley. */
+/** Taking the handles of cables or of an anchored band, and getting into place with them. */
+import { MathUtils, type Vector3 } from "three";
+import type { Stance } from "../../motion/acts/types";
+import type { Shape } from "../../motion/types";
 import { DEGREE, turn, vec, Y } from "../../rig/math";
-import { SIGN } from "../../rig/skeleton";
-import { boundsOf, standing, tripleOf, type Hands } from "./stances";
-import type { Kind } from "./start";
+import { SIGN, type Side } from "../../rig/skeleton";
+import { halfKneeling, KNEELING, STRIDING } from "../kit/setups";
+import { beforeSetting, setting } from "./adjusting";
+import { halfGrip, loaded } from "./carrying";
+import { isLying, lyingBack, sittingDown } from "./seats";
+import { boundsOf, gripping, like, standing, tripleOf, type Change, type Hands, type Lift } from "./stances";
+import type { Kind, Way } from "./start";
 
-/** How far from its pulley the athlete stands to take a handle. */
-const AT_STATION = 0.55;
+/** Below this height a handle lies ahead of its pulley or anchor, and above it hangs. */
+const LOW = 0.5;
+/** One hand takes its handle side-on rather than turn further than this. */
+const WIDEST_TURN = 55;
 
-/** For a standing lift at one cable station. `hangs` is how far the hands are from the pulley at first. Beats: `grip`, `stepBack`. */
-export const fromPulley =
-  ({ hangs = 0.2 } = {}): Kind =>
-  (lift) => {
-    const wheel = lift.shapesAt(lift.ready).filter(({ name, kind }) => name === "pulley" && kind === "plate");
-    const pulley = boundsOf(wheel).getCenter(vec());
-    const ahead = pulley.clone().setY(0).normalize();
-    const facing = Math.atan2(ahead.x, ahead.z) / DEGREE;
-    const rest = pulley
-      .clone()
-      .addScaledVector(ahead, pulley.y > 1 ? -0.08 : -hangs)
-      .setY(pulley.y - (pulley.y > 1 ? hangs : 0));
-    const { sides } = lift;
-    const apart = sides.length > 1 ? lift.where("handL").distanceTo(lift.where("handR")) / 2 : 0;
-    const hands: Hands = Object.fromEntries(
-      sides.map((side) => [
-        side,
-        tripleOf(
-          vec(SIGN[side] * apart, 0, 0)
-            .applyQuaternion(turn(Y, facing))
-            .add(rest),
-        ),
-      ]),
-    );
-    const { x, z } = pulley.clone().addScaledVector(ahead, -AT_STATION);
-    const from = standing({ at: [x, z], facing });
-    const { palm } = lift.body.values[lift.side];
-    const taken = {
-      ...lift.reaching(from, hands, lift.hold, { palm, flare: 20, shrug: pulley.y > 1.6 ? 12 : 0 }),
-      holding: true,
-    };
+interface Options {
+  /** How far the hands are from the pulley or anchor at first. */
+  hangs?: number;
+  /** The way that the athlete faces to take hold. */
+  facing?: number;
+  /** The pulley or anchor is first slid to its height, in a beat of its name. For one station, not a low one. */
+  sets?: boolean;
+  /** Fields for the arms while the handles are carried. */
+  carry?: Change;
+}
+
+const holding = (stance: Stance): Stance => ({ ...stance, holding: true });
+const middleOf = (shape: Shape) => boundsOf([shape]).getCenter(vec());
+const turned = (facing: number, x: number, z: number) => vec(x, 0, z).applyQuaternion(turn(Y, facing));
+
+/** The handles on their way: low from below, and before the chest from above. */
+function carrying(lift: Lift, source: Vector3, isShared: boolean): Change {
+  const isTogether = isShared && lift.sides.length > 1;
+  const [handUp, handForward] = source.y < LOW ? [-0.88, 0.42] : [source.y < 1.6 ? -0.4 : -0.1, 0.55];
+  return loaded(lift, {
+    arms: gripping(lift.hold),
+    handOut: isTogether ? (lift.hold === "bar" ? halfGrip(lift) : Math.min(halfGrip(lift), 0.16)) : 0.29,
+    handUp,
+    handForward,
+    palm: lift.hold === "bar" ? lift.body.values.L.palm : 0,
+    flare: 12,
+  });
+}
+
+/** The athlete stands at `source`, and takes what hangs there in the hands of `sides`. */
+function takingAt(
+  lift: Lift,
+  source: Vector3,
+  sides: readonly Side[],
+  hangs: number,
+  options: Options,
+  arms?: Change,
+) {
+  const towards = Math.atan2(source.x, source.z) / DEGREE;
+  const isLow = source.y < LOW;
+  const isPair = sides.length > 1;
+  const { facing = isPair ? towards : MathUtils.clamp(towards, -WIDEST_TURN, WIDEST_TURN) } = options;
+  const rest = isLow
+    ? turned(towards, 0, -hangs).add(source)
+    : turned(towards, 0, -0.08)
+        .add(source)
+        .setY(source.y - hangs);
+  const apart = lift.hold === "bar" ? halfGrip(lift) : Math.min(halfGrip(lift), 0.075);
+  const hands: Hands = Object.fromEntries(
+    sides.map((side) => [side, tripleOf(turned(facing, isPair ? SIGN[side] * apart : 0, 0).add(rest))]),
+  );
+  // One hand reaches down outside its knee, or to the side that the pulley is on.
+  const aside = isPair
+    ? 0
+    : Math.abs(towards - facing) > 20
+      ? Math.sign(towards) * 0.36
+      : SIGN[sides[0]!] * 0.1;
+  const { x, z } = rest.clone().sub(turned(facing, aside, isLow ? 0.42 : source.y > 1.8 ? 0.4 : 0.47));
+  const before = standing(
+    { at: [x, z], facing },
+    {
+      ...(isLow && {
+        stance: 0.2,
+        toeOut: 20,
+        ...(!isPair && { [sides[0] === "L" ? "spreadR" : "spreadL"]: 26 }),
+      }),
+      ...arms,
+    },
+  );
+  const palm = lift.hold === "bar" ? lift.body.values.L.palm : isPair ? 0 : 60;
+  const fields = { palm, flare: palm < 0 ? 0 : 20, shrug: rest.y > 1.5 ? 12 : 0, retract: isLow ? -14 : 0 };
+  const sided = sides.flatMap((side) =>
+    Object.entries(fields).map(([field, value]) => [field + side, value]),
+  );
+  const taken = lift.reaching(before, hands, lift.hold, Object.fromEntries(sided) as Change);
+  return { before, taken: { ...holding(taken), hangs: true }, isLow };
+}
+
+/** From standing with the handles to the lift's own place. */
+function intoPlace(lift: Lift, arms: Change, hasTurned: boolean): Way["beats"] {
+  const { on } = lift.film.setup.support;
+  if (on === "feet")
     return {
-      from,
-      beats: { grip: [taken], stepBack: [lift.ready] },
-      finish: { say: "Guide the cable back until the stack rests, then let go." },
+      stepBack: [...(hasTurned ? [holding(standing({}, { ...lift.feet, ...arms }))] : []), lift.ready],
     };
+  if (on.startsWith("knee")) {
+    const [back, front] = on === "kneeL" ? (["L", "R"] as const) : (["R", "L"] as const);
+    const half = { ...halfKneeling(back), ...(on === "knee" && { footZ: 0.48 }) };
+    const stride = {
+      [`footZ${front}`]: half.footZ,
+      [`footZ${back}`]: -0.1,
+      [`heel${back}`]: 20,
+      hipZ: 0.14,
+      knee: 20,
+    };
+    const free = standing().pose;
+    const down: Stance[] = [
+      standing({}, { ...STRIDING, stance: half.stance, ...stride, ...arms }),
+      { pose: { ...free, ...half, ...arms, hipOut: 4, pitch: 8 } },
+      ...(on === "knee" ? [{ pose: { ...free, ...KNEELING, ...arms, pitch: 12, hip: 4 } }] : []),
+    ];
+    return { kneel: [...down.map(holding), lift.ready] };
+  }
+  const overThighs = { ...arms, ...loaded(lift, { handUp: -0.35, handForward: 0.55 }) };
+  const sit = sittingDown(lift, overThighs).map(holding);
+  if (!isLying(lift)) return { sit, raise: [lift.ready] };
+  const leaning = lyingBack(lift, { ...arms, ...loaded(lift, { handUp: 0.2, handForward: 0.45 }) });
+  return { sit, lie: [holding(leaning), lift.ready] };
+}
+
+function fetching(
+  lift: Lift,
+  part: string,
+  sources: Vector3[],
+  hangs: number,
+  options: Options,
+  say: string,
+): Way {
+  const [first, second] = sources as [Vector3, Vector3?];
+  const arms = { ...carrying(lift, first, !second), ...options.carry };
+  const upright = (stance: Stance) => holding(like(stance, arms));
+  const { before, taken, isLow } = takingAt(lift, first, second ? ["L"] : lift.sides, hangs, options);
+  const hasTurned = Math.abs(before.facing!) > 50;
+  const grip: Stance[] = [taken, ...(isLow || hasTurned ? [{ ...upright(before), hangs: true }] : [])];
+  if (second) {
+    const other = takingAt(lift, second, ["R"], hangs, { facing: -before.facing! }, arms);
+    const oneHanded = [...grip, holding(other.before)].map((stance) => ({
+      ...stance,
+      without: ["handR"] as const,
+    }));
+    grip.splice(0, Infinity, ...oneHanded, other.taken, ...(isLow ? [upright(other.before)] : []));
+  }
+  const beats = { grip, ...intoPlace(lift, arms, hasTurned) };
+  // From behind, the athlete would hide what the hands do.
+  const view = lift.film.views[0][0] > 115 && first.z > 0 ? ([105, 10] as const) : undefined;
+  if (!options.sets) return { from: before, beats, finish: { say }, view };
+  const carriage = turned(before.facing!, -0.085, -0.02).add(first);
+  const set = setting(lift, before, part, { R: tripleOf(carriage) }, [0, first.y > 1.5 ? 0.2 : -0.2, 0]);
+  return {
+    from: beforeSetting(set, before)[0]!,
+    beats: { [part]: set, ...beats },
+    finish: { say, until: before },
+    view,
+  };
+}
+
+/**
+ * For one or two cables in the hands. Beats: `pulley` (if it `sets`) and `grip`; then `stepBack` standing, `kneel`
+ * kneeling, `sit` and `raise` on a bench, or `sit` and `lie`.
+ */
+export const fromPulley =
+  (options: Options = {}): Kind =>
+  (lift) => {
+    const shapes = lift.shapesAt(lift.ready).filter(({ name }) => name === "pulley");
+    const pulleys = shapes.filter(({ kind }) => kind === "plate").map(middleOf);
+    const wire = shapes.find(({ finish }) => finish === "cable");
+    const hand = lift.where(pulleys.length > 1 || lift.sides.length < 2 ? `hand${lift.side}` : "hand");
+    const toHook = wire && "from" in wire ? wire.from.distanceTo(hand) : 0;
+    const { hangs = pulleys[0]!.y < LOW ? toHook + 0.19 : Math.max(0.2, toHook + 0.04) } = options;
+    const say =
+      pulleys.length > 1
+        ? "Walk each handle back until its stack rests. Never let one fly."
+        : "Guide the cable back until the stack rests, then let go.";
+    return fetching(lift, "pulley", pulleys, hangs, options, say);
+  };
+
+/** For an `anchoredBand`. Its beats are those of `fromPulley`, with `anchor` for `pulley`. */
+export const fromAnchor =
+  (options: Options = {}): Kind =>
+  (lift) => {
+    const anchor = middleOf(
+      lift.shapesAt(lift.ready).find(({ name, kind }) => name === "anchor" && kind === "ball")!,
+    );
+    const say = "Walk in until the band is slack before you let go.";
+    return fetching(lift, "anchor", [anchor], options.hangs ?? (anchor.y > 1.1 ? 0.4 : 0.3), options, say);
   };

@@ -1,7 +1,8 @@
 /** The kinds of start. */
 export { adjusting } from "./adjusting";
+export { ontoBand } from "./bands";
 export { downToFloor, inPlace, stepIn, upToBar } from "./bodyweight";
-export { fromPulley } from "./cables";
+export { fromAnchor, fromPulley } from "./cables";
 export { barOverHips, offAStand } from "./freeWeights";
 export { intoLegPress } from "./legPress";
 export { offTheFloor } from "./offTheFloor";

@@ -97,7 +97,11 @@ export class Lift {
 
   /** The sides whose hands hold something in the lift. */
   get sides(): Side[] {
-    return holdingSides(frameAt(this.film, 0));
+    const frame = frameAt(this.film, 0);
+    // A fist may close on a band itself.
+    const gripped = (shape: Shape): Shape =>
+      shape.role === "cable" && shape.finish === "band" ? { ...shape, role: "handle" } : shape;
+    return holdingSides({ ...frame, shapes: frame.shapes.map(gripped) });
   }
 
   /** The first of `sides`, for a kind that cannot do without one. */

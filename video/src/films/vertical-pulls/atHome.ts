@@ -3,6 +3,7 @@ import {
   anchoredBand,
   ARMS_HOVERING,
   CHEST_LEAVES_FLOOR,
+  fromAnchor,
   HEAD_CRANES,
   KNEELING,
   leansBack,
@@ -20,6 +21,11 @@ export const HOME_PULLDOWNS: Films = {
       { ...CHEST_UP, pitch: 2, handOut: 0.33, handUp: -0.06, handForward: 0.26, flare: 20 },
     ],
     props: [anchoredBand([0, 2.1, 1.05])],
+    start: { by: fromAnchor(), lines: ["grip", "kneel"] },
+    captions: {
+      grip: "Palms forward, wrists in line with the band.",
+      angle: "The elbows drive down and back, and the trunk stays tall.",
+    },
     mistakes: {
       leansBack: leansBack({ pitch: -28, hip: 20, handUp: 0.16, handForward: 0.04 }, -14),
       shrugs: SHRUGS,

@@ -3,6 +3,7 @@ import {
   BACK_ROUNDS,
   BAR_IN_HANDS,
   cableStation,
+  fromPulley,
   halfKneeling,
   halfPull,
   KNEELING,
@@ -133,6 +134,11 @@ export const PULLDOWNS: Films = {
     views: [[122, 10], SIDE],
     guide: "path",
     focus: "handL",
+    start: { by: fromPulley(), lines: ["grip", "kneel"] },
+    captions: {
+      grip: "Palm in, with the shoulder reaching towards the pulley.",
+      angle: "The hand follows the line of the cable down to the ribs.",
+    },
     mistakes: {
       torsoTwists: torsoTwists({ twist: 46, handOutL: 0.05 }, [100, 14]),
       leansBack: leansBack({ pitch: -24, round: -12, handUpL: 0.14, handForwardL: 0.08 }, -10),
@@ -146,6 +152,11 @@ export const PULLDOWNS: Films = {
       { ...CHEST_UP, pitch: -3, handOut: 0.22, handUp: -0.12, handForward: 0.3, flare: 18 },
     ],
     props: [cableStation({ pulley: [0, 2.05, 0.7], attachment: "rope" })],
+    start: { by: fromPulley(), lines: ["grip", "kneel"] },
+    captions: {
+      grip: "Palms facing, little fingers against the knots.",
+      angle: "The elbows drive down to the ribs while the hips stay over the knees.",
+    },
     mistakes: {
       leansBack: leansBack({ pitch: -24, hip: 20, handUp: 0.16, handForward: 0.04 }, -16),
       shrugs: SHRUGS,

@@ -3,6 +3,7 @@ import { MathUtils, type Vector3 } from "three";
 import { shapesOf } from "../../props/shapes";
 import { vec } from "../../rig/math";
 import { pointOf, type Body } from "../../rig/parts";
+import { SIDES } from "../../rig/skeleton";
 import { frameAt as liftFrameAt, remembered, sceneOf } from "../frame";
 import type { Film, Frame, Shape } from "../types";
 import { eased } from "./footsteps";
@@ -67,19 +68,33 @@ function planPassages(film: Film, name: ActName): Passage[] {
     const [first, second] = backwards ? [to, from] : [from, to];
     const ofLift = withinLift(film, first, second);
     const move = ofLift ?? moveBetween(first, second);
-    const holder =
+    const nearest = (suits: (each: Placed) => unknown) =>
       placed
         .slice(0, at + 1)
         .reverse()
-        .find(isHolding) ?? placed.find(isHolding)!;
+        .find(suits) ?? placed.find(suits)!;
+    /** The body that the equipment follows: a hand or foot that is `without` its part is where it takes or leaves it. */
+    const followed = (body: Body, ...ends: Placed[]): Body => {
+      const [bones, hands] = [{ ...body.bones }, { ...body.hands }];
+      for (const bone of ends.flatMap(({ stance }) => stance.without ?? [])) {
+        const { posture } = nearest((each) => isHolding(each) && !each.stance.without?.includes(bone));
+        bones[bone] = posture.bones[bone];
+        for (const side of SIDES) if (bone === `hand${side}`) hands[side] = posture.hands[side];
+      }
+      return { bones, hands };
+    };
+    const holder = nearest(isHolding);
     const resting =
-      isHolding(from) && isHolding(to) ? undefined : shapesAround(holder.posture, hangOf(holder));
+      isHolding(from) && isHolding(to)
+        ? undefined
+        : shapesAround(followed(holder.posture, holder), hangOf(holder));
     const parts = new Set([from, to].flatMap(({ stance }) => Object.keys(stance.parts ?? {})));
 
     function frameAt(time: number) {
       const body = move.at(backwards ? 1 - time : time);
       const shapes = (
-        resting ?? shapesAround(body, MathUtils.lerp(hangOf(from), hangOf(to), eased(time)))
+        resting ??
+        shapesAround(followed(body, from, to), MathUtils.lerp(hangOf(from), hangOf(to), eased(time)))
       ).map((shape) => {
         if (!parts.has(shape.name!)) return shape;
         const offset = ({ stance }: Placed) => vec(...(stance.parts?.[shape.name!] ?? []));

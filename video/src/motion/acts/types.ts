@@ -22,7 +22,9 @@ export type Stance = (
   hands?: Partial<Record<Side, Triple>>;
   /** The equipment goes with the athlete between two such stances. Otherwise it rests where it is taken or left. */
   holding?: boolean;
-  /** A kettlebell that the lift has in the rack position hangs from the hand instead. */
+  /** While `holding`, what belongs on these is still to be taken, or has been left: a second handle, a band to stand on. */
+  without?: readonly (`hand${Side}` | `foot${Side}`)[];
+  /** A racked kettlebell hangs from the hand instead, and a band runs straight instead of round the body. */
   hangs?: boolean;
   /** How far named parts of the equipment are from where the lift has them. X is mirrored on the right. */
   parts?: Readonly<Record<string, Triple>>;

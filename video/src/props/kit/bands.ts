@@ -3,10 +3,11 @@ import type { Triple } from "../../rig/math";
 import type { Side } from "../../rig/skeleton";
 import type { Look, Prop, Spot } from "../types";
 import { stirrup } from "./cables";
-import { at, BACKDROP, ball, block, group, tube } from "./pieces";
+import { at, BACKDROP, ball, between, block, group, tube } from "./pieces";
 
 const RADIUS = 0.008;
 const LATEX: Look = { finish: "band", role: "cable" };
+const STRAP: Look = { name: "anchor", finish: "rubber" };
 const POST = { width: 0.08, height: 2.25 };
 
 export const band = (...path: Spot[]) => group({ equipment: "band" }, tube(path, RADIUS, LATEX));
@@ -22,7 +23,9 @@ interface HeldBand {
 
 /** A strand from the hand, through `via`, along `path`. */
 export function heldBand(path: readonly [Spot, ...Spot[]], options: HeldBand = {}): Prop {
-  const { side = "both", bare, via = [] } = options;
+  const { side = "both", bare } = options;
+  const straight = between("hand", path[0]);
+  const via = (options.via ?? []).map((bend): Spot => ({ between: [bend, straight], share: 0, hanging: 1 }));
   const hook = at("hand", { aim: via[0] ?? path[0], local: [0, 0.11, 0] });
   return group(
     { side },
@@ -48,11 +51,15 @@ export function bandPost([x, y, z]: Triple): Prop {
     { at: at([x, 0, z], { offset: away }), ...BACKDROP },
     block([0, height / 2, 0], [width, height, width]),
     block([0, 0.008, 0], [0.24, 0.016, 0.24]),
-    block([0, y, 0], [width + 0.012, 0.05, width + 0.012], { finish: "rubber" }),
-    ball({ world: [x, y, z] }, 0.032, { finish: "rubber", role: "cable" }),
+    block([0, y, 0], [width + 0.012, 0.05, width + 0.012], STRAP),
+    ball({ world: [x, y, z] }, 0.032, { ...STRAP, role: "cable" }),
   );
 }
 
 /** From the hands to a post. For a band on an ankle or the hips, join `bandPost` and `band` instead. */
 export const anchoredBand = (anchor: Triple, options?: HeldBand) =>
-  group({}, bandPost(anchor), group({ mayCrop: true }, heldBand([{ world: anchor }], options)));
+  group(
+    {},
+    bandPost(anchor),
+    group({ name: "anchor", mayCrop: true }, heldBand([{ world: anchor }], options)),
+  );
