@@ -6,7 +6,7 @@ import { finishWorkout } from "./finishWorkout";
 import { currentProgramme } from "./plan";
 import { usePremium } from "./premium";
 import { completeOnboarding } from "./profileEdits";
-import { loadCharts, loadWorkout, loadWorkouts } from "./progress";
+import { loadCharts, loadWorkout, loadWorkouts, loadYears } from "./progress";
 import { changeWorkout, startWorkout } from "./workout";
 
 const BENCH = "barbell-bench-press";
@@ -73,6 +73,13 @@ test("a move with no weight counts as a workout but has no chart", async () => {
 test("a clock set back hides no workout", async () => {
   await train("2027-01-04T09:00", [[10, 60]]);
   expect(trainedWeeks(await loadCharts(12, "2026-12-01", null))).toEqual([["2027-01-04", 1, 600]]);
+});
+
+test("the list can start from the end of an earlier year", async () => {
+  await train("2027-01-04T09:00", [[10, 60]]);
+  await train("2029-01-01T09:00", [[10, 60]]);
+  expect(await loadYears()).toEqual([2029, 2028, 2027]);
+  expect(await loadWorkouts(10, 2028)).toMatchObject([{ date: "2027-01-04" }]);
 });
 
 test("past workouts come newest first, each with its sets", async () => {

@@ -6,6 +6,7 @@ import { loadLog } from "@/db/repositories/log";
 import {
   estimatedMaxes,
   latestWorkouts,
+  loggedSpan,
   recentResults,
   resultsOf,
   weeklyTotals,
@@ -62,8 +63,16 @@ export function loadCharts(span: Span, today: LocalDate, chosenLift: string | nu
   });
 }
 
-/** Newest first. */
-export const loadWorkouts = (limit: number) => read((db) => latestWorkouts(db, limit));
+/** Newest first, from the end of a year if one is given. */
+export const loadWorkouts = (limit: number, year?: number | null) =>
+  read((db) => latestWorkouts(db, limit, year ? `${year}-12-31` : undefined));
+
+/** The years that the log spans, latest first. */
+export async function loadYears(): Promise<number[]> {
+  const [first, last] = await read(loggedSpan);
+  if (!first || !last) return [];
+  return Array.from({ length: parseInt(last) - parseInt(first) + 1 }, (_, back) => parseInt(last) - back);
+}
 
 /** A workout with what each exercise achieved in it; null once it is deleted. */
 export const loadWorkout = (id: string) =>

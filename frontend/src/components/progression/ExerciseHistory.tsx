@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { Exercise } from "@workout/engine/catalog";
 import type { Unit } from "@workout/engine/profile";
 import { formatSets } from "@workout/engine/progression";
@@ -14,6 +15,7 @@ const FIRST_PAGE = 5;
 const PAGE = 20;
 
 export function ExerciseHistory({ exercise, unit }: { exercise: Exercise; unit: Unit }) {
+  const navigation = useNavigation();
   const thisYear = useToday(({ today }) => today.slice(0, 4));
   const [shown, setShown] = useState(FIRST_PAGE);
   // One more than is shown tells whether there are earlier ones.
@@ -41,7 +43,8 @@ export function ExerciseHistory({ exercise, unit }: { exercise: Exercise; unit: 
               ? []
               : [`estimated 1RM ${formatKg(estimatedMaxKg, unit)}${bodyMassNote(exercise)}`]),
           ].join(" · ")}
-          trailing={records.length > 0 && <Badge title="Record" tone="record" />}
+          trailing={records.length > 0 ? <Badge title="Record" tone="record" /> : undefined}
+          onPress={() => navigation.navigate("PastWorkout", { workoutId })}
         />
       ))}
       {results.length > shown && (

@@ -1,5 +1,5 @@
 import type { LocalDate } from "@workout/engine/dates";
-import { and, count, desc, eq, gte, isNotNull, sql } from "drizzle-orm";
+import { and, count, desc, eq, gte, isNotNull, lte, sql } from "drizzle-orm";
 import { isAmong } from "../bulk";
 import type { Db } from "../database";
 import { exerciseResults } from "../schema/derived";
@@ -36,12 +36,19 @@ export const estimatedMaxes = (db: Db, exerciseId: string, from: LocalDate) =>
     )
     .orderBy(exerciseResults.date);
 
+/** The first and last day with a workout. */
+export const loggedSpan = (db: Db) =>
+  db.get<[LocalDate | null, LocalDate | null]>(
+    sql`SELECT (SELECT min(date) FROM ${workoutRecords}), (SELECT max(date) FROM ${workoutRecords})`,
+  );
+
 /** Newest first. */
-export function latestWorkouts(db: Db, limit: number) {
+export function latestWorkouts(db: Db, limit: number, until?: LocalDate) {
   const { id, date, activeSec, volumeKg, kind, title, sessionId } = workoutRecords;
   return db
     .select({ id, date, activeSec, volumeKg, kind, title, sessionId })
     .from(workoutRecords)
+    .where(until ? lte(workoutRecords.date, until) : undefined)
     .orderBy(...newestFirst)
     .limit(limit);
 }

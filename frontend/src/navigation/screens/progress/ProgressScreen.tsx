@@ -4,7 +4,7 @@ import { formatVolume } from "@workout/engine/weights";
 import { memo, useCallback, useState } from "react";
 import { FlatList } from "react-native";
 import { PremiumLock } from "@/components/premium/PremiumLock";
-import { Button, Card, Chip, EmptyState, Row, Screen, Stack, Text } from "@/components/ui";
+import { Button, Card, Chip, ChipRow, EmptyState, Row, Screen, Stack, Text } from "@/components/ui";
 import { Unreadable } from "@/components/Unreadable";
 import { workoutTitle } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
@@ -12,7 +12,7 @@ import { useLoaded } from "@/hooks/useLoaded";
 import { themedStyles } from "@/hooks/useTheme";
 import { useLog } from "@/stores/log";
 import { useUnit } from "@/stores/profile";
-import { loadWorkouts, type PastWorkout } from "@/stores/progress";
+import { loadWorkouts, loadYears, type PastWorkout } from "@/stores/progress";
 import { useToday } from "@/stores/today";
 import { historyDate } from "@/utils/dateLabels";
 import { wholeMinutes } from "@/utils/timeLabels";
@@ -28,10 +28,13 @@ export function ProgressScreen() {
   // Known at once, so the charts need not wait for the list.
   const hasLifted = useLog(({ states }) => states.size > 0);
   const [limit, setLimit] = useState(FIRST_WORKOUTS);
-  const { value: workouts, retry } = useLoaded(useCallback(() => loadWorkouts(limit), [limit]));
+  const [chosenYear, setYear] = useState<number | null>(null);
+  const { value: years = [] } = useLoaded(loadYears);
+  const year = chosenYear !== null && years.includes(chosenYear) ? chosenYear : null;
+  const { value: workouts, retry } = useLoaded(useCallback(() => loadWorkouts(limit, year), [limit, year]));
   const addWorkout = () => navigation.navigate("EditWorkout", {});
 
-  if (retry || !(workouts ? workouts.length > 0 : hasLifted)) {
+  if (retry || !(hasLifted || workouts?.length)) {
     return (
       <Screen title="Progress">
         {retry && <Unreadable onRetry={retry} />}
@@ -72,6 +75,19 @@ export function ProgressScreen() {
                 <Chip icon="plus" title="Add" label="Add a past workout" onPress={addWorkout} />
               </Stack>
             </Stack>
+            {years.length > 1 && (
+              <ChipRow scrolls>
+                {years.map((one, back) => (
+                  <Chip
+                    key={one}
+                    role="radio"
+                    title={String(one)}
+                    selected={one === (year ?? years[0])}
+                    onPress={() => setYear(back === 0 ? null : one)}
+                  />
+                ))}
+              </ChipRow>
+            )}
           </Stack>
         }
       />

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { ToastHost } from "@/components/ui";
 import { exerciseRoutes } from "../exercise/routes";
+import { historyRoutes } from "../history/routes";
 import { premiumRoutes } from "../premium/routes";
 import { WorkoutScreen } from "./WorkoutScreen";
 
@@ -13,7 +14,7 @@ const WorkoutStack = createNativeStackNavigator({
     </>
   ),
   screenOptions: { headerShown: false },
-  screens: { Player: WorkoutScreen, ...exerciseRoutes, ...premiumRoutes },
+  screens: { Player: WorkoutScreen, ...exerciseRoutes, ...historyRoutes, ...premiumRoutes },
 });
 
 export const workoutRoutes = {
