@@ -88,6 +88,11 @@ describe("listed weights", () => {
     expect(after([20, 20]).field).toBe(24);
   });
 
+  it("hold the heaviest there is when more was lifted elsewhere", () => {
+    const after = (reps) => adviceAfter("kettlebell-swing", [session(32, [reps])], kettlebells).field;
+    expect([after(10), after(12)]).toEqual([24, 24]);
+  });
+
   it("do not undo a drop", () => {
     expect(adviceAfter("kettlebell-swing", twoMisses(24), kettlebells).field).toBe(16);
   });

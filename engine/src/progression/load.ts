@@ -56,15 +56,21 @@ function sizeOf(lift: Lift, step: Weight): number {
 
 function stepUp(lift: Lift, suggested: Weight): Load {
   const { exercise, basis, working, unit, repLow, repHigh } = lift;
-  const weakest = Math.min(
-    ...countsAt(basis, working).filter((count) => count >= countOf(exercise, repHigh)),
-  );
+  // A weak extra set holds nothing back, unless it is the only one at the weight.
+  const counts = countsAt(basis, working);
+  const topped = counts.filter((count) => count >= countOf(exercise, repHigh));
+  const weakest = Math.min(...(topped.length > 0 ? topped : counts));
   const smallest = nextHarder(lift, working);
   if (!smallest || isOverDouble(lift, smallest, working)) {
     const why = smallest
       ? `your next weight, ${formatLoad(exercise, smallest, unit)}, is over double, so add reps`
       : "you own nothing heavier, so add reps";
-    return { weight: working, why, goal: weakest + countOf(exercise, 1), needsHarderExercise: true };
+    return {
+      weight: working,
+      why,
+      goal: Math.max(weakest + countOf(exercise, 1), countOf(exercise, repHigh)),
+      needsHarderExercise: true,
+    };
   }
 
   const nearest = withinDouble(lift, harderNear(lift, working, suggested.weightKg) ?? smallest, working);
@@ -118,8 +124,12 @@ function stepDown(lift: Lift, suggested: Weight): Load {
 
 function realLoad(lift: Lift, { action, weight }: Suggestion): Load {
   const { working } = lift;
-  if (action === "increase") return feltStepUp(lift, stepUp(lift, weight));
-  if (isSameWeight(weight, working)) return nearestIsWhy(lift, heldWeight(lift));
+  const held = heldWeight(lift);
+  if (action === "increase") {
+    const step = feltStepUp(lift, stepUp(lift, weight));
+    return isSameWeight(step.weight, working) ? { ...step, weight: held } : step;
+  }
+  if (isSameWeight(weight, working)) return nearestIsWhy(lift, held);
   if (action === "convert")
     return { weight: withinDouble(lift, weight, working), why: "at most double last time" };
   return stepDown(lift, weight);

@@ -36,7 +36,13 @@ const performance = (exercise) =>
         const logged = session(
           sets.map(([, roll]) => (roll === 3 ? odd : usual)),
           sets.map(([done]) => done && countOf(exercise, done)),
-          { unit: typedIn, ...reps, deload: kind === 8, ...(kind === 9 && { plannedSets: null }) },
+          {
+            unit: typedIn,
+            ...reps,
+            deload: kind === 8,
+            ...(kind === 9 && { plannedSets: null }),
+            ...(kind < 2 && { plannedSets: 1 }),
+          },
         );
         return { ...logged, sets: felt(tapped, logged.sets) };
       });
