@@ -1,4 +1,6 @@
-import { isSmallLift, type Exercise } from "@workout/engine/catalog";
+import type { Exercise } from "@workout/engine/catalog";
+// Not through the index, whose JSON imports Playwright cannot load.
+import { isSmallLift } from "../../../engine/src/catalog/traits";
 
 // The rules of docs/progression.md, worked out afresh from what a test typed. No rule here may come from the
 // engine, or a wrong rule would agree with itself. Weights are in the trainee's unit.
