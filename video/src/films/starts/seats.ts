@@ -1,6 +1,8 @@
 /** Sitting down at a machine or on a bench, and lying back. */
+import { distanceTo } from "../../checks/solids";
 import type { Stance } from "../../motion/acts/types";
 import type { Pose, PoseChange, Setup } from "../../motion/pose";
+import type { Shape } from "../../motion/types";
 import { like, movedHands, standing, type Lift } from "./stances";
 import type { Kind } from "./start";
 
@@ -33,32 +35,67 @@ export const lyingBack = (lift: Lift, pose: Partial<Setup> & Pose = {}): Stance 
 const LYING = -45;
 export const isLying = ({ body }: Lift) => body.values.trunk.pitch < LYING;
 
+/** Feet on either side of a seat. */
+const ASTRIDE = { stance: 0.29, toeOut: 10 };
+const BEHIND_SEAT = -0.42;
+
+const fittingsOf = (lift: Lift) =>
+  lift.shapesAt(lift.ready).filter(({ role }) => role === "pad" || role === "frame");
+const isNear = (shapes: readonly Shape[], x: number, y: number, z: number, gap: number) =>
+  shapes.some((shape) => distanceTo(shape)(x, y, z) < gap);
+/** A pad or the frame is where the athlete would stand. */
+const isTaken = (lift: Lift, z: number) =>
+  [0.2, 0.65, 0.85, 1.05].some((y) => isNear(fittingsOf(lift), 0, y, z, 0.13));
+
+/** Over the seat, from behind unless it has a back, and straight down onto it. The arms are as `arms` has them, or hang. */
+export function sittingAstride(lift: Lift, arms?: Partial<Setup> & Pose): [Stance, ...Stance[]] {
+  const free = { spread: 20, raise: -6, elbow: 14, palm: 0, ...arms };
+  const hasBack = isTaken(lift, -0.2);
+  const over = standing({ at: [0, hasBack ? 0.08 : -0.04] }, { ...ASTRIDE, ...free });
+  const down = lift.sitting({ ...ASTRIDE, footZ: 0.1, heel: 16, pitch: 0, ...free });
+  return hasBack ? [over, down] : [like(over, {}, { at: [0, BEHIND_SEAT] }), over, down];
+}
+
 interface SeatOptions {
-  /** The film opens with the athlete on the seat, for a machine that leaves no room to stand in front of it. */
+  /** The film opens with the athlete on the seat, for a machine that holds the feet off the floor. */
   seated?: boolean;
+  /** Whether the athlete sits down astride the seat. By default they do when there is no room in front of it. */
+  astride?: boolean;
   /** The arms while the athlete settles, before they take hold. */
   arms?: PoseChange;
 }
 
 /** For a seated or lying lift whose load waits where the lift starts. Beats: `sit`, `grip`. */
 export const sitDown =
-  ({ seated = false, arms }: SeatOptions = {}): Kind =>
+  ({ seated = false, arms, ...options }: SeatOptions = {}): Kind =>
   (lift) => {
-    const settled = lift.letGo(lift.ready, { raise: 14, elbow: 70, palm: 40, ...arms });
+    const { astride = !seated && isTaken(lift, lift.feet.footZ - 0.08) } = options;
+    const { x, y, z } = lift.where("elbowL");
+    const pads = fittingsOf(lift).filter(({ role }) => role === "pad");
+    const hasArmPad = astride && isNear(pads, x, y, z, 0.08);
+    const upright = hasArmPad ? { pitch: 0 } : {};
+    const relaxed = astride ? { spread: 20, raise: -6, elbow: 14 } : { raise: 14, elbow: 70, palm: 40 };
+    const settled = lift.letGo(lift.ready, { ...upright, ...relaxed, ...arms });
     const [from, ...sit] = seated
       ? [like(settled, { support: { ...lift.film.setup.support, rules: [] }, pitch: 14 })]
-      : [...sittingDown(lift), ...(isLying(lift) ? [lyingBack(lift)] : [])];
+      : astride
+        ? sittingAstride(lift)
+        : [...sittingDown(lift), ...(isLying(lift) ? [lyingBack(lift)] : [])];
+    // The arms go out round an arm pad, and come down on it from above.
+    const overPad = [
+      like(settled, { raise: 0, spread: 70, elbow: 60 }),
+      like(settled, { raise: 95, spread: 14, elbow: 60 }),
+    ];
     return {
       from: from!,
-      beats: { sit: [...sit, settled], grip: [lift.ready] },
+      beats: { sit: [...sit, settled], grip: [...(hasArmPad ? overPad : []), lift.ready] },
       finish: { say: "Let the weight down gently before you let go." },
     };
   };
 
 /** For a pulldown: take the bar standing astride the seat, and sit down with it. Beats: `grip`, `sit`. */
 export const sitWithBar = (): Kind => (lift) => {
-  const feet = { stance: 0.29, toeOut: 10 };
-  const from = standing({ at: [0, 0.02] }, feet);
+  const from = standing({ at: [0, 0.02] }, ASTRIDE);
   const { palm, flare } = lift.body.values.L;
   const taken = {
     ...lift.reaching(from, movedHands(lift.handsAt(lift.ready), [0, 0.3, 0.06]), lift.hold, {
@@ -68,7 +105,7 @@ export const sitWithBar = (): Kind => (lift) => {
     }),
     holding: true,
   };
-  const seated = like(lift.ready, { ...feet, footZ: 0.08, heel: 14 });
+  const seated = like(lift.ready, { ...ASTRIDE, footZ: 0.08, heel: 14 });
   return {
     from,
     beats: { grip: [taken], sit: [seated, lift.ready] },
