@@ -18,15 +18,20 @@ import {
   heldBand,
   keep,
   machine,
+  offAStand,
+  offSmithHooks,
   onOneLeg,
+  outOfRack,
   pair,
   placing,
   ruled,
   shoulderYoke,
   SIDE,
   smithMachine,
+  SQUARE,
   STANDING,
   STEEL,
+  stepIn,
   touch,
   tube,
   UNDER_YOKE,
@@ -97,26 +102,45 @@ const underTheToes = (x: number) => at("toe", { tilt: 0, y: 0.009, offset: [x, 0
 export const STANDING_CALF_RAISES: Films = {
   "standing-calf-raise": {
     ...CALF_RAISE,
+    start: { by: stepIn(), lines: ["stand", "ready"], finish: "Lower your heels slowly after the last rep." },
     setup: { ...FEET_PARALLEL, ...HANDS_ON_HIPS },
     props: [],
+    captions: { angle: "The heels go straight up, as high as they can, under straight knees." },
     mistakes: { heelsBarelyRise: HEELS_STAY_LOW, kneesBend: KNEES_BEND },
   },
   "dumbbell-calf-raise": {
     ...CALF_RAISE,
+    start: { by: offAStand(), lines: ["take", "stepBack"] },
     setup: { ...FEET_PARALLEL, ...ARMS_HANGING, spread: 12 },
     props: [dumbbells()],
+    captions: {
+      grip: "Arms hang straight; do not shrug the dumbbells up.",
+      angle: "The heels rise fully, with the weight over the big toes.",
+    },
     mistakes: { heelsBarelyRise: HEELS_STAY_LOW, kneesBend: KNEES_BEND, leansForward: LEANS_FORWARD },
   },
   "barbell-calf-raise": {
     ...CALF_RAISE,
+    start: { by: outOfRack(), lines: ["grip", "unrack"] },
     setup: { ...FEET_PARALLEL, ...BAR_ON_BACK, pitch: 5 },
     props: [barbell()],
+    captions: {
+      grip: "Hands even, holding the bar still on your back.",
+      angle: "The bar rises straight up over the balls of the feet.",
+    },
     mistakes: { kneesBend: KNEES_BEND, leansForward: LEANS_FORWARD },
   },
   "single-leg-calf-raise": {
     ...CALF_RAISE,
+    start: {
+      by: stepIn(),
+      until: { feet: { ...SQUARE, stance: 0.06 } },
+      lines: ["stand", "feet"],
+      finish: "Lower your heel, put the other foot down, then change sides.",
+    },
     setup: { ...onOneLeg("L"), ...RIGHT_FOOT_UP, ...REACHING_THE_WALL, arms: PALM_ON_WALL },
     props: [WALL_AT_HAND],
+    captions: { angle: "The body rises straight up; the wall is only for balance." },
     mistakes: { kneesBend: STANDING_KNEE_BENDS, leansForward: LEANS_FORWARD },
   },
   "single-leg-dumbbell-calf-raise": {
@@ -145,6 +169,11 @@ export const STANDING_CALF_RAISES: Films = {
   },
   "donkey-calf-raise": {
     ...CALF_RAISE,
+    start: {
+      by: stepIn(),
+      lines: ["stand", "ready"],
+      finish: "Lower your heels, then stand up with a flat back.",
+    },
     setup: {
       ...ruled(BRACED, placing(touch("hand", BENCH_HEIGHT, "pitch")), bend("elbow", "pitch")),
       arms: { by: "reach", from: "pinned", hold: "flat" },
@@ -157,10 +186,12 @@ export const STANDING_CALF_RAISES: Films = {
     },
     props: [flatBench({ under: at("hand", { offset: [0, 0, 0.03] }), across: true })],
     views: [[120, 10], SIDE],
+    captions: { angle: "The hips stay over the ankles while the heels rise." },
     mistakes: { kneesBend: { ...KNEES_BEND, end: { knee: 55 } }, heelsBarelyRise: HEELS_STAY_LOW },
   },
   "smith-machine-calf-raise": {
     ...CALF_RAISE,
+    start: { by: offSmithHooks(), lines: ["stops", "grip", "unrack"] },
     setup: {
       ...ruled(BRACED, keep("hand", "z", "hipZ")),
       ...BAR_ON_BACK,
@@ -175,6 +206,10 @@ export const STANDING_CALF_RAISES: Films = {
       [145, 6],
       [105, 4],
     ],
+    captions: {
+      grip: "Thumbs around, ready to roll the hooks back on.",
+      angle: "The heels sink below the step, then rise as high as they go.",
+    },
     mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, kneesBend: KNEES_BEND },
   },
   "band-calf-raise": {

@@ -8,6 +8,8 @@ import {
   flatBench,
   seated,
   SIDE,
+  SQUARE,
+  stepIn,
   stopsShort,
   STRIDING,
   walking,
@@ -22,12 +24,18 @@ const HEEL_STRIDE = 0.36;
 export const TIBIALIS_MOVES: Films = {
   "wall-tibialis-raise": {
     ...CALF_RAISE,
+    start: {
+      by: stepIn({ at: [0, 0.4] }),
+      lines: ["stand", "ready"],
+      finish: "Lower your toes, then stand up off the wall.",
+    },
     setup: { ...BRACED, ...ARMS_CROSSED, toeOut: 3, hipZ: -0.3, pitch: -1 },
     keys: [{ toes: 0 }, { toes: 40 }],
     props: [wall(-0.432)],
     views: [[50, 8], SIDE],
     focus: "toe",
     guide: "path",
+    captions: { angle: "The toes lift as high as they can, while the heels stay planted." },
     mistakes: {
       toesBarelyLift: stopsShort({ ...TOES_ABOVE_HEELS, below: 40 }, "path", 0.2),
       kneesBend: { ...KNEES_BEND, end: { knee: 52, toes: -10 } },
@@ -70,10 +78,17 @@ export const TIBIALIS_MOVES: Films = {
       ],
       1,
     ),
+    start: {
+      by: stepIn(),
+      until: { feet: SQUARE },
+      lines: ["stand", "feet"],
+      finish: "Stop, and lower the front of your feet gently.",
+    },
     setup: { ...STRIDING, ...ARMS_HANGING, stance: 0.1, toeOut: 4, elbow: 20, pitch: 2 },
     props: [],
     views: [[55, 8], SIDE],
     guide: "heels",
+    captions: { angle: "Only the heels touch down; the toes stay up on every step." },
     mistakes: {
       toesDrop: {
         always: { toes: -22 },

@@ -6,7 +6,9 @@ import {
   dumbbells,
   FRONT,
   kettlebell,
+  offTheFloor,
   SIDE,
+  SQUARE,
   STRIDING,
   trapBar,
   walking,
@@ -47,6 +49,12 @@ const LEFT_ARM_OVERHEAD: Setup = {
   spreadR: 15,
 };
 
+/** The left bell waits at the shoulder until it is pressed. */
+const PRESSED_FIRST = {
+  press: { handOutL: 0.13, handUpL: 0.04, handForwardL: 0.33, shrugL: 0, flareL: 4, palmL: -10 },
+  feet: SQUARE,
+};
+
 /** The hips stay under the body, which tells it from a lean. */
 const SLUMPS: Mistake = {
   always: { hunch: 36, retract: -28, chin: 14, neck: 6, pitch: -9, round: 6 },
@@ -76,13 +84,29 @@ const leansTo = (side: 1 | -1): Mistake => ({
 export const CARRIES: Films = {
   "farmers-carry": {
     ...WALK,
+    start: {
+      by: offTheFloor(),
+      until: { feet: SQUARE },
+      lines: ["stand", "grip"],
+      finish: "Stop walking, then lower the weight to the floor with a flat back.",
+    },
     setup: AT_THE_SIDES,
     props: [dumbbells()],
+    captions: {
+      grip: "Crush the middle of each handle, wrists straight.",
+      angle: "Ears, shoulders and hips stay stacked on every step.",
+    },
     mistakes: { shouldersSlump: SLUMPS, leansForward: LEANS_FORWARD, headDrops: CHIN_TO_CHEST },
   },
   "trap-bar-carry": {
     ...WALK,
     ...cycleOf(1.2),
+    start: {
+      by: offTheFloor(),
+      until: { feet: SQUARE },
+      lines: ["stand", "lift"],
+      finish: "Stop walking, then lower the weight to the floor with a flat back.",
+    },
     setup: {
       ...UPRIGHT,
       arms: { by: "reach", from: "world", hold: "rails" },
@@ -93,13 +117,27 @@ export const CARRIES: Films = {
     },
     props: [trapBar()],
     views: [[30, 16], SIDE],
+    captions: {
+      grip: "Hands dead centre keep the frame level.",
+      angle: "The trunk stays upright, and short steps keep the bar from swinging.",
+    },
     mistakes: { shouldersSlump: SLUMPS, leansForward: LEANS_FORWARD },
   },
   "suitcase-carry": {
     ...WALK,
+    start: {
+      by: offTheFloor(),
+      until: { feet: SQUARE },
+      lines: ["stand", "feet"],
+      finish: "Stop walking, then lower the weight to the floor with a flat back.",
+    },
     setup: { ...AT_THE_SIDES, armR: { by: "angles", from: "world", hold: "open" }, spreadR: 15, elbowR: 14 },
     props: [dumbbell("L")],
     views: [[40, 8], FRONT],
+    captions: {
+      grip: "Hold it in the middle, just clear of your thigh.",
+      angle: "The spine stays upright, as if both hands were loaded.",
+    },
     mistakes: {
       leansSideways: { ...leansTo(1), always: { ...leansTo(1).always, spreadL: -6, spreadR: 16 } },
       shouldersSlump: SLUMPS,
@@ -108,6 +146,12 @@ export const CARRIES: Films = {
   },
   "goblet-carry": {
     ...WALK,
+    start: {
+      by: offTheFloor(),
+      until: { feet: SQUARE },
+      lines: ["stand", "lift"],
+      finish: "Stop walking, then lower the weight to the floor with a flat back.",
+    },
     setup: {
       ...UPRIGHT,
       arms: { by: "reach", from: "chest", hold: "free" },
@@ -117,6 +161,10 @@ export const CARRIES: Films = {
       flare: 16,
     },
     props: [kettlebell("both", "byHorns")],
+    captions: {
+      grip: "Fists round the horns, forearms nearly upright.",
+      angle: "The ribs stay over the hips, with no lean back from the weight.",
+    },
     mistakes: {
       leansBack: { ...LEANS_BACK, always: { ...LEANS_BACK.always, handForward: 0.08, handUp: -0.12 } },
       weightSinks: {
@@ -129,6 +177,12 @@ export const CARRIES: Films = {
   },
   "kettlebell-front-rack-carry": {
     ...WALK,
+    start: {
+      by: offTheFloor(),
+      until: { feet: SQUARE },
+      lines: ["stand", "lift"],
+      finish: "Stop walking, then lower the weight to the floor with a flat back.",
+    },
     setup: {
       ...UPRIGHT,
       arms: { by: "reach", from: "chest", hold: "free" },
@@ -139,6 +193,10 @@ export const CARRIES: Films = {
       palm: -22,
     },
     props: [kettlebell("each", "racked")],
+    captions: {
+      grip: "Hands deep in the handles, knuckles to the ceiling.",
+      angle: "The trunk stays upright behind the bells, ribs down.",
+    },
     mistakes: {
       leansBack: LEANS_BACK,
       elbowsFlare: {
@@ -151,8 +209,18 @@ export const CARRIES: Films = {
   },
   "waiters-carry": {
     ...SLOW_WALK,
+    start: {
+      by: offTheFloor(),
+      until: PRESSED_FIRST,
+      lines: ["stand", "lift", "press"],
+      finish: "Stop walking, then lower the weight to the floor with a flat back.",
+    },
     setup: { ...LEFT_ARM_OVERHEAD, armR: { by: "angles", from: "world", hold: "open" }, elbowR: 14 },
     props: [kettlebell("L", "racked")],
+    captions: {
+      grip: "Knuckles up, with the bell behind a straight wrist.",
+      angle: "Wrist, shoulder and hip stay in one upright line.",
+    },
     mistakes: {
       elbowsBend: {
         always: { handUpL: -0.26, handOutL: 0.1, handForwardL: 0.1, shrugL: -10 },
@@ -165,9 +233,19 @@ export const CARRIES: Films = {
   },
   "cross-body-carry": {
     ...SLOW_WALK,
+    start: {
+      by: offTheFloor(),
+      until: PRESSED_FIRST,
+      lines: ["stand", "lift", "press"],
+      finish: "Stop walking, then lower the weight to the floor with a flat back.",
+    },
     setup: LEFT_ARM_OVERHEAD,
     props: [kettlebell("L", "racked"), kettlebell("R")],
     views: [[-25, 8], SIDE],
+    captions: {
+      grip: "Top wrist straight, with the bell behind the forearm.",
+      angle: "The top arm stays by the ear, and the trunk stays tall between the bells.",
+    },
     mistakes: {
       leansSideways: leansTo(-1),
       topArmDriftsForward: {

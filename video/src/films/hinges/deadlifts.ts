@@ -11,6 +11,7 @@ import {
   kettlebell,
   KNEES_CAVE,
   LIFT_FIRST,
+  offAStand,
   offTheFloor,
   OPEN_HANDS,
   rack,
@@ -58,11 +59,16 @@ const HIPS_RISE_FIRST: Mistake = {
 export const DEADLIFTS: Films = {
   "kettlebell-deadlift": {
     ...LIFT_FIRST,
+    start: { by: offTheFloor(), lines: ["stand", "grip"] },
     setup: { ...STANDING, ...BELL_HANGING, stance: 0.23, toeOut: 15 },
     keys: [reachingDown(0.265, { pitch: 70, handForward: -0.28 }), { ...LOCKED_OUT, handForward: 0.3 }],
     props: [kettlebell("both")],
     views: [[58, 10], SIDE],
     guide: "path",
+    captions: {
+      grip: "Both hands overhand, side by side on the handle.",
+      angle: "The bell rises straight up from between the ankles.",
+    },
     mistakes: {
       backRounds: STARTS_ROUNDED,
       squatsTheHinge: atStart({
@@ -74,6 +80,7 @@ export const DEADLIFTS: Films = {
   },
   "dumbbell-deadlift": {
     ...LIFT_FIRST,
+    start: { by: offAStand(), lines: ["take", "stepBack", "raise"] },
     setup: { ...STANDING, ...WEIGHTS_IN_HANDS, handOut: 0.28, handUp: -1, toeOut: 4, hunch: -4 },
     keys: [
       reachingDown(0.3, { pitch: 60, handForward: -0.2 }),
@@ -83,6 +90,10 @@ export const DEADLIFTS: Films = {
     props: [dumbbells()],
     views: [FROM_BEHIND, SIDE],
     guide: "path",
+    captions: {
+      grip: "Palms in, arms straight like ropes.",
+      angle: "The dumbbells travel straight up, beside the legs.",
+    },
     mistakes: {
       backRounds: STARTS_ROUNDED,
       weightDrifts: { ...loadDrifts("middle"), middle: { handForward: 0.7 } },
@@ -90,6 +101,7 @@ export const DEADLIFTS: Films = {
   },
   "kettlebell-suitcase-deadlift": {
     ...LIFT_FIRST,
+    start: { by: offTheFloor(), lines: ["stand", "grip"] },
     setup: {
       ...STANDING,
       ...OPEN_HANDS,
@@ -104,6 +116,10 @@ export const DEADLIFTS: Films = {
     views: [FROM_BEHIND, SIDE],
     guide: "path",
     focus: "handL",
+    captions: {
+      grip: "Take the middle of the handle, palm facing your leg.",
+      angle: "The bell rises straight up the side of the leg.",
+    },
     mistakes: {
       leansSideways: {
         end: { sideBend: 26, roll: 4, hipX: -0.04, handOutL: -0.05 },
@@ -126,6 +142,10 @@ export const DEADLIFTS: Films = {
     props: [barbell()],
     views: [PAST_THE_PLATES, SIDE],
     guide: "path",
+    captions: {
+      grip: "Overhand, thumbs around, just outside the legs.",
+      angle: "The bar goes straight up, brushing the shins and thighs.",
+    },
     mistakes: {
       backRounds: STARTS_ROUNDED,
       barDrifts: loadDrifts("middle"),
@@ -134,6 +154,7 @@ export const DEADLIFTS: Films = {
   },
   "sumo-deadlift": {
     ...LIFT_FIRST,
+    start: { by: offTheFloor(), lines: ["stand", "grip"] },
     setup: { ...AT_THE_BAR, handOut: 0.18, stance: 0.42, toeOut: 38, kneeOut: 6 },
     keys: [
       reachingDown(BAR_ON_FLOOR, { pitch: 55, handForward: -0.1 }),
@@ -144,6 +165,10 @@ export const DEADLIFTS: Films = {
     views: [PAST_THE_PLATES, [15, 8]],
     cueMoments: [0, 0.1, 0.6],
     guide: "path",
+    captions: {
+      grip: "Overhand and shoulder-width, inside the knees.",
+      angle: "The knees stay out over the toes, with the arms straight down between them.",
+    },
     mistakes: {
       kneesCave: { ...KNEES_CAVE, end: undefined, middle: { kneeOut: -58, knee: 8 } },
       hipsRiseFirst: { ...HIPS_RISE_FIRST, middle: { knee: -24, pitch: 42, handForward: -0.14 } },
@@ -152,6 +177,7 @@ export const DEADLIFTS: Films = {
   },
   "trap-bar-deadlift": {
     ...LIFT_FIRST,
+    start: { by: offTheFloor(), lines: ["stand", "grip"] },
     setup: {
       ...STANDING,
       arms: { by: "reach", from: "world", hold: "rails" },
@@ -163,6 +189,10 @@ export const DEADLIFTS: Films = {
     props: [trapBar()],
     views: [PAST_THE_PLATES, SIDE],
     guide: "path",
+    captions: {
+      grip: "Grip dead centre, or the bar tips.",
+      angle: "Hips and shoulders rise together, the handles in line with the feet.",
+    },
     mistakes: {
       backRounds: STARTS_ROUNDED,
       kneesCave: atStart({ ...KNEES_CAVE, end: { kneeOut: -24 } }),
@@ -175,6 +205,11 @@ export const DEADLIFTS: Films = {
   },
   "rack-pull": {
     ...LIFT_FIRST,
+    start: {
+      by: offTheFloor(),
+      lines: ["stand", "grip"],
+      finish: "Lower the bar gently onto the safety arms, then let go.",
+    },
     setup: AT_THE_BAR,
     keys: [{ ...AT_THE_KNEES, knee: 38, settle: [touch("hand", RACK_PINS, "pitch")] }, LOCKED_OUT],
     props: [barbell(), rack({ z: -0.42, hooks: 1.45, safeties: RACK_PINS })],
@@ -183,6 +218,10 @@ export const DEADLIFTS: Films = {
       [70, 6],
     ],
     guide: "path",
+    captions: {
+      grip: "Overhand, with the bar low in the fingers.",
+      angle: "The bar slides up the thighs as the hips come through.",
+    },
     mistakes: {
       backRounds: { ...STARTS_ROUNDED, view: [80, 4] },
       leansBack: { ...LEANS_BACK, end: { ...LEANS_BACK.end, handForward: 0.45 }, view: [80, 4] },
@@ -190,6 +229,7 @@ export const DEADLIFTS: Films = {
   },
   "deficit-deadlift": {
     ...LIFT_FIRST,
+    start: { by: offTheFloor(), lines: ["stand", "grip"] },
     setup: { ...AT_THE_BAR, footY: DEFICIT, handOut: 0.26 },
     keys: [
       reachingDown(BAR_ON_FLOOR, { knee: 92, pitch: 62, retract: -12 }),
@@ -200,6 +240,10 @@ export const DEADLIFTS: Films = {
     views: [PAST_THE_PLATES, SIDE],
     cueMoments: [0, 0.1, 0.6],
     guide: "path",
+    captions: {
+      grip: "Overhand, with the arms just clear of the knees.",
+      angle: "The start is lower, but the bar keeps the same straight line.",
+    },
     mistakes: {
       backRounds: STARTS_ROUNDED,
       hipsRiseFirst: { ...HIPS_RISE_FIRST, middle: { knee: -20, pitch: 32, handForward: -0.1 } },
@@ -220,6 +264,7 @@ export const DEADLIFTS: Films = {
   },
   "barbell-stiff-leg-deadlift": {
     ...LIFT_FIRST,
+    start: { by: offTheFloor(), lines: ["stand", "grip"] },
     setup: AT_THE_BAR,
     keys: [
       {
@@ -236,6 +281,10 @@ export const DEADLIFTS: Films = {
     props: [barbell()],
     views: [PAST_THE_PLATES, SIDE],
     guide: "path",
+    captions: {
+      grip: "Overhand at shoulder width, elbows locked.",
+      angle: "The hips stay high, and the bar stays close to the legs.",
+    },
     mistakes: {
       backRounds: STARTS_ROUNDED,
       kneesBend: atStart({

@@ -5,6 +5,7 @@ import {
   BACK_ROUNDS,
   barbell,
   cycleOf,
+  offTheFloor,
   SIDE,
   STANDING,
   touch,
@@ -178,11 +179,25 @@ export const OLYMPIC_LIFTS: Films = {
   "hang-power-clean": {
     ...CLEAN,
     ...reps([...HANG_PULL, TURNING_OVER], racked(68, 8), OFF_THE_SHOULDERS),
+    start: {
+      by: offTheFloor({ caught: true }),
+      until: { hinge: { knee: 6, pitch: 1, neck: 0, handForward: 0.16 } },
+      lines: ["stand", "lift", "hinge"],
+    },
+    captions: {
+      grip: "Overhand, and loose enough to turn over in the catch.",
+      angle: "The bar stays close as the hips snap and the elbows whip round.",
+    },
     mistakes: { elbowsDrop: ELBOWS_STAY_DOWN, barDrifts: BAR_SWINGS_OUT },
   },
   "power-clean": {
     ...CLEAN,
     ...reps([...PULL, TURNING_OVER], racked(68, 8), [...OFF_THE_SHOULDERS, AT_THE_KNEES]),
+    start: { by: offTheFloor({ caught: true }), lines: ["stand", "grip"] },
+    captions: {
+      grip: "Knuckles down, elbows turned out over the bar.",
+      angle: "The bar brushes the thighs, then rises close to the chest.",
+    },
     mistakes: { backRounds: STARTS_ROUNDED, barDrifts: BAR_SWINGS_OUT, elbowsDrop: ELBOWS_STAY_DOWN },
   },
   "squat-clean": {
@@ -193,6 +208,11 @@ export const OLYMPIC_LIFTS: Films = {
       ...OFF_THE_SHOULDERS,
       AT_THE_KNEES,
     ]),
+    start: { by: offTheFloor({ caught: true }), lines: ["stand", "grip"] },
+    captions: {
+      grip: "Hook grip: the fingers wrap over the thumb.",
+      angle: "The bar rises only to the chest: you pull yourself under it.",
+    },
     mistakes: { backRounds: STARTS_ROUNDED, elbowsDrop: ELBOWS_STAY_DOWN },
   },
   "clean-and-jerk": {
@@ -202,6 +222,11 @@ export const OLYMPIC_LIFTS: Films = {
       { ...overhead(4, 2), ...SPLIT, kneeL: 52 },
       [...FEET_BACK_IN, ...FROM_OVERHEAD],
     ),
+    start: { by: offTheFloor({ caught: true }), lines: ["stand", "grip"] },
+    captions: {
+      grip: "Hook it for the pull; take a full grip for the jerk.",
+      angle: "The bar goes straight up twice: to the shoulders, then overhead.",
+    },
     mistakes: {
       backRounds: { ...STARTS_ROUNDED, start: { round: 34, hunch: 8 } },
       backArches: { ...BACK_ARCHES, end: { round: -34, pitch: -10 } },
@@ -210,6 +235,11 @@ export const OLYMPIC_LIFTS: Films = {
   "power-snatch": {
     ...SNATCH,
     ...reps([...PULL, PAST_THE_FACE], overhead(66, 14), FROM_OVERHEAD),
+    start: { by: offTheFloor({ caught: true }), lines: ["stand", "grip"] },
+    captions: {
+      grip: "So wide that, standing, the bar meets your hip crease.",
+      angle: "One close pull takes the bar from the floor to locked arms.",
+    },
     mistakes: { backRounds: STARTS_ROUNDED, barDrifts: CAUGHT_IN_FRONT },
   },
   snatch: {
@@ -219,6 +249,11 @@ export const OLYMPIC_LIFTS: Films = {
       overhead(62, 16),
       ...FROM_OVERHEAD,
     ]),
+    start: { by: offTheFloor({ caught: true }), lines: ["stand", "grip"] },
+    captions: {
+      grip: "A wide hook grip, with the fingers over the thumb.",
+      angle: "The bar stays close, and ends over the middle of the foot.",
+    },
     mistakes: { barDrifts: CAUGHT_IN_FRONT, elbowsBend: SOFT_LOCKOUT },
   },
 };

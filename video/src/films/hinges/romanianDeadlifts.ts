@@ -1,4 +1,5 @@
 import {
+  ARMS_DOWN,
   ARMS_HANGING,
   at,
   BACK_ROUNDS,
@@ -17,6 +18,9 @@ import {
   keep,
   kettlebell,
   LOWER_FIRST,
+  offAStand,
+  offSmithHooks,
+  offTheFloor,
   onOneLeg,
   OPEN_HANDS,
   outOfRack,
@@ -24,7 +28,9 @@ import {
   ruled,
   SIDE,
   smithMachine,
+  SQUARE,
   STANDING,
+  stepIn,
   STRIDING,
   WEIGHTS_IN_HANDS,
   type Film,
@@ -110,12 +116,17 @@ const BAND_OVER_SHOULDERS = pair(
 export const ROMANIAN_DEADLIFTS: Films = {
   "kettlebell-romanian-deadlift": {
     ...HINGE,
+    start: { by: offTheFloor(), lines: ["stand", "grip", "lift"] },
     setup: { ...STANDING, ...BELL_HANGING, stance: 0.14, hunch: -4 },
     keys: [
       { ...TALL, handForward: 0.32 },
       { ...HINGED, knee: 24, pitch: 72, handForward: -0.14 },
     ],
     props: [kettlebell("both")],
+    captions: {
+      grip: "Both hands overhand, arms long and relaxed.",
+      angle: "The hips go back, so the bell sinks close to the legs.",
+    },
     mistakes: {
       backRounds: BACK_ROUNDS,
       squatsTheHinge: { ...SQUATS_THE_HINGE, end: { knee: 52, pitch: -34, handForward: 0.42 } },
@@ -123,9 +134,14 @@ export const ROMANIAN_DEADLIFTS: Films = {
   },
   "dumbbell-romanian-deadlift": {
     ...HINGE,
+    start: { by: offAStand(), lines: ["take", "stepBack", "raise"] },
     setup: { ...STANDING, ...DUMBBELLS_IN_FRONT },
     keys: [TALL, { ...HINGED, handForward: -0.24 }],
     props: [dumbbells()],
+    captions: {
+      grip: "Palms face your thighs, wrists straight.",
+      angle: "The dumbbells slide down the legs as the hips go back.",
+    },
     mistakes: { backRounds: BACK_ROUNDS, weightDrifts: loadDrifts("peak"), squatsTheHinge: SQUATS_WITH_LOAD },
   },
   "barbell-romanian-deadlift": {
@@ -134,6 +150,10 @@ export const ROMANIAN_DEADLIFTS: Films = {
     setup: { ...STANDING, ...BAR_HANGING, hunch: -4 },
     keys: [TALL, { ...HINGED, handForward: -0.24 }],
     props: [barbell()],
+    captions: {
+      grip: "Overhand, thumbs around, just outside the thighs.",
+      angle: "The bar slides down the thighs while the shins stay upright.",
+    },
     mistakes: {
       backRounds: BACK_ROUNDS,
       barDrifts: loadDrifts("peak"),
@@ -142,6 +162,7 @@ export const ROMANIAN_DEADLIFTS: Films = {
   },
   "staggered-stance-romanian-deadlift": {
     ...HINGE,
+    start: { by: offAStand(), until: { feet: SQUARE }, lines: ["take", "feet"] },
     setup: { ...STRIDING, ...DUMBBELLS_IN_FRONT, footZR: -0.36, heelR: 45, toeOut: 4 },
     keys: [
       { kneeL: 12, pitch: 3, hipZ: -0.02 },
@@ -149,6 +170,10 @@ export const ROMANIAN_DEADLIFTS: Films = {
     ],
     props: [dumbbells()],
     views: [[115, 8], FROM_THE_RIGHT],
+    captions: {
+      grip: "Palms face you, with the dumbbells on your thighs.",
+      angle: "The front leg takes the weight; the back toes only balance.",
+    },
     mistakes: {
       backRounds: BACK_ROUNDS,
       squatsTheHinge: {
@@ -158,10 +183,27 @@ export const ROMANIAN_DEADLIFTS: Films = {
       },
     },
   },
-  "single-leg-romanian-deadlift": ONE_LEG_HINGE,
-  "dumbbell-single-leg-romanian-deadlift": LOADED_ONE_LEG_HINGE,
+  "single-leg-romanian-deadlift": {
+    ...ONE_LEG_HINGE,
+    start: {
+      by: stepIn(),
+      until: { arms: ARMS_DOWN },
+      lines: ["stand", "arms"],
+      finish: "Stand tall, put the free foot down, then change sides.",
+    },
+    captions: { angle: "Head, hips and back heel tip together, in one line." },
+  },
+  "dumbbell-single-leg-romanian-deadlift": {
+    ...LOADED_ONE_LEG_HINGE,
+    start: { by: offAStand(), until: { feet: SQUARE }, lines: ["take", "feet"] },
+    captions: {
+      grip: "Let it hang under the shoulder, wrist straight.",
+      angle: "The back leg rises as far as the chest falls.",
+    },
+  },
   "smith-machine-romanian-deadlift": {
     ...HINGE,
+    start: { by: offSmithHooks(), lines: ["stops", "grip", "unrack"] },
     setup: { ...ruled(STANDING, keep("hand", "z", "handForward")), ...BAR_HANGING, hunch: -4 },
     keys: [
       { ...TALL, handForward: 0.22 },
@@ -172,6 +214,10 @@ export const ROMANIAN_DEADLIFTS: Films = {
       [145, 8],
       [70, 6],
     ],
+    captions: {
+      grip: "Overhand, wrists turned to keep the hooks open.",
+      angle: "The rails hold the bar, so stand close and move only the hips back.",
+    },
     mistakes: {
       backRounds: { ...BACK_ROUNDS, view: [75, 4] },
       standsTooFar: {
@@ -184,18 +230,29 @@ export const ROMANIAN_DEADLIFTS: Films = {
   },
   "bodyweight-good-morning": {
     ...GOOD_MORNING,
+    start: {
+      by: stepIn(),
+      lines: ["stand", "ready"],
+      finish: "Stand tall after the last rep, then lower your arms.",
+    },
     setup: { ...STANDING, ...HANDS_BEHIND_HEAD, hunch: -4 },
     keys: [TALL, { ...HINGED, knee: 24, pitch: 78, neck: -6 }],
     props: [],
+    captions: { angle: "The back keeps one line; all the bend is at the hips." },
   },
   "barbell-good-morning": {
     ...GOOD_MORNING,
+    start: { by: outOfRack({ safeties: true, walkOut: 0.8 }), lines: ["safeties", "grip", "unrack"] },
     setup: { ...STANDING, ...BAR_ON_BACK, stance: 0.14, hunch: -4 },
     keys: [
       { ...TALL, pitch: 7 },
       { ...HINGED, pitch: 74 },
     ],
     props: [barbell({ plates: "small" })],
+    captions: {
+      grip: "Pull the bar down so that it cannot roll to your neck.",
+      angle: "The hips go back as far as the bar goes forward, with a flat back.",
+    },
   },
   "band-romanian-deadlift": {
     ...HINGE,
@@ -210,15 +267,25 @@ export const ROMANIAN_DEADLIFTS: Films = {
   },
   "dumbbell-stiff-leg-deadlift": {
     ...HINGE,
+    start: { by: offAStand(), lines: ["take", "stepBack"] },
     setup: { ...STANDING, ...DUMBBELLS_IN_FRONT },
     keys: [{ knee: 5 }, { knee: 10, pitch: 90, neck: -14, handForward: -0.08 }],
     props: [dumbbells()],
+    captions: {
+      grip: "Overhand, with the arms hanging straight down.",
+      angle: "The knees barely move, so the weights hang a little ahead of the shins.",
+    },
     mistakes: { backRounds: BACK_ROUNDS, kneesBend: KNEES_GIVE },
   },
   "kettlebell-single-leg-romanian-deadlift": {
     ...LOADED_ONE_LEG_HINGE,
+    start: { by: offTheFloor(), until: { feet: SQUARE }, lines: ["stand", "feet"] },
     keys: [ONE_LEG_TALL, { ...ONE_LEG_HINGED, pitch: 74, raiseR: -8, spreadR: 0 }],
     props: [kettlebell("R")],
+    captions: {
+      grip: "A firm grip keeps that shoulder from dropping.",
+      angle: "The back stays long from head to heel as the bell sinks.",
+    },
   },
   "band-good-morning": {
     ...GOOD_MORNING,
@@ -240,8 +307,10 @@ export const ROMANIAN_DEADLIFTS: Films = {
   },
   "dumbbell-good-morning": {
     ...GOOD_MORNING,
+    start: { by: offAStand(), lines: ["take", "stepBack"] },
     setup: { ...STANDING, ...DUMBBELL_AT_CHEST, hunch: -4 },
     keys: [TALL, { ...HINGED, knee: 24, pitch: 72 }],
     props: [GOBLET_DUMBBELL],
+    captions: { angle: "The dumbbell stays on the chest, and the back stays flat under it." },
   },
 };

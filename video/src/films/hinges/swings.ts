@@ -6,6 +6,7 @@ import {
   cableStation,
   kettlebell,
   LOWER_FIRST,
+  offTheFloor,
   OPEN_HANDS,
   SIDE,
   STANDING,
@@ -74,17 +75,35 @@ const PULL_THROUGH: Film = {
 export const SWINGS: Films = {
   "kettlebell-swing": {
     ...SWING,
+    start: {
+      by: offTheFloor({ hiked: true }),
+      lines: ["stand", "grip", "lift"],
+      finish: "Let the last swing go back, then park the bell in front of you with a flat back.",
+    },
     setup: WIDE_STANCE,
     keys: SWING_KEYS,
     props: [kettlebell("both", "inline")],
+    captions: {
+      grip: "Hook the handle with your fingers; do not crush it.",
+      angle: "The bell passes above the knees and floats to chest height.",
+    },
     mistakes: { squatsTheHinge: SQUATS_THE_SWING, leansBack: LEANS_BACK, backRounds: atStart(BACK_ROUNDS) },
   },
   "single-arm-kettlebell-swing": {
     ...SWING,
+    start: {
+      by: offTheFloor({ hiked: true }),
+      lines: ["stand", "grip", "lift"],
+      finish: "Let the last swing go back, then park the bell in front of you with a flat back.",
+    },
     setup: { ...WIDE_STANCE, handOutL: 0.02, armR: OPEN_HANDS.arms, spreadR: 38, palmR: 0, elbowR: 16 },
     keys: SWING_KEYS.map((key, index) => ({ ...key, raiseR: index * 12 - 20 })),
     props: [kettlebell("L", "inline")],
     focus: "handL",
+    captions: {
+      grip: "Fingers hooked over the middle of the handle.",
+      angle: "The hips throw the bell; the arm only guides its arc.",
+    },
     mistakes: { backRounds: atStart(BACK_ROUNDS), squatsTheHinge: SQUATS_THE_SWING },
   },
   "cable-pull-through": PULL_THROUGH,

@@ -6,7 +6,9 @@ import {
   cycleOf,
   DUMBBELL_AT_CHEST,
   GOBLET_DUMBBELL,
+  offAStand,
   STANDING,
+  stepIn,
   type Film,
   type Films,
   type Mistake,
@@ -43,14 +45,22 @@ const BENT_LEG_HEEL_LIFTS: Mistake = {
 export const SIDE_LUNGES: Films = {
   "lateral-lunge": {
     ...SIDE_STEP,
+    start: {
+      by: stepIn(),
+      lines: ["stand", "ready"],
+      finish: "Bring your feet together, then do the same on the other side.",
+    },
     setup: { ...FEET_TOGETHER, ...HANDS_CLASPED },
     props: [],
+    captions: { angle: "One knee bends over its foot while the other leg stays long." },
     mistakes: { backRounds: BACK_ROUNDS, heelsLift: BENT_LEG_HEEL_LIFTS },
   },
   "goblet-lateral-lunge": {
     ...SIDE_STEP,
+    start: { by: offAStand(), lines: ["take", "stepBack"] },
     setup: { ...FEET_TOGETHER, ...DUMBBELL_AT_CHEST },
     props: [GOBLET_DUMBBELL],
+    captions: { angle: "The hips sit back behind the bent knee, with both feet flat." },
     mistakes: {
       kneesCave: { ...KNEE_CAVES, end: { kneeOutL: -52 } },
       backRounds: { ...BACK_ROUNDS, end: { round: 36, hunch: 12 } },
@@ -64,12 +74,18 @@ export const SIDE_LUNGES: Films = {
       { hipX: 0.15, kneeL: 76, pitch: 18, neck: -8, toeOutR: 34, toesR: 12, settle: OTHER_LEG_LONG },
       { hipX: 0.33, kneeL: 128, pitch: 34, neck: -18, toeOutR: 58, toesR: 58, settle: OTHER_LEG_LONG },
     ),
+    start: {
+      by: stepIn(),
+      lines: ["stand", "ready"],
+      finish: "Come up to the middle, then step your feet back together.",
+    },
     setup: { ...STANDING, ...ARMS_AHEAD, stance: 0.48, toeOut: 22 },
     props: [],
     views: [
       [0, 8],
       [28, 12],
     ],
+    captions: { angle: "The bent leg keeps its heel down; the long leg turns its toes up." },
     mistakes: { heelsLift: BENT_LEG_HEEL_LIFTS, backRounds: BACK_ROUNDS },
   },
 };

@@ -1,6 +1,7 @@
 /** Step-ups, and squats with the other foot in the air. */
 import {
   ARMS_AHEAD,
+  ARMS_DOWN,
   balance,
   BENCH_BEHIND,
   BENCH_HEIGHT,
@@ -9,13 +10,17 @@ import {
   HANDS_ON_HIPS,
   KNEES_CAVE,
   LIFT_FIRST,
+  offAStand,
   ON_THE_BENCH,
   onOneLeg,
   ROCKS_BACK,
   ruled,
   SIDE,
+  SQUARE,
+  stepIn,
   stopsShort,
   STRIDING,
+  thenTurn,
   touch,
   type Film,
   type Films,
@@ -45,8 +50,15 @@ const STANDING_KNEE_CAVES: Mistake = { ...KNEES_CAVE, end: { kneeOutL: -30, knee
 export const SINGLE_LEG_SQUATS: Films = {
   "step-up": {
     ...STEP_UP,
+    start: {
+      by: stepIn(),
+      until: { feet: SQUARE },
+      lines: ["stand", "feet"],
+      finish: "Step down softly, take the top foot off, then change sides.",
+    },
     setup: { ...FOOT_ON_TOP, ...HANDS_ON_HIPS },
     props: [BENCH_AHEAD],
+    captions: { angle: "The top leg lifts you; the lower foot does not push off." },
     mistakes: {
       kneesCave: TOP_KNEE_CAVES,
       stopsShort: {
@@ -59,8 +71,13 @@ export const SINGLE_LEG_SQUATS: Films = {
   },
   "dumbbell-step-up": {
     ...STEP_UP,
+    start: { by: thenTurn(offAStand()), until: { feet: SQUARE }, lines: ["take", "turn", "feet"] },
     setup: { ...FOOT_ON_TOP, ...DUMBBELLS_AT_SIDES },
     props: [dumbbells(), BENCH_AHEAD],
+    captions: {
+      grip: "Hold the dumbbells clear of the bench, palms in.",
+      angle: "Lean over the top foot, then straighten that knee fully.",
+    },
     mistakes: {
       chestDrops: {
         ...CHEST_FALLS,
@@ -73,12 +90,18 @@ export const SINGLE_LEG_SQUATS: Films = {
   },
   "single-leg-box-squat": {
     ...LUNGE,
+    start: {
+      by: stepIn({ at: [0, 0.4] }),
+      lines: ["stand", "ready"],
+      finish: "Stand tall, put the free foot down, then change sides.",
+    },
     setup: { ...ON_LEFT_LEG, ...ruled(STRIDING, balance("hipX", "x")) },
     keys: [
       { knee: 5, hipZ: 0.01, hipR: 25 },
       { knee: 98, hipZ: -0.22, pitch: 38, neck: -20, hipR: 74, kneeR: 8, settle: ON_THE_BENCH },
     ],
     props: [BENCH_BEHIND],
+    captions: { angle: "The hips go back to the bench slowly, with no drop at the end." },
     mistakes: {
       kneesCave: { ...KNEES_CAVE, end: { kneeOutL: -26, hipOutR: 16 } },
       rocksBack: ROCKS_BACK,
@@ -86,12 +109,19 @@ export const SINGLE_LEG_SQUATS: Films = {
   },
   "skater-squat": {
     ...LUNGE,
+    start: {
+      by: stepIn(),
+      until: { arms: ARMS_DOWN },
+      lines: ["stand", "arms"],
+      finish: "Stand tall, put the free foot down, then change sides.",
+    },
     setup: { ...ON_LEFT_LEG, ankleR: -20 },
     keys: [
       { kneeL: 6, pitch: 4, hipR: -4, kneeR: 80 },
       { kneeL: 110, pitch: 48, neck: -26, hipR: -14, kneeR: 105, settle: [touch("kneeR", 0.05, "kneeL")] },
     ],
     props: [],
+    captions: { angle: "The chest leans over the standing knee as the back knee nears the floor." },
     mistakes: {
       kneesCave: STANDING_KNEE_CAVES,
       stopsShort: stopsShort({ name: "kneeBend", side: "L", below: 75 }, "knees", 0.45),
@@ -99,6 +129,12 @@ export const SINGLE_LEG_SQUATS: Films = {
   },
   "pistol-squat": {
     ...LUNGE,
+    start: {
+      by: stepIn(),
+      until: { arms: ARMS_DOWN },
+      lines: ["stand", "arms"],
+      finish: "Stand tall, put the free foot down, then change sides.",
+    },
     setup: ON_LEFT_LEG,
     keys: [
       { kneeL: 5, hipR: 35 },
@@ -106,6 +142,7 @@ export const SINGLE_LEG_SQUATS: Films = {
       { kneeL: 136, pitch: 38, round: 18, neck: -26, hipR: 86 },
     ],
     props: [],
+    captions: { angle: "The knee travels well forward while its heel stays down." },
     mistakes: {
       heelsLift: { ...HEEL_LIFTS, end: { heelL: 38, kneeL: 6, pitch: -14 } },
       kneesCave: STANDING_KNEE_CAVES,

@@ -1,4 +1,5 @@
 import {
+  ARMS_DOWN,
   at,
   BAND_AT_SHOULDERS,
   BAR_ON_BACK,
@@ -8,7 +9,12 @@ import {
   flatBench,
   HANDS_ON_HIPS,
   heldBand,
+  offAStand,
+  offSmithHooks,
+  outOfRack,
   smithMachine,
+  SQUARE,
+  stepIn,
   type Films,
   type Pose,
   type Prop,
@@ -55,23 +61,44 @@ function bandUnderFrontFoot(): Prop {
 export const SPLIT_SQUATS: Films = {
   "split-squat": {
     ...LUNGE,
+    start: {
+      by: stepIn(),
+      until: { arms: ARMS_DOWN },
+      lines: ["stand", "arms"],
+      finish: "Bring your feet together, then do the same on the other side.",
+    },
     setup: { ...SPLIT, ...HANDS_ON_HIPS },
     keys: SPLIT_KEYS,
     props: [],
+    captions: { angle: "The hips drop straight down, until both knees make right angles." },
     mistakes: { kneesCave: KNEE_CAVES, heelsLift: HEEL_LIFTS },
   },
   "dumbbell-split-squat": {
     ...LUNGE,
+    start: { by: offAStand(), until: { feet: { ...SQUARE, footZ: 0.42 } }, lines: ["take", "feet"] },
     setup: { ...SPLIT, ...DUMBBELLS_AT_SIDES },
     keys: SPLIT_KEYS,
     props: [dumbbells()],
+    captions: {
+      grip: "Arms long, each dumbbell held in the middle.",
+      angle: "The back knee drops under the hip and stops just off the floor.",
+    },
     mistakes: { stopsShort: STAYS_HIGH, kneesCave: KNEE_CAVES, heelsLift: HEEL_LIFTS },
   },
   "bulgarian-split-squat": {
     ...LUNGE,
+    start: {
+      by: offAStand(),
+      until: { feet: { ...SQUARE, footZ: 0.3 } },
+      lines: ["take", "stepBack", "feet"],
+    },
     setup: { ...FOOT_ON_BENCH, ...DUMBBELLS_AT_SIDES },
     keys: BULGARIAN_KEYS,
     props: [dumbbells(), REAR_BENCH],
+    captions: {
+      grip: "Grip firmly and let the dumbbells hang by your hips.",
+      angle: "The front leg does the work; the back knee sinks down and back.",
+    },
     mistakes: {
       heelsLift: { ...HEEL_LIFTS, end: { heelL: 38, kneeL: 14, hipZ: 0.17 } },
       kneesCave: KNEE_CAVES,
@@ -80,9 +107,18 @@ export const SPLIT_SQUATS: Films = {
   },
   "barbell-bulgarian-split-squat": {
     ...LUNGE,
+    start: {
+      by: outOfRack({ safeties: "lean", walkOut: 0.45 }),
+      until: { feet: { ...SQUARE, footZ: 0.3, pitch: 8 } },
+      lines: ["safeties", "grip", "unrack", "feet"],
+    },
     setup: { ...FOOT_ON_BENCH, ...BAR_ON_BACK },
     keys: BULGARIAN_KEYS,
     props: [barbell(), REAR_BENCH],
+    captions: {
+      grip: "An even grip keeps the bar level on one leg.",
+      angle: "The front thigh comes level while its heel stays down.",
+    },
     mistakes: {
       chestDrops: { ...CHEST_FALLS, end: { pitch: 30, round: 8 } },
       kneesCave: KNEE_CAVES,
@@ -98,12 +134,21 @@ export const SPLIT_SQUATS: Films = {
   "smith-machine-bulgarian-split-squat": {
     ...LUNGE,
     ...IN_THE_SMITH,
+    start: {
+      by: offSmithHooks(),
+      until: { feet: { ...SQUARE, ...IN_THE_SMITH.setup, footZL: 0.3, footZR: -0.1, pitch: 12 } },
+      lines: ["stops", "grip", "unrack", "feet"],
+    },
     setup: { ...FOOT_ON_BENCH, ...IN_THE_SMITH.setup },
     keys: [
       { kneeL: 16, hipZ: 0.05, pitch: 12 },
       { kneeL: 104, hipZ: -0.04, pitch: 18, heelR: 168 },
     ],
     props: [smithMachine(), REAR_BENCH],
+    captions: {
+      grip: "Hold the hooks open with your wrists all set.",
+      angle: "The front shin stays nearly upright as the hips sink.",
+    },
     mistakes: { stopsShort: STAYS_HIGH_IN_THE_SMITH, kneesCave: KNEE_CAVES },
   },
 };

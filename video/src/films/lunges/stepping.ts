@@ -10,7 +10,14 @@ import {
   GOBLET_DUMBBELL,
   HANDS_ON_HIPS,
   kettlebell,
+  offAStand,
+  offSmithHooks,
+  offTheFloor,
+  outOfRack,
   smithMachine,
+  SQUARE,
+  stepIn,
+  thenTurn,
   touch,
   walking,
   type Films,
@@ -52,16 +59,27 @@ const STEP_FORWARD: Pose[] = [
 export const STEPPING_LUNGES: Films = {
   "reverse-lunge": {
     ...STEPPED_LUNGE,
+    start: {
+      by: stepIn(),
+      lines: ["stand", "ready"],
+      finish: "Bring your feet together, then do the same on the other side.",
+    },
     setup: { ...ON_TWO_TRACKS, ...HANDS_CLASPED },
     keys: STEP_BACK,
     props: [],
+    captions: { angle: "The front shin stays upright while the back knee drops." },
     mistakes: { chestDrops: CHEST_FALLS, kneesCave: KNEE_CAVES },
   },
   "dumbbell-reverse-lunge": {
     ...STEPPED_LUNGE,
+    start: { by: offAStand(), lines: ["take", "stepBack"] },
     setup: { ...ON_TWO_TRACKS, ...DUMBBELLS_AT_SIDES },
     keys: STEP_BACK,
     props: [dumbbells()],
+    captions: {
+      grip: "Palms in, arms still: the dumbbells never swing.",
+      angle: "The step is long enough for both knees to make right angles.",
+    },
     mistakes: {
       backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, pitch: 12 } },
       stopsShort: STAYS_HIGH,
@@ -70,16 +88,27 @@ export const STEPPING_LUNGES: Films = {
   },
   "barbell-reverse-lunge": {
     ...STEPPED_LUNGE,
+    start: { by: outOfRack({ safeties: "lean" }), lines: ["safeties", "grip", "unrack"] },
     setup: { ...ON_TWO_TRACKS, ...BAR_ON_BACK },
     keys: STEP_BACK,
     props: [barbell()],
+    captions: {
+      grip: "Pull the bar into your back so that it cannot tip.",
+      angle: "The front knee stays over its foot, and the back one stops off the floor.",
+    },
     mistakes: { chestDrops: CHEST_FALLS, kneesCave: KNEE_CAVES },
   },
   "forward-lunge": {
     ...STEPPED_LUNGE,
+    start: {
+      by: stepIn(),
+      lines: ["stand", "ready"],
+      finish: "Bring your feet together, then do the same on the other side.",
+    },
     setup: { ...ON_TWO_TRACKS, ...HANDS_ON_HIPS },
     keys: STEP_FORWARD,
     props: [],
+    captions: { angle: "The front knee ends over its foot, with the heel flat." },
     mistakes: { heelsLift: HEEL_LIFTS, chestDrops: CHEST_FALLS },
   },
   "walking-lunge": {
@@ -95,8 +124,13 @@ export const STEPPING_LUNGES: Films = {
       ],
       2,
     ),
+    start: { by: thenTurn(offAStand()), until: { feet: SQUARE }, lines: ["take", "turn"] },
     setup: { ...ON_TWO_TRACKS, ...DUMBBELLS_AT_SIDES },
     props: [dumbbells()],
+    captions: {
+      grip: "Grip hard and keep the dumbbells quiet at your sides.",
+      angle: "Each step goes down to two right angles before the next begins.",
+    },
     mistakes: {
       kneesCave: KNEE_CAVES,
       chestDrops: { ...CHEST_FALLS, end: { ...CHEST_FALLS.end, spread: 3 } },
@@ -105,6 +139,7 @@ export const STEPPING_LUNGES: Films = {
   },
   "goblet-curtsy-lunge": {
     ...STEPPED_LUNGE,
+    start: { by: offAStand(), lines: ["take", "stepBack"] },
     setup: { ...ON_TWO_TRACKS, ...DUMBBELL_AT_CHEST },
     keys: [
       { hipZ: 0.02 },
@@ -150,6 +185,7 @@ export const STEPPING_LUNGES: Films = {
       [0, 12],
       [55, 10],
     ],
+    captions: { angle: "The back leg crosses behind; the front knee stays over its toes." },
     mistakes: {
       hipsTwist: {
         end: { yaw: -42 },
@@ -162,9 +198,14 @@ export const STEPPING_LUNGES: Films = {
   },
   "kettlebell-reverse-lunge": {
     ...STEPPED_LUNGE,
+    start: { by: offTheFloor(), lines: ["stand", "grip", "lift"] },
     setup: { ...ON_TWO_TRACKS, ...BELL_AT_CHEST },
     keys: STEP_BACK,
     props: [kettlebell("both", "byHorns")],
+    captions: {
+      grip: "Squeeze the horns and keep the bell on your chest.",
+      angle: "The weight stays over the front foot as the other steps back.",
+    },
     mistakes: {
       chestDrops: { ...CHEST_FALLS, end: { pitch: 30, round: 8, kneeL: -16, handUp: 0.14 } },
       kneesCave: KNEE_CAVES,
@@ -172,21 +213,32 @@ export const STEPPING_LUNGES: Films = {
   },
   "dumbbell-lunge": {
     ...STEPPED_LUNGE,
+    start: { by: thenTurn(offAStand()), lines: ["take", "turn"] },
     setup: { ...ON_TWO_TRACKS, ...DUMBBELLS_AT_SIDES },
     keys: STEP_FORWARD,
     props: [dumbbells()],
+    captions: {
+      grip: "Hold each handle in the middle, wrists straight.",
+      angle: "The heel lands first, then the hips go down, not forward.",
+    },
     mistakes: { heelsLift: HEEL_LIFTS, chestDrops: CHEST_FALLS, kneesCave: KNEE_CAVES },
   },
   "barbell-lunge": {
     ...STEPPED_LUNGE,
+    start: { by: outOfRack({ safeties: "lean", walkOut: 0.9 }), lines: ["safeties", "grip", "unrack"] },
     setup: { ...ON_TWO_TRACKS, ...BAR_ON_BACK, pitch: 4 },
     keys: STEP_FORWARD,
     props: [barbell()],
+    captions: {
+      grip: "Hands even and tight, elbows pointing down.",
+      angle: "A long step keeps the front heel down and the trunk tall.",
+    },
     mistakes: { chestDrops: CHEST_FALLS, heelsLift: HEEL_LIFTS },
   },
   "smith-machine-reverse-lunge": {
     ...STEPPED_LUNGE,
     ...IN_THE_SMITH,
+    start: { by: offSmithHooks(), lines: ["stops", "grip", "unrack"] },
     keys: [
       { hipZ: -0.2, pitch: 3, knee: 8 },
       { hipZ: -0.22, pitch: 7, kneeL: 18, footZR: -0.25, footYR: 0.06, heelR: 22 },
@@ -195,6 +247,10 @@ export const STEPPING_LUNGES: Films = {
       { hipZ: -0.3, pitch: 17, kneeL: 98, footZR: -STRIDE, heelR: 62, settle: BACK_KNEE_HOVERS },
     ],
     props: [smithMachine()],
+    captions: {
+      grip: "Thumbs around, wrists turned to clear the hooks.",
+      angle: "The bar goes straight down while one leg reaches back.",
+    },
     mistakes: { stopsShort: STAYS_HIGH_IN_THE_SMITH, kneesCave: KNEE_CAVES },
   },
 };

@@ -9,6 +9,7 @@ import {
   HEELS_LIFT,
   keep,
   landmine,
+  liftLandmine,
   offSmithHooks,
   orbit,
   outOfRack,
@@ -37,16 +38,29 @@ export const BARBELL_SQUATS: Films = {
     ],
     props: [barbell()],
     views: [[40, 8], SIDE],
+    captions: {
+      grip: "Thumbs around the bar, pulling it into your back.",
+      angle: "The bar stays over the middle of the foot, down and up.",
+    },
     mistakes: { kneesCave: KNEES_KNOCK, heelsLift: ONTO_THE_TOES, backRounds: BACK_ROUNDS },
   },
   "barbell-front-squat": {
     ...SQUAT,
+    start: {
+      by: outOfRack({ safeties: true }),
+      until: { feet: { stance: 0.12, toeOut: 8 } },
+      lines: ["safeties", "grip", "unrack", "feet"],
+    },
     setup: { ...SQUAT_STANCE, ...BAR_ON_FRONT },
     keys: [
       { knee: 5, pitch: -2 },
       { knee: 120, pitch: 22, hunch: -6, neck: -10, kneeOut: 4, flare: -66 },
     ],
     props: [barbell()],
+    captions: {
+      grip: "Loose fingers: the shoulders carry the bar.",
+      angle: "An upright trunk keeps the bar over the middle of the foot.",
+    },
     mistakes: {
       elbowsDrop: {
         end: { flare: 66, wrist: -18, hunch: 10, pitch: 4 },
@@ -60,6 +74,7 @@ export const BARBELL_SQUATS: Films = {
   },
   "zercher-squat": {
     ...SQUAT,
+    start: { by: outOfRack({ safeties: true }), lines: ["safeties", "grip", "unrack"] },
     setup: {
       ...SQUAT_STANCE,
       arms: { by: "angles", from: "chest", hold: "free" },
@@ -75,6 +90,7 @@ export const BARBELL_SQUATS: Films = {
     ],
     props: [barbell({ on: CROOKS_OF_ELBOWS })],
     focus: "elbow",
+    captions: { angle: "The bar stays against the body as the elbows sink between the knees." },
     mistakes: {
       backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, raise: 34, knee: -22 } },
       kneesCave: KNEES_KNOCK,
@@ -82,12 +98,21 @@ export const BARBELL_SQUATS: Films = {
   },
   "overhead-squat": {
     ...SQUAT,
+    start: {
+      by: outOfRack({ safeties: "forwards" }),
+      until: { press: { ...BAR_ON_BACK, handOut: 0.5, shrug: 0, pitch: 8 } },
+      lines: ["safeties", "grip", "unrack", "press"],
+    },
     setup: { ...SQUAT_STANCE, ...BAR_IN_HANDS, stance: 0.22, handOut: 0.5, handUp: 1, shrug: 22, flare: 60 },
     keys: [
       { knee: 5, pitch: 2 },
       { knee: 120, pitch: 28, hunch: -8, neck: -10, kneeOut: 4, handForward: -0.04 },
     ],
     props: [barbell({ plates: "small" })],
+    captions: {
+      grip: "Very wide, thumbs around, pushing up into the bar.",
+      angle: "The bar stays behind the ears and over the middle of the foot.",
+    },
     mistakes: {
       barDrifts: {
         end: { handForward: 0.7, handUp: -0.15, pitch: 5, hunch: 12 },
@@ -100,6 +125,7 @@ export const BARBELL_SQUATS: Films = {
   },
   "landmine-squat": {
     ...SQUAT,
+    start: { by: liftLandmine(), lines: ["grip", "lift", "raise"] },
     setup: {
       ...SQUAT_STANCE,
       ...ruled(BRACED, orbit("hand", LANDMINE_HINGE, "hipZ")),
@@ -115,6 +141,7 @@ export const BARBELL_SQUATS: Films = {
     ],
     props: [landmine(LANDMINE_HINGE, "hand")],
     views: [[35, 12], SIDE],
+    captions: { angle: "The end of the bar arcs back with you, so sit back as you go down." },
     mistakes: {
       backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -12 } },
       heelsLift: { ...HEELS_LIFT, end: { heel: 38, knee: 6, pitch: -12 } },
@@ -139,6 +166,10 @@ export const BARBELL_SQUATS: Films = {
       [30, 8],
       [75, 6],
     ],
+    captions: {
+      grip: "Thumbs around, wrists ready to turn the hooks.",
+      angle: "The rails fix the path, so the feet go ahead and the hips sit back.",
+    },
     mistakes: {
       heelsLift: { ...HEELS_LIFT, end: { heel: 38, knee: 18, pitch: -14 } },
       backRounds: BACK_ROUNDS,

@@ -18,9 +18,12 @@ import {
   kettlebell,
   KNEES_CAVE,
   offAStand,
+  offTheFloor,
   PADDED,
   SIDE,
+  SQUARE,
   STANDING,
+  stepIn,
   type Films,
   type Pose,
 } from "../kit";
@@ -42,10 +45,16 @@ const WEDGE = group(
 export const HANDHELD_SQUATS: Films = {
   "bodyweight-squat": {
     ...SQUAT,
+    start: {
+      by: stepIn(),
+      lines: ["stand", "ready"],
+      finish: "Stand tall after the last rep, then lower your arms.",
+    },
     setup: { ...SQUAT_STANCE, ...ARMS_AHEAD },
     keys: [{ knee: 5 }, { knee: 120, pitch: 33, neck: -18, kneeOut: 4 }],
     props: [],
     guide: "knees",
+    captions: { angle: "Knees and hips bend together, until the thighs are level or lower." },
     mistakes: { kneesCave: KNEES_KNOCK, heelsLift: ONTO_THE_TOES },
   },
   "goblet-squat": {
@@ -54,13 +63,19 @@ export const HANDHELD_SQUATS: Films = {
     setup: { ...SQUAT_STANCE, ...DUMBBELL_AT_CHEST },
     keys: UPRIGHT_SQUAT,
     props: [GOBLET_DUMBBELL],
+    captions: { angle: "The dumbbell stays on the chest and over the middle of the foot." },
     mistakes: { chestDrops: CHEST_DROPS, kneesCave: KNEES_KNOCK, heelsLift: ONTO_THE_TOES },
   },
   "kettlebell-goblet-squat": {
     ...SQUAT,
+    start: { by: offTheFloor(), lines: ["stand", "grip", "lift"] },
     setup: { ...SQUAT_STANCE, ...BELL_AT_CHEST },
     keys: UPRIGHT_SQUAT,
     props: [kettlebell("both", "byHorns")],
+    captions: {
+      grip: "A fist round each horn, elbows pointing down.",
+      angle: "The bell goes straight down and up, close to the breastbone.",
+    },
     mistakes: {
       weightDrifts: {
         end: { handForward: 0.45, handUp: 0.12, pitch: 6 },
@@ -73,10 +88,12 @@ export const HANDHELD_SQUATS: Films = {
   },
   "heels-elevated-goblet-squat": {
     ...SQUAT,
+    start: { by: offAStand(), until: { wedge: { ...SQUARE, footZ: 0.42 } }, lines: ["take", "wedge"] },
     setup: { ...STANDING, ...DUMBBELL_AT_CHEST, ...ON_WEDGE, stance: 0.13, toeOut: 10 },
     keys: [{ knee: 5 }, { knee: 136, pitch: 14, neck: -6, kneeOut: 8 }],
     props: [GOBLET_DUMBBELL, WEDGE],
     views: [[50, 8], SIDE],
+    captions: { angle: "Raised heels let the knees travel forward and the trunk stay tall." },
     mistakes: {
       hipsRiseFirst: {
         middle: { pitch: 52, knee: -14 },
@@ -89,9 +106,14 @@ export const HANDHELD_SQUATS: Films = {
   },
   "dumbbell-squat": {
     ...SQUAT,
+    start: { by: offAStand(), lines: ["take", "stepBack"] },
     setup: { ...STANDING, ...ARMS_HANGING, stance: 0.14, toeOut: 10, spread: 12 },
     keys: [{ knee: 5 }, { knee: 116, pitch: 36, neck: -18, spread: 14 }],
     props: [dumbbells()],
+    captions: {
+      grip: "Palms face your legs, and the arms just hang.",
+      angle: "The dumbbells drop straight down beside the ankles.",
+    },
     mistakes: {
       backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -14, pitch: 8 } },
       heelsLift: ONTO_THE_TOES,
@@ -99,6 +121,7 @@ export const HANDHELD_SQUATS: Films = {
   },
   "dumbbell-front-squat": {
     ...SQUAT,
+    start: { by: offAStand(), lines: ["take", "stepBack", "raise"] },
     setup: {
       ...SQUAT_STANCE,
       arms: { by: "angles", from: "chest", hold: "free" },
@@ -108,6 +131,10 @@ export const HANDHELD_SQUATS: Films = {
     },
     keys: [{ knee: 5 }, { knee: 120, pitch: 25, neck: -12, kneeOut: 4, raise: 74, elbow: 142 }],
     props: [dumbbells()],
+    captions: {
+      grip: "Your shoulders carry them; the hands only steady.",
+      angle: "High elbows keep the dumbbells over the middle of the foot.",
+    },
     mistakes: {
       elbowsDrop: {
         end: { raise: -55, elbow: -2, hunch: 8, pitch: 2 },
@@ -120,6 +147,7 @@ export const HANDHELD_SQUATS: Films = {
   },
   "dumbbell-sumo-squat": {
     ...SQUAT,
+    start: { by: offAStand(), until: { feet: { stance: 0.2, toeOut: 20 } }, lines: ["take", "feet"] },
     setup: {
       ...STANDING,
       arms: { by: "reach", from: "world", hold: "open", cupped: true },
@@ -140,6 +168,7 @@ export const HANDHELD_SQUATS: Films = {
       [65, 6],
     ],
     guide: "knees",
+    captions: { angle: "The knees open out along the toes, and the weight drops between them." },
     mistakes: {
       kneesCave: { ...KNEES_CAVE, end: { kneeOut: -62, knee: -14 } },
       chestDrops: { ...CHEST_DROPS, end: { pitch: 42, round: 10, knee: -34 } },
@@ -147,6 +176,7 @@ export const HANDHELD_SQUATS: Films = {
   },
   "single-arm-kettlebell-front-squat": {
     ...SQUAT,
+    start: { by: offTheFloor(), lines: ["stand", "grip", "lift"] },
     setup: {
       ...SQUAT_STANCE,
       ...RACKED,
@@ -164,6 +194,10 @@ export const HANDHELD_SQUATS: Films = {
       [75, 6],
     ],
     guide: "shoulders",
+    captions: {
+      grip: "Hand deep in the handle, wrist straight.",
+      angle: "The shoulders stay level, though only one side is loaded.",
+    },
     mistakes: {
       leansSideways: {
         end: { sideBend: 26, roll: 6, knee: -14, pitch: -5 },
@@ -176,10 +210,15 @@ export const HANDHELD_SQUATS: Films = {
   },
   "double-kettlebell-front-squat": {
     ...SQUAT,
+    start: { by: offTheFloor(), lines: ["stand", "grip", "lift"] },
     setup: { ...SQUAT_STANCE, ...RACKED, arms: FISTS_AT_CHEST },
     keys: UPRIGHT_SQUAT,
     props: [kettlebell("each", "racked")],
     views: [[20, 8], SIDE],
+    captions: {
+      grip: "Knuckles up, wrists straight, bells on the forearms.",
+      angle: "The bells stay tight to the chest and over the middle of the foot.",
+    },
     mistakes: {
       backRounds: { ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, knee: -20 } },
       kneesCave: KNEES_KNOCK,

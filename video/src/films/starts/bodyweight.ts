@@ -19,7 +19,7 @@ export const stepIn =
     return {
       from: standing(from),
       beats: {
-        stand: [standing({}, lift.feet)],
+        stand: [standing({}, { ...lift.feet, footZ: Math.min(lift.feet.footZ, lift.body.values.R.footZ) })],
         ready: [...(lift.sides.length > 0 ? [free] : []), lift.ready],
       },
       finish: { say: "Finish the last rep in control, then step away." },

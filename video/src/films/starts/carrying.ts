@@ -17,9 +17,9 @@ export const isBar = (lift: Lift) =>
 export const halfGrip = (lift: Lift) => lift.where("handL").distanceTo(lift.where("handR")) / 2;
 
 /** `arms` for the hands that hold something. An idle arm hangs. */
-export function loaded(lift: Lift, arms: Arms): Arms {
-  const only = lift.side;
-  if (lift.sides.length > 1) return arms;
+export function loaded(lift: Lift, arms: Arms, sides = lift.sides): Arms {
+  if (sides.length > 1) return arms;
+  const only = sides[0] ?? lift.side;
   const fields = Object.entries(arms).map(([field, value]) => [
     field === "arms" ? `arm${only}` : field + only,
     value,
@@ -61,14 +61,14 @@ export const HALF_CURLED: Arms = {
 
 /** From the hang up to a lift that starts at the shoulders or above. */
 export function raising(lift: Lift, upright: Stance): Stance[] {
-  const side = lift.side;
-  if (lift.where(`hand${side}`).y < lift.where("chest").y - 0.1) return [];
+  const raised = lift.sides.filter((side) => lift.where(`hand${side}`).y > lift.where("chest").y - 0.1);
+  if (raised.length === 0) return [];
   return [
     like(
       upright,
       isBar(lift)
         ? { handUp: -0.35, handForward: 0.42, flare: 35, knee: 20 }
-        : { ...loaded(lift, HALF_CURLED), knee: 20 },
+        : { ...loaded(lift, HALF_CURLED, raised), knee: 20 },
     ),
   ];
 }

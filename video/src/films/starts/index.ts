@@ -5,6 +5,8 @@ export { downToFloor, inPlace, stepIn, upToBar } from "./bodyweight";
 export { fromAnchor, fromPulley } from "./cables";
 export { barOverHips, offAStand } from "./freeWeights";
 export { intoLegPress } from "./legPress";
+export { liftLandmine } from "./landmine";
+export { ARMS_DOWN, SQUARE, thenTurn } from "./onTheFeet";
 export { offTheFloor } from "./offTheFloor";
 export { benchFromRack, benchInSmith } from "./racks";
 export { sitDown, sitWithBar } from "./seats";

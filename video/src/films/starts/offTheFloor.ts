@@ -1,52 +1,97 @@
 /** A weight up from the floor, and down to it again. */
 import type { Stance } from "../../motion/acts/types";
+import { peakOf } from "../../motion/frame";
 import { touch } from "../kit/rules";
+import { STRIDING } from "../kit/setups";
 import { bottomOf, hanging, isBar, loaded, raising } from "./carrying";
-import { like, movedHands, standing } from "./stances";
+import { like, movedHands, standing, type Change, type Lift } from "./stances";
 import type { Kind, Way } from "./start";
 
 /** A load this near the floor is on it. */
 const ON_FLOOR = 0.01;
+const PUT_IT_DOWN = "Lower the weight to the floor with a flat back, then let go.";
 
-/** For a standing lift with a barbell, a trap bar or kettlebells. Beats: `stand`, `grip`, and `lift` unless the lift starts there. */
+/** One foot and then the other, over the back of a trap bar's frame. */
+function overTheFrame(): Stance[] {
+  const outside = (pose: Change) => standing({ at: [0, -0.74] }, pose);
+  const lifted = 0.36;
+  return [
+    outside({}),
+    outside({ ...STRIDING, hipX: -0.05, hipZ: 0.04, footYL: lifted, footZL: 0.14 }),
+    outside({ ...STRIDING, hipZ: 0.33, footZL: 0.7, heelR: 14, pitch: 6 }),
+    outside({ ...STRIDING, hipX: 0.05, hipZ: 0.62, footZL: 0.7, footYR: lifted, footZR: 0.3, heelR: 24, pitch: 12 }),
+  ];
+}
+
+/** The load hangs: standing tall, at the knees, and with the knees bent until it rests on the floor. */
+function lowering(lift: Lift, reach: Change = {}) {
+  const hung = { ...standing({}, { ...lift.feet, ...hanging(lift) }), holding: true, hangs: true };
+  const bent = like(hung, {
+    knee: 78,
+    pitch: 66,
+    neck: -14,
+    retract: -16,
+    shrug: -6,
+    round: 4,
+    ...(isBar(lift) ? { handForward: -0.16 } : loaded(lift, { spread: 12 })),
+    ...reach,
+  });
+  const atHeight = (height: number) => like(bent, { settle: [touch(`hand${lift.side}`, height, "knee")] });
+  const down = atHeight(0.3 - bottomOf(lift, atHeight(0.3)));
+  return { hung, atKnees: like(hung, { knee: 36, pitch: 56, neck: -10, handForward: -0.12 }), down };
+}
+
+/** A clean or a snatch that is missed goes forwards, and the athlete goes back. */
+function missing(lift: Lift): Way["stuck"] {
+  const { hung, down } = lowering(lift, { handForward: 0.12, retract: -8 });
+  const behind = { at: [0, -0.3] } as const;
+  const pushed = like(hung, { knee: 62, pitch: 24, handUp: -0.1, handForward: 0.95, flare: 60 }, behind);
+  return {
+    from: { lift: peakOf(lift.film), holding: true },
+    view: [55, 10],
+    beats: {
+      "Never fight for a bad catch: push the bar away, step back and let it go down in front of you.": [
+        pushed,
+        like(down, {}, behind),
+      ],
+    },
+  };
+}
+
+interface Options {
+  /** The bell waits a foot ahead, and is hiked back between the legs. */
+  hiked?: boolean;
+  /** The bar is caught on the shoulders or overhead, so the film shows how to miss it. */
+  caught?: boolean;
+}
+
+/** For a standing lift with a barbell, a trap bar, dumbbells or kettlebells. Beats: `stand`, `grip`, and `lift` unless the lift starts there. */
 export const offTheFloor =
-  (): Kind =>
+  ({ hiked = false, caught = false }: Options = {}): Kind =>
   (lift): Way => {
-    const { feet } = lift;
-    const say = "Lower the weight to the floor with a flat back, then let go.";
-    const upright = standing({}, feet);
-    const from = standing({ at: [0, -0.4] });
+    const upright = standing({}, { ...lift.feet, footY: lift.body.values.L.footY });
+    const [from, ...stepping] = lift.has("trap_bar") ? overTheFrame() : [standing({ at: [0, -0.44] })];
     const hovering = (down: Stance) =>
       lift.reaching(upright, movedHands(lift.handsAt(down), [0, 0.3, 0.08]), "open", { palm: 60, flare: 30 });
-    if (bottomOf(lift, lift.ready) < ON_FLOOR)
-      return {
-        from,
-        beats: { stand: [upright], grip: [hovering(lift.ready), lift.ready] },
-        finish: { say, until: upright },
-      };
-
-    const hung = { ...standing({}, { ...feet, ...hanging(lift) }), holding: true, hangs: true };
-    const hand = `hand${lift.side}` as const;
-    const bent = like(hung, {
-      knee: 78,
-      pitch: 66,
-      neck: -14,
-      retract: -16,
-      shrug: -6,
-      round: 4,
-      ...(isBar(lift) ? { handForward: -0.16 } : loaded(lift, { spread: 12 })),
+    const way = (down: Stance, up?: Stance[]): Way => ({
+      from: from!,
+      beats: { stand: [...stepping, upright], grip: [hovering(down), down], ...(up && { lift: up }) },
+      finish: { say: PUT_IT_DOWN, until: upright },
+      stuck: caught ? missing(lift) : undefined,
     });
-    const atHeight = (height: number) => like(bent, { settle: [touch(hand, height, "knee")] });
-    const down = atHeight(0.3 - bottomOf(lift, atHeight(0.3)));
-    const atKnees = like(hung, { knee: 36, pitch: 56, neck: -10, handForward: -0.12 });
+
+    const isOnPins = lift.film.props.some(({ name }) => name === "rack");
+    if (isOnPins || bottomOf(lift, lift.ready) < ON_FLOOR) {
+      const own = way(lift.ready);
+      if (lift.film.play !== "cycle") return own;
+      const { hung, atKnees } = lowering(lift);
+      return { ...own, finish: { ...own.finish, lastRep: [hung, atKnees] } };
+    }
+    if (hiked) {
+      const { down, atKnees } = lowering(lift, { pitch: 72, handForward: 0.3 });
+      return way(down, [like(atKnees, { knee: 56, pitch: 68, retract: -8 }), lift.ready]);
+    }
+    const { hung, atKnees, down } = lowering(lift);
     const isBentOver = lift.body.values.trunk.pitch > 45;
-    return {
-      from,
-      beats: {
-        stand: [upright],
-        grip: [hovering(down), down],
-        lift: [atKnees, ...(isBentOver ? [] : [hung, ...raising(lift, hung)]), lift.ready],
-      },
-      finish: { say, until: upright },
-    };
+    return way(down, [atKnees, ...(isBentOver ? [] : [hung, ...raising(lift, hung)]), lift.ready]);
   };

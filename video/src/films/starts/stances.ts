@@ -42,6 +42,9 @@ const ARM_FIELDS = [
   "handTurn",
   "handTilt",
 ] as const;
+export const RELAXED_ARMS: PoseChange = Object.fromEntries(
+  ARM_FIELDS.map((field) => [field, LIMB_FIELDS[field]]),
+);
 export const OPEN: ArmRig = { by: "angles", from: "chest", hold: "open" };
 export const gripping = (hold: ArmRig["hold"]): ArmRig => ({ by: "reach", from: "world", hold });
 
@@ -157,10 +160,9 @@ export class Lift {
   letGo(stance: Stance, pose: PoseChange = {}): Stance {
     const { support } = this.film.setup;
     const rules = support.rules?.filter((rule) => !/hand|elbow|fist/.test(JSON.stringify(rule)));
-    const relaxed = Object.fromEntries(ARM_FIELDS.map((field) => [field, LIMB_FIELDS[field]]));
     return like(
       stance,
-      { support: { ...support, rules }, settle: [], armL: OPEN, armR: OPEN, ...relaxed, ...pose },
+      { support: { ...support, rules }, settle: [], armL: OPEN, armR: OPEN, ...RELAXED_ARMS, ...pose },
       { holding: false },
     );
   }

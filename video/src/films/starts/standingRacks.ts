@@ -3,20 +3,32 @@ import type { Stance } from "../../motion/acts/types";
 import { armRig } from "../../motion/pose";
 import { smithHooks, smithStops } from "../../props/kit/catches";
 import { rack, UPRIGHT_X } from "../../props/kit/stations";
+import { vec } from "../../rig/math";
 import { touch } from "../kit/rules";
 import { beforeSetting, setting } from "./adjusting";
 import { HOOK_IT, hooked, ON_HOOK, onHooks, smithStuck, withRack } from "./racks";
-import { bothHands, like, standing, type Lift } from "./stances";
-import type { Kind } from "./start";
+import { bothHands, boundsOf, like, standing, type Lift } from "./stances";
+import type { Kind, Way } from "./start";
 
 const WALK_OUT = 0.6;
 /** The knees lift the bar so far off its hooks. */
 const UNRACK = 0.08;
 
-const isOnBack = ({ film }: Lift) => armRig(film.setup, "L").stop === "back";
+const BOTTOM: Stance = { lift: 1, holding: true };
+
+const isOnBack = ({ film, ready }: Lift) => armRig({ ...film.setup, ...ready.pose }, "L").stop === "back";
+/** The bar is in the hands, or else in the crooks of the elbows. */
+const carrierOf = (lift: Lift) => (lift.sides.length > 0 ? "hand" : "elbow");
+const barAt = (lift: Lift, stance: Stance) =>
+  boundsOf(lift.shapesAt(stance).filter(({ role }) => role === "handle")).getCenter(vec());
 
 /** A standing athlete takes hold of the bar and gets under it, or up to it. */
 function gettingUnder(lift: Lift, under: Stance): [free: Stance, ...Stance[]] {
+  if (carrierOf(lift) === "elbow") {
+    const [, z] = under.at!;
+    const scooping = like(under, { elbow: 50, raise: 10 }, { holding: false });
+    return [standing({ at: [0, z - 0.35] }), scooping, under];
+  }
   const hands = lift.handsAt(under);
   const { y, z } = lift.where("hand", under);
   const { palm } = lift.body.values.L;
@@ -41,25 +53,93 @@ export const offSmithHooks = (): Kind => (lift) => {
     from: from!,
     beats: { stops: stopping, grip: gripping.map(onHooks), unrack: [under, lift.ready] },
     finish: { say: HOOK_IT, until: stopping.at(-1) },
-    stuck: smithStuck(lift, [
-      lift.letGo(
-        { lift: 0.6 },
-        { raise: 40, spread: 35, elbow: 80, knee: lift.see({ lift: 0.6 }).values.L.knee + 12 },
-      ),
-    ]),
+    // A bar that hangs from the arms pins nobody.
+    stuck:
+      y < 1.1
+        ? undefined
+        : smithStuck(lift, [
+            lift.letGo(
+              { lift: 0.6 },
+              { raise: 40, spread: 35, elbow: 80, knee: lift.see({ lift: 0.6 }).values.L.knee + 12 },
+            ),
+          ]),
     props: [...lift.film.props, smithStops(stops, z)],
     scenery: [smithHooks([y - 0.025, stalled], z)],
   };
 };
 
+/** How the bar gets down to the safety arms: the field that lowers it, and the words. */
+const BAILS = {
+  sink: ["knee", "If you cannot stand up, sink straight down until the safety arms take the bar."],
+  lean: ["pitch", "If you cannot stand up, stay down and lean forward until the safety arms take the bar."],
+  forwards: ["handUp", "If you lose the bar, let it come forward onto the safety arms, away from your head."],
+} as const;
+type Bail = keyof typeof BAILS;
+
+/** From the bottom of the lift onto safety arms at that height, and out from under the bar. */
+function bailing(lift: Lift, bail: Bail, safeties: number) {
+  const [field, say] = BAILS[bail];
+  const { pitch, round } = lift.see(BOTTOM).values.trunk;
+  const part = carrierOf(lift);
+  const bent = like(BOTTOM, {
+    pitch: pitch + 8,
+    round: round + 10,
+    ...(bail === "forwards" && { handForward: 0.7, handUp: 0.6 }),
+  });
+  const lowered = (height: number) => like(bent, { settle: [touch(part, height, field)] });
+  const down = lowered(2 * safeties - barAt(lift, lowered(safeties)).y);
+  const { z } = barAt(lift, down);
+  const { trunk, L } = lift.see(down).values;
+  const isUnder = isOnBack(lift) && bail !== "forwards";
+  const released = lift.letGo(down, {
+    kneeL: L.knee + 1,
+    ...(isUnder
+      ? {
+          round: round + 22,
+          pitch: trunk.pitch + (bail === "lean" ? 4 : -2),
+          raise: 80,
+          spread: 18,
+          elbow: 110,
+          neck: 0,
+        }
+      : { pitch: trunk.pitch - 16, raise: 22, spread: 24, elbow: 50 }),
+    ...(bail === "sink" && { kneeR: L.knee + 1 }),
+  });
+  const clear = standing({ at: [0, isUnder ? z + 0.37 : z - 0.6] }, { ...lift.feet, footZ: 0 });
+  const crouched = like(clear, {
+    knee: 96,
+    pitch: isUnder ? 40 : 24,
+    round: isUnder ? 32 : 0,
+    raise: 35,
+    elbow: 50,
+  });
+  const stuck: Way["stuck"] = {
+    from: { lift: bail === "sink" ? 0.75 : 0.9, holding: true },
+    view: [isUnder ? 118 : 55, 10],
+    beats: {
+      [say]: [down],
+      "Let go, move clear and stand. Unload the bar before you lift it back.": [released, crouched, clear],
+    },
+  };
+  return { stuck, z };
+}
+
+interface RackOptions {
+  /** Sets safety arms first, and shows how to get the bar onto them: `true` is `sink`. */
+  safeties?: boolean | Bail;
+  /** How far the athlete steps back. */
+  walkOut?: number;
+}
+
 /** For a standing lift. Beats: `safeties` (if it has them), `grip`, `unrack`, `walkOut`. */
 export const outOfRack =
-  ({ safeties: hasSafeties = false } = {}): Kind =>
+  ({ safeties: bail = false, walkOut = WALK_OUT }: RackOptions = {}): Kind =>
   (lift) => {
-    const hooks = lift.where("hand").y - UNRACK;
-    const lifted = like(lift.ready, {}, { at: [0, WALK_OUT] });
-    const under = like(lifted, { knee: 40, settle: [touch("hand", hooks, "knee")] });
-    const z = lift.where("hand", under).z + ON_HOOK;
+    const part = carrierOf(lift);
+    const lifted = like(lift.ready, {}, { at: [0, walkOut] });
+    const under = like(lifted, { knee: 40, settle: [touch(part, lift.where(part).y - UNRACK, "knee")] });
+    const racked = barAt(lift, under);
+    const [z, hooks] = [racked.z + ON_HOOK, racked.y];
     const [free, ...grip] = gettingUnder(lift, under);
     const beats = { grip, unrack: [lifted], walkOut: [lift.ready] };
     const finish = {
@@ -67,9 +147,9 @@ export const outOfRack =
       until: free,
     };
     const view = [125, 10] as const;
-    if (!hasSafeties) return { from: free, beats, finish, view, scenery: [rack({ z, hooks })] };
+    if (!bail) return { from: free, beats, finish, view, scenery: [rack({ z, hooks })] };
 
-    const safeties = lift.lowest("hand") - 0.02;
+    const safeties = lift.lowest(part) + barAt(lift, BOTTOM).y - lift.where(part, BOTTOM).y - 0.02;
     const inside = standing({ at: [0, z - 0.62] });
     const set = setting(
       lift,
@@ -78,41 +158,13 @@ export const outOfRack =
       bothHands([UPRIGHT_X - 0.02, safeties + 0.035, z - 0.55]),
       [0, -0.12, 0],
     );
-    const bottom: Stance = { lift: 1, holding: true };
-    const { pitch, round } = lift.see(bottom).values.trunk;
-    const down = like(bottom, {
-      pitch: pitch + 8,
-      round: round + 10,
-      settle: [touch("hand", safeties, "knee")],
-    });
-    const bar = lift.where("hand", down);
-    const clear = standing({ at: [0, isOnBack(lift) ? 0.42 : -0.35] }, lift.feet);
-    const released = lift.letGo(down, {
-      round: round + 22,
-      pitch: pitch + 6,
-      raise: 80,
-      spread: 18,
-      elbow: 110,
-      neck: 0,
-      knee: lift.see(down).values.L.knee + 1,
-    });
+    const { stuck, z: left } = bailing(lift, bail === true ? "sink" : bail, safeties);
     return {
       from: beforeSetting(set, inside)[0]!,
       beats: { safeties: [...set, free], ...beats },
       finish,
       view,
-      stuck: {
-        from: { lift: 0.75, holding: true },
-        view: [118, 10],
-        beats: {
-          "If you cannot stand up, sink straight down until the safety arms take the bar.": [down],
-          "Let go, move out from under it and stand. Unload the bar before you lift it back.": [
-            released,
-            like(clear, { knee: 96, pitch: 40, round: 32, raise: 35, elbow: 50 }),
-            clear,
-          ],
-        },
-      },
-      props: withRack(lift, rack({ z, hooks, safeties, reach: z - bar.z + 0.35 })),
+      stuck,
+      props: withRack(lift, rack({ z, hooks, safeties, reach: z - Math.min(left, 0.05) + 0.35 })),
     };
   };

@@ -13,8 +13,8 @@ export interface Way {
   from: Stance;
   /** The last ends in the lift's `ready` stance. */
   beats: Beats;
-  /** Its caption, and the stances after `ready`: by default the set-up backwards, as far as `until`. */
-  finish: { say: string; until?: Stance; moves?: readonly Stance[] };
+  /** Its caption, and the stances after `ready`: by default the set-up backwards, as far as `until`. `lastRep` leads to `ready`. */
+  finish: { say: string; until?: Stance; moves?: readonly Stance[]; lastRep?: readonly Stance[] };
   /** Each caption with its stances. */
   stuck?: { from: Stance; beats: Beats; view?: View };
   /** Replaces the film's props. */
@@ -145,7 +145,12 @@ export function withActs({ start, ...film }: Film): ActedFilm {
   // A lift that starts with the load down is seen coming down from its last rep.
   const lastRep: Stance[] =
     film.effort !== "back" && film.play !== "cycle" ? [{ lift: 1, holding: true }] : [];
-  const [last, ...moves] = [...lastRep, before(changes.length), ...unsettling, ...leaving];
+  const [last, ...moves] = [
+    ...(own.finish.lastRep ?? lastRep),
+    before(changes.length),
+    ...unsettling,
+    ...leaving,
+  ];
   const finish = actOf(last!, [{ moves, say: start.finish ?? own.finish.say, view: views?.at(-1) ?? view }]);
   const stuck =
     own.stuck &&

@@ -151,7 +151,7 @@ export function landmine(hinge: Triple, end: Spot): Prop {
     tube([along(-0.06), along(0.38)], 0.018, GRIPPED),
     tube([along(0.38), hinge], BAR_RADIUS, { finish: "steel", role: "load" }),
     plate(along(0.35, [0, 0, 90]), 0.16),
-    ball(hinge, 0.045),
+    ball(hinge, 0.045, { name: "hinge" }),
     block(at(hinge, { y: 0.015 }), [0.3, 0.03, 0.3]),
   );
 }

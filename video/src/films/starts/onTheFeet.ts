@@ -1,0 +1,49 @@
+/** What standing lifts share on the way in: plain stances for `until`, and turning away from where the load was. */
+import type { Stance } from "../../motion/acts/types";
+import { at, group } from "../../props/kit/pieces";
+import { turn, vec, Y } from "../../rig/math";
+import { STANDING } from "../kit/setups";
+import { OPEN, RELAXED_ARMS, tripleOf, type Change } from "./stances";
+import type { Kind } from "./start";
+
+/** Upright, with the feet side by side on the floor: before a stride, a step or a foot is lifted. */
+export const SQUARE: Change = {
+  ...STANDING,
+  settle: [],
+  legL: "planted",
+  legR: "planted",
+  stance: 0.12,
+  toeOut: 6,
+  footY: 0,
+  footZ: 0,
+  slope: 0,
+  heel: 0,
+  toes: 0,
+  knee: 4,
+  hipX: 0,
+  pitch: 3,
+};
+
+export const ARMS_DOWN: Change = { armL: OPEN, armR: OPEN, ...RELAXED_ARMS, spread: 11 };
+
+/** For a lift that steps forwards: the kind is acted facing right, so that its stand is out of the way. Adds `turn`. */
+export const thenTurn =
+  (kind: Kind): Kind =>
+  (lift) => {
+    const way = kind(lift);
+    const facing = -90;
+    const turned = (...place: readonly number[]) => tripleOf(vec(...place).applyQuaternion(turn(Y, facing)));
+    const aside = (stance: Stance): Stance => {
+      const [x, , z] = turned(stance.at?.[0] ?? 0, 0, stance.at?.[1] ?? 0);
+      const hands = Object.entries(stance.hands ?? {}).map(([side, place]) => [side, turned(...place)] as const);
+      return { ...stance, at: [x, z], facing, hands: Object.fromEntries(hands) };
+    };
+    const beats = Object.entries(way.beats).map(([name, stances]) => [name, stances.map(aside)] as const);
+    return {
+      from: aside(way.from),
+      beats: { ...Object.fromEntries(beats), turn: [lift.ready] },
+      finish: { say: way.finish.say },
+      scenery: [group({ at: at([0, 0, 0], { spin: [0, facing, 0] }) }, ...(way.scenery ?? []))],
+      view: [-25, 10],
+    };
+  };
