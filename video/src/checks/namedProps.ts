@@ -7,7 +7,7 @@ import type { Miss } from "./findings";
 /** Words for a prop, then the equipment tags, part names or roles of which one must be there. */
 const PROP_WORDS: readonly (readonly [RegExp, ...string[]])[] = [
   [/\b(un|re-?)?rack(ed)?\b(?! position)/i, "rack", "smith_machine", "stand", "kettlebell"],
-  [/\bhooks?\b(?! (your|the|one|both))/i, "hooks", "smith_machine"],
+  [/\bhooks?\b(?! (grip|your|the|one|both))/i, "hooks", "smith_machine"],
   [/\bsafet(y|ies)\b|\bstops\b|\bcatch(es)?\b/i, "safeties", "stops"],
   [/\bbench\b/i, "bench", "preacher_bench"],
   [/\bseat\b/i, "seat"],

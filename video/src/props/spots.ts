@@ -70,6 +70,11 @@ function step(scene: Scene, on: Spot, steps: Steps): Transform {
       turn(Z, sign * spin[2]),
     );
   }
+  if (steps.whileHanging && scene.hanging) {
+    const hung = locate(scene, steps.whileHanging);
+    spot.position.lerp(hung.position, scene.hanging);
+    spot.rotation = spot.rotation.clone().slerp(hung.rotation, scene.hanging);
+  }
   if (local) spot.position = toWorld(spot, sided(scene, local));
   const { position } = spot;
   if (offset) position.add(sided(scene, offset));

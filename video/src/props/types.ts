@@ -22,6 +22,8 @@ export interface Steps {
   spin?: Triple;
   /** The spin is undone while an act lets the load hang. */
   unlessHanging?: boolean;
+  /** While an act lets the load hang, it is at this spot instead. */
+  whileHanging?: Spot;
   /** A move along its own axes. */
   local?: Triple;
   /** A move along the world's axes. */

@@ -10,9 +10,10 @@ import {
   handleEnd,
   IN_LEG_PRESS,
   IN_SEATED_PRESS,
+  intoLegPress,
+  intoSeatedPress,
   legPressWith,
   level,
-  lever,
   machine,
   over,
   PADDED,
@@ -44,6 +45,7 @@ import {
   STEP_HEIGHT,
   stepAt,
 } from "./raising";
+import { dumbbellsToThighs, underKneePad } from "./starts";
 
 const FOOT_Z = 0.42;
 /** The hands ride on whatever lies on the thighs, so far `above` and `behind` the knees. */
@@ -85,17 +87,26 @@ const SEATED_CALF_MACHINE = machine(
   group({ at: PAD_BACK }, pair(tube([[0.16, 0, 0], handleEnd("little")], 0.012), handle())),
   group(
     { at: at(PIVOT, { aim: UNDER_KNEES }) },
-    lever([0, 0, 0], [0, 0.88, 0]),
+    crossbar([0, 0, 0], 0.035, 0.05, STEEL),
+    tube(
+      [
+        [0, 0, 0],
+        [0, 0.88, 0],
+      ],
+      0.022,
+      { name: "lever" },
+    ),
     crossbar([0, 0.88, 0], 0.24, 0.024, STEEL),
     pair(plate([0.12, 0.88, 0], 0.16)),
   ),
 );
 
+const ABOVE_THE_TOES = at("toe", { tilt: -SLED_SLOPE, local: [0, -0.016, 0.29] });
 const CALF_PRESS: Film = {
   ...CALF_RAISE,
   setup: { ...IN_LEG_PRESS, stance: 0.12, toeOut: 3, footZ: -0.06, knee: 8 },
   keys: FROM_A_STRETCH,
-  props: [legPressWith(sled(SLED_SLOPE, at("toe", { tilt: -SLED_SLOPE, local: [0, -0.016, 0.29] })))],
+  props: [legPressWith(sled(SLED_SLOPE, ABOVE_THE_TOES))],
   views: [[125, 18], SIDE],
   focus: "toe",
   mistakes: {
@@ -107,6 +118,7 @@ const CALF_PRESS: Film = {
 export const SEATED_CALF_RAISES: Films = {
   "seated-dumbbell-calf-raise": {
     ...CALF_RAISE,
+    start: { by: dumbbellsToThighs(), lines: ["take", "sit", "feet"] },
     setup: {
       ...seatedWithHands(0.337, 0.121),
       arms: { by: "reach", from: "world", hold: "flat", cupped: true },
@@ -115,26 +127,38 @@ export const SEATED_CALF_RAISES: Films = {
     },
     keys: FROM_A_STRETCH,
     props: [
-      pair(dumbbellAt(at(onThighs(0.035, 0.199), { spin: [0, 90, 0] }))),
+      pair(dumbbellAt(at(onThighs(0.035, 0.199), { spin: [0, 90, 0], whileHanging: "hand" }))),
       flatBench({ under: [0, 0, -0.02], across: true }),
       stepAt(FOOT_Z),
     ],
     views: [[68, 6], SIDE],
+    captions: { angle: "The knees rise straight up as the heels go from low to high." },
     mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, leansBack: LEANS_BACK },
   },
   "machine-seated-calf-raise": {
     ...CALF_RAISE,
+    start: { by: underKneePad(), lines: ["sit", "feet", "release"] },
     setup: { ...seatedWithHands(0.22, 0.08), ...WEIGHTS_IN_HANDS, handOut: 0.16 },
     keys: FROM_A_STRETCH,
     props: [SEATED_CALF_MACHINE],
     views: [[115, 8], SIDE],
+    captions: {
+      grip: "Hands rest on the handles; they do not pull.",
+      angle: "The heels drop below the step, then lift the pad as high as they can.",
+    },
     mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, leansBack: LEANS_BACK, noStretch: HEELS_NEVER_DROP },
   },
-  "leg-press-calf-raise": CALF_PRESS,
+  "leg-press-calf-raise": {
+    ...CALF_PRESS,
+    start: { by: intoLegPress(ABOVE_THE_TOES), lines: ["sit", "feet", "release"] },
+    captions: { angle: "Only the ankles move: toes back to a stretch, then fully pointed." },
+  },
   "seated-leg-press-calf-raise": {
     ...CALF_PRESS,
+    start: { by: intoSeatedPress(), lines: ["sit", "feet", "press"] },
     setup: { ...IN_SEATED_PRESS, stance: 0.08, toeOut: 0, footZ: -0.02, knee: 8 },
     props: [seatedLegPress(at("toe", { tilt: 0, offset: [0, 0.27, 0.016] }))],
     views: [[110, 10], SIDE],
+    captions: { angle: "The knees stay still while the ankles push the plate away." },
   },
 };

@@ -1,4 +1,5 @@
 import {
+  ARMS_DOWN,
   ARMS_HANGING,
   at,
   BACKDROP,
@@ -32,9 +33,11 @@ import {
   STANDING,
   STEEL,
   stepIn,
+  thenTurn,
   touch,
   tube,
   UNDER_YOKE,
+  underYoke,
   wall,
   weightStack,
   type Films,
@@ -136,6 +139,7 @@ export const STANDING_CALF_RAISES: Films = {
       by: stepIn(),
       until: { feet: { ...SQUARE, stance: 0.06 } },
       lines: ["stand", "feet"],
+      detour: { 2: { handForward: 0.5 } },
       finish: "Lower your heel, put the other foot down, then change sides.",
     },
     setup: { ...onOneLeg("L"), ...RIGHT_FOOT_UP, ...REACHING_THE_WALL, arms: PALM_ON_WALL },
@@ -145,6 +149,14 @@ export const STANDING_CALF_RAISES: Films = {
   },
   "single-leg-dumbbell-calf-raise": {
     ...CALF_RAISE,
+    start: {
+      by: thenTurn(offAStand(), 0.3),
+      until: {
+        wall: { ...SQUARE, footZ: -0.16, armR: ARMS_DOWN.armR, handTilt: 0 },
+        feet: { ...SQUARE, footZ: -0.12, pitch: 14, support: BRACED.support, hipZ: 0 },
+      },
+      lines: ["take", "turn", "feet"],
+    },
     setup: {
       ...BRACED,
       ...RIGHT_FOOT_UP,
@@ -158,13 +170,22 @@ export const STANDING_CALF_RAISES: Films = {
     },
     keys: FROM_A_STRETCH,
     props: [dumbbell("L"), stepAt(0), WALL_AT_HAND],
+    captions: {
+      grip: "Let it hang on the working side, palm in.",
+      angle: "The heel drops below the step, then rises fully, with the knee straight.",
+    },
     mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, kneesBend: STANDING_KNEE_BENDS },
   },
   "machine-standing-calf-raise": {
     ...CALF_RAISE,
+    start: { by: underYoke("back"), lines: ["stepOn", "under", "release"] },
     setup: { ...BRACED, ...UNDER_YOKE, toeOut: 3, footY: STEP_HEIGHT, hipZ: 0.09 },
     keys: FROM_A_STRETCH,
     props: [CALF_MACHINE],
+    captions: {
+      grip: "Hold the handles lightly, with your shoulders level.",
+      angle: "The heels sink below the step, then rise fully, under straight knees.",
+    },
     mistakes: { heelsBarelyRise: HEELS_STAY_LEVEL, kneesBend: KNEES_BEND, noStretch: HEELS_NEVER_DROP },
   },
   "donkey-calf-raise": {

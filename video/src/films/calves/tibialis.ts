@@ -17,6 +17,7 @@ import {
   type Films,
 } from "../kit";
 import { CALF_RAISE, KNEES_BEND } from "./raising";
+import { dumbbellBetweenFeet } from "./starts";
 
 const TOES_ABOVE_HEELS = { name: "offset", of: "toe", from: "heel", axis: "y" } as const;
 const HEEL_STRIDE = 0.36;
@@ -43,6 +44,7 @@ export const TIBIALIS_MOVES: Films = {
   },
   "seated-dumbbell-tibialis-raise": {
     ...CALF_RAISE,
+    start: { by: dumbbellBetweenFeet(), lines: ["sit", "clamp", "slide"] },
     setup: {
       ...seated(),
       arms: { by: "reach", from: "pinned", hold: "open" },
@@ -63,6 +65,7 @@ export const TIBIALIS_MOVES: Films = {
     views: [[55, 15], SIDE],
     focus: "toe",
     guide: "path",
+    captions: { angle: "The legs stay still; the ankles alone pull the dumbbell towards you." },
     mistakes: {
       toesBarelyLift: stopsShort({ name: "ankleFlexion", below: -5 }, "path", 0.2),
       kneesBend: { ...KNEES_BEND, end: { hip: 26, knee: 46 } },
@@ -80,7 +83,7 @@ export const TIBIALIS_MOVES: Films = {
     ),
     start: {
       by: stepIn(),
-      until: { feet: SQUARE },
+      until: { feet: SQUARE, walk: { footYL: 0 } },
       lines: ["stand", "feet"],
       finish: "Stop, and lower the front of your feet gently.",
     },

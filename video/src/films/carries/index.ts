@@ -237,6 +237,7 @@ export const CARRIES: Films = {
       by: offTheFloor(),
       until: PRESSED_FIRST,
       lines: ["stand", "lift", "press"],
+      amend: { 3: { shrugR: -13 } },
       finish: "Stop walking, then lower the weight to the floor with a flat back.",
     },
     setup: LEFT_ARM_OVERHEAD,

@@ -1,4 +1,5 @@
 import {
+  adjusting,
   ARMS_CROSSED,
   at,
   atStart,
@@ -25,9 +26,10 @@ import {
   type Films,
   type Setup,
 } from "../kit";
+import { ontoRomanChair, underTheRoller } from "./starts";
 
 const HOOKED_IN: Setup = {
-  support: { on: "foot", height: 0.18 },
+  support: { on: "foot", height: 0.07 },
   legs: "plumb",
   hip: -45,
   knee: 2,
@@ -59,8 +61,14 @@ const backExtensionMachine = () =>
 export const BACK_EXTENSIONS: Films = {
   "back-extension": {
     ...OVER_THE_PAD,
+    start: {
+      by: ontoRomanChair(),
+      adjust: [adjusting("thighPads", { by: [0, 0.04, 0.04], hand: "both", grab: [0.2, 0, 0] })],
+      lines: ["thighPads", "feet", "ready"],
+    },
     setup: { ...HOOKED_IN, ...ARMS_CROSSED },
     props: [romanChair()],
+    captions: { angle: "Rise until ankles, hips and shoulders make one line, and no further." },
     mistakes: {
       backArches: RISES_PAST_THE_LINE,
       stopsShort: stopsShort({ name: "hipFlexion", below: 50 }, "spine", 0.3),
@@ -69,6 +77,11 @@ export const BACK_EXTENSIONS: Films = {
   },
   "dumbbell-back-extension": {
     ...OVER_THE_PAD,
+    start: {
+      by: ontoRomanChair(),
+      adjust: [adjusting("thighPads", { by: [0, 0.04, 0.04], hand: "both", grab: [0.2, 0, 0] })],
+      lines: ["thighPads", "feet", "take"],
+    },
     setup: {
       ...HOOKED_IN,
       arms: { by: "reach", from: "chest", hold: "open", cupped: true },
@@ -78,6 +91,7 @@ export const BACK_EXTENSIONS: Films = {
       flare: 12,
     },
     props: [romanChair(), dumbbellAt("hand")],
+    captions: { angle: "The back keeps its line under the weight; the hips do the folding." },
     mistakes: {
       backArches: RISES_PAST_THE_LINE,
       backRounds: { ...BACK_ROUNDS, end: { spine: 48, hunch: 18, pitch: -26 } },
@@ -85,12 +99,14 @@ export const BACK_EXTENSIONS: Films = {
   },
   "machine-back-extension": {
     ...LIFT_FIRST,
+    start: { by: underTheRoller(), lines: ["sit", "feet", "ready"] },
     setup: { ...seated(0.56), ...ARMS_CROSSED, stance: 0.14, toeOut: 4, footY: 0.18, footZ: 0.62, slope: 30 },
     keys: [{ pitch: 32 }, { pitch: -24 }],
     props: [backExtensionMachine()],
     views: [[130, 10], SIDE],
     guide: "spine",
     focus: "chest",
+    captions: { angle: "The trunk moves in one piece, with the hips down in the seat." },
     mistakes: {
       backArches: { ...BACK_ARCHES, end: { round: -36, pitch: -10, neck: -14 } },
       hipsLift: {

@@ -203,7 +203,7 @@ export const ROMANIAN_DEADLIFTS: Films = {
   },
   "smith-machine-romanian-deadlift": {
     ...HINGE,
-    start: { by: offSmithHooks(), lines: ["stops", "grip", "unrack"] },
+    start: { by: offSmithHooks({ tooLow: true }), lines: ["stand", "grip", "unrack"] },
     setup: { ...ruled(STANDING, keep("hand", "z", "handForward")), ...BAR_HANGING, hunch: -4 },
     keys: [
       { ...TALL, handForward: 0.22 },

@@ -18,6 +18,7 @@ import {
 } from "../kit";
 import { DEGREE } from "../../rig/math";
 import { FROM_BEHIND, LEANS_BACK, SQUATS_THE_HINGE } from "./mistakes";
+import { throughTheLegs } from "./starts";
 
 /** A straight arm, so many degrees forwards from hanging. It overreaches, so as to stay straight between keys. */
 function armAt(degrees: number): Pose {
@@ -106,6 +107,18 @@ export const SWINGS: Films = {
     },
     mistakes: { backRounds: atStart(BACK_ROUNDS), squatsTheHinge: SQUATS_THE_SWING },
   },
-  "cable-pull-through": PULL_THROUGH,
-  "band-pull-through": { ...PULL_THROUGH, props: [anchoredBand([0, 0.3, -1.15], { bare: true })] },
+  "cable-pull-through": {
+    ...PULL_THROUGH,
+    start: { by: throughTheLegs(-0.95), lines: ["grip", "walkOut"] },
+    captions: {
+      grip: "Thumbs up against the knots; the arms are only hooks.",
+      angle: "The hips follow the rope back, under a long, flat spine.",
+    },
+  },
+  "band-pull-through": {
+    ...PULL_THROUGH,
+    start: { by: throughTheLegs(-1.15), lines: ["grip", "walkOut"] },
+    props: [anchoredBand([0, 0.3, -1.15], { bare: true })],
+    captions: { angle: "The band draws the hips back, and the shins stay upright." },
+  },
 };

@@ -63,17 +63,17 @@ export const seatedLegPress = (soles = skin(["toe", "foot"], -90)) =>
     pair(
       tube(
         [
-          [0.14, TRACK_HEIGHT, 0.3],
+          [0.14, TRACK_HEIGHT, 0.6],
           [0.14, TRACK_HEIGHT, 1.2],
         ],
         0.02,
         STEEL,
       ),
-      post([0.14, TRACK_HEIGHT, 0.3], [0.28, 0.08]),
+      post([0.14, TRACK_HEIGHT, 0.6], [0.28, 0.08]),
       post([0.14, TRACK_HEIGHT, 1.2], [0.28, 0.08]),
     ),
     floorRail([0, 0, 0], [0, 0, 1.2]),
-    stackFor("toe", [-0.62, 0.3]),
+    stackFor("toe", [-0.62, 0.6]),
   );
 
 /** Fists on the handles of a `shoulderYoke`. */

@@ -50,6 +50,11 @@ const BULGARIAN_KEYS: Pose[] = [
   { kneeL: 16, hipZ: 0.03, pitch: 12 },
   { kneeL: 104, hipZ: -0.04, pitch: 20, heelR: 168 },
 ];
+/** The feet side by side, then the back one lifted towards the bench. */
+const FOOT_UP = {
+  feet: { ...SQUARE, footZ: 0.3, footZR: 0.3, footYR: 0, heelR: 0, pitch: 8 },
+  laces: { footZR: -0.25, footYR: 0.42, heelR: 105, hipZ: 0.2 },
+};
 const REAR_BENCH = flatBench({ under: [0, 0, -0.62], across: true });
 
 /** The front foot pins its middle, and an end runs up each side of that leg. */
@@ -87,11 +92,7 @@ export const SPLIT_SQUATS: Films = {
   },
   "bulgarian-split-squat": {
     ...LUNGE,
-    start: {
-      by: offAStand(),
-      until: { feet: { ...SQUARE, footZ: 0.3 } },
-      lines: ["take", "stepBack", "feet"],
-    },
+    start: { by: offAStand(), until: FOOT_UP, lines: ["take", "stepBack", "feet"] },
     setup: { ...FOOT_ON_BENCH, ...DUMBBELLS_AT_SIDES },
     keys: BULGARIAN_KEYS,
     props: [dumbbells(), REAR_BENCH],
@@ -109,7 +110,7 @@ export const SPLIT_SQUATS: Films = {
     ...LUNGE,
     start: {
       by: outOfRack({ safeties: "lean", walkOut: 0.45 }),
-      until: { feet: { ...SQUARE, footZ: 0.3, pitch: 8 } },
+      until: FOOT_UP,
       lines: ["safeties", "grip", "unrack", "feet"],
     },
     setup: { ...FOOT_ON_BENCH, ...BAR_ON_BACK },

@@ -8,6 +8,7 @@ import {
   floorRail,
   GRIPPED,
   group,
+  inPlace,
   lever,
   LOWER_FIRST,
   machine,
@@ -22,6 +23,7 @@ import {
   STEEL,
   tube,
   UNDER_YOKE,
+  underYoke,
   WIRE,
   type Films,
   type Prop,
@@ -49,7 +51,7 @@ function swingingYoke([, y, z]: Triple): Prop {
       block([0, 0.33, -0.2], [0.2, 0.7, 0.06]),
       shoulderYoke(-0.22),
       block([0, 0.3, -0.29], [0.1, 0.1, 0.16]),
-      crossbar([0, 0.3, -0.36], 0.66, 0.024, STEEL),
+      crossbar([0, 0.3, -0.36], 0.66, 0.024, { ...STEEL, name: "horn" }),
       pair(plate([0.55, 0.3, -0.36], 0.2)),
     ),
     lever(hub, at("hips", { local: [x, 0.3, -0.36] })),
@@ -107,6 +109,7 @@ const BELT_SQUAT = machine(
 export const LEVER_SQUATS: Films = {
   "pendulum-squat": {
     ...ON_A_LEVER,
+    start: { by: underYoke("side"), lines: ["stepOn", "under", "release"] },
     setup: {
       ...ruled(BRACED, orbit("hips", PENDULUM_PIVOT, "hipZ")),
       ...UNDER_YOKE,
@@ -119,6 +122,10 @@ export const LEVER_SQUATS: Films = {
       { knee: 12, hipZ: -0.36, pitch: -10 },
       { knee: 126, hipZ: -0.27, pitch: -34 },
     ],
+    captions: {
+      grip: "Fists on the handles, elbows down and close.",
+      angle: "The pad swings down and back, so the knees can bend fully.",
+    },
     mistakes: { ...ON_A_LEVER.mistakes, kneesCave: { ...KNEES_KNOCK, end: { kneeOut: -24, knee: -8 } } },
     props: [
       machine(
@@ -133,6 +140,7 @@ export const LEVER_SQUATS: Films = {
   },
   "machine-squat": {
     ...ON_A_LEVER,
+    start: { by: underYoke("front"), lines: ["stepOn", "under", "release"] },
     setup: {
       ...SQUAT_STANCE,
       ...ruled(BRACED, orbit("hips", LEVER_PIVOT, "hipZ")),
@@ -144,9 +152,19 @@ export const LEVER_SQUATS: Films = {
       { knee: 108, hipZ: -0.3, pitch: 19, neck: -8 },
     ],
     props: [machine(swingingYoke(LEVER_PIVOT), block([0, DECK / 2, 0.06], [0.8, DECK, 0.56], RUBBER))],
+    captions: {
+      grip: "Hold the handles to keep the pads snug, not to push.",
+      angle: "The hips go back and down, until the thighs are about level.",
+    },
   },
   "belt-squat": {
     ...ON_A_LEVER,
+    start: {
+      by: inPlace({ arms: { spread: 22, elbow: 30 } }),
+      until: { stand: { knee: 50, pitch: 14 } },
+      lines: ["grip", "stand"],
+      finish: "Bend your knees to lower the lever before you unhook the belt.",
+    },
     setup: {
       ...SQUAT_STANCE,
       arms: { by: "reach", from: "pinned", hold: "bar" },
@@ -163,5 +181,9 @@ export const LEVER_SQUATS: Films = {
       { knee: 112, pitch: 22, neck: -10, kneeOut: 5 },
     ],
     props: [BELT_SQUAT],
+    captions: {
+      grip: "Rest your hands on the rail; do not pull on it.",
+      angle: "The belt pulls the hips straight down, and the trunk stays tall.",
+    },
   },
 };

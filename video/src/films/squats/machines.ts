@@ -4,6 +4,7 @@ import {
   IN_LEG_PRESS,
   IN_SEATED_PRESS,
   intoLegPress,
+  intoSeatedPress,
   keep,
   KNEES_CAVE,
   legPress,
@@ -17,6 +18,7 @@ import {
   SLED_SLOPE,
   stopsShort,
   UNDER_YOKE,
+  underYoke,
   type Film,
   type Films,
 } from "../kit";
@@ -34,6 +36,7 @@ const OVER_THE_HEAD = [180, 55] as const;
 export const MACHINE_SQUATS: Films = {
   "hack-squat": {
     ...LOWER_FIRST,
+    start: { by: underYoke("side"), lines: ["stepOn", "under", "release"] },
     setup: {
       ...ruled(BRACED, keep("hips", HACK_TILT, "hipZ")),
       ...UNDER_YOKE,
@@ -50,6 +53,10 @@ export const MACHINE_SQUATS: Films = {
     props: [HACK_SQUAT],
     views: [[45, 12], SIDE],
     guide: "knees",
+    captions: {
+      grip: "Hold the handles lightly; your shoulders take the load.",
+      angle: "The back stays on the pad as the knees bend past a right angle.",
+    },
     mistakes: {
       heelsLift: {
         end: { heel: 38, knee: 10 },
@@ -67,6 +74,7 @@ export const MACHINE_SQUATS: Films = {
     setup: IN_LEG_PRESS,
     props: [legPress(30, SLED_SLOPE)],
     focus: "foot",
+    captions: { angle: "The knees reach a right angle while the hips stay in the seat." },
     mistakes: {
       hipsLift: {
         end: { knee: 13, hipY: 0.1, pitch: -12, round: 26, neck: 6 },
@@ -86,6 +94,7 @@ export const MACHINE_SQUATS: Films = {
   },
   "single-leg-leg-press": {
     ...SLED_PRESS,
+    start: { by: intoLegPress(), lines: ["sit", "feet", "release"] },
     setup: {
       ...IN_LEG_PRESS,
       stanceL: 0.11,
@@ -97,6 +106,7 @@ export const MACHINE_SQUATS: Films = {
     },
     props: [legPressWith(group({ side: "L" }, sled(SLED_SLOPE)))],
     focus: "footL",
+    captions: { angle: "The working knee bends to a right angle, with both hips in the seat." },
     mistakes: {
       kneesCave: { ...KNEES_CAVE, end: { kneeOutL: -32 }, view: OVER_THE_HEAD },
       stopsShort: stopsShort({ name: "kneeBend", side: "L", below: 60 }, "knees", 0.35),
@@ -104,12 +114,14 @@ export const MACHINE_SQUATS: Films = {
   },
   "seated-leg-press": {
     ...LIFT_FIRST,
+    start: { by: intoSeatedPress(), lines: ["sit", "feet"] },
     setup: IN_SEATED_PRESS,
     keys: [{ knee: 92 }, { knee: 14 }],
     props: [seatedLegPress()],
     views: [[120, 15], SIDE],
     guide: "knees",
     focus: "foot",
+    captions: { angle: "The knees go from a right angle to almost straight, never locked." },
     mistakes: {
       stopsShort: {
         range: [0.6, 1],

@@ -26,7 +26,7 @@ export const HACK_SQUAT = machine(
     pad(["hips", "chest"], 90 - HACK_TILT, { size: [0.36, 0.95], shift: -0.35, moving: true }),
     block([0, 0.3, -0.22], [0.5, 0.76, 0.05]),
     shoulderYoke(-0.22),
-    crossbar([0, 0.35, -0.36], 0.62, 0.024, STEEL),
+    crossbar([0, 0.35, -0.36], 0.62, 0.024, { ...STEEL, name: "horn" }),
     block([0, 0.35, -0.3], [0.1, 0.1, 0.14]),
     pair(plate([0.5, 0.35, -0.36], 0.2)),
   ),

@@ -32,6 +32,13 @@ export function hanging(lift: Lift): Arms {
   const { palm } = lift.body.values.L;
   if (lift.hold === "rails") return { arms: gripping("rails"), handOut: halfGrip(lift), handUp: -1 };
   if (!isBar(lift)) return loaded(lift, { ...ARMS_HANGING, spread: 14 });
+  if (lift.sides.length === 1)
+    return loaded(lift, {
+      ...BAR_HANGING,
+      handOut: Math.abs(lift.where(`hand${lift.side}`).x),
+      handForward: 0.36,
+      flare: 70,
+    });
   return {
     ...BAR_HANGING,
     handOut: halfGrip(lift),

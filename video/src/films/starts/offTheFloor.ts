@@ -12,20 +12,35 @@ const ON_FLOOR = 0.01;
 const PUT_IT_DOWN = "Lower the weight to the floor with a flat back, then let go.";
 
 /** One foot and then the other, over the back of a trap bar's frame. */
-function overTheFrame(): Stance[] {
-  const outside = (pose: Change) => standing({ at: [0, -0.74] }, pose);
+function overTheFrame({ feet }: Lift): Stance[] {
+  const outside = (pose: Change) => standing({ at: [0, -0.74] }, { ...feet, ...pose });
   const lifted = 0.36;
   return [
     outside({}),
     outside({ ...STRIDING, hipX: -0.05, hipZ: 0.04, footYL: lifted, footZL: 0.14 }),
-    outside({ ...STRIDING, hipZ: 0.33, footZL: 0.7, heelR: 14, pitch: 6 }),
-    outside({ ...STRIDING, hipX: 0.05, hipZ: 0.62, footZL: 0.7, footYR: lifted, footZR: 0.3, heelR: 24, pitch: 12 }),
+    outside({ ...STRIDING, hipZ: 0.33, footZL: 0.74, heelR: 14, pitch: 6 }),
+    outside({
+      ...STRIDING,
+      hipX: 0.05,
+      hipZ: 0.62,
+      footZL: 0.74,
+      footYR: lifted,
+      footZR: 0.3,
+      heelR: 62,
+      pitch: 12,
+    }),
   ];
+}
+
+/** Kettlebells that are lifted from between the feet need room there. */
+function feetFor(lift: Lift): Change {
+  const isTight = lift.has("kettlebell") && isBar(lift) && lift.feet.stance < 0.2;
+  return isTight ? { stance: 0.24, toeOut: 20, footZ: 0 } : lift.feet;
 }
 
 /** The load hangs: standing tall, at the knees, and with the knees bent until it rests on the floor. */
 function lowering(lift: Lift, reach: Change = {}) {
-  const hung = { ...standing({}, { ...lift.feet, ...hanging(lift) }), holding: true, hangs: true };
+  const hung = { ...standing({}, { ...feetFor(lift), ...hanging(lift) }), holding: true, hangs: true };
   const bent = like(hung, {
     knee: 78,
     pitch: 66,
@@ -34,6 +49,8 @@ function lowering(lift: Lift, reach: Change = {}) {
     shrug: -6,
     round: 4,
     ...(isBar(lift) ? { handForward: -0.16 } : loaded(lift, { spread: 12 })),
+    // A dumbbell lies so low that the knees do more, and the hips less.
+    ...(lift.has("dumbbell") && { pitch: 60, round: 12 }),
     ...reach,
   });
   const atHeight = (height: number) => like(bent, { settle: [touch(`hand${lift.side}`, height, "knee")] });
@@ -50,7 +67,7 @@ function missing(lift: Lift): Way["stuck"] {
     from: { lift: peakOf(lift.film), holding: true },
     view: [55, 10],
     beats: {
-      "Never fight for a bad catch: push the bar away, step back and let it go down in front of you.": [
+      "Never fight a miss: push the bar away, step back and let it go down in front of you.": [
         pushed,
         like(down, {}, behind),
       ],
@@ -69,10 +86,16 @@ interface Options {
 export const offTheFloor =
   ({ hiked = false, caught = false }: Options = {}): Kind =>
   (lift): Way => {
-    const upright = standing({}, { ...lift.feet, footY: lift.body.values.L.footY });
-    const [from, ...stepping] = lift.has("trap_bar") ? overTheFrame() : [standing({ at: [0, -0.44] })];
+    const upright = standing({}, { ...feetFor(lift), footY: lift.body.values.L.footY });
+    const [from, ...stepping] = lift.has("trap_bar") ? overTheFrame(lift) : [standing({ at: [0, -0.44] })];
+    const isOnPins = lift.film.props.some(({ name }) => name === "rack");
     const hovering = (down: Stance) =>
-      lift.reaching(upright, movedHands(lift.handsAt(down), [0, 0.3, 0.08]), "open", { palm: 60, flare: 30 });
+      isOnPins
+        ? like(upright, { knee: 14, pitch: 44 })
+        : lift.reaching(upright, movedHands(lift.handsAt(down), [0, 0.3, 0.08]), "open", {
+            palm: 60,
+            flare: 30,
+          });
     const way = (down: Stance, up?: Stance[]): Way => ({
       from: from!,
       beats: { stand: [...stepping, upright], grip: [hovering(down), down], ...(up && { lift: up }) },
@@ -80,7 +103,6 @@ export const offTheFloor =
       stuck: caught ? missing(lift) : undefined,
     });
 
-    const isOnPins = lift.film.props.some(({ name }) => name === "rack");
     if (isOnPins || bottomOf(lift, lift.ready) < ON_FLOOR) {
       const own = way(lift.ready);
       if (lift.film.play !== "cycle") return own;
@@ -88,8 +110,8 @@ export const offTheFloor =
       return { ...own, finish: { ...own.finish, lastRep: [hung, atKnees] } };
     }
     if (hiked) {
-      const { down, atKnees } = lowering(lift, { pitch: 72, handForward: 0.3 });
-      return way(down, [like(atKnees, { knee: 56, pitch: 68, retract: -8 }), lift.ready]);
+      const { down, atKnees } = lowering(lift, { pitch: 72, handForward: 0.3, spread: 38 });
+      return way(down, [like(atKnees, { knee: 56, pitch: 68, retract: -8, spread: 38 }), lift.ready]);
     }
     const { hung, atKnees, down } = lowering(lift);
     const isBentOver = lift.body.values.trunk.pitch > 45;

@@ -26,16 +26,23 @@ export const SQUARE: Change = {
 
 export const ARMS_DOWN: Change = { armL: OPEN, armR: OPEN, ...RELAXED_ARMS, spread: 11 };
 
-/** For a lift that steps forwards: the kind is acted facing right, so that its stand is out of the way. Adds `turn`. */
+/** For a lift that steps forwards: the kind is acted facing right, and so far `back`, so that its stand is out of the way. Adds `turn`. */
 export const thenTurn =
-  (kind: Kind): Kind =>
+  (kind: Kind, back = 0): Kind =>
   (lift) => {
     const way = kind(lift);
     const facing = -90;
-    const turned = (...place: readonly number[]) => tripleOf(vec(...place).applyQuaternion(turn(Y, facing)));
+    const turned = (...place: readonly number[]) =>
+      tripleOf(
+        vec(...place)
+          .applyQuaternion(turn(Y, facing))
+          .add(vec(0, 0, -back)),
+      );
     const aside = (stance: Stance): Stance => {
       const [x, , z] = turned(stance.at?.[0] ?? 0, 0, stance.at?.[1] ?? 0);
-      const hands = Object.entries(stance.hands ?? {}).map(([side, place]) => [side, turned(...place)] as const);
+      const hands = Object.entries(stance.hands ?? {}).map(
+        ([side, place]) => [side, turned(...place)] as const,
+      );
       return { ...stance, at: [x, z], facing, hands: Object.fromEntries(hands) };
     };
     const beats = Object.entries(way.beats).map(([name, stances]) => [name, stances.map(aside)] as const);
@@ -43,7 +50,7 @@ export const thenTurn =
       from: aside(way.from),
       beats: { ...Object.fromEntries(beats), turn: [lift.ready] },
       finish: { say: way.finish.say },
-      scenery: [group({ at: at([0, 0, 0], { spin: [0, facing, 0] }) }, ...(way.scenery ?? []))],
+      scenery: [group({ at: at([0, 0, -back], { spin: [0, facing, 0] }) }, ...(way.scenery ?? []))],
       view: [-25, 10],
     };
   };

@@ -157,7 +157,7 @@ export class Lift {
   }
 
   /** A stance of the lift with the hands off the equipment, and the arms as `pose` has them. */
-  letGo(stance: Stance, pose: PoseChange = {}): Stance {
+  letGo(stance: Stance, pose: Change = {}): Stance {
     const { support } = this.film.setup;
     const rules = support.rules?.filter((rule) => !/hand|elbow|fist/.test(JSON.stringify(rule)));
     return like(

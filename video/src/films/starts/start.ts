@@ -140,8 +140,9 @@ export function withActs({ start, ...film }: Film): ActedFilm {
     byLine.map((moves, at) => ({ moves, view: views?.[at] ?? view })),
   );
   const leaving = way.finish.moves ?? backwards([way.from, ...Object.values(way.beats).flat()], way.finish);
-  const isCarriedOff = leaving.length === 0 || leaving[0]!.holding;
-  const unsettling = isCarriedOff ? changes.map((_, at) => before(at)).reverse() : [];
+  // A load that is carried off, and a walk, come back the way that they went.
+  const retraces = leaving.length === 0 || leaving[0]!.holding || film.travel;
+  const unsettling = retraces ? changes.map((_, at) => before(at)).reverse() : [];
   // A lift that starts with the load down is seen coming down from its last rep.
   const lastRep: Stance[] =
     film.effort !== "back" && film.play !== "cycle" ? [{ lift: 1, holding: true }] : [];

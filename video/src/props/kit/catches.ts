@@ -1,6 +1,7 @@
-/** What catches a Smith bar or a sled. */
+/** What catches a Smith bar, a sled or a yoke. */
+import type { Triple } from "../../rig/math";
 import type { Prop } from "../types";
-import { at, block, group, named, pair, skin, STEEL, tube } from "./pieces";
+import { at, BACKDROP, block, group, named, pair, post, skin, STEEL, tube } from "./pieces";
 
 const RAIL_X = 0.66;
 const PEG_X = 0.58;
@@ -48,12 +49,26 @@ export const smithHooks = (heights: readonly number[], z: number): Prop =>
     ),
   );
 
-/** Beside a `sled`'s rails: catches that swing in under it, and stops lower down. Each is so far below its start. */
-export const sledStops = (slope: number, [catches = 0, stops = 0]: readonly number[]): Prop =>
+/** Beside a `sled`'s rails: `catches` that swing in under it, and stops on which it `rests`. Each is so far below its start. */
+export const sledStops = (
+  slope: number,
+  { catches, rests }: { catches?: number; rests: number },
+  soles = skin(["toeL", "footL"], -slope),
+): Prop =>
   group(
-    { at: at(skin(["toe", "foot"], -slope), { when: 0, x: 0 }), ...CATCH },
+    { at: at(soles, { when: 0, x: 0 }), ...CATCH },
     pair(
-      named("stops", block([0.415, catches + 0.035, -0.42], [0.13, 0.05, 0.08])),
-      named("safeties", block([0.33, stops + 0.035, -0.42], [0.09, 0.05, 0.09])),
+      ...(catches ? [named("stops", block([0.415, catches + 0.035, -0.42], [0.13, 0.05, 0.08]))] : []),
+      named("safeties", block([0.33, rests + 0.035, -0.42], [0.09, 0.05, 0.09])),
+    ),
+  );
+
+/** A post at each end of a machine's loaded horn, whose left `tip` it carries: on a catch that swings in, or on a stop. */
+export const hornRest = ([x, y, z]: Triple, swings: boolean): Prop =>
+  pair(
+    group(BACKDROP, post([x + 0.06, y - 0.03, z], [0.1, 0.16])),
+    named(
+      swings ? "stops" : "safeties",
+      block([x + (swings ? 0.08 : 0.01), y - 0.044, z], [0.14, 0.04, 0.1], CATCH),
     ),
   );
