@@ -22,6 +22,7 @@ import {
   offAStand,
   offSmithHooks,
   onOneLeg,
+  ontoBand,
   outOfRack,
   pair,
   placing,
@@ -235,8 +236,12 @@ export const STANDING_CALF_RAISES: Films = {
   },
   "band-calf-raise": {
     ...CALF_RAISE,
+    start: { by: ontoBand(), lines: ["stand", "ready"] },
     setup: { ...FEET_PARALLEL, ...ARMS_HANGING, spread: 10 },
     props: [heldBand([underTheToes(0.07), at(underTheToes(0), { x: 0 })], { bare: true })],
+    captions: {
+      angle: "The heels rise fully, while the toes keep the band pinned.",
+    },
     mistakes: { heelsBarelyRise: HEELS_STAY_LOW, kneesBend: KNEES_BEND },
   },
 };

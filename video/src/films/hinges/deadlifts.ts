@@ -13,6 +13,7 @@ import {
   LIFT_FIRST,
   offAStand,
   offTheFloor,
+  ontoBand,
   OPEN_HANDS,
   rack,
   SIDE,
@@ -251,6 +252,7 @@ export const DEADLIFTS: Films = {
   },
   "band-deadlift": {
     ...LIFT_FIRST,
+    start: { by: ontoBand(), lines: ["stand", "ready"] },
     setup: { ...STANDING, ...WEIGHTS_IN_HANDS, handOut: 0.27, handUp: -1, toeOut: 4, hunch: -4 },
     keys: [
       reachingDown(0.32, { pitch: 58, handForward: -0.2 }),
@@ -260,6 +262,9 @@ export const DEADLIFTS: Films = {
     props: [bandUnderFeet({ bare: true })],
     views: [FROM_BEHIND, SIDE],
     guide: "spine",
+    captions: {
+      angle: "The back stays flat from the first pull to standing tall.",
+    },
     mistakes: { backRounds: STARTS_ROUNDED, leansBack: LEANS_BACK },
   },
   "barbell-stiff-leg-deadlift": {

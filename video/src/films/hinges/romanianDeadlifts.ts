@@ -22,6 +22,7 @@ import {
   offSmithHooks,
   offTheFloor,
   onOneLeg,
+  ontoBand,
   OPEN_HANDS,
   outOfRack,
   pair,
@@ -40,6 +41,7 @@ import {
   type Setup,
 } from "../kit";
 import { FROM_BEHIND, loadDrifts, SQUATS_THE_HINGE } from "./mistakes";
+import { intoLoopBand } from "./starts";
 
 const TALL: Pose = { knee: 8, pitch: 1 };
 const HINGED: Pose = { knee: 28, pitch: 76, neck: -14 };
@@ -256,6 +258,7 @@ export const ROMANIAN_DEADLIFTS: Films = {
   },
   "band-romanian-deadlift": {
     ...HINGE,
+    start: { by: ontoBand(), lines: ["stand", "ready"] },
     setup: { ...STANDING, ...WEIGHTS_IN_HANDS, handOut: 0.26, handUp: -1, palm: 45, flare: 45, hunch: -4 },
     keys: [
       { ...TALL, handForward: 0.12 },
@@ -263,6 +266,9 @@ export const ROMANIAN_DEADLIFTS: Films = {
     ],
     props: [bandUnderFeet({ bare: true })],
     guide: "spine",
+    captions: {
+      angle: "The hips go back until the hamstrings stretch, with the back flat.",
+    },
     mistakes: { backRounds: BACK_ROUNDS, squatsTheHinge: SQUATS_WITH_LOAD },
   },
   "dumbbell-stiff-leg-deadlift": {
@@ -289,6 +295,7 @@ export const ROMANIAN_DEADLIFTS: Films = {
   },
   "band-good-morning": {
     ...GOOD_MORNING,
+    start: { by: intoLoopBand(), lines: ["stand", "ready"] },
     setup: {
       ...STANDING,
       arms: { by: "reach", from: "chest", hold: "free" },
@@ -300,6 +307,9 @@ export const ROMANIAN_DEADLIFTS: Films = {
     },
     keys: [TALL, { ...HINGED, knee: 24 }],
     props: [BAND_OVER_SHOULDERS],
+    captions: {
+      angle: "The back stays flat as the hips go back and the band slackens.",
+    },
     mistakes: {
       ...GOOD_MORNING.mistakes,
       squatsTheHinge: { ...SQUATS_THE_HINGE, end: { knee: 48, pitch: -26, handOut: 0.08, kneeOut: -4 } },

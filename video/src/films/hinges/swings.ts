@@ -119,6 +119,8 @@ export const SWINGS: Films = {
     ...PULL_THROUGH,
     start: { by: throughTheLegs(-1.15), lines: ["grip", "walkOut"] },
     props: [anchoredBand([0, 0.3, -1.15], { bare: true })],
-    captions: { angle: "The band draws the hips back, and the shins stay upright." },
+    captions: {
+      angle: "The band draws the hips back, and the shins stay upright.",
+    },
   },
 };

@@ -11,6 +11,7 @@ import {
   heldBand,
   offAStand,
   offSmithHooks,
+  ontoBand,
   outOfRack,
   smithMachine,
   SQUARE,
@@ -127,9 +128,14 @@ export const SPLIT_SQUATS: Films = {
   },
   "band-split-squat": {
     ...LUNGE,
+    start: { by: ontoBand(), lines: ["stand", "ready"] },
     setup: { ...SPLIT, ...BAND_AT_SHOULDERS },
     keys: SPLIT_KEYS,
     props: [bandUnderFrontFoot()],
+    captions: {
+      grip: "Keep the handles at your shoulders, elbows down.",
+      angle: "The hips sink straight down, with the band upright beside the front leg.",
+    },
     mistakes: { chestDrops: CHEST_FALLS, kneesCave: KNEE_CAVES },
   },
   "smith-machine-bulgarian-split-squat": {

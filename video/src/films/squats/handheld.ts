@@ -19,6 +19,7 @@ import {
   KNEES_CAVE,
   offAStand,
   offTheFloor,
+  ontoBand,
   PADDED,
   SIDE,
   SQUARE,
@@ -226,10 +227,15 @@ export const HANDHELD_SQUATS: Films = {
   },
   "band-squat": {
     ...SQUAT,
+    start: { by: ontoBand(), lines: ["stand", "ready"] },
     setup: { ...SQUAT_STANCE, ...BAND_AT_SHOULDERS },
     keys: UPRIGHT_SQUAT,
     props: [bandUnderFeet({ via: [at("thigh", { local: [0.102, -0.04, 0] })] })],
     guide: "knees",
+    captions: {
+      grip: "Wrists straight, handles level with the shoulders.",
+      angle: "The knees bend past a right angle, with the trunk tall against the pull.",
+    },
     mistakes: {
       chestDrops: { ...CHEST_DROPS, end: { ...CHEST_DROPS.end, knee: -32 } },
       kneesCave: KNEES_KNOCK,

@@ -104,7 +104,7 @@ function cuppedFrom(lift: Lift): Way {
   const { x, z } = boundsOf(loadAt(lift, taken)).getCenter(vec());
   const top = bottomOf(lift, taken);
   return {
-    from: standing({ at: [0, STEP_BACK - 0.25] }),
+    from: standing({ at: [0, lift.feet.footZ + STEP_BACK - 0.25] }),
     beats: { take: [taken, upright], stepBack: [lift.ready] },
     finish: { say: PUT_IT_DOWN },
     scenery: [

@@ -13,4 +13,4 @@ export { sitDown, sitWithBar } from "./seats";
 export { like, standing } from "./stances";
 export { offSmithHooks, outOfRack } from "./standingRacks";
 export { underYoke } from "./yokes";
-export type { Kind, Start } from "./start";
+export type { Kind, Start, Way } from "./start";

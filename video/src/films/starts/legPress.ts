@@ -1,6 +1,6 @@
 /** Into a leg press and out of it, and down onto its stops. */
 import type { Stance } from "../../motion/acts/types";
-import { legRig, type PoseChange } from "../../motion/pose";
+import { legRig, type LegRig, type PoseChange } from "../../motion/pose";
 import { sledStops } from "../../props/kit/catches";
 import type { Spot } from "../../props/types";
 import { SIDES } from "../../rig/skeleton";
@@ -30,8 +30,8 @@ export function sittingFromTheSide(lift: Lift, z: number, pitch = 6): [Stance, .
 function gettingIn(lift: Lift) {
   const [from, ...sit] = sittingFromTheSide(lift, 0.23, -4);
   const pressing = SIDES.filter((side) => legRig(lift.film.setup, side) === "pressing");
-  const withFeet = (place: PoseChange) => {
-    const fields = Object.entries({ leg: "planted", heel: 0, stance: 0.17, ...place });
+  const withFeet = (place: PoseChange, leg: LegRig = "planted") => {
+    const fields = Object.entries({ leg, heel: 0, stance: 0.17, ...place });
     const sided = pressing.flatMap((side) => fields.map(([field, value]) => [field + side, value]));
     return like(lift.ready, Object.fromEntries(sided) as Change, { holding: false });
   };
@@ -39,7 +39,7 @@ function gettingIn(lift: Lift) {
     from,
     sit,
     settled: withFeet({ slope: 0, footZ: 0.36 }),
-    lifted: withFeet({ slope: 20, footY: 0.34, footZ: 0.44 }),
+    lifted: withFeet({ hip: 124, knee: 112, hipOut: 6 }, "plumb"),
   };
 }
 
@@ -58,7 +58,7 @@ export const intoLegPress =
     const { from, sit, settled, lifted } = gettingIn(lift);
     const slidDown = like(drawnUp(bottom + 34), {
       footZL: -0.12,
-      heel: 30,
+      heel: 36,
       ...(lift.film.setup.legR ? { heelR: 0 } : { footZR: -0.12 }),
     });
     const seated = resting(settled);

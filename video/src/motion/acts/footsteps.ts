@@ -29,8 +29,10 @@ export interface Footwork {
 const toeOf = ({ posture }: Placed, side: Side): Transform => posture.bones[`toe${side}`];
 const middleOf = (placed: Placed) =>
   toeOf(placed, "L").position.clone().lerp(toeOf(placed, "R").position, 0.5);
-const isPlanted = ({ setup, posture }: Placed) =>
-  SIDES.some((side) => legRig(setup, side) === "planted") || restingLevel(posture, "foot", Y) < HIGHEST_STEP;
+const isPlanted = ({ setup, posture }: Placed, sides: Side[]) =>
+  sides.some(
+    (side) => legRig(setup, side) === "planted" || restingLevel(posture, `foot${side}`, Y) < HIGHEST_STEP,
+  );
 
 function planSteps(from: Placed, to: Placed, moving: Side[], turned: number, walks: boolean): Step[] {
   if (!walks) return moving.map((side) => [side, 0, 1]);
@@ -63,7 +65,9 @@ export function footworkOf(from: Placed, to: Placed): Footwork {
   );
   // Feet that hang, are on a sled or roll over with the body move together.
   const steps =
-    !rolls && (isPlanted(from) || isPlanted(to)) ? planSteps(from, to, moving, turned, walks) : [];
+    !rolls && (isPlanted(from, moving) || isPlanted(to, moving))
+      ? planSteps(from, to, moving, turned, walks)
+      : [];
 
   function placeAt(side: Side, share: number): Vector3 {
     const offset = (placed: Placed, degrees: number) =>
