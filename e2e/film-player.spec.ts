@@ -37,14 +37,18 @@ test("a film plays, seeks, turns and changes its athlete", async ({ page, baseUR
   const { film, position, seconds, button, picture, hears, send } = await embedFilm(page, baseURL);
   await hears({ type: "loaded" });
   await hears({ type: "ready" });
+  await hears({ type: "running", on: true });
   await expect.poll(seconds).toBeGreaterThan(0.5);
   await button("Skip to the lift").click();
   await expect(position).toHaveAttribute("aria-valuetext", /Technique/);
   await expect(button("Skip to the lift")).toBeHidden();
 
   const line = { kind: "fault", id: "kneesCave", text: squat.faults.kneesCave!.text } as const;
+  await button("Chapters and options").click();
+  await expect(button("Set-up")).toBeFocused();
   await send({ type: "seek", line });
   await hears({ type: "playing", line });
+  await expect(button("Technique")).toBeHidden();
   await send({ type: "pause" });
   await expect(button("Play")).toBeVisible();
   await expect(film.getByText(squat.faults.kneesCave!.fix)).toBeVisible();
@@ -74,6 +78,8 @@ test("a film plays, seeks, turns and changes its athlete", async ({ page, baseUR
   await position.press("End");
   await button("Replay").click();
   await expect(film.getByText(squat.setup[0]!)).toBeVisible();
+  await send({ type: "settings", textScale: 1.5 });
+  await expect(film.getByText(squat.setup[0]!)).toHaveCSS("font-size", "22.5px");
 });
 
 test("a film draws nothing while it is scrolled out of sight", async ({ page, baseURL }) => {
@@ -116,7 +122,9 @@ test("a film keeps its poster and tells the app when the athlete never arrives",
 }) => {
   await page.route("**/*.bin", () => {});
   const { film, hears } = await embedFilm(page, baseURL);
+  await expect(film.getByText("Loading…")).toBeVisible();
   await hears({ type: "failed", reason: "network" });
+  await expect(film.getByText("Loading…")).toBeHidden();
   await expect(film.getByRole("alert")).toContainText("connection");
   await expect(film.locator("#poster")).toBeVisible();
 });

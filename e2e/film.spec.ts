@@ -1,4 +1,5 @@
 import { expect, test, type Page } from "@playwright/test";
+import { waysOutOf } from "@workout/engine/film";
 import { exerciseNamed } from "./support/catalog";
 import { openExercise } from "./support/library";
 import { tapButton } from "./support/onboarding";
@@ -33,9 +34,17 @@ async function watchBench(page: Page) {
 // These run on the real clock. A set one also fakes animation frames, which then outrun a software GPU and stall it.
 test.afterEach(async ({ page }) => expect(await page.pageErrors()).toEqual([]));
 
-test("a film plays, seeks to a tapped fault, and turns", async ({ page }) => {
+test("a film plays on without a network, seeks to a tapped line, and turns", async ({ page, context }) => {
   await watchBench(page);
   await expect.poll(() => seconds(page)).toBeGreaterThan(0.5);
+
+  await context.setOffline(true);
+  const stuck = waysOutOf(BENCH.id).stuck[0]!.text;
+  await line(page, stuck).click();
+  await expect(film(page).getByText(stuck)).toBeVisible();
+  const offlineAt = await seconds(page);
+  await context.setOffline(false);
+  await expect.poll(() => seconds(page)).toBeGreaterThan(offlineAt + 0.5);
 
   await line(page, Object.values(BENCH.faults)[1]!.text).click();
   await expect(line(page, Object.values(BENCH.faults)[1]!.text)).toHaveAttribute("aria-current", "true");
@@ -119,7 +128,9 @@ test("acceptance 10: offline, a full session is logged and a video asks for a co
 
   await page.getByRole("button", { name: /video/i }).click();
   await expect(notice(page)).toBeVisible();
-  await expect(page.getByText("with Premium").filter({ visible: true })).toHaveCount(0);
+  await expect(page.getByText("It also needs Premium")).toBeVisible();
+  await expect(page.getByText("starts by itself when there is one")).toHaveCount(0);
+  await expect(page.getByRole("timer", { name: /^Rest/ })).toBeInViewport();
   const cues = await page.getByRole("heading", { name: "Cues" }).boundingBox();
   expect((await notice(page).boundingBox())!.y).toBeLessThan(cues!.y);
   await tapButton(page, "Back");

@@ -4,11 +4,21 @@ import { hide } from "expo-splash-screen";
 import { BackHandler, Modal, Platform } from "react-native";
 import { billing } from "./services/billing";
 import { launch } from "./stores/launch";
+import { useNetwork } from "./stores/network";
 import { currentProgramme, usePlan } from "./stores/plan";
 import { completeOnboarding } from "./stores/profileEdits";
 import { hideToast } from "./stores/toast";
 import { ANSWERS, freshApp, subscribe } from "./testing/app";
-import { lastSentToFilm, pressBack, sendFromFilm, settle, showApp, tap, webView } from "./testing/phone";
+import {
+  lastSentToFilm,
+  pressBack,
+  sendFromFilm,
+  settle,
+  showApp,
+  tap,
+  wakeLocks,
+  webView,
+} from "./testing/phone";
 import { disk, insertDisk, rows } from "./testing/sqlite";
 
 const SQUAT = "Barbell Back Squat";
@@ -99,6 +109,43 @@ test("from the welcome, through a workout and every tab, to a film", async () =>
   expect(webView().props.source.uri).toMatch(/\/videos\/barbell-back-squat$/);
   await sendFromFilm({ type: "loaded" });
   expect(lastSentToFilm()).toMatchObject({ type: "settings", build: "female", voice: false });
+});
+
+test("a film between sets shows the rest, outlasts the network, and is told what a web view cannot know", async () => {
+  await showToday();
+  await logFirstSet();
+  await tap(/video/i);
+  expectText("Loading the video");
+  expect(screen.getAllByLabelText(/^Rest, \d+ seconds left/).at(-1)).toBeVisible();
+  for (const type of ["loaded", "ready"]) await sendFromFilm({ type });
+  expect(screen.queryByText("Loading the video")).toBeNull();
+
+  const view = webView();
+  for (const isOnline of [false, true]) {
+    act(() => useNetwork.setState({ isOnline }));
+    expect(webView() === view).toBe(true);
+  }
+
+  fireEvent(view, "layout", { nativeEvent: { layout: { y: 8, height: 440 } } });
+  for (const [y, inSight] of [
+    [450, false],
+    [440, true],
+  ]) {
+    fireEvent.scroll(screen.getByText("Cues"), { nativeEvent: { contentOffset: { y } } });
+    // Jest's phone has its text at twice the size.
+    expect(lastSentToFilm()).toMatchObject({ type: "settings", inSight, textScale: 1.5 });
+  }
+  expect(view.props).toMatchObject({ textZoom: 100, nestedScrollEnabled: false });
+  await sendFromFilm({ type: "menu", on: true });
+  expect(webView().props.nestedScrollEnabled).toBe(true);
+
+  // The other lock is the workout's.
+  for (const on of [true, false, true]) {
+    await sendFromFilm({ type: "running", on });
+    expect(wakeLocks()).toBe(on ? 2 : 1);
+  }
+  await tap("Back");
+  expect(wakeLocks()).toBe(1);
 });
 
 test("a Finish that cannot be stored says so above its dialog, and Retry stores it", async () => {

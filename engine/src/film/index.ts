@@ -1,6 +1,8 @@
 import * as v from "valibot";
 import type { Exercise } from "../catalog";
 
+export { WAYS_OUT, waysOutOf, type WaysOutTable } from "./waysOut";
+
 /**
  * The messages between the app and a film's page, as JSON text. Films ship with the backend and the app ships
  * through the stores, so either may be the older: each side ignores a message that it does not understand.
@@ -13,9 +15,9 @@ export type Build = (typeof BUILDS)[number];
 
 const build = v.picklist(BUILDS);
 
-/** A line of the catalog. A cue or a fault has an id, which outlasts a change of its words. */
+/** A line that the app lists. A cue or a fault has an id, which outlasts a change of its words. */
 const filmLine = v.object({
-  kind: v.picklist(["setup", "cue", "fault"]),
+  kind: v.picklist(["setup", "cue", "fault", "finish", "stuck"]),
   id: v.optional(v.string()),
   text: v.string(),
 });
@@ -38,7 +40,12 @@ const toApp = v.variant("type", [
   /** The first 3D frame is on screen. */
   v.object({ type: v.literal("ready") }),
   v.object({ type: v.literal("failed"), reason: v.picklist(["network", "webgl"]) }),
-  v.object({ type: v.literal("playing"), line: v.nullable(filmLine) }),
+  /** A kind of line that this side does not know still ends the line before it. */
+  v.object({ type: v.literal("playing"), line: v.fallback(v.nullable(filmLine), null) }),
+  /** The picture is moving, so the screen must not sleep. */
+  v.object({ type: v.literal("running"), on: v.boolean() }),
+  /** The menu is open, and needs vertical drags to scroll. */
+  v.object({ type: v.literal("menu"), on: v.boolean() }),
   /** Stop speaking, then say the text if there is one. */
   v.object({ type: v.literal("speak"), text: v.nullable(v.string()) }),
   v.object({ type: v.literal("fullScreen"), on: v.boolean() }),
@@ -55,6 +62,10 @@ const toPage = v.variant("type", [
     voice: v.optional(v.boolean()),
     reducedMotion: v.optional(v.boolean()),
     fullScreen: v.optional(v.boolean()),
+    /** A web view cannot tell that it was scrolled away or covered. */
+    inSight: v.optional(v.boolean()),
+    /** The system's text size, where 1 is the usual. */
+    textScale: v.optional(v.pipe(v.number(), v.minValue(0.5), v.maxValue(4))),
   }),
   /** Plays from that line. */
   v.object({ type: v.literal("seek"), line: filmLine }),

@@ -15,6 +15,14 @@ describe("film messages", () => {
     });
   });
 
+  it("end the line on show when a newer film plays a kind of line that is not listed", () => {
+    const line = { kind: "spotting", text: "Stand behind the bench" };
+    expect(readMessageToApp(writeFilmMessage({ type: "playing", line }))).toEqual({
+      type: "playing",
+      line: null,
+    });
+  });
+
   it("know a line by its id, or by its text when either side has none", () => {
     const line = { kind: "fault", id: "kneesCave", text: "Knees cave in" } as const;
     expect(isSameLine(line, { ...line, text: "Knees fall in" })).toBe(true);
@@ -27,6 +35,7 @@ describe("film messages", () => {
     ["another version", '{"filmProtocol":2,"type":"pause"}'],
     ["an unknown type", '{"filmProtocol":1,"type":"dance"}'],
     ["a wrong value", '{"filmProtocol":1,"type":"settings","build":"robot"}'],
+    ["text of no size", '{"filmProtocol":1,"type":"settings","textScale":0}'],
     ["the other direction", writeFilmMessage({ type: "ready" })],
     ["broken JSON", "{"],
     ["someone else's object", { type: "pause" }],

@@ -15,6 +15,7 @@ const lightColors = {
   scrim: "rgba(0,0,0,0.5)",
   /** Films are dark in both schemes. */
   film: "#0a0a0a",
+  onFilm: "#ffffff",
   premium: "#4560ea",
   live: "#12784b",
   liveTint: "rgba(34,181,116,0.14)",
@@ -42,6 +43,7 @@ const darkColors: Record<ColorName, string> = {
   fill: "#1c1c1e",
   scrim: "rgba(0,0,0,0.6)",
   film: "#0a0a0a",
+  onFilm: "#ffffff",
   premium: "#8497ff",
   live: "#22b574",
   liveTint: "rgba(34,181,116,0.14)",
@@ -108,6 +110,10 @@ const scales = {
     mark: 160,
     /** The least that leaves room for the picture over its caption and controls. */
     film: 440,
+    /** The part of that which a caption takes, at the usual text size. */
+    filmCaption: 72,
+    /** What the status bar and the header take above a film. */
+    filmSurround: 100,
     dialog: 340,
     column: 430,
   },

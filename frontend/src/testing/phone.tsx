@@ -25,6 +25,9 @@ export async function pressBack() {
   await settle();
 }
 
+/** The screen stays on while there is one. */
+export const wakeLocks = () => globalThis.keepAwakeTags.size;
+
 export const webView = () => screen.UNSAFE_getByType("RNCWebView");
 
 export async function sendFromFilm(message) {

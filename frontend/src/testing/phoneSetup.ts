@@ -9,6 +9,11 @@ jest.mock(
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
+// The package does not export its native module.
+jest.mock("../../../node_modules/expo-keep-awake/src/ExpoKeepAwake", () => {
+  const tags = (globalThis.keepAwakeTags = new Set());
+  return { activate: (tag) => tags.add(tag), deactivate: (tag) => tags.delete(tag) };
+});
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ measurementSystem: "metric", regionCode: "GB" }],
   getCalendars: jest.fn(() => [{ timeZone: "Europe/London" }]),

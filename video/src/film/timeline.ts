@@ -129,7 +129,7 @@ function draftChapters(script: Script, pace: number): Draft[] {
     const words = film.acts?.[kind]?.beats.map(({ say = "" }) => ({
       heading: title,
       caption: [say],
-      line: null,
+      line: { kind, text: say },
       seconds: reading(say),
     }));
     return words ? [{ kind, title, words: acting(kind, words) }] : [];

@@ -16,6 +16,7 @@ const ICONS = {
   play: "M8 5v14l11-7z",
   pause: "M7 5h2v14H7zM15 5h2v14h-2z",
   replay: "M5 13a7.5 7.5 0 1 0 2.5-6.5L5 9m0-5v5h5",
+  skip: "M6 6l9 6-9 6zM18 6v12",
   menu: "M9 6h11M9 12h11M9 18h11M4 6h.5M4 12h.5M4 18h.5",
   grow: "M4 9V4h5M20 9V4h-5M4 15v5h5M20 15v5h-5",
   shrink: "M9 4v5H4M15 4v5h5M9 20v-5H4M15 20v-5h5",
@@ -83,7 +84,8 @@ export function pageOf(script: Script, { styles, scriptPath, athletePath }: Shar
         <span id="divider" hidden></span>
         <span id="mistake" hidden>${icon("cross")}Mistake</span><span id="correct" hidden>${icon("tick")}Correct</span>
       </div>
-      <button id="skip">Skip to the lift</button>
+      <button id="skip"><span>Skip to the lift${icon("skip")}</span></button>
+      <p id="loading">Loading…</p>
       <p id="notice" role="alert" hidden></p>
       <div id="caption">${timeline.scenes.map(captionOf).join("")}<span id="breath"></span></div>
       ${controlsOf(timeline)}

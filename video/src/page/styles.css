@@ -1,3 +1,4 @@
+/* Text is sized in rem, and so follows the app's text size. Labels in a tight place stop at 1.2 times. */
 * {
   box-sizing: border-box;
   margin: 0;
@@ -15,7 +16,7 @@ body {
   background: #0a0a0a;
   color: #fff;
   font:
-    15px/19px system-ui,
+    0.9375rem/1.27 system-ui,
     -apple-system,
     "Liberation Sans",
     sans-serif;
@@ -65,7 +66,8 @@ h1 {
   border-radius: 11px;
   background: var(--correct);
   color: #000;
-  font-size: 13px;
+  font-size: min(0.8125rem, 15.6px);
+  line-height: 19px;
   font-weight: 600;
 }
 #divider {
@@ -87,8 +89,40 @@ h1 {
   grid-area: 1 / 1;
   place-self: start end;
   z-index: 1;
-  padding: 0 14px;
-  text-shadow: 0 0 4px #000;
+  padding: 0 8px;
+}
+#skip span {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  padding: 5px 8px 5px 12px;
+  border-radius: 22px;
+  background: #0a0a0acc;
+  box-shadow: 0 0 0 1px #ffffff38;
+}
+#skip,
+#speed {
+  font-size: min(0.8125rem, 15.6px);
+}
+#skip svg {
+  width: 16px;
+  height: 16px;
+}
+/* It shows only when the wait is long enough to notice. */
+#loading {
+  grid-area: 1 / 1;
+  place-self: center;
+  z-index: 1;
+  padding: 6px 14px;
+  border-radius: 22px;
+  background: #0a0a0acc;
+  pointer-events: none;
+  animation: appear 1s step-end;
+}
+@keyframes appear {
+  from {
+    opacity: 0;
+  }
 }
 #notice {
   grid-area: 1 / 1;
@@ -119,34 +153,39 @@ h1 {
 h2,
 #breath {
   color: #a3a3a3;
-  font-size: 12px;
+  font-size: 0.75rem;
+  line-height: 1.58;
   font-weight: 600;
   letter-spacing: 1.2px;
   text-transform: uppercase;
 }
 #breath {
   position: absolute;
-  top: 9px;
   right: 14px;
+  bottom: calc(100% + 4px);
   color: #fff;
+  font-size: min(0.75rem, 14.4px);
+  text-shadow: 0 0 4px #000;
+  pointer-events: none;
 }
 .mistake h2 {
   color: var(--mistake);
-  font-size: 15px;
+  font-size: inherit;
+  line-height: inherit;
   letter-spacing: 0;
   text-transform: none;
 }
 .recap p {
   margin-top: 2px;
-  padding-left: 16px;
-  font-size: 14px;
-  line-height: 17px;
+  padding-left: 1rem;
+  font-size: min(0.875rem, 6vw);
+  line-height: 1.21;
   counter-increment: cue;
 }
 .recap p::before {
   content: counter(cue);
   float: left;
-  margin-left: -16px;
+  margin-left: -1rem;
   color: #a3a3a3;
   font-weight: 600;
 }
@@ -162,7 +201,7 @@ button {
   background: none;
   color: inherit;
   font: inherit;
-  font-size: 13px;
+  font-size: 0.8125rem;
   font-weight: 600;
   cursor: pointer;
 }
@@ -234,7 +273,7 @@ button:active {
   bottom: 0;
   left: 6px;
   color: #a3a3a3;
-  font-size: 11px;
+  font-size: min(0.6875rem, 13.2px);
   line-height: 15px;
   font-variant-numeric: tabular-nums;
 }
@@ -277,7 +316,7 @@ button:active {
 }
 #chapters {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(auto-fit, minmax(max(7.5rem, 40%), 1fr));
   gap: 4px;
 }
 #chapters button {
@@ -285,7 +324,7 @@ button:active {
   gap: 6px;
   padding: 4px 10px;
   border-radius: 12px;
-  line-height: 15px;
+  line-height: 1.15;
   text-align: left;
 }
 #chapters [aria-current="false"] {
@@ -297,11 +336,13 @@ button:active {
 }
 #options {
   display: flex;
+  flex-wrap: wrap;
   gap: 6px;
   margin-top: 10px;
 }
 #options button {
   flex: auto;
+  padding: 0 8px;
   border: 1.5px solid #ffffff38;
   border-radius: 22px;
 }

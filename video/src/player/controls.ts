@@ -7,29 +7,34 @@ import { isEmbedded, tellApp } from "./bridge";
 import { byId, setAttribute, setText } from "./dom";
 import type { Playback } from "./playback";
 
+/** The styles size all text in rem. */
+const USUAL_FONT_PX = 16;
+
 const onClick = (id: string, action: () => void) => byId(id).addEventListener("click", action);
 const chapterButtons = () => [...byId("chapters").querySelectorAll("button")];
 
 function showMenu(open: boolean): void {
-  byId("menu").hidden = !open;
+  const menu = byId("menu");
+  if (menu.hidden === !open) return;
+  // A line tapped in the app closes the menu too, and the focus then stays in the app.
+  const hadFocus = document.hasFocus() && menu.contains(document.activeElement);
+  menu.hidden = !open;
+  menu.scrollTop = 0;
   setAttribute(byId("more"), "aria-expanded", open);
-  (open ? chapterButtons()[0] : byId("more"))?.focus({ preventScroll: true });
+  if (open) chapterButtons()[0]?.focus({ preventScroll: true });
+  else if (hadFocus) byId("more").focus({ preventScroll: true });
 }
 
 function bindMenu(playback: Playback): void {
-  onClick("more", () => showMenu(!!byId("menu").hidden));
-  byId("menu").addEventListener("keydown", ({ key }) => key === "Escape" && showMenu(false));
+  onClick("more", () => playback.update({ menuOpen: !playback.state.menuOpen }));
+  document.addEventListener("keydown", ({ key }) => key === "Escape" && playback.update({ menuOpen: false }));
   chapterButtons().forEach((button, at) =>
-    button.addEventListener("click", () => {
-      playback.update({ seconds: playback.timeline.chapters[at]!.start, playing: true });
-      showMenu(false);
-    }),
+    button.addEventListener("click", () => playback.playFrom(playback.timeline.chapters[at]!.start)),
   );
   for (const build of BUILDS)
     onClick(build, () => {
-      playback.update({ build });
+      playback.show({ build });
       tellApp({ type: "buildChanged", build });
-      showMenu(false);
     });
   // The voice is the app's: Android's web view has none.
   byId("voice").hidden = !isEmbedded();
@@ -44,12 +49,12 @@ function bindFullScreen(playback: Playback): void {
     const on = !playback.state.fullScreen;
     if (!isEmbedded())
       return void (on ? document.documentElement.requestFullscreen() : document.exitFullscreen());
-    playback.update({ fullScreen: on });
+    playback.show({ fullScreen: on });
     tellApp({ type: "fullScreen", on });
   });
   byId("full").hidden = !isEmbedded() && !document.fullscreenEnabled;
   document.addEventListener("fullscreenchange", () =>
-    playback.update({ fullScreen: !!document.fullscreenElement }),
+    playback.show({ fullScreen: !!document.fullscreenElement }),
   );
 }
 
@@ -57,13 +62,13 @@ export function bindControls(playback: Playback): void {
   onClick("play", () => playback.togglePlaying());
   onClick("speed", () => playback.update({ halfSpeed: !playback.state.halfSpeed }));
   const position = byId<HTMLInputElement>("position");
-  position.addEventListener("input", () => playback.update({ seconds: position.valueAsNumber }));
-  position.addEventListener("pointerdown", () => playback.update({ waiting: true }));
+  position.addEventListener("input", () => playback.show({ seconds: position.valueAsNumber }));
+  position.addEventListener("pointerdown", () => playback.waitFor("scrubbing", true));
   for (const event of ["pointerup", "pointercancel"])
-    position.addEventListener(event, () => playback.update({ waiting: false }));
+    position.addEventListener(event, () => playback.waitFor("scrubbing", false));
   const lift = playback.timeline.chapters.find(({ kind }) => kind === "lift")!;
   onClick("skip", () => {
-    playback.update({ seconds: lift.start, playing: true });
+    playback.playFrom(lift.start);
     byId("play").focus({ preventScroll: true });
   });
   bindMenu(playback);
@@ -71,6 +76,8 @@ export function bindControls(playback: Playback): void {
 }
 
 export function showControls({ state, timeline, ended }: Playback, { scene, breath }: Moment): void {
+  if (state.textScale) document.documentElement.style.fontSize = `${USUAL_FONT_PX * state.textScale}px`;
+  showMenu(state.menuOpen);
   const playLabel = state.playing ? "Pause" : "Play";
   setAttribute(byId("play"), "aria-label", ended ? "Replay" : playLabel);
   const pressed = { speed: state.halfSpeed, voice: state.voice, full: state.fullScreen };

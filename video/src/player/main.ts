@@ -36,7 +36,9 @@ function requestFrame(): void {
 
 function fail(reason: keyof typeof FAILURES): void {
   screen = undefined;
+  playback.waitFor("noPicture", true);
   playback.update({ playing: false });
+  byId("loading").hidden = true;
   Object.assign(byId("notice"), { hidden: false, textContent: FAILURES[reason] });
   tellApp({ type: "failed", reason });
 }
@@ -61,19 +63,22 @@ function drawFrame(nowMs: number): void {
   const poster = document.getElementById("poster");
   if (poster) {
     poster.remove();
+    byId("loading").hidden = true;
     tellApp({ type: "ready" });
+    playback.waitFor("noPicture", false);
   } else if (playback.running) lastFrameMs = nowMs;
   if (playback.running) requestFrame();
 }
 
 function waitWhileOutOfSight(): void {
   let inView = true;
-  const check = () => playback.update({ waiting: document.hidden || !inView });
+  const check = () => playback.waitFor("hidden", document.hidden || !inView);
   document.addEventListener("visibilitychange", check);
+  // The whole page, so that Play works for as long as it can be reached.
   new IntersectionObserver((entries) => {
     inView = entries.at(-1)!.isIntersecting;
     check();
-  }).observe(picture);
+  }).observe(document.body);
 }
 
 async function loadAthlete(): Promise<void> {

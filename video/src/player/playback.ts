@@ -6,11 +6,15 @@ import type { View } from "../motion/types";
 /** After a stall the film carries on from where it was, and does not leap ahead. */
 const LONGEST_STEP_SECONDS = 0.25;
 
+/** Why the clock waits without the film being paused. `hidden` is the page's own view, `outOfSight` the app's. */
+export type Wait = "noPicture" | "scrubbing" | "hidden" | "outOfSight";
+
 export interface PlaybackState {
   seconds: number;
   playing: boolean;
-  /** Out of sight, or held by the scrubber: the clock waits without the film being paused. */
-  waiting: boolean;
+  menuOpen: boolean;
+  /** The app's text size. Without one, the page follows the browser's. */
+  textScale?: number;
   halfSpeed: boolean;
   voice: boolean;
   build: Build;
@@ -22,6 +26,8 @@ export interface PlaybackState {
 
 export class Playback {
   state: Readonly<PlaybackState>;
+  private readonly waits = new Set<Wait>(["noPicture"]);
+  private told = { running: false, menu: false };
   private announced?: Scene;
   private spoken?: Scene;
 
@@ -34,7 +40,7 @@ export class Playback {
     this.state = {
       seconds: 0,
       playing: !reducedMotion,
-      waiting: false,
+      menuOpen: false,
       halfSpeed: false,
       voice: false,
       build: "male",
@@ -49,7 +55,7 @@ export class Playback {
   }
 
   get running(): boolean {
-    return this.state.playing && !this.state.waiting;
+    return this.state.playing && this.waits.size === 0;
   }
 
   get ended(): boolean {
@@ -67,7 +73,26 @@ export class Playback {
     const toSpeak = this.running && this.state.voice ? scene : undefined;
     if (toSpeak !== this.spoken) this.tellApp({ type: "speak", text: toSpeak ? speechOf(toSpeak) : null });
     this.spoken = toSpeak;
+    const toTell = { running: this.running, menu: this.state.menuOpen };
+    for (const type of ["running", "menu"] as const)
+      if (toTell[type] !== this.told[type]) this.tellApp({ type, on: toTell[type] });
+    this.told = toTell;
     this.onChange();
+  }
+
+  waitFor(reason: Wait, waits: boolean): void {
+    if (waits) this.waits.add(reason);
+    else this.waits.delete(reason);
+    this.update({});
+  }
+
+  /** For whatever the viewer asks to see: the menu gets out of its way. */
+  show(change: Partial<PlaybackState>): void {
+    this.update({ ...change, menuOpen: false });
+  }
+
+  playFrom(seconds: number): void {
+    this.show({ seconds, playing: true });
   }
 
   advance(realSeconds: number): void {
@@ -78,20 +103,22 @@ export class Playback {
   }
 
   togglePlaying(): void {
-    this.update(this.ended ? { seconds: 0, playing: true } : { playing: !this.state.playing });
+    this.show(this.ended ? { seconds: 0, playing: true } : { playing: !this.state.playing });
   }
 
   receive(message: MessageToPage): void {
     if (message.type === "pause") return this.update({ playing: false });
     if (message.type === "seek") {
       const scene = sceneOf(this.timeline, message.line);
-      return scene && this.update({ seconds: scene.start, playing: true });
+      return scene && this.playFrom(scene.start);
     }
     const { state } = this;
     const { build = state.build, voice = state.voice, fullScreen = state.fullScreen } = message;
-    const { reducedMotion = state.reducedMotion } = message;
+    const { reducedMotion = state.reducedMotion, textScale = state.textScale, inSight } = message;
     const playing = state.playing && !(reducedMotion && !state.reducedMotion);
-    this.update({ build, voice, fullScreen, reducedMotion, playing });
+    // First, so that a voice turned on by the same message says nothing out of sight.
+    if (inSight !== undefined) this.waitFor("outOfSight", !inSight);
+    this.update({ build, voice, fullScreen, reducedMotion, textScale, playing });
   }
 }
 

@@ -1,4 +1,4 @@
-/** A drag or the arrow keys turn the view, and a tap plays or pauses. */
+/** A drag or the arrow keys turn the view, and a tap plays, pauses or closes the menu. */
 import { MathUtils } from "three";
 import type { Playback } from "./playback";
 
@@ -34,7 +34,9 @@ export function bindTurning(picture: HTMLElement, playback: Playback): void {
     turnBy(-right * DEGREES_PER_PIXEL, tilts ? down * DEGREES_PER_PIXEL : 0);
   });
   picture.addEventListener("pointerup", () => {
-    if (drag && drag.pixels < TAP_PIXELS) playback.togglePlaying();
+    const isTap = drag && drag.pixels < TAP_PIXELS;
+    if (playback.state.menuOpen) playback.update({ menuOpen: false });
+    else if (isTap) playback.togglePlaying();
     drag = undefined;
   });
   picture.addEventListener("pointercancel", () => (drag = undefined));

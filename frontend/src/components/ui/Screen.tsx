@@ -1,12 +1,15 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, type ReactNode, type Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/hooks/useTheme";
 import { Footer, useOverflow } from "./Footer";
 import { IconButton } from "./IconButton";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
+
+/** Any longer, and a phone may drop the last event of a scroll. */
+const EVERY_FRAME_MS = 16;
 
 interface Props {
   /** A large title that scrolls with the content, under its overline. */
@@ -23,6 +26,7 @@ interface Props {
   /** False where the content is its own list or fills the screen; it then has no gutter. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps["onScroll"];
   /** Gives the whole screen, on the films' dark ground, to content that stays mounted. */
   immersive?: boolean;
   children: ReactNode;
@@ -81,6 +85,8 @@ export function Screen(props: Props) {
           <ScrollView
             ref={scrollRef}
             {...measuring}
+            onScroll={props.onScroll}
+            scrollEventThrottle={EVERY_FRAME_MS}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}

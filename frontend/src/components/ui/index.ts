@@ -20,4 +20,4 @@ export { Text } from "./Text";
 export { InlineError, TextField } from "./TextField";
 export { ToastHost } from "./ToastHost";
 export { Touchable } from "./Touchable";
-export { useIsCramped } from "./useIsCramped";
+export { useIsCramped, useTextScale } from "./useIsCramped";

@@ -1,5 +1,5 @@
 import type { Exercise } from "@workout/engine/catalog";
-import { isSameLine, linesOf, type FilmLine } from "@workout/engine/film";
+import { isSameLine, linesOf, waysOutOf, type FilmLine } from "@workout/engine/film";
 import { View } from "react-native";
 import { Icon, RowGroup, Stack, Text, Touchable } from "@/components/ui";
 import { themedStyles } from "@/hooks/useTheme";
@@ -14,12 +14,13 @@ interface Props {
 /** The film's words, which also stand alone. */
 export function Coaching({ exercise, playing, onSeek }: Props) {
   const { setup, cues, faults } = linesOf(exercise);
+  const { finish, stuck } = waysOutOf(exercise.id);
   const rows = (lines: (FilmLine & { fix?: string })[]) =>
     lines.map(({ fix, ...line }, position) => (
       <Line
         key={line.text}
         text={line.text}
-        number={position + 1}
+        number={lines.length > 1 ? position + 1 : undefined}
         fix={fix}
         isPlaying={playing !== null && isSameLine(playing, line)}
         onPress={onSeek && (() => onSeek(line))}
@@ -30,13 +31,16 @@ export function Coaching({ exercise, playing, onSeek }: Props) {
       <RowGroup title="Set-up">{rows(setup)}</RowGroup>
       <RowGroup title="Cues">{rows(cues)}</RowGroup>
       <RowGroup title="Common faults">{rows(faults)}</RowGroup>
+      {finish.length > 0 && <RowGroup title="Finish">{rows(finish)}</RowGroup>}
+      {stuck.length > 0 && <RowGroup title="If you get stuck">{rows(stuck)}</RowGroup>}
     </>
   );
 }
 
 interface LineProps {
   text: string;
-  number: number;
+  /** A line that stands alone has none. */
+  number?: number;
   fix?: string;
   isPlaying: boolean;
   onPress: (() => void) | null;
@@ -50,10 +54,12 @@ function Line({ text, number, fix, isPlaying, onPress }: LineProps) {
       <View style={styles.marker}>
         {fix ? (
           <Icon name="x" color={isPlaying ? strong : "destructive"} />
-        ) : (
+        ) : number ? (
           <Text variant="row" color={soft}>
             {number}
           </Text>
+        ) : (
+          <Icon name="check" color={soft} />
         )}
       </View>
       <Stack grow gap="xxs">

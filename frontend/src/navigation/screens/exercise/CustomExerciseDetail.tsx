@@ -7,12 +7,14 @@ import { EQUIPMENT_LABELS, LOAD_TYPE_LABELS, MUSCLE_LABELS } from "@/constants/l
 import { attempt } from "@/stores/attempt";
 import { isInUse, removeCustomExercise } from "@/stores/customExerciseEdits";
 import { useCustomExercises } from "@/stores/customExercises";
+import { useRestFooter } from "./useRestFooter";
 
 /** An exercise of the trainee's own: its advice and history, and what they said of it. */
 export function CustomExerciseDetail({ exerciseId }: { exerciseId: string }) {
   const navigation = useNavigation();
   const custom = useCustomExercises((all) => all[exerciseId]?.custom);
   const [action, setAction] = useState<"edit" | "delete" | null>(null);
+  const restFooter = useRestFooter();
   const dismiss = () => setAction(null);
   if (!custom) return null;
 
@@ -22,7 +24,7 @@ export function CustomExerciseDetail({ exerciseId }: { exerciseId: string }) {
   }
 
   return (
-    <Screen onBack={navigation.goBack} overline="Your own exercise" title={custom.name}>
+    <Screen onBack={navigation.goBack} overline="Your own exercise" title={custom.name} footer={restFooter}>
       <ExerciseProgress exerciseId={exerciseId} />
       <RowGroup>
         <Row title="Lead muscle" value={custom.muscle ? MUSCLE_LABELS[custom.muscle] : "Not set"} />

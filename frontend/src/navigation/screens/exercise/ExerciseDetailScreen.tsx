@@ -12,6 +12,7 @@ import { CustomExerciseDetail } from "./CustomExerciseDetail";
 import { Exclusion } from "./Exclusion";
 import { FilmBox } from "./film/FilmBox";
 import { useFilm } from "./film/useFilm";
+import { useRestFooter } from "./useRestFooter";
 
 export function ExerciseDetailScreen({ route }: StaticScreenProps<{ exerciseId: string }>) {
   const { exerciseId } = route.params;
@@ -24,6 +25,7 @@ function CatalogExerciseDetail({ exercise }: { exercise: Exercise }) {
   const scroller = useRef<ScrollView>(null);
   const isCramped = useIsCramped();
   const film = useFilm();
+  const restFooter = useRestFooter();
 
   usePreventRemove(film.isFullScreen, film.leaveFullScreen);
 
@@ -40,7 +42,9 @@ function CatalogExerciseDetail({ exercise }: { exercise: Exercise }) {
           {exercise.name}
         </Text>
       }
+      footer={restFooter}
       scrollRef={scroller}
+      onScroll={film.onScroll}
       immersive={film.isFullScreen}
     >
       <FilmBox exercise={exercise} film={film} />

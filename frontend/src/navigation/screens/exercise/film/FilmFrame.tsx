@@ -1,13 +1,12 @@
 import { useImperativeHandle, useRef } from "react";
+import { StyleSheet } from "react-native";
 import { WebView } from "react-native-webview";
-import { useTheme } from "@/hooks/useTheme";
 import type { FrameProps } from "./frame";
 
 // The library hands an address outside its whitelist to the system's browser. We refuse it instead.
 const EVERY_ORIGIN = ["*"];
 
-export function FilmFrame({ ref, url, title, onMessage, onError }: FrameProps) {
-  const { colors } = useTheme();
+export function FilmFrame({ ref, url, title, takesDrags, onMessage, onError }: FrameProps) {
   const view = useRef<WebView>(null);
   useImperativeHandle(ref, () => ({ postMessage: (text) => view.current?.postMessage(text) }), []);
   return (
@@ -23,9 +22,15 @@ export function FilmFrame({ ref, url, title, onMessage, onError }: FrameProps) {
       onContentProcessDidTerminate={onError}
       onRenderProcessGone={onError}
       scrollEnabled={false}
+      nestedScrollEnabled={takesDrags}
+      // The page is told the text size. Left unset, Android would enlarge it a second time.
+      textZoom={100}
       allowsLinkPreview={false}
       setBuiltInZoomControls={false}
-      style={{ backgroundColor: colors.film }}
+      style={styles.clear}
     />
   );
 }
+
+// What is behind it shows until the page paints.
+const styles = StyleSheet.create({ clear: { backgroundColor: "transparent" } });

@@ -38,7 +38,7 @@ export function FilmFrame({ ref, url, title, onMessage, onError }: FrameProps) {
       src={url}
       title={title}
       onLoad={() => setLoaded(true)}
-      style={{ width: "100%", height: "100%", border: 0 }}
+      style={{ position: "relative", width: "100%", height: "100%", border: 0 }}
     />
   );
 }

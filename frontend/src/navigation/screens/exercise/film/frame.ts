@@ -9,6 +9,8 @@ export interface FrameProps {
   ref: Ref<FrameHandle>;
   url: string;
   title: string;
+  /** The page has something to scroll, so drags are not left to the screen around it. */
+  takesDrags: boolean;
   onMessage: (data: unknown) => void;
   onError: () => void;
 }

@@ -3,13 +3,19 @@ import { readMessageToApp, writeFilmMessage, type FilmLine, type MessageToPage }
 import * as Speech from "expo-speech";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { AccessibilityInfo, AppState } from "react-native";
+import { useTextScale } from "@/components/ui";
 import { useGate } from "@/hooks/useGate";
 import { attempt } from "@/stores/attempt";
 import { filmBuilds, filmVoice } from "@/stores/film";
 import { useNetwork } from "@/stores/network";
 import { useGender } from "@/stores/profile";
 import type { FrameHandle } from "./frame";
+import { useAwakeWhile } from "./useAwakeWhile";
 import { useFilmLoad } from "./useFilmLoad";
+import { useSight } from "./useSight";
+
+/** What the page has last said of itself. */
+const FRESH_PAGE = { line: null as FilmLine | null, fullScreen: false, running: false, menu: false };
 
 async function say(text: string | null) {
   await Speech.stop();
@@ -23,11 +29,15 @@ export function useFilm() {
   const gender = useGender();
   const isOnline = useNetwork((state) => state.isOnline);
   const isLocked = useGate().isLocked("videos");
-  const isWanted = isOnline && !isLocked;
-  const { report, ...load } = useFilmLoad(isWanted);
-  const [line, setLine] = useState<FilmLine | null>(null);
-  const [isFullScreen, setFullScreen] = useState(false);
-  const isReady = isWanted && !load.isTroubled && load.stage !== "requested";
+  const { report, ...load } = useFilmLoad({ isOnline, isLocked });
+  const { isInSight, ...watchers } = useSight();
+  const textScale = useTextScale();
+  const [lastHeard, setLastHeard] = useState(FRESH_PAGE);
+  const isReady = load.status === "showing";
+  const page = isReady ? lastHeard : FRESH_PAGE;
+  const note = (change: Partial<typeof page>) => setLastHeard((heard) => ({ ...heard, ...change }));
+
+  useAwakeWhile(page.running);
 
   const send = useCallback(
     (message: MessageToPage) => frame.current?.postMessage(writeFilmMessage(message)),
@@ -35,8 +45,8 @@ export function useFilm() {
   );
 
   async function greet() {
-    setLine(null);
-    setFullScreen(false);
+    setLastHeard(FRESH_PAGE);
+    send({ type: "settings", inSight: isInSight, textScale });
     const reducedMotion = await AccessibilityInfo.isReduceMotionEnabled();
     send({ type: "settings", build: filmBuilds.get()[gender], voice: filmVoice.get(), reducedMotion });
   }
@@ -53,11 +63,13 @@ export function useFilm() {
         // Without WebGL the page itself says what is wrong.
         return report(message.reason === "webgl" ? "ready" : "failed");
       case "playing":
-        return setLine(message.line);
+        return note({ line: message.line });
       case "speak":
         return void say(message.text);
       case "fullScreen":
-        return setFullScreen(message.on);
+      case "running":
+      case "menu":
+        return note({ [message.type]: message.on });
       case "buildChanged":
         return void attempt(() => filmBuilds.set({ ...filmBuilds.get(), [gender]: message.build }));
       case "voiceChanged":
@@ -79,22 +91,25 @@ export function useFilm() {
     }, [send]),
   );
 
+  useEffect(() => send({ type: "settings", inSight: isInSight, textScale }), [send, isInSight, textScale]);
+
   useEffect(() => (isReady ? () => void say(null) : undefined), [isReady]);
 
   const fail = useCallback(() => report("failed"), [report]);
 
-  const leaveFullScreen = useCallback(() => {
-    setFullScreen(false);
+  function leaveFullScreen() {
+    note({ fullScreen: false });
     send({ type: "settings", fullScreen: false });
-  }, [send]);
+  }
 
   return {
     frame,
-    attempt: load.attempt,
-    status: !isOnline ? "offline" : isLocked ? "locked" : load.isTroubled ? "unreachable" : "showing",
+    ...load,
+    ...watchers,
     isReady,
-    playingLine: isReady ? line : null,
-    isFullScreen: isReady && isFullScreen,
+    playingLine: page.line,
+    isFullScreen: page.fullScreen,
+    isMenuOpen: page.menu,
     leaveFullScreen,
     seek: (to: FilmLine) => send({ type: "seek", line: to }),
     receive,

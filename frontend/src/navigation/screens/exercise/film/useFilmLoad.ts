@@ -1,37 +1,15 @@
 import { useEffect, useReducer } from "react";
+import { FIRST_LOAD, loadAfter, needsWebView, statusOf, type Access } from "./load";
 
 const PATIENCE_MS = 10_000;
 const RETRY_MS = 5_000;
 
-interface Load {
-  /** Each attempt is a fresh web view. */
-  attempt: number;
-  stage: "requested" | "answered" | "ready" | "failed";
-  /** Stays on through retries, so that the notice does not flicker. */
-  isTroubled: boolean;
-}
-
-type LoadEvent = "answered" | "ready" | "failed" | "overdue" | "retry" | "reset";
-
-function advance(load: Load, event: LoadEvent): Load {
-  switch (event) {
-    case "answered":
-      return { ...load, stage: event };
-    case "ready":
-    case "failed":
-      return { ...load, stage: event, isTroubled: event === "failed" };
-    case "overdue":
-      return { ...load, isTroubled: true };
-    case "retry":
-    case "reset":
-      return { attempt: load.attempt + 1, stage: "requested", isTroubled: event === "retry" };
-  }
-}
-
-/** Follows a film's loading while `isWanted`, and keeps trying until it plays. */
-export function useFilmLoad(isWanted: boolean) {
-  const [load, report] = useReducer(advance, { attempt: 0, stage: "requested", isTroubled: false });
+/** Follows a film's loading, and keeps trying until it plays. */
+export function useFilmLoad(access: Access) {
+  const [load, report] = useReducer(loadAfter, FIRST_LOAD);
   const { attempt, stage, isTroubled } = load;
+  const status = statusOf(load, access);
+  const isWanted = needsWebView(status);
   // A page that has answered reports its own failures. Its first frame waits until it is in sight.
   const isWaiting = isWanted && (stage === "requested" || stage === "failed");
 
@@ -49,5 +27,5 @@ export function useFilmLoad(isWanted: boolean) {
     return () => clearTimeout(timer);
   }, [isWaiting, isTroubled, stage, attempt]);
 
-  return { ...load, report };
+  return { attempt, status, report };
 }

@@ -8,7 +8,7 @@ import { send } from "../useOpenWorkout";
 
 const MORE_SEC = 30;
 /** How long the bar goes on saying that the rest is over. */
-const LINGER_MS = 5 * 60_000;
+export const LINGER_MS = 5 * 60_000;
 
 export function RestBar({ endsAt, lengthSec }: { endsAt: number; lengthSec: number }) {
   const styles = useStyles();
