@@ -27,6 +27,7 @@ test("a day in a hotel uses its equipment and weights, and the next session is a
   await tapButton(page, "Its equipment and weights");
   await button(page, /^Weights/).click();
   for (const weight of [10, 25]) await tick(page, `Dumbbells ${weight} kg`);
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(2);
   await page.reload();
   const there = await exercisesShown(page);
   expect(["dumbbell", "bodyweight"]).toEqual(

@@ -5,7 +5,7 @@ import { firstMemory } from "./design/memory";
 import { checkEveryPhase } from "./draft";
 import { PlanError } from "./errors";
 import { rebuild } from "./programme";
-import { isPlanned } from "./queue";
+import { isPlanned, plannedId } from "./queue";
 import type { EarnedProgression, PlanContext, PlanMemory, Programme } from "./types";
 
 const remember = (programme: Programme, change: Partial<PlanMemory>): Programme => ({
@@ -121,14 +121,14 @@ export function keepCurrentMove(programme: Programme, exerciseId: string, kept =
 
 /**
  * A step earned in a cycle's last session is in the new cycle at once, so keeping the current move is a swap back.
- * Gives the swap that reverses the choice as it stands, or null when the step is not in the plan.
+ * Gives the swap that reverses the choice as it stands, or null when no such step came into the plan.
  */
-export function choiceAfterRollover({ cycle }: Programme, exerciseId: string) {
-  const to = exerciseById(exerciseId).nextProgression;
-  const item = cycle.sessions
-    .flatMap(itemsOf)
-    .find((candidate) => (candidate.swappedFrom ?? candidate.exerciseId) === to);
-  if (!item || to === null) return null;
+export function choiceAfterRollover({ cycle, memory }: Programme, exerciseId: string) {
+  const to = memory.progressions.find(
+    ({ from, fromCycle }) => from === exerciseId && fromCycle === cycle.index,
+  )?.to;
+  const item = cycle.sessions.flatMap(itemsOf).find((candidate) => plannedId(candidate) === to);
+  if (!item || !to) return null;
   const kept = item.exerciseId === exerciseId;
   return {
     to,

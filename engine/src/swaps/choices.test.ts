@@ -8,6 +8,7 @@ import {
   allowExercise,
   changeItem,
   checkPlannable,
+  choiceAfterRollover,
   excludeExercise,
   forecast,
   itemsOf,
@@ -39,7 +40,6 @@ import { alternativesFor, swapExercise } from ".";
 
 const BENCH = "barbell-bench-press";
 const FLOOR_PRESS = "dumbbell-floor-press";
-const RUNS = Number(process.env.RUNS ?? 1);
 
 const exclude = (plan, id) => excludeExercise(plan, id, contextOf(plan));
 const allow = (plan, id) => allowExercise(plan, id, contextOf(plan));
@@ -133,6 +133,15 @@ describe("an earned step", () => {
     .find(({ id }) => id === "goblet-squat");
   const earned = recordEarnedProgression(plan, id);
 
+  it("is neither booked nor announced for an exercise outside the plan", () => {
+    const usual = planFor();
+    const standIn = catalog.find(
+      (move) => plannedIds(usual).includes(move.nextProgression) && !plannedIds(usual).includes(move.id),
+    );
+    expect(recordEarnedProgression(usual, standIn.id)).toBe(usual);
+    expect(choiceAfterRollover(usual, standIn.id)).toBeNull();
+  });
+
   it("is not promised while it is excluded or the gym lacks it, and is again afterwards", () => {
     const excluded = exclude(earned, nextProgression);
     const elsewhere = replan(earned, on(MONDAY, { ...plan.memory.builtFor, gear: ["dumbbell"] }));
@@ -186,7 +195,7 @@ it("any equipment, joints and exclusions give every cycle a plan, or are refused
         for (const id of new Set(plannedIds(programme)))
           expect(suits(exerciseById(id), context.profile) && !excluded.includes(id)).toBe(true);
     }),
-    { seed: 14, numRuns: 40 * RUNS },
+    { seed: 14, numRuns: 40 },
   );
 }, 120_000);
 
@@ -246,6 +255,6 @@ it("after any run of choices the sessions are what the stored facts give, so no 
         for (const ids of plan.cycle.sessions.map(idsIn)) expect(new Set(ids).size).toBe(ids.length);
       }
     }),
-    { seed: 14, numRuns: 40 * RUNS },
+    { seed: 14, numRuns: 40 },
   );
 }, 120_000);

@@ -1,4 +1,4 @@
-import { exerciseById } from "@workout/engine/catalog";
+import { catalog, exerciseById } from "@workout/engine/catalog";
 import { equipmentFrom } from "@workout/engine/gyms";
 import { itemsOf } from "@workout/engine/plan";
 import { fitsGear, suits } from "@workout/engine/profile";
@@ -14,7 +14,7 @@ import { addGym, editWeights, endVisit, equipGym, makeUsualGym, removeGym, visit
 import { sessionIn, useGyms, venueOn } from "./gyms";
 import { hydrateStores } from "./hydrate";
 import { loadForm } from "./pastWorkouts";
-import { currentProgramme } from "./plan";
+import { changePlan, currentProgramme } from "./plan";
 import { currentProfile } from "./profile";
 import { completeOnboarding, editProfile } from "./profileEdits";
 import { swapPlanItem } from "./swaps";
@@ -163,6 +163,14 @@ describe("the usual gym", () => {
     await equipGym(gymNamed("Hotel").id, equipmentFrom([]));
     expect(currentProgramme()).toBe(before);
   });
+});
+
+test("a gym that the exclusions leave too bare is refused, and nothing is stored", async () => {
+  const excluded = catalog.filter((exercise) => fitsGear(exercise, [])).map(({ id }) => id);
+  await changePlan((plan) => ({ ...plan, memory: { ...plan.memory, excluded } }));
+  await expect(equipGym(currentProfile().gymId, equipmentFrom([]))).rejects.toThrow("allow some excluded");
+  await hydrateStores();
+  expect([currentProfile().gear, gymNamed("My gym").gear]).toEqual([undefined, undefined]);
 });
 
 test("going easy on joints is stored, and takes their moves out of the plan", async () => {

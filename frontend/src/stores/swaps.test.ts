@@ -3,12 +3,14 @@ import { alternativesFor } from "@workout/engine/swaps";
 import { weightOf } from "@workout/engine/weights";
 import { afterEach, expect, test, vi } from "vitest";
 import { ANSWERS, freshApp } from "@/testing/app";
-import { trainNextSession } from "@/testing/training";
+import { logSet, trainNextSession } from "@/testing/training";
 import { hydrateStores } from "./hydrate";
 import { currentProgramme } from "./plan";
+import { saveCustomExercise } from "./customExerciseEdits";
+import { finishWorkout } from "./finishWorkout";
 import { completeOnboarding } from "./profileEdits";
 import { swapPlanItem } from "./swaps";
-import { startWorkout } from "./workout";
+import { startWorkout, useWorkout } from "./workout";
 
 const firstItem = () => itemsOf(nextSession(currentProgramme()))[0];
 
@@ -31,4 +33,27 @@ test("a swap in a workout stores the weight from the new exercise's own history"
   const untried = alternativesFor(currentProgramme(), itemId)[0].exercise.id;
   await swapPlanItem({ itemId, exerciseId: untried, scope: "session" });
   expect(firstItem()).toMatchObject({ exerciseId: untried, suggestedWeight: null });
+});
+
+test("the workout in hand takes any exercise, and the plan only one that it could keep", async () => {
+  vi.setSystemTime("2027-01-04T09:00:00");
+  await freshApp();
+  await completeOnboarding({ ...ANSWERS, equipment: "free_weights" });
+  const own = { id: "custom:1", name: "Sandbag squat", muscle: "quads", equipment: "bodyweight" };
+  await saveCustomExercise({ ...own, loadType: "external", timed: false });
+  const { id: itemId, exerciseId: planned } = firstItem();
+  const swap = (exerciseId, scope = "session") => swapPlanItem({ itemId, exerciseId, scope });
+  await expect(swap("leg-press")).rejects.toThrow("equipment");
+  await expect(swap(own.id)).rejects.toThrow("once it has started");
+
+  await startWorkout();
+  await expect(swap("leg-press", "cycle")).rejects.toThrow("equipment");
+  for (const [at, exerciseId] of ["leg-press", own.id].entries()) {
+    await swap(exerciseId);
+    await logSet(itemId, at + 1, { reps: 10, ...weightOf(40, "kg") });
+  }
+  expect(firstItem().exerciseId).toBe(planned);
+  await finishWorkout();
+  const { exercises } = useWorkout.getState().summary.record;
+  expect(exercises.map(({ exerciseId }) => exerciseId)).toEqual(["leg-press", own.id]);
 });

@@ -1,6 +1,7 @@
 import { estimatedMinutes, explainPlan, REP_RANGES, startProgramme } from "@workout/engine/plan";
 import type { Profile } from "@workout/engine/profile";
 import { useMemo, useState } from "react";
+import { GapsNotice } from "@/components/plan/GapsNotice";
 import { PremiumBadge } from "@/components/premium/PremiumLock";
 import {
   Button,
@@ -72,6 +73,7 @@ export function RevealStep({ profile, onAnswer, onDone, onBack }: Props) {
             />
           ))}
       </RowGroup>
+      <GapsNotice programme={programme} />
       <RowGroup
         footer={
           isPremium

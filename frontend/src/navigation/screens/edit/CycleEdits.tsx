@@ -10,14 +10,13 @@ function describe(edit: CycleEdit, exercise: Exercise): string {
   if (edit.type === "removed") return "Removed";
   if (edit.type === "added") return `Added to day ${edit.dayNo}`;
   const { sets, range, restSec } = edit.change;
-  return [
-    sets && counted(sets, "set"),
-    range && `${formatRange(exercise, range)}${exercise.timed ? "" : " reps"}`,
-    restSec && `rest ${restSec} s`,
-  ]
+  return [sets && counted(sets, "set"), range && formatRange(exercise, range), restSec && `rest ${restSec} s`]
     .filter(Boolean)
     .join(" · ");
 }
+
+export const undo = (edit: CycleEdit) =>
+  attempt(() => changePlan((plan, context) => undoEdit(plan, edit, context)));
 
 /** Every edit to the cycle, each with its way back. */
 export function CycleEdits({ programme }: { programme: Programme }) {
@@ -40,7 +39,7 @@ export function CycleEdits({ programme }: { programme: Programme }) {
                 label={`Undo: ${exercise.name}, ${description}`}
                 variant="plain"
                 compact
-                onPress={() => attempt(() => changePlan((plan, context) => undoEdit(plan, edit, context)))}
+                onPress={() => undo(edit)}
               />
             }
           />

@@ -46,7 +46,7 @@ function Editor({ programme, session }: { programme: Programme; session: PlanSes
 
   async function add({ id, name }: Exercise) {
     if (await attempt(() => changePlan((plan, context) => addItem(plan, session.id, id, context))))
-      showToast(`${name} ends this day for the rest of the cycle.`);
+      showToast(`${name} is added to day ${session.dayNo} for the rest of this cycle.`);
   }
 
   return (

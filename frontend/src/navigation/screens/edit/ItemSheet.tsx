@@ -1,6 +1,7 @@
 import { exerciseById } from "@workout/engine/catalog";
 import {
   changeItem,
+  editsOf,
   fullSetsOf,
   ITEM_LIMITS,
   mapItems,
@@ -30,7 +31,9 @@ import {
 } from "@/components/ui";
 import { counted } from "@/constants/labels";
 import { attempt } from "@/stores/attempt";
-import { changePlan, type PlanTransition } from "@/stores/plan";
+import { changePlan, currentProgramme } from "@/stores/plan";
+import { showToast } from "@/stores/toast";
+import { undo } from "./CycleEdits";
 
 const REST_STEP_SEC = 15;
 // prettier-ignore
@@ -64,14 +67,29 @@ export function ItemSheet({ programme, session, item, onClose }: Props) {
   const blocks = mapItems(session, (other) => (other === item ? changed : other));
   const minutes = minutesWithin({ ...session, blocks }, NO_LIMITS, programme);
 
-  async function finish(transition: PlanTransition) {
-    if (await attempt(() => changePlan(transition))) onClose();
-  }
   const change = {
     ...(sets !== fullSets && { sets }),
     ...(shown !== formatRange(exercise, item) && { range }),
     ...(restSec !== item.restSec && { restSec }),
   };
+
+  async function save() {
+    if (await attempt(() => changePlan((plan, context) => changeItem(plan, item.id, change, context))))
+      onClose();
+  }
+
+  async function remove() {
+    if (!(await attempt(() => changePlan((plan, context) => removeItem(plan, item.id, context))))) return;
+    onClose();
+    // Removing an added exercise is itself an undo.
+    const removal = editsOf(currentProgramme()).find(
+      ({ type, exerciseId }) => type === "removed" && exerciseId === (item.swappedFrom ?? item.exerciseId),
+    );
+    showToast(
+      `${exercise.name} is out for this cycle.`,
+      removal && { title: "Undo", onPress: () => undo(removal) },
+    );
+  }
 
   return (
     <Sheet
@@ -85,11 +103,8 @@ export function ItemSheet({ programme, session, item, onClose }: Props) {
             variant="hint"
             centered
             aria-live="polite"
-          >{`This session takes about ${minutes} minutes.`}</Text>
-          <Button
-            title="Save"
-            onPress={() => finish((plan, context) => changeItem(plan, item.id, change, context))}
-          />
+          >{`This session takes about ${minutes}\u00a0minutes.`}</Text>
+          <Button title="Save" onPress={save} />
         </>
       }
     >
@@ -125,12 +140,7 @@ export function ItemSheet({ programme, session, item, onClose }: Props) {
         </ChipRow>
       </Section>
       <RowGroup>
-        <Row
-          icon="trash-2"
-          title="Remove for this cycle"
-          destructive
-          onPress={() => finish((plan, context) => removeItem(plan, item.id, context))}
-        />
+        <Row icon="trash-2" title="Remove for this cycle" destructive onPress={remove} />
       </RowGroup>
     </Sheet>
   );
