@@ -8,7 +8,6 @@ import {
   exercisesOfWeek,
   exercisesShown,
   headline,
-  openSession,
   skipAhead,
 } from "./support/plan";
 import { purchase } from "./support/premium";
@@ -105,7 +104,14 @@ test("in the player, done sets keep their exercise and the new one starts from i
 test("with every match excluded, the sheet says that none fits", async ({ page }) => {
   await seedApp(page, { experience: "beginner", equipment: "free_weights", premium: true });
   await startWorkout(page);
-  await showExercise(page, "Dumbbell Pullover");
+  await tapButton(page, "Swap");
+  await tapButton(page, "Search all exercises");
+  await page.getByRole("textbox", { name: "Search exercises" }).fill("tibialis");
+  await page
+    .getByRole("button", { name: /Tibialis.*, Shins/ })
+    .first()
+    .click();
+  await expect(page.getByRole("heading", { name: /Tibialis/ }).first()).toBeVisible();
   await tapButton(page, "Swap");
   const none = page.getByText("No alternative with your equipment.");
   await expect(alternatives(page).first()).toBeVisible();
@@ -123,7 +129,9 @@ test("with every match excluded, the sheet says that none fits", async ({ page }
   await expect(alternatives(page)).toHaveCount(0);
 });
 
-test("an excluded exercise stays out of the next cycle, until it is allowed again", async ({ page }) => {
+test("an excluded exercise stays out of the next cycle, and gets its place back when it is allowed again", async ({
+  page,
+}) => {
   await seedApp(page, { daysPerWeek: 2, premium: true });
   const unwanted = await firstExercise(page);
   await openSwap(page, unwanted);
@@ -139,6 +147,5 @@ test("an excluded exercise stays out of the next cycle, until it is allowed agai
   await tapButton(page, `Allow ${unwanted}`);
   await expect(page.getByText("Nothing is excluded")).toBeVisible();
   await page.reload();
-  await openSession(page, 1, 0);
-  expect(await openSwap(page, await firstExercise(page))).toContain(unwanted);
+  expect(await exercisesOfWeek(page, 1)).toContain(unwanted);
 });

@@ -45,7 +45,7 @@ export function PlanActions({ programme }: { programme: Programme }) {
       <Dialog
         visible={isAsking}
         title="Regenerate your plan?"
-        message="Planned sessions get other exercises. Your phase, your dates, your whole-cycle swaps and everything you have logged stay."
+        message="Planned sessions get other exercises. Your phase, your dates, your whole-cycle swaps, your edits and everything you have logged stay."
         confirmTitle="Regenerate"
         onConfirm={regeneratePlan}
         onCancel={close}
