@@ -36,6 +36,7 @@ test("a cancelled, failed or pending purchase shows a message and changes no tie
   for (const [outcome, message] of [
     ["Is cancelled", /was cancelled/],
     ["Fails", /did not go through/],
+    ["Finds one paused", /paused or waiting for a payment/],
     ["Needs approval", /not confirmed your purchase yet/],
   ] as const) {
     await flipInLocalMode(page, outcome);

@@ -9,7 +9,7 @@ const KEY = "local-mode";
 
 export interface Switches {
   daysAhead: number;
-  nextPurchase: "success" | "cancelled" | "failed" | "pending";
+  nextPurchase: "success" | "cancelled" | "failed" | "suspended" | "pending";
   subscription: {
     purchaseId: string;
     productId: ProductId;

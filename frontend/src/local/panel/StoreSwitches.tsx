@@ -10,6 +10,7 @@ const OUTCOMES = {
   success: "Succeeds",
   cancelled: "Is cancelled",
   failed: "Fails",
+  suspended: "Finds one paused",
   pending: "Needs approval",
 };
 
