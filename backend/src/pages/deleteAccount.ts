@@ -48,11 +48,11 @@ ${content}
 export const formPage = (email = "", error = "") =>
   page(
     "Delete your account",
-    `<p>Your email address, password and sign-ins are erased at once, for good.</p>
+    `${error && `<p role="alert">${escapeHtml(error)}</p>`}
+<p>Your email address, password and sign-ins are erased at once, for good.</p>
 <form method="post">
 <label>Email<input name="email" inputmode="email" autocomplete="email" autocapitalize="none" spellcheck="false" required value="${escapeHtml(email)}"></label>
 <label>Password<input name="password" type="password" autocomplete="current-password" required></label>
-${error && `<p role="alert">${escapeHtml(error)}</p>`}
 <button>Delete account</button>
 </form>
 <p>On a phone that is signed in, Delete account in Settings does the same without a password.</p>`,
