@@ -1,28 +1,21 @@
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { prepared, type Database } from "../db/database";
-import { purchaseMoves, purchases } from "../db/schema";
+import { accounts, purchaseMoves, purchases } from "../db/schema";
 import type { Statement } from "../stores/statement";
 
 export function purchaseRepository({ ready }: Database) {
-  const findHeld = prepared(ready, (db) => {
+  const findHoldings = prepared(ready, (db) => {
     const { store, storeKey, productId, periodStartedAt, endsAt, statedAt } = purchases;
     return db
-      .select({ store, storeKey, productId, periodStartedAt, endsAt, statedAt })
-      .from(purchases)
-      .where(eq(purchases.accountId, sql.placeholder("accountId")));
+      .select({
+        held: { store, storeKey, productId, periodStartedAt, endsAt, statedAt },
+        move: { direction: purchaseMoves.direction, movedAt: purchaseMoves.movedAt },
+      })
+      .from(accounts)
+      .leftJoin(purchases, eq(purchases.accountId, accounts.id))
+      .leftJoin(purchaseMoves, eq(purchaseMoves.accountId, accounts.id))
+      .where(eq(accounts.id, sql.placeholder("accountId")));
   });
-
-  const findMove = prepared(ready, (db) =>
-    db
-      .select({ direction: purchaseMoves.direction, movedAt: purchaseMoves.movedAt })
-      .from(purchaseMoves)
-      .where(
-        and(
-          eq(purchaseMoves.accountId, sql.placeholder("accountId")),
-          gt(purchaseMoves.movedAt, sql.placeholder("since")),
-        ),
-      ),
-  );
 
   return {
     /**
@@ -72,15 +65,10 @@ export function purchaseRepository({ ready }: Database) {
       });
     },
 
-    async lastMove(accountId: string, since: Date) {
-      const query = await findMove();
-      const [move] = await query.execute({ accountId, since });
-      return move;
-    },
-
-    async heldBy(accountId: string): Promise<Statement[]> {
-      const query = await findHeld();
-      return query.execute({ accountId });
+    /** The account's purchases and its last move, in one query since every launch asks. */
+    async holdingsOf(accountId: string) {
+      const rows = await (await findHoldings()).execute({ accountId });
+      return { held: rows.flatMap(({ held }): Statement[] => (held ? [held] : [])), move: rows[0]?.move };
     },
   };
 }

@@ -73,11 +73,9 @@ export function entitlementService(dependencies: Dependencies) {
     return latest;
   }
 
-  async function entitlementOf(accountId: string): Promise<Entitlement> {
+  async function entitlementOf(stored: Statement[]): Promise<Entitlement> {
     // Test purchases left by a run in local mode count for nothing in release mode.
-    const held = (await purchases.heldBy(accountId)).filter(
-      ({ store }) => store !== "test" || acceptsTestStore,
-    );
+    const held = stored.filter(({ store }) => store !== "test" || acceptsTestStore);
     const failures: unknown[] = [];
     const statements = await Promise.all(
       held.map(async (known) => {
@@ -97,11 +95,10 @@ export function entitlementService(dependencies: Dependencies) {
 
   /** A move is reported for as long as a session lasts, so every phone that was signed in can hear of it. */
   async function current(accountId: string): Promise<AccountEntitlement> {
-    const [entitlement, move] = await Promise.all([
-      entitlementOf(accountId),
-      purchases.lastMove(accountId, new Date(now().getTime() - SESSION_MS)),
-    ]);
-    return { ...entitlement, move: move && { direction: move.direction, at: move.movedAt.toISOString() } };
+    const { held, move } = await purchases.holdingsOf(accountId);
+    const entitlement = await entitlementOf(held);
+    if (!move || now().getTime() - move.movedAt.getTime() >= SESSION_MS) return entitlement;
+    return { ...entitlement, move: { direction: move.direction, at: move.movedAt.toISOString() } };
   }
 
   return {
