@@ -58,7 +58,8 @@ async function expectProgress(page: Page, { unit, workouts, weeks, hours, thisWe
   await page.getByRole("button", { name: /^Choose a lift/ }).click();
   const rows = page.getByRole("dialog").getByRole("button", { name: new RegExp(` ${unit}$`) });
   await expect(rows).toHaveCount(lifts.length);
-  expect((await labelsOf(rows)).sort()).toEqual(
+  const withoutMuscles = (label: string) => label.replace(/, .*, /, ", ");
+  expect((await labelsOf(rows)).map(withoutMuscles).sort()).toEqual(
     lifts
       .map(
         ({ exercise, maxes }) => `${exercise.name}, ${Math.max(...maxes.map(({ value }) => value))} ${unit}`,
