@@ -97,6 +97,25 @@ describe("with --json", () => {
     });
   });
 
+  it("plans for a gym and spared joints, says what the gym lacks, and names a bad tag", async () => {
+    const ask = (changes) => planLine({ profile: { ...PROFILE, ...changes } });
+    const lines = [ask({ gear: [" Band "], spare: ["knees"] }), ask({ gear: [] }), ask({ gear: ["rope"] })];
+    const [bands, nothing, bad] = parsed(await coach(["plan", "--json"], lines.join("\n")));
+    const moves = bands.cycles[0].sessions.flatMap(({ items }) =>
+      items.map(({ exerciseId }) => catalog.find(({ id }) => id === exerciseId)),
+    );
+    expect(new Set(moves.flatMap(({ equipment }) => equipment))).toEqual(new Set(["band", "bodyweight"]));
+    expect(moves.map(({ movement }) => movement)).not.toContain("lunge");
+    expect(nothing.cycles[0].why.gaps).toContainEqual({
+      topic: "back",
+      text: expect.stringContaining("A band"),
+    });
+    expect(bad.error).toMatch(/^gear must be one of: dumbbell/);
+    expect(await coach(["plan", "--gear", "Dumbbell, pull-up bar", "--spare", "lower back"])).toMatch(
+      /Pull-Up|Chin-Up/,
+    );
+  });
+
   it("answers an advice request", async () => {
     const range = { repLow: 8, repHigh: 12 };
     const history = [

@@ -97,7 +97,7 @@ const PLANTED = [
   ["coaching",      "near-twins",           {}, setItem(4, { exerciseId: "dumbbell-bench-press" })],
   ["phase",         "for 4–6 reps",         {}, setItem(2, { exerciseId: "push-up" }), 2],
   ["phase",         "a small lift",         {}, setItem(3, { exerciseId: "face-pull" }), 2],
-  ["phase",         "under 30 s",           {}, setItem(9, { exerciseId: "plank" }), 2],
+  ["phase",         "is a hold",            {}, setItem(9, { exerciseId: "plank" }), 2],
   ["phase",         "sets of 20",           {}, setItem(0, { exerciseId: "barbell-front-squat" }), 3],
   ["specification", "a spared joint",       { spare: ["knees"] }, setItem(0, { exerciseId: "walking-lunge" })],
   ["specification", "more than the gym",    { gear: ["machine", "cable"] }, setItem(0, { exerciseId: "goblet-squat" })],

@@ -22,12 +22,14 @@ export const continuity: Check = function* ({ unfocused, previous, earned }) {
   if (!previous) return;
   const before = exercisesOf(previous.unfocused);
   const now = exercisesOf(unfocused);
-  // A step that comes in may need the place of a lift for the same muscle.
+  // A step that comes in may need the place of a like lift.
   const steps = [...now.all].filter((exercise) => earned.includes(exercise.id) && !before.all.has(exercise));
   const stays = (exercise: Exercise) =>
     now.all.has(exercise) ||
     earned.includes(exercise.nextProgression ?? "") ||
-    steps.some(({ muscles }) => muscles[0] === exercise.muscles[0]);
+    steps.some(
+      ({ muscles, movement }) => muscles[0] === exercise.muscles[0] || movement === exercise.movement,
+    );
   if (!before.mains.some(stays)) yield "no main lift stays";
   for (const exercise of before.mains)
     if (!stays(exercise) && phaseAllows(exercise, unfocused.phase))

@@ -43,8 +43,8 @@ const LIMITS: readonly Limit[] = [
   },
   {
     where: /^nothing$/,
-    gaps: ["biceps", "triceps", "side_delts"],
-    why: "Curls and lateral raises need a weight, and triceps work pairs with a curl.",
+    gaps: ["side_delts"],
+    why: "Lateral raises need dumbbells, a band or a cable.",
   },
   {
     where: /^(a kettlebell|barbell and bench)$/,
@@ -59,12 +59,20 @@ const LIMITS: readonly Limit[] = [
   },
   {
     where: /^(nothing|bands|a kettlebell|barbell and bench|dumbbells)$/,
-    gaps: ["chest_focus", "shoulders_focus", "arms_focus", "quads_focus", "calves_focus"],
+    gaps: [
+      "chest_focus",
+      "back_focus",
+      "shoulders_focus",
+      "arms_focus",
+      "quads_focus",
+      "hamstrings_focus",
+      "calves_focus",
+    ],
     why: TOO_FEW_FOR_FOCUS,
   },
   {
-    where: /^(nothing|machines and cables)$/,
-    gaps: ["back_focus", "hamstrings_focus", "quads_focus"],
+    where: /^(machines and cables|dumbbells, a bar and bands)$/,
+    gaps: ["quads_focus"],
     why: TOO_FEW_FOR_FOCUS,
   },
   {
@@ -73,15 +81,20 @@ const LIMITS: readonly Limit[] = [
     why: "Most free-weight isolation moves for the focus area load the spared joint.",
   },
   {
-    where: /^(nothing|bands|a kettlebell)$/,
+    where: /^(nothing|bands|a kettlebell|barbell and bench)$/,
     gaps: ["variety"],
     why: "The plan already uses most of the sound moves that the gym has.",
   },
   {
-    where: /^(nothing|a kettlebell|barbell and bench)$/,
+    where: /^(nothing|a kettlebell|barbell and bench|dumbbells)$/,
     gaps: ["length"],
     when: ({ daysPerWeek }) => daysPerWeek >= 5,
     why: "The gym's few moves bring their muscles to the weekly ceiling before a long session is filled.",
+  },
+  {
+    where: /sparing shoulders/,
+    gaps: ["heavy_lifts"],
+    why: "The one overhead press left, on the landmine, is no lift for 4–6 reps.",
   },
   {
     where: /sparing knees/,
@@ -103,9 +116,30 @@ const LIMITS: readonly Limit[] = [
   {
     where: EVERYWHERE,
     gaps: MAJOR_PROMISES,
-    detail: /of the chosen length|is dropped/,
-    when: (profile, detail) => isEarning(profile, detail) && profile.sessionMinutes <= 45,
-    why: "Earned steps come in whatever else must give, and several at once can crowd a session of 45 minutes or less.",
+    detail: /of the chosen length|is dropped|has no place/,
+    when: (profile, detail) =>
+      isEarning(profile, detail) &&
+      (profile.focusAreas.length > 0 || !detail.includes("has no place")) &&
+      (profile.sessionMinutes <= 45 || profile.daysPerWeek === 2),
+    why: "Earned steps come in whatever else must give, and several at once can crowd a short session or a two-day week.",
+  },
+  {
+    where: /^(nothing|barbell and bench)$/,
+    detail: /rare variant/,
+    why: "A pair's second move has to be bodyweight, and there are few to choose from.",
+  },
+  {
+    where: /^(nothing|bands|a kettlebell|barbell and bench)$/,
+    detail: /takes 1[12]\d% of/,
+    when: ({ focusAreas, sessionMinutes, cardioType }) =>
+      focusAreas.length > 0 && sessionMinutes === 45 && cardioType !== "none",
+    why: "Its leg moves go a side at a time, and with focus's sets and cardio they can pass 45 minutes by over a tenth.",
+  },
+  {
+    where: EVERYWHERE,
+    detail: /near-twins/,
+    when: isEarning,
+    why: "An earned step with a block of its own can need a third partner for one muscle.",
   },
 ];
 

@@ -22,6 +22,6 @@ export const suitsPhase: Check = function* ({ profile, cycle, unfocused, earned 
         yield { gap: "heavy_lifts", detail: `${found} is no main lift for 4–6 reps` };
       if (isSmallLift(exercise) && hasFullGym(profile) && profile.daysPerWeek <= 4)
         yield `${found} is a small lift in strength`;
-      if (exercise.timed) yield `${found} would be held for under 30 s`;
+      if (exercise.timed) yield `${found} is a hold, which has no sets of 4–6`;
     }
 };

@@ -52,29 +52,23 @@ const contextFor = (profile: Profile): PlanContext => ({ profile, today: "2027-0
 
 const firstPlanFor = (profile: Profile) => startProgramme(contextFor(profile));
 
-/**
- * Successive cycles. `earns` names the exercises whose harder step is earned in each. With `cardioCycles`, the second
- * cycle has the cardio of someone who has done that many more.
- */
-function successiveCycles(
-  profile: Profile,
-  cardioCycles: number,
-  earns: (plan: Programme) => string[] = () => [],
-): Programme[] {
-  const { cycle, memory } = firstPlanFor(profile);
-  const run = [{ cycle, memory }];
-  const ahead = (plan: Programme) =>
-    plan.cycle === cycle ? { cycle, memory: { ...plan.memory, cardioCycles } } : plan;
+type Memory = Programme["memory"];
+
+/** Successive cycles. `change` alters what each remembers before the next is made. */
+function successiveCycles(profile: Profile, change: (plan: Programme) => Partial<Memory>): Programme[] {
+  const run = [firstPlanFor(profile)];
   for (let last = run[0]; last && run.length < CYCLES; last = run.at(-1))
     run.push(
-      ...forecast(ahead(earns(last).reduce(recordEarnedProgression, last)), 2, contextFor(profile)).slice(1),
+      ...forecast({ ...last, memory: { ...last.memory, ...change(last) } }, 2, contextFor(profile)).slice(1),
     );
   return run;
 }
 
-/** Every exercise of the plan without focus, or every second or third one. */
-const earningEvery = (stride: number) => (plan: Programme) =>
-  [...new Set(plan.memory.lineup.map(({ exerciseId }) => exerciseId))].filter((_, at) => at % stride === 0);
+/** The steps after earning one on every exercise of the plan, or on every second or third. */
+const earningEvery = (stride: number, plan: Programme): Memory["progressions"] =>
+  [...new Set(plan.memory.lineup.map(({ exerciseId }) => exerciseId))]
+    .filter((_, at) => at % stride === 0)
+    .reduce(recordEarnedProgression, plan).memory.progressions;
 
 /** Audits a case over three cycles: plain, regenerated, with earned steps and with focus, with and without cardio. */
 export function sweepCase({ place, profile: base }: Case, seed: number, depth: Depth): SweepResult {
@@ -130,8 +124,13 @@ export function sweepCase({ place, profile: base }: Case, seed: number, depth: D
     ...sampleOf(FOCUS_AREAS, depth.singleAreas, seed).map((area) => [area]),
     ...sampleOf(FOCUS_PAIRS, depth.areaPairs, seed),
   ];
-  const runFor = (profile: Profile, earns?: (plan: Programme) => string[]) =>
-    successiveCycles(profile, seed % 7 < 3 ? LONGEST_CARDIO_LADDER : 0, earns);
+  // Some runs jump to the longest cardio, which would otherwise take more than three cycles.
+  const jump = seed % 7 < 3 ? LONGEST_CARDIO_LADDER : 0;
+  const runFor = (profile: Profile, steps?: (plan: Programme) => Memory["progressions"] | undefined) =>
+    successiveCycles(profile, (plan) => ({
+      cardioCycles: plan.memory.cardioCycles + jump,
+      progressions: steps?.(plan) ?? [],
+    }));
   const plainRuns = [base, { ...base, cardioType }].map((profile, side) => {
     // Seeds run through the four session lengths fastest, so a turn lasts for more than four.
     const hasTurn = (turn: number) =>
@@ -142,10 +141,14 @@ export function sweepCase({ place, profile: base }: Case, seed: number, depth: D
     for (const [turn, focusAreas] of focusChoices.entries())
       if (hasTurn(turn)) auditRun(runFor({ ...profile, focusAreas }), plain);
     if (hasTurn(1)) {
-      const earns = earningEvery(1 + (seed % 3));
-      const earning = runFor(profile, earns);
+      const earning = runFor(profile, (plan) => earningEvery(1 + (seed % 3), plan));
+      const sameSteps = ({ cycle }: Programme) => earning[cycle.index]?.memory.progressions;
       auditRun(earning, earning, "earning, ");
-      auditRun(runFor({ ...profile, focusAreas: focusChoices.at(-1) ?? [] }, earns), earning, "earning, ");
+      auditRun(
+        runFor({ ...profile, focusAreas: focusChoices.at(-1) ?? [] }, sameSteps),
+        earning,
+        "earning, ",
+      );
     }
     return plain;
   });

@@ -22,11 +22,6 @@ const SMALL_MOVEMENTS = new Set<Movement>([
   "anti_rotation",
 ]);
 
-const NEEDS_A_STATION = new Set<Movement>(["leg_curl", "leg_extension", "crunch", "leg_raise"]);
-
-/** Hard enough that five reps are a full set. */
-const HARD_WITHOUT_A_STATION = new Set(["nordic-hamstring-curl"]);
-
 const isAtStation = ({ equipment }: Exercise) =>
   equipment.some((piece) => ["machine", "cable", "pull_up_bar", "dip_bars"].includes(piece));
 
@@ -34,7 +29,10 @@ const isAtStation = ({ equipment }: Exercise) =>
 export function isSmallLift(exercise: Exercise): boolean {
   const { id, movement, muscles } = exercise;
   if (SMALL_MOVEMENTS.has(movement)) return true;
-  if (NEEDS_A_STATION.has(movement)) return !isAtStation(exercise) && !HARD_WITHOUT_A_STATION.has(id);
+  if (movement === "crunch" || movement === "leg_raise") return !isAtStation(exercise);
+  // Five Nordic curls or sissy squats are a full set. A dumbbell between the feet is not to be loaded.
+  if (movement === "leg_curl" || movement === "leg_extension")
+    return !isAtStation(exercise) && (exercise.equipment[0] !== "bodyweight" || exercise.difficulty === 1);
   if (movement === "high_row") return muscles[0] === "rear_delts";
   return movement === "triceps_extension" && id.includes("kickback");
 }

@@ -1,12 +1,11 @@
 // What a gym keeps a plan from holding, and the cheap equipment that would mend it.
-import type { Equipment, Exercise } from "../catalog";
+import type { Equipment } from "../catalog";
 import { gearOf, PRESET_GEAR, type Profile } from "../profile";
 import { withoutLineup, type DesignMemory } from "./design/memory";
 import { isMainLift, movesOf } from "./design/model";
+import { tagsOf } from "./design/tally";
 import { designWeek, type WeekDesign } from "./design/week";
-import { isBigLift } from "./muscles";
 import type { Cycle } from "./types";
-import { setCredit } from "./volume";
 
 export type GapTopic = WeekDesign["unmet"][number] | "heavy_lifts";
 
@@ -51,14 +50,10 @@ function problemOf(topic: GapTopic): string {
   );
 }
 
-const needsNothing = ({ equipment }: Exercise) => equipment.every((piece) => piece === "bodyweight");
-
 export function gapTopicsOf({ unmet, days, phase, pool }: WeekDesign): GapTopic[] {
   const moves = days.flatMap(movesOf);
   const topics = new Set<GapTopic>(unmet);
-  // Rows on a door frame count as sets, but they soon get too easy.
-  const pulls = moves.filter(({ exercise }) => isBigLift(exercise) && setCredit(exercise, "back") === 1);
-  if (pulls.every(({ exercise }) => needsNothing(exercise))) topics.add("back");
+  if (!moves.some(({ exercise }) => tagsOf(exercise).includes("loaded back"))) topics.add("back");
   if (
     phase === "strength" &&
     moves.some((move) => isMainLift(move) && !move.exercise.heavy && !pool.isEarned(move.exercise))

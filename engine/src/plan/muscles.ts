@@ -50,3 +50,7 @@ export function dayKindsFor(muscle: Muscle): readonly SessionKind[] {
   if (UPPER_BODY.includes(muscle)) return ["full_body", "upper", "push", "pull"];
   return muscle === "abs" || muscle === "obliques" ? SESSION_KINDS : ["full_body", "lower", "legs"];
 }
+
+/** A row on a door frame, a towel or a table. It counts as sets, but soon gets too easy. */
+export const isHouseholdRow = ({ pattern, equipment }: Exercise): boolean =>
+  pattern === "pull" && equipment.length === 1 && equipment[0] === "bodyweight";

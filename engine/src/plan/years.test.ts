@@ -62,7 +62,7 @@ const ACTIONS = {
     return choice ? swapExercise(p, { itemId: id, exerciseId: choice.exercise.id, scope }) : p;
   },
   exclude: (p, context, dice) => plan.excludeExercise(p, anyItem(p, dice).exerciseId, context),
-  allow: (p, _, dice) => plan.allowExercise(p, pick(p.memory.excluded, dice)),
+  allow: (p, context, dice) => plan.allowExercise(p, pick(p.memory.excluded, dice), context),
   earn: (p, _, dice) => plan.recordEarnedProgression(p, anyItem(p, dice).exerciseId),
   move(p, context, dice) {
     const { id, status } = pick(open(p), dice);

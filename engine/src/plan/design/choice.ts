@@ -80,10 +80,7 @@ function companyPoints(exercise: Exercise, vacancy: Vacancy, criteria: Criteria)
     points += POINTS.oneSideInHalfAnHour;
   if (!partner) return points;
   return (
-    points +
-    (slot === "A"
-      ? pairMerit(exercise, partner, pool.oneDumbbellPair)
-      : pairMerit(partner, exercise, pool.oneDumbbellPair))
+    points + (slot === "A" ? pairMerit(exercise, partner, pool.gym) : pairMerit(partner, exercise, pool.gym))
   );
 }
 

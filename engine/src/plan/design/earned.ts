@@ -50,12 +50,19 @@ export function seatArrivals(
     });
   };
 
+  // Another phase may have another kind of block in that place.
+  const steps = arrivals.map(({ step, own }) => ({
+    step,
+    own: own.filter(
+      ({ role, slot }) => (slot === "A" && isCompound(step)) || role.leads.includes(step.muscles[0]),
+    ),
+  }));
   // Main lifts first, so that no accessory's step takes a place that they need.
   for (const slot of ["A", "B"])
-    for (const { step, own } of arrivals)
+    for (const { step, own } of steps)
       for (const seat of own) if (seat.slot === slot && blendsIn(step, seat.day)) seating.offer(seat, step);
 
-  for (const { step, own } of arrivals) {
+  for (const { step, own } of steps) {
     // A heavy lift is no light antagonist.
     const seats = [...own, ...likeSeats(step)].filter(
       (seat) => own.includes(seat) || seat.slot === "A" || !isCompound(step) || !isThemed(seat.day.kind),

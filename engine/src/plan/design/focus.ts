@@ -3,7 +3,7 @@ import { FOCUS_MUSCLES, type FocusArea } from "../../profile";
 import { dayKindsFor } from "../muscles";
 import { WEEKS_PER_CYCLE } from "../phases";
 import type { FocusMoves } from "../types";
-import { bestFor, type Criteria } from "./choice";
+import { bestFor, type Criteria, type Vacancy } from "./choice";
 import { canShareBlock, hasTwin } from "./clashes";
 import { FEWEST_SETS, isMainLift, LENGTH, MOST_BLOCKS, movesOf, type Block } from "./model";
 import { roleLike, ROLES, type Role } from "./roles";
@@ -217,8 +217,14 @@ class FocusPlanner {
       partner: rotation[0],
       session: exercisesOf(day),
     } as const;
-    const hasRoom = (exercise: Exercise) => accepts(exercise) && this.week.hasRoomFor(day, exercise);
-    return bestFor({ ...vacancy, accepts: hasRoom }, criteria) ?? bestFor({ ...vacancy, accepts }, criteria);
+    return this.bestWithRoom({ ...vacancy, accepts }, day);
+  }
+
+  /** Prefers a move whose muscle has sets to spare. */
+  private bestWithRoom(vacancy: Vacancy, day: GrowingDay): Exercise | undefined {
+    const accepts = (exercise: Exercise) =>
+      (vacancy.accepts?.(exercise) ?? true) && this.week.hasRoomFor(day, exercise);
+    return bestFor({ ...vacancy, accepts }, this.criteria) ?? bestFor(vacancy, this.criteria);
   }
 
   /** Gives each of a move's regular places to a stand-in. False, and no change, when one of them has none. */
@@ -244,14 +250,15 @@ class FocusPlanner {
               session: exercisesOf(day),
               accepts,
             };
-            return { day, block, move, standIn: bestFor(vacancy, criteria) };
+            return { day, block, move, standIn: this.bestWithRoom(vacancy, day) };
           }),
       ),
     );
     if (changes.some(({ standIn }) => !standIn)) return false;
     for (const { day, block, move, standIn = old } of changes) {
       week.changeExercise(day, move, standIn);
-      if (!block.focus && !worksFocus(standIn, criteria)) week.changeSets(day, move, -1);
+      if (!block.focus)
+        week.changeSets(day, move, FEWEST_SETS + (worksFocus(standIn, criteria) ? 1 : 0) - move.sets);
     }
     return true;
   }

@@ -1,19 +1,21 @@
 // What the generator remembers, and how each event changes it.
 import * as v from "valibot";
+import { isExerciseId } from "../../catalog";
 import { FOCUS_AREAS, gearOf, profileSchema, type Profile } from "../../profile";
 import { cycleEditsSchema, NO_EDITS } from "../editsSchema";
 
-const idsSchema = v.array(v.string());
-const replacementSchema = v.object({ from: v.string(), to: v.string() });
+const idSchema = v.pipe(v.string(), v.check(isExerciseId, "The plan names an unknown exercise."));
+const idsSchema = v.array(idSchema);
+const replacementSchema = v.object({ from: idSchema, to: idSchema });
 
 export const lineupEntrySchema = v.object({
   dayNo: v.number(),
   /** In the day's template. Sessions may train their blocks in another order. */
   blockNo: v.number(),
   slot: v.picklist(["A", "B"]),
-  exerciseId: v.string(),
+  exerciseId: idSchema,
   /** The exercise that lost this place to an exclusion, a joint or the phase, and gets it back when it may. */
-  standsInFor: v.optional(v.string()),
+  standsInFor: v.optional(idSchema),
 });
 
 export const designMemorySchema = v.object({
@@ -29,11 +31,11 @@ export const designMemorySchema = v.object({
   /** Each area's added move, from week 1. */
   focusMoves: v.record(v.picklist(FOCUS_AREAS), idsSchema),
   /** Every exercise of the previous cycle's last week. */
-  lastWeek: idsSchema,
+  lastWeek: v.array(v.string()),
   /** How many earlier cycles had cardio. */
   cardioCycles: v.number(),
   /** See `PlanContext`. */
-  familiar: idsSchema,
+  familiar: v.array(v.string()),
   /** "Never give me this exercise." */
   excluded: idsSchema,
   cycleSwaps: v.array(replacementSchema),

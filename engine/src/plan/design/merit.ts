@@ -9,7 +9,7 @@ import {
   type Movement,
 } from "../../catalog";
 import { gearOf, type Profile } from "../../profile";
-import { isBigLift, isCompound } from "../muscles";
+import { isBigLift, isCompound, isHouseholdRow } from "../muscles";
 import type { Phase } from "../types";
 import type { Setting } from "./model";
 
@@ -43,14 +43,14 @@ const LEVEL = {
   bodyweightTooHardForTheReps: -8,
   bodyweightChallenge: 6,
   /** For each level of difficulty under 3. */
-  easyBodyweight: { compound: -7, hold: -2, other: -3 },
+  easyBodyweight: { bigLift: -7, hold: -2, other: -3 },
 };
 
 const ENDURANCE = { feat: -80, oneSide: -4, holdOnEachSide: -14 };
 
 const STRENGTH = {
   band: -25,
-  goodMorning: -45,
+  goodMorning: -75,
   easyBodyweight: -45,
   hardBodyweight: -10,
   bigLiftThatLoadsBadly: -40,
@@ -68,6 +68,10 @@ const MAIN_LIFT = {
   notHeavy: -40,
   /** A bar is more than a beginner needs, or anyone on one leg. */
   needlessBar: -6,
+  /** A trained lifter soon outgrows a leg lift with a weight in the hands. */
+  lightLegLift: -10,
+  /** In a two-day week the squat has to work the glutes too. */
+  quadsAloneInTwoDays: -60,
   /** A press is paired with a pulldown or row, which needs a station of its own. */
   pressAtStation: -5,
   tools: {
@@ -102,11 +106,17 @@ export function canLead(exercise: Exercise, phase: Phase): boolean {
   return exercise.difficulty < (exercise.loadType === "bodyweight" ? 3 : 4);
 }
 
+const isLightLegLift = ({ pattern, equipment, difficulty, unilateral }: Exercise) =>
+  (pattern === "squat" || pattern === "hinge") &&
+  (equipment[0] === "dumbbell" || equipment[0] === "kettlebell") &&
+  difficulty === 1 &&
+  !unilateral;
+
 function levelMerit(exercise: Exercise, { profile, phase }: Setting): number {
-  const { loadType, difficulty, timed, pattern, unilateral } = exercise;
+  const { loadType, difficulty, timed } = exercise;
   const tool = exercise.equipment[0];
   if (profile.experience === "beginner") {
-    if (difficulty > 1 || !isCompound(exercise)) return 0;
+    if (difficulty > 1 || !isBigLift(exercise)) return 0;
     return tool === "bodyweight" ? LEVEL.unloadedForBeginner : LEVEL.easyToLearn;
   }
   const level = profile.experience === "advanced" ? 2 : 1;
@@ -118,14 +128,12 @@ function levelMerit(exercise: Exercise, { profile, phase }: Setting): number {
         ? LEVEL.bodyweightTooHardForTheReps
         : LEVEL.bodyweightChallenge;
     return (
-      LEVEL.easyBodyweight[isCompound(exercise) ? "compound" : timed ? "hold" : "other"] *
+      LEVEL.easyBodyweight[isBigLift(exercise) ? "bigLift" : timed ? "hold" : "other"] *
       (3 - difficulty) *
       level
     );
   }
-  const isHandHeld = tool === "dumbbell" || tool === "kettlebell";
-  const isLegLift = pattern === "squat" || pattern === "hinge";
-  return isLegLift && isHandHeld && difficulty === 1 && !unilateral ? LEVEL.lightLegLift * level : 0;
+  return isLightLegLift(exercise) ? LEVEL.lightLegLift * level : 0;
 }
 
 function phaseMerit(exercise: Exercise, phase: Phase): number {
@@ -153,10 +161,9 @@ const MACHINE_WORK: readonly Movement[] = [
 ];
 
 function makeshiftMerit(exercise: Exercise, profile: Profile): number {
-  const { equipment, pattern, movement } = exercise;
+  const { equipment, movement } = exercise;
   const gear = gearOf(profile);
-  if (pattern === "pull" && equipment.length === 1 && equipment[0] === "bodyweight")
-    return MAKESHIFT.householdRow;
+  if (isHouseholdRow(exercise)) return MAKESHIFT.householdRow;
   if (equipment[0] === "band" && gear.includes("cable")) return MAKESHIFT.bandBesideCables;
   if (MACHINE_WORK.includes(movement))
     return gear.includes("machine") && !isAtStation(exercise) ? MAKESHIFT.floorBesideMachines : 0;
@@ -192,6 +199,10 @@ export function mainLiftMerit(exercise: Exercise, { profile, phase }: Setting): 
   return (
     (needsNoBar && tool === "barbell" ? MAIN_LIFT.needlessBar : (MAIN_LIFT.tools[profile.goal][tool] ?? 0)) +
     (exercise.pattern === "push" && isAtStation(exercise) ? MAIN_LIFT.pressAtStation : 0) +
+    (profile.experience !== "beginner" && isLightLegLift(exercise) ? MAIN_LIFT.lightLegLift : 0) +
+    (profile.daysPerWeek === 2 && exercise.pattern === "squat" && exercise.muscles.length === 1
+      ? MAIN_LIFT.quadsAloneInTwoDays
+      : 0) +
     (exercise.heavy || phase === "endurance" ? 0 : MAIN_LIFT.notHeavy)
   );
 }
@@ -221,9 +232,20 @@ export function crowdingMerit(
   return backIsTired || session.filter(needsBarbell).length >= 2 ? SESSION.anotherBarbell : 0;
 }
 
-/** A gym without machines or cables is taken for a home, with one pair of adjustable dumbbells. */
-export const hasOneDumbbellPair = (profile: Profile): boolean =>
-  !gearOf(profile).some((piece) => piece === "machine" || piece === "cable");
+export interface GymTraits {
+  /** A gym without machines or cables is taken for a home, with one pair of adjustable dumbbells. */
+  oneDumbbellPair: boolean;
+  /** With no free weights, a good pair has to hold two stations. */
+  hasOnlyStations: boolean;
+}
+
+export function traitsOf(profile: Profile): GymTraits {
+  const has = (...pieces: Equipment[]) => gearOf(profile).some((piece) => pieces.includes(piece));
+  return {
+    oneDumbbellPair: !has("machine", "cable"),
+    hasOnlyStations: !has("dumbbell", "barbell", "kettlebell"),
+  };
+}
 
 /** Moves of one class can usually share a pair of dumbbells. */
 function weightClassOf(exercise: Exercise): "light" | "medium" | "heavy" {
@@ -241,14 +263,14 @@ const needsReloading = (a: Exercise, b: Exercise) =>
   weightClassOf(a) !== weightClassOf(b);
 
 /** A pair should hold neither two stations of a busy gym nor one pair of dumbbells at two weights. */
-export function pairMerit(a: Exercise, b: Exercise, oneDumbbellPair: boolean): number {
+export function pairMerit(a: Exercise, b: Exercise, { oneDumbbellPair, hasOnlyStations }: GymTraits): number {
   if (needsBarbell(b))
     return isAtStation(a)
       ? PAIR.barbellWithStation
       : isCompound(b)
         ? PAIR.barbellLiftInSlotB
         : PAIR.barbellIsolationInSlotB;
-  if (isAtStation(b))
+  if (isAtStation(b) && !hasOnlyStations)
     return isAtStation(a) ? PAIR.twoStations : needsBarbell(a) ? PAIR.stationWithBarbell : 0;
   return oneDumbbellPair && needsReloading(a, b) ? PAIR.reloadingDumbbells : 0;
 }

@@ -9,7 +9,7 @@ import {
 import { DIFFICULTY_CAP, gearOf, PRESET_GEAR, suits } from "../../profile";
 import { isCompound } from "../muscles";
 import type { Replacement } from "../types";
-import { fitnessOf, hasOneDumbbellPair, mainLiftMerit, reputationOf } from "./merit";
+import { fitnessOf, mainLiftMerit, reputationOf, traitsOf, type GymTraits } from "./merit";
 import type { Setting } from "./model";
 
 /** Points, on the scale of `merit.ts`. An earned step or a familiar lift is a staple, whatever its reputation. */
@@ -51,7 +51,7 @@ export interface Pool {
   /** Both lists have the most merit first. */
   of: (movement: Movement) => readonly Candidate[];
   ledBy: (muscle: Muscle) => readonly Candidate[];
-  oneDumbbellPair: boolean;
+  gym: GymTraits;
 }
 
 interface History {
@@ -73,7 +73,7 @@ export function poolFor(setting: Setting, history: History): Pool {
   const cap = DIFFICULTY_CAP[profile.experience];
   const canSwapIn = (exercise: Exercise) =>
     !barred.has(exercise.id) && (hasEverything || suits(exercise, profile));
-  // Five reps' worth of seconds is too short for a hold.
+  // A hold lasts 30 s or more, which is no set of five.
   const suitsPhase = (exercise: Exercise) =>
     phase === "strength" ? !exercise.timed : phase !== "endurance" || !failsWhenTired(exercise);
   const allows = (exercise: Exercise) =>
@@ -119,6 +119,6 @@ export function poolFor(setting: Setting, history: History): Pool {
     isArriving: ({ id }) => arriving.has(id),
     of: lookUp(byMovement),
     ledBy: lookUp(byLead),
-    oneDumbbellPair: hasOneDumbbellPair(profile),
+    gym: traitsOf(profile),
   };
 }

@@ -24,17 +24,19 @@ const some = (topic: PromiseTopic, tag: Tag): WeekPromise => ({
   missing: ({ tally }) => (tally.of(tag) > 0 ? 0 : 1),
 });
 
+const onTwoDays = (topic: PromiseTopic, tag: Tag): WeekPromise => ({
+  topic,
+  tag,
+  missing: ({ days }) =>
+    Math.max(
+      0,
+      days.reduce((left, { tally }) => left - (tally.of(tag) > 0 ? 1 : 0), DAYS_A_MUSCLE),
+    ),
+});
+
 /** The promises that depend only on which blocks are trained. */
 export function coverageFor({ profile, phase }: Setting): WeekPromise[] {
-  const promises = MAJOR_GROUPS.map((group): WeekPromise => {
-    const tag = `direct ${group}` as const;
-    const missing = ({ days }: Workload) =>
-      Math.max(
-        0,
-        days.reduce((left, { tally }) => left - (tally.of(tag) > 0 ? 1 : 0), DAYS_A_MUSCLE),
-      );
-    return { topic: group, tag, missing };
-  });
+  const promises = MAJOR_GROUPS.map((group) => onTwoDays(group, `direct ${group}`));
   promises.push(...PATTERNS.map((pattern) => some(pattern, `${pattern} pattern`)));
   if (gearOf(profile).some((piece) => piece === "pull_up_bar" || piece === "cable" || piece === "machine"))
     promises.push(some("vertical_pull", "vertical_pull"));
@@ -44,6 +46,9 @@ export function coverageFor({ profile, phase }: Setting): WeekPromise[] {
     promises.push(...SMALL_GROUPS.map((group) => some(group, `own ${group}`)));
   return promises;
 }
+
+/** Kept only where that takes nothing from the other promises. */
+export const LOADED_BACK_WORK = onTwoDays("back", "loaded back");
 
 /** Each major muscle's fewest weekly sets. */
 export const floorsFor = (setting: Setting): WeekPromise[] =>

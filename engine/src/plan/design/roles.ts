@@ -56,7 +56,7 @@ export const ROLES = {
   quadWork:       role(["quads"], ["leg_extension", "lunge", "leg_press", "squat"]),
   legExtension:   role(["quads"], ["leg_extension"]),
   hipRest:        role(["quads", ...CORE], ["leg_extension"], ["leg_raise", "crunch", "plank"]),
-  hamstringHinge: role(["hamstrings"], ["romanian_deadlift"], ["good_morning", "leg_curl"]),
+  hamstringHinge: role(["hamstrings"], ["romanian_deadlift"], ["good_morning", "hip_extension", "leg_curl"]),
   legCurl:        role(["hamstrings"], ["leg_curl", "hip_extension"], ["romanian_deadlift", "good_morning"]),
   hamstringWork:  role(["hamstrings"], ["leg_curl", "romanian_deadlift"], ["hip_extension"]),
   deadlift:       role(["glutes"], ["deadlift", "swing"], ["hip_thrust"]),

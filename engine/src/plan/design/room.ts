@@ -110,7 +110,7 @@ export class RoomMaker {
     return false;
   }
 
-  /** Gives the slot B of one block to a move for a muscle with sets to spare. */
+  /** Gives the slot B of one block to a move of another kind, for a muscle with sets to spare. */
   private replacePartner(days: GrowingDay[], concerns: (move: Move) => boolean): boolean {
     const { week, criteria } = this;
     const rotating = week.days.flatMap(movesOf).flatMap(({ rotation }) => rotation ?? []);
@@ -220,7 +220,13 @@ export class RoomMaker {
     const isAccessory = (move: Move, block: Block) => !block.focus && !isBigLift(move.exercise);
 
     if (!movesOf(day).some(({ exercise }) => worksFocus(exercise, week.setting))) return;
-    if (sessionMinutes > 30) this.dropUntilItCanFit(day);
+    if (sessionMinutes > 30) {
+      this.dropUntilItCanFit(day);
+      while (
+        secondsOverWhenLean(day.blocks, week) > 0 &&
+        this.replacePartner([day], ({ exercise }) => exercise.unilateral)
+      );
+    }
     cutWhileOver(LENGTH.wanted, () => changeRests("full", "usual") || this.trimSet([day], isAccessory));
     cutWhileOver(
       LENGTH.most,

@@ -1,7 +1,8 @@
 import type { Exercise } from "../../catalog";
+import { dayKindsFor, isBigLift, isCompound } from "../muscles";
 import type { Position, SessionKind } from "../types";
 import { fitsVacancy, type Vacancy } from "./choice";
-import { FEWEST_BLOCKS, isThemed, type Setting } from "./model";
+import { FEWEST_BLOCKS, isThemed, MOST_BLOCKS, type Setting } from "./model";
 import { ROLES, type Role } from "./roles";
 import { templatesFor } from "./templates";
 
@@ -14,6 +15,8 @@ export interface Seat {
   exercise?: Exercise;
   /** See `LineupEntry`. */
   standsInFor?: string;
+  /** Its exercise is an accessory that the week already had twice. */
+  isRepeat?: boolean;
 }
 
 export class SeatPair {
@@ -53,13 +56,20 @@ export class Seating {
   constructor(private readonly setting: Setting) {
     this.days = templatesFor(setting).map(({ kind, pairs }, at) => {
       const day: DaySeats = { dayNo: at + 1, kind, pairs: [], session: [] };
-      for (const [a, b] of pairs) this.addPair(day, ROLES[a], ROLES[b]);
+      pairs.forEach(
+        (roles, blockAt) => roles && this.addPair(day, ROLES[roles[0]], ROLES[roles[1]], blockAt + 1),
+      );
       return day;
     });
   }
 
   addPair(day: DaySeats, a: Role, b: Role, blockNo?: number): SeatPair {
-    const pair = new SeatPair(day, blockNo ?? Math.max(0, ...day.pairs.map((other) => other.blockNo)) + 1, a, b);
+    const pair = new SeatPair(
+      day,
+      blockNo ?? Math.max(MOST_BLOCKS, ...day.pairs.map((other) => other.blockNo)) + 1,
+      a,
+      b,
+    );
     day.pairs.push(pair);
     return pair;
   }
@@ -67,7 +77,18 @@ export class Seating {
   vacancyAt(seat: Seat): Vacancy {
     const { slot, role, day } = seat;
     const partner = otherSeat(seat).exercise;
-    return { slot, role, isLight: isLightSeat(seat), partner, session: day.session, uses: this.uses };
+    // A main lift on the wrong kind of day could follow another for the same muscle.
+    const accepts = (exercise: Exercise) =>
+      slot === "B" || !isCompound(exercise) || dayKindsFor(exercise.muscles[0]).includes(day.kind);
+    return {
+      slot,
+      role,
+      isLight: isLightSeat(seat),
+      partner,
+      session: day.session,
+      uses: this.uses,
+      accepts,
+    };
   }
 
   has(exercise: Exercise): boolean {
@@ -76,8 +97,10 @@ export class Seating {
 
   /** Seats the exercise if the seat is free and no rule forbids it. */
   offer(seat: Seat, exercise: Exercise | undefined): boolean {
-    if (!exercise || seat.exercise || !fitsVacancy(exercise, this.vacancyAt(seat), this.setting)) return false;
+    if (!exercise || seat.exercise || !fitsVacancy(exercise, this.vacancyAt(seat), this.setting))
+      return false;
     seat.exercise = exercise;
+    seat.isRepeat = !isBigLift(exercise) && (this.uses.get(exercise) ?? 0) >= 2;
     seat.day.session.push(exercise);
     this.uses.set(exercise, (this.uses.get(exercise) ?? 0) + 1);
     return true;

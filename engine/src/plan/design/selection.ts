@@ -1,7 +1,7 @@
 import { exerciseById, isFiller, isSingleLeg, isSmallLift, type Exercise } from "../../catalog";
 import { fitsGear, gearOf } from "../../profile";
 import { PlanError } from "../errors";
-import { isBigLift, isCompound } from "../muscles";
+import { isBigLift, isCompound, isHouseholdRow } from "../muscles";
 import type { Lineup, LineupEntry } from "../types";
 import { bestFor, type Criteria } from "./choice";
 import { hasTwin, isTooSlow } from "./clashes";
@@ -66,6 +66,9 @@ function seatPinned(entry: LineupEntry, seating: Seating, criteria: Criteria, pi
     seat.standsInFor ??= current.id;
 }
 
+/** Below this an exercise is a rare variant, or a makeshift for what the gym has. */
+const LEAST_SOUND_MERIT = -60;
+
 const isVerticalPull = ({ movement }: Exercise) => movement === "vertical_pull";
 
 /** The kind of work that the seat should provide however it scores, while the week has none of it. */
@@ -78,7 +81,7 @@ function dutyOf({ role }: Seat, { profile }: Criteria) {
   return profile.goal === "general_fitness" && providers.includes(role) ? isSingleLeg : undefined;
 }
 
-function fillSeat(seat: Seat, seating: Seating, criteria: Criteria) {
+function fillSeat(seat: Seat, seating: Seating, criteria: Criteria, isFirstPick = false) {
   if (seat.exercise) return;
   const vacancy = seating.vacancyAt(seat);
   const duty = dutyOf(seat, criteria);
@@ -90,7 +93,20 @@ function fillSeat(seat: Seat, seating: Seating, criteria: Criteria) {
     !hasTwin(exercise, vacancy.session) &&
     (criteria.phase !== "strength" || suitsStrength(exercise));
   const dutiful = isOwed ? bestFor({ ...vacancy, accepts }, criteria) : undefined;
-  seating.offer(seat, dutiful ?? bestFor(vacancy, criteria));
+  const best = dutiful ?? bestFor(vacancy, criteria);
+  const isOwn = ({ movement }: Exercise) => seat.role.movements.includes(movement);
+  if (!isFirstPick || !best || isBigLift(best) || isOwn(best)) return void seating.offer(seat, best);
+  // A light version of the lift still beats a small move. Failing one, the stand-in waits for other roles to pick.
+  const { movements, otherwise } = seat.role;
+  const sound = [...movements, ...otherwise]
+    .flatMap(criteria.pool.of)
+    .filter(
+      ({ exercise, merit }) =>
+        merit > LEAST_SOUND_MERIT && isBigLift(exercise) && canLead(exercise, criteria.phase),
+    );
+  const isSound = (exercise: Exercise) =>
+    sound.some((some) => some.exercise === exercise) && !hasTwin(exercise, vacancy.session);
+  seating.offer(seat, bestFor({ ...vacancy, accepts: isSound }, criteria));
 }
 
 /** Slot A picks first. If that leaves slot B with nothing, B does, and a pair that is still short gives its exercise back. */
@@ -107,9 +123,16 @@ function completePair({ A, B }: SeatPair, seating: Seating, criteria: Criteria) 
 
 /** Whether a coach would rather leave the seat's block out than train it. */
 function isMakeshift(seat: Seat, earlier: readonly Exercise[], { phase, pool }: Criteria): boolean {
-  const { exercise } = seat;
+  const { exercise, isRepeat } = seat;
   if (!exercise || pool.isEarned(exercise)) return false;
-  if (isFiller(exercise) || exercise.tier === "variant" || hasTwin(exercise, earlier)) return true;
+  if (
+    isRepeat ||
+    isFiller(exercise) ||
+    isHouseholdRow(exercise) ||
+    exercise.tier === "variant" ||
+    hasTwin(exercise, earlier)
+  )
+    return true;
   return phase === "strength" && isSmallLift(exercise) && !isLightSeat(seat);
 }
 
@@ -130,19 +153,24 @@ function blocksOf(day: DaySeats, criteria: Criteria): Block[] {
 }
 
 /** When slot A's role fell to a small move and slot B has a big lift, the big lift goes first. */
-function putBigLiftFirst({ A, B, blockNo }: SeatPair, { phase }: Criteria) {
-  if (blockNo > 2 || isThemed(A.day.kind) || !A.exercise || !B.exercise) return;
+function putBigLiftFirst({ A, B }: SeatPair, { phase, pool }: Criteria) {
+  if (!A.exercise || !B.exercise || isThemed(A.day.kind) || A.role.movements.includes(A.exercise.movement))
+    return;
+  if (isCompound(A.exercise) || !isBigLift(B.exercise)) return;
   const hasOpener = A.day.pairs
     .slice(0, FEWEST_BLOCKS)
     .some((pair) => pair.A.exercise && isBigLift(pair.A.exercise));
-  if (!isCompound(A.exercise) && isBigLift(B.exercise) && (canLead(B.exercise, phase) || !hasOpener))
+  const gymLoadsWell = pool.of("squat").some(({ exercise }) => exercise.heavy && !exercise.perHand);
+  if (canLead(B.exercise, phase) || !hasOpener || !gymLoadsWell)
     [A.exercise, B.exercise] = [B.exercise, A.exercise];
 }
 
 function withReserves(day: DaySeats, seating: Seating, criteria: Criteria): Block[] {
   const add = ([a, b]: RolePair) => completePair(seating.addPair(day, ROLES[a], ROLES[b]), seating, criteria);
   const own = blocksOf(day, criteria);
-  if (own.length === day.pairs.length && !own.some((block) => block.isMakeshift)) return own;
+  // In a two-day week, any block may have to make up for what the other day lacks.
+  if (seating.days.length > 2 && own.length === day.pairs.length && !own.some((block) => block.isMakeshift))
+    return own;
   RESERVES[day.kind].forEach(add);
   for (const roles of LAST_RESORTS) if (day.session.length < 2 * FEWEST_BLOCKS) add(roles);
   if (day.session.length < 2 * FEWEST_BLOCKS)
@@ -177,7 +205,7 @@ export function selectWeek(
 
   // The blocks that every session has get first pick, and of those the lifts that lead.
   const opening = seating.days.flatMap(({ pairs }) => pairs.slice(0, FEWEST_BLOCKS));
-  for (const { A } of opening) fillSeat(A, seating, criteria);
+  for (const { A } of opening) fillSeat(A, seating, criteria, true);
   for (const pair of [...opening, ...seating.days.flatMap(({ pairs }) => pairs.slice(FEWEST_BLOCKS))])
     completePair(pair, seating, criteria);
   for (const pair of opening) putBigLiftFirst(pair, criteria);

@@ -14,7 +14,7 @@ import {
   type Setting,
   type TrainingDay,
 } from "./model";
-import { coverageFor, floorsFor, shortfall, type WeekPromise } from "./promises";
+import { coverageFor, floorsFor, LOADED_BACK_WORK, shortfall, type WeekPromise } from "./promises";
 import { tagsOf } from "./tally";
 import { Workload, type GrowingDay, type Room } from "./workload";
 
@@ -35,7 +35,12 @@ export interface Priorities {
   keeps?: (day: TrainingDay, block: Block) => boolean;
 }
 
-function wantedSets(block: Block, move: Move, { kind, blocks }: TrainingDay, { profile }: Setting): number {
+function wantedSets(
+  block: Block,
+  move: Move,
+  { kind, blocks }: TrainingDay,
+  { profile, phase }: Setting,
+): number {
   const { experience, goal } = profile;
   const leads = move === block.a;
   if (isThemed(kind) && !leads) return 2;
@@ -44,7 +49,8 @@ function wantedSets(block: Block, move: Move, { kind, blocks }: TrainingDay, { p
   if (!big && position < 2 && (isThemed(kind) || experience !== "beginner")) return 3;
   if (experience === "beginner") return big ? 3 : 2;
   if (!big) return goal === "build_muscle" || experience === "advanced" ? 3 : 2;
-  const heavyBlocks = (goal === "strength" ? 2 : 0) + (experience === "advanced" ? 2 : 0);
+  const heavyBlocks =
+    (goal === "strength" || phase === "strength" ? 2 : 0) + (experience === "advanced" ? 2 : 0);
   // Pull days have few big lifts, and the chest gets little help from other lifts.
   const lagging = kind === "pull" || (goal === "build_muscle" && move.exercise.muscles[0] === "chest");
   return leads && (position < heavyBlocks || lagging) ? 4 : 3;
@@ -94,6 +100,7 @@ class Sizing {
         if (priorities.keeps?.(day, block)) week.addBlock(day, block, this.promised);
     for (const promise of this.coverage) this.cover(promise);
     for (const floor of this.floors) this.reachFloor(floor);
+    this.addFor(LOADED_BACK_WORK);
     this.growAsWanted();
     this.restoreBalance();
     for (const day of week.days) {
@@ -172,14 +179,18 @@ class Sizing {
     if (!this.exchangeFor(isIt, this.coverage, mostRise, endless)) this.addBlockWith(isIt, endless);
   }
 
-  private cover({ tag, missing }: WeekPromise) {
+  /** Adds blocks, on days that lack the promised work, until the promise is kept or none fits. */
+  private addFor({ tag, missing }: WeekPromise) {
     const { week } = this;
-    const helps = (exercise: Exercise) => tagsOf(exercise).includes(tag);
-    const addsIt = () =>
-      this.spareWith(helps).some(
-        ({ day, block }) => day.tally.of(tag) === 0 && week.addBlock(day, block, this.promised),
-      );
-    while (missing(week) > 0) if (!addsIt() && !this.exchangeFor(helps, this.coverage, -1)) return;
+    if (missing(week) === 0) return;
+    for (const { day, block } of this.spareWith((exercise) => tagsOf(exercise).includes(tag)))
+      if (missing(week) > 0 && day.tally.of(tag) === 0) week.addBlock(day, block, this.promised);
+  }
+
+  private cover(promise: WeekPromise) {
+    const helps = (exercise: Exercise) => tagsOf(exercise).includes(promise.tag);
+    this.addFor(promise);
+    while (promise.missing(this.week) > 0 && this.exchangeFor(helps, this.coverage, -1));
   }
 
   /** Brings a major muscle to its weekly floor: third sets, then more blocks, then fourth sets. */

@@ -1,5 +1,5 @@
 import { isSingleLeg, type Exercise, type Muscle } from "../../catalog";
-import { PRESSING, PULLING } from "../muscles";
+import { isBigLift, isHouseholdRow, PRESSING, PULLING } from "../muscles";
 import { MAJOR_GROUPS, MUSCLE_GROUPS, setCredit, SMALL_GROUPS, type MuscleGroup } from "../volume";
 import type { Move } from "./model";
 
@@ -12,7 +12,8 @@ export type Tag =
   | "pressing"
   | "pulling"
   | "vertical_pull"
-  | "single_leg";
+  | "single_leg"
+  | "loaded back";
 
 const BACK: readonly Muscle[] = MUSCLE_GROUPS.back;
 const knownTags = new Map<Exercise, Tag[]>();
@@ -27,6 +28,7 @@ function findTags(exercise: Exercise): Tag[] {
   if (PRESSING.includes(lead)) tags.push("pressing");
   if (PULLING.includes(lead)) tags.push("pulling");
   if (movement === "vertical_pull") tags.push("vertical_pull");
+  if (BACK.includes(lead) && isBigLift(exercise) && !isHouseholdRow(exercise)) tags.push("loaded back");
   if (isSingleLeg(exercise)) tags.push("single_leg");
   for (const group of MAJOR_GROUPS) {
     const credit = setCredit(exercise, group);

@@ -90,7 +90,7 @@ const UPPER_2: DayTemplate = [
   { roles: ["row", "inclinePress"],           goals: [STRENGTH] },
   { roles: ["lateralRaise", "facePull"],      heavy: ["secondCurl", "heavyTriceps"] },
   { roles: ["secondTriceps", "secondCurl"],   heavy: null },
-  { roles: ["curl", "triceps"],               goals: [MUSCLE], heavy: ["calves", "abs"] },
+  { roles: ["curl", "triceps"],               goals: [MUSCLE], heavy: null },
   { roles: ["gripCarry", "triceps"],          goals: [STRENGTH, FITNESS, FAT_LOSS], heavy: ["abs", "lowerBack"] },
 ];
 
@@ -115,8 +115,8 @@ const LOWER_2: DayTemplate = [
   { roles: ["singleLeg", "hamstringHinge"],   goals: [FAT_LOSS] },
   { roles: ["singleLeg", "legCurl"],          goals: [MUSCLE, FITNESS] },
   { roles: ["calves", "abs"] },
-  { roles: ["abs", "lowerBack"],              goals: [MUSCLE] },
-  { roles: ["coreCarry", "lowerBack"],        goals: [FITNESS], heavy: ["abs", "lowerBack"] },
+  { roles: ["abs", "lowerBack"],              goals: [MUSCLE], heavy: null },
+  { roles: ["coreCarry", "lowerBack"],        goals: [FITNESS], heavy: null },
 ];
 
 // prettier-ignore
@@ -169,13 +169,15 @@ const SPLITS: Record<Profile["daysPerWeek"], readonly (readonly [SessionKind, Da
   6: [["push", PUSH_1], ["pull", PULL_1], ["legs", LOWER_1], ["push", PUSH_2], ["pull", PULL_2], ["legs", LOWER_2]],
 };
 
-export const templatesFor = ({ profile, phase }: Setting): { kind: SessionKind; pairs: RolePair[] }[] =>
+export const templatesFor = ({
+  profile,
+  phase,
+}: Setting): { kind: SessionKind; pairs: (RolePair | null)[] }[] =>
   SPLITS[profile.daysPerWeek].map(([kind, blocks]) => ({
     kind,
     pairs: blocks
       .filter(({ goals }) => goals?.includes(profile.goal) ?? true)
-      .map(({ roles, heavy }) => (phase === "strength" && heavy !== undefined ? heavy : roles))
-      .filter((roles) => roles !== null),
+      .map(({ roles, heavy }) => (phase === "strength" && heavy !== undefined ? heavy : roles)),
   }));
 
 const LEG_RESERVES: RolePair[] = [
@@ -186,8 +188,8 @@ const LEG_RESERVES: RolePair[] = [
 /** More blocks, for a day whose own the gym cannot fill well. */
 // prettier-ignore
 export const RESERVES: Record<SessionKind, readonly RolePair[]> = {
-  full_body: [["secondPress", "row"], ...LEG_RESERVES, ["calves", "brace"]],
-  upper:     [["secondPress", "row"], ["abs", "lowerBack"], ["calves", "brace"]],
+  full_body: [["row", "secondPress"], ...LEG_RESERVES, ["calves", "brace"]],
+  upper:     [["row", "secondPress"], ["abs", "lowerBack"], ["calves", "brace"]],
   push:      [["secondPress", "lightPull"], ["abs", "lowerBack"], ["calves", "brace"]],
   pull:      [["row", "lightPush"], ["abs", "lowerBack"], ["calves", "brace"]],
   lower:     LEG_RESERVES,

@@ -21,7 +21,9 @@ import type { Workload } from "./workload";
  * Points off for last cycle's accessories, tried in turn until enough of them change. The first only trades like
  * for like. The last gives up a staple for a common move.
  */
-const NUDGES = [14, 28, 44];
+const NUDGES = [14, 36, 70];
+/** For when Regenerate would otherwise change nothing. */
+const LAST_NUDGE = 150;
 /** An exercise that Regenerate turned down gets this share of the nudge. */
 const REJECTED_SHARE = 0.7;
 /** A swapped-in exercise already has its place. */
@@ -143,6 +145,8 @@ function plainWeek(request: Request, criteria: Criteria) {
     const next = attempt(nudge);
     if (next.isVaried || !result.isVaried) result = next;
   }
+  if (rejected.length > 0 && String([...idsOf(result.lineup)]) === String([...idsOf(rejected)]))
+    return attempt(LAST_NUDGE);
   return result;
 }
 
