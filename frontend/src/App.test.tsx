@@ -151,7 +151,7 @@ test("a film between sets shows the rest, outlasts the network, and is told what
 test("a Finish that cannot be stored says so above its dialog, and Retry stores it", async () => {
   await showToday();
   await logFirstSet();
-  disk.failOn = /^COMMIT/;
+  disk.failOn = /INSERT INTO "workout_records"/;
   await finishEarly();
   expect(takeComplaints()).toEqual([expect.stringContaining("disk is full")]);
   expect(screen.getAllByText(/could not be saved/)).toHaveLength(1);
@@ -181,7 +181,8 @@ test("a first screen that fails to draw takes the splash screen away and shows a
   await showApp();
   expect(takeComplaints().join()).toContain("no open session");
   expect(hide).toHaveBeenCalled();
-  for (const text of ["Something went wrong", "Reload", "Save a backup"]) expectText(text);
+  for (const text of ["Something went wrong", "Reload", "Save what can be read", "Start afresh"])
+    expectText(text);
 });
 
 if (Platform.OS === "ios") {
