@@ -14,6 +14,9 @@ export const ARMS_HOVERING: Setup = {
   hunch: -5,
 };
 
+/** What differs from it until the hands and forehead are lifted. */
+export const RESTING_FACE_DOWN = { plane: 84, hunch: 0, neck: 4, retract: 0 };
+
 export const HEAD_CRANES: Mistake = {
   end: { neck: -57, hunch: -6 },
   view: [70, 10],

@@ -16,7 +16,7 @@ const PUT_IT_DOWN = "Step up to the stand, and bend your knees to put the weight
 const STEP_BACK = 0.45;
 
 /** The athlete stands there and takes the load off a stand ahead. */
-function takingAt(lift: Lift, z: number, x = 0) {
+export function takingAt(lift: Lift, z: number, x = 0) {
   const from = standing({ at: [x, z] });
   const arms = isBar(lift)
     ? hanging(lift)

@@ -22,6 +22,7 @@ import {
 } from "../kit";
 
 const TOWER_Z = 0.62;
+export const STEPS = { x: 0.4, top: 0.375, z: 0.2 };
 
 /** Handles overhead, two steps, and a knee pad that rides up the tower as the stack comes down. */
 export function assistMachine(): Prop {
@@ -40,9 +41,9 @@ export function assistMachine(): Prop {
       pair(
         tube([grip(0.46), grip(0.46, TOWER_Z)], 0.022),
         post(grip(0.22, TOWER_Z), [0.1, 0.3]),
-        block([0.4, 0.36, 0.2], [0.2, 0.03, 0.3], { finish: "rubber" }),
-        post([0.4, 0.34, 0.2], [0.08, 0.9]),
-        floorRail([0.4, 0, TOWER_Z], [0, 0, TOWER_Z]),
+        block([STEPS.x, STEPS.top - 0.015, STEPS.z], [0.2, 0.03, 0.3], { finish: "rubber" }),
+        post([STEPS.x, STEPS.top - 0.035, STEPS.z], [0.08, 0.9]),
+        floorRail([STEPS.x, 0, TOWER_Z], [0, 0, TOWER_Z]),
       ),
     ),
     weightStack([0, 0, TOWER_Z + 0.2], ["knee", grip(0)]),

@@ -1,0 +1,114 @@
+/** Getting onto a seat or a bench from behind it, and taking a load that waits where the lift starts. */
+import type { Stance } from "../../motion/acts/types";
+import { block, group, pair, post } from "../../props/kit/pieces";
+import type { Prop } from "../../props/types";
+import { vec, Y } from "../../rig/math";
+import { restingLevel } from "../../rig/parts";
+import { placing, touch } from "../kit/rules";
+import { ALL_FOURS, STRIDING } from "../kit/setups";
+import { adjusting } from "./adjusting";
+import { bottomOf, loadAt } from "./carrying";
+import { takingAt } from "./freeWeights";
+import { boundsOf, like, OPEN, standing, type Change, type Lift } from "./stances";
+import type { Kind, Way } from "./start";
+
+/** Stands for a free weight, where a stance holds it: two under a bar, or one under each dumbbell. A machine needs none. */
+function standsUnder(lift: Lift, stance: Stance): Prop[] {
+  if (lift.has("machine")) return [];
+  const { x, y, z } = lift.where("handL", stance);
+  const load = loadAt(lift, stance).filter((shape) => boundsOf([shape]).min.x > 0);
+  const size = boundsOf(load).getSize(vec());
+  const [out, top, width, depth] = lift.has("dumbbell")
+    ? [x, bottomOf(lift, stance), size.x, size.z]
+    : [lift.has("ez_bar") ? 0.38 : 0.56, y - 0.014, 0.04, 0.1];
+  const stand = pair(block([out, top - 0.015, z], [width, 0.03, depth]), post([out, top - 0.03, z], [0.08, 0.24]));
+  return [group({ name: "stand" }, stand)];
+}
+
+const putDown = (lift: Lift) =>
+  lift.has("machine")
+    ? "Let the weight down gently before you let go."
+    : "Rest the weight on its stands before you let go.";
+
+/** For a seat that faces a pad or handles. `arms` are the free arms on the seat. Beats: `sit`, `grip`. */
+export const astride =
+  (arms: Change = {}): Kind =>
+  (lift) => {
+    const wide = { stance: 0.31, toeOut: 12 };
+    const free = { raise: 0, spread: 22, elbow: 85, palm: 30, ...arms };
+    const settled = lift.letGo(lift.ready, free);
+    const over = standing({ at: [0, -0.04] }, { ...wide, ...free });
+    return {
+      from: standing({ at: [0, -0.46] }, wide),
+      beats: { sit: [over, like(settled, { ...wide, footZ: 0.1, heel: 12 }), settled], grip: [lift.ready] },
+      finish: { say: putDown(lift), until: over },
+      scenery: standsUnder(lift, lift.ready),
+      view: [lift.has("machine") ? 112 : 62, 12],
+    };
+  };
+
+/** Face down on a sloping pad, from its foot. Beats: `lie`, `grip`. */
+export const ontoChestPad = (): Kind => (lift) => {
+  const { stance, footY } = lift.body.values.L;
+  const z = lift.where("foot").z - 0.06;
+  const settled = lift.letGo(lift.ready, { raise: 20, spread: 32, elbow: 70 });
+  const from = standing({ at: [0, footY > 0 ? z - 0.42 : z] }, { stance });
+  const { slope, toeOut } = lift.body.values.L;
+  const ahead = lift.where("foot").z - lift.where("foot", from).z;
+  const oneUp = like(from, { ...STRIDING, footYL: footY, footZL: ahead, slopeL: slope, toeOut, hipZ: 0.2, pitch: 16, heelR: 16 });
+  return {
+    from,
+    beats: { lie: [...(footY > 0 ? [oneUp] : []), settled], grip: [lift.ready] },
+    finish: { say: putDown(lift) },
+    scenery: standsUnder(lift, lift.ready),
+    view: [68, 12],
+  };
+};
+
+/** Face down on a flat bench. It opens on all fours there. Beats: `lie`, `grip`. */
+export const downOntoBench = (): Kind => (lift) => {
+  const height = restingLevel(lift.body, "hips", Y) + 0.004;
+  const rules = [touch("foot", height, "knee"), placing(touch("hand", height, "pitch"))];
+  const from: Stance = {
+    at: [0, lift.where("knee").z + 0.12],
+    pose: { ...ALL_FOURS, support: { on: "knee", height, rules }, hipOut: 0, handOut: 0.09, handForward: 0 },
+  };
+  const wide = { arms: OPEN, raise: 50, plane: 80, spread: 0, rotate: 50, elbow: 80 };
+  return {
+    from,
+    beats: { lie: [lift.letGo(lift.ready, wide)], grip: [lift.ready] },
+    finish: { say: putDown(lift) },
+    scenery: standsUnder(lift, lift.ready),
+    view: [55, 16],
+  };
+};
+
+/** Standing, for a bar or handles that wait just below the hands. Beats: `stand`, `grip`, `lift`. */
+export const dipAndLift =
+  (from: readonly [x: number, z: number] = [0, 0.45]): Kind =>
+  (lift) => {
+    const down = like(lift.ready, { knee: 46, pitch: 8 });
+    return {
+      from: standing({ at: from }),
+      beats: { stand: [standing({ at: [0, 0.03] }, { ...lift.feet, spread: 7 })], grip: [down], lift: [lift.ready] },
+      finish: { say: "Bend your knees until the weight rests, then let go." },
+      scenery: standsUnder(lift, down),
+    };
+  };
+
+/** Dumbbells from a stand `at` one side, carried to a bench by way of the stances that `via` makes. Beats: `take`, `place`. */
+export const carriedTo =
+  (at: readonly [x: number, z: number], via: (carrying: Stance, lift: Lift) => Stance[]): Kind =>
+  (lift): Way => {
+    const { from, take, scenery } = takingAt(lift, at[1], at[0]);
+    return {
+      from,
+      beats: { take, place: [...via(take.at(-1)!, lift), lift.ready] },
+      finish: { say: "Let the weight hang, stand up with it and put it back." },
+      scenery,
+      view: [at[0] < 0 ? -70 : 70, 12],
+    };
+  };
+
+/** For `astride`: the seat is raised from behind it. */
+export const SEAT_FROM_BEHIND = adjusting("seat", { by: [0, 0.07, 0], facing: 0, distance: 0.55, grab: [0, 0.05, -0.08] });
