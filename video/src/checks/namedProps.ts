@@ -21,7 +21,8 @@ const PROP_WORDS: readonly (readonly [RegExp, ...string[]])[] = [
   [/\bdumbbells?\b/i, "dumbbell"],
   [/\b(kettle)?bells?\b/i, "kettlebell"],
   [/\bbands?\b/i, "band"],
-  [/\b(spotter|partner|chair|towel|mat)\b/i],
+  [/\btowel\b/i, "towel"],
+  [/\b(spotter|partner|chair|mat)\b/i],
 ];
 
 export function checkNamedProps(film: Film, setupLines: readonly string[]): Miss[] {

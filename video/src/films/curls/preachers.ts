@@ -38,9 +38,9 @@ function curlMachine(): Prop {
       { side: "R" },
       lever(pivot, at("hand", { x: 0.36 })),
       post(column, [0.08, 0.3]),
-      floorRail(column, at(column, { z: 0 }), [0, 0, 0]),
+      floorRail(column, at(column, { z: 0.8 })),
     ),
-    stackFor("hand", [-0.7, 0.1]),
+    stackFor("hand", [-0.7, 0.8]),
   );
 }
 

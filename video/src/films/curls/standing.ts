@@ -81,7 +81,7 @@ views: [
       [20, 12],
       [65, 6],
     ],
-start: { by: offAStand(), lines: ["take", "stepBack"] },
+start: { by: offAStand(), amend: { 3: { handForward: 0.32 }, 4: { handForward: 0.32 } }, lines: ["take", "stepBack"] },
 captions: { grip: "On the outer bends, which turn the palms a little in.", angle: "The elbows stay by the ribs, and straighten fully at the bottom." },
 mistakes: {
       torsoSwings: HEAVES,
@@ -118,7 +118,7 @@ keys: [
 props: [kettlebellByHorns(72)],
 views: [[45, 8], SIDE],
 start: { by: offAStand(), lines: ["take", "stepBack"] },
-captions: { grip: "One hand on each side of the handle, palms facing.", angle: "The elbows stay by the ribs as the bell comes up to the chest." },
+captions: { angle: "The elbows stay by the ribs as the bell comes up to the chest." },
 },
   "reverse-dumbbell-curl": {
 ...DUMBBELL_CURL,

@@ -53,7 +53,7 @@ const PALMS_UP: Film = {
 export const WRIST_CURLS: Films = {
   "dumbbell-wrist-curl": {
 ...PALMS_UP,
-start: { by: offAStand(), lines: ["take", "raise"] },
+start: { by: offAStand(), amend: { 6: { handUp: -0.4 } }, lines: ["take", "raise"] },
 captions: { grip: "Palms up, with the handles low in the fingers.", angle: "Only the hands move: the forearms stay on the thighs." },
 },
   "reverse-wrist-curl": {
@@ -114,7 +114,7 @@ captions: { grip: "Palms up, hands in line with the forearms.", angle: "The bar 
 ...BAR_OVER_KNEES,
 setup: { ...BAR_OVER_KNEES.setup, palm: 90 },
 keys: [{ wrist: -50 }, { wrist: 55 }],
-start: { by: offAStand(), lines: ["take", "raise"] },
+start: { by: offAStand(), amend: { 5: { flare: 25 } }, lines: ["take", "raise"] },
 captions: { grip: "Palms down, thumbs around the bar.", angle: "The knuckles lift the bar, and the forearms stay on the thighs." },
 },
   "cable-wrist-curl": {

@@ -107,7 +107,7 @@ views: [
       [15, 20],
     ],
 guide: "elbows",
-start: { by: downToFloor(), until: { bend: { raise: 20, plane: 96, elbow: 20 } }, lines: ["kneel", "bend"] },
+start: { by: downToFloor(), until: { bend: { raise: 80, plane: 84, elbow: 30 } }, lines: ["kneel", "bend"] },
 captions: { angle: "The elbows and hands lift together, and keep their W." },
 mistakes: {
       headCranes: { ...HEAD_CRANES, view: [50, 8] },
@@ -145,7 +145,7 @@ views: [
       [50, 28],
       [85, 8],
     ],
-start: { by: downToFloor(), until: { reach: { raise: 120, plane: 96, spread: 0, rotate: 92, elbow: 70, shrug: 0 } }, lines: ["kneel", "reach"] },
+start: { by: downToFloor(), until: { reach: { raise: 172, spread: 14, elbow: 24 } }, lines: ["kneel", "reach"] },
 captions: { angle: "The hands lift only a little, and the chest stays on the floor." },
 mistakes: {
       backArches: CHEST_LEAVES_FLOOR,

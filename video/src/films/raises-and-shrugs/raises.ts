@@ -9,6 +9,10 @@ export const FORWARDS = { ...RAISE, views: [[45, 8], SIDE] } as const;
 export const SIDEWAYS = { ...RAISE, views: [[20, 8], FRONT] } as const;
 const LEFT_ARM_WORKS: Setup = { ...STANDING, ...RIGHT_HAND_ON_HIP, ...TO_THE_SIDES, stance: 0.16 };
 
+const FEET_APART = { stance: 0.13, toeOut: 8 };
+/** They pass over a lateral raise machine's handles. */
+const ARMS_AHEAD = { raise: 85, spread: -6, elbow: 30 };
+
 const LEFT_HITCHES_UP: Mistake = { ...SHOULDERS_SHRUG, end: { shrugL: 34, shrugR: 12, neck: 6 } };
 const TIPS_AWAY: Mistake = {
   end: { sideBend: -24, roll: -5, raiseL: -18 },
@@ -129,7 +133,7 @@ keys: [
 props: [dumbbell("R"), sidewaysInclineBench()],
 views: [[-25, 12], FRONT],
 focus: "handR",
-start: { by: offAStand(), lines: ["take", "raise"] },
+start: { by: offAStand(), amend: { 4: FEET_APART, 5: FEET_APART, 6: FEET_APART }, lines: ["take", "raise"] },
 captions: { grip: "Palm facing the thigh, wrist straight.", angle: "The arm rises until it is square to the trunk, and the side stays on the pad." },
 mistakes: {
       torsoTwists: {
@@ -173,7 +177,7 @@ setup: { ...reclined(MACHINE_BACKREST), plane: 88, spread: 0, elbow: 88, stance:
 keys: [{ raise: 14 }, { raise: 86, shrug: 4 }],
 props: [lateralRaiseMachine(MACHINE_BACKREST)],
 focus: "elbowL",
-start: { by: sitDown(), adjust: [adjusting("seat", { by: [0, 0.07, 0], facing: 180, distance: 0.62, grab: [0, 0.05, 0.08] })], lines: ["seat", "sit"] },
+start: { by: sitDown(), adjust: [adjusting("seat", { by: [0, 0.07, 0], facing: 180, distance: 0.62, grab: [0, 0.05, 0.08] })], amend: { 5: ARMS_AHEAD, 6: ARMS_AHEAD }, lines: ["seat", "sit"] },
 captions: { grip: "Hold loosely: the arms push the pads, not the hands.", angle: "The elbows push the pads out, up to shoulder height." },
 mistakes: {
       shrugs: { ...HITCHES_UP, end: { ...HITCHES_UP.end, raise: -6 } },

@@ -123,7 +123,7 @@ views: [
       [65, 14],
     ],
 focus: "handR",
-start: { by: offAStand(), lines: ["take", "raise"] },
+start: { by: offAStand(), detour: { 7: { hip: 88, knee: 50 } }, lines: ["take", "raise"] },
 captions: { grip: "Palm down, elbow just soft.", angle: "The hand arcs up until it is over the shoulder; the chest stays still." },
 mistakes: {
       torsoTwists: {
@@ -194,7 +194,7 @@ views: [
       [30, 14],
     ],
 guide: "shoulders",
-start: { by: inPlace(), until: { hold: { spread: -8, elbow: 24 }, raise: { raise: 22 } }, lines: ["hold", "raise"], finish: "Bring your hands together until the band is slack, then lower it." },
+start: { by: inPlace(), until: { hold: { spread: 0, rotate: -20, palm: 70, elbow: 40 }, raise: { raise: 16, rotate: 0, palm: 85 } }, lines: ["hold", "raise"], finish: "Bring your hands together until the band is slack, then lower it." },
 captions: { angle: "The shoulders stay down while the band comes to the chest." },
 mistakes: {
       shrugs: HITCHES_UP,

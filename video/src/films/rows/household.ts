@@ -49,7 +49,7 @@ export function towelRoundPost(y: number, z: number) {
     {},
     group(BACKDROP, post([0, 2.2, z], [0.24, 0.24])),
     group(
-      { side: "both", finish: "cable", role: "cable" },
+      { name: "towel", side: "both", finish: "cable", role: "cable" },
       tube([end, exit, ...bends], 0.019),
       ...[end, exit, ...bends].map((bend) => ball(bend, 0.019)),
     ),

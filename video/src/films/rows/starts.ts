@@ -9,17 +9,17 @@ import { bothHands, boundsOf, movedHands, OPEN, tripleOf } from "../starts/stanc
 export const ontoRowStation = (): Kind => (lift) => {
   const onFloor = { stance: 0.24, footZ: 0.42, toeOut: 12 };
   const [from, halfWay] = sittingDown(lift).map((stance) => like(stance, { ...onFloor, footZ: 0 }, { at: [0, onFloor.footZ] }));
-  const free = lift.letGo(lift.ready, { raise: 24, spread: 14, elbow: 62, palm: 50 });
+  const free = lift.letGo(lift.ready, { pitch: -6, raise: 24, spread: 14, elbow: 62, palm: 50 });
   const wire = lift.shapesAt(lift.ready).find(({ name, finish }) => name === "pulley" && finish === "cable")!;
   const { min, max } = boundsOf([wire]);
   const hand = lift.where(`hand${lift.side}`);
   const hands = movedHands(lift.handsAt(lift.ready), tripleOf(vec(0, 0.6 - hand.y, max.z - min.z - 0.18)));
   const isBar = lift.hold === "bar";
-  const leaning = { pitch: isBar ? 42 : 30, round: 6, hipZ: isBar ? 0.11 : 0.06, retract: -18, neck: -14 };
+  const leaning = { pitch: isBar ? 35 : 26, round: 12, hipZ: 0.02, retract: -18, neck: -14 };
   const taken = lift.reaching(free, hands, lift.hold, { ...leaning, palm: isBar ? 90 : 0, flare: 50, spread: 30 });
   return {
     from: from!,
-    beats: { sit: [halfWay!, lift.sitting(onFloor), free], grip: [{ ...taken, holding: true }], tall: [lift.ready] },
+    beats: { sit: [halfWay!, lift.sitting({ ...onFloor, pitch: -10 }), free], grip: [{ ...taken, holding: true }], tall: [lift.ready] },
     finish: { say: "Bend your knees and lean in until the stack rests, then let go.", until: free },
     view: [100, 10],
   };

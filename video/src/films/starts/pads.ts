@@ -4,6 +4,7 @@ import { block, group, pair, post } from "../../props/kit/pieces";
 import type { Prop } from "../../props/types";
 import { vec, Y } from "../../rig/math";
 import { restingLevel } from "../../rig/parts";
+import { SIDES } from "../../rig/skeleton";
 import { placing, touch } from "../kit/rules";
 import { ALL_FOURS, STRIDING } from "../kit/setups";
 import { adjusting } from "./adjusting";
@@ -69,14 +70,17 @@ export const ontoChestPad = (): Kind => (lift) => {
 export const downOntoBench = (): Kind => (lift) => {
   const height = restingLevel(lift.body, "hips", Y) + 0.004;
   const rules = [touch("foot", height, "knee"), placing(touch("hand", height, "pitch"))];
-  const from: Stance = {
-    at: [0, lift.where("knee").z + 0.12],
-    pose: { ...ALL_FOURS, support: { on: "knee", height, rules }, hipOut: 0, handOut: 0.09, handForward: 0 },
+  const kneeling = (pose: Change): Stance => {
+    const stance = { pose: { ...ALL_FOURS, support: { on: "knee", height, rules }, hipOut: 0, handOut: 0.1, ...pose } } as const;
+    return { ...stance, at: [0, lift.where("knee").z - lift.where("knee", stance).z] };
   };
+  const from = kneeling({ handForward: 0.4 });
+  const support = { on: "knee", height, rules: rules.slice(0, 1) } as const;
+  const sinking = { ...kneeling({ support, hip: -62, pitch: 74, flare: 20 }), hands: lift.handsAt(from, SIDES) };
   const wide = { arms: OPEN, raise: 50, plane: 80, spread: 0, rotate: 50, elbow: 80 };
   return {
     from,
-    beats: { lie: [lift.letGo(lift.ready, wide)], grip: [lift.ready] },
+    beats: { lie: [sinking, lift.letGo(lift.ready, wide)], grip: [lift.ready] },
     finish: { say: putDown(lift) },
     scenery: standsUnder(lift, lift.ready),
     view: [55, 16],

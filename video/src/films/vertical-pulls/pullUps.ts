@@ -160,7 +160,7 @@ mistakes: { halfRange: halfPull([110, 4]), hipsSitBack: HIPS_FOLD },
 },
   "band-assisted-pull-up": {
 ...PULL_UP,
-setup: { ...HANGING, handOut: 0.3, hipL: 14, kneeL: 3, ankleL: -5, hipR: 12, kneeR: 35 },
+setup: { ...HANGING, handOut: 0.3, hipL: 14, kneeL: 3, ankleL: -5, hipR: 18, kneeR: 28 },
 keys: pullUp(50),
 props: [
       pullUpBar(),
@@ -170,7 +170,7 @@ views: [
       [125, 6],
       [-30, 6],
     ],
-start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
+start: { by: upToBar(), amend: { 4: { hipL: 16, kneeL: 6, ankleL: -15, hipR: 18, kneeR: 28 } }, lines: ["stepUp", "grip", "hang"] },
 captions: { grip: "Overhand, with the band between the hands.", angle: "The banded leg stays straight while the elbows drive down." },
 mistakes: {
       legsSwing: { ...LEGS_KICK, end: { hip: 48, pitch: -10 } },
@@ -185,7 +185,7 @@ views: [
       [120, 6],
       [50, 8],
     ],
-start: { by: upToBar(), until: { legs: { hip: 10, knee: 10, round: 0 } }, lines: ["stepUp", "hang", "legs"] },
+start: { by: upToBar(), until: { tuck: { hip: 10, knee: 10, round: 0 }, legs: { hip: 80, knee: 80 } }, lines: ["stepUp", "hang", "tuck"] },
 captions: { grip: "Overhand at shoulder width, thumbs around the bar.", angle: "The legs stay level while the elbows drive down." },
 mistakes: {
       legsDrop: {
@@ -230,11 +230,11 @@ setup: {
       legs: "planted",
       handOut: 0.27,
       footY: BOX_HEIGHT,
-      footZ: 0.2,
+      footZ: 0.38,
       heel: 14,
     },
 keys: pullUp(40, 0.27),
-props: [pullUpBar(), box([0, 0, 0.29], [0.5, BOX_HEIGHT, 0.36])],
+props: [pullUpBar(), box([0, 0, 0.47], [0.5, BOX_HEIGHT, 0.36])],
 views: [
       [135, 8],
       [75, 6],

@@ -1,6 +1,6 @@
 /** The starts that only assisted pull-ups need. */
 import type { Stance } from "../../motion/acts/types";
-import { standing, type Kind } from "../kit";
+import { like, standing, type Kind } from "../kit";
 import type { Lift } from "../starts/stances";
 import { STEPS } from "./machines";
 
@@ -23,10 +23,10 @@ export const ontoKneePad = (): Kind => (lift) => {
 
 /** Under a low bar, with a box ahead for the feet. Beats: `grip`, `hang`. */
 export const feetOntoBox = (): Kind => (lift) => {
-  const from = standing({ at: [0, -0.24] });
+  const from = standing({ at: [0, -0.2] });
   return {
     from,
-    beats: { grip: [gripping(lift, from)], hang: [lift.ready] },
+    beats: { grip: [gripping(lift, from)], hang: [like(lift.ready, { footY: 0, footZ: 0.05, heel: 0, hipZ: 0 }), lift.ready] },
     finish: { say: "Step down from the box, one foot at a time, before you let go." },
     view: [70, 8],
   };

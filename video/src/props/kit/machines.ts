@@ -182,8 +182,8 @@ export function seatedRow(attachment: Attachment = "closeGrip", side?: "L" | "R"
       block(sole, [0.16, 0.024, 0.3], { finish: "rubber" }),
       post(at(sole, { local: [0, -0.03, 0] }), [0.3, 0.08]),
     ),
-    cableStation({ pulley: [0, 0.55, 1.15], attachment, side }),
-    floorRail([0, 0, -0.1], [0, 0, 1.25]),
+    cableStation({ pulley: [0, 0.55, 1.06], attachment, side }),
+    floorRail([0, 0, -0.1], [0, 0, 1.2]),
   );
 }
 
