@@ -1,4 +1,4 @@
-import { ARMS_HANGING, astride, at, barbell, block, BRACED, carriedTo, crossbar, dumbbell, dumbbells, ezBar, fixed, floorRail, GRIPPED, group, handle, handleEnd, HANDS_ON_HIPS, lever, like, machine, padBack, PADDED, post, preacherBench, preacherPad, reclined, SEAT_FROM_BEHIND, seated, seatWithBack, SIDE, sitDown, stackFor, standingPad, tagged, tube, type Films, type Mistake, type Prop, type Setup } from "../kit";
+import { ARMS_HANGING, at, atPreacherBench, barbell, block, BRACED, carriedTo, crossbar, dumbbell, dumbbells, ezBar, fixed, floorRail, GRIPPED, group, handle, handleEnd, HANDS_ON_HIPS, lever, like, machine, padBack, PADDED, post, preacherBench, preacherPad, reclined, SEAT_FROM_BEHIND, seated, seatWithBack, SIDE, sitDown, stackFor, standingPad, tagged, tube, type Films, type Mistake, type Prop, type Setup } from "../kit";
 import { CURL, HALF_RANGE, WRISTS_CURL } from "./curling";
 
 const AT_THE_PAD: Setup = {
@@ -11,7 +11,7 @@ const AT_THE_PAD: Setup = {
   stance: 0.28,
 };
 
-const OVER_THE_PAD = { raise: 82, spread: 8, elbow: 100 };
+
 
 const ELBOWS_LIFT: Mistake = {
   end: { raise: 36, pitch: -8, elbow: -15 },
@@ -83,14 +83,14 @@ export const PREACHER_CURLS: Films = {
 ...PREACHER_CURL,
 setup: { ...AT_THE_PAD, palm: -68 },
 props: [ezBar("underhand"), preacherBench()],
-start: { by: astride(OVER_THE_PAD), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
+start: { by: atPreacherBench(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
 captions: { grip: "Underhand on the bends, wrists straight.", angle: "The upper arms stay on the pad, and the elbows never snap straight." },
 },
   "machine-preacher-curl": {
 ...PREACHER_CURL,
 setup: { ...AT_THE_PAD, palm: -90, stance: 0.22 },
 props: [curlMachine()],
-start: { by: astride(OVER_THE_PAD), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
+start: { by: sitDown(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
 captions: { grip: "Palms up, thumbs around the bar.", angle: "The elbows stay on the pad, in line with the pivot." },
 mistakes: {
       ...PREACHER_CURL.mistakes,
@@ -138,7 +138,7 @@ mistakes: {
 ...PREACHER_CURL,
 setup: { ...AT_THE_PAD, palm: -90, handOut: 0.21 },
 props: [barbell({ plates: "small" }), preacherBench()],
-start: { by: astride(OVER_THE_PAD), lines: ["sit", "grip"] },
+start: { by: atPreacherBench(), lines: ["sit", "grip"] },
 captions: { grip: "Palms up at shoulder width, wrists straight.", angle: "The upper arms stay on the pad, and the bar comes down slowly." },
 },
   "preacher-hammer-curl": {
@@ -146,7 +146,7 @@ captions: { grip: "Palms up at shoulder width, wrists straight.", angle: "The up
 setup: { ...AT_THE_PAD, arms: { by: "swing", from: "world", hold: "free" } },
 keys: [{ elbow: 16 }, { elbow: 108 }],
 props: [dumbbells(), preacherBench()],
-start: { by: astride(OVER_THE_PAD), lines: ["sit", "grip"] },
+start: { by: atPreacherBench(), lines: ["sit", "grip"] },
 captions: { grip: "Thumbs up, palms facing each other.", angle: "The upper arms stay on the pad while the thumbs lead." },
 },
   "machine-curl": {

@@ -145,7 +145,7 @@ views: [
       [50, 28],
       [85, 8],
     ],
-start: { by: downToFloor(), until: { reach: { raise: 172, spread: 14, elbow: 24 } }, lines: ["kneel", "reach"] },
+start: { by: downToFloor(), until: { reach: { raise: 130, plane: 90, spread: 0, rotate: 90, elbow: 40 } }, detour: { 4: { raise: 60, elbow: 90 } }, lines: ["kneel", "reach"] },
 captions: { angle: "The hands lift only a little, and the chest stays on the floor." },
 mistakes: {
       backArches: CHEST_LEAVES_FLOOR,

@@ -9,7 +9,7 @@ export const FORWARDS = { ...RAISE, views: [[45, 8], SIDE] } as const;
 export const SIDEWAYS = { ...RAISE, views: [[20, 8], FRONT] } as const;
 const LEFT_ARM_WORKS: Setup = { ...STANDING, ...RIGHT_HAND_ON_HIP, ...TO_THE_SIDES, stance: 0.16 };
 
-const FEET_APART = { stance: 0.13, toeOut: 8 };
+const FEET_APART = { stance: 0.11, toeOut: 8, hipX: -0.03 };
 /** They pass over a lateral raise machine's handles. */
 const ARMS_AHEAD = { raise: 85, spread: -6, elbow: 30 };
 
@@ -133,7 +133,7 @@ keys: [
 props: [dumbbell("R"), sidewaysInclineBench()],
 views: [[-25, 12], FRONT],
 focus: "handR",
-start: { by: offAStand(), amend: { 4: FEET_APART, 5: FEET_APART, 6: FEET_APART }, lines: ["take", "raise"] },
+start: { by: offAStand(), amend: { 4: FEET_APART, 5: FEET_APART, 6: { ...FEET_APART, stanceR: 0.36, stanceL: 0.06 } }, lines: ["take", "raise"] },
 captions: { grip: "Palm facing the thigh, wrist straight.", angle: "The arm rises until it is square to the trunk, and the side stays on the pad." },
 mistakes: {
       torsoTwists: {

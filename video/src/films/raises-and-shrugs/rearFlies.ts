@@ -1,4 +1,4 @@
-import { astride, BACK_ARCHES, BACK_ROUNDS, band, BENCH_HEIGHT, block, cableStation, dumbbell, dumbbells, fixed, flatBench, flush, fromPulley, group, HEAD_ON_FOLDED_ARM, HEAD_POKES, inPlace, offAStand, PADDED, placing, post, SEAT_FROM_BEHIND, seated, SIDE, SIDE_LYING, STANDING, stopsShort, throughout, touch, WEIGHTS_IN_HANDS, type Film, type Films, type Mistake, type Pose, type PoseChange, type Setup } from "../kit";
+import { BACK_ARCHES, BACK_ROUNDS, band, BENCH_HEIGHT, block, cableStation, dumbbell, dumbbells, fixed, flatBench, flush, fromPulley, group, HEAD_ON_FOLDED_ARM, HEAD_POKES, inPlace, offAStand, PADDED, placing, post, SEAT_FROM_BEHIND, seated, SIDE, SIDE_LYING, sitDown, STANDING, stopsShort, throughout, touch, WEIGHTS_IN_HANDS, type Film, type Films, type Mistake, type Pose, type PoseChange, type Setup } from "../kit";
 import { rearDeltMachine } from "./machines";
 import { elbowsBend, FLY_ARMS, HITCHES_UP, RAISE } from "./raising";
 
@@ -150,7 +150,7 @@ views: [
       [125, 14],
       [175, 24],
     ],
-start: { by: astride(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
+start: { by: sitDown(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
 captions: { grip: "Palms facing each other, with a light grip.", angle: "The hands sweep out level, and stop in line with the shoulders." },
 mistakes: {
       chestLifts: {

@@ -1,4 +1,4 @@
-import { at, BACK_STAYS_ROUND, balance, BAR_HANGING, barbell, BELL_HANGING, between, dumbbells, FROM_BEHIND, GRIPPED, halfPull, handle, handleEnd, keep, kettlebell, landmine, leansBack, LIFT_FIRST, offAStand, offSmithHooks, offTheFloor, orbit, pair, placing, ruled, smithMachine, STANDING, STRIDING, touch, tube, WEIGHTS_IN_HANDS, type Films } from "../kit";
+import { at, BACK_STAYS_ROUND, balance, BAR_HANGING, barbell, BELL_HANGING, between, dumbbells, FROM_BEHIND, GRIPPED, halfPull, handle, handleEnd, keep, kettlebell, landmine, leansBack, LIFT_FIRST, liftLandmine, offAStand, offSmithHooks, offTheFloor, orbit, pair, placing, ruled, smithMachine, STANDING, STRIDING, touch, tube, WEIGHTS_IN_HANDS, type Films } from "../kit";
 
 const HANG = { handUp: -1, retract: -10 };
 const UPRIGHT = { pitch: 0, knee: 4, neck: 0 };
@@ -127,7 +127,7 @@ keys: [
 props: [kettlebell("both")],
 views: FROM_BEHIND,
 guide: "path",
-start: { by: offTheFloor(), until: { hinge: UPRIGHT }, lines: ["stand", "hinge"] },
+start: { by: offTheFloor(), until: { hinge: { ...UPRIGHT, handForward: 0.36, flare: 60 } }, lines: ["stand", "hinge"] },
 captions: { grip: "Both hands overhand, side by side on the handle.", angle: "The bell rises to the stomach, and the back stays flat." },
 mistakes: {
       backRounds: BACK_STAYS_ROUND,

@@ -1,5 +1,5 @@
-import { alternating, at, BACK_ROUNDS, BACK_STAYS_ROUND, balance, BENCH_UNDER_KNEE, cycleOf, downToFloor, dumbbell, dumbbellAt, FROM_BEHIND, HIPS_SAG, HOLDING_ON, keep, kettlebell, KNEE_ON_BENCH, landmine, LIFT_FIRST, offAStand, offTheFloor, onHands, orbit, pair, placing, plate, RIGHT_HAND_RESTS, ruled, SIDE, STRIDING, throughout, torsoTwists, touch, WEIGHTS_IN_HANDS, type Film, type Films, type Setup } from "../kit";
-import { kneeOntoBench } from "./starts";
+import { alternating, at, BACK_ROUNDS, BACK_STAYS_ROUND, balance, BENCH_UNDER_KNEE, cycleOf, dumbbell, dumbbellAt, FROM_BEHIND, HIPS_SAG, HOLDING_ON, keep, kettlebell, KNEE_ON_BENCH, landmine, LIFT_FIRST, liftLandmine, offAStand, offTheFloor, onHands, orbit, pair, placing, plate, RIGHT_HAND_RESTS, ruled, SIDE, STRIDING, throughout, torsoTwists, touch, WEIGHTS_IN_HANDS, type Film, type Films, type Setup } from "../kit";
+import { kneeOntoBench, ontoDumbbells } from "./starts";
 
 const HANG = { handUpL: -1, retractL: -12 };
 const MEADOWS_HINGE = [2.05, 0.07, 0.35] as const;
@@ -68,7 +68,7 @@ mistakes: {
 },
   "one-arm-kettlebell-row": {
 ...HAND_ON_THIGH,
-start: { by: offTheFloor(), lines: ["stand", "lift"] },
+start: { by: offTheFloor(), amend: { 4: { spreadR: 22 } }, lines: ["stand", "lift"] },
 captions: { grip: "Palm in, with the handle deep in the fingers.", angle: "The bell arcs back to the hip, and the shoulders stay level." },
 },
   "meadows-row": {
@@ -85,7 +85,7 @@ views: [
     ],
 guide: "path",
 focus: "handL",
-start: { by: liftLandmine(), lines: ["grip", "lift"] },
+start: { by: liftLandmine(), detour: { 2: { handOutR: 0.3, handUpR: -0.55 } }, lines: ["grip", "lift"] },
 captions: { grip: "Overhand on the thick end of the bar.", angle: "The elbow drives up and out, and the shoulders stay level." },
 mistakes: {
       torsoTwists: torsoTwists({ twist: 40 }, [5, 12]),
@@ -140,7 +140,7 @@ props: [pair(dumbbellAt(at("hand", { tilt: 0, spin: [0, 90, 0] })))],
 views: [[112, 34], SIDE],
 guide: "bodyLine",
 focus: "handL",
-start: { by: downToFloor(), lines: ["kneel", "ready"] },
+start: { by: ontoDumbbells(), lines: ["kneel", "hands"] },
 captions: { grip: "Palms facing in, wrists straight over the handles.", angle: "Head, hips and heels stay in one line as each arm rows." },
 mistakes: {
       torsoTwists: torsoTwists({ twist: 34, hipTwist: 8, pitch: -4, handUpL: 0.34 }, [12, 14]),

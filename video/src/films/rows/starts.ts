@@ -15,7 +15,7 @@ export const ontoRowStation = (): Kind => (lift) => {
   const hand = lift.where(`hand${lift.side}`);
   const hands = movedHands(lift.handsAt(lift.ready), tripleOf(vec(0, 0.6 - hand.y, max.z - min.z - 0.18)));
   const isBar = lift.hold === "bar";
-  const leaning = { pitch: isBar ? 35 : 26, round: 12, hipZ: 0.02, retract: -18, neck: -14 };
+  const leaning = { pitch: isBar ? 35 : 26, round: 12, hipY: 0.004, retract: -18, neck: -14 };
   const taken = lift.reaching(free, hands, lift.hold, { ...leaning, palm: isBar ? 90 : 0, flare: 50, spread: 30 });
   return {
     from: from!,
@@ -85,5 +85,14 @@ export const leaningBack =
 export const kneeOntoBench = () =>
   carriedTo([0.8, 0.1], (carrying) => {
     const beside = like(carrying, { stance: 0.08 }, { at: [0.21, -0.02] });
-    return [beside, like(beside, { ...onOneLeg("L"), stance: 0.08, legR: "plumb", hipR: 42, kneeR: 138, pitch: 30 })];
+    return [beside, like(beside, { ...onOneLeg("L"), stance: 0.08, legR: "plumb", hipR: 46, kneeR: 126, pitch: 30 })];
   });
+
+/** Kneels between two dumbbells on the floor, and grips them. Beats: `kneel`, `hands`, `ready`. */
+export const ontoDumbbells = (): Kind => (lift) => {
+  const way = downToFloor()(lift);
+  const between = (stance: Stance) => like(stance, { stance: 0.085, toeOut: 0 });
+  const fours = way.beats.hands!.at(-1)!;
+  const grip = lift.reaching(fours, lift.handsAt(lift.ready), "free", { pitch: 78, palm: 0, flare: 0 });
+  return { ...way, from: between(way.from), beats: { ...way.beats, kneel: way.beats.kneel!.map(between), hands: [grip] } };
+};

@@ -1,5 +1,5 @@
 /** Rows on a cable or a machine, sitting or standing tall. */
-import { astride, atStart, BACK_ROUNDS, BAR_IN_HANDS, cableStation, fromPulley, halfPull, leansBack, LIFT_FIRST, RIGHT_HAND_RESTS, SEAT_FROM_BEHIND, seated, seatedRow, SHRUGS_TO_EARS, SIDE, STANDING, torsoTwists, WEIGHTS_IN_HANDS, type Films, type Mistake, type Setup } from "../kit";
+import { atStart, BACK_ROUNDS, BAR_IN_HANDS, cableStation, fromPulley, halfPull, leansBack, LIFT_FIRST, RIGHT_HAND_RESTS, SEAT_FROM_BEHIND, seated, seatedRow, SHRUGS_TO_EARS, SIDE, sitDown, STANDING, torsoTwists, WEIGHTS_IN_HANDS, type Films, type Mistake, type Setup } from "../kit";
 import { highRowMachine, lowRowMachine, plateLoadedRow, rowMachine } from "./machines";
 import { ontoRowStation } from "./starts";
 
@@ -104,7 +104,7 @@ keys: [
       { handUp: -0.38, handForward: 0.2, retract: 18 },
     ],
 props: [rowMachine()],
-start: { by: astride(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
+start: { by: sitDown(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
 captions: { grip: "Palms facing in, wrists straight.", angle: "The hands come back to the ribs, and the chest stays on the pad." },
 mistakes: {
       chestLifts: CHEST_LEAVES_PAD,
@@ -121,7 +121,7 @@ keys: [
       { handUp: -0.27, handForward: 0.2, retract: 18, pitch: 8.2 },
     ],
 props: [highRowMachine()],
-start: { by: astride(), lines: ["sit", "grip"] },
+start: { by: sitDown(), lines: ["sit", "grip"] },
 captions: { grip: "Palms turned a little in, thumbs around the handles.", angle: "The hands travel down and back, from overhead to the ribs." },
 mistakes: {
       chestLifts: CHEST_LEAVES_PAD,
@@ -136,7 +136,7 @@ keys: [
       { handUp: -0.36, handForward: 0.18, retract: 18 },
     ],
 props: [plateLoadedRow()],
-start: { by: astride(), lines: ["sit", "grip"] },
+start: { by: sitDown(), lines: ["sit", "grip"] },
 captions: { grip: "Palms facing in, wrists straight.", angle: "The hands come back level to the ribs, and the chest stays on the pad." },
 mistakes: { chestLifts: CHEST_LEAVES_PAD, halfRange: halfPull(SIDE, 0.33), shrugs: SHRUGS_ON_LEVERS },
 },
@@ -152,7 +152,7 @@ views: [
       [148, 14],
       [105, 6],
     ],
-start: { by: astride(), lines: ["sit", "grip"] },
+start: { by: sitDown(), lines: ["sit", "grip"] },
 captions: { grip: "Palms facing in, with the arms long and low.", angle: "The hands come back to the hips, with the elbows close." },
 mistakes: {
       chestLifts: CHEST_LEAVES_PAD,

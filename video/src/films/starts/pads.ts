@@ -4,12 +4,12 @@ import { block, group, pair, post } from "../../props/kit/pieces";
 import type { Prop } from "../../props/types";
 import { vec, Y } from "../../rig/math";
 import { restingLevel } from "../../rig/parts";
-import { SIDES } from "../../rig/skeleton";
 import { placing, touch } from "../kit/rules";
 import { ALL_FOURS, STRIDING } from "../kit/setups";
 import { adjusting } from "./adjusting";
 import { bottomOf, loadAt } from "./carrying";
 import { takingAt } from "./freeWeights";
+import { sitDown } from "./seats";
 import { boundsOf, like, OPEN, standing, type Change, type Lift } from "./stances";
 import type { Kind, Way } from "./start";
 
@@ -31,22 +31,13 @@ const putDown = (lift: Lift) =>
     ? "Let the weight down gently before you let go."
     : "Rest the weight on its stands before you let go.";
 
-/** For a seat that faces a pad or handles. `arms` are the free arms on the seat. Beats: `sit`, `grip`. */
-export const astride =
-  (arms: Change = {}): Kind =>
-  (lift) => {
-    const wide = { stance: 0.31, toeOut: 12 };
-    const free = { raise: 0, spread: 22, elbow: 85, palm: 30, ...arms };
-    const settled = lift.letGo(lift.ready, free);
-    const over = standing({ at: [0, -0.04] }, { ...wide, ...free });
-    return {
-      from: standing({ at: [0, -0.46] }, wide),
-      beats: { sit: [over, like(settled, { ...wide, footZ: 0.1, heel: 12 }), settled], grip: [lift.ready] },
-      finish: { say: putDown(lift), until: over },
-      scenery: standsUnder(lift, lift.ready),
-      view: [lift.has("machine") ? 112 : 62, 12],
-    };
-  };
+/** At a preacher bench, whose weight waits on stands beyond the pad. Beats: `sit`, `grip`. */
+export const atPreacherBench = (): Kind => (lift) => ({
+  ...sitDown()(lift),
+  finish: { say: putDown(lift) },
+  scenery: standsUnder(lift, lift.ready),
+  view: [62, 12],
+});
 
 /** Face down on a sloping pad, from its foot. Beats: `lie`, `grip`. */
 export const ontoChestPad = (): Kind => (lift) => {
@@ -70,17 +61,14 @@ export const ontoChestPad = (): Kind => (lift) => {
 export const downOntoBench = (): Kind => (lift) => {
   const height = restingLevel(lift.body, "hips", Y) + 0.004;
   const rules = [touch("foot", height, "knee"), placing(touch("hand", height, "pitch"))];
-  const kneeling = (pose: Change): Stance => {
-    const stance = { pose: { ...ALL_FOURS, support: { on: "knee", height, rules }, hipOut: 0, handOut: 0.1, ...pose } } as const;
-    return { ...stance, at: [0, lift.where("knee").z - lift.where("knee", stance).z] };
+  const fours: Stance = {
+    pose: { ...ALL_FOURS, support: { on: "knee", height, rules }, hipOut: 0, handOut: 0.1, handUp: -0.94, handForward: 0.2 },
   };
-  const from = kneeling({ handForward: 0.4 });
-  const support = { on: "knee", height, rules: rules.slice(0, 1) } as const;
-  const sinking = { ...kneeling({ support, hip: -62, pitch: 74, flare: 20 }), hands: lift.handsAt(from, SIDES) };
+  const from: Stance = { ...fours, at: [0, lift.where("knee").z - lift.where("knee", fours).z] };
   const wide = { arms: OPEN, raise: 50, plane: 80, spread: 0, rotate: 50, elbow: 80 };
   return {
     from,
-    beats: { lie: [sinking, lift.letGo(lift.ready, wide)], grip: [lift.ready] },
+    beats: { lie: [lift.letGo(lift.ready, wide)], grip: [lift.ready] },
     finish: { say: putDown(lift) },
     scenery: standsUnder(lift, lift.ready),
     view: [55, 16],
@@ -114,5 +102,5 @@ export const carriedTo =
     };
   };
 
-/** For `astride`: the seat is raised from behind it. */
+/** Before sitting astride it, the athlete raises the seat from behind. */
 export const SEAT_FROM_BEHIND = adjusting("seat", { by: [0, 0.07, 0], facing: 0, distance: 0.55, grab: [0, 0.05, -0.08] });

@@ -170,7 +170,7 @@ views: [
       [125, 6],
       [-30, 6],
     ],
-start: { by: upToBar(), amend: { 4: { hipL: 16, kneeL: 6, ankleL: -15, hipR: 18, kneeR: 28 } }, lines: ["stepUp", "grip", "hang"] },
+start: { by: upToBar(), amend: { 4: { hipL: 21, kneeL: 18, ankleL: -15, hipR: 18, kneeR: 28 } }, lines: ["stepUp", "grip", "hang"] },
 captions: { grip: "Overhand, with the band between the hands.", angle: "The banded leg stays straight while the elbows drive down." },
 mistakes: {
       legsSwing: { ...LEGS_KICK, end: { hip: 48, pitch: -10 } },
@@ -230,11 +230,11 @@ setup: {
       legs: "planted",
       handOut: 0.27,
       footY: BOX_HEIGHT,
-      footZ: 0.38,
+      footZ: 0.2,
       heel: 14,
     },
 keys: pullUp(40, 0.27),
-props: [pullUpBar(), box([0, 0, 0.47], [0.5, BOX_HEIGHT, 0.36])],
+props: [pullUpBar(), box([0, 0, 0.29], [0.5, BOX_HEIGHT, 0.36])],
 views: [
       [135, 8],
       [75, 6],

@@ -1,4 +1,4 @@
-import { adjusting, astride, BACK_ROUNDS, BAR_IN_HANDS, cableStation, fromPulley, halfKneeling, halfPull, KNEELING, latPulldown, leansBack, LIFT_FIRST, RIGHT_HAND_ON_HIP, RIGHT_HAND_RESTS, seated, SHRUGS_TO_EARS, SIDE, sitWithBar, torsoTwists, WEIGHTS_IN_HANDS, type Films, type Mistake, type Setup } from "../kit";
+import { adjusting, BACK_ROUNDS, BAR_IN_HANDS, cableStation, fromPulley, halfKneeling, halfPull, KNEELING, latPulldown, leansBack, LIFT_FIRST, RIGHT_HAND_ON_HIP, RIGHT_HAND_RESTS, seated, SHRUGS_TO_EARS, SIDE, sitDown, sitWithBar, torsoTwists, WEIGHTS_IN_HANDS, type Films, type Mistake, type Setup } from "../kit";
 import { pulldownMachine } from "./machines";
 
 const UNDER_PADS: Setup = { ...seated(), stance: 0.16 };
@@ -156,7 +156,7 @@ keys: [
       { handUp: 0.06, handForward: 0.22, shrug: -3, retract: 12, hunch: -6, flare: 20 },
     ],
 props: [pulldownMachine()],
-start: { by: astride(), lines: ["sit", "grip"] },
+start: { by: sitDown(), lines: ["sit", "grip"] },
 captions: { grip: "Palms forward, thumbs around the handles.", angle: "The elbows drive down to the ribs, and the trunk stays upright." },
 mistakes: {
       leansBack: leansBack({ pitch: -26, handUp: 0.08, handForward: 0.32 }, -18),

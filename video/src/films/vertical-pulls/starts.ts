@@ -23,10 +23,10 @@ export const ontoKneePad = (): Kind => (lift) => {
 
 /** Under a low bar, with a box ahead for the feet. Beats: `grip`, `hang`. */
 export const feetOntoBox = (): Kind => (lift) => {
-  const from = standing({ at: [0, -0.2] });
+  const from = standing({ at: [0, -0.3] });
   return {
     from,
-    beats: { grip: [gripping(lift, from)], hang: [like(lift.ready, { footY: 0, footZ: 0.05, heel: 0, hipZ: 0 }), lift.ready] },
+    beats: { grip: [gripping(lift, from)], hang: [like(lift.ready, { handUp: 0.66, handForward: 0.5, shrug: 8 }), lift.ready] },
     finish: { say: "Step down from the box, one foot at a time, before you let go." },
     view: [70, 8],
   };

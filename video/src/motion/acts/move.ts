@@ -175,6 +175,10 @@ export function moveBetween(from: Placed, to: Placed): Move {
     return carries && !footwork.walks && Math.min(Math.abs(way.y), Math.hypot(way.x, way.z)) < STAYS;
   };
   const led = SIDES.filter(isLed);
+  /** Knees that stay on a bench are kept out of it, as they are out of the floor. */
+  const kneelsOn = [from, to].some(({ setup }) => setup.support.on === "knee")
+    ? Math.max(0, Math.min(...[from, to].map(({ posture }) => restingLevel(posture, "knee", Y))))
+    : 0;
 
   function ledGoal(side: Side, share: number): Goal {
     const rotation = slerp(start[`hand${side}`], end[`hand${side}`], share);
@@ -230,7 +234,7 @@ export function moveBetween(from: Placed, to: Placed): Move {
       giveWay(body, goals);
       for (const goal of goals)
         spans[`${goal.limb === "arm" ? "elbow" : "knee"}${goal.side}`] = reach(bones, goal);
-      const sunk = -restingLevel(body, "knee", Y);
+      const sunk = kneelsOn - restingLevel(body, "knee", Y);
       if (sunk < STAYS / 2 || pass === KNEE_PASSES) break;
       liftHips(bones, sunk);
     }
