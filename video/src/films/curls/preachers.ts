@@ -1,4 +1,45 @@
-import { ARMS_HANGING, at, atPreacherBench, barbell, block, BRACED, carriedTo, crossbar, dumbbell, dumbbells, ezBar, fixed, floorRail, GRIPPED, group, handle, handleEnd, HANDS_ON_HIPS, lever, like, machine, padBack, PADDED, post, preacherBench, preacherPad, reclined, SEAT_FROM_BEHIND, seated, seatWithBack, SIDE, sitDown, stackFor, standingPad, tagged, tube, type Films, type Mistake, type Prop, type Setup } from "../kit";
+import {
+  ARMS_HANGING,
+  at,
+  atPreacherBench,
+  barbell,
+  block,
+  BRACED,
+  carriedTo,
+  crossbar,
+  dumbbell,
+  dumbbells,
+  ezBar,
+  fixed,
+  floorRail,
+  GRIPPED,
+  group,
+  handle,
+  handleEnd,
+  HANDS_ON_HIPS,
+  lever,
+  like,
+  machine,
+  padBack,
+  PADDED,
+  post,
+  preacherBench,
+  preacherPad,
+  reclined,
+  SEAT_FROM_BEHIND,
+  seated,
+  seatWithBack,
+  SIDE,
+  sitDown,
+  stackFor,
+  standingPad,
+  tagged,
+  tube,
+  type Films,
+  type Mistake,
+  type Prop,
+  type Setup,
+} from "../kit";
 import { CURL, HALF_RANGE, WRISTS_CURL } from "./curling";
 
 const AT_THE_PAD: Setup = {
@@ -10,8 +51,6 @@ const AT_THE_PAD: Setup = {
   retract: -16,
   stance: 0.28,
 };
-
-
 
 const ELBOWS_LIFT: Mistake = {
   end: { raise: 36, pitch: -8, elbow: -15 },
@@ -80,27 +119,33 @@ function benchUnderArm(): Prop {
 
 export const PREACHER_CURLS: Films = {
   "ez-bar-preacher-curl": {
-...PREACHER_CURL,
-setup: { ...AT_THE_PAD, palm: -68 },
-props: [ezBar("underhand"), preacherBench()],
-start: { by: atPreacherBench(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
-captions: { grip: "Underhand on the bends, wrists straight.", angle: "The upper arms stay on the pad, and the elbows never snap straight." },
-},
+    ...PREACHER_CURL,
+    setup: { ...AT_THE_PAD, palm: -68 },
+    props: [ezBar("underhand"), preacherBench()],
+    start: { by: atPreacherBench(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
+    captions: {
+      grip: "Underhand on the bends, wrists straight.",
+      angle: "The upper arms stay on the pad, and the elbows never snap straight.",
+    },
+  },
   "machine-preacher-curl": {
-...PREACHER_CURL,
-setup: { ...AT_THE_PAD, palm: -90, stance: 0.22 },
-props: [curlMachine()],
-start: { by: sitDown(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
-captions: { grip: "Palms up, thumbs around the bar.", angle: "The elbows stay on the pad, in line with the pivot." },
-mistakes: {
+    ...PREACHER_CURL,
+    setup: { ...AT_THE_PAD, palm: -90, stance: 0.22 },
+    props: [curlMachine()],
+    start: { by: sitDown(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
+    captions: {
+      grip: "Palms up, thumbs around the bar.",
+      angle: "The elbows stay on the pad, in line with the pivot.",
+    },
+    mistakes: {
       ...PREACHER_CURL.mistakes,
       // The hands stay on the levers' arc.
       elbowsLift: { ...ELBOWS_LIFT, end: { raise: 20, pitch: -23, elbow: -62 } },
     },
-},
+  },
   "one-arm-dumbbell-preacher-curl": {
-...CURL,
-setup: {
+    ...CURL,
+    setup: {
       ...BRACED,
       ...HANDS_ON_HIPS,
       armL: ARMS_HANGING.arms,
@@ -118,13 +163,21 @@ setup: {
       palmL: -88,
       wristL: 0,
     },
-keys: [{ elbowL: 16 }, { elbowL: 122 }],
-props: [dumbbell("L"), benchUnderArm()],
-views: [[50, 10], SIDE],
-focus: "handL",
-start: { by: carriedTo([0.75, -0.35], (carrying) => [like(carrying, { elbowL: 125, raiseL: 45, palmL: -80 }, { at: [0, -0.3] })]), lines: ["take", "place"] },
-captions: { grip: "Palm up, wrist straight.", angle: "The upper arm stays flat on the pad, and the elbow never snaps straight." },
-mistakes: {
+    keys: [{ elbowL: 16 }, { elbowL: 122 }],
+    props: [dumbbell("L"), benchUnderArm()],
+    views: [[50, 10], SIDE],
+    focus: "handL",
+    start: {
+      by: carriedTo([0.75, -0.35], (carrying) => [
+        like(carrying, { elbowL: 125, raiseL: 45, palmL: -80 }, { at: [0, -0.3] }),
+      ]),
+      lines: ["take", "place"],
+    },
+    captions: {
+      grip: "Palm up, wrist straight.",
+      angle: "The upper arm stays flat on the pad, and the elbow never snaps straight.",
+    },
+    mistakes: {
       torsoTwists: {
         end: { twist: 40, hipTwist: 6, hipZ: 0.05, hipX: -0.06, raiseL: 8, rotateL: 20, elbowL: -14 },
         view: [35, 12],
@@ -133,25 +186,31 @@ mistakes: {
       },
       halfRange: { ...HALF_RANGE, measure: { ...HALF_RANGE.measure, side: "L" } },
     },
-},
+  },
   "barbell-preacher-curl": {
-...PREACHER_CURL,
-setup: { ...AT_THE_PAD, palm: -90, handOut: 0.21 },
-props: [barbell({ plates: "small" }), preacherBench()],
-start: { by: atPreacherBench(), lines: ["sit", "grip"] },
-captions: { grip: "Palms up at shoulder width, wrists straight.", angle: "The upper arms stay on the pad, and the bar comes down slowly." },
-},
+    ...PREACHER_CURL,
+    setup: { ...AT_THE_PAD, palm: -90, handOut: 0.21 },
+    props: [barbell({ plates: "small" }), preacherBench()],
+    start: { by: atPreacherBench(), lines: ["sit", "grip"] },
+    captions: {
+      grip: "Palms up at shoulder width, wrists straight.",
+      angle: "The upper arms stay on the pad, and the bar comes down slowly.",
+    },
+  },
   "preacher-hammer-curl": {
-...PREACHER_CURL,
-setup: { ...AT_THE_PAD, arms: { by: "swing", from: "world", hold: "free" } },
-keys: [{ elbow: 16 }, { elbow: 108 }],
-props: [dumbbells(), preacherBench()],
-start: { by: atPreacherBench(), lines: ["sit", "grip"] },
-captions: { grip: "Thumbs up, palms facing each other.", angle: "The upper arms stay on the pad while the thumbs lead." },
-},
+    ...PREACHER_CURL,
+    setup: { ...AT_THE_PAD, arms: { by: "swing", from: "world", hold: "free" } },
+    keys: [{ elbow: 16 }, { elbow: 108 }],
+    props: [dumbbells(), preacherBench()],
+    start: { by: atPreacherBench(), lines: ["sit", "grip"] },
+    captions: {
+      grip: "Thumbs up, palms facing each other.",
+      angle: "The upper arms stay on the pad while the thumbs lead.",
+    },
+  },
   "machine-curl": {
-...CURL,
-setup: {
+    ...CURL,
+    setup: {
       ...reclined(76),
       arms: { by: "swing", from: "world", hold: "bar" },
       handOut: 0.27,
@@ -161,13 +220,16 @@ setup: {
       flare: 2,
       palm: -90,
     },
-keys: [{ elbow: 12 }, { elbow: 128 }],
-props: [seatedCurlMachine(76)],
-start: { by: sitDown(), lines: ["sit", "grip"] },
-captions: { grip: "Palms up, wrists straight.", angle: "The elbows stay on the pads, in line with the pivots." },
-mistakes: {
+    keys: [{ elbow: 12 }, { elbow: 128 }],
+    props: [seatedCurlMachine(76)],
+    start: { by: sitDown(), lines: ["sit", "grip"] },
+    captions: {
+      grip: "Palms up, wrists straight.",
+      angle: "The elbows stay on the pads, in line with the pivots.",
+    },
+    mistakes: {
       wristsCurl: WRISTS_CURL,
       halfRange: HALF_RANGE,
     },
-},
+  },
 };

@@ -1,4 +1,32 @@
-import { adjusting, at, BACK_ARCHES, BAR_SWUNG, barbell, cableStation, dumbbell, dumbbells, flatBench, fromPulley, FRONT, group, offAStand, OPEN_HANDS, plate, reclined, RIGHT_HAND_ON_HIP, seated, SHOULDERS_SHRUG, SIDE, sitDown, STANDING, stopsShort, type Films, type Mistake, type Pose, type Setup } from "../kit";
+import {
+  adjusting,
+  at,
+  BACK_ARCHES,
+  BAR_SWUNG,
+  barbell,
+  cableStation,
+  dumbbell,
+  dumbbells,
+  flatBench,
+  fromPulley,
+  FRONT,
+  group,
+  offAStand,
+  OPEN_HANDS,
+  plate,
+  reclined,
+  RIGHT_HAND_ON_HIP,
+  seated,
+  SHOULDERS_SHRUG,
+  SIDE,
+  sitDown,
+  STANDING,
+  stopsShort,
+  type Films,
+  type Mistake,
+  type Pose,
+  type Setup,
+} from "../kit";
 import { lateralRaiseMachine, sidewaysInclineBench } from "./machines";
 import { elbowsBend, HEAVES, HITCHES_UP, RAISE } from "./raising";
 
@@ -29,29 +57,35 @@ const WEIGHT_PLATE = group(
 
 export const RAISES: Films = {
   "dumbbell-front-raise": {
-...FORWARDS,
-setup: { ...STANDING, palm: 85, spread: 2, elbow: 10 },
-keys: [{ raise: 11 }, { raise: 86, shrug: 4 }],
-props: [dumbbells()],
-start: { by: offAStand(), lines: ["take", "raise"] },
-captions: { grip: "Palms down, wrists straight.", angle: "The dumbbells stop at shoulder height, and the trunk stays upright." },
-mistakes: {
+    ...FORWARDS,
+    setup: { ...STANDING, palm: 85, spread: 2, elbow: 10 },
+    keys: [{ raise: 11 }, { raise: 86, shrug: 4 }],
+    props: [dumbbells()],
+    start: { by: offAStand(), lines: ["take", "raise"] },
+    captions: {
+      grip: "Palms down, wrists straight.",
+      angle: "The dumbbells stop at shoulder height, and the trunk stays upright.",
+    },
+    mistakes: {
       torsoSwings: { ...HEAVES, start: { ...HEAVES.start, raise: 18 } },
       shrugs: { ...HITCHES_UP, view: [165, 8] },
     },
-},
+  },
   "barbell-front-raise": {
-...FORWARDS,
-setup: { ...STANDING, ...BAR_SWUNG, palm: 90, handOut: 0.24, elbow: 10, flare: 45 },
-keys: [{ raise: 4 }, { raise: 86, shrug: 4 }],
-props: [barbell({ plates: "small" })],
-start: { by: offAStand(), lines: ["take", "stepBack"] },
-captions: { grip: "Overhand at shoulder width, wrists straight.", angle: "The bar swings out in one arc and stops at shoulder height." },
-mistakes: {
+    ...FORWARDS,
+    setup: { ...STANDING, ...BAR_SWUNG, palm: 90, handOut: 0.24, elbow: 10, flare: 45 },
+    keys: [{ raise: 4 }, { raise: 86, shrug: 4 }],
+    props: [barbell({ plates: "small" })],
+    start: { by: offAStand(), lines: ["take", "stepBack"] },
+    captions: {
+      grip: "Overhand at shoulder width, wrists straight.",
+      angle: "The bar swings out in one arc and stops at shoulder height.",
+    },
+    mistakes: {
       torsoSwings: HEAVES,
       elbowsBend: elbowsBend([70, 6], { elbow: 80, raise: -40, flare: -15 }),
     },
-},
+  },
   "cable-front-raise": {
     ...FORWARDS,
     setup: { ...LEFT_ARM_WORKS, stance: 0.12, plane: 0, spreadL: 10, palmL: 85, elbow: 10 },
@@ -66,13 +100,16 @@ mistakes: {
     mistakes: { torsoSwings: HEAVES, shrugs: { ...LEFT_HITCHES_UP, view: [-12, 8] } },
   },
   "dumbbell-lateral-raise": {
-...SIDEWAYS,
-setup: { ...STANDING, ...TO_THE_SIDES, pitch: 4 },
-keys: TO_SHOULDER_HEIGHT,
-props: [dumbbells()],
-start: { by: offAStand(), lines: ["take", "raise"] },
-captions: { grip: "Palms in, with a light grip and straight wrists.", angle: "The elbows lead out wide, and stop level with the shoulders." },
-mistakes: {
+    ...SIDEWAYS,
+    setup: { ...STANDING, ...TO_THE_SIDES, pitch: 4 },
+    keys: TO_SHOULDER_HEIGHT,
+    props: [dumbbells()],
+    start: { by: offAStand(), lines: ["take", "raise"] },
+    captions: {
+      grip: "Palms in, with a light grip and straight wrists.",
+      angle: "The elbows lead out wide, and stop level with the shoulders.",
+    },
+    mistakes: {
       shrugs: HITCHES_UP,
       torsoSwings: HEAVES,
       elbowsDrop: {
@@ -82,31 +119,37 @@ mistakes: {
         measure: { name: "armRaise", at: "peak", below: 62 },
       },
     },
-},
+  },
   "seated-lateral-raise": {
-...SIDEWAYS,
-setup: { ...seated(), ...TO_THE_SIDES, stance: 0.09, toeOut: 4, pitch: 4 },
-keys: TO_SHOULDER_HEIGHT,
-props: [dumbbells(), flatBench()],
-start: { by: offAStand(), lines: ["take", "sit", "raise"] },
-captions: { grip: "Palms in, wrists straight.", angle: "Both hands rise together to shoulder height, with no help from the trunk." },
-mistakes: {
+    ...SIDEWAYS,
+    setup: { ...seated(), ...TO_THE_SIDES, stance: 0.09, toeOut: 4, pitch: 4 },
+    keys: TO_SHOULDER_HEIGHT,
+    props: [dumbbells(), flatBench()],
+    start: { by: offAStand(), lines: ["take", "sit", "raise"] },
+    captions: {
+      grip: "Palms in, wrists straight.",
+      angle: "Both hands rise together to shoulder height, with no help from the trunk.",
+    },
+    mistakes: {
       shrugs: HITCHES_UP,
       elbowsBend: elbowsBend([25, 20], { elbow: 88 }),
     },
-},
+  },
   "one-arm-dumbbell-lateral-raise": {
-...SIDEWAYS,
-setup: LEFT_ARM_WORKS,
-keys: [{ raiseL: 14 }, { raiseL: 87, shrugL: 5 }],
-props: [dumbbell("L")],
-start: { by: offAStand(), lines: ["take", "raise"] },
-captions: { grip: "Palm in, wrist straight.", angle: "The hand rises to shoulder height while both shoulders stay level." },
-mistakes: { leansSideways: TIPS_AWAY, shrugs: LEFT_HITCHES_UP },
-},
+    ...SIDEWAYS,
+    setup: LEFT_ARM_WORKS,
+    keys: [{ raiseL: 14 }, { raiseL: 87, shrugL: 5 }],
+    props: [dumbbell("L")],
+    start: { by: offAStand(), lines: ["take", "raise"] },
+    captions: {
+      grip: "Palm in, wrist straight.",
+      angle: "The hand rises to shoulder height while both shoulders stay level.",
+    },
+    mistakes: { leansSideways: TIPS_AWAY, shrugs: LEFT_HITCHES_UP },
+  },
   "incline-side-lying-lateral-raise": {
-...SIDEWAYS,
-setup: {
+    ...SIDEWAYS,
+    setup: {
       ...seated(),
       roll: 36,
       sideBend: 4,
@@ -126,16 +169,28 @@ setup: {
       spreadR: 0,
       elbowR: 14,
     },
-keys: [
+    keys: [
       { raiseR: 11, planeR: 60 },
       { raiseR: 90, shrugR: 5 },
     ],
-props: [dumbbell("R"), sidewaysInclineBench()],
-views: [[-25, 12], FRONT],
-focus: "handR",
-start: { by: offAStand(), amend: { 4: FEET_APART, 5: FEET_APART, 6: { ...FEET_APART, stanceR: 0.36, stanceL: 0.06 } }, lines: ["take", "raise"] },
-captions: { grip: "Palm facing the thigh, wrist straight.", angle: "The arm rises until it is square to the trunk, and the side stays on the pad." },
-mistakes: {
+    props: [dumbbell("R"), sidewaysInclineBench()],
+    views: [[-25, 12], FRONT],
+    focus: "handR",
+    start: {
+      by: offAStand(),
+      amend: {
+        4: FEET_APART,
+        5: FEET_APART,
+        6: { ...FEET_APART, stanceR: 0.36, stanceL: 0.06, handUpR: -0.3 },
+      },
+      detour: { 7: { raiseR: 50 } },
+      lines: ["take", "raise"],
+    },
+    captions: {
+      grip: "Palm facing the thigh, wrist straight.",
+      angle: "The arm rises until it is square to the trunk, and the side stays on the pad.",
+    },
+    mistakes: {
       torsoTwists: {
         end: { twist: -50, neckTurn: -12, raiseR: 10 },
         view: [10, 10],
@@ -147,7 +202,7 @@ mistakes: {
         measure: { name: "elbowBend", side: "R", above: 50 },
       },
     },
-},
+  },
   "cable-lateral-raise": {
     ...SIDEWAYS,
     setup: LEFT_ARM_WORKS,
@@ -172,37 +227,45 @@ mistakes: {
     },
   },
   "machine-lateral-raise": {
-...SIDEWAYS,
-setup: { ...reclined(MACHINE_BACKREST), plane: 88, spread: 0, elbow: 88, stance: 0.16 },
-keys: [{ raise: 14 }, { raise: 86, shrug: 4 }],
-props: [lateralRaiseMachine(MACHINE_BACKREST)],
-focus: "elbowL",
-start: { by: sitDown(), adjust: [adjusting("seat", { by: [0, 0.07, 0], facing: 180, distance: 0.62, grab: [0, 0.05, 0.08] })], amend: { 5: ARMS_AHEAD, 6: ARMS_AHEAD }, lines: ["seat", "sit"] },
-captions: { grip: "Hold loosely: the arms push the pads, not the hands.", angle: "The elbows push the pads out, up to shoulder height." },
-mistakes: {
+    ...SIDEWAYS,
+    setup: { ...reclined(MACHINE_BACKREST), plane: 88, spread: 0, elbow: 88, stance: 0.16 },
+    keys: [{ raise: 14 }, { raise: 86, shrug: 4 }],
+    props: [lateralRaiseMachine(MACHINE_BACKREST)],
+    focus: "elbowL",
+    start: {
+      by: sitDown(),
+      adjust: [adjusting("seat", { by: [0, 0.07, 0], facing: 180, distance: 0.62, grab: [0, 0.05, 0.08] })],
+      amend: { 5: ARMS_AHEAD, 6: ARMS_AHEAD },
+      lines: ["seat", "sit"],
+    },
+    captions: {
+      grip: "Hold loosely: the arms push the pads, not the hands.",
+      angle: "The elbows push the pads out, up to shoulder height.",
+    },
+    mistakes: {
       shrugs: { ...HITCHES_UP, end: { ...HITCHES_UP.end, raise: -6 } },
       halfRange: { ...stopsShort({ name: "armRaise", below: 60 }, "elbows"), view: FRONT },
     },
-},
+  },
   "plate-front-raise": {
-...FORWARDS,
-setup: {
+    ...FORWARDS,
+    setup: {
       ...STANDING,
       arms: { by: "swing", from: "chest", hold: "free" },
       handOut: 0.2,
       elbow: 14,
       flare: 20,
     },
-keys: [{ raise: 14 }, { raise: 84, shrug: 4 }],
-props: [WEIGHT_PLATE],
-views: [[55, 12], SIDE],
-start: { by: offAStand(), lines: ["take", "stepBack"] },
-captions: { angle: "The plate stops at shoulder height, and the back does not lean." },
-mistakes: {
+    keys: [{ raise: 14 }, { raise: 84, shrug: 4 }],
+    props: [WEIGHT_PLATE],
+    views: [[55, 12], SIDE],
+    start: { by: offAStand(), lines: ["take", "stepBack"] },
+    captions: { angle: "The plate stops at shoulder height, and the back does not lean." },
+    mistakes: {
       torsoSwings: { ...HEAVES, start: { ...HEAVES.start, raise: 22 } },
       shrugs: { ...HITCHES_UP, view: [165, 8] },
     },
-},
+  },
   "cable-y-raise": {
     ...SIDEWAYS,
     setup: { ...STANDING, stance: 0.16, knee: 8, spread: 0, elbow: 12, palm: 30 },

@@ -1,4 +1,41 @@
-import { BACK_ARCHES, BACK_ROUNDS, band, BENCH_HEIGHT, block, cableStation, dumbbell, dumbbells, fixed, flatBench, flush, fromPulley, group, HEAD_ON_FOLDED_ARM, HEAD_POKES, inPlace, offAStand, PADDED, placing, post, SEAT_FROM_BEHIND, seated, SIDE, SIDE_LYING, sitDown, STANDING, stopsShort, throughout, touch, WEIGHTS_IN_HANDS, type Film, type Films, type Mistake, type Pose, type PoseChange, type Setup } from "../kit";
+import {
+  BACK_ARCHES,
+  BACK_ROUNDS,
+  band,
+  BENCH_HEIGHT,
+  block,
+  cableStation,
+  dumbbell,
+  dumbbells,
+  fixed,
+  flatBench,
+  flush,
+  fromPulley,
+  group,
+  HEAD_ON_FOLDED_ARM,
+  HEAD_POKES,
+  inPlace,
+  offAStand,
+  PADDED,
+  placing,
+  post,
+  SEAT_FROM_BEHIND,
+  seated,
+  SIDE,
+  SIDE_LYING,
+  sitDown,
+  STANDING,
+  stopsShort,
+  throughout,
+  touch,
+  WEIGHTS_IN_HANDS,
+  type Film,
+  type Films,
+  type Mistake,
+  type Pose,
+  type PoseChange,
+  type Setup,
+} from "../kit";
 import { rearDeltMachine } from "./machines";
 import { elbowsBend, FLY_ARMS, HITCHES_UP, RAISE } from "./raising";
 
@@ -65,17 +102,20 @@ export const FACE_PULL: Film = {
 
 export const REAR_FLIES: Films = {
   "bent-over-reverse-fly": {
-...RAISE,
-setup: { ...STANDING, ...FLY_ARMS, pitch: 74, knee: 30, raise: 76, stance: 0.14 },
-keys: [{ spread: 5, retract: -10 }, OPEN],
-props: [dumbbells()],
-views: [
+    ...RAISE,
+    setup: { ...STANDING, ...FLY_ARMS, pitch: 74, knee: 30, raise: 76, stance: 0.14 },
+    keys: [{ spread: 5, retract: -10 }, OPEN],
+    props: [dumbbells()],
+    views: [
       [138, 32],
       [5, 14],
     ],
-start: { by: offAStand(), lines: ["take", "raise"] },
-captions: { grip: "Palms facing each other, elbows just soft.", angle: "The hands sweep straight out, in line with the shoulders." },
-mistakes: {
+    start: { by: offAStand(), lines: ["take", "raise"] },
+    captions: {
+      grip: "Palms facing each other, elbows just soft.",
+      angle: "The hands sweep straight out, in line with the shoulders.",
+    },
+    mistakes: {
       torsoSwings: risesUp({ pitch: -42, knee: -14 }, 50),
       backRounds: {
         ...throughout(BACK_ROUNDS),
@@ -84,10 +124,10 @@ mistakes: {
       },
       elbowsBend: elbowsBend([15, 14]),
     },
-},
+  },
   "seated-reverse-fly": {
-...RAISE,
-setup: {
+    ...RAISE,
+    setup: {
       ...seated(BENCH_HEIGHT + 0.012),
       ...FLY_ARMS,
       pitch: 50,
@@ -97,35 +137,41 @@ setup: {
       toeOut: 3,
       raise: 58,
     },
-keys: [{ spread: 13, retract: -8 }, OPEN],
-props: [dumbbells(), flatBench({ under: [0, 0, -0.52] })],
-views: [
+    keys: [{ spread: 13, retract: -8 }, OPEN],
+    props: [dumbbells(), flatBench({ under: [0, 0, -0.52] })],
+    views: [
       [138, 32],
       [5, 14],
     ],
-start: { by: offAStand(), lines: ["take", "raise"] },
-captions: { grip: "Palms facing each other, behind the calves.", angle: "The hands sweep out wide while the chest stays low." },
-mistakes: {
+    start: { by: offAStand(), lines: ["take", "raise"] },
+    captions: {
+      grip: "Palms facing each other, behind the calves.",
+      angle: "The hands sweep out wide while the chest stays low.",
+    },
+    mistakes: {
       torsoSwings: risesUp({ pitch: -32, spine: -16 }, 35),
       elbowsBend: elbowsBend([15, 14]),
     },
-},
+  },
   "side-lying-rear-delt-raise": {
-...RAISE,
-setup: { ...LYING_ON_BENCH, raiseR: 86, rotateR: -90, elbowR: 12 },
-keys: [
+    ...RAISE,
+    setup: { ...LYING_ON_BENCH, raiseR: 86, rotateR: -90, elbowR: 12 },
+    keys: [
       { spreadR: -22, retractR: -14 },
       { spreadR: 86, retractR: 10 },
     ],
-props: [dumbbell("R"), LONG_BENCH],
-views: [
+    props: [dumbbell("R"), LONG_BENCH],
+    views: [
       [155, 24],
       [65, 14],
     ],
-focus: "handR",
-start: { by: offAStand(), detour: { 7: { hip: 88, knee: 50 } }, lines: ["take", "raise"] },
-captions: { grip: "Palm down, elbow just soft.", angle: "The hand arcs up until it is over the shoulder; the chest stays still." },
-mistakes: {
+    focus: "handR",
+    start: { by: offAStand(), detour: { 7: { hip: 88, knee: 50 } }, lines: ["take", "raise"] },
+    captions: {
+      grip: "Palm down, elbow just soft.",
+      angle: "The hand arcs up until it is over the shoulder; the chest stays still.",
+    },
+    mistakes: {
       torsoTwists: {
         end: { twist: -42, planeL: 30, spreadL: 14, rotateL: 26 },
         view: [60, 18],
@@ -137,22 +183,25 @@ mistakes: {
         measure: { name: "elbowBend", side: "R", above: 50 },
       },
     },
-},
+  },
   "reverse-pec-deck": {
-...RAISE,
-setup: { ...seated(), ...FLY_ARMS, raise: 87, spread: 0, pitch: 3, stance: 0.24, footZ: 0.36 },
-keys: [
+    ...RAISE,
+    setup: { ...seated(), ...FLY_ARMS, raise: 87, spread: 0, pitch: 3, stance: 0.24, footZ: 0.36 },
+    keys: [
       { plane: 4, rotate: -86, retract: -6 },
       { plane: 90, rotate: 0, retract: 8 },
     ],
-props: [rearDeltMachine()],
-views: [
+    props: [rearDeltMachine()],
+    views: [
       [125, 14],
       [175, 24],
     ],
-start: { by: sitDown(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
-captions: { grip: "Palms facing each other, with a light grip.", angle: "The hands sweep out level, and stop in line with the shoulders." },
-mistakes: {
+    start: { by: sitDown(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
+    captions: {
+      grip: "Palms facing each other, with a light grip.",
+      angle: "The hands sweep out level, and stop in line with the shoulders.",
+    },
+    mistakes: {
       chestLifts: {
         ...risesUp({ pitch: -18, plane: -8, rotate: -8, raise: -10, elbow: -8, retract: -14 }, -10),
         middle: { plane: 14, rotate: 14 },
@@ -161,7 +210,7 @@ mistakes: {
       shrugs: { ...HITCHES_UP, end: { shrug: 34, raise: -9, neck: 8 }, view: [178, 8] },
       halfRange: { ...stopsShort({ name: "gripWidth", below: 1200 }, "elbows"), view: [175, 35] },
     },
-},
+  },
   "cable-reverse-fly": {
     ...RAISE,
     setup: { ...STANDING, ...FLY_ARMS, raise: 88, stance: 0.16, knee: 8 },
@@ -182,25 +231,33 @@ mistakes: {
     },
   },
   "band-pull-apart": {
-...RAISE,
-setup: { ...STANDING, raise: 82, rotate: -90, elbow: 10 },
-keys: [
+    ...RAISE,
+    setup: { ...STANDING, raise: 82, rotate: -90, elbow: 10 },
+    keys: [
       { spread: 6, retract: -8 },
       { spread: 76, retract: 14 },
     ],
-props: [band("handL", "handR")],
-views: [
+    props: [band("handL", "handR")],
+    views: [
       [118, 36],
       [30, 14],
     ],
-guide: "shoulders",
-start: { by: inPlace(), until: { hold: { spread: 0, rotate: -20, palm: 70, elbow: 40 }, raise: { raise: 16, rotate: 0, palm: 85 } }, lines: ["hold", "raise"], finish: "Bring your hands together until the band is slack, then lower it." },
-captions: { angle: "The shoulders stay down while the band comes to the chest." },
-mistakes: {
+    guide: "shoulders",
+    start: {
+      by: inPlace(),
+      until: {
+        hold: { spread: 0, rotate: -20, palm: 70, elbow: 40 },
+        raise: { raise: 16, rotate: 0, palm: 85 },
+      },
+      lines: ["hold", "raise"],
+      finish: "Bring your hands together until the band is slack, then lower it.",
+    },
+    captions: { angle: "The shoulders stay down while the band comes to the chest." },
+    mistakes: {
       shrugs: HITCHES_UP,
       backArches: { ...BACK_ARCHES, end: { round: -40, pitch: -10, spread: -6 } },
     },
-},
+  },
   "face-pull": {
     ...FACE_PULL,
     start: { by: fromPulley({ sets: true }), lines: ["pulley", "grip", "stepBack"] },

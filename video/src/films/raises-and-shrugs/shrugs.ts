@@ -1,4 +1,32 @@
-import { ARMS_HANGING, BAR_HANGING, BAR_IN_HANDS, barbell, cableStation, dipAndLift, dumbbells, fromPulley, FRONT, handLevers, HEAD_POKES, keep, kettlebell, LIFT_FIRST, machine, offAStand, offSmithHooks, offTheFloor, outOfRack, ruled, smithMachine, STANDING, trapBar, WEIGHTS_IN_HANDS, type Films, type Mistake, type Pose } from "../kit";
+import {
+  ARMS_HANGING,
+  BAR_HANGING,
+  BAR_IN_HANDS,
+  barbell,
+  cableStation,
+  dipAndLift,
+  dumbbells,
+  fromPulley,
+  FRONT,
+  handLevers,
+  HEAD_POKES,
+  keep,
+  kettlebell,
+  LIFT_FIRST,
+  machine,
+  offAStand,
+  offSmithHooks,
+  offTheFloor,
+  outOfRack,
+  ruled,
+  smithMachine,
+  STANDING,
+  trapBar,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Mistake,
+  type Pose,
+} from "../kit";
 import { elbowsBend, HEAVES, RAISE } from "./raising";
 
 export const SHRUG = {
@@ -35,75 +63,90 @@ const ELBOWS_TOO_HIGH: Mistake = {
 
 export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
   "barbell-upright-row": {
-...UPRIGHT_ROW,
-setup: { ...STANDING, ...BAR_IN_HANDS, handOut: 0.33 },
-keys: TO_THE_CHEST,
-props: [barbell({ plates: "small" })],
-start: { by: offAStand(), lines: ["take", "stepBack"] },
-captions: { grip: "Overhand and wide, which leaves the shoulders room.", angle: "The elbows lead, and stop level with the shoulders." },
-mistakes: { elbowsPullTooHigh: ELBOWS_TOO_HIGH, torsoSwings: HEAVES },
-},
+    ...UPRIGHT_ROW,
+    setup: { ...STANDING, ...BAR_IN_HANDS, handOut: 0.33 },
+    keys: TO_THE_CHEST,
+    props: [barbell({ plates: "small" })],
+    start: { by: offAStand(), lines: ["take", "stepBack"] },
+    captions: {
+      grip: "Overhand and wide, which leaves the shoulders room.",
+      angle: "The elbows lead, and stop level with the shoulders.",
+    },
+    mistakes: { elbowsPullTooHigh: ELBOWS_TOO_HIGH, torsoSwings: HEAVES },
+  },
   "dumbbell-upright-row": {
-...UPRIGHT_ROW,
-setup: {
+    ...UPRIGHT_ROW,
+    setup: {
       ...STANDING,
       arms: { by: "reach", from: "world", hold: "free", stop: "front", clearance: 0.06 },
       palm: 90,
     },
-keys: [
+    keys: [
       { handOut: 0.22, handUp: -0.98, handForward: 0.2, flare: 60 },
       { handOut: 0.265, handUp: -0.6, handForward: 0.27, flare: 82, shrug: 3, wrist: -8 },
       { handOut: 0.31, handUp: -0.19, handForward: 0.29, flare: 88, shrug: 8, wrist: -25 },
     ],
-props: [dumbbells()],
-start: { by: offAStand(), lines: ["take", "raise"] },
-captions: { grip: "Palms facing you, shoulder-width apart.", angle: "The elbows lead out and up, no higher than the shoulders." },
-mistakes: {
+    props: [dumbbells()],
+    start: { by: offAStand(), lines: ["take", "raise"] },
+    captions: {
+      grip: "Palms facing you, shoulder-width apart.",
+      angle: "The elbows lead out and up, no higher than the shoulders.",
+    },
+    mistakes: {
       elbowsPullTooHigh: { ...ELBOWS_TOO_HIGH, end: { handUp: 0.22, flare: 30, shrug: 16, wrist: -10 } },
       torsoSwings: HEAVES,
     },
-},
+  },
   "dumbbell-shrug": {
-...SHRUG,
-setup: { ...STANDING, ...ARMS_HANGING },
-props: [dumbbells()],
-start: { by: offAStand(), lines: ["take", "stepBack"] },
-captions: { grip: "Palms in, with a firm grip and loose arms.", angle: "The shoulders go straight up and down, without rolling." },
-mistakes: {
+    ...SHRUG,
+    setup: { ...STANDING, ...ARMS_HANGING },
+    props: [dumbbells()],
+    start: { by: offAStand(), lines: ["take", "stepBack"] },
+    captions: {
+      grip: "Palms in, with a firm grip and loose arms.",
+      angle: "The shoulders go straight up and down, without rolling.",
+    },
+    mistakes: {
       elbowsBend: elbowsBend([60, 6], { elbow: 75, raise: -32, spread: 6 }),
       headPokes: HEAD_POKES,
       kneesBounce: KNEES_BOUNCE,
     },
-},
+  },
   "barbell-shrug": {
-...SHRUG,
-setup: { ...STANDING, ...BAR_HANGING, handForward: 0.1 },
-props: [barbell()],
-start: { by: outOfRack(), lines: ["grip", "walkOut"] },
-captions: { grip: "Overhand, just outside the legs, thumbs around the bar.", angle: "Both shoulders rise evenly towards the ears, on straight arms." },
-mistakes: { kneesBounce: KNEES_BOUNCE, headPokes: HEAD_POKES },
-},
+    ...SHRUG,
+    setup: { ...STANDING, ...BAR_HANGING, handForward: 0.1 },
+    props: [barbell()],
+    start: { by: outOfRack(), lines: ["grip", "walkOut"] },
+    captions: {
+      grip: "Overhand, just outside the legs, thumbs around the bar.",
+      angle: "Both shoulders rise evenly towards the ears, on straight arms.",
+    },
+    mistakes: { kneesBounce: KNEES_BOUNCE, headPokes: HEAD_POKES },
+  },
   "trap-bar-shrug": {
-...SHRUG,
-setup: {
+    ...SHRUG,
+    setup: {
       ...STANDING,
       arms: { by: "reach", from: "world", hold: "rails" },
       handOut: 0.31,
       handUp: -1,
       flare: 20,
     },
-props: [trapBar()],
-views: [
+    props: [trapBar()],
+    views: [
       [150, 16],
       [15, 16],
     ],
-start: { by: offTheFloor(), lines: ["stand", "lift"] },
-captions: { grip: "Hold the middle of each handle, so the bar hangs level.", angle: "The shoulders rise straight up, and the elbows stay long." },
-mistakes: {
+    start: { by: offTheFloor(), lines: ["stand", "lift"] },
+    captions: {
+      grip: "Hold the middle of each handle, so the bar hangs level.",
+      angle: "The shoulders rise straight up, and the elbows stay long.",
+    },
+    mistakes: {
       elbowsBend: elbowsBend([50, 10], { handUp: 0.2, flare: 15 }),
       kneesBounce: KNEES_BOUNCE,
     },
-},
+  },
   "cable-upright-row": {
     ...UPRIGHT_ROW,
     setup: { ...STANDING, ...BAR_IN_HANDS, handOut: 0.33 },
@@ -142,46 +185,55 @@ mistakes: {
     mistakes: { elbowsBend: elbowsBend([70, 6], { handUp: 0.26, flare: 20 }), headPokes: HEAD_POKES },
   },
   "smith-machine-shrug": {
-...SHRUG,
-setup: {
+    ...SHRUG,
+    setup: {
       ...ruled(STANDING, keep("hand", "z", "handForward")),
       ...BAR_HANGING,
       handUp: -0.97,
       handForward: 0.26,
     },
-props: [smithMachine()],
-start: { by: offSmithHooks({ tooLow: true }), lines: ["stand", "grip"] },
-captions: { grip: "Overhand, just outside the thighs.", angle: "The shoulders rise straight up, and the head stays back." },
-mistakes: {
+    props: [smithMachine()],
+    start: { by: offSmithHooks({ tooLow: true }), lines: ["stand", "grip"] },
+    captions: {
+      grip: "Overhand, just outside the thighs.",
+      angle: "The shoulders rise straight up, and the head stays back.",
+    },
+    mistakes: {
       elbowsBend: elbowsBend([30, 6], { handUp: 0.24, flare: 20 }),
       headPokes: { ...HEAD_POKES, view: [70, 4] },
     },
-},
+  },
   "machine-shrug": {
-...SHRUG,
-setup: { ...STANDING, ...ARMS_HANGING, spread: 13 },
-props: [machine(handLevers({ towards: [0, 0, -1], length: 0.8, width: 0.42, loaded: [0.6, 0.14] }))],
-start: { by: dipAndLift(), lines: ["stand", "grip"] },
-captions: { grip: "Palms in, with the arms hanging long.", angle: "The shoulders rise straight up, and the knees stay still." },
-mistakes: {
+    ...SHRUG,
+    setup: { ...STANDING, ...ARMS_HANGING, spread: 13 },
+    props: [machine(handLevers({ towards: [0, 0, -1], length: 0.8, width: 0.42, loaded: [0.6, 0.14] }))],
+    start: { by: dipAndLift(), lines: ["stand", "grip"] },
+    captions: {
+      grip: "Palms in, with the arms hanging long.",
+      angle: "The shoulders rise straight up, and the knees stay still.",
+    },
+    mistakes: {
       kneesBounce: { ...KNEES_BOUNCE, start: { knee: 44, pitch: 8, raise: -6 }, end: {}, view: [45, 6] },
       headPokes: HEAD_POKES,
     },
-},
+  },
   "kettlebell-upright-row": {
-...UPRIGHT_ROW,
-setup: { ...STANDING, ...WEIGHTS_IN_HANDS, palm: 90, handOut: 0.05, stance: 0.18 },
-keys: [
+    ...UPRIGHT_ROW,
+    setup: { ...STANDING, ...WEIGHTS_IN_HANDS, palm: 90, handOut: 0.05, stance: 0.18 },
+    keys: [
       { handUp: -0.95, handForward: 0.32, flare: 60 },
       { handUp: -0.62, handForward: 0.38, flare: 80, shrug: 3, wrist: -8 },
       { handUp: -0.24, handForward: 0.4, flare: 82, shrug: 8, wrist: -25 },
     ],
-props: [kettlebell("both")],
-start: { by: offTheFloor(), lines: ["stand", "lift"] },
-captions: { grip: "Both hands overhand, side by side on the handle.", angle: "The elbows stay above the hands, and stop at shoulder height." },
-mistakes: {
+    props: [kettlebell("both")],
+    start: { by: offTheFloor(), lines: ["stand", "lift"] },
+    captions: {
+      grip: "Both hands overhand, side by side on the handle.",
+      angle: "The elbows stay above the hands, and stop at shoulder height.",
+    },
+    mistakes: {
       elbowsPullTooHigh: { ...ELBOWS_TOO_HIGH, end: { handUp: 0.24, flare: 34, shrug: 16, wrist: -10 } },
       torsoSwings: { ...HEAVES, end: { ...HEAVES.end, handForward: 0.26 } },
     },
-},
+  },
 };

@@ -1,12 +1,32 @@
-import { anchoredBand, atStart, BACK_ROUNDS, BACK_STAYS_ROUND, bandUnderFeet, fromAnchor, inPlace, leansBack, ontoBand, RIGHT_HAND_ON_HIP, ruled, seated, SHRUGS_TO_EARS, STANDING, STRIDING, torsoTwists, touch, WEIGHTS_IN_HANDS, type Films } from "../kit";
+import {
+  anchoredBand,
+  atStart,
+  BACK_ROUNDS,
+  BACK_STAYS_ROUND,
+  bandUnderFeet,
+  fromAnchor,
+  inPlace,
+  leansBack,
+  ontoBand,
+  RIGHT_HAND_ON_HIP,
+  ruled,
+  seated,
+  SHRUGS_TO_EARS,
+  STANDING,
+  STRIDING,
+  torsoTwists,
+  touch,
+  WEIGHTS_IN_HANDS,
+  type Films,
+} from "../kit";
 import { ROW } from "./upright";
 
 const BAND_ROW = { ...ROW, focus: "handL" } as const;
 
 export const BAND_ROWS: Films = {
   "seated-band-row": {
-...BAND_ROW,
-setup: {
+    ...BAND_ROW,
+    setup: {
       ...ruled(seated(0.008), touch("heel", 0.003, "hip")),
       ...WEIGHTS_IN_HANDS,
       legs: "plumb",
@@ -15,18 +35,26 @@ setup: {
       knee: 26,
       ankle: -8,
     },
-keys: [
+    keys: [
       { pitch: 6, handOut: 0.18, handUp: -0.42, handForward: 0.9, retract: -12, flare: 12 },
       { pitch: -2, handOut: 0.23, handUp: -0.5, handForward: 0.2, retract: 18, hunch: -6, flare: 12 },
     ],
-props: [bandUnderFeet()],
-start: { by: inPlace(), until: { feet: { hip: 118, knee: 72, pitch: 16, handUp: -0.4 }, tall: { pitch: 22, round: 10 } }, lines: ["feet", "tall"], finish: "Bend your knees until the band is slack before you take it off your feet." },
-captions: { grip: "Palms facing in, wrists in line with the band.", angle: "The hands come to the lower ribs, and the back stays tall." },
-mistakes: {
+    props: [bandUnderFeet()],
+    start: {
+      by: inPlace(),
+      until: { feet: { hip: 118, knee: 72, pitch: 16, handUp: -0.4 }, tall: { pitch: 22, round: 10 } },
+      lines: ["feet", "tall"],
+      finish: "Bend your knees until the band is slack before you take it off your feet.",
+    },
+    captions: {
+      grip: "Palms facing in, wrists in line with the band.",
+      angle: "The hands come to the lower ribs, and the back stays tall.",
+    },
+    mistakes: {
       backRounds: atStart({ ...BACK_ROUNDS, end: { ...BACK_ROUNDS.end, handUp: 0.14 } }),
       leansBack: leansBack({ pitch: -28, handUp: 0.2, handForward: 0.24 }, -18),
     },
-},
+  },
   "bent-over-band-row": {
     ...BAND_ROW,
     setup: { ...STANDING, ...WEIGHTS_IN_HANDS, stance: 0.17, knee: 30, pitch: 56, neck: -8 },

@@ -1,4 +1,41 @@
-import { alternating, at, BACK_ROUNDS, BACK_STAYS_ROUND, balance, BENCH_UNDER_KNEE, cycleOf, dumbbell, dumbbellAt, FROM_BEHIND, HIPS_SAG, HOLDING_ON, keep, kettlebell, KNEE_ON_BENCH, landmine, LIFT_FIRST, liftLandmine, offAStand, offTheFloor, onHands, orbit, pair, placing, plate, RIGHT_HAND_RESTS, ruled, SIDE, STRIDING, throughout, torsoTwists, touch, WEIGHTS_IN_HANDS, type Film, type Films, type Setup } from "../kit";
+import {
+  alternating,
+  at,
+  BACK_ROUNDS,
+  BACK_STAYS_ROUND,
+  balance,
+  BENCH_UNDER_KNEE,
+  cycleOf,
+  dumbbell,
+  dumbbellAt,
+  FROM_BEHIND,
+  HIPS_SAG,
+  HOLDING_ON,
+  keep,
+  kettlebell,
+  KNEE_ON_BENCH,
+  landmine,
+  LIFT_FIRST,
+  liftLandmine,
+  offAStand,
+  offTheFloor,
+  onHands,
+  orbit,
+  pair,
+  placing,
+  plate,
+  RIGHT_HAND_RESTS,
+  ruled,
+  SIDE,
+  STRIDING,
+  throughout,
+  torsoTwists,
+  touch,
+  WEIGHTS_IN_HANDS,
+  type Film,
+  type Films,
+  type Setup,
+} from "../kit";
 import { kneeOntoBench, ontoDumbbells } from "./starts";
 
 const HANG = { handUpL: -1, retractL: -12 };
@@ -46,16 +83,19 @@ const HAND_ON_THIGH: Film = {
 
 export const ONE_ARM_ROWS: Films = {
   "one-arm-dumbbell-row": {
-...LIFT_FIRST,
-setup: { ...KNEE_ON_BENCH, armL: WEIGHTS_IN_HANDS.arms, handOutL: 0.23 },
-keys: [HANG, { handUpL: -0.28, handForwardL: -0.36, handOutL: 0.26, retractL: 16, flareL: 12 }],
-props: [dumbbell("L"), BENCH_UNDER_KNEE],
-views: FROM_BEHIND,
-guide: "path",
-focus: "handL",
-start: { by: kneeOntoBench(), lines: ["take", "place"] },
-captions: { grip: "Palm in, wrist straight, under the shoulder.", angle: "The dumbbell arcs back to the hip, and the shoulders stay level." },
-mistakes: {
+    ...LIFT_FIRST,
+    setup: { ...KNEE_ON_BENCH, armL: WEIGHTS_IN_HANDS.arms, handOutL: 0.23 },
+    keys: [HANG, { handUpL: -0.28, handForwardL: -0.36, handOutL: 0.26, retractL: 16, flareL: 12 }],
+    props: [dumbbell("L"), BENCH_UNDER_KNEE],
+    views: FROM_BEHIND,
+    guide: "path",
+    focus: "handL",
+    start: { by: kneeOntoBench(), lines: ["take", "place"] },
+    captions: {
+      grip: "Palm in, wrist straight, under the shoulder.",
+      angle: "The dumbbell arcs back to the hip, and the shoulders stay level.",
+    },
+    mistakes: {
       torsoTwists: torsoTwists({ twist: 36, handOutL: -0.02 }, [10, 12]),
       backRounds: BACK_STAYS_ROUND,
       elbowsFlare: {
@@ -65,37 +105,43 @@ mistakes: {
         measure: { name: "elbowFlare", side: "L", above: 45 },
       },
     },
-},
+  },
   "one-arm-kettlebell-row": {
-...HAND_ON_THIGH,
-start: { by: offTheFloor(), amend: { 4: { spreadR: 22 } }, lines: ["stand", "lift"] },
-captions: { grip: "Palm in, with the handle deep in the fingers.", angle: "The bell arcs back to the hip, and the shoulders stay level." },
-},
+    ...HAND_ON_THIGH,
+    start: { by: offTheFloor(), amend: { 4: { spreadR: 22 } }, lines: ["stand", "lift"] },
+    captions: {
+      grip: "Palm in, with the handle deep in the fingers.",
+      angle: "The bell arcs back to the hip, and the shoulders stay level.",
+    },
+  },
   "meadows-row": {
-...LIFT_FIRST,
-setup: { ...ruled(SPLIT_STANCE, orbit("handL", MEADOWS_HINGE, "handOutL")), palmL: 90, handOutL: 0.17 },
-keys: [
+    ...LIFT_FIRST,
+    setup: { ...ruled(SPLIT_STANCE, orbit("handL", MEADOWS_HINGE, "handOutL")), palmL: 90, handOutL: 0.17 },
+    keys: [
       { ...HANG, flareL: 45 },
       { handUpL: -0.38, handForwardL: -0.12, retractL: 18, flareL: 58 },
     ],
-props: MEADOWS_BAR,
-views: [
+    props: MEADOWS_BAR,
+    views: [
       [125, 24],
       [25, 12],
     ],
-guide: "path",
-focus: "handL",
-start: { by: liftLandmine(), detour: { 2: { handOutR: 0.3, handUpR: -0.55 } }, lines: ["grip", "lift"] },
-captions: { grip: "Overhand on the thick end of the bar.", angle: "The elbow drives up and out, and the shoulders stay level." },
-mistakes: {
+    guide: "path",
+    focus: "handL",
+    start: { by: liftLandmine(), detour: { 2: { handOutR: 0.3, handUpR: -0.55 } }, lines: ["grip", "lift"] },
+    captions: {
+      grip: "Overhand on the thick end of the bar.",
+      angle: "The elbow drives up and out, and the shoulders stay level.",
+    },
+    mistakes: {
       torsoTwists: torsoTwists({ twist: 40 }, [5, 12]),
       backRounds: { ...BACK_STAYS_ROUND, view: [-90, 6] },
     },
-},
+  },
   "kettlebell-gorilla-row": {
-...cycleOf(5.5),
-...alternating({}, { handUpL: -0.24, handForwardL: -0.2, handOutL: 0.21, retractL: 16, flareL: 22 }),
-setup: {
+    ...cycleOf(5.5),
+    ...alternating({}, { handUpL: -0.24, handForwardL: -0.2, handOutL: 0.21, retractL: 16, flareL: 22 }),
+    setup: {
       ...ruled(STRIDING, placing(balance("hipZ")), placing(touch("hand", BELL_HANDLE, "knee"))),
       ...HOLDING_ON,
       handUp: -0.98,
@@ -109,23 +155,26 @@ setup: {
       pitch: 68,
       neck: -14,
     },
-props: [kettlebell("each")],
-views: [
+    props: [kettlebell("each")],
+    views: [
       [126, 26],
       [30, 12],
     ],
-guide: "spine",
-start: { by: offTheFloor(), lines: ["stand", "grip"] },
-captions: { grip: "Palms facing in; press down on the resting bell.", angle: "The back stays flat and level while the arms take turns." },
-mistakes: {
+    guide: "spine",
+    start: { by: offTheFloor(), lines: ["stand", "grip"] },
+    captions: {
+      grip: "Palms facing in; press down on the resting bell.",
+      angle: "The back stays flat and level while the arms take turns.",
+    },
+    mistakes: {
       backRounds: throughout({ ...BACK_ROUNDS, end: { round: 44, hunch: 20, neck: 16, pitch: -12 } }),
       torsoTwists: torsoTwists({ twist: 40, pitch: -10, handUpL: 0.26, handOutL: 0.05 }, [5, 12]),
     },
-},
+  },
   "renegade-row": {
-...cycleOf(5.5),
-...alternating({}, { handUpL: -0.3, handForwardL: -0.28, handOutL: 0.25, retractL: 16, flareL: 12 }),
-setup: {
+    ...cycleOf(5.5),
+    ...alternating({}, { handUpL: -0.3, handForwardL: -0.28, handOutL: 0.25, retractL: 16, flareL: 12 }),
+    setup: {
       ...onHands(),
       support: {
         on: "toe",
@@ -136,21 +185,27 @@ setup: {
       handUp: -0.985,
       hipOut: 11,
     },
-props: [pair(dumbbellAt(at("hand", { tilt: 0, spin: [0, 90, 0] })))],
-views: [[112, 34], SIDE],
-guide: "bodyLine",
-focus: "handL",
-start: { by: ontoDumbbells(), lines: ["kneel", "hands"] },
-captions: { grip: "Palms facing in, wrists straight over the handles.", angle: "Head, hips and heels stay in one line as each arm rows." },
-mistakes: {
+    props: [pair(dumbbellAt(at("hand", { tilt: 0, spin: [0, 90, 0] })))],
+    views: [[112, 34], SIDE],
+    guide: "bodyLine",
+    focus: "handL",
+    start: { by: ontoDumbbells(), lines: ["kneel", "hands"] },
+    captions: {
+      grip: "Palms facing in, wrists straight over the handles.",
+      angle: "Head, hips and heels stay in one line as each arm rows.",
+    },
+    mistakes: {
       torsoTwists: torsoTwists({ twist: 34, hipTwist: 8, pitch: -4, handUpL: 0.34 }, [12, 14]),
       hipsSag: throughout(HIPS_SAG),
     },
-},
+  },
   "split-stance-dumbbell-row": {
-...HAND_ON_THIGH,
-props: [dumbbell("L")],
-start: { by: offAStand(), lines: ["take", "raise"] },
-captions: { grip: "Palm in, wrist straight.", angle: "The dumbbell arcs back to the hip while the free arm holds the trunk still." },
-},
+    ...HAND_ON_THIGH,
+    props: [dumbbell("L")],
+    start: { by: offAStand(), lines: ["take", "raise"] },
+    captions: {
+      grip: "Palm in, wrist straight.",
+      angle: "The dumbbell arcs back to the hip while the free arm holds the trunk still.",
+    },
+  },
 };

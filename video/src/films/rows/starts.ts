@@ -1,25 +1,36 @@
 /** The starts that only rows need. */
 import type { Stance } from "../../motion/acts/types";
 import { vec } from "../../rig/math";
-import { carriedTo, downToFloor, like, onOneLeg, seated, standing, touch, type Kind } from "../kit";
+import { carriedTo, downToFloor, KNEELING, like, onOneLeg, seated, standing, touch, type Kind } from "../kit";
 import { sittingDown } from "../starts/seats";
 import { bothHands, boundsOf, movedHands, OPEN, tripleOf } from "../starts/stances";
 
 /** At a `seatedRow`: sit, put the feet on the plates, lean in for the handle and sit tall. Beats: `sit`, `grip`, `tall`. */
 export const ontoRowStation = (): Kind => (lift) => {
   const onFloor = { stance: 0.24, footZ: 0.42, toeOut: 12 };
-  const [from, halfWay] = sittingDown(lift).map((stance) => like(stance, { ...onFloor, footZ: 0 }, { at: [0, onFloor.footZ] }));
+  const [from, halfWay] = sittingDown(lift).map((stance) =>
+    like(stance, { ...onFloor, footZ: 0 }, { at: [0, onFloor.footZ] }),
+  );
   const free = lift.letGo(lift.ready, { pitch: -6, raise: 24, spread: 14, elbow: 62, palm: 50 });
   const wire = lift.shapesAt(lift.ready).find(({ name, finish }) => name === "pulley" && finish === "cable")!;
   const { min, max } = boundsOf([wire]);
   const hand = lift.where(`hand${lift.side}`);
   const hands = movedHands(lift.handsAt(lift.ready), tripleOf(vec(0, 0.6 - hand.y, max.z - min.z - 0.18)));
   const isBar = lift.hold === "bar";
-  const leaning = { pitch: isBar ? 35 : 26, round: 12, hipY: 0.004, retract: -18, neck: -14 };
-  const taken = lift.reaching(free, hands, lift.hold, { ...leaning, palm: isBar ? 90 : 0, flare: 50, spread: 30 });
+  const leaning = { pitch: isBar ? 38 : 26, round: 14, hipY: 0.004, retract: -18, neck: -14 };
+  const taken = lift.reaching(free, hands, lift.hold, {
+    ...leaning,
+    palm: isBar ? 90 : 0,
+    flare: 50,
+    spread: 30,
+  });
   return {
     from: from!,
-    beats: { sit: [halfWay!, lift.sitting({ ...onFloor, pitch: -10 }), free], grip: [{ ...taken, holding: true }], tall: [lift.ready] },
+    beats: {
+      sit: [halfWay!, lift.sitting({ ...onFloor, pitch: -10 }), free],
+      grip: [{ ...taken, holding: true }],
+      tall: [lift.ready],
+    },
     finish: { say: "Bend your knees and lean in until the stack rests, then let go.", until: free },
     view: [100, 10],
   };
@@ -85,7 +96,10 @@ export const leaningBack =
 export const kneeOntoBench = () =>
   carriedTo([0.8, 0.1], (carrying) => {
     const beside = like(carrying, { stance: 0.08 }, { at: [0.21, -0.02] });
-    return [beside, like(beside, { ...onOneLeg("L"), stance: 0.08, legR: "plumb", hipR: 46, kneeR: 126, pitch: 30 })];
+    return [
+      beside,
+      like(beside, { ...onOneLeg("L"), stance: 0.08, legR: "plumb", hipR: 46, kneeR: 126, pitch: 30 }),
+    ];
   });
 
 /** Kneels between two dumbbells on the floor, and grips them. Beats: `kneel`, `hands`, `ready`. */
@@ -93,6 +107,15 @@ export const ontoDumbbells = (): Kind => (lift) => {
   const way = downToFloor()(lift);
   const between = (stance: Stance) => like(stance, { stance: 0.085, toeOut: 0 });
   const fours = way.beats.hands!.at(-1)!;
-  const grip = lift.reaching(fours, lift.handsAt(lift.ready), "free", { pitch: 78, palm: 0, flare: 0 });
-  return { ...way, from: between(way.from), beats: { ...way.beats, kneel: way.beats.kneel!.map(between), hands: [grip] } };
+  const grip = lift.reaching(fours, lift.handsAt(lift.ready), "free", {
+    support: KNEELING.support,
+    pitch: 78,
+    palm: 0,
+    flare: 0,
+  });
+  return {
+    ...way,
+    from: between(way.from),
+    beats: { ...way.beats, kneel: way.beats.kneel!.map(between), hands: [grip] },
+  };
 };

@@ -1,5 +1,27 @@
 /** Rows on a cable or a machine, sitting or standing tall. */
-import { atStart, BACK_ROUNDS, BAR_IN_HANDS, cableStation, fromPulley, halfPull, leansBack, LIFT_FIRST, RIGHT_HAND_RESTS, SEAT_FROM_BEHIND, seated, seatedRow, SHRUGS_TO_EARS, SIDE, sitDown, STANDING, torsoTwists, WEIGHTS_IN_HANDS, type Films, type Mistake, type Setup } from "../kit";
+import {
+  atStart,
+  BACK_ROUNDS,
+  BAR_IN_HANDS,
+  cableStation,
+  fromPulley,
+  halfPull,
+  leansBack,
+  LIFT_FIRST,
+  RIGHT_HAND_RESTS,
+  SEAT_FROM_BEHIND,
+  seated,
+  seatedRow,
+  SHRUGS_TO_EARS,
+  SIDE,
+  sitDown,
+  STANDING,
+  torsoTwists,
+  WEIGHTS_IN_HANDS,
+  type Films,
+  type Mistake,
+  type Setup,
+} from "../kit";
 import { highRowMachine, lowRowMachine, plateLoadedRow, rowMachine } from "./machines";
 import { ontoRowStation } from "./starts";
 
@@ -25,39 +47,45 @@ const SHRUGS_ON_LEVERS: Mistake = { ...SHRUGS_TO_EARS, end: { ...SHRUGS_TO_EARS.
 
 export const UPRIGHT_ROWS: Films = {
   "seated-cable-row": {
-...ROW,
-start: { by: ontoRowStation(), lines: ["sit", "grip", "tall"] },
-setup: { ...FEET_ON_PLATES, ...WEIGHTS_IN_HANDS, handOut: 0.075 },
-keys: [
+    ...ROW,
+    start: { by: ontoRowStation(), lines: ["sit", "grip", "tall"] },
+    setup: { ...FEET_ON_PLATES, ...WEIGHTS_IN_HANDS, handOut: 0.075 },
+    keys: [
       { pitch: 8, handUp: -0.42, handForward: 0.91, retract: -12, flare: 15 },
       { pitch: -4, handUp: -0.5, handForward: 0.36, retract: 18, hunch: -6, flare: 32 },
     ],
-props: [seatedRow()],
-captions: { grip: "Palms facing each other, wrists straight.", angle: "The handle comes level to the navel, and the trunk barely moves." },
-mistakes: { torsoSwings: ROCKS, backRounds: atStart(BACK_ROUNDS), shrugs: SHRUGS_TO_EARS },
-},
+    props: [seatedRow()],
+    captions: {
+      grip: "Palms facing each other, wrists straight.",
+      angle: "The handle comes level to the navel, and the trunk barely moves.",
+    },
+    mistakes: { torsoSwings: ROCKS, backRounds: atStart(BACK_ROUNDS), shrugs: SHRUGS_TO_EARS },
+  },
   "wide-grip-cable-row": {
-...ROW,
-setup: { ...FEET_ON_PLATES, ...BAR_IN_HANDS, handOut: 0.4, flare: 62 },
-keys: [
+    ...ROW,
+    setup: { ...FEET_ON_PLATES, ...BAR_IN_HANDS, handOut: 0.4, flare: 62 },
+    keys: [
       { pitch: 8, handUp: -0.34, handForward: 0.94, retract: -12 },
       { pitch: -4, handUp: -0.26, handForward: 0.3, retract: 18, hunch: -6 },
     ],
-props: [seatedRow("wideBar")],
-views: [
+    props: [seatedRow("wideBar")],
+    views: [
       [135, 24],
       [60, 14],
     ],
-start: { by: ontoRowStation(), lines: ["sit", "grip", "tall"] },
-captions: { grip: "Overhand, well outside the shoulders.", angle: "The bar comes to the lower chest, with the elbows out wide." },
-mistakes: {
+    start: { by: ontoRowStation(), lines: ["sit", "grip", "tall"] },
+    captions: {
+      grip: "Overhand, well outside the shoulders.",
+      angle: "The bar comes to the lower chest, with the elbows out wide.",
+    },
+    mistakes: {
       shrugs: SHRUGS_TO_EARS,
       torsoSwings: { ...ROCKS, end: { pitch: -28, handUp: 0.16, handForward: 0.1 } },
     },
-},
+  },
   "one-arm-seated-cable-row": {
-...ROW,
-setup: {
+    ...ROW,
+    setup: {
       ...FEET_ON_PLATES,
       ...RIGHT_HAND_RESTS,
       armL: WEIGHTS_IN_HANDS.arms,
@@ -65,19 +93,22 @@ setup: {
       handForwardR: 0.36,
       handTiltR: 10,
     },
-keys: [
+    keys: [
       { handOutL: 0.14, handUpL: -0.38, handForwardL: 0.93, retractL: -16 },
       { handOutL: 0.21, handUpL: -0.5, handForwardL: 0.2, retractL: 18, flareL: 12 },
     ],
-props: [seatedRow("handle", "L")],
-focus: "handL",
-start: { by: ontoRowStation(), lines: ["sit", "grip", "tall"] },
-captions: { grip: "Palm in, wrist in line with the cable.", angle: "The hand comes straight to the ribs, and the chest stays square." },
-mistakes: {
+    props: [seatedRow("handle", "L")],
+    focus: "handL",
+    start: { by: ontoRowStation(), lines: ["sit", "grip", "tall"] },
+    captions: {
+      grip: "Palm in, wrist in line with the cable.",
+      angle: "The hand comes straight to the ribs, and the chest stays square.",
+    },
+    mistakes: {
       torsoTwists: torsoTwists({ twist: 44, handOutL: 0.05 }, [85, 24]),
       leansBack: leansBack({ pitch: -28, handUpL: 0.16, handForwardL: 0.2, handForwardR: -0.1 }, -18),
     },
-},
+  },
   "standing-cable-row": {
     ...ROW,
     setup: { ...STANDING, ...WEIGHTS_IN_HANDS, handOut: 0.075, stance: 0.18, knee: 36, pitch: 12 },
@@ -97,66 +128,78 @@ mistakes: {
     },
   },
   "machine-row": {
-...ROW,
-setup: { ...AT_CHEST_PAD, handOut: 0.26, flare: 18 },
-keys: [
+    ...ROW,
+    setup: { ...AT_CHEST_PAD, handOut: 0.26, flare: 18 },
+    keys: [
       { handUp: -0.36, handForward: 0.93, retract: -14 },
       { handUp: -0.38, handForward: 0.2, retract: 18 },
     ],
-props: [rowMachine()],
-start: { by: sitDown(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
-captions: { grip: "Palms facing in, wrists straight.", angle: "The hands come back to the ribs, and the chest stays on the pad." },
-mistakes: {
+    props: [rowMachine()],
+    start: { by: sitDown(), adjust: [SEAT_FROM_BEHIND], lines: ["seat", "sit", "grip"] },
+    captions: {
+      grip: "Palms facing in, wrists straight.",
+      angle: "The hands come back to the ribs, and the chest stays on the pad.",
+    },
+    mistakes: {
       chestLifts: CHEST_LEAVES_PAD,
       shrugs: SHRUGS_ON_LEVERS,
       halfRange: halfPull(SIDE, 0.33),
     },
-},
+  },
   "machine-high-row": {
-...ROW,
-setup: { ...AT_CHEST_PAD, handOut: 0.3, palm: 60, flare: 28 },
-keys: [
+    ...ROW,
+    setup: { ...AT_CHEST_PAD, handOut: 0.3, palm: 60, flare: 28 },
+    keys: [
       { handUp: 0.66, handForward: 0.75, retract: -12, shrug: 16 },
       { handUp: 0.14, handForward: 0.55, shrug: 4, pitch: 8 },
       { handUp: -0.27, handForward: 0.2, retract: 18, pitch: 8.2 },
     ],
-props: [highRowMachine()],
-start: { by: sitDown(), lines: ["sit", "grip"] },
-captions: { grip: "Palms turned a little in, thumbs around the handles.", angle: "The hands travel down and back, from overhead to the ribs." },
-mistakes: {
+    props: [highRowMachine()],
+    start: { by: sitDown(), lines: ["sit", "grip"] },
+    captions: {
+      grip: "Palms turned a little in, thumbs around the handles.",
+      angle: "The hands travel down and back, from overhead to the ribs.",
+    },
+    mistakes: {
       chestLifts: CHEST_LEAVES_PAD,
       halfRange: halfPull(SIDE, 0.33),
     },
-},
+  },
   "plate-loaded-row": {
-...ROW,
-setup: { ...AT_CHEST_PAD, handOut: 0.27, flare: 20 },
-keys: [
+    ...ROW,
+    setup: { ...AT_CHEST_PAD, handOut: 0.27, flare: 20 },
+    keys: [
       { handUp: -0.28, handForward: 0.96, retract: -14 },
       { handUp: -0.36, handForward: 0.18, retract: 18 },
     ],
-props: [plateLoadedRow()],
-start: { by: sitDown(), lines: ["sit", "grip"] },
-captions: { grip: "Palms facing in, wrists straight.", angle: "The hands come back level to the ribs, and the chest stays on the pad." },
-mistakes: { chestLifts: CHEST_LEAVES_PAD, halfRange: halfPull(SIDE, 0.33), shrugs: SHRUGS_ON_LEVERS },
-},
+    props: [plateLoadedRow()],
+    start: { by: sitDown(), lines: ["sit", "grip"] },
+    captions: {
+      grip: "Palms facing in, wrists straight.",
+      angle: "The hands come back level to the ribs, and the chest stays on the pad.",
+    },
+    mistakes: { chestLifts: CHEST_LEAVES_PAD, halfRange: halfPull(SIDE, 0.33), shrugs: SHRUGS_ON_LEVERS },
+  },
   "plate-loaded-low-row": {
-...ROW,
-setup: { ...AT_CHEST_PAD, handOut: 0.31, stance: 0.15, flare: 12 },
-keys: [
+    ...ROW,
+    setup: { ...AT_CHEST_PAD, handOut: 0.31, stance: 0.15, flare: 12 },
+    keys: [
       { handUp: -0.58, handForward: 0.81, retract: -14 },
       { handUp: -0.52, handForward: 0.06, retract: 18 },
     ],
-props: [lowRowMachine()],
-views: [
+    props: [lowRowMachine()],
+    views: [
       [148, 14],
       [105, 6],
     ],
-start: { by: sitDown(), lines: ["sit", "grip"] },
-captions: { grip: "Palms facing in, with the arms long and low.", angle: "The hands come back to the hips, with the elbows close." },
-mistakes: {
+    start: { by: sitDown(), lines: ["sit", "grip"] },
+    captions: {
+      grip: "Palms facing in, with the arms long and low.",
+      angle: "The hands come back to the hips, with the elbows close.",
+    },
+    mistakes: {
       chestLifts: CHEST_LEAVES_PAD,
       shrugs: { ...SHRUGS_TO_EARS, end: { ...SHRUGS_TO_EARS.end, handUp: -0.16 } },
     },
-},
+  },
 };

@@ -8,7 +8,14 @@ export { intoLegPress, intoSeatedPress, sittingFromTheSide } from "./legPress";
 export { liftLandmine } from "./landmine";
 export { ARMS_DOWN, SQUARE, thenTurn } from "./onTheFeet";
 export { offTheFloor } from "./offTheFloor";
-export { atPreacherBench, carriedTo, dipAndLift, downOntoBench, ontoChestPad, SEAT_FROM_BEHIND } from "./pads";
+export {
+  atPreacherBench,
+  carriedTo,
+  dipAndLift,
+  downOntoBench,
+  ontoChestPad,
+  SEAT_FROM_BEHIND,
+} from "./pads";
 export { benchFromRack, benchInSmith } from "./racks";
 export { sitDown, sitWithBar } from "./seats";
 export { like, standing } from "./stances";

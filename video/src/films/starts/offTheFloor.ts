@@ -105,7 +105,8 @@ export const offTheFloor =
 
     if (isOnPins || bottomOf(lift, lift.ready) < ON_FLOOR) {
       const own = way(lift.ready);
-      if (lift.film.play !== "cycle") return own;
+      const staysDown = lift.see({ lift: peakOf(lift.film) }).values.trunk.pitch > 60;
+      if (lift.film.play !== "cycle" || staysDown) return own;
       const { hung, atKnees } = lowering(lift);
       return { ...own, finish: { ...own.finish, lastRep: [hung, atKnees] } };
     }

@@ -4,7 +4,7 @@ import { block, group, pair, post } from "../../props/kit/pieces";
 import type { Prop } from "../../props/types";
 import { vec, Y } from "../../rig/math";
 import { restingLevel } from "../../rig/parts";
-import { placing, touch } from "../kit/rules";
+import { bend, placing, touch } from "../kit/rules";
 import { ALL_FOURS, STRIDING } from "../kit/setups";
 import { adjusting } from "./adjusting";
 import { bottomOf, loadAt } from "./carrying";
@@ -22,7 +22,10 @@ function standsUnder(lift: Lift, stance: Stance): Prop[] {
   const [out, top, width, depth] = lift.has("dumbbell")
     ? [x, bottomOf(lift, stance), size.x, size.z]
     : [lift.has("ez_bar") ? 0.38 : 0.56, y - 0.014, 0.04, 0.1];
-  const stand = pair(block([out, top - 0.015, z], [width, 0.03, depth]), post([out, top - 0.03, z], [0.08, 0.24]));
+  const stand = pair(
+    block([out, top - 0.015, z], [width, 0.03, depth]),
+    post([out, top - 0.03, z], [0.08, 0.24]),
+  );
   return [group({ name: "stand" }, stand)];
 }
 
@@ -47,7 +50,16 @@ export const ontoChestPad = (): Kind => (lift) => {
   const from = standing({ at: [0, footY > 0 ? z - 0.42 : z] }, { stance });
   const { slope, toeOut } = lift.body.values.L;
   const ahead = lift.where("foot").z - lift.where("foot", from).z;
-  const oneUp = like(from, { ...STRIDING, footYL: footY, footZL: ahead, slopeL: slope, toeOut, hipZ: 0.2, pitch: 16, heelR: 16 });
+  const oneUp = like(from, {
+    ...STRIDING,
+    footYL: footY,
+    footZL: ahead,
+    slopeL: slope,
+    toeOut,
+    hipZ: 0.2,
+    pitch: 16,
+    heelR: 16,
+  });
   return {
     from,
     beats: { lie: [...(footY > 0 ? [oneUp] : []), settled], grip: [lift.ready] },
@@ -60,9 +72,20 @@ export const ontoChestPad = (): Kind => (lift) => {
 /** Face down on a flat bench. It opens on all fours there. Beats: `lie`, `grip`. */
 export const downOntoBench = (): Kind => (lift) => {
   const height = restingLevel(lift.body, "hips", Y) + 0.004;
-  const rules = [touch("foot", height, "knee"), placing(touch("hand", height, "pitch"))];
+  const rules = [
+    touch("foot", height, "knee"),
+    placing(touch("hand", height, "pitch")),
+    bend("elbow", "pitch"),
+  ];
   const fours: Stance = {
-    pose: { ...ALL_FOURS, support: { on: "knee", height, rules }, hipOut: 0, handOut: 0.1, handUp: -0.94, handForward: 0.2 },
+    pose: {
+      ...ALL_FOURS,
+      support: { on: "knee", height, rules },
+      hipOut: 0,
+      handOut: 0.1,
+      handUp: -0.92,
+      handForward: 0.2,
+    },
   };
   const from: Stance = { ...fours, at: [0, lift.where("knee").z - lift.where("knee", fours).z] };
   const wide = { arms: OPEN, raise: 50, plane: 80, spread: 0, rotate: 50, elbow: 80 };
@@ -82,7 +105,11 @@ export const dipAndLift =
     const down = like(lift.ready, { knee: 46, pitch: 8 });
     return {
       from: standing({ at: from }),
-      beats: { stand: [standing({ at: [0, 0.03] }, { ...lift.feet, spread: 7 })], grip: [down], lift: [lift.ready] },
+      beats: {
+        stand: [standing({ at: [0, 0.03] }, { ...lift.feet, spread: 7 })],
+        grip: [down],
+        lift: [lift.ready],
+      },
       finish: { say: "Bend your knees until the weight rests, then let go." },
       scenery: standsUnder(lift, down),
     };
@@ -103,4 +130,9 @@ export const carriedTo =
   };
 
 /** Before sitting astride it, the athlete raises the seat from behind. */
-export const SEAT_FROM_BEHIND = adjusting("seat", { by: [0, 0.07, 0], facing: 0, distance: 0.55, grab: [0, 0.05, -0.08] });
+export const SEAT_FROM_BEHIND = adjusting("seat", {
+  by: [0, 0.07, 0],
+  facing: 0,
+  distance: 0.55,
+  grab: [0, 0.05, -0.08],
+});

@@ -1,5 +1,17 @@
 /** Pulldowns with a band, or with nothing. */
-import { anchoredBand, ARMS_HOVERING, CHEST_LEAVES_FLOOR, downToFloor, fromAnchor, HEAD_CRANES, KNEELING, leansBack, RESTING_FACE_DOWN, WEIGHTS_IN_HANDS, type Films } from "../kit";
+import {
+  anchoredBand,
+  ARMS_HOVERING,
+  CHEST_LEAVES_FLOOR,
+  downToFloor,
+  fromAnchor,
+  HEAD_CRANES,
+  KNEELING,
+  leansBack,
+  RESTING_FACE_DOWN,
+  WEIGHTS_IN_HANDS,
+  type Films,
+} from "../kit";
 import { CHEST_UP, PULLDOWN, SHRUGS } from "./pulldowns";
 
 export const HOME_PULLDOWNS: Films = {
@@ -22,21 +34,21 @@ export const HOME_PULLDOWNS: Films = {
     },
   },
   "prone-lat-pull": {
-...PULLDOWN,
-setup: ARMS_HOVERING,
-keys: [
+    ...PULLDOWN,
+    setup: ARMS_HOVERING,
+    keys: [
       { raise: 162, elbow: 10, shrug: 20 },
       { raise: 100, elbow: 82, shrug: 6, retract: 8 },
       { raise: 36, elbow: 128, shrug: -4, retract: 18 },
     ],
-props: [],
-views: [
+    props: [],
+    views: [
       [60, 42],
       [80, 14],
     ],
-focus: "elbowL",
-start: { by: downToFloor(), until: { hover: RESTING_FACE_DOWN }, lines: ["kneel", "hover"] },
-captions: { angle: "The elbows slide down to the ribs, and the hands never touch the floor." },
-mistakes: { headCranes: HEAD_CRANES, backArches: CHEST_LEAVES_FLOOR },
-},
+    focus: "elbowL",
+    start: { by: downToFloor(), until: { hover: RESTING_FACE_DOWN }, lines: ["kneel", "hover"] },
+    captions: { angle: "The elbows slide down to the ribs, and the hands never touch the floor." },
+    mistakes: { headCranes: HEAD_CRANES, backArches: CHEST_LEAVES_FLOOR },
+  },
 };

@@ -1,4 +1,24 @@
-import { alternating, at, band, box, cycleOf, fixed, flush, halfPull, hanging, keep, LIFT_FIRST, pullUpBar, ruled, upToBar, type Films, type Mistake, type Pose, type Setup, type Spot } from "../kit";
+import {
+  alternating,
+  at,
+  band,
+  box,
+  cycleOf,
+  fixed,
+  flush,
+  halfPull,
+  hanging,
+  keep,
+  LIFT_FIRST,
+  pullUpBar,
+  ruled,
+  upToBar,
+  type Films,
+  type Mistake,
+  type Pose,
+  type Setup,
+  type Spot,
+} from "../kit";
 import { assistMachine } from "./machines";
 import { feetOntoBox, ontoKneePad } from "./starts";
 
@@ -81,113 +101,145 @@ const strand = (x: number): Spot[] => [
 
 export const PULL_UPS: Films = {
   "pull-up": {
-...PULL_UP,
-start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
-setup: { ...HANGING, handOut: 0.255 },
-keys: pullUp(38, 0.27),
-captions: { grip: "Overhand, thumbs around the bar.", angle: "The elbows drive down to the ribs, from a full hang." },
-mistakes: { legsSwing: LEGS_SWING, halfRange: HALF_REP, stopsShort: NO_HANG, shrugs: HUNCHES },
-},
+    ...PULL_UP,
+    start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
+    setup: { ...HANGING, handOut: 0.255 },
+    keys: pullUp(38, 0.27),
+    captions: {
+      grip: "Overhand, thumbs around the bar.",
+      angle: "The elbows drive down to the ribs, from a full hang.",
+    },
+    mistakes: { legsSwing: LEGS_SWING, halfRange: HALF_REP, stopsShort: NO_HANG, shrugs: HUNCHES },
+  },
   "chin-up": {
-...PULL_UP,
-setup: { ...HANGING, ...UNDERHAND },
-keys: pullUp(6, 0.3),
-views: [
+    ...PULL_UP,
+    setup: { ...HANGING, ...UNDERHAND },
+    keys: pullUp(6, 0.3),
+    views: [
       [122, 6],
       [35, 6],
     ],
-start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
-captions: { grip: "Palms facing you, at shoulder width.", angle: "The elbows stay in front of the body and drive straight down." },
-mistakes: {
+    start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
+    captions: {
+      grip: "Palms facing you, at shoulder width.",
+      angle: "The elbows stay in front of the body and drive straight down.",
+    },
+    mistakes: {
       legsSwing: LEGS_SWING,
       halfRange: HALF_REP_FROM_SIDE,
       stopsShort: { ...NO_HANG, view: [65, 4] },
     },
-},
+  },
   "neutral-grip-pull-up": {
-...PULL_UP,
-setup: { ...HANGING, arms: hanging("rails").arms, handOut: 0.24 },
-keys: pullUp(14, 0.3),
-props: [pullUpBar("rails")],
-views: [
+    ...PULL_UP,
+    setup: { ...HANGING, arms: hanging("rails").arms, handOut: 0.24 },
+    keys: pullUp(14, 0.3),
+    props: [pullUpBar("rails")],
+    views: [
       [140, 16],
       [68, 20],
     ],
-start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
-captions: { grip: "Palms facing each other, thumbs around the handles.", angle: "The elbows pass close to the ribs as the chest rises to the hands." },
-mistakes: { legsSwing: LEGS_SWING, halfRange: HALF_REP_FROM_SIDE },
-},
+    start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
+    captions: {
+      grip: "Palms facing each other, thumbs around the handles.",
+      angle: "The elbows pass close to the ribs as the chest rises to the hands.",
+    },
+    mistakes: { legsSwing: LEGS_SWING, halfRange: HALF_REP_FROM_SIDE },
+  },
   "wide-grip-pull-up": {
-...PULL_UP,
-setup: { ...HANGING, handOut: 0.46 },
-keys: pullUp(70),
-views: [
+    ...PULL_UP,
+    setup: { ...HANGING, handOut: 0.46 },
+    keys: pullUp(70),
+    views: [
       [170, 6],
       [30, 6],
     ],
-start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
-captions: { grip: "Overhand and wide, thumbs around the bar.", angle: "The elbows travel out and down, under the hands." },
-mistakes: {
+    start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
+    captions: {
+      grip: "Overhand and wide, thumbs around the bar.",
+      angle: "The elbows travel out and down, under the hands.",
+    },
+    mistakes: {
       halfRange: HALF_REP,
       legsSwing: LEGS_SWING,
     },
-},
+  },
   "assisted-pull-up": {
-...PULL_UP,
-setup: { ...ON_KNEE_PAD, handOut: 0.33 },
-keys: pullUp(55),
-props: [assistMachine()],
-views: [
+    ...PULL_UP,
+    setup: { ...ON_KNEE_PAD, handOut: 0.33 },
+    keys: pullUp(55),
+    props: [assistMachine()],
+    views: [
       [150, 8],
       [85, 4],
     ],
-start: { by: ontoKneePad(), lines: ["grip", "kneel"] },
-captions: { grip: "Overhand, thumbs around the handles.", angle: "The hips stay over the knees while the elbows drive down." },
-mistakes: { halfRange: HALF_REP, hipsSitBack: HIPS_FOLD, shrugs: HUNCHES },
-},
+    start: { by: ontoKneePad(), lines: ["grip", "kneel"] },
+    captions: {
+      grip: "Overhand, thumbs around the handles.",
+      angle: "The hips stay over the knees while the elbows drive down.",
+    },
+    mistakes: { halfRange: HALF_REP, hipsSitBack: HIPS_FOLD, shrugs: HUNCHES },
+  },
   "assisted-chin-up": {
-...PULL_UP,
-setup: { ...ON_KNEE_PAD, ...UNDERHAND },
-keys: pullUp(6, 0.3),
-props: [assistMachine()],
-views: [
+    ...PULL_UP,
+    setup: { ...ON_KNEE_PAD, ...UNDERHAND },
+    keys: pullUp(6, 0.3),
+    props: [assistMachine()],
+    views: [
       [140, 8],
       [60, 6],
     ],
-start: { by: ontoKneePad(), lines: ["grip", "kneel"] },
-captions: { grip: "Palms facing you, at shoulder width.", angle: "The elbows stay in front, and the body rises straight up." },
-mistakes: { halfRange: halfPull([110, 4]), hipsSitBack: HIPS_FOLD },
-},
+    start: { by: ontoKneePad(), lines: ["grip", "kneel"] },
+    captions: {
+      grip: "Palms facing you, at shoulder width.",
+      angle: "The elbows stay in front, and the body rises straight up.",
+    },
+    mistakes: { halfRange: halfPull([110, 4]), hipsSitBack: HIPS_FOLD },
+  },
   "band-assisted-pull-up": {
-...PULL_UP,
-setup: { ...HANGING, handOut: 0.3, hipL: 14, kneeL: 3, ankleL: -5, hipR: 18, kneeR: 28 },
-keys: pullUp(50),
-props: [
+    ...PULL_UP,
+    setup: { ...HANGING, handOut: 0.3, hipL: 14, kneeL: 3, ankleL: -5, hipR: 18, kneeR: 28 },
+    keys: pullUp(50),
+    props: [
       pullUpBar(),
       band(...turnRoundBar(0.135), ...turnRoundBar(0.165), ...strand(0.055), ...strand(-0.055).reverse()),
     ],
-views: [
+    views: [
       [125, 6],
       [-30, 6],
     ],
-start: { by: upToBar(), amend: { 4: { hipL: 21, kneeL: 18, ankleL: -15, hipR: 18, kneeR: 28 } }, lines: ["stepUp", "grip", "hang"] },
-captions: { grip: "Overhand, with the band between the hands.", angle: "The banded leg stays straight while the elbows drive down." },
-mistakes: {
+    start: {
+      by: upToBar(),
+      amend: { 4: { hipL: 21, kneeL: 17, ankleL: -8, hipR: 18, kneeR: 28 } },
+      lines: ["stepUp", "grip", "hang"],
+    },
+    captions: {
+      grip: "Overhand, with the band between the hands.",
+      angle: "The banded leg stays straight while the elbows drive down.",
+    },
+    mistakes: {
       legsSwing: { ...LEGS_KICK, end: { hip: 48, pitch: -10 } },
       halfRange: halfPull([25, 6]),
     },
-},
+  },
   "l-sit-pull-up": {
-...PULL_UP,
-setup: { ...HANGING, handOut: 0.25, hip: 90, knee: 0, round: 10 },
-keys: pullUp(35, 0.28),
-views: [
+    ...PULL_UP,
+    setup: { ...HANGING, handOut: 0.25, hip: 90, knee: 0, round: 10 },
+    keys: pullUp(35, 0.28),
+    views: [
       [120, 6],
       [50, 8],
     ],
-start: { by: upToBar(), until: { tuck: { hip: 10, knee: 10, round: 0 }, legs: { hip: 80, knee: 80 } }, lines: ["stepUp", "hang", "tuck"] },
-captions: { grip: "Overhand at shoulder width, thumbs around the bar.", angle: "The legs stay level while the elbows drive down." },
-mistakes: {
+    start: {
+      by: upToBar(),
+      until: { tuck: { hip: 10, knee: 10, round: 0 }, legs: { hip: 80, knee: 80 } },
+      lines: ["stepUp", "hang", "tuck"],
+    },
+    captions: {
+      grip: "Overhand at shoulder width, thumbs around the bar.",
+      angle: "The legs stay level while the elbows drive down.",
+    },
+    mistakes: {
       legsDrop: {
         always: { hip: -18 },
         end: { hip: -32, knee: 16 },
@@ -197,35 +249,38 @@ mistakes: {
       },
       halfRange: HALF_REP_FROM_SIDE,
     },
-},
+  },
   "archer-pull-up": {
-...PULL_UP,
-...cycleOf(7),
-...alternating(
+    ...PULL_UP,
+    ...cycleOf(7),
+    ...alternating(
       { handUp: 1, handForward: 0.03, shrug: 22, flare: 65 },
       { handAcross: -0.15, handUp: 0.82, handForward: 0.36, shrug: 10, pitch: -6, flareL: 40, flareR: 65 },
       { handAcross: -0.26, handUp: 0.33, handForward: 0.9, pitch: -10, neck: -10, flareL: 15, flareR: 65 },
     ),
-// The long arm's wrist rolls over the bar, so the fists follow the forearms.
+    // The long arm's wrist rolls over the bar, so the fists follow the forearms.
     setup: { ...HANGING, arms: { by: "reach", from: "world", hold: "free" }, handOut: 0.54 },
-views: [
+    views: [
       [172, 6],
       [15, 6],
     ],
-start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
-captions: { grip: "Very wide; the long arm's wrist rolls over the bar.", angle: "One elbow bends to the ribs while the other arm stays long." },
-mistakes: {
+    start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
+    captions: {
+      grip: "Very wide; the long arm's wrist rolls over the bar.",
+      angle: "One elbow bends to the ribs while the other arm stays long.",
+    },
+    mistakes: {
       legsSwing: { ...LEGS_KICK, view: [60, 4] },
       halfRange: {
         ...HALF_REP,
         measure: { name: "elbowBend", below: 110, at: "peak", side: "L" },
       },
     },
-},
+  },
   "foot-assisted-pull-up": {
-...PULL_UP,
-tempo: { ...PULL_UP.tempo, back: 3 },
-setup: {
+    ...PULL_UP,
+    tempo: { ...PULL_UP.tempo, back: 3 },
+    setup: {
       ...hanging("bar", LOW_BAR),
       legs: "planted",
       handOut: 0.27,
@@ -233,14 +288,17 @@ setup: {
       footZ: 0.2,
       heel: 14,
     },
-keys: pullUp(40, 0.27),
-props: [pullUpBar(), box([0, 0, 0.29], [0.5, BOX_HEIGHT, 0.36])],
-views: [
+    keys: pullUp(40, 0.27),
+    props: [pullUpBar(), box([0, 0, 0.29], [0.5, BOX_HEIGHT, 0.36])],
+    views: [
       [135, 8],
       [75, 6],
     ],
-start: { by: feetOntoBox(), lines: ["grip", "hang"] },
-captions: { grip: "Overhand, just outside the shoulders.", angle: "The elbows drive down, and the feet push only as much as they must." },
-mistakes: { halfRange: HALF_REP, shrugs: HUNCHES },
-},
+    start: { by: feetOntoBox(), lines: ["grip", "hang"] },
+    captions: {
+      grip: "Overhand, just outside the shoulders.",
+      angle: "The elbows drive down, and the feet push only as much as they must.",
+    },
+    mistakes: { halfRange: HALF_REP, shrugs: HUNCHES },
+  },
 };

@@ -11,7 +11,10 @@ function gripping(lift: Lift, stance: Stance): Stance {
 
 /** At an `assistMachine`. It opens on the steps. Beats: `grip`, `kneel`. */
 export const ontoKneePad = (): Kind => (lift) => {
-  const from = standing({ at: [0, STEPS.z - 0.08] }, { stance: STEPS.x, footY: STEPS.top, toeOut: 6, pitch: -8 });
+  const from = standing(
+    { at: [0, STEPS.z - 0.08] },
+    { stance: STEPS.x, footY: STEPS.top, toeOut: 6, pitch: -8 },
+  );
   const kneeling: Stance = { lift: 0.25, holding: true };
   return {
     from,
@@ -26,7 +29,10 @@ export const feetOntoBox = (): Kind => (lift) => {
   const from = standing({ at: [0, -0.3] });
   return {
     from,
-    beats: { grip: [gripping(lift, from)], hang: [like(lift.ready, { handUp: 0.66, handForward: 0.5, shrug: 8 }), lift.ready] },
+    beats: {
+      grip: [gripping(lift, from)],
+      hang: [like(lift.ready, { handUp: 0.66, handForward: 0.5, shrug: 8 }), lift.ready],
+    },
     finish: { say: "Step down from the box, one foot at a time, before you let go." },
     view: [70, 8],
   };
