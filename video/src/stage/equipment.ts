@@ -47,8 +47,10 @@ class Batch {
   private buffer = new InstancedInterleavedBuffer(new Float32Array(), STRIDE);
 
   constructor(solid: BufferGeometry, show: (geometry: BufferGeometry) => Mesh) {
-    this.geometry.setIndex(solid.index);
-    for (const name of ["position", "normal"]) this.geometry.setAttribute(name, solid.getAttribute(name));
+    // Making room disposes of these too, so no other batch may share them.
+    const own = solid.clone();
+    this.geometry.setIndex(own.index);
+    for (const name of ["position", "normal"]) this.geometry.setAttribute(name, own.getAttribute(name));
     this.mesh = show(this.geometry);
   }
 
