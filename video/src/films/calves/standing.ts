@@ -61,6 +61,7 @@ const RIGHT_FOOT_UP = { legR: "plumb", hipR: 2, kneeR: 80, ankleR: -20, stance: 
 
 const PALM_ON_WALL = { by: "reach", from: "pinned", hold: "flat" } as const;
 const REACHING_THE_WALL = { handOut: 0.22, handUp: -0.05, handForward: 0.78, handTilt: 90, flare: 15 };
+const BEFORE_THE_WALL = [-140, 10] as const;
 const WALL_AT_HAND = group({ at: fixed("handR", { x: 0, y: 0 }) }, wall(0.001));
 
 const STANDING_KNEE_BENDS: Mistake = { ...KNEES_BEND, end: { kneeL: 50 } };
@@ -157,6 +158,7 @@ export const STANDING_CALF_RAISES: Films = {
         feet: { ...SQUARE, footZ: -0.12, pitch: 14, support: BRACED.support, hipZ: 0 },
       },
       lines: ["take", "turn", "feet"],
+      views: [BEFORE_THE_WALL, BEFORE_THE_WALL, BEFORE_THE_WALL],
     },
     setup: {
       ...BRACED,

@@ -38,7 +38,7 @@ export const underKneePad = (): Kind => (lift) => {
         ],
       },
     },
-    view: [70, 12],
+    view: [24, 12],
     scenery: [
       group(
         {},
@@ -74,7 +74,7 @@ export const dumbbellsToThighs = (): Kind => (lift) => {
       say: "Take the dumbbells by their handles and put your feet on the floor before you stand.",
       until: sitting,
     },
-    view: [50, 14],
+    view: [-50, 14],
     scenery: [
       group(
         { name: "stand" },

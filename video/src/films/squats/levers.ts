@@ -8,8 +8,8 @@ import {
   floorRail,
   GRIPPED,
   group,
-  inPlace,
   lever,
+  like,
   LOWER_FIRST,
   machine,
   orbit,
@@ -20,14 +20,19 @@ import {
   ruled,
   shoulderYoke,
   SIDE,
+  standing,
   STEEL,
+  STRIDING,
+  touch,
   tube,
   UNDER_YOKE,
   underYoke,
   WIRE,
   type Films,
+  type Kind,
   type Prop,
 } from "../kit";
+import type { Stance } from "../../motion/acts/types";
 import type { Triple } from "../../rig/math";
 import { HALF_SQUAT, KNEES_KNOCK, SQUAT_STANCE } from "./squatting";
 
@@ -71,7 +76,10 @@ const LEVER_PIVOT: Triple = [0, 1.2, -1.35];
 const DECK = 0.05;
 
 const BELT_DECK = 0.3;
-const LEVER_TIP = at("hips", { tilt: 0, offset: [0, -0.62, 0], z: 0.17 });
+const UNDER_HIPS = at("hips", { tilt: 0, offset: [0, -0.62, 0], z: 0.17 });
+/** Where the lever lies on its stop, just below the bottom of a rep. */
+const TIP_AT_REST: Triple = [0, 0.13, 0.17];
+const LEVER_TIP = at(UNDER_HIPS, { whileHanging: TIP_AT_REST });
 const BELT_PIVOT: Triple = [0, 0.4, 1.25];
 const onBelt = (x: number, z: number) => at("hips", { local: [x, 0.1, z] });
 const RAIL = at("hand", { when: 0, tilt: 0 });
@@ -95,7 +103,11 @@ const BELT_SQUAT = machine(
     group({ at: RAIL, mayFade: true }, post([0.24, 0, 0], [0.08, 0.3])),
   ),
   crossbar(RAIL, 0.48, 0.014, GRIPPED),
-  tube([onBelt(0, 0.15), LEVER_TIP], 0.007, WIRE),
+  tube(
+    [onBelt(0, 0.15), at(UNDER_HIPS, { whileHanging: at(onBelt(0, 0.15), { offset: [0, -0.4, 0.02] }) })],
+    0.007,
+    WIRE,
+  ),
   lever(BELT_PIVOT, LEVER_TIP),
   group(
     { at: at(BELT_PIVOT, { aim: LEVER_TIP, local: [0, 0.5, 0] }) },
@@ -105,6 +117,53 @@ const BELT_SQUAT = machine(
   post(BELT_PIVOT),
   floorRail(BELT_PIVOT, [0, 0, 0.3], [0.2, 0, 0.3]),
 );
+
+/** Up onto the decks with the belt on, and down to hook its chain to the lever. Beats: `stepUp`, `hook`, `stand`. */
+const ontoDecks: Kind = (lift) => {
+  const unhooked = (stance: Stance): Stance => ({ ...stance, holding: true, hangs: true });
+  const bottom: Stance = { lift: 1, holding: true };
+  const hipsAtRest = touch("hip", TIP_AT_REST[1] + 0.53, "knee");
+  const sunk = like(bottom, { settle: [hipsAtRest] });
+  const arms = {
+    arms: { by: "reach", from: "world", hold: "free" },
+    handOut: 0.05,
+    handUp: -0.9,
+    handForward: 0.3,
+    palm: 20,
+    flare: 40,
+  } as const;
+  const hooking = like(sunk, { ...arms, kneeOut: 8 });
+  const onDecks = standing({}, { ...lift.feet, footY: BELT_DECK });
+  const reaching = unhooked(like(onDecks, { ...arms, handForward: 0.42, knee: 30, pitch: 16 }));
+  const oneUp = standing(
+    {},
+    { ...STRIDING, ...lift.feet, footYL: BELT_DECK, footZR: -0.5, heelR: 24, hipZ: -0.28, pitch: 16 },
+  );
+  return {
+    from: unhooked(standing({ at: [0, -0.5] }, lift.feet)),
+    beats: {
+      stepUp: [oneUp, onDecks].map(unhooked),
+      hook: [reaching, unhooked(hooking), hooking],
+      stand: [sunk, lift.ready],
+    },
+    finish: {
+      say: "Squat until the lever rests, then unhook the chain and stand.",
+      moves: [sunk, hooking, unhooked(hooking), reaching, unhooked(onDecks)],
+    },
+    stuck: {
+      from: { lift: 0.7, holding: true },
+      beats: {
+        "If you cannot stand up, keep hold of the rail and sink until the lever rests on its stop.": [sunk],
+      },
+    },
+    scenery: [
+      block([0, (TIP_AT_REST[1] - 0.022) / 2, TIP_AT_REST[2]], [0.1, TIP_AT_REST[1] - 0.022, 0.1], {
+        finish: "band",
+      }),
+    ],
+    view: [24, 12],
+  };
+};
 
 export const LEVER_SQUATS: Films = {
   "pendulum-squat": {
@@ -159,12 +218,7 @@ export const LEVER_SQUATS: Films = {
   },
   "belt-squat": {
     ...ON_A_LEVER,
-    start: {
-      by: inPlace({ arms: { spread: 22, elbow: 30 } }),
-      until: { stand: { knee: 50, pitch: 14 } },
-      lines: ["grip", "stand"],
-      finish: "Bend your knees to lower the lever before you unhook the belt.",
-    },
+    start: { by: ontoDecks, lines: ["stepUp", "hook", "stand"] },
     setup: {
       ...SQUAT_STANCE,
       arms: { by: "reach", from: "pinned", hold: "bar" },

@@ -1,5 +1,6 @@
 /** Getting into place with nothing to carry: stepping up, reaching a bar and getting down to the floor. */
 import type { Stance } from "../../motion/acts/types";
+import { peakOf } from "../../motion/frame";
 import type { PoseChange } from "../../motion/pose";
 import { box } from "../../props/kit/benches";
 import { axisOf, Y, Z } from "../../rig/math";
@@ -22,7 +23,10 @@ export const stepIn =
         stand: [standing({}, { ...lift.feet, footZ: Math.min(lift.feet.footZ, lift.body.values.R.footZ) })],
         ready: [...(lift.sides.length > 0 ? [free] : []), lift.ready],
       },
-      finish: { say: "Finish the last rep in control, then step away." },
+      finish: {
+        say: "Finish the last rep in control, then step away.",
+        lastRep: lift.film.travel ? [] : [{ lift: peakOf(lift.film), holding: true }],
+      },
     };
   };
 

@@ -128,7 +128,7 @@ export const offAStand = (): Kind => (lift) => {
   if (isOnBench)
     return lift.body.values.trunk.pitch > 20 && lift.where("foot").z < 0 ? proneWith(lift) : seatedWith(lift);
   if (lift.sides.length === 0) return cuppedFrom(lift);
-  const { from, take, scenery } = takingAt(lift, STEP_BACK);
+  const { from, take, scenery } = takingAt(lift, Math.max(0, lift.feet.footZ) + STEP_BACK);
   const inPlace = { ...standing({}, { ...lift.feet, ...hanging(lift) }), holding: true };
   return {
     from,

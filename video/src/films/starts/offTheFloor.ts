@@ -4,11 +4,13 @@ import { peakOf } from "../../motion/frame";
 import { touch } from "../kit/rules";
 import { STRIDING } from "../kit/setups";
 import { bottomOf, hanging, isBar, loaded, raising } from "./carrying";
-import { like, movedHands, standing, type Change, type Lift } from "./stances";
+import { boundsOf, gripping, like, movedHands, standing, type Change, type Lift } from "./stances";
 import type { Kind, Way } from "./start";
 
 /** A load this near the floor is on it. */
 const ON_FLOOR = 0.01;
+/** Degrees of knee bend under which the athlete reaches the bar by folding at the hips alone. */
+const STIFF_LEGGED = 30;
 const PUT_IT_DOWN = "Lower the weight to the floor with a flat back, then let go.";
 
 /** One foot and then the other, over the back of a trap bar's frame. */
@@ -58,11 +60,34 @@ function lowering(lift: Lift, reach: Change = {}) {
   return { hung, atKnees: like(hung, { knee: 36, pitch: 56, neck: -10, handForward: -0.12 }), down };
 }
 
+/** A kettlebell that turns over the hand, to rest on the forearm. */
+const isRacked = (lift: Lift) =>
+  !boundsOf(lift.shapesAt(lift.ready)).equals(boundsOf(lift.shapesAt({ ...lift.ready, hangs: true })));
+
+/** The legs throw it up close to the body, with the elbow leading, so that no arm has to curl it. */
+function cleaning(lift: Lift, hung: Stance): Stance {
+  const sides = lift.sides.filter((side) => lift.where(`hand${side}`).y > lift.where("chest").y - 0.1);
+  const pulled = {
+    arms: gripping("free"),
+    handOut: 0.2,
+    handUp: -0.5,
+    handForward: 0.42,
+    flare: 70,
+    palm: 40,
+    wrist: -20,
+  };
+  return like(hung, { ...loaded(lift, pulled, sides), knee: 16 }, { brisk: true });
+}
+
 /** A clean or a snatch that is missed goes forwards, and the athlete goes back. */
 function missing(lift: Lift): Way["stuck"] {
   const { hung, down } = lowering(lift, { handForward: 0.12, retract: -8 });
   const behind = { at: [0, -0.3] } as const;
-  const pushed = like(hung, { knee: 62, pitch: 24, handUp: -0.1, handForward: 0.95, flare: 60 }, behind);
+  const pushed = like(
+    hung,
+    { knee: 62, pitch: 24, handUp: -0.5, handForward: 0.82, flare: 60 },
+    { ...behind, brisk: true },
+  );
   return {
     from: { lift: peakOf(lift.film), holding: true },
     view: [55, 10],
@@ -90,7 +115,7 @@ export const offTheFloor =
     const [from, ...stepping] = lift.has("trap_bar") ? overTheFrame(lift) : [standing({ at: [0, -0.44] })];
     const isOnPins = lift.film.props.some(({ name }) => name === "rack");
     const hovering = (down: Stance) =>
-      isOnPins
+      isOnPins || lift.see(down).values.L.knee < STIFF_LEGGED
         ? like(upright, { knee: 14, pitch: 44 })
         : lift.reaching(upright, movedHands(lift.handsAt(down), [0, 0.3, 0.08]), "open", {
             palm: 60,
@@ -100,6 +125,8 @@ export const offTheFloor =
       from: from!,
       beats: { stand: [...stepping, upright], grip: [hovering(down), down], ...(up && { lift: up }) },
       finish: { say: PUT_IT_DOWN, until: upright },
+      // From behind, the legs would hide a kettlebell.
+      view: lift.has("kettlebell") ? [lift.side === "L" ? 48 : -48, 10] : undefined,
       stuck: caught ? missing(lift) : undefined,
     });
 
@@ -112,9 +139,21 @@ export const offTheFloor =
     }
     if (hiked) {
       const { down, atKnees } = lowering(lift, { pitch: 72, handForward: 0.3, spread: 38 });
-      return way(down, [like(atKnees, { knee: 56, pitch: 68, retract: -8, spread: 38 }), lift.ready]);
+      return way(down, [
+        like(atKnees, { knee: 56, pitch: 68, retract: -8, spread: 38 }, { brisk: true }),
+        lift.ready,
+      ]);
     }
     const { hung, atKnees, down } = lowering(lift);
     const isBentOver = lift.body.values.trunk.pitch > 45;
-    return way(down, [atKnees, ...(isBentOver ? [] : [hung, ...raising(lift, hung)]), lift.ready]);
+    return way(down, [
+      atKnees,
+      ...(isBentOver
+        ? []
+        : [
+            hung,
+            ...(lift.has("kettlebell") && isRacked(lift) ? [cleaning(lift, hung)] : raising(lift, hung)),
+          ]),
+      lift.ready,
+    ]);
   };

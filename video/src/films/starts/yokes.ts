@@ -10,6 +10,7 @@ const CAUGHT = { parts: { stops: [-0.07, 0, 0] } } as const;
 /** Degrees of knee bend, beyond the lift's first, at which the pads wait and at which the athlete gets under them. */
 const WAITS = 22;
 const DUCKS = 48;
+const ARMS_AHEAD = { raise: 62, spread: 0, elbow: 30 };
 const ARMS_LOW = { raise: 14, spread: 8, elbow: 40 };
 
 /** The floor, one foot up, and both. */
@@ -43,7 +44,7 @@ function mounting(lift: Lift, entry: "side" | "front" | "back"): [Stance, ...Sta
 export const underYoke =
   (entry: Parameters<typeof mounting>[1]): Kind =>
   (lift): Way => {
-    const { knee } = lift.body.values.L;
+    const { knee, footY, slope } = lift.body.values.L;
     const bent = (by: number) => like(lift.ready, { knee: knee + by });
     const racked = bent(WAITS);
     const [from, ...stepOn] = mounting(lift, entry);
@@ -69,6 +70,18 @@ export const underYoke =
           lowest.trunk.hipZ + (5 * (lowest.trunk.hipZ - above.trunk.hipZ)) / (lowest.L.knee - above.L.knee),
       },
     );
+    const released = lift.letGo(sunk, { ...BRACED, raise: 20, spread: 24, elbow: 60 });
+    const leaning = like(released, {
+      pitch: lowest.trunk.pitch + 34,
+      knee: lowest.L.knee - 6,
+      hipZ: lowest.trunk.hipZ + 0.02,
+      round: 20,
+      ...ARMS_AHEAD,
+    });
+    const onPlatform = standing(
+      {},
+      { ...BRACED, ...lift.feet, footY, slope, hipZ: -0.05, knee: 16, pitch: 24 },
+    );
     const restFor = (stance: Stance, swings: boolean) => {
       const horn = boundsOf(hornsAt(stance));
       const { y, z } = horn.getCenter(vec());
@@ -84,7 +97,7 @@ export const underYoke =
         release: [caught(bent(0)), lift.ready],
       },
       finish: {
-        say: "Stand tall, turn the catches in and lower the weight onto them before you duck out.",
+        say: "Turn the catches in, and lower the weight onto them before you duck out.",
         until: clear,
       },
       stuck: {
@@ -93,8 +106,16 @@ export const underYoke =
           "If you cannot stand up, keep your back on the pad and sink until the stops take the weight.": [
             sunk,
           ],
-          "Let go only once it rests there. Unload it before you lift it back.": [
-            lift.letGo(sunk, { ...BRACED, raise: 20, spread: 24, elbow: 80 }),
+          "Let go, lean out from under the pads and stand. Unload it before you lift it back.": [
+            released,
+            leaning,
+            ...(entry === "side"
+              ? [onPlatform]
+              : [
+                  like(stepOn[0]!, { ...ARMS_AHEAD, kneeR: 96, heelR: 30, pitch: 62, hipZ: 0.14 }),
+                  like(from, { ...ARMS_AHEAD, knee: 50, pitch: 40 }),
+                  from,
+                ]),
           ],
         },
       },

@@ -46,7 +46,10 @@ function withinLift(film: Film, { stance: from }: Placed, { stance: to }: Placed
   )
     return undefined;
   return {
-    seconds: Math.max(SHORTEST_MOVE, Math.abs(end - start) * film.tempo.back),
+    seconds: Math.max(
+      SHORTEST_MOVE,
+      Math.abs(end - start) * film.tempo[film.play === "cycle" ? "out" : "back"],
+    ),
     at: (time) => liftFrameAt(film, MathUtils.lerp(start, end, eased(time))).posture,
   };
 }

@@ -17,6 +17,7 @@ import type { Placed } from "./stance";
 const SECONDS_PER_STEP = 0.48;
 const METRES_PER_SECOND = 0.9;
 export const SHORTEST_MOVE = 0.45;
+const BRISK = 0.6;
 const GIVING_PASSES = 24;
 const KNEE_PASSES = 6;
 const ANKLE_RANGE = [-63, 41] as const;
@@ -257,5 +258,5 @@ export function moveBetween(from: Placed, to: Placed): Move {
     ...parts.map((part) => pointOf(from.posture, part).distanceTo(pointOf(to.posture, part))),
   );
   const seconds = Math.max(footwork.steps * SECONDS_PER_STEP, SHORTEST_MOVE + furthest / METRES_PER_SECOND);
-  return { seconds, at };
+  return { seconds: seconds * (from.stance.brisk || to.stance.brisk ? BRISK : 1), at };
 }

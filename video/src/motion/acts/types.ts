@@ -26,6 +26,8 @@ export type Stance = (
   without?: readonly (`hand${Side}` | `foot${Side}`)[];
   /** A racked kettlebell hangs from the hand instead, and a band runs straight instead of round the body. */
   hangs?: boolean;
+  /** The moves to it and from it are quick, as a swing or a drop is. */
+  brisk?: boolean;
   /** How far named parts of the equipment are from where the lift has them. X is mirrored on the right. */
   parts?: Readonly<Record<string, Triple>>;
 };

@@ -18,8 +18,6 @@ import {
 } from "./pieces";
 
 export const UPRIGHT_X = 0.6;
-/** Longer safety arms end on a second pair of uprights. */
-const LONGEST_ARM = 1.25;
 
 interface RackOptions {
   z: number;
@@ -33,17 +31,15 @@ interface RackOptions {
 
 export function rack({ z, hooks, safeties, reach = 0.75 }: RackOptions): Prop {
   const inwards = -Math.sign(z);
-  const upright = (along: number) => block([UPRIGHT_X, (hooks + 0.2) / 2, along], [0.06, hooks + 0.2, 0.06]);
   const arm = (height: number, length: number) =>
     block([UPRIGHT_X, height - 0.035, z + (inwards * length) / 2], [0.045, 0.04, length]);
   return group(
     { ...BACKDROP, name: "rack" },
     pair(
-      upright(z),
+      block([UPRIGHT_X, (hooks + 0.2) / 2, z], [0.06, hooks + 0.2, 0.06]),
       block([UPRIGHT_X, 0.02, z + inwards * 0.2], [0.07, 0.04, 0.8]),
       named("hooks", arm(hooks, 0.12)),
       ...(safeties ? [named("safeties", { ...arm(safeties, reach), finish: "band" })] : []),
-      ...(safeties && reach > LONGEST_ARM ? [upright(z + inwards * (reach + 0.03))] : []),
     ),
   );
 }
