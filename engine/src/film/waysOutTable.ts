@@ -32,7 +32,11 @@ export default {
       ],
       "exerciseIds": [
         "smith-machine-bench-press",
-        "smith-machine-squat"
+        "smith-machine-squat",
+        "smith-machine-bulgarian-split-squat",
+        "smith-machine-reverse-lunge",
+        "smith-machine-romanian-deadlift",
+        "smith-machine-calf-raise"
       ]
     },
     {
@@ -60,7 +64,16 @@ export default {
       "exerciseIds": [
         "barbell-overhead-press",
         "barbell-back-squat",
-        "barbell-romanian-deadlift"
+        "barbell-front-squat",
+        "barbell-box-squat",
+        "zercher-squat",
+        "overhead-squat",
+        "barbell-bulgarian-split-squat",
+        "barbell-reverse-lunge",
+        "barbell-lunge",
+        "barbell-romanian-deadlift",
+        "barbell-good-morning",
+        "barbell-calf-raise"
       ]
     },
     {
@@ -70,7 +83,25 @@ export default {
       "exerciseIds": [
         "one-arm-kettlebell-press",
         "barbell-row",
-        "barbell-deadlift"
+        "kettlebell-goblet-squat",
+        "single-arm-kettlebell-front-squat",
+        "double-kettlebell-front-squat",
+        "kettlebell-reverse-lunge",
+        "kettlebell-deadlift",
+        "kettlebell-suitcase-deadlift",
+        "barbell-deadlift",
+        "sumo-deadlift",
+        "trap-bar-deadlift",
+        "deficit-deadlift",
+        "hang-power-clean",
+        "power-clean",
+        "squat-clean",
+        "clean-and-jerk",
+        "power-snatch",
+        "snatch",
+        "kettlebell-romanian-deadlift",
+        "barbell-stiff-leg-deadlift",
+        "kettlebell-single-leg-romanian-deadlift"
       ]
     },
     {
@@ -141,7 +172,12 @@ export default {
         "band-front-raise",
         "band-shrug",
         "band-curl",
-        "band-hammer-curl"
+        "band-hammer-curl",
+        "band-squat",
+        "band-split-squat",
+        "band-deadlift",
+        "band-romanian-deadlift",
+        "band-calf-raise"
       ]
     },
     {
@@ -160,7 +196,64 @@ export default {
       ],
       "exerciseIds": [
         "dumbbell-curl",
-        "goblet-squat"
+        "goblet-squat",
+        "goblet-box-squat",
+        "heels-elevated-goblet-squat",
+        "dumbbell-squat",
+        "dumbbell-front-squat",
+        "dumbbell-sumo-squat",
+        "dumbbell-split-squat",
+        "bulgarian-split-squat",
+        "dumbbell-reverse-lunge",
+        "dumbbell-lunge",
+        "walking-lunge",
+        "goblet-curtsy-lunge",
+        "goblet-lateral-lunge",
+        "dumbbell-step-up",
+        "dumbbell-deadlift",
+        "dumbbell-romanian-deadlift",
+        "dumbbell-stiff-leg-deadlift",
+        "staggered-stance-romanian-deadlift",
+        "dumbbell-single-leg-romanian-deadlift",
+        "dumbbell-good-morning",
+        "dumbbell-calf-raise",
+        "single-leg-dumbbell-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Stand tall after the last rep, then lower your arms."
+      ],
+      "exerciseIds": [
+        "bodyweight-box-squat",
+        "bodyweight-squat",
+        "bodyweight-good-morning"
+      ]
+    },
+    {
+      "lines": [
+        "Lower the end of the bar to the floor with a flat back, then let go."
+      ],
+      "exerciseIds": [
+        "landmine-squat"
+      ]
+    },
+    {
+      "lines": [
+        "Turn the catches in, and lower the weight onto them before you duck out."
+      ],
+      "exerciseIds": [
+        "hack-squat",
+        "machine-squat",
+        "pendulum-squat"
+      ]
+    },
+    {
+      "lines": [
+        "Squat until the lever rests, then unhook the chain and stand."
+      ],
+      "exerciseIds": [
+        "belt-squat"
       ]
     },
     {
@@ -168,7 +261,113 @@ export default {
         "Press up, swing the catches in and feel them take the sled before your feet come off."
       ],
       "exerciseIds": [
-        "leg-press"
+        "leg-press",
+        "single-leg-leg-press"
+      ]
+    },
+    {
+      "lines": [
+        "Let the plate come back slowly until it rests, then take your feet off."
+      ],
+      "exerciseIds": [
+        "seated-leg-press",
+        "seated-leg-press-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Bring your feet together, then do the same on the other side."
+      ],
+      "exerciseIds": [
+        "split-squat",
+        "reverse-lunge",
+        "forward-lunge",
+        "lateral-lunge"
+      ]
+    },
+    {
+      "lines": [
+        "Come up to the middle, then step your feet back together."
+      ],
+      "exerciseIds": [
+        "cossack-squat"
+      ]
+    },
+    {
+      "lines": [
+        "Step down softly, take the top foot off, then change sides."
+      ],
+      "exerciseIds": [
+        "step-up"
+      ]
+    },
+    {
+      "lines": [
+        "Stand tall, put the free foot down, then change sides."
+      ],
+      "exerciseIds": [
+        "single-leg-box-squat",
+        "skater-squat",
+        "pistol-squat",
+        "single-leg-romanian-deadlift"
+      ]
+    },
+    {
+      "lines": [
+        "Lower the bar gently onto the safety arms, then let go."
+      ],
+      "exerciseIds": [
+        "rack-pull"
+      ]
+    },
+    {
+      "lines": [
+        "Bend down until the band is slack, and only then step off it."
+      ],
+      "exerciseIds": [
+        "band-good-morning"
+      ]
+    },
+    {
+      "lines": [
+        "Let the last swing go back, then park the bell in front of you with a flat back."
+      ],
+      "exerciseIds": [
+        "kettlebell-swing",
+        "single-arm-kettlebell-swing"
+      ]
+    },
+    {
+      "lines": [
+        "Walk back until the pull has gone, then bend down and let go."
+      ],
+      "exerciseIds": [
+        "cable-pull-through",
+        "band-pull-through"
+      ]
+    },
+    {
+      "lines": [
+        "Come up to a straight line, then free one foot at a time and stand."
+      ],
+      "exerciseIds": [
+        "back-extension"
+      ]
+    },
+    {
+      "lines": [
+        "Put the dumbbell down before you come up and free your feet."
+      ],
+      "exerciseIds": [
+        "dumbbell-back-extension"
+      ]
+    },
+    {
+      "lines": [
+        "Lean forward until the stack rests, then take your feet down."
+      ],
+      "exerciseIds": [
+        "machine-back-extension"
       ]
     },
     {
@@ -186,6 +385,100 @@ export default {
       ],
       "exerciseIds": [
         "barbell-hip-thrust"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your heels slowly after the last rep."
+      ],
+      "exerciseIds": [
+        "standing-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your heel, put the other foot down, then change sides."
+      ],
+      "exerciseIds": [
+        "single-leg-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Bend your knees until the weight rests, then duck out and step down."
+      ],
+      "exerciseIds": [
+        "machine-standing-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Bend your knees until the catches take the sled, then take your feet off."
+      ],
+      "exerciseIds": [
+        "leg-press-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your heels, then stand up with a flat back."
+      ],
+      "exerciseIds": [
+        "donkey-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Take the dumbbells by their handles and put your feet on the floor before you stand."
+      ],
+      "exerciseIds": [
+        "seated-dumbbell-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Lift your heels, swing the catch in and lower the pad onto it before you slide out."
+      ],
+      "exerciseIds": [
+        "machine-seated-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your toes, then stand up off the wall."
+      ],
+      "exerciseIds": [
+        "wall-tibialis-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Slide forward and stand the dumbbell on the floor before you open your feet."
+      ],
+      "exerciseIds": [
+        "seated-dumbbell-tibialis-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Stop, and lower the front of your feet gently."
+      ],
+      "exerciseIds": [
+        "heel-walk"
+      ]
+    },
+    {
+      "lines": [
+        "Stop walking, then lower the weight to the floor with a flat back."
+      ],
+      "exerciseIds": [
+        "farmers-carry",
+        "trap-bar-carry",
+        "suitcase-carry",
+        "goblet-carry",
+        "kettlebell-front-rack-carry",
+        "waiters-carry",
+        "cross-body-carry"
       ]
     }
   ],
@@ -215,16 +508,61 @@ export default {
       ],
       "exerciseIds": [
         "smith-machine-bench-press",
-        "smith-machine-squat"
+        "smith-machine-squat",
+        "smith-machine-bulgarian-split-squat",
+        "smith-machine-reverse-lunge",
+        "smith-machine-calf-raise"
       ]
     },
     {
       "lines": [
         "If you cannot stand up, sink straight down until the safety arms take the bar.",
-        "Let go, move out from under it and stand. Unload the bar before you lift it back."
+        "Let go, move clear and stand. Unload the bar before you lift it back."
       ],
       "exerciseIds": [
-        "barbell-back-squat"
+        "barbell-back-squat",
+        "barbell-front-squat",
+        "zercher-squat",
+        "barbell-good-morning"
+      ]
+    },
+    {
+      "lines": [
+        "If you cannot stand up, stay down and lean forward until the safety arms take the bar.",
+        "Let go, move clear and stand. Unload the bar before you lift it back."
+      ],
+      "exerciseIds": [
+        "barbell-box-squat",
+        "barbell-reverse-lunge",
+        "barbell-lunge"
+      ]
+    },
+    {
+      "lines": [
+        "If you lose the bar, let it come forward onto the safety arms, away from your head.",
+        "Let go, move clear and stand. Unload the bar before you lift it back."
+      ],
+      "exerciseIds": [
+        "overhead-squat"
+      ]
+    },
+    {
+      "lines": [
+        "If you cannot stand up, keep your back on the pad and sink until the stops take the weight.",
+        "Let go, lean out from under the pads and stand. Unload it before you lift it back."
+      ],
+      "exerciseIds": [
+        "hack-squat",
+        "machine-squat",
+        "pendulum-squat"
+      ]
+    },
+    {
+      "lines": [
+        "If you cannot stand up, keep hold of the rail and sink until the lever rests on its stop."
+      ],
+      "exerciseIds": [
+        "belt-squat"
       ]
     },
     {
@@ -233,7 +571,46 @@ export default {
         "Take your feet off only once it rests there, then unload it."
       ],
       "exerciseIds": [
-        "leg-press"
+        "leg-press",
+        "single-leg-leg-press"
+      ]
+    },
+    {
+      "lines": [
+        "If you stall, put your back foot down, then sink until the safety arms take the bar.",
+        "Let go, move clear and stand. Unload the bar before you lift it back."
+      ],
+      "exerciseIds": [
+        "barbell-bulgarian-split-squat"
+      ]
+    },
+    {
+      "lines": [
+        "Never fight a miss: push the bar away, step back and let it go down in front of you."
+      ],
+      "exerciseIds": [
+        "hang-power-clean",
+        "power-clean",
+        "squat-clean",
+        "clean-and-jerk",
+        "power-snatch",
+        "snatch"
+      ]
+    },
+    {
+      "lines": [
+        "If a foot starts to slip, bend your knees: the catches, which stay in, take the sled."
+      ],
+      "exerciseIds": [
+        "leg-press-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "If your heels will not rise, pull up on the handles to help, and swing the catch in."
+      ],
+      "exerciseIds": [
+        "machine-seated-calf-raise"
       ]
     }
   ]

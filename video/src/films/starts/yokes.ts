@@ -10,7 +10,7 @@ const CAUGHT = { parts: { stops: [-0.07, 0, 0] } } as const;
 /** Degrees of knee bend, beyond the lift's first, at which the pads wait and at which the athlete gets under them. */
 const WAITS = 22;
 const DUCKS = 48;
-const ARMS_AHEAD = { raise: 62, spread: 0, elbow: 30 };
+const ARMS_WIDE = { raise: 16, spread: 26, elbow: 50 };
 const ARMS_LOW = { raise: 14, spread: 8, elbow: 40 };
 
 /** The floor, one foot up, and both. */
@@ -76,7 +76,7 @@ export const underYoke =
       knee: lowest.L.knee - 6,
       hipZ: lowest.trunk.hipZ + 0.02,
       round: 20,
-      ...ARMS_AHEAD,
+      raise: 10,
     });
     const onPlatform = standing(
       {},
@@ -112,8 +112,8 @@ export const underYoke =
             ...(entry === "side"
               ? [onPlatform]
               : [
-                  like(stepOn[0]!, { ...ARMS_AHEAD, kneeR: 96, heelR: 30, pitch: 62, hipZ: 0.14 }),
-                  like(from, { ...ARMS_AHEAD, knee: 50, pitch: 40 }),
+                  like(stepOn[0]!, { ...ARMS_WIDE, kneeR: 96, heelR: 30, pitch: 62, hipZ: 0.14 }),
+                  like(from, { ...ARMS_WIDE, knee: 50, pitch: 40 }),
                   from,
                 ]),
           ],
