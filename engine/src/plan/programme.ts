@@ -189,7 +189,11 @@ export function rebuild(
   rejected: Lineup = [],
 ): Programme {
   const { sessions } = programme.cycle;
-  const { drafts, memory: chosen, canSwapIn } = draftCycle(programme.cycle, memory, rejected);
+  const first = draftCycle(programme.cycle, memory, rejected);
+  // A lineup that had to be mended is sized among spare blocks. Sized alone, it has the sets that later drafts will give it.
+  const isMended =
+    rejected.length === 0 && JSON.stringify(first.memory.lineup) !== JSON.stringify(memory.lineup);
+  const { drafts, memory: chosen, canSwapIn } = isMended ? draftCycle(programme.cycle, first.memory) : first;
   const planned = sessions.filter(isPlanned);
   const { open, weekSizes } = stillToTrain(drafts, sessions, memory.weekSizes);
   const rebuilt = open.map((fresh) => {

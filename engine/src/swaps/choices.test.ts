@@ -98,11 +98,26 @@ describe("a swap for the cycle in a workout under way", () => {
     ]);
   });
 
+  it("reaches them at once when the split has changed", () => {
+    const around = replan(start(planFor()), on(MONDAY, { daysPerWeek: 5 }));
+    for (const { id: itemId } of itemsOf(nextSession(around))) {
+      const exerciseId = alternativesFor(around, itemId).at(-1).exercise.id;
+      const swapped = swapExercise(around, { itemId, exerciseId, scope: "cycle" });
+      expect(shape(redrafted(swapped))).toEqual(shape(swapped));
+    }
+  });
+
   it("keeps its place when the excluded exercise is allowed again", () => {
     const swapped = swap(exclude(start(planFor()), BENCH), BENCH, FLOOR_PRESS, "cycle");
     const [later] = allow(swapped, BENCH).cycle.sessions.filter(({ weekNo }) => weekNo === 2);
     expect(itemsOf(later).find(({ exerciseId }) => exerciseId === FLOOR_PRESS).swappedFrom).toBe(BENCH);
   });
+});
+
+it("a change of gym gives the sets that later drafts keep", () => {
+  const profile = { daysPerWeek: 4, focusAreas: ["arms"] };
+  const moved = replan(planFor(profile), on(MONDAY, { ...profile, gear: ["dumbbell"] }));
+  expect(shape(redrafted(moved))).toEqual(shape(moved));
 });
 
 describe("going back to the original", () => {
@@ -228,6 +243,17 @@ const ACTIONS = {
   add: (plan, a) => addItem(plan, nextSession(plan).id, pickOf(catalog, a * 7).id, contextOf(plan)),
   remove: (plan, a) => removeItem(plan, pickOf(openItems(plan), a).id, contextOf(plan)),
   regenerate: (plan) => regenerate(plan, contextOf(plan)),
+  settings: (plan, a) => {
+    const { profile, today } = contextOf(plan);
+    const changes = [
+      { gear: ["dumbbell"] },
+      { gear: undefined },
+      { spare: ["knees"] },
+      { spare: [] },
+      { daysPerWeek: 5 },
+    ];
+    return replan(plan, on(today, { ...profile, ...pickOf(changes, a) }));
+  },
   start,
   finish: (plan) =>
     (nextSession(plan).status === "planned" ? train(plan) : finish(plan, contextOf(plan))).programme,

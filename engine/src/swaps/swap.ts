@@ -10,6 +10,7 @@ import {
   type Programme,
   type SwapScope,
 } from "../plan";
+import { draftCycle } from "../plan/draft";
 import { isOpen, isPlanned, plannedId, withSessions } from "../plan/queue";
 import { leadAlike } from "../plan/volume";
 import { checkAllowed } from "./obstacles";
@@ -35,7 +36,7 @@ const holdsElsewhere = (session: PlanSession, item: PlanItem, exerciseId: string
  * The exercise that has an item's place in the sessions to come. A workout under way keeps its exercises when an
  * exclusion or an edit changes the plan around it.
  */
-function successorOf(item: PlanItem, home: PlanSession, { cycle, memory }: Programme): string {
+function successorOf(item: PlanItem, home: PlanSession, to: string, { cycle, memory }: Programme): string {
   const own = plannedId(item);
   const ahead = cycle.sessions.filter(isPlanned);
   if (ahead.some((session) => itemsOf(session).some((other) => plannedId(other) === own))) return own;
@@ -48,7 +49,11 @@ function successorOf(item: PlanItem, home: PlanSession, { cycle, memory }: Progr
     .filter((other) => !familiar.has(plannedId(other)) && !isFocusItem(other, sameDay!, { cycle, memory }))
     .map((other) => exerciseById(plannedId(other)))
     .filter((other) => leadAlike(other, wanted));
-  return (newcomers.find(({ pattern }) => pattern === wanted.pattern) ?? newcomers[0])?.id ?? own;
+  const newcomer = newcomers.find(({ pattern }) => pattern === wanted.pattern) ?? newcomers[0];
+  if (newcomer) return newcomer.id;
+  // In another split the day itself is gone, and the swap falls where a new draft would put it.
+  const cycleSwaps = [...memory.cycleSwaps, { from: own, to }];
+  return draftCycle(cycle, { ...memory, cycleSwaps }).memory.cycleSwaps.at(-1)?.from ?? own;
 }
 
 /**
@@ -63,7 +68,8 @@ export function swapExercise(programme: Programme, swap: Swap): Programme {
   checkAllowed(to, programme);
 
   const isForCycle = swap.scope === "cycle";
-  const from = isForCycle && !isPlanned(home) ? successorOf(chosen, home, programme) : plannedId(chosen);
+  const from =
+    isForCycle && !isPlanned(home) ? successorOf(chosen, home, to.id, programme) : plannedId(chosen);
   const earlier = programme.memory.cycleSwaps;
   const others = earlier.filter((other) => other.from !== from && other.from !== plannedId(chosen));
   const cycleSwaps = !isForCycle ? earlier : from === to.id ? others : [...others, { from, to: to.id }];
