@@ -154,14 +154,15 @@ test("a film comes back by itself after no network, an error or ten silent secon
   await expectFilmReady(page);
 
   const stall = () => undefined;
-  for (const [address, trouble] of [
+  for (const [address, trouble, sign] of [
     ["**/videos/*", (route) => route.fulfill({ status: 503, body: "Down" })],
-    ["**/videos/*", stall],
-    ["**/videos/assets/athlete-*", stall],
+    ["**/videos/*", stall, page.getByText("Loading the video")],
+    ["**/videos/assets/athlete-*", stall, film(page).getByText("Loading…")],
   ]) {
     await tapButton(page, "Back");
     await page.route(address, trouble);
     await openExercise(page, BENCH.name);
+    if (sign) await expect(sign).toBeVisible();
     await expect(notice(page)).toBeVisible({ timeout: 30_000 });
     await expect(page.getByText(BENCH.cues.start)).toBeVisible();
     await page.unrouteAll({ behavior: "ignoreErrors" });
