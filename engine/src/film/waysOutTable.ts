@@ -23,6 +23,16 @@ export default {
       ],
       "exerciseIds": [
         "machine-chest-press",
+        "machine-pulldown",
+        "machine-row",
+        "machine-high-row",
+        "chest-supported-t-bar-row",
+        "plate-loaded-row",
+        "plate-loaded-low-row",
+        "machine-lateral-raise",
+        "reverse-pec-deck",
+        "machine-preacher-curl",
+        "machine-curl",
         "leg-extension"
       ]
     },
@@ -32,6 +42,8 @@ export default {
       ],
       "exerciseIds": [
         "smith-machine-bench-press",
+        "smith-machine-row",
+        "smith-machine-shrug",
         "smith-machine-squat",
         "smith-machine-bulgarian-split-squat",
         "smith-machine-reverse-lunge",
@@ -45,6 +57,11 @@ export default {
       ],
       "exerciseIds": [
         "push-up",
+        "prone-lat-pull",
+        "renegade-row",
+        "prone-w-raise",
+        "floor-y-raise",
+        "reverse-snow-angel",
         "plank"
       ]
     },
@@ -54,7 +71,13 @@ export default {
       ],
       "exerciseIds": [
         "dip",
-        "pull-up"
+        "pull-up",
+        "chin-up",
+        "neutral-grip-pull-up",
+        "wide-grip-pull-up",
+        "band-assisted-pull-up",
+        "l-sit-pull-up",
+        "archer-pull-up"
       ]
     },
     {
@@ -63,6 +86,7 @@ export default {
       ],
       "exerciseIds": [
         "barbell-overhead-press",
+        "barbell-shrug",
         "barbell-back-squat",
         "barbell-front-squat",
         "barbell-box-squat",
@@ -83,6 +107,13 @@ export default {
       "exerciseIds": [
         "one-arm-kettlebell-press",
         "barbell-row",
+        "underhand-barbell-row",
+        "pendlay-row",
+        "one-arm-kettlebell-row",
+        "kettlebell-gorilla-row",
+        "two-hand-kettlebell-row",
+        "trap-bar-shrug",
+        "kettlebell-upright-row",
         "kettlebell-goblet-squat",
         "single-arm-kettlebell-front-squat",
         "double-kettlebell-front-squat",
@@ -106,10 +137,23 @@ export default {
     },
     {
       "lines": [
+        "Let the pad rise, then step off one foot at a time before you let go."
+      ],
+      "exerciseIds": [
+        "assisted-pull-up",
+        "assisted-chin-up"
+      ]
+    },
+    {
+      "lines": [
         "Stand up with the bar until the stack rests, then let go."
       ],
       "exerciseIds": [
-        "lat-pulldown"
+        "lat-pulldown",
+        "close-grip-lat-pulldown",
+        "reverse-grip-lat-pulldown",
+        "one-arm-lat-pulldown",
+        "wide-grip-lat-pulldown"
       ]
     },
     {
@@ -148,46 +192,20 @@ export default {
     },
     {
       "lines": [
-        "Let the weights hang, stand up off the pad and put them back."
+        "Step down from the box, one foot at a time, before you let go."
       ],
       "exerciseIds": [
-        "chest-supported-dumbbell-row"
+        "foot-assisted-pull-up"
       ]
     },
     {
       "lines": [
-        "Finish the last rep in control before you relax."
+        "Let the weight hang, stand up with it and put it back."
       ],
       "exerciseIds": [
-        "seated-cable-row"
-      ]
-    },
-    {
-      "lines": [
-        "Lower your hands until the band is slack, and only then step off it."
-      ],
-      "exerciseIds": [
-        "bent-over-band-row",
-        "band-lateral-raise",
-        "band-front-raise",
-        "band-shrug",
-        "band-curl",
-        "band-hammer-curl",
-        "band-squat",
-        "band-split-squat",
-        "band-deadlift",
-        "band-romanian-deadlift",
-        "band-calf-raise"
-      ]
-    },
-    {
-      "lines": [
-        "Walk each handle back until its stack rests. Never let one fly."
-      ],
-      "exerciseIds": [
-        "cable-reverse-fly",
-        "cable-y-raise",
-        "high-cable-curl"
+        "one-arm-dumbbell-row",
+        "spider-curl",
+        "one-arm-dumbbell-preacher-curl"
       ]
     },
     {
@@ -195,7 +213,26 @@ export default {
         "Step up to the stand, and bend your knees to put the weight down."
       ],
       "exerciseIds": [
+        "bent-over-dumbbell-row",
+        "barbell-rear-delt-row",
+        "split-stance-dumbbell-row",
+        "dumbbell-front-raise",
+        "barbell-front-raise",
+        "dumbbell-lateral-raise",
+        "one-arm-dumbbell-lateral-raise",
+        "bent-over-reverse-fly",
+        "barbell-upright-row",
+        "dumbbell-upright-row",
+        "dumbbell-shrug",
+        "plate-front-raise",
         "dumbbell-curl",
+        "hammer-curl",
+        "cross-body-hammer-curl",
+        "barbell-curl",
+        "ez-bar-curl",
+        "reverse-barbell-curl",
+        "kettlebell-curl",
+        "reverse-dumbbell-curl",
         "goblet-squat",
         "goblet-box-squat",
         "heels-elevated-goblet-squat",
@@ -222,12 +259,48 @@ export default {
     },
     {
       "lines": [
-        "Stand tall after the last rep, then lower your arms."
+        "Let the weights hang, stand up off the pad and put them back."
       ],
       "exerciseIds": [
-        "bodyweight-box-squat",
-        "bodyweight-squat",
-        "bodyweight-good-morning"
+        "chest-supported-dumbbell-row",
+        "dumbbell-rear-delt-row",
+        "chest-supported-reverse-fly",
+        "incline-y-raise",
+        "kelso-shrug"
+      ]
+    },
+    {
+      "lines": [
+        "Rest the weight on its stands before you let go."
+      ],
+      "exerciseIds": [
+        "dumbbell-seal-row",
+        "chest-supported-barbell-row",
+        "prone-t-raise",
+        "ez-bar-preacher-curl",
+        "barbell-preacher-curl",
+        "preacher-hammer-curl",
+        "barbell-spider-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Sit down on the floor before you let go of the bar."
+      ],
+      "exerciseIds": [
+        "bent-knee-inverted-row",
+        "inverted-row",
+        "feet-elevated-inverted-row"
+      ]
+    },
+    {
+      "lines": [
+        "Bend your knees and lean in until the stack rests, then let go."
+      ],
+      "exerciseIds": [
+        "seated-cable-row",
+        "wide-grip-cable-row",
+        "one-arm-seated-cable-row"
       ]
     },
     {
@@ -235,7 +308,115 @@ export default {
         "Lower the end of the bar to the floor with a flat back, then let go."
       ],
       "exerciseIds": [
+        "t-bar-row",
+        "meadows-row",
         "landmine-squat"
+      ]
+    },
+    {
+      "lines": [
+        "Bend your knees until the band is slack before you take it off your feet."
+      ],
+      "exerciseIds": [
+        "seated-band-row"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your hands until the band is slack, and only then step off it."
+      ],
+      "exerciseIds": [
+        "bent-over-band-row",
+        "band-lateral-raise",
+        "band-front-raise",
+        "band-shrug",
+        "band-curl",
+        "band-hammer-curl",
+        "band-squat",
+        "band-split-squat",
+        "band-deadlift",
+        "band-romanian-deadlift",
+        "band-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Step back until you stand upright, and only then let go."
+      ],
+      "exerciseIds": [
+        "doorway-row",
+        "towel-row"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your hips to the floor and slide out before you sit up."
+      ],
+      "exerciseIds": [
+        "table-row"
+      ]
+    },
+    {
+      "lines": [
+        "Bring the weight to your thighs, stand up with it and put it back."
+      ],
+      "exerciseIds": [
+        "seated-lateral-raise",
+        "incline-side-lying-lateral-raise",
+        "seated-reverse-fly",
+        "side-lying-rear-delt-raise",
+        "seated-alternating-dumbbell-curl",
+        "incline-dumbbell-curl",
+        "concentration-curl",
+        "dumbbell-wrist-curl",
+        "reverse-wrist-curl",
+        "barbell-wrist-curl",
+        "barbell-reverse-wrist-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Walk each handle back until its stack rests. Never let one fly."
+      ],
+      "exerciseIds": [
+        "cable-reverse-fly",
+        "cable-y-raise",
+        "high-cable-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Bring your hands together until the band is slack, then lower it."
+      ],
+      "exerciseIds": [
+        "band-pull-apart"
+      ]
+    },
+    {
+      "lines": [
+        "Bend your knees until the weight rests, then let go."
+      ],
+      "exerciseIds": [
+        "machine-shrug",
+        "behind-the-back-wrist-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Ease off the pressure before you let go, then change arms."
+      ],
+      "exerciseIds": [
+        "self-resisted-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Stand tall after the last rep, then lower your arms."
+      ],
+      "exerciseIds": [
+        "bodyweight-box-squat",
+        "bodyweight-squat",
+        "bodyweight-good-morning"
       ]
     },
     {
