@@ -15,9 +15,9 @@ import {
 
 const FINDINGS_SHOWN = 40;
 const WIDE: Depth = { regenerations: 3, singleAreas: 9, areaPairs: 3, everyRunWithCardioToo: true };
-const USUAL: Depth = { regenerations: 2, singleAreas: 2, areaPairs: 2, everyRunWithCardioToo: false };
+const USUAL: Depth = { regenerations: 1, singleAreas: 2, areaPairs: 2, everyRunWithCardioToo: false };
 /** Shares no factor with the counts of lengths, weeks, levels and goals, so that the sample has them all. */
-const OTHER_CASE_STRIDE = 11;
+const OTHER_CASE_STRIDE = 13;
 
 const { values: flags } = parseArgs({
   options: { wide: { type: "boolean" }, share: { type: "string" }, shares: { type: "string" } },

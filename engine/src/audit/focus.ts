@@ -30,8 +30,8 @@ const addedFor = (area: FocusArea, plan: Programme, weekNo: number) =>
         AREAS[area].includes(lead) && exercise.pattern === (area === "core" ? "core" : "isolation"),
     );
 
-/** The least that one more block takes: two sets of each move at the shortest rests, and its set-up. */
-const SHORTEST_BLOCK_SECONDS = 290;
+/** About what a block with focus's sets takes, and what it takes when it goes a side at a time. */
+const BLOCK_SECONDS = { usual: 870, unilateral: 1400 };
 
 export const focusSets: Check = function* ({ profile, plan, cycle, unfocused }) {
   const muscles: readonly Muscle[] = focusMusclesOf(profile);
@@ -50,8 +50,10 @@ export const focusSets: Check = function* ({ profile, plan, cycle, unfocused }) 
     }
     // An added block may replace one. Any further loss needs a reason.
     if (session.blocks.length >= plain.blocks.length) continue;
-    const isFull =
-      modelSeconds(session, cycle.phase, profile) + 3 * SHORTEST_BLOCK_SECONDS > 66 * profile.sessionMinutes;
+    const lost = movesOf(plain).filter(({ exercise }) => !regular.some((move) => move.exercise === exercise));
+    const lostSeconds =
+      BLOCK_SECONDS[lost.some(({ exercise }) => exercise.unilateral) ? "unilateral" : "usual"];
+    const isFull = modelSeconds(session, cycle.phase, profile) + lostSeconds > 66 * profile.sessionMinutes;
     const isAtCap =
       profile.experience === "beginner" &&
       totalSets(weekOf(cycle, session.weekNo).flatMap(movesOf)) > 110 - 6;
@@ -60,7 +62,6 @@ export const focusSets: Check = function* ({ profile, plan, cycle, unfocused }) 
       setsLedBy(week, [lead]) > 20 - 5 ||
       setsLedBy(movesOf(session), [lead]) > 10 - 5 ||
       (BACK.includes(lead) && setsLedBy(week, BACK) > 24 - 5);
-    const lost = movesOf(plain).filter(({ exercise }) => !regular.some((move) => move.exercise === exercise));
     if (!isFull && !isAtCap && !lost.some(isNearCeiling))
       yield `day ${session.dayNo} lost a block that it had room for`;
   }

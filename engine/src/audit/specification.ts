@@ -23,10 +23,13 @@ export const split: Check = function* ({ profile, cycle }) {
 };
 
 export const exerciseFit: Check = function* ({ profile, cycle, earned }) {
+  const seen = new Set<string>();
   for (const session of cycle.sessions) {
     for (const { exercise, repLow, repHigh } of movesOf(session)) {
       if (`${repLow}–${repHigh}` !== REPS[cycle.phase])
         yield `${placeOf(session)}: ${exercise.id} has ${repLow}–${repHigh} reps`;
+      if (seen.has(exercise.id)) continue;
+      seen.add(exercise.id);
       if (exercise.difficulty > CAPS[profile.experience] + (earned.includes(exercise.id) ? 1 : 0))
         yield `${placeOf(session)}: ${exercise.id} is too difficult`;
       if (!exercise.equipment.every((piece) => hasPiece(profile, piece)))
