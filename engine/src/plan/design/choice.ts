@@ -94,7 +94,11 @@ export function bestFor(vacancy: Vacancy, criteria: Criteria): Exercise | undefi
   const consider = (candidates: readonly Candidate[], preference: number, anyLead = false) => {
     for (const candidate of candidates) {
       let points = preference + (slot === "A" ? candidate.leadingMerit : candidate.merit);
-      if (points + mostTieBreak <= most) continue;
+      if (points + mostTieBreak <= most) {
+        // Candidates come in the order of slot B's merit.
+        if (slot === "B") return;
+        continue;
+      }
       const { exercise } = candidate;
       if (!anyLead && !role.leads.includes(exercise.muscles[0])) continue;
       points +=

@@ -32,14 +32,16 @@ export function canJoinSession(exercise: Exercise, session: readonly Exercise[])
 
 const isSupported = ({ equipment }: Exercise) => equipment.includes("bench");
 
-/** Two versions of one movement. Rows are distinct if they differ in lead muscle, in support or in taking a weight. */
+/** For two exercises of one movement. Rows are distinct if they differ in lead muscle, in support or in taking a weight. */
 const areTwins = (a: Exercise, b: Exercise) =>
-  a.movement === b.movement &&
-  (a.movement !== "row" ||
-    (a.muscles[0] === b.muscles[0] && a.loadType === b.loadType && isSupported(a) === isSupported(b)));
+  a.movement !== "row" ||
+  (a.muscles[0] === b.muscles[0] && a.loadType === b.loadType && isSupported(a) === isSupported(b));
 
-export const hasTwin = (exercise: Exercise, session: readonly Exercise[]): boolean =>
-  session.some((other) => areTwins(exercise, other));
+export function hasTwin(exercise: Exercise, session: readonly Exercise[]): boolean {
+  for (const other of session)
+    if (other.movement === exercise.movement && areTwins(exercise, other)) return true;
+  return false;
+}
 
 /** One side at a time takes twice as long. */
 export const isTooSlow = (exercise: Exercise, session: readonly Exercise[], profile: Profile): boolean =>

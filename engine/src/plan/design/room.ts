@@ -24,8 +24,11 @@ import { CEILINGS, type GrowingDay, type Workload } from "./workload";
 const LOSS = { focusWork: 20, mainLift: 100, missingSet: 200, brokenPromise: 1000, earnedStep: 100_000 };
 const ACCESSORY_LOSS = LOSS.mainLift - 1;
 
-export const worksFocus = ({ muscles }: Exercise, { profile }: Setting): boolean =>
-  profile.focusAreas.some((area) => muscles.some((muscle) => FOCUS_MUSCLES[area].includes(muscle)));
+export function worksFocus({ muscles }: Exercise, { profile }: Setting): boolean {
+  for (const area of profile.focusAreas)
+    for (const muscle of muscles) if (FOCUS_MUSCLES[area].includes(muscle)) return true;
+  return false;
+}
 
 /** How far blocks run over the longest allowed session once every set and rest that can be cut has been. */
 export function secondsOverWhenLean(blocks: readonly Block[], week: Workload): number {

@@ -198,6 +198,7 @@ class Sizing {
     const { week } = this;
     const creditOf = (exercise: Exercise) => setCredit(exercise, topic as MuscleGroup);
     const raise = (upTo: number, credit: number) => {
+      if (missing(week) === 0) return;
       for (const day of week.days)
         for (const move of movesOf(day))
           if (move.sets < upTo && creditOf(move.exercise) === credit && missing(week) > 0)
@@ -224,15 +225,15 @@ class Sizing {
   private growAsWanted() {
     const { week, wanted } = this;
     const raise = (upTo: number, matters: (move: Move, position: number) => boolean) => {
+      const wantsMore = (block: Block, move: Move, position: number, day: GrowingDay) =>
+        move.sets < upTo &&
+        day.tally.sets < wanted.sets &&
+        matters(move, position) &&
+        move.sets < wantedSets(block, move, day, week.setting);
       for (const day of week.days)
         day.blocks.forEach((block, position) => {
-          for (const move of [block.a, block.b])
-            if (
-              move.sets < upTo &&
-              matters(move, position) &&
-              move.sets < wantedSets(block, move, day, week.setting)
-            )
-              week.addSet(day, move, wanted);
+          if (wantsMore(block, block.a, position, day)) week.addSet(day, block.a, wanted);
+          if (wantsMore(block, block.b, position, day)) week.addSet(day, block.b, wanted);
         });
     };
     const addBlocks = (upTo: number) => {
