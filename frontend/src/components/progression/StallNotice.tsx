@@ -32,7 +32,7 @@ function VariantRemedy({
   const variant = programme && itemId ? alternativesFor(programme, itemId)[0]?.exercise : undefined;
 
   function swapTo(item: string, exerciseId: string) {
-    gate.guard("swaps", async () => {
+    return gate.guard("swaps", async () => {
       const isSaved = await attempt(() => swapPlanItem({ itemId: item, exerciseId, scope: "cycle" }));
       if (isSaved) setSwapped(exerciseId === exercise.id ? null : { itemId: item, exerciseId });
     });
