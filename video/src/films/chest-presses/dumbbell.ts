@@ -7,6 +7,7 @@ import {
   dumbbell,
   dumbbells,
   flatBench,
+  fromPulley,
   HANDS_ON_HIPS,
   inclineBench,
   kettlebell,
@@ -88,6 +89,10 @@ export const DUMBBELL_PRESSES: Films = {
     setup: { ...ON_FLAT, ...OVERHAND },
     keys: WIDE_PATH,
     props: [dumbbells(), flatBench()],
+    captions: {
+      grip: "Hold the middle of each handle, wrists over elbows.",
+      angle: "The weights go from over the shoulders to beside the chest.",
+    },
     mistakes: {
       elbowsFlare: elbowsFlare(FROM_WIDE),
       halfRange: HALF_REPS,
@@ -96,9 +101,14 @@ export const DUMBBELL_PRESSES: Films = {
   },
   "incline-dumbbell-press": {
     ...PRESS,
+    start: { by: offAStand(), lines: ["take", "lie", "raise"] },
     setup: { ...ON_INCLINE, ...OVERHAND },
     keys: inclined(WIDE_PATH),
     props: [dumbbells(), inclineBench(30)],
+    captions: {
+      grip: "Knuckles to the ceiling, thumbs around the handles.",
+      angle: "The forearms stay upright, so the weights go straight up, not forward.",
+    },
     mistakes: {
       elbowsFlare: elbowsFlare(FROM_WIDE, [0, 50]),
       hipsLift: HIPS_LEAVE_SEAT,
@@ -107,10 +117,15 @@ export const DUMBBELL_PRESSES: Films = {
   },
   "decline-dumbbell-press": {
     ...PRESS,
+    start: { by: offAStand(), lines: ["sit", "lie", "raise"] },
     setup: { ...ON_DECLINE, ...OVERHAND },
     keys: WIDE_PATH,
     props: [dumbbells(), declineBench(15)],
     views: [[128, 24], SIDE],
+    captions: {
+      grip: "Squeeze the handles and keep the wrists straight.",
+      angle: "The weights come down beside the lower chest, never toward the face.",
+    },
     mistakes: {
       elbowsFlare: elbowsFlare(FROM_WIDE, [180, 65]),
       weightsDriftWide: driftsWide([180, 20]),
@@ -118,6 +133,7 @@ export const DUMBBELL_PRESSES: Films = {
   },
   "dumbbell-floor-press": {
     ...PRESS,
+    start: { by: offAStand(), lines: ["sit", "take", "raise"] },
     setup: { ...ON_FLOOR, ...OVERHAND },
     keys: [
       WIDE_PATH[0],
@@ -125,6 +141,10 @@ export const DUMBBELL_PRESSES: Films = {
       { handOut: 0.41, handUp: 0.5, handForward: 0.3, flare: 50, settle: ARMS_LAND },
     ],
     props: [dumbbells()],
+    captions: {
+      grip: "Wrists straight, each weight over its elbow.",
+      angle: "The upper arms touch the floor softly, with the forearms upright.",
+    },
     mistakes: {
       elbowsFlare: elbowsFlare({ ...FROM_WIDE, handForward: -0.3 }),
       backArches: atStart(BACK_LIFTS),
@@ -132,16 +152,26 @@ export const DUMBBELL_PRESSES: Films = {
   },
   "neutral-grip-dumbbell-bench-press": {
     ...PRESS,
+    start: { by: offAStand(), lines: ["take", "lie", "raise"] },
     setup: { ...ON_FLAT, ...NEUTRAL },
     keys: TUCKED_PATH,
     props: [dumbbells(), flatBench()],
+    captions: {
+      grip: "Palms face each other for the whole rep.",
+      angle: "The elbows stay near the ribs, and the weights land beside the lower chest.",
+    },
     mistakes: { elbowsFlare: elbowsFlare(FROM_TUCKED), halfRange: HALF_REPS },
   },
   "incline-neutral-grip-dumbbell-press": {
     ...PRESS,
+    start: { by: offAStand(), lines: ["take", "lie", "raise"] },
     setup: { ...ON_INCLINE, ...NEUTRAL },
     keys: inclined(TUCKED_PATH),
     props: [dumbbells(), inclineBench(30)],
+    captions: {
+      grip: "Handles side by side, wrists straight.",
+      angle: "The elbows stay tucked and under the weights, down and up.",
+    },
     mistakes: {
       elbowsFlare: elbowsFlare(FROM_TUCKED, [0, 50]),
       hipsLift: HIPS_LEAVE_SEAT,
@@ -149,6 +179,7 @@ export const DUMBBELL_PRESSES: Films = {
   },
   "one-arm-dumbbell-bench-press": {
     ...PRESS,
+    start: { by: offAStand(), lines: ["take", "lie", "raise"] },
     setup: {
       ...ON_FLAT,
       ...OVERHAND,
@@ -164,6 +195,10 @@ export const DUMBBELL_PRESSES: Films = {
     keys: leftArmOnly(WIDE_PATH),
     props: [dumbbell("L"), flatBench()],
     focus: "handL",
+    captions: {
+      grip: "Hold the middle of the handle, wrist over elbow.",
+      angle: "The weight stays over its elbow, and both shoulders stay on the bench.",
+    },
     mistakes: {
       torsoTwists: twistsToWeight({ twist: 20, hipTwist: 6 }),
       elbowsFlare: elbowsFlare({ handForwardL: -0.26, handOutL: 0.05, flareL: 36 }),
@@ -171,6 +206,7 @@ export const DUMBBELL_PRESSES: Films = {
   },
   "dumbbell-squeeze-press": {
     ...PRESS,
+    start: { by: offAStand(), lines: ["take", "lie", "raise"] },
     setup: { ...ON_FLAT, ...NEUTRAL, handOut: 0.056, flare: 32 },
     keys: [
       { handUp: 1, handForward: 0.1 },
@@ -178,6 +214,10 @@ export const DUMBBELL_PRESSES: Films = {
     ],
     props: [dumbbells(), flatBench()],
     views: [[18, 32], SIDE],
+    captions: {
+      grip: "The two dumbbells press against each other throughout.",
+      angle: "The weights travel as one, to the breastbone and back.",
+    },
     mistakes: {
       weightsDriftWide: {
         end: { handOut: 0.18 },
@@ -191,6 +231,7 @@ export const DUMBBELL_PRESSES: Films = {
   "one-arm-kettlebell-floor-press": {
     ...PRESS,
     ...LIFT_FIRST,
+    start: { by: offAStand(), lines: ["sit", "take", "raise"] },
     setup: {
       ...ruled(ON_FLOOR, touch("armR", 0.008, "raiseR")),
       armL: WEIGHTS_IN_HANDS.arms,
@@ -214,6 +255,10 @@ export const DUMBBELL_PRESSES: Films = {
     ]),
     props: [kettlebell("L", "racked")],
     focus: "handL",
+    captions: {
+      grip: "Handle deep in the palm, wrist straight, bell behind it.",
+      angle: "The forearm stays upright, from the floor to over the shoulder.",
+    },
     mistakes: {
       elbowsFlare: {
         start: { handForwardL: -0.39, handOutL: 0.14, flareL: 58 },
@@ -226,18 +271,24 @@ export const DUMBBELL_PRESSES: Films = {
   },
   "cable-bench-press": {
     ...PRESS,
+    start: { by: fromPulley({ facing: 0 }), lines: ["grip", "sit", "lie"] },
     setup: { ...ON_FLAT, ...NEUTRAL, palm: 25, wrist: 10 },
     keys: [{ ...WIDE_PATH[0], handOut: 0.12 }, { ...WIDE_PATH[1], handOut: 0.35 }, WIDE_PATH[2]],
-    props: [cableStation({ pulley: [1, 0.14, -0.35], attachment: "handle", side: "both" }), flatBench()],
+    props: [cableStation({ pulley: [1.3, 0.14, -0.3], attachment: "handle", side: "both" }), flatBench()],
     views: [
       [24, 28],
       [0, 20],
     ],
     focus: "handL",
+    captions: {
+      grip: "Wrists firm against the outward pull of the cables.",
+      angle: "The hands come together as they rise, and part as they lower.",
+    },
     mistakes: { elbowsFlare: elbowsFlare(FROM_WIDE), halfRange: { ...HALF_REPS, view: [20, 16] } },
   },
   "two-hand-kettlebell-floor-press": {
     ...PRESS,
+    start: { by: offAStand(), lines: ["sit", "take", "raise"] },
     setup: {
       ...ON_FLOOR,
       arms: { by: "reach", from: "world", hold: "open", cupped: true },
@@ -252,6 +303,7 @@ export const DUMBBELL_PRESSES: Films = {
     props: [BELL_IN_PALMS],
     views: [[30, 36], SIDE],
     focus: "hand",
+    captions: { angle: "The bell stays over the breastbone, never over the face." },
     mistakes: {
       elbowsFlare: elbowsWing({ handForward: -0.17, flare: 52 }),
       backArches: atStart(BACK_LIFTS),

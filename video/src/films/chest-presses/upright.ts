@@ -1,14 +1,15 @@
 /** Presses from a machine's seat, and standing at the cables. */
 import {
-  adjusting,
   cableStation,
   chestPress,
+  fromPulley,
   handLevers,
   HANDS_ON_HIPS,
   LIFT_FIRST,
   machine,
   reclined,
   seatWithBack,
+  SETTING_THE_SEAT,
   SIDE,
   sitDown,
   stackFor,
@@ -54,17 +55,17 @@ const STAYS_OUT: Mistake = {
 export const UPRIGHT_PRESSES: Films = {
   "machine-chest-press": {
     ...PRESS,
-    start: {
-      by: sitDown(),
-      adjust: [adjusting("seat", { by: [0, 0.07, 0], facing: 180, distance: 0.5, grab: [0, 0.05, 0.08] })],
-      lines: ["seat", "sit", "grip"],
-    },
+    start: { by: sitDown(), adjust: [SETTING_THE_SEAT], lines: ["seat", "sit", "grip"] },
     setup: { ...reclined(80), ...WEIGHTS_IN_HANDS, palm: 90, retract: 6 },
     keys: [
       { handOut: 0.36, handUp: -0.17, handForward: 0.3, flare: 45 },
       { handOut: 0.33, handUp: -0.1, handForward: 0.995, flare: 50 },
     ],
     props: [chestPress(80)],
+    captions: {
+      grip: "Push through the heel of the palm, wrists straight.",
+      angle: "The handles go straight out from mid-chest while the back stays on the pad.",
+    },
     mistakes: {
       backLeavesPad: backLeavesPad({ handForward: -0.2, handUp: 0.04 }),
       elbowsFlare: elbowsRise({ flare: 55, shrug: 8, handUp: 0.02 }),
@@ -73,6 +74,7 @@ export const UPRIGHT_PRESSES: Films = {
   },
   "incline-machine-press": {
     ...PRESS,
+    start: { by: sitDown(), adjust: [SETTING_THE_SEAT], lines: ["seat", "sit", "grip"] },
     setup: { ...reclined(58), ...WEIGHTS_IN_HANDS, palm: 90, retract: 6, flare: 42 },
     keys: [
       { handOut: 0.37, handUp: 0.1, handForward: 0.27 },
@@ -85,6 +87,10 @@ export const UPRIGHT_PRESSES: Films = {
         stackFor("hand", [0, -1]),
       ),
     ],
+    captions: {
+      grip: "Wrists straight, in line with the forearms.",
+      angle: "The press goes up and forward, with the shoulders kept on the pad.",
+    },
     mistakes: {
       backLeavesPad: backLeavesPad({ spine: 20, handForward: -0.22, handUp: -0.06, retract: -10 }),
       halfRange: STAYS_OUT,
@@ -92,6 +98,7 @@ export const UPRIGHT_PRESSES: Films = {
   },
   "standing-cable-chest-press": {
     ...PRESS,
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
     setup: { ...SPLIT_STANCE, ...WEIGHTS_IN_HANDS, palm: 20, wrist: 15, flare: 48 },
     keys: [
       { handOut: 0.37, handUp: -0.14, handForward: 0.3, retract: 10 },
@@ -102,6 +109,10 @@ export const UPRIGHT_PRESSES: Films = {
       [32, 10],
       [70, 8],
     ],
+    captions: {
+      grip: "Handles in the heel of the palm, wrists firm.",
+      angle: "The hands go forward at chest height while the trunk stays still.",
+    },
     mistakes: {
       leansForward: { ...TORSO_LEANS, view: [70, 4] },
       elbowsFlare: elbowsRise({ flare: 50, palm: -40, handUp: 0.08, shrug: 8 }),
@@ -109,6 +120,7 @@ export const UPRIGHT_PRESSES: Films = {
   },
   "one-arm-cable-chest-press": {
     ...PRESS,
+    start: { by: fromPulley({ sets: true }), lines: ["pulley", "grip", "stepBack"] },
     setup: {
       ...SPLIT_STANCE,
       ...HANDS_ON_HIPS,
@@ -124,6 +136,10 @@ export const UPRIGHT_PRESSES: Films = {
     props: [cableStation({ pulley: [0.72, 1.66, -0.55], attachment: "handle", side: "L" })],
     views: [[-32, 10], SIDE],
     focus: "handL",
+    captions: {
+      grip: "Wrist firm, with the cable running outside the arm.",
+      angle: "The hand goes straight ahead, and the trunk neither leans nor turns.",
+    },
     mistakes: {
       torsoTwists: {
         start: { twist: 40, hipTwist: 16, neckTurn: -40, handOutL: 0.03, flareL: -8 },
@@ -136,6 +152,7 @@ export const UPRIGHT_PRESSES: Films = {
   },
   "plate-loaded-chest-press": {
     ...PRESS,
+    start: { by: sitDown(), adjust: [SETTING_THE_SEAT], lines: ["seat", "sit", "grip"] },
     setup: { ...reclined(76), ...WEIGHTS_IN_HANDS, palm: 80, retract: 6 },
     keys: [
       { handOut: 0.38, handUp: -0.15, handForward: 0.3, flare: 45 },
@@ -151,6 +168,10 @@ export const UPRIGHT_PRESSES: Films = {
       [30, 8],
       [65, 6],
     ],
+    captions: {
+      grip: "The same place on each handle, thumbs around it.",
+      angle: "Each lever moves on its own, so keep both hands level.",
+    },
     mistakes: {
       backLeavesPad: backLeavesPad({ handForward: -0.2, handUp: 0.04 }),
       halfRange: STAYS_OUT,

@@ -3,8 +3,10 @@ import {
   atStart,
   bandUnderFeet,
   between,
+  fromAnchor,
   FRONT,
   LIFT_FIRST,
+  ontoBand,
   RIGHT_HAND_ON_HIP,
   SIDE,
   STANDING,
@@ -22,6 +24,7 @@ export const BAND_FLIES: Films = {
   "band-chest-fly": {
     ...LIFT_FIRST,
     ...TRACED,
+    start: { by: fromAnchor({ sets: true }), lines: ["anchor", "grip", "stepBack"] },
     setup: { ...SPLIT_STANCE, pitch: 8, raise: 74, rotate: -80, palm: -80, elbow: 24 },
     keys: [
       { spread: 80, retract: 10 },
@@ -29,10 +32,15 @@ export const BAND_FLIES: Films = {
     ],
     props: [anchoredBand([0, 1.2, -1.4], { via: [PAST_THE_RIBS] })],
     views: [[32, 12], FRONT],
+    captions: {
+      grip: "Palms forward, wrists firm against the band.",
+      angle: "The hands meet at chest height with the same elbow bend throughout.",
+    },
     mistakes: { elbowsBend: atStart(elbowsBend([15, 18])), shrugs: SHRUGS },
   },
   "band-straight-arm-pulldown": {
     ...STRAIGHT_ARM_PULLDOWN,
+    start: { by: fromAnchor({ sets: true }), lines: ["anchor", "grip", "stepBack"] },
     setup: {
       ...STANDING,
       arms: { by: "swing", from: "chest", hold: "free" },
@@ -48,10 +56,15 @@ export const BAND_FLIES: Films = {
     ],
     props: [anchoredBand([0, 2.05, 1.35])],
     views: [[115, 8], SIDE],
+    captions: {
+      grip: "Palms down, wrists straight.",
+      angle: "Long arms sweep to the thighs while the trunk keeps its angle.",
+    },
   },
   "low-to-high-band-fly": {
     ...LIFT_FIRST,
     ...TRACED,
+    start: { by: ontoBand(), lines: ["stand", "ready"] },
     setup: { ...STANDING, stance: 0.2, knee: 8, palm: -90, elbow: 16 },
     keys: [
       { raise: 2, spread: 26, rotate: 0 },
@@ -59,6 +72,10 @@ export const BAND_FLIES: Films = {
     ],
     props: [bandUnderFeet()],
     views: [[32, 8], SIDE],
+    captions: {
+      grip: "Palms forward, wrists straight.",
+      angle: "The hands scoop up to chest height, and the trunk stays upright.",
+    },
     mistakes: {
       torsoSwings: { ...TORSO_SWINGS, start: { ...TORSO_SWINGS.start, raise: 14 } },
       shrugs: SHRUGS,
@@ -67,6 +84,7 @@ export const BAND_FLIES: Films = {
   "one-arm-band-fly": {
     ...LIFT_FIRST,
     ...TRACED,
+    start: { by: fromAnchor({ sets: true }), lines: ["anchor", "grip", "stepBack"] },
     setup: {
       ...STANDING,
       ...RIGHT_HAND_ON_HIP,
@@ -86,6 +104,10 @@ export const BAND_FLIES: Films = {
       [12, 10],
       [35, 30],
     ],
+    captions: {
+      grip: "Palm forward, wrist firm against the band.",
+      angle: "The hand sweeps across to the midline while the chest stays square.",
+    },
     mistakes: {
       torsoTwists: torsoTwists({ twist: -38, spreadL: 44 }, [10, 22]),
       elbowsBend: {

@@ -6,18 +6,22 @@ import {
   declineBench,
   dumbbells,
   flatBench,
+  fromPulley,
   FRONT,
   inclineBench,
   keep,
   LIFT_FIRST,
   LOWER_FIRST,
+  offAStand,
   ON_DECLINE,
   ON_FLAT,
   ON_FLOOR,
   ON_INCLINE,
   reclined,
   ruled,
+  SETTING_THE_SEAT,
   SHOULDERS_SHRUG,
+  sitDown,
   STANDING,
   STRIDING,
   throughout,
@@ -64,8 +68,13 @@ const lyingFly = (lengthwise: Mistake["view"]) =>
 export const FLIES: Films = {
   "dumbbell-fly": {
     ...lyingFly([0, 20]),
+    start: { by: offAStand(), lines: ["take", "lie", "raise"] },
     setup: { ...ON_FLAT, ...HUGGING },
     props: [dumbbells(), flatBench()],
+    captions: {
+      grip: "Palms face each other, wrists straight.",
+      angle: "A wide arc with the same elbow bend, no lower than the bench.",
+    },
     mistakes: {
       ...lyingFly([0, 20]).mistakes,
       backArches: {
@@ -77,23 +86,38 @@ export const FLIES: Films = {
   },
   "incline-dumbbell-fly": {
     ...lyingFly([0, 8]),
+    start: { by: offAStand(), lines: ["take", "lie", "raise"] },
     setup: { ...ON_INCLINE, ...HUGGING, raise: 112 },
     props: [dumbbells(), inclineBench(30)],
+    captions: {
+      grip: "Palms in, and no bending back at the wrists.",
+      angle: "The arms open until the elbows are level with the shoulders.",
+    },
   },
   "decline-dumbbell-fly": {
     ...lyingFly([180, 18]),
+    start: { by: offAStand(), lines: ["sit", "lie", "raise"] },
     setup: { ...ON_DECLINE, ...HUGGING, raise: 70 },
     props: [dumbbells(), declineBench(15)],
     views: [
       [130, 24],
       [180, 18],
     ],
+    captions: {
+      grip: "Thumbs around the handles, palms facing each other.",
+      angle: "Both arms open evenly, and stop level with the chest.",
+    },
   },
   "dumbbell-floor-fly": {
     ...lyingFly([180, 22]),
+    start: { by: offAStand(), lines: ["sit", "take", "raise"] },
     setup: { ...ON_FLOOR, ...HUGGING },
     keys: [{ spread: 4 }, { spread: 90, settle: [touch("arm", 0.004, "spread")] }],
     props: [dumbbells()],
+    captions: {
+      grip: "Palms in, with the wrists in line with the forearms.",
+      angle: "The upper arms touch the floor, and the weights never do.",
+    },
     mistakes: {
       elbowsBend: elbowsBend([180, 22]),
       backArches: { ...throughout(BACK_LIFTS), start: { raise: -18 } },
@@ -101,16 +125,22 @@ export const FLIES: Films = {
   },
   "lying-cable-fly": {
     ...lyingFly([0, 20]),
+    start: { by: fromPulley({ facing: 0 }), lines: ["grip", "sit", "lie"] },
     setup: { ...ON_FLAT, ...HUGGING },
-    props: [cableStation({ pulley: [1, 0.14, -0.45], attachment: "handle", side: "both" }), flatBench()],
+    props: [cableStation({ pulley: [1.3, 0.14, -0.4], attachment: "handle", side: "both" }), flatBench()],
     views: [
       [28, 24],
       [0, 20],
     ],
+    captions: {
+      grip: "Palms face each other, wrists firm against the cables.",
+      angle: "The cables pull outward even at the top, so squeeze the hands together.",
+    },
   },
   "standing-upward-dumbbell-fly": {
     ...LIFT_FIRST,
     ...TRACED,
+    start: { by: offAStand(), lines: ["take", "raise"] },
     setup: { ...STANDING, knee: 8, palm: -90, elbow: 16 },
     keys: [
       { raise: 0, spread: 22, rotate: 0 },
@@ -118,11 +148,16 @@ export const FLIES: Films = {
     ],
     props: [dumbbells()],
     views: [[50, 8], FRONT],
+    captions: {
+      grip: "Palms forward, wrists straight.",
+      angle: "The weights scoop up and in, and meet at chest height.",
+    },
     mistakes: { torsoSwings: TORSO_SWINGS, shrugs: SHRUGS },
   },
   "cable-crossover": {
     ...LIFT_FIRST,
     ...TRACED,
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
     setup: { ...SPLIT_STANCE, pitch: 16, rotate: -80, palm: -80, elbow: 24 },
     keys: [
       { raise: 70, spread: 84, retract: 12 },
@@ -130,6 +165,10 @@ export const FLIES: Films = {
     ],
     props: [cableStation({ pulley: [0.95, 1.92, -0.4], attachment: "handle", side: "both" })],
     views: [[25, 8], FRONT],
+    captions: {
+      grip: "Handles deep in the palms, wrists straight.",
+      angle: "The hands sweep down and in with the same elbow bend, like a hug.",
+    },
     mistakes: {
       elbowsBend: atStart(elbowsBend([0, 14])),
       torsoSwings: {
@@ -145,6 +184,7 @@ export const FLIES: Films = {
   "low-to-high-cable-fly": {
     ...LIFT_FIRST,
     ...TRACED,
+    start: { by: fromPulley({ facing: 0 }), lines: ["grip", "stepBack"] },
     setup: { ...SPLIT_STANCE, pitch: 5, palm: -90, elbow: 18 },
     keys: [
       { raise: -10, spread: 36, rotate: 0, retract: 10 },
@@ -152,6 +192,10 @@ export const FLIES: Films = {
     ],
     props: [cableStation({ pulley: [0.75, 0.16, -0.55], attachment: "handle", side: "both" })],
     views: [[30, 8], FRONT],
+    captions: {
+      grip: "Palms forward, wrists in line with the forearms.",
+      angle: "The hands sweep from beside the hips to meet at shoulder height.",
+    },
     mistakes: {
       shrugs: SHRUGS,
       elbowsBend: {
@@ -163,6 +207,7 @@ export const FLIES: Films = {
   "pec-deck": {
     ...LIFT_FIRST,
     ...TRACED,
+    start: { by: sitDown(), adjust: [SETTING_THE_SEAT], lines: ["seat", "sit", "grip"] },
     setup: {
       ...ruled(reclined(86), keep("hand", "y", "raise")),
       ...ARMS_HANGING,
@@ -180,6 +225,10 @@ export const FLIES: Films = {
       [35, 12],
       [0, 16],
     ],
+    captions: {
+      grip: "Push with the palms, and keep the wrists straight.",
+      angle: "The hands stay at chest height, and the shoulders stay down.",
+    },
     mistakes: {
       backLeavesPad: {
         end: { spine: 14, hunch: 16, elbow: 42, plane: 20, rotate: 20 },

@@ -6,13 +6,17 @@ import {
   cableStation,
   dumbbellAt,
   flatBench,
+  fromPulley,
   kettlebellByHorns,
   LIFT_FIRST,
   LOWER_FIRST,
+  offAStand,
   ON_FLOOR,
   reclined,
+  SETTING_THE_SEAT,
   SHRUGS_TO_EARS,
   SIDE,
+  sitDown,
   STANDING,
   stopsShort,
   supine,
@@ -86,12 +90,14 @@ export const STRAIGHT_ARM_PULLDOWN: Film = {
 export const PULLOVERS: Films = {
   "dumbbell-pullover": {
     ...PULLOVER,
+    start: { by: offAStand(), lines: ["take", "lie", "raise"] },
     setup: { ...supine(), ...CUPPING },
     keys: [
       { raise: 156, wrist: 80 },
       { raise: 252, wrist: 5, shrug: 18 },
     ],
     props: [ON_PALMS, BENCH],
+    captions: { angle: "The weight arcs back until the arms are beside the ears, and no lower." },
     mistakes: {
       backArches: BACK_LIFTS,
       elbowsBend: elbowsBend({ elbow: 56, raise: -24, wrist: -30 }),
@@ -100,6 +106,7 @@ export const PULLOVERS: Films = {
   },
   "kettlebell-floor-pullover": {
     ...PULLOVER,
+    start: { by: offAStand(), lines: ["sit", "take", "raise"] },
     setup: {
       ...ON_FLOOR,
       arms: { by: "reach", from: "world", hold: "free" },
@@ -114,6 +121,10 @@ export const PULLOVERS: Films = {
       { handUp: 0.25, handForward: -0.95, shrug: 18 },
     ],
     props: [kettlebellByHorns()],
+    captions: {
+      grip: "A full fist round each horn: it passes over your face.",
+      angle: "The bell arcs back to just above the floor while the ribs stay down.",
+    },
     mistakes: {
       backArches: BACK_LIFTS,
       elbowsBend: elbowsBend({ handForward: 0.26, handUp: 0.03 }),
@@ -121,28 +132,47 @@ export const PULLOVERS: Films = {
   },
   "barbell-pullover": {
     ...PULLOVER,
+    start: { by: offAStand(), lines: ["take", "lie", "raise"] },
     setup: { ...supine(), arms: { ...SWUNG, hold: "bar" }, handOut: 0.23, palm: 90, elbow: 20 },
     keys: [{ raise: 166 }, { raise: 252, shrug: 18 }],
     props: [barbell({ plates: "small" }), BENCH],
+    captions: {
+      grip: "Thumbs around the bar: it passes over your face.",
+      angle: "The bar arcs back until the arms are in line with the trunk.",
+    },
     mistakes: {
       backArches: BACK_LIFTS,
       armsDropTooLow: ARMS_DROP,
     },
   },
-  "straight-arm-pulldown": STRAIGHT_ARM_PULLDOWN,
+  "straight-arm-pulldown": {
+    ...STRAIGHT_ARM_PULLDOWN,
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Press with the heel of the palm, wrists straight.",
+      angle: "The bar sweeps to the thighs in one arc, and only the shoulders move.",
+    },
+  },
   "dumbbell-floor-pullover": {
     ...PULLOVER,
+    start: { by: offAStand(), lines: ["sit", "take", "raise"] },
     setup: { ...ON_FLOOR, ...CUPPING },
     keys: [
       { raise: 156, wrist: 80 },
       { raise: 234, wrist: 16, shrug: 16 },
     ],
     props: [ON_PALMS],
+    captions: { angle: "The weight arcs back to just above the floor, with the lower back down." },
     mistakes: { backArches: BACK_LIFTS, elbowsBend: elbowsBend({ elbow: 52, raise: -32, wrist: -20 }) },
   },
   "machine-pullover": {
     ...PULLOVER,
     ...LIFT_FIRST,
+    start: {
+      by: sitDown({ arms: { raise: 60, spread: -22, elbow: 70 } }),
+      adjust: [SETTING_THE_SEAT],
+      lines: ["seat", "sit", "grip"],
+    },
     setup: {
       ...reclined(80),
       arms: { by: "swing", from: "chest", hold: "bar" },
@@ -158,6 +188,10 @@ export const PULLOVERS: Films = {
     props: [pulloverMachine(80)],
     views: [[62, 8], SIDE],
     focus: "elbowL",
+    captions: {
+      grip: "The hands only rest there: the elbows do the pushing.",
+      angle: "The elbows sweep from overhead to the ribs, with the back on the pad.",
+    },
     mistakes: {
       backArches: {
         ...BACK_LIFTS,
@@ -169,11 +203,16 @@ export const PULLOVERS: Films = {
   },
   "rope-straight-arm-pulldown": {
     ...STRAIGHT_ARM_PULLDOWN,
+    start: { by: fromPulley({ hangs: 0.34 }), lines: ["grip", "stepBack"] },
     setup: { ...STRAIGHT_ARM_PULLDOWN.setup, arms: { by: "swing", from: "chest", hold: "free" }, palm: 0 },
     keys: [
       { raise: 158, shrug: 16, handOut: 0.08 },
       { raise: 18, retract: 8, shrug: -4, handOut: 0.24 },
     ],
     props: [cableStation({ pulley: [0, 2.1, 1.2], attachment: "rope" })],
+    captions: {
+      grip: "Little fingers against the knots, wrists straight.",
+      angle: "The hands part on the way down and finish beside the hips.",
+    },
   },
 };

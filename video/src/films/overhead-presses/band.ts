@@ -1,4 +1,4 @@
-import { at, bandUnderFeet, SIDE, STANDING, WEIGHTS_IN_HANDS, type Films } from "../kit";
+import { at, bandUnderFeet, ontoBand, SIDE, STANDING, WEIGHTS_IN_HANDS, type Films } from "../kit";
 import { DRIFTS_FORWARD, LEANS_BACK, PRESS } from "./pressing";
 
 const BEHIND_ELBOW = at("elbow", { offset: [0.015, 0, -0.075] });
@@ -6,6 +6,11 @@ const BEHIND_ELBOW = at("elbow", { offset: [0.015, 0, -0.075] });
 export const BAND_PRESSES: Films = {
   "band-overhead-press": {
     ...PRESS,
+    start: {
+      by: ontoBand(),
+      detour: { 3: { handOut: 0.52, handUp: -0.1, handForward: 0.3 } },
+      lines: ["stand", "ready"],
+    },
     setup: { ...STANDING, ...WEIGHTS_IN_HANDS, stance: 0.17, palm: 85 },
     keys: [
       { handOut: 0.38, handUp: 0.18, handForward: 0.12, flare: 14 },
@@ -15,6 +20,10 @@ export const BAND_PRESSES: Films = {
     props: [bandUnderFeet({ via: [BEHIND_ELBOW] })],
     views: [[35, 8], SIDE],
     focus: "handL",
+    captions: {
+      grip: "Palms forward, with the band behind the forearms.",
+      angle: "The hands go straight up and finish over the shoulders.",
+    },
     mistakes: { leansBack: LEANS_BACK, weightDrifts: DRIFTS_FORWARD },
   },
 };

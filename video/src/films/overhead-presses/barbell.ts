@@ -2,9 +2,10 @@ import {
   BACK_ROUNDS,
   BAR_IN_HANDS,
   barbell,
+  benchFromRack,
   inclineBench,
+  offSafetyArms,
   outOfRack,
-  rack,
   ruled,
   seated,
   SIDE,
@@ -43,6 +44,10 @@ export const BARBELL_PRESSES: Films = {
       { ...LOCKED_OUT, pitch: 2 },
     ],
     props: [BAR],
+    captions: {
+      grip: "Bar low in the palm, wrists over elbows.",
+      angle: "The head moves out of the way, so the bar goes straight up over mid-foot.",
+    },
     mistakes: {
       leansBack: LEANS_BACK,
       weightDrifts: DRIFTS_FORWARD,
@@ -51,21 +56,27 @@ export const BARBELL_PRESSES: Films = {
   },
   "seated-barbell-overhead-press": {
     ...PRESS,
+    start: { by: benchFromRack(), lines: ["lie", "safeties", "grip", "unrack"] },
     setup: { ...AGAINST_PAD, ...GRIP },
     keys: [
       { ...AT_COLLARBONES, neck: 0 },
       { ...PAST_THE_FACE, neck: 0 },
       { ...LOCKED_OUT, handForward: 0.06 },
     ],
-    props: [BAR, inclineBench(BACKREST), rack({ z: 0.42, hooks: 1.4, safeties: 0.92 })],
+    props: [BAR, inclineBench(BACKREST)],
     views: [
       [22, 8],
       [70, 6],
     ],
+    captions: {
+      grip: "Thumbs around the bar, forearms upright.",
+      angle: "The bar passes close to the face and ends over the shoulders.",
+    },
     mistakes: { backArches: ARCHES_OFF_PAD, halfRange: STAYS_HIGH },
   },
   "push-press": {
     ...PRESS,
+    start: { by: outOfRack(), lines: ["grip", "unrack"] },
     tempo: { out: 1.5, pause: 0.6, back: 2.4, rest: 0.5 },
     setup: { ...STANDING, ...GRIP, stance: 0.15, toeOut: 14 },
     keys: [
@@ -77,6 +88,10 @@ export const BARBELL_PRESSES: Films = {
     ],
     props: [barbell()],
     cueMoments: [0, 0.5, 1],
+    captions: {
+      grip: "The shoulders carry the bar until the legs drive it.",
+      angle: "The dip is short and upright, so the bar goes straight down and up.",
+    },
     mistakes: {
       leansForward: {
         middle: { pitch: 32, handUp: -0.12, handForward: 0.05 },
@@ -89,6 +104,7 @@ export const BARBELL_PRESSES: Films = {
   },
   "z-press": {
     ...PRESS,
+    start: { by: offSafetyArms(), lines: ["sit", "grip", "unrack"] },
     setup: {
       ...ruled(seated(0.003), touch("leg", 0.003, "hip")),
       ...GRIP,
@@ -98,8 +114,12 @@ export const BARBELL_PRESSES: Films = {
       knee: 8,
     },
     keys: [AT_COLLARBONES, PAST_THE_FACE, { ...LOCKED_OUT, pitch: 3 }],
-    props: [BAR, rack({ z: -0.42, hooks: 1, safeties: 0.44 })],
+    props: [BAR],
     views: [[35, 12], SIDE],
+    captions: {
+      grip: "Bar low in the palm, elbows just ahead of it.",
+      angle: "With nothing to lean on, the bar must go straight up over the hips.",
+    },
     mistakes: {
       backRounds: { ...BACK_ROUNDS, end: { round: 36, hunch: 14, chin: 10, handForward: 0.3 } },
       leansBack: {

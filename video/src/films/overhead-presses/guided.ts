@@ -1,16 +1,20 @@
 import {
   BACK_ARCHES,
   BAR_IN_HANDS,
+  benchInSmith,
   halfKneeling,
   handLevers,
   HEAD_POKES,
   inclineBench,
   keep,
   landmine,
+  liftLandmine,
   machine,
   orbit,
   ruled,
   seatWithBack,
+  SETTING_THE_SEAT,
+  sitDown,
   smithMachine,
   stackFor,
   STRIDING,
@@ -29,6 +33,7 @@ const BAR_END = { armR: WEIGHTS_IN_HANDS.arms, handOutR: 0.2 };
 export const GUIDED_PRESSES: Films = {
   "machine-shoulder-press": {
     ...PRESS,
+    start: { by: sitDown(), adjust: [SETTING_THE_SEAT], lines: ["seat", "sit", "grip"] },
     setup: { ...AGAINST_PAD, ...WEIGHTS_IN_HANDS, handOut: 0.36, palm: 90, neck: 4 },
     keys: [
       { handUp: 0.18, handForward: 0.22, flare: 14 },
@@ -47,6 +52,10 @@ export const GUIDED_PRESSES: Films = {
       [75, 6],
     ],
     focus: "handL",
+    captions: {
+      grip: "Wrists straight, with the elbows under the handles.",
+      angle: "The handles go from shoulder height to overhead, the back on the pad.",
+    },
     mistakes: {
       backArches: ARCHES_OFF_PAD,
       halfRange: STAYS_HIGH,
@@ -55,6 +64,7 @@ export const GUIDED_PRESSES: Films = {
   },
   "smith-machine-shoulder-press": {
     ...PRESS,
+    start: { by: benchInSmith(), lines: ["lie", "stops", "grip", "unrack"] },
     setup: {
       ...ruled(AGAINST_PAD, keep("hand", "z", "handForward")),
       ...BAR_IN_HANDS,
@@ -72,6 +82,10 @@ export const GUIDED_PRESSES: Films = {
       [25, 8],
       [70, 6],
     ],
+    captions: {
+      grip: "Thumbs around the bar, so you can turn the hooks.",
+      angle: "The bar just clears the face, with the elbows under it.",
+    },
     mistakes: {
       backArches: ARCHES_OFF_PAD,
       elbowsFlare: {
@@ -84,6 +98,7 @@ export const GUIDED_PRESSES: Films = {
   },
   "standing-landmine-press": {
     ...LANDMINE_PRESS,
+    start: { by: liftLandmine(), lines: ["grip", "lift", "raise"] },
     setup: {
       ...ruled(STRIDING, orbit("handR", HINGE, "hipZ")),
       ...BAR_END,
@@ -97,6 +112,10 @@ export const GUIDED_PRESSES: Films = {
       { pitch: 12, handUpR: 0.6, handForwardR: 0.8, shrugR: 12, flareR: 20 },
     ],
     props: [landmine(HINGE, "handR")],
+    captions: {
+      grip: "Hold the very end of the bar, thumb up, wrist straight.",
+      angle: "The bar arcs up and forward, and the trunk leans in a little with it.",
+    },
     mistakes: {
       torsoTwists: {
         end: { twist: 42, hipTwist: 10, handForwardR: -0.12, handOutR: 0.04 },
@@ -114,12 +133,17 @@ export const GUIDED_PRESSES: Films = {
   },
   "half-kneeling-landmine-press": {
     ...LANDMINE_PRESS,
+    start: { by: liftLandmine(), lines: ["grip", "lift", "raise"] },
     setup: { ...ruled(halfKneeling("R"), orbit("handR", KNEELING_HINGE, "hipR")), ...BAR_END, spreadL: 16 },
     keys: [
       { pitch: 2, handUpR: -0.05, handForwardR: 0.35 },
       { pitch: 6, handUpR: 0.76, handForwardR: 0.66, shrugR: 14, flareR: 20 },
     ],
     props: [landmine(KNEELING_HINGE, "handR")],
+    captions: {
+      grip: "Hold the very end of the bar, in front of the shoulder.",
+      angle: "The arm follows the bar's arc while the ribs stay down.",
+    },
     mistakes: {
       backArches: {
         ...BACK_ARCHES,
@@ -136,6 +160,7 @@ export const GUIDED_PRESSES: Films = {
   },
   "plate-loaded-shoulder-press": {
     ...PRESS,
+    start: { by: sitDown(), adjust: [SETTING_THE_SEAT], lines: ["seat", "sit", "grip"] },
     setup: { ...AGAINST_PAD, ...WEIGHTS_IN_HANDS, palm: 75, neck: 4 },
     keys: [
       { handOut: 0.37, handUp: 0.16, handForward: 0.26, flare: 14 },
@@ -153,6 +178,10 @@ export const GUIDED_PRESSES: Films = {
       [65, 6],
     ],
     focus: "handL",
+    captions: {
+      grip: "The same place on each handle, wrists straight.",
+      angle: "Each lever moves on its own, so press both at the same speed.",
+    },
     mistakes: { backArches: ARCHES_OFF_PAD, halfRange: STAYS_HIGH },
   },
 };

@@ -26,10 +26,15 @@ export const KETTLEBELL_PRESSES: Films = {
     ],
     props: [kettlebell("L", "racked")],
     views: [[-24, 8], SIDE],
+    captions: {
+      grip: "Handle slantwise across the palm, wrist straight.",
+      angle: "The forearm stays upright, and the arm ends beside the ear.",
+    },
     mistakes: { leansSideways: LEANS_SIDEWAYS, weightDrifts: DRIFTS_FORWARD },
   },
   "double-kettlebell-press": {
     ...BELL_PRESS,
+    start: { by: offTheFloor(), lines: ["stand", "lift"] },
     setup: { ...STANDING, ...WEIGHTS_IN_HANDS, stance: 0.18 },
     keys: [
       { handOut: 0.11, handUp: 0.04, handForward: 0.31, flare: 0, palm: -22 },
@@ -38,10 +43,15 @@ export const KETTLEBELL_PRESSES: Films = {
     ],
     props: [kettlebell("each", "racked")],
     views: [[45, 8], FRONT],
+    captions: {
+      grip: "Wrists straight, and fingers clear of the other handle.",
+      angle: "The elbows open as the bells rise, and both end over the shoulders.",
+    },
     mistakes: { leansBack: LEANS_BACK, weightsDriftWide: DRIFTS_WIDE },
   },
   "bottoms-up-kettlebell-press": {
     ...BELL_PRESS,
+    start: { by: offTheFloor(), lines: ["stand", "lift"] },
     tempo: { ...PRESS.tempo, out: 1.8 },
     setup: {
       ...ONE_BELL,
@@ -59,6 +69,10 @@ export const KETTLEBELL_PRESSES: Films = {
       { handOutL: 0.21, handUpL: 1, handForwardL: 0.04, shrugL: 22, flareL: 25, neck: -18 },
     ],
     props: [kettlebell("L", "inline")],
+    captions: {
+      grip: "Crush the middle of the handle to keep the bell up.",
+      angle: "The bell balances only while the forearm stays upright under it.",
+    },
     mistakes: {
       elbowsFlare: {
         middle: { flareL: 48, handOutL: 0.1, handForwardL: -0.2 },

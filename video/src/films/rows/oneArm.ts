@@ -14,6 +14,7 @@ import {
   keep,
   kettlebell,
   KNEE_ON_BENCH,
+  kneeOntoBench,
   landmine,
   LIFT_FIRST,
   liftLandmine,
@@ -36,7 +37,7 @@ import {
   type Films,
   type Setup,
 } from "../kit";
-import { kneeOntoBench, ontoDumbbells } from "./starts";
+import { ontoDumbbells } from "./starts";
 
 const HANG = { handUpL: -1, retractL: -12 };
 const MEADOWS_HINGE = [2.05, 0.07, 0.35] as const;

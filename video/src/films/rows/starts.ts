@@ -1,7 +1,7 @@
 /** The starts that only rows need. */
 import type { Stance } from "../../motion/acts/types";
 import { vec } from "../../rig/math";
-import { carriedTo, downToFloor, KNEELING, like, onOneLeg, seated, standing, touch, type Kind } from "../kit";
+import { downToFloor, KNEELING, like, seated, standing, touch, type Kind } from "../kit";
 import { sittingDown } from "../starts/seats";
 import { bothHands, boundsOf, movedHands, OPEN, tripleOf } from "../starts/stances";
 
@@ -91,16 +91,6 @@ export const leaningBack =
       view: [110, 10],
     };
   };
-
-/** Beside the bench, and the right knee up onto it. */
-export const kneeOntoBench = () =>
-  carriedTo([0.8, 0.1], (carrying) => {
-    const beside = like(carrying, { stance: 0.08 }, { at: [0.21, -0.02] });
-    return [
-      beside,
-      like(beside, { ...onOneLeg("L"), stance: 0.08, legR: "plumb", hipR: 46, kneeR: 126, pitch: 30 }),
-    ];
-  });
 
 /** Kneels between two dumbbells on the floor, and grips them. Beats: `kneel`, `hands`, `ready`. */
 export const ontoDumbbells = (): Kind => (lift) => {

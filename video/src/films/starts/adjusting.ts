@@ -80,3 +80,11 @@ export const adjusting =
       finish: { until: way.from, ...way.finish },
     };
   };
+
+/** For a machine with room in front of its seat. */
+export const SETTING_THE_SEAT = adjusting("seat", {
+  by: [0, 0.07, 0],
+  facing: 180,
+  distance: 0.5,
+  grab: [0, 0.05, 0.08],
+});

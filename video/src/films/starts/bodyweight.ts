@@ -109,7 +109,7 @@ function ontoFront(lift: Lift): Way {
   return { from, beats: { kneel, hands: [down], ready: [lift.ready] }, finish: { say: GET_UP } };
 }
 
-function ontoBack(
+export function ontoBack(
   lift: Lift,
   feet = { ...lift.feet, footZ: Math.min(lift.feet.footZ, 0.52) },
   z = lift.where("hips").z,

@@ -8,7 +8,17 @@ import { halfKneeling, KNEELING, STRIDING } from "../kit/setups";
 import { beforeSetting, setting } from "./adjusting";
 import { halfGrip, loaded } from "./carrying";
 import { isLying, lyingBack, sittingDown } from "./seats";
-import { boundsOf, gripping, like, standing, tripleOf, type Change, type Hands, type Lift } from "./stances";
+import {
+  bothHands,
+  boundsOf,
+  gripping,
+  like,
+  standing,
+  tripleOf,
+  type Change,
+  type Hands,
+  type Lift,
+} from "./stances";
 import type { Kind, Way } from "./start";
 
 /** Below this height a handle lies ahead of its pulley or anchor, and above it hangs. */
@@ -68,12 +78,15 @@ function takingAt(
     sides.map((side) => [side, tripleOf(turned(facing, isPair ? SIGN[side] * apart : 0, 0).add(rest))]),
   );
   // One hand reaches down outside its knee, or to the side that the pulley is on.
+  const isBeside = isLow && facing === 0 && Math.abs(towards) > 90;
   const aside = isPair
     ? 0
     : Math.abs(towards - facing) > 20
-      ? Math.sign(towards) * 0.36
+      ? Math.sign(towards) * (isBeside ? 0.38 : 0.36)
       : SIGN[sides[0]!] * 0.1;
-  const { x, z } = rest.clone().sub(turned(facing, aside, isLow ? 0.42 : source.y > 1.8 ? 0.4 : 0.47));
+  const { x, z } = rest
+    .clone()
+    .sub(turned(facing, aside, isLow ? (isBeside ? 0.22 : 0.42) : source.y > 1.8 ? 0.4 : 0.47));
   const before = standing(
     { at: [x, z], facing },
     {
@@ -94,6 +107,42 @@ function takingAt(
   return { before, taken: { ...holding(taken), hangs: true }, isLow };
 }
 
+/** With their back to a low anchor, the athlete takes its handles from behind the hips, and brings them round. */
+function takingBehind(lift: Lift, source: Vector3, hangs: number): Stance[] {
+  const before = standing({ at: [0, source.z + 0.42] }, { spread: 14 });
+  const hands = bothHands([0.12, source.y - hangs, source.z + 0.1]);
+  const taken = lift.reaching(before, hands, lift.hold, { retract: 12, flare: 10 });
+  const round = like(before, {
+    arms: gripping(lift.hold),
+    handOut: 0.4,
+    handUp: -0.85,
+    handForward: -0.2,
+    flare: 10,
+  });
+  return [before, ...[taken, round].map((stance) => ({ ...holding(stance), hangs: true }))];
+}
+
+/** From standing to a kneeling lift, with the load in `arms`. */
+export function kneelingWith(lift: Lift, arms: Change): Stance[] {
+  const { on } = lift.film.setup.support;
+  const [back, front] = on === "kneeL" ? (["L", "R"] as const) : (["R", "L"] as const);
+  const half = { ...halfKneeling(back), ...(on === "knee" && { footZ: 0.48 }) };
+  const stride = {
+    [`footZ${front}`]: half.footZ,
+    [`footZ${back}`]: -0.1,
+    [`heel${back}`]: 20,
+    hipZ: 0.14,
+    knee: 20,
+  };
+  const free = standing().pose;
+  const down: Stance[] = [
+    standing({}, { ...STRIDING, stance: half.stance, ...stride, ...arms }),
+    { pose: { ...free, ...half, ...arms, hipOut: 4, pitch: 8 } },
+    ...(on === "knee" ? [{ pose: { ...free, ...KNEELING, ...arms, pitch: 12, hip: 4 } }] : []),
+  ];
+  return [...down.map(holding), lift.ready];
+}
+
 /** From standing with the handles to the lift's own place. */
 function intoPlace(lift: Lift, arms: Change, hasTurned: boolean): Way["beats"] {
   const { on } = lift.film.setup.support;
@@ -101,24 +150,7 @@ function intoPlace(lift: Lift, arms: Change, hasTurned: boolean): Way["beats"] {
     return {
       stepBack: [...(hasTurned ? [holding(standing({}, { ...lift.feet, ...arms }))] : []), lift.ready],
     };
-  if (on.startsWith("knee")) {
-    const [back, front] = on === "kneeL" ? (["L", "R"] as const) : (["R", "L"] as const);
-    const half = { ...halfKneeling(back), ...(on === "knee" && { footZ: 0.48 }) };
-    const stride = {
-      [`footZ${front}`]: half.footZ,
-      [`footZ${back}`]: -0.1,
-      [`heel${back}`]: 20,
-      hipZ: 0.14,
-      knee: 20,
-    };
-    const free = standing().pose;
-    const down: Stance[] = [
-      standing({}, { ...STRIDING, stance: half.stance, ...stride, ...arms }),
-      { pose: { ...free, ...half, ...arms, hipOut: 4, pitch: 8 } },
-      ...(on === "knee" ? [{ pose: { ...free, ...KNEELING, ...arms, pitch: 12, hip: 4 } }] : []),
-    ];
-    return { kneel: [...down.map(holding), lift.ready] };
-  }
+  if (on.startsWith("knee")) return { kneel: kneelingWith(lift, arms) };
   const overThighs = { ...arms, ...loaded(lift, { handUp: -0.35, handForward: 0.55 }) };
   const sit = sittingDown(lift, overThighs).map(holding);
   if (!isLying(lift)) return { sit, raise: [lift.ready] };
@@ -142,22 +174,43 @@ function fetching(
   const grip: Stance[] = [taken, ...(isLow || hasTurned ? [{ ...upright(before), hangs: true }] : [])];
   if (second) {
     const other = takingAt(lift, second, ["R"], hangs, { facing: -before.facing! }, arms);
-    const oneHanded = [...grip, holding(other.before)].map((stance) => ({
+    const pastBench = (side: number) => holding(standing({ at: [side * 0.36, 0.34] }, arms));
+    const roundTheBench = isLying(lift) ? [pastBench(1), pastBench(-1)] : [];
+    const oneHanded = [...grip, ...roundTheBench, holding(other.before)].map((stance) => ({
       ...stance,
       without: ["handR"] as const,
     }));
-    grip.splice(0, Infinity, ...oneHanded, other.taken, ...(isLow ? [upright(other.before)] : []));
+    grip.splice(
+      0,
+      Infinity,
+      ...oneHanded,
+      other.taken,
+      ...(isLow ? [upright(other.before)] : []),
+      ...roundTheBench.slice(1),
+    );
   }
-  const beats = { grip, ...intoPlace(lift, arms, hasTurned) };
+  // A band at chest height would wind round an athlete who turned away with it.
+  const isBehind = !second && !isLow && lift.sides.length > 1 && first.z < 0 && first.y < 1.6;
+  const beats: Way["beats"] = isBehind
+    ? { grip: takingBehind(lift, first, hangs), stepBack: [lift.ready] }
+    : { grip, ...intoPlace(lift, arms, hasTurned) };
   // From behind, the athlete would hide what the hands do.
   const view = lift.film.views[0][0] > 115 && first.z > 0 ? ([105, 10] as const) : undefined;
   if (!options.sets) return { from: before, beats, finish: { say }, view };
-  const carriage = turned(before.facing!, -0.085, -0.02).add(first);
-  const set = setting(lift, before, part, { R: tripleOf(carriage) }, [0, first.y > 1.5 ? 0.2 : -0.2, 0]);
+  // To set it, the athlete faces it, and stands closer to a high one.
+  const towards = Math.atan2(first.x, first.z) / DEGREE;
+  const isHigh = first.y > 1.95;
+  const { x, z } = turned(towards, 0, isHigh ? -0.3 : -0.45).add(first);
+  const mustMove = isHigh || Math.abs(towards - before.facing!) > 20;
+  const near = mustMove ? like(before, { shrugR: isHigh ? 22 : 0 }, { at: [x, z], facing: towards }) : before;
+  const carriage = turned(near.facing!, -0.085, -0.02)
+    .add(first)
+    .add(vec(0, isHigh ? -0.06 : 0, 0));
+  const set = setting(lift, near, part, { R: tripleOf(carriage) }, [0, first.y > 1.5 ? 0.2 : -0.2, 0]);
   return {
-    from: beforeSetting(set, before)[0]!,
-    beats: { [part]: set, ...beats },
-    finish: { say, until: before },
+    from: beforeSetting(set, near)[0]!,
+    beats: { [part]: [...set, before], ...beats },
+    finish: { say, until: isBehind ? beats.grip![0] : before },
     view,
   };
 }

@@ -4,7 +4,7 @@ import type { Stance } from "../../motion/acts/types";
 import type { Pose, Setup } from "../../motion/pose";
 import type { Shape } from "../../motion/types";
 import { boxOf } from "../../stage/bounds";
-import { ARMS_HANGING, BAR_HANGING } from "../kit/setups";
+import { ARMS_HANGING, BAR_HANGING, GOBLET } from "../kit/setups";
 import { gripping, like, type Lift } from "./stances";
 
 type Arms = Partial<Setup> & Pose;
@@ -15,6 +15,8 @@ export const isBar = (lift: Lift) =>
   lift.has("barbell") ||
   lift.has("ez_bar");
 export const halfGrip = (lift: Lift) => lift.where("handL").distanceTo(lift.where("handR")) / 2;
+
+const isByHorns = (lift: Lift) => lift.has("kettlebell") && lift.hold === "free" && halfGrip(lift) < 0.1;
 
 /** `arms` for the hands that hold something. An idle arm hangs. */
 export function loaded(lift: Lift, arms: Arms, sides = lift.sides): Arms {
@@ -32,6 +34,8 @@ export function hanging(lift: Lift): Arms {
   const { palm } = lift.body.values.L;
   if (lift.hold === "rails") return { arms: gripping("rails"), handOut: halfGrip(lift), handUp: -1 };
   if (!isBar(lift)) return loaded(lift, { ...ARMS_HANGING, spread: 14 });
+  if (isByHorns(lift))
+    return { arms: gripping("free"), handOut: halfGrip(lift), handUp: -0.85, handForward: 0.52, flare: 25 };
   if (lift.sides.length === 1)
     return loaded(lift, {
       ...BAR_HANGING,
@@ -46,6 +50,36 @@ export function hanging(lift: Lift): Arms {
     flare: palm < 0 ? 0 : 45,
     handForward: halfGrip(lift) < 0.15 ? 0.36 : 0,
   };
+}
+
+/** It lies in open hands. */
+export const isCupped = (lift: Lift) => lift.sides.length === 0;
+
+/** The load at that place from the shoulders. Dumbbells are `apart` from the midline, palms in. */
+export function heldAt(lift: Lift, handUp: number, handForward: number, apart = 0.19): Arms {
+  const place = { handUp, handForward, wrist: 0 };
+  if (isCupped(lift))
+    return {
+      ...GOBLET,
+      ...place,
+      arms: { ...GOBLET.arms!, from: "world" },
+      handOut: halfGrip(lift),
+      palm: 0,
+      flare: 25,
+    };
+  if (isBar(lift))
+    return {
+      ...hanging(lift),
+      ...place,
+      flare: isByHorns(lift) || handUp > 0 ? 22 : 45,
+    };
+  return loaded(lift, {
+    arms: gripping("free"),
+    ...place,
+    handOut: apart,
+    palm: 0,
+    flare: apart > 0.22 ? 25 : 8,
+  });
 }
 
 /** The shapes that go with the hands from `ready` to a stance. */
@@ -70,6 +104,8 @@ export const HALF_CURLED: Arms = {
 export function raising(lift: Lift, upright: Stance): Stance[] {
   const raised = lift.sides.filter((side) => lift.where(`hand${side}`).y > lift.where("chest").y - 0.1);
   if (raised.length === 0) return [];
+  if (isByHorns(lift) && lift.where("hand").y > lift.where("head").y)
+    return [like(upright, heldAt(lift, 0.1, 0.6))];
   return [
     like(
       upright,

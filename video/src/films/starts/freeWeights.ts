@@ -5,83 +5,17 @@ import { block, group, post } from "../../props/kit/pieces";
 import { vec } from "../../rig/math";
 import { touch } from "../kit/rules";
 import { ON_BACK } from "../kit/setups";
-import { bottomOf, halfGrip, hanging, isBar, loadAt, loaded, raising } from "./carrying";
-import { isLying, lyingBack, sittingDown } from "./seats";
-import { bothHands, boundsOf, gripping, like, OPEN, standing, type Lift } from "./stances";
+import { bottomOf, halfGrip, hanging, heldAt, loadAt, raising } from "./carrying";
+import { kneelingWith } from "./cables";
+import { seatedWith } from "./seatedWeights";
+import { bothHands, boundsOf, like, OPEN, standing, type Lift } from "./stances";
 import type { Kind, Way } from "./start";
+import { takingAt } from "./weightStand";
 
 /** How high a padded bar is when it lies on the thighs of an athlete sitting on the floor. */
 const ON_THIGHS = 0.248;
 const PUT_IT_DOWN = "Step up to the stand, and bend your knees to put the weight down.";
 const STEP_BACK = 0.45;
-
-/** The athlete stands there and takes the load off a stand ahead. */
-export function takingAt(lift: Lift, z: number, x = 0) {
-  const from = standing({ at: [x, z] });
-  const arms = isBar(lift)
-    ? hanging(lift)
-    : loaded(lift, { arms: gripping("rails"), handOut: 0.22, handUp: -1 });
-  const taken = like(
-    from,
-    { ...arms, ...loaded(lift, { handForward: 0.2 }), knee: 26, pitch: 54, neck: -10 },
-    { holding: true },
-  );
-  const lifted = like(taken, { pitch: 38, knee: 20 });
-  const bounds = boundsOf(loadAt(lift, taken));
-  const [middle, size, top] = [bounds.getCenter(vec()), bounds.getSize(vec()), bottomOf(lift, taken)];
-  const shelf = block([middle.x, top - 0.015, middle.z], [size.x + 0.1, 0.03, Math.min(size.z, 0.3)]);
-  const scenery = [group({ name: "stand" }, shelf, post([middle.x, top - 0.03, middle.z], [0.12, 0.26]))];
-  return { from, take: [taken, lifted, { ...like(from, hanging(lift)), holding: true }], scenery };
-}
-
-function seatedWith(lift: Lift): Way {
-  const { from, take, scenery } = takingAt(lift, lift.feet.footZ + 0.3);
-  const holding = (stance: Stance): Stance => ({ ...stance, holding: true });
-  const onThighs = isBar(lift)
-    ? { ...hanging(lift), handUp: -0.5, handForward: 0.5 }
-    : loaded(lift, {
-        arms: gripping("free"),
-        handOut: 0.19,
-        handUp: -0.5,
-        handForward: 0.5,
-        palm: 0,
-        flare: 8,
-      });
-  const sit = sittingDown(lift, onThighs).map(holding);
-  sit[1] = like(sit[1]!, loaded(lift, { handUp: -0.4, handForward: 0.42 }));
-  const sitting = sit[2]!;
-  const base = { from, scenery, view: [60, 14] } as const;
-  if (!isLying(lift))
-    return {
-      ...base,
-      beats: { take, sit, raise: [lift.ready] },
-      finish: { say: "Bring the weight to your thighs, stand up with it and put it back." },
-    };
-
-  const close = isBar(lift)
-    ? { ...onThighs, flare: 30 }
-    : { ...onThighs, ...loaded(lift, { handOut: 0.27, palm: 10, flare: 25 }) };
-  const leaning = holding(
-    lyingBack(lift, { ...close, ...loaded(lift, { handUp: 0.05, handForward: 0.45 }) }),
-  );
-  const atChest = like(lift.ready, { ...close, ...loaded(lift, { handUp: 0.36, handForward: 0.28 }) });
-  return {
-    ...base,
-    beats: { take, sit, lie: [leaning, atChest], raise: [lift.ready] },
-    finish: { say: "Lower the weight to your chest, tuck your chin and rock up to sitting.", until: sitting },
-    stuck:
-      lift.film.effort === "back" && lift.has("dumbbell")
-        ? {
-            from: { lift: 0.6, holding: true },
-            beats: {
-              "If a rep stalls, lower the dumbbells and pull them in to your chest. Never drop them out wide.":
-                [atChest],
-              "Tip them towards your thighs and let their weight rock you up.": [leaning, sitting],
-            },
-          }
-        : undefined,
-  };
-}
 
 /** A stand beside the bench, then round behind the chest pad and down onto it. */
 function proneWith(lift: Lift): Way {
@@ -118,12 +52,32 @@ function cuppedFrom(lift: Lift): Way {
   };
 }
 
+/** The weight goes to the shoulder before the knee goes down. */
+function kneelingFrom(lift: Lift): Way {
+  const { from, take, scenery } = takingAt(lift, 2 * STEP_BACK);
+  const back = like(take.at(-1)!, {}, { at: [0, STEP_BACK] });
+  const arms = heldAt(lift, 0.1, 0.3, 0.23);
+  return {
+    from,
+    beats: {
+      take: [...take, back],
+      raise: [...raising(lift, back), like(back, arms)],
+      kneel: kneelingWith(lift, arms),
+    },
+    finish: { say: "Stand up with the weight at your shoulder, then put it back." },
+    scenery,
+    view: [60, 10],
+  };
+}
+
 /**
  * For dumbbells, an EZ bar or a light barbell. Standing, its beats are `take`, `stepBack` and `raise`.
  * On a bench they are `take`, `sit`, `lie` (if the lift does) and `raise`; face down on one, `take` and `lie`.
- * A cupped weight has no `raise`.
+ * Standing, a cupped weight has no `raise`. Kneeling, they are `take`, `raise` and `kneel`. On the floor they are `sit`,
+ * `take` and `raise`, and on a decline bench `sit`, `lie` and `raise`.
  */
 export const offAStand = (): Kind => (lift) => {
+  if (lift.film.setup.support.on.startsWith("knee")) return kneelingFrom(lift);
   const isOnBench = lift.film.setup.support.on !== "feet";
   if (isOnBench)
     return lift.body.values.trunk.pitch > 20 && lift.where("foot").z < 0 ? proneWith(lift) : seatedWith(lift);

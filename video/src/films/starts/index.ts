@@ -1,10 +1,11 @@
 /** The kinds of start. */
-export { adjusting } from "./adjusting";
+export { adjusting, SETTING_THE_SEAT } from "./adjusting";
 export { ontoBand } from "./bands";
 export { downToFloor, inPlace, stepIn, upToBar } from "./bodyweight";
 export { fromAnchor, fromPulley } from "./cables";
 export { barOverHips, offAStand } from "./freeWeights";
 export { intoLegPress, intoSeatedPress, sittingFromTheSide } from "./legPress";
+export { leanOnHands } from "./leaning";
 export { liftLandmine } from "./landmine";
 export { ARMS_DOWN, SQUARE, thenTurn } from "./onTheFeet";
 export { offTheFloor } from "./offTheFloor";
@@ -13,10 +14,11 @@ export {
   carriedTo,
   dipAndLift,
   downOntoBench,
+  kneeOntoBench,
   ontoChestPad,
   SEAT_FROM_BEHIND,
 } from "./pads";
-export { benchFromRack, benchInSmith } from "./racks";
+export { benchFromRack, benchInSmith, offSafetyArms } from "./racks";
 export { sitDown, sitWithBar } from "./seats";
 export { like, standing } from "./stances";
 export { offSmithHooks, outOfRack } from "./standingRacks";

@@ -48,7 +48,7 @@ export const liftLandmine =
     const down = bentTo(height);
     const from = standing({ at: down.at }, { ...lift.feet, footZ: 0 });
     const say = "Lower the end of the bar to the floor with a flat back, then let go.";
-    if (held.y < AT_THE_HIPS + 0.1)
+    if (held.y < AT_THE_HIPS + 0.1 && lift.film.setup.support.on === "feet")
       return { from, beats: { grip: [down], lift: [lift.ready] }, finish: { say } };
     const up = like(
       onArc(AT_THE_HIPS, { knee: 14, pitch: 18, handUp: -0.8, handForward: 0.5 }),

@@ -5,13 +5,13 @@ import type { Prop } from "../../props/types";
 import { vec, Y } from "../../rig/math";
 import { restingLevel } from "../../rig/parts";
 import { bend, placing, touch } from "../kit/rules";
-import { ALL_FOURS, STRIDING } from "../kit/setups";
+import { ALL_FOURS, onOneLeg, STRIDING } from "../kit/setups";
 import { adjusting } from "./adjusting";
 import { bottomOf, loadAt } from "./carrying";
-import { takingAt } from "./freeWeights";
 import { sitDown } from "./seats";
 import { boundsOf, like, OPEN, standing, type Change, type Lift } from "./stances";
 import type { Kind, Way } from "./start";
+import { takingAt } from "./weightStand";
 
 /** Stands for a free weight, where a stance holds it: two under a bar, or one under each dumbbell. A machine needs none. */
 function standsUnder(lift: Lift, stance: Stance): Prop[] {
@@ -128,6 +128,16 @@ export const carriedTo =
       view: [at[0] < 0 ? -70 : 70, 12],
     };
   };
+
+/** Beside the bench, and the right knee up onto it. */
+export const kneeOntoBench = () =>
+  carriedTo([0.8, 0.1], (carrying) => {
+    const beside = like(carrying, { stance: 0.08 }, { at: [0.21, -0.02] });
+    return [
+      beside,
+      like(beside, { ...onOneLeg("L"), stance: 0.08, legR: "plumb", hipR: 46, kneeR: 126, pitch: 30 }),
+    ];
+  });
 
 /** Before sitting astride it, the athlete raises the seat from behind. */
 export const SEAT_FROM_BEHIND = adjusting("seat", {

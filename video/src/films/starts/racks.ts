@@ -3,10 +3,12 @@ import type { Stance } from "../../motion/acts/types";
 import { smithHooks, smithStops } from "../../props/kit/catches";
 import { rack, UPRIGHT_X } from "../../props/kit/stations";
 import type { Prop } from "../../props/types";
+import type { Triple } from "../../rig/math";
 import { beforeSetting, setting } from "./adjusting";
-import { lyingBack, sittingDown } from "./seats";
-import { bothHands, like, movedHands, type Lift } from "./stances";
-import type { Kind, Way } from "./start";
+import { gettingDown, isDeclined, isOnFloor } from "./gettingDown";
+import { isLying, lyingBack } from "./seats";
+import { bothHands, like, type Lift } from "./stances";
+import type { Beats, Kind, Way } from "./start";
 
 /** From the middle of an upright to a bar on its hook. */
 export const ON_HOOK = 0.075;
@@ -38,84 +40,173 @@ export function smithStuck(lift: Lift, after: readonly Stance[]): NonNullable<Wa
   };
 }
 
-/** Lying under a bar: sit, lie back, set what catches the bar and take hold. */
-function lyingUnder(lift: Lift, racked: Stance, part: string, grab: readonly [number, number, number]) {
-  const [from, ...sit] = sittingDown(lift);
-  const lying = lift.letGo(lift.ready, { raise: 20, spread: 12, elbow: 85, palm: 20 });
-  const set = setting(lift, lying, part, bothHands(grab), [0, 0.06, 0], { palm: 0, flare: 60 });
-  const [start, ...lie] = beforeSetting(set, from, ...sit, lyingBack(lift), lying);
-  return { from: start!, lie, set, lying, grip: [racked] };
+/** The lift with the bar at its highest, and at its lowest. */
+function endsOf(lift: Lift): [top: Stance, bottom: Stance] {
+  const turn: Stance = { lift: 1, holding: true };
+  return lift.film.effort === "back" ? [lift.ready, turn] : [turn, lift.ready];
 }
 
-/** For a press on a bench, from a rack. Beats: `lie`, `safeties`, `grip`, `unrack`. */
-export const benchFromRack = (): Kind => (lift) => {
-  const top = lift.where("hand");
-  const eyes = lift.where("head").z + 0.02;
-  const lifted = like(
-    lift.ready,
-    { flare: 50 },
-    { hands: bothHands([lift.where("handL").x, top.y - 0.06, eyes]) },
-  );
-  const racked = like(lifted, {}, { hands: movedHands(lifted.hands!, [0, -0.03, 0]) });
-  const bottom: Stance = { lift: 1, holding: true };
-  const chest = lift.where("hand", bottom);
-  const safeties = chest.y - 0.005;
-  const { from, lie, set, lying, grip } = lyingUnder(lift, racked, "safeties", [
-    UPRIGHT_X - 0.07,
-    safeties - 0.02,
-    chest.z + 0.08,
-  ]);
-  const onArms = (z: number) => ({ holding: true, hands: bothHands([lift.where("handL").x, safeties, z]) });
-  const flat = like(bottom, { round: 6, retract: 0 }, onArms(chest.z + 0.02));
-  const hips = lift.where("hips").z;
-  const z = eyes - ON_HOOK;
-  const holdingBar = (stance: Stance, along: number) => ({
-    ...lift.reaching(stance, onArms(along).hands, "bar", { palm: lift.body.values.L.palm, flare: 50 }),
-    holding: true,
+/** Under a bar, the hands set what catches it. */
+function settingCatches(lift: Lift, part: string, grab: Triple) {
+  const resting = lift.letGo(lift.ready, {
+    raise: isOnFloor(lift) ? 32 : 20,
+    spread: 12,
+    elbow: 85,
+    palm: 20,
   });
   return {
-    from,
-    beats: { lie, safeties: set, grip, unrack: [lifted, lift.ready] },
+    resting,
+    set: setting(lift, resting, part, bothHands(grab), [0, 0.06, 0], {
+      palm: 0,
+      flare: isOnFloor(lift) ? 105 : 60,
+    }),
+  };
+}
+
+/** From standing to the lift's seat or bench, short of settling back. */
+function approaching(lift: Lift): Stance[] {
+  const { sit, leaning } = gettingDown(lift);
+  return isLying(lift) ? [...sit, leaning()] : sit;
+}
+
+/** The hands are on a bar at that height, so far along. */
+const barAt = (lift: Lift, y: number, z: number) => ({
+  holding: true,
+  hands: bothHands([lift.where("handL").x, y, z]),
+});
+
+/** Sitting up, a bar that will not go up is put on safety arms just ahead. */
+function ontoArmsAhead(lift: Lift, down: Stance, resting: Stance): Way["stuck"] {
+  return {
+    from: { lift: 0.5, holding: true },
+    view: [55, 12],
+    beats: {
+      "If the bar stalls, lower it in front of you. Never let it go behind your head.": [lift.ready],
+      "Tip it forward onto the safety arms, and only then let go.": [down, resting],
+    },
+  };
+}
+
+/** Lying, the chest sinks from under the bar, which is then rolled away where the legs leave room. */
+function ontoArmsBelow(lift: Lift, bottom: Stance, safeties: number, resting: Stance): Way["stuck"] {
+  const hips = lift.where("hips").z;
+  const flat = like(
+    bottom,
+    { round: 6, retract: 0 },
+    barAt(lift, safeties, lift.where("hand", bottom).z + 0.02),
+  );
+  const isArched = lift.body.values.trunk.round < 0;
+  const lower = isArched
+    ? "If the bar stalls, lower it to your chest and flatten your back: the safety arms take it."
+    : "If the bar stalls, lower it until the safety arms take it.";
+  const rolled = (stance: Stance, along: number) => ({
+    ...lift.reaching(stance, barAt(lift, safeties, along).hands, "bar", {
+      palm: lift.body.values.L.palm,
+      flare: lift.body.values.L.palm < 0 ? 10 : 50,
+    }),
+    holding: true,
+  });
+  const away: Beats =
+    isDeclined(lift) || isOnFloor(lift)
+      ? {
+          "Let go, and ask for help to lift it off. Never roll it toward your neck.": [
+            like(resting, { raise: 12, spread: 30, elbow: 14 }),
+          ],
+        }
+      : {
+          "Roll it toward your hips, never your neck, and sit up.": [
+            rolled(flat, hips),
+            rolled(lyingBack(lift), hips + 0.14),
+            rolled(lift.sitting(), hips + 0.26),
+          ],
+        };
+  return { from: { lift: 0.7, holding: true }, view: [50, 16], beats: { [lower]: [bottom, flat], ...away } };
+}
+
+/** For a press from a rack, lying on a bench or the floor, or sitting up. Beats: `lie`, `safeties`, `grip`, `unrack`. */
+export const benchFromRack = (): Kind => (lift) => {
+  const [top, bottom] = endsOf(lift);
+  const [high, low] = [lift.where("hand", top), lift.where("hand", bottom)];
+  const eyes = lift.where("head").z + (isDeclined(lift) ? -0.02 : isLying(lift) ? 0.02 : -0.1);
+  const lifted = like(
+    top,
+    { flare: Math.min(50, lift.body.values.L.flare + 10) },
+    barAt(lift, high.y - 0.06, eyes),
+  );
+  const racked = like(lifted, {}, barAt(lift, high.y - 0.09, eyes));
+  const safeties = low.y - (isOnFloor(lift) ? 0 : isLying(lift) ? 0.005 : 0.04);
+  const { resting, set } = settingCatches(lift, "safeties", [
+    UPRIGHT_X - 0.07,
+    safeties - 0.02,
+    low.z + (isOnFloor(lift) ? 0.25 : 0.08),
+  ]);
+  const [from, ...lie] = beforeSetting(set, ...approaching(lift), resting);
+  const z = eyes - ON_HOOK;
+  const pressed = top === lift.ready ? [] : [top];
+  return {
+    from: from!,
+    beats: {
+      lie,
+      safeties: set,
+      grip: [...(lift.where("handL").x < 0.3 ? [resting] : []), racked],
+      unrack: [lifted, ...pressed, lift.ready],
+    },
     finish: {
       say: "Lock your arms, move the bar back to the uprights, then lower it onto the hooks.",
-      moves: [lifted, racked, lying],
+      lastRep: [],
+      moves: [...pressed, lifted, racked, resting],
     },
     view: [50, 18],
-    stuck: {
-      from: { lift: 0.7, holding: true },
-      view: [50, 16],
-      beats: {
-        "If the bar stalls, lower it to your chest and flatten your back: the safety arms take it.": [
-          bottom,
-          flat,
-        ],
-        "Roll it towards your hips, never your neck, and sit up.": [
-          holdingBar(flat, hips),
-          holdingBar(lyingBack(lift), hips + 0.14),
-          holdingBar(lift.sitting(), hips + 0.26),
-        ],
-      },
-    },
-    props: withRack(lift, rack({ z, hooks: lift.where("hand", racked).y, safeties, reach: hips + 0.36 - z })),
+    stuck: isLying(lift)
+      ? ontoArmsBelow(lift, bottom, safeties, resting)
+      : ontoArmsAhead(lift, like(lift.ready, {}, barAt(lift, safeties, low.z + 0.14)), resting),
+    props: withRack(
+      lift,
+      rack({ z, hooks: lift.where("hand", racked).y, safeties, reach: lift.where("hips").z + 0.36 - z }),
+    ),
+  };
+};
+
+/** For a press sitting on the floor, whose bar waits on a rack's safety arms. Beats: `sit`, `grip`, `unrack`. */
+export const offSafetyArms = (): Kind => (lift) => {
+  const { y, z } = lift.where("hand");
+  const safeties = y - 0.06;
+  const down = like(lift.ready, { pitch: 4 }, barAt(lift, safeties, z + 0.18));
+  const resting = lift.letGo(lift.ready, { raise: 10, spread: 18, elbow: 45, palm: 60 });
+  return {
+    from: like(resting, { hipY: 0.016, pitch: -14, knee: 50, hip: 112, hipOut: 6 }, { at: [0, -0.2] }),
+    beats: { sit: [resting], grip: [down], unrack: [lift.ready] },
+    finish: { say: "Lower the bar to your shoulders, then set it on the safety arms." },
+    view: [50, 14],
+    stuck: ontoArmsAhead(lift, down, resting),
+    props: withRack(lift, rack({ z: -0.42, hooks: 1, safeties, reach: z + 0.8 })),
   };
 };
 
 /** For a press on a bench in a Smith machine, which brings its own stops. Beats: `lie`, `stops`, `grip`, `unrack`. */
 export const benchInSmith = (): Kind => (lift) => {
-  const { x, y, z } = lift.where("handL");
-  const low = like(lift.ready, {}, { hands: bothHands([x, y - 0.03, z]) });
+  const [top] = endsOf(lift);
+  const { y, z } = lift.where("hand", top);
+  const low = like(top, {}, barAt(lift, y - 0.03, z));
   const stops = lift.lowest("hand") - 0.12;
-  const { set, lying } = lyingUnder(lift, low, "stops", [0.57, stops + 0.02, z + 0.02]);
-  // The bar hangs over the chest, in the way of a head that lies back, so the film opens with the athlete under it.
-  const [from, ...lie] = beforeSetting(set, like(lying, { footZ: lift.feet.footZ + 0.2, elbow: 60 }), lying);
+  const { set, resting } = settingCatches(lift, "stops", [0.57, stops + 0.02, z + 0.02]);
+  // The bar hangs over the chest, in the way of a head that lies back, so a lying film opens with the athlete under it.
+  const before = isLying(lift)
+    ? [like(resting, { footZ: lift.feet.footZ + 0.2, elbow: 60 })]
+    : approaching(lift);
+  const [from, ...lie] = beforeSetting(set, ...before, resting);
   const racked = hooked(lift, low);
   const stalled = lift.where("hand", { lift: 0.6, holding: true }).y;
+  const pressed = top === lift.ready ? [] : [top];
   return {
     from: onHooks(from!),
     beats: { lie: lie.map(onHooks), stops: set.map(onHooks), grip: [racked], unrack: [low, lift.ready] },
-    finish: { say: HOOK_IT, moves: [low, racked, onHooks(lying)] },
+    finish: { say: HOOK_IT, lastRep: [], moves: [...pressed, low, racked, onHooks(resting)] },
     view: [40, 20],
-    stuck: smithStuck(lift, [lift.letGo(lift.ready, { raise: 0, spread: 40, elbow: 50 })]),
+    stuck: {
+      ...smithStuck(lift, [lift.letGo(lift.ready, { raise: 0, spread: 40, elbow: 50 })]),
+      from: endsOf(lift)[1],
+    },
     props: [...lift.film.props, smithStops(stops, z)],
     scenery: [smithHooks([y - 0.03, stalled], z)],
   };

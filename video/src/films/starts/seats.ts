@@ -36,7 +36,7 @@ const LYING = -45;
 export const isLying = ({ body }: Lift) => body.values.trunk.pitch < LYING;
 
 /** Feet on either side of a seat. */
-const ASTRIDE = { stance: 0.29, toeOut: 10 };
+export const ASTRIDE = { stance: 0.29, toeOut: 10 };
 const BEHIND_SEAT = -0.42;
 
 const fittingsOf = (lift: Lift) =>

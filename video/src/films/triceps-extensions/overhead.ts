@@ -6,9 +6,11 @@ import {
   dumbbell,
   dumbbellAt,
   flatBench,
+  fromPulley,
   kettlebellByHorns,
   LIFT_FIRST,
   LOWER_FIRST,
+  offAStand,
   RIGHT_HAND_ON_HIP,
   seated,
   SIDE,
@@ -25,6 +27,9 @@ import { BARELY_LOWERS, elbowsFlare, FISTS_SWUNG, NO_LOCKOUT, upperArmsMove } fr
 const ON_PALMS = at("hand", { tilt: 0, offset: [0, -0.066, -0.015], spin: [0, 0, 90] });
 
 export const ARCHES: Mistake = { ...throughout(BACK_ARCHES), always: { round: -36, pitch: -8 } };
+
+/** The athlete turns away under the rope or band. */
+export const HANDS_OVERHEAD = { handUp: 0.88, handForward: 0.12, handOut: 0.1, shrug: 20 };
 
 export const LUNGING_AWAY: Setup = {
   ...STRIDING,
@@ -43,6 +48,10 @@ export const LUNGING_AWAY: Setup = {
 export const OVERHEAD_EXTENSIONS: Films = {
   "overhead-cable-triceps-extension": {
     ...LIFT_FIRST,
+    start: {
+      by: fromPulley({ sets: true, hangs: 0.34, carry: HANDS_OVERHEAD }),
+      lines: ["pulley", "grip", "stepBack"],
+    },
     setup: LUNGING_AWAY,
     keys: [
       { elbow: 115, handOut: 0.08 },
@@ -52,6 +61,10 @@ export const OVERHEAD_EXTENSIONS: Films = {
     views: [[38, 4], SIDE],
     guide: "elbows",
     focus: "hand",
+    captions: {
+      grip: "Little fingers against the knots, palms facing.",
+      angle: "The upper arms stay beside the ears while the forearms swing forward.",
+    },
     mistakes: {
       elbowsFlare: atStart(elbowsFlare({ flare: 60, handOut: 0.05 }, [10, 6])),
       backArches: { ...ARCHES, always: { round: -42, pitch: 2 } },
@@ -60,6 +73,7 @@ export const OVERHEAD_EXTENSIONS: Films = {
   },
   "seated-overhead-dumbbell-extension": {
     ...LOWER_FIRST,
+    start: { by: offAStand(), lines: ["take", "raise"] },
     setup: {
       ...seated(),
       arms: { ...FISTS_SWUNG, hold: "open", cupped: true },
@@ -78,6 +92,7 @@ export const OVERHEAD_EXTENSIONS: Films = {
       [110, 6],
     ],
     guide: "elbows",
+    captions: { angle: "The upper arms stay beside the ears while the weight sinks behind the head." },
     mistakes: {
       elbowsFlare: elbowsFlare({ flare: 62, handOut: 0.03 }, [10, 8]),
       backArches: ARCHES,
@@ -86,6 +101,7 @@ export const OVERHEAD_EXTENSIONS: Films = {
   },
   "one-arm-overhead-dumbbell-extension": {
     ...LOWER_FIRST,
+    start: { by: offAStand(), lines: ["take", "raise"] },
     setup: {
       ...STANDING,
       ...RIGHT_HAND_ON_HIP,
@@ -104,6 +120,10 @@ export const OVERHEAD_EXTENSIONS: Films = {
     ],
     guide: "path",
     focus: "handL",
+    captions: {
+      grip: "Thumb around the handle: it passes behind your head.",
+      angle: "The weight swings behind the head, round an elbow that points up.",
+    },
     mistakes: {
       leansSideways: {
         always: { sideBend: -28, hipX: 0.04 },
@@ -119,7 +139,8 @@ export const OVERHEAD_EXTENSIONS: Films = {
   },
   "kettlebell-overhead-triceps-extension": {
     ...LOWER_FIRST,
-    setup: { ...STANDING, arms: FISTS_SWUNG, stance: 0.16, handOut: 0.085, shrug: 22, neck: 10 },
+    start: { by: offAStand(), lines: ["take", "raise"] },
+    setup: { ...STANDING, arms: FISTS_SWUNG, stance: 0.16, handOut: 0.11, shrug: 22, neck: 10 },
     keys: [
       { raise: 172, elbow: 10 },
       { raise: 172, elbow: 104, flare: 14 },
@@ -127,6 +148,10 @@ export const OVERHEAD_EXTENSIONS: Films = {
     props: [kettlebellByHorns()],
     views: [[52, 4], SIDE],
     guide: "elbows",
+    captions: {
+      grip: "A full fist round each side of the handle.",
+      angle: "The elbows point up and the ribs stay down as the bell goes behind.",
+    },
     mistakes: {
       elbowsFlare: elbowsFlare({ flare: 50, handOut: 0.045 }, [10, 8]),
       backArches: ARCHES,

@@ -14,6 +14,7 @@ import {
   handle,
   handleEnd,
   KNEE_ON_BENCH,
+  kneeOntoBench,
   leansBack,
   lever,
   LIFT_FIRST,
@@ -26,6 +27,7 @@ import {
   ruled,
   seated,
   SIDE,
+  sitDown,
   stackFor,
   STANDING,
   STRIDING,
@@ -65,7 +67,7 @@ function tricepsMachine(): Prop {
       post(column, [0.08, 0.4]),
       floorRail(column, at(column, { x: 0 })),
     ),
-    stackFor("hand", [-0.72, 0.3]),
+    stackFor("hand", [-0.72, 0.85]),
   );
 }
 
@@ -116,6 +118,10 @@ export const PUSHDOWNS: Films = {
       [118, 8],
       [55, 10],
     ],
+    captions: {
+      grip: "Thumbs around the bar, wrists straight.",
+      angle: "The elbows stay at the sides, and only the forearms move.",
+    },
     mistakes: {
       elbowsDriftForward: ELBOWS_DRIFT,
       leansForward: {
@@ -158,19 +164,39 @@ export const PUSHDOWNS: Films = {
       [118, 8],
       [55, 10],
     ],
+    captions: {
+      grip: "Little fingers against the knots, wrists straight.",
+      angle: "The ends of the rope part at the bottom, with the elbows still.",
+    },
     mistakes: {
       elbowsFlare: throughout(elbowsFlare({ flare: 45, handOut: 0.04 }, [180, 8], 18)),
       halfRange: NO_LOCKOUT,
       elbowsDriftForward: ELBOWS_DRIFT,
     },
   },
-  "one-arm-reverse-grip-pushdown": ONE_ARM_PUSHDOWN,
+  "one-arm-reverse-grip-pushdown": {
+    ...ONE_ARM_PUSHDOWN,
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "Palm up, thumb around the handle, wrist straight.",
+      angle: "The hand swings round an elbow that stays against the ribs.",
+    },
+  },
   "dumbbell-triceps-kickback": {
     ...LEFT_ARM_EXTENSION,
+    start: {
+      by: kneeOntoBench(),
+      until: { elbow: { raiseL: 78, elbowL: 6 } },
+      lines: ["take", "place", "elbow"],
+    },
     setup: { ...KNEE_ON_BENCH, raiseL: -14, spreadL: 17 },
     keys: [{ elbowL: 92 }, { elbowL: 4 }],
     props: [dumbbell("L"), BENCH_UNDER_KNEE],
     views: [[65, 14], SIDE],
+    captions: {
+      grip: "Palm in, with the wrist straight.",
+      angle: "The upper arm stays level, and only the forearm swings back.",
+    },
     mistakes: {
       elbowsDrop: { ...KICKBACK_ELBOW_DROPS, always: { raiseL: 48, spreadL: 8 } },
       torsoTwists: torsoTwists({ twist: 38 }, [10, 12]),
@@ -178,6 +204,7 @@ export const PUSHDOWNS: Films = {
   },
   "cable-triceps-kickback": {
     ...LEFT_ARM_EXTENSION,
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
     setup: {
       ...ruled(STRIDING, placing(balance("hipZ"))),
       ...RIGHT_HAND_RESTS,
@@ -194,6 +221,10 @@ export const PUSHDOWNS: Films = {
     keys: [{ elbowL: 95 }, { elbowL: 4 }],
     props: [cableStation({ pulley: [0.3, 0.35, 0.75], attachment: "handle", side: "L" })],
     views: [[60, 10], SIDE],
+    captions: {
+      grip: "Palm in, wrist in line with the forearm.",
+      angle: "The elbow stays high and still while the arm straightens behind you.",
+    },
     mistakes: {
       elbowsDrop: KICKBACK_ELBOW_DROPS,
       torsoSwings: leansBack({ pitch: -32, raiseL: -8, handUpR: 0.14, handForwardR: -0.07 }, 45),
@@ -201,10 +232,19 @@ export const PUSHDOWNS: Films = {
   },
   "machine-triceps-extension": {
     ...EXTENSION,
+    start: {
+      by: sitDown(),
+      amend: { 4: { pitch: -24, spread: 10, elbow: 130 }, 5: { pitch: -14, spread: 0, elbow: 130 } },
+      lines: ["sit", "grip"],
+    },
     setup: { ...seated(0.46), pitch: 8, raise: 70, spread: 0, footZ: 0.5 },
     keys: [{ elbow: 118 }, { elbow: 8 }],
     props: [tricepsMachine()],
     views: [[50, 14], SIDE],
+    captions: {
+      grip: "Palms in, pushing with the edge of each hand.",
+      angle: "The elbows stay on the pad, in line with the pivot.",
+    },
     mistakes: {
       elbowsLift: upperArmsMove(
         { end: { raise: 21, shrug: 4, pitch: -3 } },
@@ -215,10 +255,16 @@ export const PUSHDOWNS: Films = {
   },
   "one-arm-cable-pushdown": {
     ...ONE_ARM_PUSHDOWN,
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
     setup: { ...ONE_ARM_PUSHDOWN.setup, palmL: 85 },
+    captions: {
+      grip: "Palm down, knuckles in line with the forearm.",
+      angle: "Only the forearm moves, and the shoulders stay square to the stack.",
+    },
   },
   "cross-cable-triceps-extension": {
     ...EXTENSION,
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
     setup: { ...STANDING, knee: 10, pitch: 8, raise: 42, spread: 28, rotate: -52 },
     keys: [{ elbow: 112 }, { elbow: 8 }],
     props: [cableStation({ pulley: [-0.55, 2, 0.95], attachment: "handle", side: "both" })],
@@ -227,6 +273,10 @@ export const PUSHDOWNS: Films = {
       [0, 8],
     ],
     focus: "handL",
+    captions: {
+      grip: "Wrists straight, in line with the cables.",
+      angle: "The elbows stay put while the forearms open down and out.",
+    },
     mistakes: {
       upperArmsSwing: upperArmsMove(
         { start: { raise: 34, spread: 6 }, end: { raise: -38 } },

@@ -139,7 +139,7 @@ export function kettlebell(hands: Side | "each" | "both", carriage: Carriage = "
 /** A horn runs through each fist, at `handOut` 0.09. The ball is beyond the knuckles at 0, and the thumbs at -90. */
 export const kettlebellByHorns = (tip = -90) => ({
   ...kettlebell("both"),
-  at: at("hand", { spin: [tip, 0, 0], local: [0, 0.05, 0] }),
+  at: at("hand", { spin: [tip, 0, 0], unlessHanging: true, local: [0, 0.05, 0] }),
 });
 
 /** A bar from `hinge`, 0.07 off the floor, to `end`. An `orbit` rule keeps its length. */
