@@ -6,7 +6,36 @@ export default {
         "Lock your arms, move the bar back to the uprights, then lower it onto the hooks."
       ],
       "exerciseIds": [
-        "barbell-bench-press"
+        "barbell-bench-press",
+        "incline-barbell-bench-press",
+        "decline-barbell-bench-press",
+        "close-grip-bench-press",
+        "reverse-grip-bench-press",
+        "barbell-floor-press",
+        "wide-grip-bench-press",
+        "seated-barbell-overhead-press",
+        "jm-press"
+      ]
+    },
+    {
+      "lines": [
+        "Lower the dumbbells to your chest, tuck your chin and rock up to sitting."
+      ],
+      "exerciseIds": [
+        "dumbbell-bench-press",
+        "incline-dumbbell-press",
+        "decline-dumbbell-press",
+        "dumbbell-floor-press",
+        "neutral-grip-dumbbell-bench-press",
+        "incline-neutral-grip-dumbbell-press",
+        "dumbbell-squeeze-press",
+        "dumbbell-fly",
+        "incline-dumbbell-fly",
+        "decline-dumbbell-fly",
+        "dumbbell-floor-fly",
+        "dumbbell-skull-crusher",
+        "tate-press",
+        "dumbbell-floor-skull-crusher"
       ]
     },
     {
@@ -14,7 +43,16 @@ export default {
         "Lower the weight to your chest, tuck your chin and rock up to sitting."
       ],
       "exerciseIds": [
-        "dumbbell-bench-press"
+        "one-arm-dumbbell-bench-press",
+        "one-arm-kettlebell-floor-press",
+        "two-hand-kettlebell-floor-press",
+        "dumbbell-pullover",
+        "kettlebell-floor-pullover",
+        "barbell-pullover",
+        "dumbbell-floor-pullover",
+        "ez-bar-skull-crusher",
+        "incline-barbell-skull-crusher",
+        "barbell-skull-crusher"
       ]
     },
     {
@@ -23,16 +61,23 @@ export default {
       ],
       "exerciseIds": [
         "machine-chest-press",
+        "incline-machine-press",
+        "plate-loaded-chest-press",
+        "machine-shoulder-press",
+        "plate-loaded-shoulder-press",
         "machine-pulldown",
         "machine-row",
         "machine-high-row",
         "chest-supported-t-bar-row",
         "plate-loaded-row",
         "plate-loaded-low-row",
+        "pec-deck",
+        "machine-pullover",
         "machine-lateral-raise",
         "reverse-pec-deck",
         "machine-preacher-curl",
         "machine-curl",
+        "machine-triceps-extension",
         "leg-extension"
       ]
     },
@@ -42,6 +87,9 @@ export default {
       ],
       "exerciseIds": [
         "smith-machine-bench-press",
+        "smith-machine-incline-press",
+        "smith-machine-close-grip-bench-press",
+        "smith-machine-shoulder-press",
         "smith-machine-row",
         "smith-machine-shrug",
         "smith-machine-squat",
@@ -49,6 +97,69 @@ export default {
         "smith-machine-reverse-lunge",
         "smith-machine-romanian-deadlift",
         "smith-machine-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Walk each handle back until its stack rests. Never let one fly."
+      ],
+      "exerciseIds": [
+        "standing-cable-chest-press",
+        "cable-bench-press",
+        "cable-crossover",
+        "low-to-high-cable-fly",
+        "lying-cable-fly",
+        "cable-reverse-fly",
+        "cable-y-raise",
+        "high-cable-curl",
+        "cross-cable-triceps-extension"
+      ]
+    },
+    {
+      "lines": [
+        "Guide the cable back until the stack rests, then let go."
+      ],
+      "exerciseIds": [
+        "one-arm-cable-chest-press",
+        "half-kneeling-one-arm-pulldown",
+        "kneeling-rope-pulldown",
+        "standing-cable-row",
+        "straight-arm-pulldown",
+        "rope-straight-arm-pulldown",
+        "cable-front-raise",
+        "cable-lateral-raise",
+        "face-pull",
+        "cable-upright-row",
+        "cable-shrug",
+        "cable-curl",
+        "rope-hammer-curl",
+        "bayesian-cable-curl",
+        "reverse-cable-curl",
+        "one-arm-cable-curl",
+        "cable-wrist-curl",
+        "cable-pushdown",
+        "rope-pushdown",
+        "one-arm-reverse-grip-pushdown",
+        "overhead-cable-triceps-extension",
+        "cable-triceps-kickback",
+        "one-arm-cable-pushdown"
+      ]
+    },
+    {
+      "lines": [
+        "Walk in until the band is slack before you let go."
+      ],
+      "exerciseIds": [
+        "band-chest-press",
+        "band-lat-pulldown",
+        "one-arm-band-row",
+        "band-chest-fly",
+        "band-straight-arm-pulldown",
+        "one-arm-band-fly",
+        "band-reverse-fly",
+        "band-face-pull",
+        "band-pushdown",
+        "band-overhead-triceps-extension"
       ]
     },
     {
@@ -86,6 +197,7 @@ export default {
       ],
       "exerciseIds": [
         "barbell-overhead-press",
+        "push-press",
         "barbell-shrug",
         "barbell-back-squat",
         "barbell-front-squat",
@@ -102,10 +214,84 @@ export default {
     },
     {
       "lines": [
+        "Lower the dumbbells to your shoulders, then to your thighs, before you stand."
+      ],
+      "exerciseIds": [
+        "seated-dumbbell-shoulder-press",
+        "arnold-press",
+        "seated-neutral-grip-dumbbell-press"
+      ]
+    },
+    {
+      "lines": [
+        "Step up to the stand, and bend your knees to put the weight down."
+      ],
+      "exerciseIds": [
+        "standing-dumbbell-shoulder-press",
+        "one-arm-dumbbell-shoulder-press",
+        "bent-over-dumbbell-row",
+        "barbell-rear-delt-row",
+        "split-stance-dumbbell-row",
+        "standing-upward-dumbbell-fly",
+        "dumbbell-front-raise",
+        "barbell-front-raise",
+        "dumbbell-lateral-raise",
+        "one-arm-dumbbell-lateral-raise",
+        "bent-over-reverse-fly",
+        "barbell-upright-row",
+        "dumbbell-upright-row",
+        "dumbbell-shrug",
+        "plate-front-raise",
+        "dumbbell-curl",
+        "hammer-curl",
+        "cross-body-hammer-curl",
+        "barbell-curl",
+        "ez-bar-curl",
+        "reverse-barbell-curl",
+        "kettlebell-curl",
+        "reverse-dumbbell-curl",
+        "one-arm-overhead-dumbbell-extension",
+        "kettlebell-overhead-triceps-extension",
+        "goblet-squat",
+        "goblet-box-squat",
+        "heels-elevated-goblet-squat",
+        "dumbbell-squat",
+        "dumbbell-front-squat",
+        "dumbbell-sumo-squat",
+        "dumbbell-split-squat",
+        "bulgarian-split-squat",
+        "dumbbell-reverse-lunge",
+        "dumbbell-lunge",
+        "walking-lunge",
+        "goblet-curtsy-lunge",
+        "goblet-lateral-lunge",
+        "dumbbell-step-up",
+        "dumbbell-deadlift",
+        "dumbbell-romanian-deadlift",
+        "dumbbell-stiff-leg-deadlift",
+        "staggered-stance-romanian-deadlift",
+        "dumbbell-single-leg-romanian-deadlift",
+        "dumbbell-good-morning",
+        "dumbbell-calf-raise",
+        "single-leg-dumbbell-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Stand up with the weight at your shoulder, then put it back."
+      ],
+      "exerciseIds": [
+        "half-kneeling-dumbbell-press"
+      ]
+    },
+    {
+      "lines": [
         "Lower the weight to the floor with a flat back, then let go."
       ],
       "exerciseIds": [
         "one-arm-kettlebell-press",
+        "double-kettlebell-press",
+        "bottoms-up-kettlebell-press",
         "barbell-row",
         "underhand-barbell-row",
         "pendlay-row",
@@ -137,6 +323,46 @@ export default {
     },
     {
       "lines": [
+        "Lower the bar to your shoulders, then set it on the safety arms."
+      ],
+      "exerciseIds": [
+        "z-press"
+      ]
+    },
+    {
+      "lines": [
+        "Lower the end of the bar to the floor with a flat back, then let go."
+      ],
+      "exerciseIds": [
+        "standing-landmine-press",
+        "half-kneeling-landmine-press",
+        "t-bar-row",
+        "meadows-row",
+        "landmine-squat"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your hands until the band is slack, and only then step off it."
+      ],
+      "exerciseIds": [
+        "band-overhead-press",
+        "bent-over-band-row",
+        "low-to-high-band-fly",
+        "band-lateral-raise",
+        "band-front-raise",
+        "band-shrug",
+        "band-curl",
+        "band-hammer-curl",
+        "band-squat",
+        "band-split-squat",
+        "band-deadlift",
+        "band-romanian-deadlift",
+        "band-calf-raise"
+      ]
+    },
+    {
+      "lines": [
         "Let the pad rise, then step off one foot at a time before you let go."
       ],
       "exerciseIds": [
@@ -158,40 +384,6 @@ export default {
     },
     {
       "lines": [
-        "Guide the cable back until the stack rests, then let go."
-      ],
-      "exerciseIds": [
-        "half-kneeling-one-arm-pulldown",
-        "kneeling-rope-pulldown",
-        "standing-cable-row",
-        "cable-front-raise",
-        "cable-lateral-raise",
-        "face-pull",
-        "cable-upright-row",
-        "cable-shrug",
-        "cable-curl",
-        "rope-hammer-curl",
-        "bayesian-cable-curl",
-        "reverse-cable-curl",
-        "one-arm-cable-curl",
-        "cable-wrist-curl",
-        "cable-pushdown",
-        "rope-pushdown"
-      ]
-    },
-    {
-      "lines": [
-        "Walk in until the band is slack before you let go."
-      ],
-      "exerciseIds": [
-        "band-lat-pulldown",
-        "one-arm-band-row",
-        "band-reverse-fly",
-        "band-face-pull"
-      ]
-    },
-    {
-      "lines": [
         "Step down from the box, one foot at a time, before you let go."
       ],
       "exerciseIds": [
@@ -205,56 +397,8 @@ export default {
       "exerciseIds": [
         "one-arm-dumbbell-row",
         "spider-curl",
-        "one-arm-dumbbell-preacher-curl"
-      ]
-    },
-    {
-      "lines": [
-        "Step up to the stand, and bend your knees to put the weight down."
-      ],
-      "exerciseIds": [
-        "bent-over-dumbbell-row",
-        "barbell-rear-delt-row",
-        "split-stance-dumbbell-row",
-        "dumbbell-front-raise",
-        "barbell-front-raise",
-        "dumbbell-lateral-raise",
-        "one-arm-dumbbell-lateral-raise",
-        "bent-over-reverse-fly",
-        "barbell-upright-row",
-        "dumbbell-upright-row",
-        "dumbbell-shrug",
-        "plate-front-raise",
-        "dumbbell-curl",
-        "hammer-curl",
-        "cross-body-hammer-curl",
-        "barbell-curl",
-        "ez-bar-curl",
-        "reverse-barbell-curl",
-        "kettlebell-curl",
-        "reverse-dumbbell-curl",
-        "goblet-squat",
-        "goblet-box-squat",
-        "heels-elevated-goblet-squat",
-        "dumbbell-squat",
-        "dumbbell-front-squat",
-        "dumbbell-sumo-squat",
-        "dumbbell-split-squat",
-        "bulgarian-split-squat",
-        "dumbbell-reverse-lunge",
-        "dumbbell-lunge",
-        "walking-lunge",
-        "goblet-curtsy-lunge",
-        "goblet-lateral-lunge",
-        "dumbbell-step-up",
-        "dumbbell-deadlift",
-        "dumbbell-romanian-deadlift",
-        "dumbbell-stiff-leg-deadlift",
-        "staggered-stance-romanian-deadlift",
-        "dumbbell-single-leg-romanian-deadlift",
-        "dumbbell-good-morning",
-        "dumbbell-calf-raise",
-        "single-leg-dumbbell-calf-raise"
+        "one-arm-dumbbell-preacher-curl",
+        "dumbbell-triceps-kickback"
       ]
     },
     {
@@ -305,38 +449,10 @@ export default {
     },
     {
       "lines": [
-        "Lower the end of the bar to the floor with a flat back, then let go."
-      ],
-      "exerciseIds": [
-        "t-bar-row",
-        "meadows-row",
-        "landmine-squat"
-      ]
-    },
-    {
-      "lines": [
         "Bend your knees until the band is slack before you take it off your feet."
       ],
       "exerciseIds": [
         "seated-band-row"
-      ]
-    },
-    {
-      "lines": [
-        "Lower your hands until the band is slack, and only then step off it."
-      ],
-      "exerciseIds": [
-        "bent-over-band-row",
-        "band-lateral-raise",
-        "band-front-raise",
-        "band-shrug",
-        "band-curl",
-        "band-hammer-curl",
-        "band-squat",
-        "band-split-squat",
-        "band-deadlift",
-        "band-romanian-deadlift",
-        "band-calf-raise"
       ]
     },
     {
@@ -371,17 +487,8 @@ export default {
         "dumbbell-wrist-curl",
         "reverse-wrist-curl",
         "barbell-wrist-curl",
-        "barbell-reverse-wrist-curl"
-      ]
-    },
-    {
-      "lines": [
-        "Walk each handle back until its stack rests. Never let one fly."
-      ],
-      "exerciseIds": [
-        "cable-reverse-fly",
-        "cable-y-raise",
-        "high-cable-curl"
+        "barbell-reverse-wrist-curl",
+        "seated-overhead-dumbbell-extension"
       ]
     },
     {
@@ -407,6 +514,22 @@ export default {
       ],
       "exerciseIds": [
         "self-resisted-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Straighten your arms, walk your feet in and stand."
+      ],
+      "exerciseIds": [
+        "bodyweight-triceps-extension"
+      ]
+    },
+    {
+      "lines": [
+        "Straighten your arms and push yourself upright."
+      ],
+      "exerciseIds": [
+        "wall-triceps-extension"
       ]
     },
     {
@@ -667,19 +790,65 @@ export default {
     {
       "lines": [
         "If the bar stalls, lower it to your chest and flatten your back: the safety arms take it.",
-        "Roll it towards your hips, never your neck, and sit up."
+        "Roll it toward your hips, never your neck, and sit up."
       ],
       "exerciseIds": [
-        "barbell-bench-press"
+        "barbell-bench-press",
+        "incline-barbell-bench-press",
+        "close-grip-bench-press",
+        "reverse-grip-bench-press",
+        "wide-grip-bench-press",
+        "jm-press"
+      ]
+    },
+    {
+      "lines": [
+        "If the bar stalls, lower it until the safety arms take it.",
+        "Let go, and ask for help to lift it off. Never roll it toward your neck."
+      ],
+      "exerciseIds": [
+        "decline-barbell-bench-press",
+        "barbell-floor-press"
       ]
     },
     {
       "lines": [
         "If a rep stalls, lower the dumbbells and pull them in to your chest. Never drop them out wide.",
-        "Tip them towards your thighs and let their weight rock you up."
+        "Tip them toward your thighs, tuck your chin and rock up."
       ],
       "exerciseIds": [
-        "dumbbell-bench-press"
+        "dumbbell-bench-press",
+        "incline-dumbbell-press",
+        "decline-dumbbell-press",
+        "dumbbell-floor-press",
+        "neutral-grip-dumbbell-bench-press",
+        "incline-neutral-grip-dumbbell-press",
+        "dumbbell-squeeze-press",
+        "dumbbell-fly",
+        "incline-dumbbell-fly",
+        "decline-dumbbell-fly",
+        "dumbbell-floor-fly",
+        "dumbbell-skull-crusher",
+        "tate-press",
+        "dumbbell-floor-skull-crusher"
+      ]
+    },
+    {
+      "lines": [
+        "If a rep stalls, bring the weight to your chest, well clear of your face.",
+        "Tip it toward your thighs, tuck your chin and rock up."
+      ],
+      "exerciseIds": [
+        "one-arm-dumbbell-bench-press",
+        "one-arm-kettlebell-floor-press",
+        "two-hand-kettlebell-floor-press",
+        "dumbbell-pullover",
+        "kettlebell-floor-pullover",
+        "barbell-pullover",
+        "dumbbell-floor-pullover",
+        "ez-bar-skull-crusher",
+        "incline-barbell-skull-crusher",
+        "barbell-skull-crusher"
       ]
     },
     {
@@ -689,10 +858,34 @@ export default {
       ],
       "exerciseIds": [
         "smith-machine-bench-press",
+        "smith-machine-incline-press",
+        "smith-machine-close-grip-bench-press",
+        "smith-machine-shoulder-press",
         "smith-machine-squat",
         "smith-machine-bulgarian-split-squat",
         "smith-machine-reverse-lunge",
         "smith-machine-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "If the bar stalls, lower it in front of you. Never let it go behind your head.",
+        "Tip it forward onto the safety arms, and only then let go."
+      ],
+      "exerciseIds": [
+        "seated-barbell-overhead-press",
+        "z-press"
+      ]
+    },
+    {
+      "lines": [
+        "If a rep stalls, lower the dumbbells to your shoulders. Never let them fall back.",
+        "Turn your palms in and bring them down onto your thighs."
+      ],
+      "exerciseIds": [
+        "seated-dumbbell-shoulder-press",
+        "arnold-press",
+        "seated-neutral-grip-dumbbell-press"
       ]
     },
     {
