@@ -69,7 +69,9 @@ beforeEach(async () => {
 
 /** Takes what was logged since the last call. */
 const takeComplaints = () =>
-  complaints.flatMap((spy) => spy.mock.calls.splice(0)).map((call) => call.join(" "));
+  complaints
+    .flatMap((spy) => spy.mock.calls.splice(0))
+    .map((call) => call.map((part) => part?.cause ?? part).join(" "));
 
 afterEach(() => expect(takeComplaints()).toEqual([]));
 

@@ -230,7 +230,8 @@ test("Delete all data empties every table and the keychain, and keeps a store pu
   await deleteAllData();
   expect(Object.values(stored()).flat()).toEqual([]);
   expect([useProfile.getState().profile, useWorkout.getState().open, motto.get()]).toEqual([null, null, ""]);
-  expect(phone.keychain.size).toBe(0);
+  // The token goes once the backend has heard of the sign-out.
+  await vi.waitFor(() => expect(phone.keychain.size).toBe(0));
   expect(rows("SELECT id FROM entitlements WHERE premium")).toEqual([["store"]]);
   expect(Buffer.from(disk.database.export()).includes("build_muscle")).toBe(false);
 });
