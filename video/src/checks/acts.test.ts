@@ -3,6 +3,7 @@ import { loadAthlete } from "../athlete";
 import { FILMS } from "../films";
 import { block, inPlace, stepIn, STANDING } from "../films/kit";
 import { withActs } from "../films/starts/start";
+import { passagesOf } from "../motion/acts/act";
 import { checkActs } from "./acts";
 import { checkNamedProps } from "./namedProps";
 
@@ -66,4 +67,14 @@ it("names the beats when a line is tied to one that the start lacks", () => {
     start: { by: stepIn(), lines: ["stand", "grip"] },
   };
   expect(() => withActs(film)).toThrow("stand, ready");
+});
+
+it("leaves the second cable's handle at its pulley while the first is carried", () => {
+  const film = FILMS["high-cable-curl"];
+  const carrying = passagesOf(film, "setup").find(({ from, to }) => from.stance.without && to.stance.without);
+  const [before, after] = [0, 1].map((time) =>
+    carrying.frameAt(time).shapes.filter(({ role }) => role === "handle"),
+  );
+  expect(after[0].from.distanceTo(before[0].from)).toBeGreaterThan(0.1);
+  expect(after[1]).toEqual(before[1]);
 });

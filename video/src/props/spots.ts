@@ -109,10 +109,6 @@ export function locate(scene: Scene, spot: Spot): Transform {
   if ("against" in spot) return skinSpot(scene, spot.against, spot.face);
   if ("pivotOf" in spot) return pivotSpot(scene, spot.pivotOf, spot.towards, spot.length);
   const from = locate(scene, spot.between[0]);
-  const { share, hanging = share } = spot;
-  from.position.lerp(
-    locate(scene, spot.between[1]).position,
-    share + (hanging - share) * (scene.hanging ?? 0),
-  );
+  from.position.lerp(locate(scene, spot.between[1]).position, spot.share);
   return from;
 }

@@ -45,8 +45,7 @@ export type Spot =
   | ({ on: Spot } & Steps)
   /** On the skin, with Y pointing into the body. */
   | { against: readonly Part[]; face: Face }
-  /** While an act lets the load hang, it is at the share `hanging` instead. */
-  | { between: readonly [Spot, Spot]; share: number; hanging?: number }
+  | { between: readonly [Spot, Spot]; share: number }
   /** The fixed point `length` from both ends of a moving spot's path, on the side that `towards` points to. */
   | { pivotOf: Spot; towards: Triple; length: number };
 

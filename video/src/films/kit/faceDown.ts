@@ -17,6 +17,9 @@ export const ARMS_HOVERING: Setup = {
 /** What differs from it until the hands and forehead are lifted. */
 export const RESTING_FACE_DOWN = { plane: 84, hunch: 0, neck: 4, retract: 0 };
 
+/** The hands that lower the chest to the floor are still beside it. */
+export const HANDS_BY_CHEST = { raise: 50, plane: 76, rotate: 80, elbow: 110, shrug: 0 };
+
 export const HEAD_CRANES: Mistake = {
   end: { neck: -57, hunch: -6 },
   view: [70, 10],

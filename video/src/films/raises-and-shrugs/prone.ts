@@ -7,6 +7,7 @@ import {
   downToFloor,
   dumbbells,
   flatBench,
+  HANDS_BY_CHEST,
   HEAD_CRANES,
   offAStand,
   OPEN_HANDS,
@@ -138,7 +139,12 @@ export const PRONE_RAISES: Films = {
     start: {
       by: downToFloor(),
       until: { bend: { raise: 80, plane: 84, elbow: 30 } },
+      detour: { 4: HANDS_BY_CHEST },
       lines: ["kneel", "bend"],
+      views: [
+        [55, 20],
+        [25, 42],
+      ],
     },
     captions: { angle: "The elbows and hands lift together, and keep their W." },
     mistakes: {
@@ -206,7 +212,16 @@ export const PRONE_RAISES: Films = {
       [30, 48],
       [80, 12],
     ],
-    start: { by: downToFloor(), until: { hover: RESTING_FACE_DOWN }, lines: ["kneel", "hover"] },
+    start: {
+      by: downToFloor(),
+      until: { sides: { raise: 75, plane: 88 }, hover: { ...RESTING_FACE_DOWN, plane: 70 } },
+      detour: { 4: HANDS_BY_CHEST },
+      lines: ["kneel", "hover"],
+      views: [
+        [60, 18],
+        [75, 8],
+      ],
+    },
     captions: { angle: "The hands stay just off the floor, all the way from the hips to overhead." },
     mistakes: {
       headCranes: { ...HEAD_CRANES, view: [60, 24] },

@@ -92,7 +92,14 @@ export const RAISES: Films = {
     keys: [{ raiseL: -4 }, { raiseL: 86, shrugL: 4, spreadL: 6 }],
     props: [cableStation({ pulley: [0.33, 0.15, -0.6], attachment: "handle", side: "L" })],
     views: [[-38, 8], SIDE],
-    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    start: {
+      by: fromPulley(),
+      lines: ["grip", "stepBack"],
+      views: [
+        [50, 10],
+        [65, 8],
+      ],
+    },
     captions: {
       grip: "Palm facing back, wrist straight.",
       angle: "The hand swings in one arc and stops at shoulder height.",
@@ -237,6 +244,10 @@ export const RAISES: Films = {
       adjust: [adjusting("seat", { by: [0, 0.07, 0], facing: 180, distance: 0.62, grab: [0, 0.05, 0.08] })],
       amend: { 5: ARMS_AHEAD, 6: ARMS_AHEAD },
       lines: ["seat", "sit"],
+      views: [
+        [-70, 12],
+        [30, 8],
+      ],
     },
     captions: {
       grip: "Hold loosely: the arms push the pads, not the hands.",

@@ -250,6 +250,10 @@ export const REAR_FLIES: Films = {
         raise: { raise: 16, rotate: 0, palm: 85 },
       },
       lines: ["hold", "raise"],
+      views: [
+        [25, 12],
+        [40, 16],
+      ],
       finish: "Bring your hands together until the band is slack, then lower it.",
     },
     captions: { angle: "The shoulders stay down while the band comes to the chest." },

@@ -207,7 +207,14 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
     ...SHRUG,
     setup: { ...STANDING, ...ARMS_HANGING, spread: 13 },
     props: [machine(handLevers({ towards: [0, 0, -1], length: 0.8, width: 0.42, loaded: [0.6, 0.14] }))],
-    start: { by: dipAndLift(), lines: ["stand", "grip"] },
+    start: {
+      by: dipAndLift(),
+      lines: ["stand", "grip"],
+      views: [
+        [35, 10],
+        [35, 10],
+      ],
+    },
     captions: {
       grip: "Palms in, with the arms hanging long.",
       angle: "The shoulders rise straight up, and the knees stay still.",

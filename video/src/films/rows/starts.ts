@@ -1,7 +1,7 @@
 /** The starts that only rows need. */
 import type { Stance } from "../../motion/acts/types";
 import { vec } from "../../rig/math";
-import { downToFloor, KNEELING, like, seated, standing, touch, type Kind } from "../kit";
+import { block, downToFloor, KNEELING, like, post, seated, standing, touch, type Kind } from "../kit";
 import { sittingDown } from "../starts/seats";
 import { bothHands, boundsOf, movedHands, OPEN, tripleOf } from "../starts/stances";
 
@@ -17,6 +17,8 @@ export const ontoRowStation = (): Kind => (lift) => {
   const hand = lift.where(`hand${lift.side}`);
   const hands = movedHands(lift.handsAt(lift.ready), tripleOf(vec(0, 0.6 - hand.y, max.z - min.z - 0.18)));
   const isBar = lift.hold === "bar";
+  const { y, z } = vec(...hands[lift.side]!);
+  const top = y - (isBar ? 0.016 : 0.075);
   const leaning = { pitch: isBar ? 38 : 26, round: 14, hipY: 0.004, retract: -18, neck: -14 };
   const taken = lift.reaching(free, hands, lift.hold, {
     ...leaning,
@@ -31,7 +33,11 @@ export const ontoRowStation = (): Kind => (lift) => {
       grip: [{ ...taken, holding: true }],
       tall: [lift.ready],
     },
-    finish: { say: "Bend your knees and lean in until the stack rests, then let go.", until: free },
+    finish: { say: "Lean in from the hips until the stack rests, then let go.", until: free },
+    scenery: [
+      block([0, top - 0.01, z + 0.04], [0.13, 0.02, 0.14]),
+      post([0, top - 0.02, z + 0.08], [0.1, 0.1]),
+    ],
     view: [100, 10],
   };
 };

@@ -34,6 +34,7 @@ export const ontoBand = (): Kind => (lift) => {
       stand: [onIt],
       ready: [...(isRaised ? [like(onIt, loaded(lift, HALF_CURLED))] : []), lift.ready],
     },
-    finish: { say: "Lower your hands until the band is slack, and only then step off it." },
+    finish: { say: "Let the band go slack before you step off it, or it snaps up at you." },
+    view: [48, 10],
   };
 };

@@ -2,7 +2,7 @@
 import type { Stance } from "../../motion/acts/types";
 import { block, group, pair, post } from "../../props/kit/pieces";
 import type { Prop } from "../../props/types";
-import { vec, Y } from "../../rig/math";
+import { axisOf, vec, X, Y } from "../../rig/math";
 import { restingLevel } from "../../rig/parts";
 import { bend, placing, touch } from "../kit/rules";
 import { ALL_FOURS, onOneLeg, STRIDING } from "../kit/setups";
@@ -13,6 +13,9 @@ import { boundsOf, like, OPEN, standing, type Change, type Lift } from "./stance
 import type { Kind, Way } from "./start";
 import { takingAt } from "./weightStand";
 
+/** A load this low lies on the floor. */
+const ON_FLOOR = 0.012;
+
 /** Stands for a free weight, where a stance holds it: two under a bar, or one under each dumbbell. A machine needs none. */
 function standsUnder(lift: Lift, stance: Stance): Prop[] {
   if (lift.has("machine")) return [];
@@ -22,25 +25,42 @@ function standsUnder(lift: Lift, stance: Stance): Prop[] {
   const [out, top, width, depth] = lift.has("dumbbell")
     ? [x, bottomOf(lift, stance), size.x, size.z]
     : [lift.has("ez_bar") ? 0.38 : 0.56, y - 0.014, 0.04, 0.1];
+  if (top < ON_FLOOR) return [];
   const stand = pair(
     block([out, top - 0.015, z], [width, 0.03, depth]),
-    post([out, top - 0.03, z], [0.08, 0.24]),
+    post([out, top - 0.03, z], [0.1, 0.1]),
   );
   return [group({ name: "stand" }, stand)];
+}
+
+/** From a stand to the lift's start. A dumbbell waits `aside` of its path, level or upright by a change of `field`. */
+function steadied(lift: Lift, field: "elbow" | "palm", aside: Change): Stance[] {
+  if (!lift.has("dumbbell")) return [lift.ready];
+  const changed = (by: number) => like(lift.ready, { [field]: lift.body.values.L[field] + by });
+  const tilt = (by: number) =>
+    Math.abs(Math.sin(2 * Math.asin(axisOf(lift.see(changed(by)).bones.handL, X).y)));
+  const changes = Array.from({ length: 16 }, (_, step) => step * 5);
+  const best = changes.reduce((one, other) => (tilt(other) < tilt(one) - 0.05 ? other : one));
+  return [...(best ? [like(changed(best), aside), changed(best)] : []), lift.ready];
 }
 
 const putDown = (lift: Lift) =>
   lift.has("machine")
     ? "Let the weight down gently before you let go."
-    : "Rest the weight on its stands before you let go.";
+    : "Set the weight down where you took it, and only then let go.";
 
 /** At a preacher bench, whose weight waits on stands beyond the pad. Beats: `sit`, `grip`. */
-export const atPreacherBench = (): Kind => (lift) => ({
-  ...sitDown()(lift),
-  finish: { say: putDown(lift) },
-  scenery: standsUnder(lift, lift.ready),
-  view: [62, 12],
-});
+export const atPreacherBench = (): Kind => (lift) => {
+  const { from, beats } = sitDown()(lift);
+  const grip = steadied(lift, "elbow", { handOut: 0.34 });
+  return {
+    from,
+    beats: { ...beats, grip: [...beats.grip!.slice(0, -1), ...grip] },
+    finish: { say: putDown(lift) },
+    scenery: standsUnder(lift, grip[0]!),
+    view: [62, 12],
+  };
+};
 
 /** Face down on a sloping pad, from its foot. Beats: `lie`, `grip`. */
 export const ontoChestPad = (): Kind => (lift) => {
@@ -89,11 +109,12 @@ export const downOntoBench = (): Kind => (lift) => {
   };
   const from: Stance = { ...fours, at: [0, lift.where("knee").z - lift.where("knee", fours).z] };
   const wide = { arms: OPEN, raise: 50, plane: 80, spread: 0, rotate: 50, elbow: 80 };
+  const grip = steadied(lift, "palm", { plane: lift.body.values.L.plane - 9 });
   return {
     from,
-    beats: { lie: [lift.letGo(lift.ready, wide)], grip: [lift.ready] },
+    beats: { lie: [lift.letGo(lift.ready, wide)], grip },
     finish: { say: putDown(lift) },
-    scenery: standsUnder(lift, lift.ready),
+    scenery: standsUnder(lift, grip[0]!),
     view: [55, 16],
   };
 };

@@ -97,8 +97,10 @@ export const sitDown =
 export const sitWithBar = (): Kind => (lift) => {
   const from = standing({ at: [0, 0.02] }, ASTRIDE);
   const { palm, flare } = lift.body.values.L;
+  // A handle hangs lower than a bar, by the length of its straps.
+  const rise = lift.hold === "bar" ? ([0, 0.3, 0.06] as const) : ([0, 0.15, 0.1] as const);
   const taken = {
-    ...lift.reaching(from, movedHands(lift.handsAt(lift.ready), [0, 0.3, 0.06]), lift.hold, {
+    ...lift.reaching(from, movedHands(lift.handsAt(lift.ready), rise), lift.hold, {
       palm,
       flare,
       shrug: 14,
@@ -109,7 +111,7 @@ export const sitWithBar = (): Kind => (lift) => {
   return {
     from,
     beats: { grip: [taken], sit: [seated, lift.ready] },
-    finish: { say: "Stand up with the bar until the stack rests, then let go." },
+    finish: { say: "Keep hold as you stand up, and let go only once the stack rests." },
     view: [115, 10],
   };
 };

@@ -25,7 +25,7 @@ interface HeldBand {
 export function heldBand(path: readonly [Spot, ...Spot[]], options: HeldBand = {}): Prop {
   const { side = "both", bare } = options;
   const straight = between("hand", path[0]);
-  const via = (options.via ?? []).map((bend): Spot => ({ between: [bend, straight], share: 0, hanging: 1 }));
+  const via = (options.via ?? []).map((bend) => at(bend, { whileHanging: straight }));
   const hook = at("hand", { aim: via[0] ?? path[0], local: [0, 0.11, 0] });
   return group(
     { side },
