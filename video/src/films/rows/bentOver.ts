@@ -180,10 +180,6 @@ export const BENT_OVER_ROWS: Films = {
       by: offTheFloor(),
       until: { hinge: { ...UPRIGHT, handForward: 0.36, flare: 60 } },
       lines: ["stand", "hinge"],
-      views: [
-        [45, 10],
-        [70, 10],
-      ],
     },
     captions: {
       grip: "Both hands overhand, side by side on the handle.",

@@ -162,14 +162,7 @@ export const ONE_ARM_ROWS: Films = {
       [30, 12],
     ],
     guide: "spine",
-    start: {
-      by: offTheFloor(),
-      lines: ["stand", "grip"],
-      views: [
-        [35, 12],
-        [50, 12],
-      ],
-    },
+    start: { by: offTheFloor(), lines: ["stand", "grip"] },
     captions: {
       grip: "Palms facing in; press down on the resting bell.",
       angle: "The back stays flat and level while the arms take turns.",

@@ -16,7 +16,8 @@ export const isBar = (lift: Lift) =>
   lift.has("ez_bar");
 export const halfGrip = (lift: Lift) => lift.where("handL").distanceTo(lift.where("handR")) / 2;
 
-const isByHorns = (lift: Lift) => lift.has("kettlebell") && lift.hold === "free" && halfGrip(lift) < 0.1;
+const isByHorns = (lift: Lift) =>
+  lift.has("kettlebell") && lift.hold === "free" && halfGrip(lift) < 0.1 && lift.body.values.L.palm < 80;
 
 /** `arms` for the hands that hold something. An idle arm hangs. */
 export function loaded(lift: Lift, arms: Arms, sides = lift.sides): Arms {

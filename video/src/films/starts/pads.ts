@@ -1,37 +1,14 @@
 /** Getting onto a seat or a bench from behind it, and taking a load that waits where the lift starts. */
 import type { Stance } from "../../motion/acts/types";
-import { block, group, pair, post } from "../../props/kit/pieces";
-import type { Prop } from "../../props/types";
-import { axisOf, vec, X, Y } from "../../rig/math";
+import { axisOf, X, Y } from "../../rig/math";
 import { restingLevel } from "../../rig/parts";
 import { bend, placing, touch } from "../kit/rules";
 import { ALL_FOURS, onOneLeg, STRIDING } from "../kit/setups";
 import { adjusting } from "./adjusting";
-import { bottomOf, loadAt } from "./carrying";
 import { sitDown } from "./seats";
-import { boundsOf, like, OPEN, standing, type Change, type Lift } from "./stances";
+import { like, OPEN, standing, type Change, type Lift } from "./stances";
 import type { Kind, Way } from "./start";
-import { takingAt } from "./weightStand";
-
-/** A load this low lies on the floor. */
-const ON_FLOOR = 0.012;
-
-/** Stands for a free weight, where a stance holds it: two under a bar, or one under each dumbbell. A machine needs none. */
-function standsUnder(lift: Lift, stance: Stance): Prop[] {
-  if (lift.has("machine")) return [];
-  const { x, y, z } = lift.where("handL", stance);
-  const load = loadAt(lift, stance).filter((shape) => boundsOf([shape]).min.x > 0);
-  const size = boundsOf(load).getSize(vec());
-  const [out, top, width, depth] = lift.has("dumbbell")
-    ? [x, bottomOf(lift, stance), size.x, size.z]
-    : [lift.has("ez_bar") ? 0.38 : 0.56, y - 0.014, 0.04, 0.1];
-  if (top < ON_FLOOR) return [];
-  const stand = pair(
-    block([out, top - 0.015, z], [width, 0.03, depth]),
-    post([out, top - 0.03, z], [0.1, 0.1]),
-  );
-  return [group({ name: "stand" }, stand)];
-}
+import { standsUnder, takingAt } from "./weightStand";
 
 /** From a stand to the lift's start. A dumbbell waits `aside` of its path, level or upright by a change of `field`. */
 function steadied(lift: Lift, field: "elbow" | "palm", aside: Change): Stance[] {
