@@ -343,7 +343,7 @@ export default {
     },
     {
       "lines": [
-        "Lower your hands until the band is slack, and only then step off it."
+        "Let the band go slack before you step off it, or it snaps up at you."
       ],
       "exerciseIds": [
         "band-overhead-press",
@@ -372,7 +372,7 @@ export default {
     },
     {
       "lines": [
-        "Stand up with the bar until the stack rests, then let go."
+        "Keep hold as you stand up, and let go only once the stack rests."
       ],
       "exerciseIds": [
         "lat-pulldown",
@@ -415,7 +415,7 @@ export default {
     },
     {
       "lines": [
-        "Rest the weight on its stands before you let go."
+        "Set the weight down where you took it, and only then let go."
       ],
       "exerciseIds": [
         "dumbbell-seal-row",
@@ -439,7 +439,7 @@ export default {
     },
     {
       "lines": [
-        "Bend your knees and lean in until the stack rests, then let go."
+        "Lean in from the hips until the stack rests, then let go."
       ],
       "exerciseIds": [
         "seated-cable-row",
