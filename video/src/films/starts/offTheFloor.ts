@@ -50,14 +50,18 @@ function lowering(lift: Lift, reach: Change = {}) {
     retract: -16,
     shrug: -6,
     round: 4,
-    ...(isBar(lift) ? { handForward: -0.16 } : loaded(lift, { spread: 12 })),
+    ...(isBar(lift) ? { handUp: -1, handForward: -0.16 } : loaded(lift, { spread: 12 })),
     // A dumbbell lies so low that the knees do more, and the hips less.
     ...(lift.has("dumbbell") && { pitch: 60, round: 12 }),
     ...reach,
   });
   const atHeight = (height: number) => like(bent, { settle: [touch(`hand${lift.side}`, height, "knee")] });
   const down = atHeight(0.3 - bottomOf(lift, atHeight(0.3)));
-  return { hung, atKnees: like(hung, { knee: 36, pitch: 56, neck: -10, handForward: -0.12 }), down };
+  return {
+    hung,
+    atKnees: like(hung, { knee: 36, pitch: 56, neck: -10, handUp: -1, handForward: -0.12 }),
+    down,
+  };
 }
 
 /** A kettlebell that turns over the hand, to rest on the forearm. */
