@@ -18,12 +18,17 @@ export interface ItemProgress {
 
 const workingCount = (sets: readonly WorkoutSet[]) => sets.filter(({ kind }) => kind === "working").length;
 
+/** Warm-ups and drop sets among the planned sets come on top of them. A later one is the extra set that was added for it. */
+const countOnTop = (logged: readonly WorkoutSet[], plannedSets: number) =>
+  logged.filter(({ kind }, at) => kind !== "working" && workingCount(logged.slice(0, at)) < plannedSets)
+    .length;
+
 /** Every item, in the workout's order. */
 export function progressOf({ blocks, sets }: Pick<OpenWorkout, "blocks" | "sets">): ItemProgress[] {
   return blocks.flatMap(({ items, oneAtATime = false }, blockIndex) =>
     items.map((item, position): ItemProgress => {
       const logged = sets.filter((set) => set.itemId === item.id).sort((a, b) => a.setNo - b.setNo);
-      const wanted = item.sets + item.extraSets + logged.length - workingCount(logged);
+      const wanted = item.sets + item.extraSets + countOnTop(logged, item.sets);
       const setCount = Math.max(wanted, logged[logged.length - 1]?.setNo ?? 0);
       const gap = logged.findIndex((set, index) => set.setNo !== index + 1);
       const first = (gap < 0 ? logged.length : gap) + 1;

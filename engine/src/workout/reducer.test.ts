@@ -72,6 +72,17 @@ describe("the order of sets", () => {
     );
     expect([open.sets[0].kind, open.itemId, progressOf(open)[0].setCount]).toEqual(["warm_up", "1A", 4]);
   });
+
+  it("takes a set that is added for a drop set as that, and opens no other", () => {
+    const open = after(
+      opened([{ "1A": 1 }]),
+      logged("1A", 1),
+      { type: "setAdded", itemId: "1A" },
+      logged("1A", 2, { kind: "drop" }),
+    );
+    expect(progressOf(open)).toMatchObject([{ setCount: 2, openSetNo: null }]);
+    expect(progressOf(after(open, { type: "setAdded", itemId: "1A" }))[0].openSetNo).toBe(3);
+  });
 });
 
 describe("what was typed", () => {
