@@ -78,7 +78,8 @@ function lastDayUsed(
 
 /** A cycle's last session is followed by one like its first. */
 function repeatsMuscles(sessions: readonly PlanSession[], session: PlanSession): boolean {
-  const following = sessions.slice(sessions.findIndex(({ id }) => id === session.id) + 1).find(isOpen) ?? sessions[0];
+  const following =
+    sessions.slice(sessions.findIndex(({ id }) => id === session.id) + 1).find(isOpen) ?? sessions[0];
   return shareMuscles(session, following ?? session);
 }
 
@@ -90,7 +91,11 @@ const passedTo = (calendar: Calendar, date: LocalDate, usedUntil: LocalDate): Ca
 });
 
 /** The facts once `session`, the next one, has been trained on its date. */
-export function afterTraining({ cycle, memory }: Programme, session: PlanSession, today: LocalDate): Calendar {
+export function afterTraining(
+  { cycle, memory }: Programme,
+  session: PlanSession,
+  today: LocalDate,
+): Calendar {
   const { date } = session;
   // Time away that was booked over a workout does not make it an early one.
   const away = memory.calendar.away.filter((period) => !isWithin(period, date));
@@ -99,8 +104,29 @@ export function afterTraining({ cycle, memory }: Programme, session: PlanSession
     repeatsMuscles(cycle.sessions, session),
   );
   // A workout that is added afterwards may be older than the last one.
-  const last = known.lastTrainedOn && known.lastTrainedOn <= today ? laterOf(known.lastTrainedOn, date) : date;
+  const last =
+    known.lastTrainedOn && known.lastTrainedOn <= today ? laterOf(known.lastTrainedOn, date) : date;
   return { ...passedTo(memory.calendar, date, laterOf(used, last)), lastTrainedOn: last };
+}
+
+export interface Redating {
+  sessionId: string;
+  from: LocalDate;
+  to: LocalDate;
+}
+
+/** The facts once a workout of the plan has been corrected from one day to another. `programme` has its session there already. */
+export function afterRedating({ cycle, memory }: Programme, { sessionId, from, to }: Redating): Calendar {
+  const { calendar } = memory;
+  const stillTrained = calendar.lastTrainedOn === from ? [] : [calendar.lastTrainedOn ?? to];
+  const done = cycle.sessions.filter(({ status }) => status === "done");
+  const lastTrainedOn = [...stillTrained, ...done.map(({ date }) => date)].reduce(laterOf, to);
+  if (lastTrainedOn === calendar.lastTrainedOn) return calendar;
+  // It stands for the training day that it falls on or before, and gives back any later one. A new cycle keeps its start.
+  const usedUntil = done.some(({ id }) => id === sessionId)
+    ? earlierOf(calendar.usedUntil, nextWeekday(calendar, plusDays(lastTrainedOn, -1)))
+    : calendar.usedUntil;
+  return { ...passedTo(calendar, lastTrainedOn, laterOf(usedUntil, lastTrainedOn)), lastTrainedOn };
 }
 
 /** The facts once `session` has been skipped. Its day stays empty, and so does the day it was moved from. */

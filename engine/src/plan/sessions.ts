@@ -3,8 +3,8 @@ import { mapItems } from "./blocks";
 import { todayView } from "./calendar";
 import { PlanError } from "./errors";
 import { rebuild, repeatCycle, replan, rollOver } from "./programme";
-import { isOpen, nextSession, withSession } from "./queue";
-import { afterSkipping, afterTraining, withDates } from "./schedule";
+import { isOpen, nextSession, withCalendar, withSession } from "./queue";
+import { afterRedating, afterSkipping, afterTraining, withDates, type Redating } from "./schedule";
 import type { Calendar, PlanContext, PlanItem, PlanSession, Programme, SessionOutcome } from "./types";
 import { settledWeek } from "./weekSizes";
 
@@ -91,6 +91,14 @@ export function finishSession(
   const cardio = session.cardio && { ...session.cardio, completed: cardioCompleted };
   const done = { ...session, date, cardio, status: "done" as const };
   return close(programme, done, afterTraining(programme, done, context.today), context);
+}
+
+/** A done session follows its workout to another day. One that was lifted on two days goes by the last. */
+export function redateSession(programme: Programme, redating: Redating, today: LocalDate): Programme {
+  const session = programme.cycle.sessions.find(({ id }) => id === redating.sessionId);
+  if (redating.from === redating.to || (session && session.date !== redating.from)) return programme;
+  const moved = session ? withSession(programme, { ...session, date: redating.to }) : programme;
+  return withDates(withCalendar(moved, afterRedating(moved, redating)), today);
 }
 
 /** Skips any open session. Skipping it again changes nothing. */

@@ -1,4 +1,4 @@
-import type { LocalDate } from "@workout/engine/dates";
+import { localDateOf, type LocalDate } from "@workout/engine/dates";
 import {
   exercisesToReplay,
   narrowedTo,
@@ -10,7 +10,7 @@ import {
   type ExerciseState,
   type Workout,
 } from "@workout/engine/log";
-import type { Programme } from "@workout/engine/plan";
+import { redateSession, type Programme } from "@workout/engine/plan";
 import { DEFAULT_BODY_MASS_KG, WORKOUT_DATES_NEEDED } from "@workout/engine/progression";
 import { create } from "zustand";
 import { read, write, type Db, type Transaction } from "@/db/database";
@@ -18,6 +18,7 @@ import { clearDerived, loadStates, saveDerived } from "@/db/repositories/derived
 import { loadCustomExercises } from "@/db/repositories/exercises";
 import { deleteWorkouts, insertWorkouts, loadLog, type WorkoutRecord } from "@/db/repositories/log";
 import { latestWorkoutDates } from "@/db/repositories/progress";
+import { now } from "@/services/clock";
 import { lookupWith } from "./customExercises";
 import { storeProgramme, usePlan } from "./plan";
 import { useProfile } from "./profile";
@@ -55,8 +56,8 @@ export async function hydrateLog({ db, afterCommit }: Transaction): Promise<void
 const WORKOUTS_A_WRITE = 150;
 
 export interface LogChange {
-  /** New workouts, and corrected ones under their old ids. */
-  save?: readonly Workout[];
+  /** New workouts, corrected ones under their old ids, and deleted records that are put back. */
+  save?: readonly (Workout & Partial<WorkoutRecord>)[];
   remove?: readonly string[];
   /** Custom exercises that were changed, whose history now reads differently. */
   redefined?: readonly string[];
@@ -71,8 +72,17 @@ export interface LogOutcome {
   records: WorkoutRecord[];
   /** For each exercise that was replayed. */
   results: ExerciseResult[];
-  /** The plan with its earned steps brought up to date, for the caller to store. */
+  /** The plan with its earned steps and done sessions brought up to date, for the caller to store. */
   programme: Programme | null;
+}
+
+function withCorrectedDates(programme: Programme, before: readonly Workout[], after: readonly Workout[]) {
+  let plan = programme;
+  for (const { id, sessionId, date: from } of before) {
+    const to = sessionId && after.find((workout) => workout.id === id)?.date;
+    if (to) plan = redateSession(plan, { sessionId, from, to }, localDateOf(now()));
+  }
+  return plan;
 }
 
 /** Every change to the log, with all that follows from it. A transaction may make one. */
@@ -88,7 +98,8 @@ export async function changeLogIn(
     ...workout,
     volumeKg: workoutVolumeKg(workout, exerciseOf),
     kcalEstimate: workoutKcal(workout, usualBodyMassKg),
-    healthSyncState: healthStates.get(workout.id) ?? (forHealthStore ? "pending" : "off"),
+    healthSyncState:
+      healthStates.get(workout.id) ?? workout.healthSyncState ?? (forHealthStore ? "pending" : "off"),
   }));
   await deleteWorkouts(db, [...healthStates.keys()]);
   for (let first = 0; first < records.length; first += WORKOUTS_A_WRITE) {
@@ -113,7 +124,11 @@ export async function changeLogIn(
   const changed = [...onward, ...afresh].map(
     (id) => [id, states.get(id)] as [string, ExerciseState | undefined],
   );
-  return { records, results: replayed.results, programme: programme && withEarnedSteps(programme, changed) };
+  return {
+    records,
+    results: replayed.results,
+    programme: programme && withCorrectedDates(withEarnedSteps(programme, changed), removed, save),
+  };
 }
 
 /** For a transaction that changes the plan in no other way. */

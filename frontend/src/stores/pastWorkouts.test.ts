@@ -1,11 +1,11 @@
 import { customExerciseId } from "@workout/engine/catalog";
 import { todayView } from "@workout/engine/plan";
 import { DEFAULT_BODY_MASS_KG } from "@workout/engine/progression";
-import { readForm } from "@workout/engine/workout";
+import { formOf, readForm } from "@workout/engine/workout";
 import { beforeEach, expect, test, vi } from "vitest";
 import { ANSWERS, freshApp } from "@/testing/app";
 import { rows } from "@/testing/sqlite";
-import { dueSession } from "@/testing/training";
+import { dueSession, trainNextSession } from "@/testing/training";
 import { readCustomName, removeCustomExercise, saveCustomExercise } from "./customExerciseEdits";
 import { exerciseOf, useCustomExercises } from "./customExercises";
 import { changeLog, loadWholeLog, stateOf } from "./log";
@@ -66,6 +66,34 @@ test("any other workout is added to yesterday, and leaves the plan alone", async
   await addSled();
   expect(await loadWholeLog()).toMatchObject([{ date: "2027-01-04", sessionId: null, volumeKg: 400 }]);
   expect(currentProgramme()).toBe(plan);
+});
+
+async function moveTo(date) {
+  const [workout] = await loadWholeLog();
+  const moved = readForm({ ...formOf(workout), date }, { exerciseOf, unit: "kg", now: Date.now() });
+  await changeLog({ save: [moved.value] });
+}
+
+test("a done session follows its workout to another day, and so do the sessions after it", async () => {
+  const dates = () => currentProgramme().cycle.sessions.map(({ date }) => date);
+  await trainNextSession();
+  const onTime = dates();
+  vi.setSystemTime("2027-01-06T20:00:00");
+  await moveTo("2027-01-06");
+  expect(dates().slice(0, 2)).toEqual(["2027-01-06", "2027-01-08"]);
+  expect(todayView(currentProgramme(), "2027-01-06").state).toBe("done");
+  await moveTo("2027-01-04");
+  expect(dates()).toEqual(onTime);
+  expect(todayView(currentProgramme(), "2027-01-06").state).toBe("due");
+});
+
+test("a deleted workout that is put back is still known to be in the health store", async () => {
+  await addSled();
+  rows("UPDATE workout_records SET health_sync_state = 'synced'");
+  const log = await loadWholeLog();
+  await changeLog({ remove: [log[0].id] });
+  await changeLog({ save: log });
+  expect(await loadWholeLog()).toEqual(log);
 });
 
 test("a custom exercise's history follows a change in its kind of load", async () => {

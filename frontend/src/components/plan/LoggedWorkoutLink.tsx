@@ -6,11 +6,11 @@ import { workoutTitle } from "@/constants/labels";
 import { useUnit } from "@/stores/profile";
 import { useRecentWorkouts } from "./useRecentWorkouts";
 
-/** The way from a day of the plan to what was logged on it. */
+/** The way from a day of the plan to the workout that fulfilled it. */
 export function LoggedWorkoutLink({ date }: { date: LocalDate }) {
   const navigation = useNavigation();
   const unit = useUnit();
-  const workout = useRecentWorkouts().find((logged) => logged.date === date);
+  const workout = useRecentWorkouts().find((logged) => logged.date === date && logged.sessionId !== null);
   if (!workout) return null;
   return (
     <RowGroup>
