@@ -1,6 +1,6 @@
 import { test as base, expect, type Page } from "@playwright/test";
 import { exerciseNamed } from "./support/catalog";
-import { faultsOn, PHONES } from "./support/inspection";
+import { enlargeText, faultsOn, inspector, PHONES } from "./support/inspection";
 import { openExercise, searchField } from "./support/library";
 import { choose, tapButton } from "./support/onboarding";
 import { openSession, showWeek, skipAhead } from "./support/plan";
@@ -195,7 +195,7 @@ for (const phone of PHONES) {
       await startWorkout(page);
       await goToExercise(page, / s$/);
       await stop("player-timed", button(page, "Time this set"));
-      await goToExercise(page, /^Bird Dog/);
+      await goToExercise(page, /^Bench Reverse Hyperextension/);
       await stop("player-bodyweight", button(page, "Add weight"));
       for (let left = (await setCounts(page)).total; left > 0; left--) await logSet(page);
       await stop("all-sets-done", "That was the last set");
