@@ -22,7 +22,8 @@ const PROP_WORDS: readonly (readonly [RegExp, ...string[]])[] = [
   [/\b(kettle)?bells?\b/i, "kettlebell"],
   [/\bbands?\b/i, "band"],
   [/\btowel\b/i, "towel"],
-  [/\b(spotter|partner|chair|mat)\b/i],
+  [/\b(spotter|partner|chair)\b/i],
+  [/\bmat\b/i, "mat"],
 ];
 
 export function checkNamedProps(film: Film, setupLines: readonly string[]): Miss[] {

@@ -1,6 +1,7 @@
 import {
   at,
   band,
+  barOverHips,
   downToFloor,
   HIPS_DOWN,
   HIPS_STAY_LOW,
@@ -17,6 +18,7 @@ import {
   type Films,
   type Mistake,
   type Rule,
+  type Spot,
 } from "../kit";
 import {
   BAR_ON_HIPS,
@@ -27,6 +29,7 @@ import {
   KNEES_FALL_IN,
   paddedBarbell,
 } from "./bridging";
+import { bandOverHips, dumbbellToHips } from "./starts";
 
 const BRIDGE = {
   ...LIFT_FIRST,
@@ -40,13 +43,15 @@ const FEET_TOO_FAR_ON_FLOOR: Mistake = { ...FEET_TOO_FAR, end: { pitch: 8 } };
 const HEELS_TOGETHER: Rule = { align: ["heelL", "heelR"], axis: "x", gap: 0.085, vary: "hipOut" };
 
 const overHips = (x: number, z: number) => at("hips", { local: [x, 0.03, z] });
+/** Until it is laid down, it runs from hand to hand. */
+const orInHands = (spot: Spot) => at(spot, { whileHanging: "hand" });
 const BAND_ACROSS_HIPS = pair(
   band(
-    at("hand", { y: 0.009, offset: [0.07, 0, 0] }),
-    at("hand", { y: 0.009, offset: [-0.05, 0, 0] }),
-    overHips(0.165, 0.065),
-    overHips(0.1, 0.118),
-    overHips(0, 0.128),
+    at("hand", { offset: [0.07, 0.009, 0] }),
+    at("hand", { offset: [-0.05, 0.009, 0] }),
+    orInHands(overHips(0.165, 0.065)),
+    orInHands(overHips(0.1, 0.118)),
+    at(overHips(0, 0.128), { whileHanging: at("hand", { x: 0 }) }),
   ),
 );
 
@@ -55,15 +60,18 @@ export const BRIDGES: Films = {
     ...BRIDGE,
     start: { by: downToFloor(), until: { heels: { footZ: 0.6 } }, lines: ["sit", "heels"] },
     setup: withPalmsOnFloor(SHOULDERS_ON_FLOOR),
+    captions: { angle: "At the top, knees, hips and shoulders make one straight line." },
     mistakes: { hipsStayLow: HIPS_STAY_LOW, feetTooFarOut: FEET_TOO_FAR_ON_FLOOR },
   },
   "single-leg-glute-bridge": {
     ...BRIDGE,
+    start: { by: downToFloor(), until: { leg: { legR: "planted" } }, lines: ["sit", "leg"] },
     setup: { ...withPalmsOnFloor(SHOULDERS_ON_FLOOR), legR: "plumb", stance: 0.1 },
     keys: [
       { ...HIPS_DOWN, hipR: 138 },
       { ...HIPS_UP, hipR: 112 },
     ],
+    captions: { angle: "The thighs stay side by side as one leg lifts the hips." },
     mistakes: {
       oneHipDrops: {
         ...ONE_HIP_DROPS,
@@ -74,19 +82,31 @@ export const BRIDGES: Films = {
   },
   "dumbbell-glute-bridge": {
     ...BRIDGE,
+    start: { by: dumbbellToHips, lines: ["take", "lean"] },
     setup: { ...SHOULDERS_ON_FLOOR, ...DUMBBELL_ON_HIPS, stance: 0.18 },
     props: [dumbbellOnHips()],
     views: [[64, 12], SIDE],
+    captions: { angle: "The hips lift the dumbbell until they are in line with the thighs." },
     mistakes: { hipsStayLow: HIPS_STAY_LOW, kneesCave: KNEES_FALL_IN },
   },
   "barbell-glute-bridge": {
     ...BRIDGE,
+    start: { by: barOverHips(), lines: ["roll", "lean"] },
     setup: { ...SHOULDERS_ON_FLOOR, ...BAR_ON_HIPS, stance: 0.16 },
     props: paddedBarbell(),
+    captions: {
+      grip: "Push the bar towards your thighs so it cannot roll back.",
+      angle: "The hips finish straight, with the ribs down and the shins upright.",
+    },
     mistakes: { hipsStayLow: HIPS_STAY_LOW, feetTooFarOut: FEET_TOO_FAR_ON_FLOOR },
   },
   "frog-pump": {
     ...BRIDGE,
+    start: {
+      by: downToFloor(),
+      until: { knees: { support: SHOULDERS_ON_FLOOR.support, legs: "planted", footZ: 0.5, stance: 0.1 } },
+      lines: ["sit", "knees"],
+    },
     setup: {
       ...withPalmsOnFloor(
         ruled(SHOULDERS_ON_FLOOR, touch("foot", 0.004, "hip"), HEELS_TOGETHER, keep("heel", "z", "knee")),
@@ -106,6 +126,7 @@ export const BRIDGES: Films = {
       [25, 32],
       [75, 12],
     ],
+    captions: { angle: "The knees stay wide and the soles together as the hips lift." },
     mistakes: {
       hipsStayLow: stopsShort({ name: "offset", of: "hips", axis: "y", below: 100 }, "hips", 0.25),
       kneesCloseUp: {
@@ -118,8 +139,10 @@ export const BRIDGES: Films = {
   },
   "band-glute-bridge": {
     ...BRIDGE,
+    start: { by: bandOverHips, lines: ["sit", "pin"] },
     setup: withPalmsOnFloor(SHOULDERS_ON_FLOOR),
     props: [BAND_ACROSS_HIPS],
+    captions: { angle: "The hips rise all the way into the band, with the ribs kept down." },
     mistakes: { hipsStayLow: HIPS_STAY_LOW, feetTooFarOut: FEET_TOO_FAR_ON_FLOOR },
   },
 };

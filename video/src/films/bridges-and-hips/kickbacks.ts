@@ -5,16 +5,20 @@ import {
   BACK_ARCHES,
   BENCH_HEIGHT,
   block,
+  downToFloor,
+  faceDownOn,
   flatBench,
   flush,
   GRIPPING_BENCH,
   LIFT_FIRST,
   machine,
+  pastTheRoller,
   rollerLever,
   SIDE,
   stackFor,
   standingPad,
   stopsShort,
+  strapAnkle,
   towerAhead,
   uprightHandles,
   type Film,
@@ -66,9 +70,11 @@ const DECK = 0.1;
 export const KICKBACKS: Films = {
   "donkey-kick": {
     ...ON_ALL_FOURS,
+    start: { by: downToFloor(), lines: ["kneel", "hands"] },
     keys: [{}, { hipL: -42, kneeL: 92, ankleL: -20 }, { hipL: -86, kneeL: 90, ankleL: 0 }],
     views: [[125, 14], SIDE],
     guide: "spine",
+    captions: { angle: "The back stays flat, and the thigh stops in line with it." },
     mistakes: {
       backArches: { ...BACK_ARCHES, end: { round: -36, hipL: -26, neck: -20 } },
       hipRollsOpen: leftHipOpens({ hipOutL: 22, hipTurnL: 38 }),
@@ -76,12 +82,14 @@ export const KICKBACKS: Films = {
   },
   "fire-hydrant": {
     ...ON_ALL_FOURS,
+    start: { by: downToFloor(), lines: ["kneel", "hands"] },
     keys: [{}, { hipOutL: 66, ankleL: -30 }],
     views: [
       [160, 16],
       [35, 16],
     ],
     guide: "path",
+    captions: { angle: "The knee opens to the side while both hips face the floor." },
     mistakes: {
       hipRollsOpen: leftHipOpens({ hipOutL: 28 }),
       elbowsBend: {
@@ -94,6 +102,7 @@ export const KICKBACKS: Films = {
   },
   "bench-reverse-hyperextension": {
     ...LIFT_FIRST,
+    start: { by: faceDownOn(0.035, BENCH_HEIGHT), lines: ["lie", "ready"] },
     setup: {
       support: { on: "waist", height: BENCH_HEIGHT - 0.006, rules: [flush("waist", "chest", 0, "pitch")] },
       ...GRIPPING_BENCH,
@@ -111,6 +120,7 @@ export const KICKBACKS: Films = {
     views: [[125, 16], SIDE],
     guide: "bodyLine",
     focus: "ankle",
+    captions: { angle: "The legs rise to the line of the trunk, and no higher." },
     mistakes: {
       legsSwingTooHigh: { ...BACK_ARCHES, end: { round: -28, hip: -30 } },
       stopsShort: stopsShort({ name: "hipFlexion", above: 20 }, "bodyLine", 0.35),
@@ -118,6 +128,8 @@ export const KICKBACKS: Films = {
   },
   "cable-glute-kickback": {
     ...STANDING_KICKBACK,
+    start: { by: strapAnkle(), lines: ["strap", "ready"] },
+    captions: { angle: "The heel sweeps back from the hip, under a still, flat back." },
     mistakes: {
       ...STANDING_KICKBACK.mistakes,
       torsoSwings: {
@@ -131,15 +143,18 @@ export const KICKBACKS: Films = {
   },
   "band-glute-kickback": {
     ...STANDING_KICKBACK,
+    start: { by: strapAnkle(), lines: ["strap", "ready"] },
     setup: {
       ...STANDING_KICKBACK.setup,
       arms: { by: "reach", from: "pinned", hold: "open" },
       handOut: 0.063,
     },
     props: [ankleBand([0, 0.14, 0.56], "L")],
+    captions: { angle: "The leg straightens behind you while the lower back stays still." },
   },
   "machine-glute-kickback": {
     ...LIFT_FIRST,
+    start: { by: pastTheRoller(), lines: ["stepUp", "roller", "grip"] },
     setup: {
       ...AT_THE_TOWER,
       kneeR: 12,
@@ -167,6 +182,7 @@ export const KICKBACKS: Films = {
     views: [[125, 10], SIDE],
     guide: "path",
     focus: "ankleL",
+    captions: { angle: "The thigh swings back to the line of the trunk, and stops there." },
     mistakes: {
       backArches: { ...BACK_ARCHES, end: { round: -34, hipL: -20, neck: -14, pitch: -6 } },
       stopsShort: stopsShort({ name: "hipFlexion", side: "L", above: 30 }, "knees"),

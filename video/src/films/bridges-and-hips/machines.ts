@@ -9,6 +9,7 @@ import {
   PADDED,
   seatHandles,
   seatWithBack,
+  sitDown,
   skipsTheStretch,
   stackFor,
   STEEL,
@@ -67,12 +68,14 @@ const legsStopShort = (measure: Mistake["measure"]): Mistake => ({
 export const HIP_MACHINES: Films = {
   "machine-hip-abduction": {
     ...THIGH_MACHINE,
+    start: { by: sitDown({ seated: true }), lines: ["sit", "grip"] },
     keys: [{ hipOut: 0 }, { hipOut: 42 }],
     props: [thighMachine("outside")],
     views: [
       [68, 16],
       [0, 24],
     ],
+    captions: { angle: "Both knees press out evenly, as wide as the hips allow." },
     mistakes: {
       stopsShort: legsStopShort({ name: "kneeWidth", below: 560 }),
       torsoSwings: LEAVES_THE_PAD,
@@ -86,8 +89,10 @@ export const HIP_MACHINES: Films = {
   },
   "machine-hip-adduction": {
     ...THIGH_MACHINE,
+    start: { by: sitDown({ seated: true }), lines: ["sit", "grip"] },
     keys: [{ hipOut: 42 }, { hipOut: 4 }],
     props: [thighMachine("inside")],
+    captions: { angle: "The knees squeeze all the way together, then open to a stretch." },
     mistakes: {
       stopsShort: legsStopShort({ name: "kneeWidth", above: 400 }),
       leansForward: LEAVES_THE_PAD,

@@ -18,6 +18,7 @@ import {
   type PoseChange,
   type Setup,
 } from "../kit";
+import { topLegOnBench } from "./starts";
 
 /** The head rests on the lower arm, and the upper hand on its hip. */
 const HEAD_ON_ARM: Setup = {
@@ -84,6 +85,7 @@ export const SIDE_LYING_HIPS: Films = {
     keys: [{ hipOutR: -2 }, { hipOutR: 42 }],
     views: [FROM_BEHIND, FRONT],
     focus: "ankleR",
+    captions: { angle: "The top leg rises in line with the body, to about 45 degrees." },
     mistakes: {
       legDriftsForward: {
         end: { hipR: 55, hipOutR: -12 },
@@ -96,6 +98,7 @@ export const SIDE_LYING_HIPS: Films = {
   },
   clamshell: {
     ...ON_THE_SIDE,
+    start: { by: downToFloor(), lines: ["sit", "ready"] },
     setup: { ...HEAD_ON_ARM, hip: 45, knee: 90 },
     // The top leg turns about the line from its hip to its heel.
     keys: [
@@ -105,6 +108,7 @@ export const SIDE_LYING_HIPS: Films = {
     ],
     views: [FROM_BEHIND, [-25, 20]],
     focus: "kneeR",
+    captions: { angle: "The top knee opens while the heels stay together." },
     mistakes: {
       hipsRollBack: hipsRollBack({ hipTurnL: 24, hipR: -4 }),
       feetComeApart: {
@@ -117,6 +121,7 @@ export const SIDE_LYING_HIPS: Films = {
   },
   "side-lying-hip-adduction": {
     ...ON_THE_SIDE,
+    start: { by: downToFloor(), lines: ["sit", "ready"] },
     setup: {
       ...HEAD_ON_ARM,
       support: {
@@ -138,6 +143,7 @@ export const SIDE_LYING_HIPS: Films = {
     },
     keys: [{ hipOutL: -8 }, { hipOutL: -30 }],
     focus: "ankleL",
+    captions: { angle: "The bottom leg lifts a short way, straight and with its toes forward." },
     mistakes: {
       hipsRollBack: hipsRollBack({
         hipTurnL: -10,
@@ -158,12 +164,14 @@ export const SIDE_LYING_HIPS: Films = {
   },
   "short-lever-copenhagen-plank": {
     ...COPENHAGEN,
+    start: { by: topLegOnBench, lines: ["elbow", "leg"] },
     setup: { ...overBench("kneeR"), knee: 90 },
     keys: [
       { sideBend: -24, hipOutR: 34, hipOutL: 10, settle: [touch("legL", 0.004, "hipOutL")] },
       { hipOutR: 0, hipOutL: 24 },
     ],
     props: [flatBench({ under: at("kneeR", { offset: [-0.1, 0, -0.12] }) })],
+    captions: { angle: "Shoulder, hip and top knee make one straight line." },
     mistakes: {
       hipsSag: hipsSag({ sideBend: -22, hipOutR: 30, hipOutL: -24 }),
       hipsBend: {
@@ -176,12 +184,14 @@ export const SIDE_LYING_HIPS: Films = {
   },
   "copenhagen-plank": {
     ...COPENHAGEN,
+    start: { by: topLegOnBench, lines: ["elbow", "leg"] },
     setup: { ...overBench("footR"), knee: 2 },
     keys: [
       { sideBend: -24, hipOutR: 26, hipOutL: -5, settle: [touch("legL", 0.004, "hipOutL")] },
       { hipOutR: 0, hipOutL: 11 },
     ],
     props: [flatBench({ under: at("footR", { offset: [0.04, 0, 0] }) })],
+    captions: { angle: "Shoulder, hip and top ankle make one straight line." },
     mistakes: {
       hipsSag: hipsSag({ sideBend: -22, hipOutR: 24, hipOutL: -20 }),
       chestRollsToFloor: {

@@ -12,6 +12,7 @@ import {
   KNEES_CAVE,
   LIFT_FIRST,
   STANDING,
+  strapAnkle,
   tube,
   type Films,
   type Mistake,
@@ -21,6 +22,7 @@ import {
 } from "../kit";
 import { DEGREE } from "../../rig/math";
 import type { Side } from "../../rig/skeleton";
+import { loopUpTheLegs } from "./starts";
 
 /** On the right leg, with the hand of `side` on the tower and the other on its hip. */
 const besideTower = (side: Side, reach: number): Setup => ({
@@ -62,7 +64,8 @@ const leansSideways = (end: PoseChange): Mistake => ({
 function bandLoop(down: number): Prop {
   const round = (side: Side, degrees: number) => {
     const [angle, radius] = [degrees * DEGREE, 0.098 - down * 0.2];
-    return at(`thigh${side}`, { local: [radius * Math.sin(angle), -down, radius * Math.cos(angle)] });
+    const local = [radius * Math.sin(angle), -down, radius * Math.cos(angle)] as const;
+    return at(at(`thigh${side}`, { local }), { whileHanging: at(`shin${side}`, { local }) });
   };
   const half = [0, 45, 90, 135, 180];
   return band(
@@ -75,6 +78,7 @@ function bandLoop(down: number): Prop {
 export const STANDING_HIPS: Films = {
   "cable-hip-abduction": {
     ...CABLE_SWEEP,
+    start: { by: strapAnkle(), lines: ["strap", "ready"], views: [FRONT, FRONT] },
     setup: besideTower("R", 0.62),
     keys: [
       { hipL: 17, hipOutL: -6, kneeL: 8 },
@@ -82,6 +86,7 @@ export const STANDING_HIPS: Films = {
       { hipL: 0, hipOutL: 38 },
     ],
     props: towerBeside("R", -0.72, 0.24),
+    captions: { angle: "The leg sweeps straight out to the side, under an upright trunk." },
     mistakes: {
       leansSideways: leansSideways({ roll: -16, sideBend: -14, hipOutL: 10, hipX: 0.05 }),
       legDriftsForward: {
@@ -94,6 +99,7 @@ export const STANDING_HIPS: Films = {
   },
   "cable-hip-adduction": {
     ...CABLE_SWEEP,
+    start: { by: strapAnkle(), lines: ["strap", "ready"], views: [FRONT, FRONT] },
     setup: besideTower("L", 0.68),
     keys: [
       { hipL: 6, hipOutL: 32 },
@@ -102,6 +108,7 @@ export const STANDING_HIPS: Films = {
     ],
     props: towerBeside("L", 0.82, 0.22),
     views: [[-42, 8], FRONT],
+    captions: { angle: "The leg sweeps across in front, while the hips stay level." },
     mistakes: {
       leansSideways: leansSideways({ roll: 3, sideBend: 30, hipL: 8, hipX: -0.04 }),
       hipsTwist: {
@@ -113,6 +120,7 @@ export const STANDING_HIPS: Films = {
     },
   },
   "lateral-band-walk": {
+    start: { by: loopUpTheLegs, lines: ["band", "ready"] },
     tempo: { out: 1.8, pause: 0.2, back: 1.8, rest: 0.2 },
     effort: "steady",
     setup: {
@@ -136,6 +144,7 @@ export const STANDING_HIPS: Films = {
     views: [[145, 10], FRONT],
     guide: "knees",
     cueMoments: [0, 0.1, 0.5],
+    captions: { angle: "The knees push out over the toes, so the band never slackens." },
     mistakes: {
       kneesCave: { ...KNEES_CAVE, end: undefined, always: { kneeOut: -26 }, middle: { kneeOut: -16 } },
       leansSideways: { ...leansSideways({}), middle: { roll: -10, sideBend: -22 } },

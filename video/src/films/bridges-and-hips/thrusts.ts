@@ -7,6 +7,7 @@ import {
   block,
   bridging,
   crossbar,
+  downToFloor,
   fixed,
   flatBench,
   floorRail,
@@ -42,6 +43,7 @@ import {
   KNEES_FALL_IN,
   paddedBarbell,
 } from "./bridging";
+import { dumbbellToHips, intoThrustMachine, underSmithBar } from "./starts";
 
 const LOW_BENCH = BENCH_HEIGHT - 0.03;
 const AGAINST_BENCH: Setup = { ...bridging(LOW_BENCH), footZ: 0.54 };
@@ -73,16 +75,19 @@ const ARCHES_AT_THE_TOP: Mistake = { ...BACK_ARCHES, end: { round: -38, pitch: -
 
 const PLATFORM = 0.18;
 
+/** A spot on the belt, and how far out it is while the belt lies open. */
+const beltAt = (x: number, open: number) => at([x, -0.39, 0.16], { whileHanging: [open, -0.39, 0.16] });
+
 /** A back pad, a belt and plates on one carriage, which swings about the chest. */
 function hipThrustMachine(): Prop {
   const hub = fixed("chest", { x: 0.4 });
   const carriage = group(
     { at: "chest" },
     block([0, -0.06, -0.135], [0.34, 0.6, 0.06], PADDED),
-    crossbar([0, -0.39, 0.16], 0.17, 0.04, PADDED),
     crossbar([0, 0, -0.19], 0.4),
     crossbar([0, -0.36, -0.19], 0.62, 0.024, STEEL),
     pair(
+      tube([beltAt(0, 0.26), beltAt(0.17, 0.4)], 0.04, PADDED),
       tube([
         [0.4, 0, 0],
         [0.4, 0, -0.19],
@@ -90,8 +95,8 @@ function hipThrustMachine(): Prop {
       ]),
       tube(
         [
-          [0.17, -0.39, 0.16],
-          [0.21, -0.38, 0.08],
+          beltAt(0.17, 0.4),
+          at([0.21, -0.38, 0.08], { whileHanging: [0.3, -0.38, 0.02] }),
           [0.21, -0.36, -0.19],
         ],
         0.014,
@@ -117,13 +122,17 @@ function hipThrustMachine(): Prop {
 export const THRUSTS: Films = {
   "bodyweight-hip-thrust": {
     ...THRUST,
+    start: { by: downToFloor(), lines: ["sit", "ready"] },
     setup: ARMS_ALONG_BENCH,
+    captions: { angle: "At the top the trunk is level and the shins are upright." },
     mistakes: { backArches: ARCHES_AT_THE_TOP, feetTooFarOut: FEET_TOO_FAR },
   },
   "dumbbell-hip-thrust": {
     ...THRUST,
+    start: { by: dumbbellToHips, lines: ["take", "lean"] },
     setup: { ...AGAINST_BENCH, ...DUMBBELL_ON_HIPS, stance: 0.15 },
     props: [BENCH, dumbbellOnHips()],
+    captions: { angle: "The hips rise until the trunk is level, with the chin tucked." },
     mistakes: { hipsStayLow: HIPS_STAY_LOW, backArches: ARCHES_AT_THE_TOP, feetTooFarOut: FEET_TOO_FAR },
   },
   "barbell-hip-thrust": {
@@ -132,6 +141,10 @@ export const THRUSTS: Films = {
     setup: { ...AGAINST_BENCH, ...BAR_ON_HIPS },
     props: [BENCH, ...paddedBarbell()],
     guide: "path",
+    captions: {
+      grip: "Overhand and wide: the hands only steady the bar.",
+      angle: "The bar rises until the trunk is level and the shins are upright.",
+    },
     mistakes: {
       backArches: ARCHES_AT_THE_TOP,
       hipsStayLow: HIPS_STAY_LOW,
@@ -140,15 +153,18 @@ export const THRUSTS: Films = {
   },
   "single-leg-hip-thrust": {
     ...THRUST,
+    start: { by: downToFloor(), until: { knee: { legR: "planted" } }, lines: ["sit", "knee"] },
     setup: { ...ARMS_ALONG_BENCH, legR: "angles", stance: 0.09, kneeR: 95 },
     keys: [
       { ...LOWERED, hipR: 105 },
       { ...LEVEL, hipR: 80 },
     ],
+    captions: { angle: "One leg lifts the hips level with the shoulders, over an upright shin." },
     mistakes: { oneHipDrops: ONE_HIP_DROPS, hipsStayLow: HIPS_STAY_LOW },
   },
   "machine-hip-thrust": {
     ...THRUST,
+    start: { by: intoThrustMachine, lines: ["sit", "belt", "ready"] },
     setup: {
       support: { on: "chest", height: LOW_BENCH + PLATFORM, pivot: "chest" },
       ...ARMS_CROSSED,
@@ -158,10 +174,12 @@ export const THRUSTS: Films = {
     },
     keys: [{ ...LOWERED, pitch: -52 }, LEVEL],
     props: [hipThrustMachine()],
+    captions: { angle: "The pad swings up until the trunk is level with the thighs." },
     mistakes: { hipsStayLow: HIPS_STAY_LOW, kneesCave: KNEES_FALL_IN },
   },
   "smith-machine-hip-thrust": {
     ...THRUST,
+    start: { by: underSmithBar, lines: ["feet", "grip", "unrack"] },
     setup: { ...ruled(AGAINST_BENCH, keep("hand", "z", "handUp")), ...BAR_ON_HIPS },
     keys: [{ ...LOWERED, pitch: -54 }, LEVEL],
     props: [BENCH, smithMachine(), BAR_PAD],
@@ -170,6 +188,10 @@ export const THRUSTS: Films = {
       [75, 6],
     ],
     guide: "path",
+    captions: {
+      grip: "Overhand, with the wrists ready to turn the hooks.",
+      angle: "The bar goes straight up until the trunk is level.",
+    },
     mistakes: { hipsStayLow: HIPS_STAY_LOW, backArches: ARCHES_AT_THE_TOP },
   },
 };

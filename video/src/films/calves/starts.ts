@@ -1,7 +1,6 @@
 /** The kinds of start that only calf and shin work needs. */
 import type { Stance } from "../../motion/acts/types";
-import { block, group, like, named, post, standing, touch, type Kind } from "../kit";
-import { bottomOf } from "../starts/carrying";
+import { block, group, like, named, post, standing, type Kind } from "../kit";
 
 const CAUGHT = { parts: { stops: [-0.045, 0, 0] } } as const;
 const CATCH_Z = 0.79;
@@ -82,32 +81,5 @@ export const dumbbellsToThighs = (): Kind => (lift) => {
         post([0.55, y - 0.09, z], [0.12, 0.14]),
       ),
     ],
-  };
-};
-
-/** From the end of a bench, the feet clamp a dumbbell that stands on the floor. Beats: `sit`, `clamp`, `slide`. */
-export const dumbbellBetweenFeet = (): Kind => (lift) => {
-  const place = { at: [0, 0.6] } as const;
-  const handsFree = lift.letGo(lift.ready, { raise: 10, spread: 16, elbow: 70, pitch: 0, neck: 20 });
-  const feetAt = (height: number) =>
-    like(
-      handsFree,
-      { knee: 88, ankle: -6, settle: [touch("foot", height, "hip")] },
-      { ...place, holding: true },
-    );
-  const clamped = feetAt(0.115 - bottomOf(lift, feetAt(0.115)));
-  const apart = { stance: 0.22, toeOut: 6 };
-  const sitting = { ...lift.sitting({ ...apart, footZ: 0.42 }), ...place };
-  return {
-    from: standing({ at: [0, 1.02] }, apart),
-    beats: {
-      sit: [sitting],
-      clamp: [clamped],
-      slide: [like(handsFree, { ankle: 0, hip: 90, knee: 8 }, { ...place, holding: true }), lift.ready],
-    },
-    finish: {
-      say: "Slide forward and stand the dumbbell on the floor before you open your feet.",
-      until: sitting,
-    },
   };
 };

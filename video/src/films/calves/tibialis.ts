@@ -3,6 +3,7 @@ import {
   ARMS_HANGING,
   at,
   BRACED,
+  clampDumbbell,
   cycleOf,
   dumbbellAt,
   flatBench,
@@ -17,7 +18,6 @@ import {
   type Films,
 } from "../kit";
 import { CALF_RAISE, KNEES_BEND } from "./raising";
-import { dumbbellBetweenFeet } from "./starts";
 
 const TOES_ABOVE_HEELS = { name: "offset", of: "toe", from: "heel", axis: "y" } as const;
 const HEEL_STRIDE = 0.36;
@@ -44,7 +44,7 @@ export const TIBIALIS_MOVES: Films = {
   },
   "seated-dumbbell-tibialis-raise": {
     ...CALF_RAISE,
-    start: { by: dumbbellBetweenFeet(), lines: ["sit", "clamp", "slide"] },
+    start: { by: clampDumbbell(0.6), lines: ["sit", "clamp", "ready"] },
     setup: {
       ...seated(),
       arms: { by: "reach", from: "pinned", hold: "open" },

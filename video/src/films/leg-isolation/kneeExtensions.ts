@@ -1,8 +1,11 @@
 import {
   ankleBand,
   ARMS_CROSSED,
+  ARMS_DOWN,
   BACK_ARCHES,
   BRACED,
+  clampDumbbell,
+  downToFloor,
   flatBench,
   flush,
   HANDS_ON_HIPS,
@@ -17,7 +20,9 @@ import {
   seated,
   SIDE,
   sitDown,
+  stepIn,
   stopsShort,
+  strapAnkle,
   supine,
   throughout,
   wall,
@@ -36,6 +41,7 @@ export const KNEE_EXTENSIONS: Films = {
     setup: { ...inMachineSeat(78), handUp: -0.78 },
     keys: [{ knee: 92 }, { knee: 4 }],
     props: [legExtension(78)],
+    captions: { angle: "The knees stay on the pivot, and straighten all the way." },
     mistakes: {
       stopsShort: KNEES_STAY_BENT,
       hipsLift: {
@@ -54,6 +60,7 @@ export const KNEE_EXTENSIONS: Films = {
   },
   "seated-dumbbell-leg-extension": {
     ...EXTENSION,
+    start: { by: clampDumbbell(), lines: ["sit", "clamp", "ready"] },
     setup: {
       ...seated(HIGH_BENCH),
       ...HOLDING_ON,
@@ -68,6 +75,7 @@ export const KNEE_EXTENSIONS: Films = {
     },
     keys: [{ knee: 70 }, { knee: 3 }],
     props: [flatBench({ under: [0, 0, -0.25], height: HIGH_BENCH }), dumbbellBetweenFeet("laces")],
+    captions: { angle: "The thighs stay on the bench while the knees straighten fully." },
     mistakes: {
       stopsShort: KNEES_STAY_BENT,
       leansBack: {
@@ -80,12 +88,18 @@ export const KNEE_EXTENSIONS: Films = {
   },
   "straight-leg-raise": {
     ...LIFT_FIRST,
+    start: {
+      by: downToFloor(),
+      until: { leg: { ...ARMS_DOWN, spread: 24, raise: 8, legL: "planted" } },
+      lines: ["sit", "leg"],
+    },
     setup: { ...supine(0, 0), ...ARMS_CROSSED, legL: "plumb", kneeL: 1, ankleL: 10 },
     keys: [{ hipL: 87 }, { hipL: 136 }],
     props: [],
     views: [[55, 18], SIDE],
     guide: "path",
     focus: "ankleL",
+    captions: { angle: "The leg stays locked, and rises until the thighs are side by side." },
     mistakes: {
       kneesBend: {
         end: { kneeL: 50, hipL: 10 },
@@ -98,11 +112,17 @@ export const KNEE_EXTENSIONS: Films = {
   },
   "wall-sit": {
     ...HOLD,
+    start: {
+      by: stepIn({ at: [0, 0.35] }),
+      lines: ["stand", "ready"],
+      finish: "Push through your heels to slide up the wall, then stand.",
+    },
     setup: { ...ruled(BRACED, placing(flush("hips", "chest", 90, "pitch"))), ...ARMS_CROSSED, hipZ: -0.43 },
     keys: [{ knee: 14 }, { knee: 90 }],
     props: [wall(-0.56)],
     views: [[50, 8], SIDE],
     guide: "knees",
+    captions: { angle: "The thighs are level, with the knees straight above the ankles." },
     mistakes: {
       hipsStayHigh: stopsShort({ name: "kneeBend", below: 70 }, "knees", 0.5),
       leansForward: {
@@ -115,10 +135,12 @@ export const KNEE_EXTENSIONS: Films = {
   },
   "band-leg-extension": {
     ...EXTENSION,
+    start: { by: strapAnkle(0.14), lines: ["strap", "ready"] },
     setup: { ...onOneLeg("R"), ...HANDS_ON_HIPS, legL: "plumb", hipL: 56, kneeR: 8, hipOutL: 4, ankleL: 5 },
     keys: [{ kneeL: 88 }, { kneeL: 4 }],
     props: [ankleBand([0.14, 0.12, -0.85], "L")],
     focus: "ankleL",
+    captions: { angle: "The thigh stays still, and only the shin swings forward." },
     mistakes: {
       stopsShort: stopsShort({ name: "kneeBend", side: "L", above: 25 }, "knees", 0.45),
       leansBack: {

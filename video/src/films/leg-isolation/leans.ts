@@ -1,15 +1,18 @@
 import {
   ARMS_CROSSED,
+  ARMS_DOWN,
   at,
   BACK_ARCHES,
   barbell,
   BENCH_HEIGHT,
   block,
   crossbar,
+  downToFloor,
   fixed,
   floorRail,
   group,
   HANDS_ON_HIPS,
+  inPlace,
   KNEELING,
   KNEES_CAVE,
   LOWER_FIRST,
@@ -24,6 +27,7 @@ import {
   SIDE,
   STANDING,
   standingPad,
+  stepIn,
   touch,
   tube,
   type Films,
@@ -33,15 +37,17 @@ import {
   type Prop,
   type Setup,
 } from "../kit";
+import { heelsUnderBar } from "./starts";
 /** Lifts in which the body stays straight from the knees up, and tips about them. */
 
-const MAT = 0.015;
+const MAT = 0.008;
 /** The knees are on a mat, and the feet at `feet`. */
 const onMat = (feet: number): Setup => ({
   ...KNEELING,
   support: { on: "knee", height: MAT, rules: [touch("foot", feet, "knee")] },
 });
-const mat = (z: number, length: number) => block([0, MAT / 2, z], [0.7, MAT, length], PADDED);
+const mat = (z: number, length: number) =>
+  block([0, MAT / 2, z], [0.7, MAT, length], { ...PADDED, name: "mat" });
 
 const LEAN = { ...LOWER_FIRST, props: [], views: [[50, 8], SIDE], guide: "spine", focus: "chest" } as const;
 
@@ -104,6 +110,12 @@ function gluteHamBench(): Prop {
 export const LEANS: Films = {
   "supported-sissy-squat": {
     ...LEAN,
+    start: {
+      by: stepIn(),
+      lines: ["stand", "ready"],
+      detour: { 2: { handOutR: 0.3, handUpR: -0.3, handForwardR: 0.55 } },
+      finish: "Stand tall and lower your heels before you let go.",
+    },
     setup: {
       ...ruled(STANDING, placing(touch("handR", BENCH_TOP, "handUpR"))),
       ...HANDS_ON_HIPS,
@@ -117,6 +129,7 @@ export const LEANS: Films = {
     },
     keys: [ON_TIPTOE, { knee: 88, heel: 46, pitch: -35, neck: 18 }],
     props: [raisedBench()],
+    captions: { angle: "Knees, hips and shoulders stay in one line as the knees go forward." },
     mistakes: {
       hipsBend: bendsAtHips({ pitch: 58, neck: -22, heel: -14 }),
       kneesCave: { ...KNEES_CAVE, end: { kneeOut: -24 } },
@@ -124,6 +137,12 @@ export const LEANS: Films = {
   },
   "sissy-squat": {
     ...LEAN,
+    start: {
+      by: stepIn(),
+      until: { arms: ARMS_DOWN },
+      lines: ["stand", "arms"],
+      finish: "Stand tall, then lower your heels and arms.",
+    },
     setup: {
       ...STANDING,
       arms: { by: "angles", from: "world", hold: "open" },
@@ -132,6 +151,7 @@ export const LEANS: Films = {
       palm: 90,
     },
     keys: [ON_TIPTOE, { knee: 108, heel: 56, pitch: -43, neck: 22 }],
+    captions: { angle: "The body leans back in one piece, from the knees to the shoulders." },
     mistakes: {
       hipsBend: bendsAtHips({ pitch: 62, neck: -26, heel: -18 }),
       backArches: { ...BACK_ARCHES, end: { round: -38, pitch: -6, neck: -24 } },
@@ -139,9 +159,15 @@ export const LEANS: Films = {
   },
   "reverse-nordic-curl": {
     ...LEAN,
+    start: {
+      by: downToFloor(),
+      lines: ["kneel", "ready"],
+      finish: "Come back upright, bring one foot forward and stand.",
+    },
     setup: { ...onMat(MAT), ...ARMS_CROSSED, ankle: -62 },
     keys: [{}, { hip: 42, pitch: -42, neck: 18 }],
     props: [mat(-0.25, 1.1)],
+    captions: { angle: "The hips stay open, so the thighs and trunk lean back as one." },
     mistakes: {
       hipsBend: bendsAtHips({ pitch: 44, hip: 10, neck: -16 }),
       backArches: { ...BACK_ARCHES, end: { round: -38, hip: -12, neck: -24 } },
@@ -149,6 +175,7 @@ export const LEANS: Films = {
   },
   "nordic-hamstring-curl": {
     ...LEAN,
+    start: { by: heelsUnderBar, lines: ["kneel", "ready"] },
     tempo: { out: 3, pause: 0.3, back: 1.4, rest: 0.6 },
     setup: {
       ...onMat(0),
@@ -172,6 +199,7 @@ export const LEANS: Films = {
     ],
     props: [mat(0.55, 1.5), ...anchoredBar()],
     views: [[115, 22], SIDE],
+    captions: { angle: "Knees, hips and shoulders fall as one line, as slowly as you can." },
     mistakes: {
       hipsBend: bendsAtHips({ hip: 52, pitch: 14 }),
       backArches: { ...BACK_ARCHES, end: { round: -38, pitch: -10, hip: -4, neck: -12 } },
@@ -179,10 +207,17 @@ export const LEANS: Films = {
   },
   "glute-ham-raise": {
     ...LEAN,
+    start: {
+      by: inPlace(),
+      until: { rise: { ...ARMS_DOWN, pitch: 82, hip: 14, knee: 104, raise: 72, spread: 4 }, arms: ARMS_DOWN },
+      lines: ["rise", "arms"],
+      finish: "Put your hands on the round pad before you free your feet.",
+    },
     setup: { support: { on: "knee", height: KNEE_REST }, legs: "plumb", hipOut: 3, ...ARMS_CROSSED },
     keys: [{ knee: 90 }, { hip: -82, knee: 8, pitch: 84, neck: -6 }],
     props: [gluteHamBench()],
     views: [[120, 16], SIDE],
+    captions: { angle: "The hips stay straight: the knees alone lower and lift you." },
     mistakes: {
       hipsBend: bendsAtHips({ hip: 48, knee: 48, pitch: 16 }),
       backArches: { ...BACK_ARCHES, end: { round: -38, pitch: -12, neck: -14 } },

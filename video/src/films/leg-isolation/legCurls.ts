@@ -1,10 +1,12 @@
 import {
+  adjusting,
   ankleBand,
   at,
   AT_THE_TOWER,
   BACK_ARCHES,
   BENCH_HEIGHT,
   block,
+  faceDownOn,
   fixed,
   flatBench,
   flush,
@@ -15,9 +17,11 @@ import {
   LIFT_FIRST,
   lyingLegCurl,
   machine,
+  named,
   onOneLeg,
   padBack,
   PADDED,
+  pastTheRoller,
   placing,
   roller,
   rollerAxle,
@@ -25,10 +29,14 @@ import {
   seatHandles,
   seatWithBack,
   SIDE,
+  sitDown,
   skipsTheStretch,
+  SQUARE,
   stackFor,
   standingPad,
+  stepIn,
   stopsShort,
+  strapAnkle,
   touch,
   towerAhead,
   tube,
@@ -38,6 +46,7 @@ import {
   type Prop,
 } from "../kit";
 import { dumbbellBetweenFeet } from "./dumbbell";
+import { downInBand, dumbbellAtTheFeet } from "./starts";
 
 const CURL = { ...LIFT_FIRST, views: [[125, 16], SIDE], guide: "knees", focus: "ankle" } as const;
 const curlStopsShort = (side?: "L") =>
@@ -68,8 +77,19 @@ function seatedLegCurl(): Prop {
     seatWithBack(INCLINE, 0.7),
     block(fixed(padBack("hips", 0), { offset: [0, 0.03, 0.2] }), [0.32, 0.06, 0.14], PADDED),
     rollerLever("knee", "ankle", "back", -0.32),
-    roller(clamp, 0.24),
-    tube([clamp, at(clamp, { x: -0.38 }), fixed("knee", { x: -0.38 })], 0.02),
+    named(
+      "thighPads",
+      roller(clamp, 0.24),
+      tube(
+        [
+          clamp,
+          at(clamp, { x: -0.38 }),
+          fixed("knee", { x: -0.38 }),
+          fixed("knee", { x: -0.38, offset: [0, -0.12, 0] }),
+        ],
+        0.02,
+      ),
+    ),
     seatHandles(),
     stackFor("ankle", [-0.62, 0.1]),
   );
@@ -80,6 +100,7 @@ const NEVER_STRAIGHTENS = skipsTheStretch({ name: "kneeBend", above: 40 }, "knee
 export const LEG_CURLS: Films = {
   "lying-leg-curl": {
     ...CURL,
+    start: { by: faceDownOn(-0.33, 0.67), lines: ["lie", "ready"] },
     setup: {
       support: { on: "thigh", height: 0.66, pivot: "knee" },
       ...HOLDING_ON,
@@ -95,14 +116,22 @@ export const LEG_CURLS: Films = {
     },
     keys: [{ knee: 10 }, { knee: 118 }],
     props: [lyingLegCurl()],
+    captions: { angle: "The hips stay down while the heels come past a right angle." },
     mistakes: { hipsLift: HIPS_LIFT, stopsShort: curlStopsShort(), noStretch: NEVER_STRAIGHTENS },
   },
   "seated-leg-curl": {
     ...CURL,
+    start: {
+      by: sitDown({ seated: true }),
+      adjust: [adjusting("thighPads", { by: [0, -0.08, 0], hand: "both", grab: [0.17, 0.045, 0] })],
+      amend: { 0: { spread: 26, elbow: 110 } },
+      lines: ["thighPads", "sit"],
+    },
     setup: inMachineSeat(INCLINE),
     keys: [{ knee: 6 }, { knee: 108 }],
     props: [seatedLegCurl()],
     views: [[62, 0], SIDE],
+    captions: { angle: "The thighs stay under the pad as the heels pull past a right angle." },
     mistakes: {
       stopsShort: curlStopsShort(),
       hipsSlideForward: {
@@ -116,6 +145,7 @@ export const LEG_CURLS: Films = {
   },
   "dumbbell-leg-curl": {
     ...CURL,
+    start: { by: dumbbellAtTheFeet, lines: ["lie", "clamp"] },
     setup: {
       support: {
         on: "thigh",
@@ -132,10 +162,18 @@ export const LEG_CURLS: Films = {
     },
     keys: [{ knee: 16 }, { knee: 92 }],
     props: [flatBench({ under: [0, 0, 0.25] }), dumbbellBetweenFeet("soles")],
+    captions: { angle: "The shins stop at upright, so the dumbbell never passes over you." },
     mistakes: { hipsLift: HIPS_LIFT, stopsShort: curlStopsShort() },
   },
   "standing-leg-curl": {
     ...CURL,
+    start: {
+      by: stepIn(),
+      until: { feet: { ...SQUARE, stance: 0.06, toeOut: 8 } },
+      lines: ["stand", "feet"],
+      retraces: true,
+      finish: "Lower your foot slowly, then change sides.",
+    },
     setup: { ...onOneLeg("R"), ...HANDS_ON_HIPS, legL: "plumb", pitch: 2 },
     keys: [
       { hipL: 9, kneeL: 30, ankleL: 22 },
@@ -143,6 +181,7 @@ export const LEG_CURLS: Films = {
     ],
     props: [],
     focus: "ankleL",
+    captions: { angle: "The knees stay side by side while one heel rises to the hip." },
     mistakes: {
       kneeDriftsForward: KNEE_DRIFTS,
       leansForward: {
@@ -155,6 +194,7 @@ export const LEG_CURLS: Films = {
   },
   "cable-leg-curl": {
     ...CURL,
+    start: { by: strapAnkle(), lines: ["strap", "ready"] },
     setup: { ...AT_THE_TOWER, footYR: STEP, pitch: 12, handForward: 0.66 },
     keys: [
       { hipL: 3, kneeL: 8, hipOutL: 3 },
@@ -162,10 +202,12 @@ export const LEG_CURLS: Films = {
     ],
     props: [...towerAhead(0.52, 0.18), block([-0.2, STEP / 2, 0.05], [0.4, STEP, 0.36])],
     focus: "ankleL",
+    captions: { angle: "The knee points down and stays there, as the heel curls up." },
     mistakes: { kneeDriftsForward: KNEE_DRIFTS, stopsShort: curlStopsShort("L") },
   },
   "band-leg-curl": {
     ...CURL,
+    start: { by: downInBand, lines: ["hands", "ready"], amend: { 1: { hip: -32, pitch: 76 } } },
     setup: {
       support: {
         on: "thigh",
@@ -188,10 +230,12 @@ export const LEG_CURLS: Films = {
     keys: [{ knee: 20 }, { knee: 112 }],
     props: [ankleBand([0, 0.16, -1.5], "both")],
     views: [[115, 22], SIDE],
+    captions: { angle: "The hips stay on the floor as the heels come past upright." },
     mistakes: { hipsLift: HIPS_LIFT, stopsShort: curlStopsShort() },
   },
   "machine-standing-leg-curl": {
     ...CURL,
+    start: { by: pastTheRoller(), lines: ["stepUp", "roller", "grip"] },
     setup: {
       ...AT_THE_TOWER,
       footYR: STEP,
@@ -213,6 +257,7 @@ export const LEG_CURLS: Films = {
       ),
     ],
     focus: "ankleL",
+    captions: { angle: "The thigh stays on the pad while the heel curls to the hip." },
     mistakes: {
       stopsShort: curlStopsShort("L"),
       backArches: { ...BACK_ARCHES, end: { round: -36, neck: -14 } },

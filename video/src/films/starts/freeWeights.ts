@@ -1,19 +1,13 @@
-/** Free weights: off a stand, to the knees and lying back, and over the hips. */
-import type { Stance } from "../../motion/acts/types";
-import type { Pose } from "../../motion/pose";
+/** Free weights: off a stand, to the knees and lying back. */
 import { block, group, post } from "../../props/kit/pieces";
 import { vec } from "../../rig/math";
-import { touch } from "../kit/rules";
-import { ON_BACK } from "../kit/setups";
-import { bottomOf, halfGrip, hanging, heldAt, loadAt, raising } from "./carrying";
+import { bottomOf, hanging, heldAt, loadAt, raising } from "./carrying";
 import { kneelingWith } from "./cables";
 import { seatedWith } from "./seatedWeights";
-import { bothHands, boundsOf, like, OPEN, standing, type Lift } from "./stances";
+import { boundsOf, like, standing, type Lift } from "./stances";
 import type { Kind, Way } from "./start";
 import { takingAt } from "./weightStand";
 
-/** How high a padded bar is when it lies on the thighs of an athlete sitting on the floor. */
-const ON_THIGHS = 0.248;
 const PUT_IT_DOWN = "Step up to the stand, and bend your knees to put the weight down.";
 const STEP_BACK = 0.45;
 
@@ -90,44 +84,5 @@ export const offAStand = (): Kind => (lift) => {
     finish: { say: PUT_IT_DOWN },
     scenery,
     view: [60, 10],
-  };
-};
-
-/** For a hip thrust or a bridge with a barbell. It opens on the floor. Beats: `roll`, `lean`, `feet`. */
-export const barOverHips = (): Kind => (lift) => {
-  const { z } = lift.where("hips");
-  const legsOut = { legs: "plumb", hip: 85, hipOut: 6, knee: 2, ankle: -20 } as const;
-  const from: Stance = {
-    at: [0, z],
-    pose: {
-      ...ON_BACK,
-      support: { on: "hips", height: 0.009, rules: [touch("heel", 0.002, "hip")] },
-      ...legsOut,
-      pitch: 0,
-      spine: 12,
-      arms: OPEN,
-      raise: 25,
-      spread: 16,
-      elbow: 50,
-    },
-  };
-  const onBar = (ahead: number, height: number, pose: Pose) => ({
-    ...lift.reaching(from, bothHands([halfGrip(lift), height, z + ahead]), "bar", {
-      palm: 90,
-      flare: 55,
-      ...pose,
-    }),
-    holding: true,
-  });
-  const leaning = { pitch: Math.max(-30, lift.body.values.trunk.pitch), spine: 0 };
-  const rolled = onBar(0.17, ON_THIGHS, { pitch: -8, spine: 6 });
-  return {
-    from,
-    beats: {
-      roll: [onBar(0.48, 0.225, { pitch: 14, spine: 24 }), rolled],
-      lean: [onBar(0.13, ON_THIGHS, leaning)],
-      feet: [lift.ready],
-    },
-    finish: { say: "Lower your hips, straighten your legs and roll the bar off towards your feet." },
   };
 };

@@ -3,11 +3,13 @@ export { adjusting, SETTING_THE_SEAT } from "./adjusting";
 export { ontoBand } from "./bands";
 export { downToFloor, inPlace, stepIn, upToBar } from "./bodyweight";
 export { fromAnchor, fromPulley } from "./cables";
-export { barOverHips, offAStand } from "./freeWeights";
+export { offAStand } from "./freeWeights";
+export { clampDumbbell, faceDownOn, pastTheRoller, strapAnkle } from "./feet";
 export { intoLegPress, intoSeatedPress, sittingFromTheSide } from "./legPress";
 export { leanOnHands } from "./leaning";
 export { liftLandmine } from "./landmine";
 export { ARMS_DOWN, SQUARE, thenTurn } from "./onTheFeet";
+export { barOverHips } from "./overHips";
 export { offTheFloor } from "./offTheFloor";
 export {
   atPreacherBench,

@@ -41,6 +41,8 @@ export interface Start {
   detour?: Readonly<Record<number, PoseChange>>;
   /** A camera for each set-up line, in place of the kind's. The last also shows the finish. */
   views?: readonly View[];
+  /** The finish goes back through the `until` stances, as it does by itself with a load. */
+  retraces?: boolean;
   /** In place of the kind's caption. */
   finish?: string;
 }
@@ -141,7 +143,7 @@ export function withActs({ start, ...film }: Film): ActedFilm {
   );
   const leaving = way.finish.moves ?? backwards([way.from, ...Object.values(way.beats).flat()], way.finish);
   // A load that is carried off, and a walk, come back the way that they went.
-  const retraces = leaving.length === 0 || leaving[0]!.holding || film.travel;
+  const retraces = start.retraces || leaving.length === 0 || leaving[0]!.holding || film.travel;
   const unsettling = retraces ? changes.map((_, at) => before(at)).reverse() : [];
   // A lift that starts with the load down is seen coming down from its last rep.
   const lastRep: Stance[] =

@@ -10,7 +10,6 @@ const CAUGHT = { parts: { stops: [-0.07, 0, 0] } } as const;
 /** Degrees of knee bend, beyond the lift's first, at which the pads wait and at which the athlete gets under them. */
 const WAITS = 22;
 const DUCKS = 48;
-const ARMS_WIDE = { raise: 16, spread: 26, elbow: 50 };
 const ARMS_LOW = { raise: 14, spread: 8, elbow: 40 };
 
 /** The floor, one foot up, and both. */
@@ -106,16 +105,10 @@ export const underYoke =
           "If you cannot stand up, keep your back on the pad and sink until the stops take the weight.": [
             sunk,
           ],
-          "Let go, lean out from under the pads and stand. Unload it before you lift it back.": [
+          "Let go and lean out from under the pads. Unload it before you lift it back.": [
             released,
             leaning,
-            ...(entry === "side"
-              ? [onPlatform]
-              : [
-                  like(stepOn[0]!, { ...ARMS_WIDE, kneeR: 96, heelR: 30, pitch: 62, hipZ: 0.14 }),
-                  like(from, { ...ARMS_WIDE, knee: 50, pitch: 40 }),
-                  from,
-                ]),
+            ...(entry === "side" ? [onPlatform] : []),
           ],
         },
       },
