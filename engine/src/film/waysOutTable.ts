@@ -78,7 +78,10 @@ export default {
         "machine-preacher-curl",
         "machine-curl",
         "machine-triceps-extension",
-        "leg-extension"
+        "machine-hip-abduction",
+        "machine-hip-adduction",
+        "leg-extension",
+        "seated-leg-curl"
       ]
     },
     {
@@ -173,6 +176,8 @@ export default {
         "prone-w-raise",
         "floor-y-raise",
         "reverse-snow-angel",
+        "donkey-kick",
+        "fire-hydrant",
         "plank"
       ]
     },
@@ -680,7 +685,35 @@ export default {
       ],
       "exerciseIds": [
         "glute-bridge",
-        "side-lying-hip-abduction"
+        "single-leg-glute-bridge",
+        "bodyweight-hip-thrust",
+        "single-leg-hip-thrust",
+        "frog-pump",
+        "side-lying-hip-abduction",
+        "clamshell",
+        "side-lying-hip-adduction",
+        "straight-leg-raise",
+        "hamstring-walkout",
+        "sliding-leg-curl",
+        "hamstring-bridge",
+        "single-leg-hamstring-bridge"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your hips before you lift your hands off the band."
+      ],
+      "exerciseIds": [
+        "band-glute-bridge"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your hips, sit up and put the dumbbell down between your legs."
+      ],
+      "exerciseIds": [
+        "dumbbell-glute-bridge",
+        "dumbbell-hip-thrust"
       ]
     },
     {
@@ -688,7 +721,153 @@ export default {
         "Lower your hips, straighten your legs and roll the bar off towards your feet."
       ],
       "exerciseIds": [
+        "barbell-glute-bridge",
         "barbell-hip-thrust"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your hips until the weight rests, and only then undo the belt."
+      ],
+      "exerciseIds": [
+        "machine-hip-thrust"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your hips, roll your wrists to hook the bar, and check that it holds."
+      ],
+      "exerciseIds": [
+        "smith-machine-hip-thrust"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your legs slowly, then slide back until your feet find the floor."
+      ],
+      "exerciseIds": [
+        "bench-reverse-hyperextension",
+        "lying-leg-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Put your foot down, then kneel to free your ankle."
+      ],
+      "exerciseIds": [
+        "cable-glute-kickback",
+        "band-glute-kickback",
+        "cable-hip-abduction",
+        "cable-hip-adduction",
+        "band-leg-extension",
+        "cable-leg-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Let the stack down gently, then slip your leg out and step down."
+      ],
+      "exerciseIds": [
+        "machine-glute-kickback",
+        "machine-standing-leg-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Stand up out of the squat, then slide the band down."
+      ],
+      "exerciseIds": [
+        "lateral-band-walk"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your hips to the floor before you take your leg off the bench."
+      ],
+      "exerciseIds": [
+        "short-lever-copenhagen-plank",
+        "copenhagen-plank"
+      ]
+    },
+    {
+      "lines": [
+        "Stand the dumbbell on the floor before you open your feet."
+      ],
+      "exerciseIds": [
+        "seated-dumbbell-leg-extension",
+        "seated-dumbbell-tibialis-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Push through your heels to slide up the wall, then stand."
+      ],
+      "exerciseIds": [
+        "wall-sit"
+      ]
+    },
+    {
+      "lines": [
+        "Stand tall and lower your heels before you let go."
+      ],
+      "exerciseIds": [
+        "supported-sissy-squat"
+      ]
+    },
+    {
+      "lines": [
+        "Stand tall, then lower your heels and arms."
+      ],
+      "exerciseIds": [
+        "sissy-squat"
+      ]
+    },
+    {
+      "lines": [
+        "Come back upright, bring one foot forward and stand."
+      ],
+      "exerciseIds": [
+        "reverse-nordic-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Rest the dumbbell on its support before you open your feet."
+      ],
+      "exerciseIds": [
+        "dumbbell-leg-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your feet and come back to your knees before you take the band off."
+      ],
+      "exerciseIds": [
+        "band-leg-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your foot slowly, then change sides."
+      ],
+      "exerciseIds": [
+        "standing-leg-curl"
+      ]
+    },
+    {
+      "lines": [
+        "From upright, slide your feet out from under the bar, then stand."
+      ],
+      "exerciseIds": [
+        "nordic-hamstring-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Put your hands on the round pad before you free your feet."
+      ],
+      "exerciseIds": [
+        "glute-ham-raise"
       ]
     },
     {
@@ -753,14 +932,6 @@ export default {
       ],
       "exerciseIds": [
         "wall-tibialis-raise"
-      ]
-    },
-    {
-      "lines": [
-        "Slide forward and stand the dumbbell on the floor before you open your feet."
-      ],
-      "exerciseIds": [
-        "seated-dumbbell-tibialis-raise"
       ]
     },
     {
@@ -923,7 +1094,7 @@ export default {
     {
       "lines": [
         "If you cannot stand up, keep your back on the pad and sink until the stops take the weight.",
-        "Let go, lean out from under the pads and stand. Unload it before you lift it back."
+        "Let go and lean out from under the pads. Unload it before you lift it back."
       ],
       "exerciseIds": [
         "hack-squat",
@@ -969,6 +1140,31 @@ export default {
         "clean-and-jerk",
         "power-snatch",
         "snatch"
+      ]
+    },
+    {
+      "lines": [
+        "If you stall, lower your hips to the floor, straighten your legs and roll the bar away."
+      ],
+      "exerciseIds": [
+        "barbell-glute-bridge",
+        "barbell-hip-thrust"
+      ]
+    },
+    {
+      "lines": [
+        "If you stall, lower your hips until the weight rests. Never undo the belt under load."
+      ],
+      "exerciseIds": [
+        "machine-hip-thrust"
+      ]
+    },
+    {
+      "lines": [
+        "If you stall, lower your hips and roll the hooks on before you relax."
+      ],
+      "exerciseIds": [
+        "smith-machine-hip-thrust"
       ]
     },
     {

@@ -122,9 +122,8 @@ export const LEG_CURLS: Films = {
   "seated-leg-curl": {
     ...CURL,
     start: {
-      by: sitDown({ seated: true }),
+      by: sitDown({ seated: true, arms: { raise: 10, spread: 10, elbow: 118 } }),
       adjust: [adjusting("thighPads", { by: [0, -0.08, 0], hand: "both", grab: [0.17, 0.045, 0] })],
-      amend: { 0: { spread: 26, elbow: 110 } },
       lines: ["thighPads", "sit"],
     },
     setup: inMachineSeat(INCLINE),
