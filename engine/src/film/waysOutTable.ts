@@ -78,8 +78,6 @@ export default {
         "machine-preacher-curl",
         "machine-curl",
         "machine-triceps-extension",
-        "machine-hip-abduction",
-        "machine-hip-adduction",
         "leg-extension",
         "seated-leg-curl"
       ]
@@ -770,6 +768,15 @@ export default {
       "exerciseIds": [
         "machine-glute-kickback",
         "machine-standing-leg-curl"
+      ]
+    },
+    {
+      "lines": [
+        "Let the weight down gently, and free your legs before you stand."
+      ],
+      "exerciseIds": [
+        "machine-hip-abduction",
+        "machine-hip-adduction"
       ]
     },
     {

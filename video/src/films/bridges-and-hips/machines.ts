@@ -9,7 +9,6 @@ import {
   PADDED,
   seatHandles,
   seatWithBack,
-  sitDown,
   skipsTheStretch,
   stackFor,
   STEEL,
@@ -20,6 +19,7 @@ import {
   type Prop,
   type Setup,
 } from "../kit";
+import { intoHipMachine } from "./starts";
 
 const INCLINE = 76;
 const SEATED: Setup = { ...inMachineSeat(INCLINE), knee: 88, handOut: 0.29, handForward: 0.15 };
@@ -68,7 +68,7 @@ const legsStopShort = (measure: Mistake["measure"]): Mistake => ({
 export const HIP_MACHINES: Films = {
   "machine-hip-abduction": {
     ...THIGH_MACHINE,
-    start: { by: sitDown({ seated: true }), lines: ["sit", "grip"] },
+    start: { by: intoHipMachine("outside"), lines: ["sit", "legs", "grip"] },
     keys: [{ hipOut: 0 }, { hipOut: 42 }],
     props: [thighMachine("outside")],
     views: [
@@ -89,7 +89,7 @@ export const HIP_MACHINES: Films = {
   },
   "machine-hip-adduction": {
     ...THIGH_MACHINE,
-    start: { by: sitDown({ seated: true }), lines: ["sit", "grip"] },
+    start: { by: intoHipMachine("inside"), lines: ["sit", "legs", "grip"] },
     keys: [{ hipOut: 42 }, { hipOut: 4 }],
     props: [thighMachine("inside")],
     captions: { angle: "The knees squeeze all the way together, then open to a stretch." },

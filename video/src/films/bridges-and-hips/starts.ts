@@ -1,5 +1,6 @@
 /** The kinds of start that only bridges and hip work need. */
 import type { Stance } from "../../motion/acts/types";
+import type { PoseChange } from "../../motion/pose";
 import { smithHooks } from "../../props/kit/catches";
 import { downToFloor, like, sittingFromTheSide, standing, touch, type Kind } from "../kit";
 import { sittingOnFloor } from "../starts/overHips";
@@ -141,3 +142,26 @@ export const loopUpTheLegs: Kind = (lift) => {
     view: [50, 10],
   };
 };
+
+/** Between the open arms of a hip machine and onto its seat. Beats: `sit`, `legs`, `grip`. */
+export const intoHipMachine =
+  (pads: "outside" | "inside"): Kind =>
+  (lift) => {
+    const feet = { stance: 0.11, toeOut: 4 };
+    const arms = { raise: 12, spread: 6, elbow: 112 };
+    const open = { ...lift.letGo({ lift: pads === "outside" ? 1 : 0 }, arms), holding: true };
+    const legs = (pose: PoseChange): Stance => like(open, pose, { holding: false });
+    const upright = standing({ at: [0, 0.3] }, { ...feet, ...arms });
+    const perched = lift.sitting({ ...feet, ...arms, footZ: 0.25, heel: 20, hipZ: 0.05 });
+    // A leg goes over a pad that is to be inside its knee.
+    const over =
+      pads === "inside"
+        ? [legs({ hip: 122, knee: 44, hipOut: 6 }), legs({ hip: 130, knee: 44, hipOut: 44 })]
+        : [];
+    return {
+      from: standing({ at: [0, 0.7] }, feet),
+      beats: { sit: [upright, perched, legs({ hipOut: 4 })], legs: [...over, open], grip: [lift.ready] },
+      finish: { say: "Let the weight down gently, and free your legs before you stand.", until: perched },
+      view: [32, 18],
+    };
+  };
