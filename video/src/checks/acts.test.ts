@@ -49,7 +49,7 @@ it("corrects a stance on the way in and on the way out", () => {
   const necks = ({ beats }) => beats[0].moves.map((move) => stances[move].pose?.neck);
   expect([necks(setup), necks(finish)]).toEqual([
     [9, 7, undefined],
-    [7, 9, undefined],
+    [undefined, 7, 9, undefined],
   ]);
 });
 

@@ -29,7 +29,7 @@ export const BAND_CURLS: Films = {
     setup: ON_THE_BAND,
     props: [bandUnderFeet({ bare: true })],
     start: { by: ontoBand(), lines: ["stand", "ready"] },
-    captions: { angle: "The thumbs lead all the way up, and the elbows stay by the ribs." },
+    captions: { angle: "The thumbs lead, and the elbows stay back as the band tightens." },
     mistakes: { torsoSwings: HEAVES, elbowsDriftForward: ELBOWS_RISE },
   },
 };

@@ -135,7 +135,7 @@ export const CABLE_CURLS: Films = {
     start: { by: fromPulley(), lines: ["grip", "stepBack"] },
     captions: {
       grip: "Palms down, knuckles in line with the forearms.",
-      angle: "The elbows stay by the ribs, and the wrists never droop.",
+      angle: "The elbows stay by the ribs, and the cable never pulls the wrists down.",
     },
     mistakes: {
       wristsDrop: WRISTS_CURL,

@@ -167,7 +167,7 @@ export const WRIST_CURLS: Films = {
     start: { by: fromPulley(), lines: ["grip", "sit", "raise"] },
     captions: {
       grip: "Palms up, thumbs around the bar.",
-      angle: "Only the hands move: the forearms stay on the thighs.",
+      angle: "The wrists curl against the cable while the forearms stay down.",
     },
   },
 };

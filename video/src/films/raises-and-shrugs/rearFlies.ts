@@ -223,7 +223,7 @@ export const REAR_FLIES: Films = {
     start: { by: fromPulley(), lines: ["grip", "stepBack"] },
     captions: {
       grip: "Palms facing each other, elbows just soft.",
-      angle: "The hands sweep out level, and stop in line with the shoulders.",
+      angle: "The cables uncross as the hands sweep out, level with the shoulders.",
     },
     mistakes: {
       elbowsBend: elbowsBend([170, 35], { elbow: 80 }),

@@ -159,7 +159,7 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
     start: { by: fromPulley(), lines: ["grip", "stepBack"] },
     captions: {
       grip: "Overhand and wide, which leaves the shoulders room.",
-      angle: "The elbows lead, and stop level with the shoulders.",
+      angle: "The elbows rise out to the sides, and stop level with the shoulders.",
     },
     mistakes: {
       elbowsPullTooHigh: {
@@ -180,7 +180,7 @@ export const SHRUGS_AND_UPRIGHT_ROWS: Films = {
     start: { by: fromPulley(), lines: ["grip", "stepBack"] },
     captions: {
       grip: "Overhand at shoulder width; the arms only hang.",
-      angle: "The shoulders go straight up and down, without rolling.",
+      angle: "The shoulders rise against the cable, and the trunk does not lean back.",
     },
     mistakes: { elbowsBend: elbowsBend([70, 6], { handUp: 0.26, flare: 20 }), headPokes: HEAD_POKES },
   },
