@@ -49,7 +49,7 @@ export const reclined = (incline: number, height = BENCH_HEIGHT): Setup => ({
 });
 
 /** On the floor with the knees up. The hips stay put, so that `spine` curls the shoulders off it. */
-export const ON_BACK: Setup = { ...reclined(0, 0), stance: 0.13, footZ: 0.52, toeOut: 5, neck: -4 };
+export const ON_BACK: Setup = { ...reclined(0, 0), stance: 0.13, footZ: 0.52, toeOut: 5, neck: -2 };
 
 /** Face down, with the head towards +Z and the hips at `height`. */
 export const prone = (incline = 0, height = 0): Setup => ({

@@ -1,20 +1,5 @@
-import {
-  alternating,
-  BACK_ARCHES,
-  CHIN_TO_CHEST,
-  cycleOf,
-  downToFloor,
-  HIPS_PIKE,
-  HIPS_SAG,
-  HOLD,
-  ON_FOREARMS,
-  onHands,
-  PELVIS_ROLLS,
-  SIDE,
-  touch,
-  type Films,
-  type Pose,
-} from "../kit";
+import { alternating, BACK_ARCHES, CHIN_TO_CHEST, cycleOf, downToFloor, HIPS_PIKE, HIPS_SAG, HOLD, ON_FOREARMS, onHands, PELVIS_ROLLS, SIDE, touch, type Films, type Pose } from "../kit";
+import { LOWER_KNEES } from "./starts";
 
 const PLANK = {
   ...HOLD,
@@ -29,9 +14,10 @@ const kneesDown = (hip: number, knee: number): Pose => ({ hip, knee, settle: [to
 export const FRONT_PLANKS: Films = {
   plank: {
     ...PLANK,
-    start: { by: downToFloor(), lines: ["kneel", "ready"] },
     setup: ON_FOREARMS,
     keys: [kneesDown(14, 30), { hip: 4 }],
+    start: { by: downToFloor(), finish: LOWER_KNEES, lines: ["kneel", "ready"] },
+    captions: { angle: "Shoulders, hips and heels make one line, with no dip at the lower back." },
     mistakes: { ...PLANK.mistakes, headDrops: CHIN_TO_CHEST },
   },
   "knee-plank": {
@@ -47,6 +33,8 @@ export const FRONT_PLANKS: Films = {
     },
     keys: [{ hip: -6, round: -22 }, { hip: 9 }],
     guide: "spine",
+    start: { by: downToFloor(), finish: "Lower your hips and rest, then push back to your knees and stand.", lines: ["kneel", "ready"] },
+    captions: { angle: "The line runs from shoulders to knees, with the hips neither high nor low." },
     mistakes: {
       hipsSag: {
         ...BACK_ARCHES,
@@ -65,12 +53,16 @@ export const FRONT_PLANKS: Films = {
     ...PLANK,
     setup: { ...onHands(), handForward: 0.14, flare: 20 },
     keys: [{ ...kneesDown(22, 55), ankle: 25 }, { hip: 3 }],
+    start: { by: downToFloor(), finish: LOWER_KNEES, lines: ["kneel", "ready"] },
+    captions: { angle: "The arms stand like posts under one line from head to heels." },
     mistakes: { ...PLANK.mistakes, hipsPike: { ...HIPS_PIKE, end: { hip: 46 } } },
   },
   "long-lever-plank": {
     ...PLANK,
     setup: { ...ON_FOREARMS, raise: 40, elbow: 50, shrug: 16 },
     keys: [kneesDown(12, 24), { hip: 4, round: 8 }],
+    start: { by: downToFloor(), finish: LOWER_KNEES, lines: ["kneel", "ready"] },
+    captions: { angle: "The elbows are ahead of the shoulders, and the lower back still stays flat." },
     mistakes: {
       hipsSag: {
         ...HIPS_SAG,
@@ -93,6 +85,8 @@ export const FRONT_PLANKS: Films = {
       { knee: 94, ankle: 22 },
     ],
     guide: "spine",
+    start: { by: downToFloor(), finish: LOWER_KNEES, lines: ["kneel", "ready"] },
+    captions: { angle: "The knees hover just off the floor, under a back as level as a table." },
     mistakes: {
       hipsPike: {
         end: { knee: -26, hip: 0, ankle: 4, toeBend: -22 },
@@ -126,6 +120,8 @@ export const FRONT_PLANKS: Films = {
     ],
     guide: "hips",
     focus: "handL",
+    start: { by: downToFloor(), finish: "Put both hands down, then your knees. Rest, then stand.", lines: ["kneel", "ready"] },
+    captions: { angle: "The hips stay level and still while each hand leaves the floor." },
     mistakes: {
       hipsTwist: {
         // An `even` support settles without the legs' own fields, so the shift puts the feet back.

@@ -1,17 +1,4 @@
-import {
-  ALL_FOURS,
-  alternating,
-  BACK_ARCHES,
-  CHIN_TO_CHEST,
-  cycleOf,
-  HEAD_CRANES,
-  HOLD,
-  ON_BACK,
-  OPEN_HANDS,
-  SIDE,
-  supine,
-  type Films,
-} from "../kit";
+import { ALL_FOURS, alternating, ARMS_RESTING, BACK_ARCHES, CHIN_TO_CHEST, cycleOf, downToFloor, FEET_FLAT, HEAD_CRANES, HOLD, ON_BACK, OPEN_HANDS, SIDE, supine, type Films } from "../kit";
 
 export const REACHES: Films = {
   "dead-bug": {
@@ -31,6 +18,8 @@ export const REACHES: Films = {
     views: [[55, 20], SIDE],
     guide: "spine",
     focus: "handL",
+    start: { by: downToFloor(), until: { arms: ARMS_RESTING, legs: FEET_FLAT }, lines: ["sit", "arms", "legs"] },
+    captions: { angle: "The lower back stays on the floor as the opposite arm and leg reach away." },
     mistakes: {
       backArches: {
         ...BACK_ARCHES,
@@ -64,6 +53,8 @@ export const REACHES: Films = {
     props: [],
     views: [[60, 16], SIDE],
     guide: "spine",
+    start: { by: downToFloor(), until: { arms: ARMS_RESTING, reach: { raise: 90 } }, lines: ["sit", "arms"] },
+    captions: { angle: "Shoulders and legs hover, and the lower back stays pressed into the floor." },
     mistakes: {
       backArches: {
         ...BACK_ARCHES,
@@ -90,6 +81,8 @@ export const REACHES: Films = {
     views: [[65, 32], SIDE],
     guide: "spine",
     focus: "handL",
+    start: { by: downToFloor(), until: { flat: { round: 24, neck: 25 } }, lines: ["kneel", "flat"] },
+    captions: { angle: "Hand, back and heel make one level line. The leg goes long, not high." },
     mistakes: {
       backArches: { ...BACK_ARCHES, end: { round: -32, hipR: -20, neck: -20 } },
       hipRollsOpen: {

@@ -1,15 +1,5 @@
-import {
-  flush,
-  HANDS_ON_HIPS,
-  HIPS_SAG,
-  HOLD,
-  keep,
-  OPEN_HANDS,
-  touch,
-  type Films,
-  type Mistake,
-  type Setup,
-} from "../kit";
+import { flush, HANDS_ON_HIPS, HIPS_SAG, HOLD, keep, OPEN_HANDS, touch, type Films, type Mistake, type Setup } from "../kit";
+import { ontoTheElbow } from "./starts";
 
 const FACING = [0, 4] as const;
 const FOREARM_DOWN = [
@@ -45,6 +35,8 @@ export const SIDE_PLANKS: Films = {
     ...SIDE_PLANK,
     setup: ON_ONE_FOREARM,
     keys: [{ sideBend: -24, hipOutL: -14, hipOutR: 10 }, { hipOut: -2 }],
+    captions: { angle: "Head, hips and feet make one line, held up by the lower side of the waist." },
+    start: { by: ontoTheElbow(), lines: ["sit", "ready"] },
     mistakes: {
       hipsSag: { ...HIP_DROPS, measure: { name: "hipsAboveLine", at: "peak", below: -50 } },
       chestRollsToFloor: {
@@ -82,6 +74,8 @@ export const SIDE_PLANKS: Films = {
       [0, 14],
     ],
     guide: "spine",
+    captions: { angle: "The hips lift until the body is straight from head to knees." },
+    start: { by: ontoTheElbow(), lines: ["sit", "ready"] },
     mistakes: {
       hipsSag: { ...HIP_DROPS, end: { sideBend: -26, hipOutL: -9, hipOutR: 9 }, guide: "spine" },
       hipsBend: {
@@ -105,6 +99,8 @@ export const SIDE_PLANKS: Films = {
       hipOut: -2,
     },
     keys: [{}, { hipOutR: 38 }],
+    captions: { angle: "The hips stay high while the top leg lifts in line with the body." },
+    start: { by: ontoTheElbow(), until: { lift: { sideBend: -24, hipOutL: -14, hipOutR: 10, raiseR: 20 } }, lines: ["sit", "lift"] },
     mistakes: {
       hipsSag: HIP_DROPS,
       legDriftsForward: {

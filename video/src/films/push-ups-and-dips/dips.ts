@@ -1,41 +1,5 @@
-import {
-  at,
-  atStart,
-  balance,
-  BENCH_HEIGHT,
-  block,
-  dipBars,
-  fixed,
-  flatBench,
-  GRIPPED,
-  group,
-  handLevers,
-  hanging,
-  keep,
-  LIFT_FIRST,
-  LOWER_FIRST,
-  machine,
-  PADDED,
-  pair,
-  post,
-  reclined,
-  ruled,
-  seatWithBack,
-  SHOULDERS_SHRUG,
-  SIDE,
-  skin,
-  stackFor,
-  stopsShort,
-  thighRollers,
-  throughout,
-  tube,
-  upToBar,
-  WEIGHTS_IN_HANDS,
-  weightStack,
-  type Films,
-  type Mistake,
-  type PoseChange,
-} from "../kit";
+import { adjusting, at, atStart, balance, BENCH_HEIGHT, block, dipBars, fixed, flatBench, GRIPPED, group, handLevers, hanging, keep, LIFT_FIRST, LOWER_FIRST, machine, PADDED, pair, post, reclined, ruled, seatWithBack, SHOULDERS_SHRUG, SIDE, sitDown, skin, stackFor, stopsShort, thighRollers, throughout, tube, upToBar, WEIGHTS_IN_HANDS, weightStack, type Films, type Mistake, type PoseChange } from "../kit";
+import { offTheBench, ontoAssistPad } from "./starts";
 
 const DIP = { ...LOWER_FIRST, views: [[45, 8], SIDE], guide: "elbows", focus: "chest" } as const;
 const SHRUGS: Mistake = { ...atStart(SHOULDERS_SHRUG), start: { shrug: 24 }, always: { shrug: 14 } };
@@ -48,6 +12,7 @@ const sinks = (end: PoseChange): Mistake => ({
 });
 
 const TOWER = 0.72;
+const STEP = [0.36, 0.415, 0.3] as const;
 const UNDER_KNEES = at(skin(["knee", "shin"], 0), { offset: [0, -0.027, -0.1] });
 const GRIP = fixed("hand");
 
@@ -70,8 +35,8 @@ const ASSISTED_DIP = machine(
         [at(GRIP, { offset: [0, 0, 0.14] }), at(GRIP, { z: TOWER }), at(GRIP, { x: 0.2, z: TOWER })],
         0.022,
       ),
-      block([0.36, 0.4, 0.3], [0.2, 0.03, 0.26], { finish: "rubber" }),
-      post([0.36, 0.38, 0.3], [0.08, 0.9]),
+      block(at(STEP, { offset: [0, -0.015, 0] }), [0.2, 0.03, 0.26], { finish: "rubber" }),
+      post(at(STEP, { offset: [0, -0.035, 0] }), [0.08, 0.9]),
     ),
   ),
   weightStack([0, 0, TOWER], ["knee", fixed("knee")], 1.9),
@@ -87,6 +52,7 @@ export const DIPS: Films = {
       { pitch: 30, hip: 30, handUp: -0.5, retract: 8, neck: -10 },
     ],
     props: [dipBars()],
+    captions: { grip: "Bars deep in the palms, wrists stacked above them.", angle: "The forearms stay upright, and the shoulders stop level with the elbows." },
     mistakes: {
       shouldersSinkTooLow: sinks({ handUp: 0.22, pitch: 10, hip: 10, retract: -14 }),
       shrugs: SHRUGS,
@@ -109,6 +75,8 @@ export const DIPS: Films = {
     ],
     props: [ASSISTED_DIP],
     views: [[55, 8], SIDE],
+    start: { by: ontoAssistPad(STEP),  lines: ["grip", "kneel"] },
+    captions: { grip: "Palms facing in, wrists stacked above the handles.", angle: "The elbows go straight back until the upper arms are level." },
     mistakes: {
       shrugs: { ...SHRUGS, view: [180, 6] },
       halfRange: stopsShort({ name: "elbowBend", below: 75 }, "elbows", 0.25),
@@ -133,6 +101,8 @@ export const DIPS: Films = {
     ],
     props: [flatBench({ under: at("hand", { offset: [0, 0, -0.1] }), across: true })],
     views: [[122, 12], SIDE],
+    start: { by: offTheBench(),  lines: ["sit", "hands", "ready"] },
+    captions: { angle: "The back stays close to the bench, and the elbows point straight behind." },
     mistakes: {
       hipsDriftFromBench: {
         end: { pitch: -28, handForward: -0.12, handUp: -0.1, flare: 8, neck: 20 },
@@ -171,6 +141,8 @@ export const DIPS: Films = {
       [104, 10],
       [45, 8],
     ],
+    captions: { grip: "Palms facing in, wrists straight above the handles.", angle: "The elbows stay close to the ribs as the arms straighten." },
+    start: { by: sitDown({ seated: true, arms: { raise: 24, elbow: 90, spread: 6 } }), adjust: [adjusting("thighPads", { by: [0, -0.06, 0], hand: "both", grab: [0.16, 0.06, 0] })], lines: ["thighPads", "sit", "grip"] },
     mistakes: {
       shrugs: {
         ...throughout(SHOULDERS_SHRUG),

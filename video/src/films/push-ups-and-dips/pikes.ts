@@ -1,5 +1,6 @@
-import { at, BENCH_HEIGHT, box, onHands, SIDE, type Films, type Mistake } from "../kit";
+import { at, BENCH_HEIGHT, box, downToFloor, onHands, SIDE, type Films, type Mistake } from "../kit";
 import { BENCH_UNDER_TOES, elbowsFlare, PUSH_UP } from "./pushing";
+import { feetOntoBench, leaningOn } from "./starts";
 
 const PIKE = { ...PUSH_UP, views: [[42, 5], SIDE], guide: "spine", focus: "head" } as const;
 const STEP_HEIGHT = 0.35;
@@ -23,6 +24,8 @@ export const PIKE_PUSH_UPS: Films = {
       { elbow: 8, pitch: 110, hip: 104, shrug: 20, ankle: 4, toeBend: 28 },
       { elbow: 100, pitch: 100, hip: 76, shrug: 8, ankle: 0, toeBend: 46, neck: -12 },
     ],
+    captions: { angle: "The hips stay high as the head lowers ahead of the hands." },
+    start: { by: downToFloor(), amend: { 3: { ankle: 24, toeBend: 66 } }, lines: ["kneel", "ready"] },
     mistakes: { hipsDrop: hipsDrop(-48, 0.42), elbowsFlare: ELBOWS_FLARE },
   },
   "feet-elevated-pike-push-up": {
@@ -33,6 +36,8 @@ export const PIKE_PUSH_UPS: Films = {
       { elbow: 88, pitch: 120, hip: 90, shrug: 10, ankle: -4, toeBend: 68, neck: -14 },
     ],
     props: [BENCH_UNDER_TOES],
+    captions: { angle: "The trunk stays steep, and the head lowers just ahead of the hands." },
+    start: { by: feetOntoBench(), lines: ["hands", "ready"] },
     mistakes: { hipsDrop: hipsDrop(-54, 0.56), elbowsFlare: ELBOWS_FLARE },
   },
   "incline-pike-push-up": {
@@ -43,6 +48,8 @@ export const PIKE_PUSH_UPS: Films = {
       { elbow: 108, pitch: 90, hip: 62, shrug: 8, ankle: 2, toeBend: 34, neck: -12 },
     ],
     props: [box(at("hand", { offset: [0, 0, 0.16] }), [0.95, STEP_HEIGHT, 0.52])],
+    start: { by: leaningOn(),  lines: ["hands", "ready"] },
+    captions: { angle: "The hips stay high and back, so the shoulders press along the line of the spine." },
     mistakes: {
       hipsDrop: { ...hipsDrop(-42, 0.36), measure: { name: "hipFlexion", below: 48 } },
       elbowsFlare: { ...ELBOWS_FLARE, view: [10, 50] },

@@ -46,7 +46,9 @@ export const inPlace =
 export const upToBar = (): Kind => (lift) => {
   const bar = lift.where("hand");
   const isOverhead = bar.y > lift.where("head").y;
-  const height = Math.max(0.12, bar.y - (isOverhead ? 1.93 : 0.86));
+  // Between dip bars the box stays under the feet, so it must be lower than they hang.
+  const underFeet = Math.min(bar.y - 0.86, restingLevel(lift.body, "foot", Y) - 0.03);
+  const height = Math.max(0.12, isOverhead ? bar.y - 1.93 : underFeet);
   const z = bar.z - (isOverhead ? 0.28 : 0.06);
   // Between dip bars there is no room for hanging arms.
   const arms = isOverhead ? {} : { raise: 42, spread: -6, rotate: -12, elbow: 112 };
@@ -182,7 +184,7 @@ function ontoSide(lift: Lift): Way {
 export const downToFloor = (): Kind => (lift) => {
   const facing = axisOf(lift.body.bones.chest, Z).y;
   if (lift.body.values.trunk.roll > 45) return ontoSide(lift);
-  if (facing < -0.5) return ontoFront(lift);
+  if (facing < -0.5 || lift.body.values.trunk.pitch > 90) return ontoFront(lift);
   if (!lift.film.setup.support.on.startsWith("knee")) return ontoBack(lift);
   const [from, half, both] = kneelingAt(0);
   const isHalf = lift.film.setup.support.on !== "knee";

@@ -1,21 +1,4 @@
-import {
-  alternating,
-  ARMS_CROSSED,
-  BACK_ARCHES,
-  cycleOf,
-  declineBench,
-  dumbbellAt,
-  HANDS_BEHIND_HEAD,
-  LIFT_FIRST,
-  ON_BACK,
-  ON_DECLINE,
-  OPEN_HANDS,
-  reclined,
-  SIDE,
-  stopsShort,
-  type Films,
-  type Mistake,
-} from "../kit";
+import { alternating, ARMS_CROSSED, ARMS_RESTING, BACK_ARCHES, cycleOf, declineBench, downToFloor, downWithWeight, dumbbellAt, FEET_FLAT, HANDS_BEHIND_HEAD, LIFT_FIRST, ON_BACK, ON_DECLINE, OPEN_HANDS, reclined, SIDE, stopsShort, type Films, type Mistake } from "../kit";
 
 const CRUNCH = { ...LIFT_FIRST, props: [], views: [[50, 18], SIDE], guide: "spine", focus: "chest" } as const;
 const CURLED = { spine: 22, hunch: 20, neck: 8 };
@@ -33,6 +16,8 @@ export const CRUNCHES: Films = {
     ...CRUNCH,
     setup: { ...ON_BACK, ...HANDS_BEHIND_HEAD },
     keys: [{}, CURLED],
+    start: { by: downToFloor(), until: { hands: ARMS_RESTING }, lines: ["sit", "hands"] },
+    captions: { angle: "The shoulder blades curl off the floor while the lower back stays down." },
     mistakes: { pullsNeck: PULLS_NECK, stopsShort: BARELY_CURLS },
   },
   "sit-up": {
@@ -40,6 +25,8 @@ export const CRUNCHES: Films = {
     tempo: { out: 1.7, pause: 0.3, back: 2.2, rest: 0.4 },
     setup: { ...ON_BACK, ...ARMS_CROSSED, footZ: 0.62 },
     keys: [{}, { pitch: -72, spine: 34, hunch: 12, neck: 14 }, { pitch: -22, spine: 24, hunch: 6, neck: 4 }],
+    start: { by: downToFloor(), until: { hands: ARMS_RESTING }, lines: ["sit", "hands"] },
+    captions: { angle: "The spine peels up from the top, and the feet stay on the floor." },
     mistakes: {
       feetLift: {
         middle: { footY: 0.1, toes: 20 },
@@ -69,6 +56,8 @@ export const CRUNCHES: Films = {
     },
     keys: [{}, CURLED],
     props: [dumbbellAt("hand")],
+    start: { by: downWithWeight(),  lines: ["hold", "sit"] },
+    captions: { angle: "The weight stays on the chest while the ribs curl towards the hips." },
     mistakes: {
       armsSwingToKnees: {
         end: { handUp: -0.24, handForward: 0.6 },
@@ -88,6 +77,8 @@ export const CRUNCHES: Films = {
     ],
     views: [[60, 14], SIDE],
     focus: "hand",
+    start: { by: downToFloor(), until: { arms: ARMS_RESTING, reach: { raise: 90 } }, lines: ["sit", "arms"] },
+    captions: { angle: "Trunk and legs rise together and meet over the hips." },
     mistakes: {
       kneesBend: {
         end: { knee: 85, hip: 6, spread: 10 },
@@ -121,6 +112,8 @@ export const CRUNCHES: Films = {
     views: [[55, 24], SIDE],
     guide: "spine",
     focus: "elbowR",
+    start: { by: downToFloor(), until: { hands: ARMS_RESTING, lift: { ...FEET_FLAT, spine: 6, hunch: 4, neck: 0 } }, lines: ["sit", "hands", "lift"] },
+    captions: { angle: "The ribs turn towards the knee, and the lower back stays down." },
     mistakes: {
       pullsNeck: {
         ...PULLS_NECK,
@@ -156,6 +149,8 @@ export const CRUNCHES: Films = {
     ],
     guide: "shoulders",
     focus: "handL",
+    start: { by: downToFloor(), until: { lift: { spine: 2, hunch: 0, neck: 0, raise: 84, spread: 18 } }, lines: ["sit", "lift"] },
+    captions: { angle: "The shoulders stay up and swing from side to side over still hips." },
     mistakes: {
       shouldersDropToFloor: {
         always: { spine: -19, hunch: -13, neck: -14, raise: 12 },

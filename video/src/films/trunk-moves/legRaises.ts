@@ -1,35 +1,5 @@
-import {
-  at,
-  BACK_ARCHES,
-  balance,
-  block,
-  CHIN_TO_CHEST,
-  dipBars,
-  fixed,
-  floorRail,
-  flush,
-  group,
-  handle,
-  handleEnd,
-  hanging,
-  LIFT_FIRST,
-  machine,
-  PADDED,
-  pair,
-  post,
-  pullUpBar,
-  ruled,
-  SIDE,
-  standingPad,
-  stopsShort,
-  supine,
-  tube,
-  withPalmsOnFloor,
-  type Films,
-  type Mistake,
-  type Prop,
-  type Setup,
-} from "../kit";
+import { at, BACK_ARCHES, balance, block, CHIN_TO_CHEST, dipBars, downToFloor, FEET_FLAT, fixed, floorRail, flush, group, handle, handleEnd, hanging, LIFT_FIRST, machine, PADDED, pair, post, pullUpBar, ruled, SIDE, standingPad, stopsShort, supine, tube, upToBar, withPalmsOnFloor, type Films, type Mistake, type Prop, type Setup } from "../kit";
+import { intoCaptainsChair } from "./starts";
 
 const RAISE = { ...LIFT_FIRST, props: [], views: [[50, 12], SIDE], guide: "spine", focus: "knee" } as const;
 const LEGS_TOGETHER = { legs: "plumb", hipOut: -1, ankle: -25 } as const;
@@ -57,8 +27,9 @@ const KNEES_STAY_LOW = stopsShort(
 );
 
 const ARM_PADS = 1.32;
+const STEP = [0.22, 0.26, 0.3] as const;
 
-/** A back pad, and a pad and a handle for each forearm. */
+/** A back pad, a pad and a handle for each forearm, and a step for each foot. */
 function captainsChair(): Prop {
   const under = (z: number) => fixed("elbow", { y: ARM_PADS - 0.08, offset: [0, 0, z] });
   return machine(
@@ -66,6 +37,8 @@ function captainsChair(): Prop {
     pair(
       block(fixed("elbow", { y: ARM_PADS - 0.03, offset: [0, 0, 0.07] }), [0.11, 0.06, 0.28], PADDED),
       handle(),
+      block([STEP[0], STEP[1] - 0.015, STEP[2]], [0.14, 0.03, 0.2], { finish: "rubber" }),
+      post([STEP[0], STEP[1] - 0.03, STEP[2]], [0.08, 0.08]),
       tube([under(-0.22), at(handleEnd("little"), { y: ARM_PADS - 0.08 }), handleEnd("little")], 0.018),
       group(
         { mayFade: true },
@@ -106,6 +79,8 @@ export const LEG_RAISES: Films = {
       { hip: 244, pitch: -142, spine: 44 },
     ],
     focus: "hips",
+    start: { by: downToFloor(), until: { legs: FEET_FLAT }, lines: ["sit", "legs"] },
+    captions: { angle: "The hips curl off the floor, and the knees keep their bend." },
     mistakes: {
       legsKick: {
         start: { hip: -50, knee: -55 },
@@ -134,6 +109,8 @@ export const LEG_RAISES: Films = {
     setup: { ...withPalmsOnFloor(supine(0, 0)), ...LEGS_TOGETHER, knee: 3 },
     keys: [{ hip: 100 }, { hip: 178 }],
     focus: "ankle",
+    start: { by: downToFloor(), until: { legs: FEET_FLAT }, lines: ["sit", "legs"] },
+    captions: { angle: "The lower back stays on the floor, most of all when the legs are low." },
     mistakes: {
       backArches: { ...BACK_ARCHES, end: {}, start: { round: -46, hip: -6 }, view: [90, 10] },
       headCranes: {
@@ -152,6 +129,8 @@ export const LEG_RAISES: Films = {
       { hip: 110, knee: 108, round: 20, pitch: 0 },
     ],
     props: [dipBars()],
+    start: { by: upToBar(),  lines: ["stepUp", "grip", "hang"] },
+    captions: { grip: "Palms facing in, wrists stacked over the bars.", angle: "The knees rise above the hips while the trunk stays upright and still." },
     mistakes: {
       stopsShort: KNEES_STAY_LOW,
       bodySwings: {
@@ -173,6 +152,8 @@ export const LEG_RAISES: Films = {
       [40, 8],
       [72, 4],
     ],
+    start: { by: upToBar(),  lines: ["stepUp", "grip", "hang"] },
+    captions: { grip: "Overhand at shoulder width, thumbs around the bar.", angle: "The pelvis curls up at the top, so the knees pass the hips." },
     mistakes: {
       bodySwings: BODY_SWINGS,
       stopsShort: KNEES_STAY_LOW,
@@ -195,6 +176,8 @@ export const LEG_RAISES: Films = {
       [72, 4],
     ],
     focus: "ankle",
+    start: { by: upToBar(),  lines: ["stepUp", "grip", "hang"] },
+    captions: { grip: "Overhand, thumbs around the bar, arms long.", angle: "The pelvis tucks under as the legs rise, and the body never swings." },
     mistakes: {
       bodySwings: BODY_SWINGS,
       kneesBend: KNEES_BEND,
@@ -220,6 +203,8 @@ export const LEG_RAISES: Films = {
       [35, 10],
       [70, 6],
     ],
+    start: { by: intoCaptainsChair(STEP),  lines: ["stepUp", "grip", "hang"] },
+    captions: { angle: "The back stays on the pad while the knees rise above the hips." },
     mistakes: {
       stopsShort: KNEES_STAY_LOW,
       shrugs: {
@@ -239,6 +224,8 @@ export const LEG_RAISES: Films = {
     ],
     props: [dipBars()],
     focus: "ankle",
+    start: { by: upToBar(),  lines: ["stepUp", "grip", "hang"] },
+    captions: { grip: "Bars deep in the palms, elbows locked.", angle: "Straight legs rise to level, with no swing of the trunk." },
     mistakes: { kneesBend: KNEES_BEND, stopsShort: KNEES_STAY_LOW },
   },
 };

@@ -1,14 +1,5 @@
-import {
-  alternating,
-  cycleOf,
-  HEAD_CRANES,
-  LIFT_FIRST,
-  OPEN_HANDS,
-  prone,
-  SIDE,
-  type Films,
-  type Setup,
-} from "../kit";
+import { alternating, cycleOf, HEAD_CRANES, LIFT_FIRST, OPEN_HANDS, prone, SIDE, type Films, type Setup } from "../kit";
+import { ontoTheBelly } from "./starts";
 
 const PRONE_LIFT = { props: [], views: [[70, 36], SIDE], guide: "spine" } as const;
 const FACE_DOWN: Setup = { ...prone(), ...OPEN_HANDS, knee: 0, ankle: -51 };
@@ -21,6 +12,8 @@ export const PRONE_LIFTS: Films = {
     setup: { ...FACE_DOWN, spread: 12, hipOut: 3, palm: 70, elbow: 4 },
     keys: [{ raise: 2 }, { raise: -24, spine: -26, hunch: -6, retract: 14, neck: -2 }],
     focus: "chest",
+    captions: { angle: "The chest lifts in one long curve, and the feet stay down." },
+    start: { by: ontoTheBelly(), lines: ["kneel", "ready"] },
     mistakes: {
       headCranes: { ...HEAD_CRANES, end: { neck: -55 } },
       feetLift: {
@@ -37,6 +30,8 @@ export const PRONE_LIFTS: Films = {
     setup: ARMS_OVERHEAD,
     keys: [{}, { raise: 176, spine: -22, hip: -16, neck: -4 }],
     focus: "hand",
+    captions: { angle: "Arms and legs lift a little into one long curve, eyes on the floor." },
+    start: { by: ontoTheBelly(), lines: ["kneel", "ready"] },
     mistakes: {
       headCranes: { ...HEAD_CRANES, end: { neck: -54, raise: -14 } },
       kneesBend: {
@@ -53,6 +48,8 @@ export const PRONE_LIFTS: Films = {
     ...PRONE_LIFT,
     setup: ARMS_OVERHEAD,
     focus: "handL",
+    captions: { angle: "Opposite arm and leg lift while both hips stay on the floor." },
+    start: { by: ontoTheBelly(), lines: ["kneel", "ready"] },
     mistakes: {
       hipRollsOpen: {
         end: { hipTwist: -32, twist: 30, hipR: -12, hipOutR: 10, hipTurnR: 25, hipL: -6 },
