@@ -1,4 +1,20 @@
-import { alternating, BACK_ARCHES, CHIN_TO_CHEST, cycleOf, downToFloor, HIPS_PIKE, HIPS_SAG, HOLD, ON_FOREARMS, onHands, PELVIS_ROLLS, SIDE, touch, type Films, type Pose } from "../kit";
+import {
+  alternating,
+  BACK_ARCHES,
+  CHIN_TO_CHEST,
+  cycleOf,
+  downToFloor,
+  HIPS_PIKE,
+  HIPS_SAG,
+  HOLD,
+  ON_FOREARMS,
+  onHands,
+  PELVIS_ROLLS,
+  SIDE,
+  touch,
+  type Films,
+  type Pose,
+} from "../kit";
 import { LOWER_KNEES } from "./starts";
 
 const PLANK = {
@@ -33,7 +49,11 @@ export const FRONT_PLANKS: Films = {
     },
     keys: [{ hip: -6, round: -22 }, { hip: 9 }],
     guide: "spine",
-    start: { by: downToFloor(), finish: "Lower your hips and rest, then push back to your knees and stand.", lines: ["kneel", "ready"] },
+    start: {
+      by: downToFloor(),
+      finish: "Lower your hips and rest, then push back to your knees and stand.",
+      lines: ["kneel", "ready"],
+    },
     captions: { angle: "The line runs from shoulders to knees, with the hips neither high nor low." },
     mistakes: {
       hipsSag: {
@@ -120,7 +140,11 @@ export const FRONT_PLANKS: Films = {
     ],
     guide: "hips",
     focus: "handL",
-    start: { by: downToFloor(), finish: "Put both hands down, then your knees. Rest, then stand.", lines: ["kneel", "ready"] },
+    start: {
+      by: downToFloor(),
+      finish: "Put both hands down, then your knees. Rest, then stand.",
+      lines: ["kneel", "ready"],
+    },
     captions: { angle: "The hips stay level and still while each hand leaves the floor." },
     mistakes: {
       hipsTwist: {

@@ -1,4 +1,20 @@
-import { ALL_FOURS, alternating, ARMS_RESTING, BACK_ARCHES, CHIN_TO_CHEST, cycleOf, downToFloor, FEET_FLAT, HEAD_CRANES, HOLD, ON_BACK, OPEN_HANDS, SIDE, supine, type Films } from "../kit";
+import {
+  ALL_FOURS,
+  alternating,
+  ARMS_RESTING,
+  BACK_ARCHES,
+  CHIN_TO_CHEST,
+  cycleOf,
+  downToFloor,
+  FEET_FLAT,
+  HEAD_CRANES,
+  HOLD,
+  ON_BACK,
+  OPEN_HANDS,
+  SIDE,
+  supine,
+  type Films,
+} from "../kit";
 
 export const REACHES: Films = {
   "dead-bug": {
@@ -18,7 +34,11 @@ export const REACHES: Films = {
     views: [[55, 20], SIDE],
     guide: "spine",
     focus: "handL",
-    start: { by: downToFloor(), until: { arms: ARMS_RESTING, legs: FEET_FLAT }, lines: ["sit", "arms", "legs"] },
+    start: {
+      by: downToFloor(),
+      until: { arms: ARMS_RESTING, legs: FEET_FLAT },
+      lines: ["sit", "arms", "legs"],
+    },
     captions: { angle: "The lower back stays on the floor as the opposite arm and leg reach away." },
     mistakes: {
       backArches: {

@@ -1,4 +1,16 @@
-import { abWheel, BACK_ARCHES, barbell, KNEELING, LOWER_FIRST, ruled, SIDE, touch, type Film, type Films, type Prop } from "../kit";
+import {
+  abWheel,
+  BACK_ARCHES,
+  barbell,
+  KNEELING,
+  LOWER_FIRST,
+  ruled,
+  SIDE,
+  touch,
+  type Film,
+  type Films,
+  type Prop,
+} from "../kit";
 import { rollingOut } from "./starts";
 
 /** The hands roll along at the height of the `axle`. */
@@ -41,8 +53,11 @@ const WHEEL = rollout(abWheel(), 0.09, 0.11);
 export const ROLLOUTS: Films = {
   "ab-wheel-rollout": {
     ...WHEEL,
-    start: { by: rollingOut(),  lines: ["kneel", "hands"] },
-    captions: { grip: "Thumbs around the handles, wrists straight.", angle: "The hips travel with the shoulders, and the lower back never dips." },
+    start: { by: rollingOut(), lines: ["kneel", "hands"] },
+    captions: {
+      grip: "Thumbs around the handles, wrists straight.",
+      angle: "The hips travel with the shoulders, and the lower back never dips.",
+    },
     mistakes: {
       ...WHEEL.mistakes,
       elbowsBend: {
@@ -59,7 +74,10 @@ export const ROLLOUTS: Films = {
       [48, 6],
       [78, 6],
     ],
-    start: { by: rollingOut(),  lines: ["kneel", "hands"] },
-    captions: { grip: "Overhand at shoulder width, wrists straight.", angle: "The hips follow the bar out, and the back stays slightly rounded." },
+    start: { by: rollingOut(), lines: ["kneel", "hands"] },
+    captions: {
+      grip: "Overhand at shoulder width, wrists straight.",
+      angle: "The hips follow the bar out, and the back stays slightly rounded.",
+    },
   },
 };

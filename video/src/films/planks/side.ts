@@ -1,4 +1,15 @@
-import { flush, HANDS_ON_HIPS, HIPS_SAG, HOLD, keep, OPEN_HANDS, touch, type Films, type Mistake, type Setup } from "../kit";
+import {
+  flush,
+  HANDS_ON_HIPS,
+  HIPS_SAG,
+  HOLD,
+  keep,
+  OPEN_HANDS,
+  touch,
+  type Films,
+  type Mistake,
+  type Setup,
+} from "../kit";
 import { ontoTheElbow } from "./starts";
 
 const FACING = [0, 4] as const;
@@ -100,7 +111,11 @@ export const SIDE_PLANKS: Films = {
     },
     keys: [{}, { hipOutR: 38 }],
     captions: { angle: "The hips stay high while the top leg lifts in line with the body." },
-    start: { by: ontoTheElbow(), until: { lift: { sideBend: -24, hipOutL: -14, hipOutR: 10, raiseR: 20 } }, lines: ["sit", "lift"] },
+    start: {
+      by: ontoTheElbow(),
+      until: { lift: { sideBend: -24, hipOutL: -14, hipOutR: 10, raiseR: 20 } },
+      lines: ["sit", "lift"],
+    },
     mistakes: {
       hipsSag: HIP_DROPS,
       legDriftsForward: {

@@ -1,5 +1,43 @@
-import { adjusting, at, atStart, balance, BENCH_HEIGHT, block, dipBars, fixed, flatBench, GRIPPED, group, handLevers, hanging, keep, LIFT_FIRST, LOWER_FIRST, machine, PADDED, pair, post, reclined, ruled, seatWithBack, SHOULDERS_SHRUG, SIDE, sitDown, skin, stackFor, stopsShort, thighRollers, throughout, tube, upToBar, WEIGHTS_IN_HANDS, weightStack, type Films, type Mistake, type PoseChange } from "../kit";
-import { offTheBench, ontoAssistPad } from "./starts";
+import {
+  adjusting,
+  at,
+  atStart,
+  balance,
+  BENCH_HEIGHT,
+  block,
+  dipBars,
+  fixed,
+  flatBench,
+  GRIPPED,
+  group,
+  handLevers,
+  hanging,
+  keep,
+  LIFT_FIRST,
+  LOWER_FIRST,
+  machine,
+  PADDED,
+  pair,
+  post,
+  reclined,
+  ruled,
+  seatWithBack,
+  SHOULDERS_SHRUG,
+  SIDE,
+  sitDown,
+  skin,
+  stackFor,
+  stopsShort,
+  thighRollers,
+  throughout,
+  tube,
+  WEIGHTS_IN_HANDS,
+  weightStack,
+  type Films,
+  type Mistake,
+  type PoseChange,
+} from "../kit";
+import { offTheBench, ontoAssistPad, ontoDipBars } from "./starts";
 
 const DIP = { ...LOWER_FIRST, views: [[45, 8], SIDE], guide: "elbows", focus: "chest" } as const;
 const SHRUGS: Mistake = { ...atStart(SHOULDERS_SHRUG), start: { shrug: 24 }, always: { shrug: 14 } };
@@ -12,7 +50,7 @@ const sinks = (end: PoseChange): Mistake => ({
 });
 
 const TOWER = 0.72;
-const STEP = [0.36, 0.415, 0.3] as const;
+const STEP = [0.36, 0.55, 0.3] as const;
 const UNDER_KNEES = at(skin(["knee", "shin"], 0), { offset: [0, -0.027, -0.1] });
 const GRIP = fixed("hand");
 
@@ -45,14 +83,17 @@ const ASSISTED_DIP = machine(
 export const DIPS: Films = {
   dip: {
     ...DIP,
-    start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
     setup: { ...ruled(hanging("rails", 1.25), balance("handForward")), handOut: 0.27, knee: 70, flare: 12 },
     keys: [
       { pitch: 10, hip: 12, handUp: -1, shrug: -4 },
       { pitch: 30, hip: 30, handUp: -0.5, retract: 8, neck: -10 },
     ],
     props: [dipBars()],
-    captions: { grip: "Bars deep in the palms, wrists stacked above them.", angle: "The forearms stay upright, and the shoulders stop level with the elbows." },
+    captions: {
+      grip: "Bars deep in the palms, wrists stacked above them.",
+      angle: "The forearms stay upright, and the shoulders stop level with the elbows.",
+    },
+    start: { by: ontoDipBars(), lines: ["stepUp", "grip", "hang"] },
     mistakes: {
       shouldersSinkTooLow: sinks({ handUp: 0.22, pitch: 10, hip: 10, retract: -14 }),
       shrugs: SHRUGS,
@@ -75,8 +116,11 @@ export const DIPS: Films = {
     ],
     props: [ASSISTED_DIP],
     views: [[55, 8], SIDE],
-    start: { by: ontoAssistPad(STEP),  lines: ["grip", "kneel"] },
-    captions: { grip: "Palms facing in, wrists stacked above the handles.", angle: "The elbows go straight back until the upper arms are level." },
+    start: { by: ontoAssistPad(STEP), lines: ["grip", "kneel"] },
+    captions: {
+      grip: "Palms facing in, wrists stacked above the handles.",
+      angle: "The elbows go straight back until the upper arms are level.",
+    },
     mistakes: {
       shrugs: { ...SHRUGS, view: [180, 6] },
       halfRange: stopsShort({ name: "elbowBend", below: 75 }, "elbows", 0.25),
@@ -101,7 +145,7 @@ export const DIPS: Films = {
     ],
     props: [flatBench({ under: at("hand", { offset: [0, 0, -0.1] }), across: true })],
     views: [[122, 12], SIDE],
-    start: { by: offTheBench(),  lines: ["sit", "hands", "ready"] },
+    start: { by: offTheBench(), lines: ["sit", "hands", "ready"] },
     captions: { angle: "The back stays close to the bench, and the elbows point straight behind." },
     mistakes: {
       hipsDriftFromBench: {
@@ -141,8 +185,15 @@ export const DIPS: Films = {
       [104, 10],
       [45, 8],
     ],
-    captions: { grip: "Palms facing in, wrists straight above the handles.", angle: "The elbows stay close to the ribs as the arms straighten." },
-    start: { by: sitDown({ seated: true, arms: { raise: 24, elbow: 90, spread: 6 } }), adjust: [adjusting("thighPads", { by: [0, -0.06, 0], hand: "both", grab: [0.16, 0.06, 0] })], lines: ["thighPads", "sit", "grip"] },
+    captions: {
+      grip: "Palms facing in, wrists straight above the handles.",
+      angle: "The elbows stay close to the ribs as the arms straighten.",
+    },
+    start: {
+      by: sitDown({ seated: true, arms: { raise: 10, elbow: 110, spread: 10 } }),
+      adjust: [adjusting("thighPads", { by: [0, -0.06, 0], hand: "both", grab: [0.16, 0.06, 0] })],
+      lines: ["thighPads", "sit", "grip"],
+    },
     mistakes: {
       shrugs: {
         ...throughout(SHOULDERS_SHRUG),

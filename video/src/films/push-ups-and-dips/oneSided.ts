@@ -1,5 +1,22 @@
 /** Push-ups in which the two sides do different things. */
-import { alternating, bend, cycleOf, downToFloor, fromHighPlank, HANDS_ON_HIPS, HIPS_PIKE, onHands, placing, SIDE, touch, type Films, type Mistake, type PoseChange, type Rule, type Setup } from "../kit";
+import {
+  alternating,
+  bend,
+  cycleOf,
+  downToFloor,
+  fromHighPlank,
+  HANDS_ON_HIPS,
+  HIPS_PIKE,
+  onHands,
+  placing,
+  SIDE,
+  touch,
+  type Films,
+  type Mistake,
+  type PoseChange,
+  type Rule,
+  type Setup,
+} from "../kit";
 import { HALF_REPS, HANDS, hipsSag, PUSH_UP, TOP } from "./pushing";
 
 const torsoTwists = (end: PoseChange): Mistake => ({
@@ -37,7 +54,7 @@ export const ONE_SIDED_PUSH_UPS: Films = {
       [20, 55],
     ],
     guide: "knees",
-    start: { by: downToFloor(),  lines: ["kneel", "ready"] },
+    start: { by: downToFloor(), lines: ["kneel", "ready"] },
     captions: { angle: "The knee travels outside the body to the elbow, and the hips stay low." },
     mistakes: {
       hipsPike: { ...HIPS_PIKE, end: { hip: 46, hipL: -28, elbow: -24, neck: -20 }, view: [90, 6] },
@@ -63,7 +80,7 @@ export const ONE_SIDED_PUSH_UPS: Films = {
       [50, 35],
     ],
     guide: "elbows",
-    start: { by: downToFloor(),  lines: ["kneel", "ready"] },
+    start: { by: downToFloor(), lines: ["kneel", "ready"] },
     captions: { angle: "The chest sinks to one hand while the other arm stays long." },
     mistakes: {
       torsoTwists: torsoTwists({ twist: -30 }),
@@ -88,7 +105,11 @@ export const ONE_SIDED_PUSH_UPS: Films = {
     keys: [TOP, { elbow: 112, retractL: 8 }],
     views: [[28, 12], SIDE],
     captions: { angle: "The body stays in one line, and the elbow folds back close to the ribs." },
-    start: { by: fromHighPlank("R"), detour: { 5: { handOutR: 0.42, handUpR: 0.1, handForwardR: -0.1 } }, lines: ["kneel", "plank", "ready"] },
+    start: {
+      by: fromHighPlank("R"),
+      detour: { 5: { handOutR: 0.42, handUpR: 0.1, handForwardR: -0.1 } },
+      lines: ["kneel", "plank", "ready"],
+    },
     mistakes: { torsoTwists: torsoTwists({ twist: -36 }), hipsSag: hipsSag(26) },
   },
 };

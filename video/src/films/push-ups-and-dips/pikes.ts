@@ -1,6 +1,16 @@
-import { at, BENCH_HEIGHT, box, downToFloor, onHands, SIDE, type Films, type Mistake } from "../kit";
+import {
+  at,
+  BENCH_HEIGHT,
+  box,
+  downToFloor,
+  leanOnHands,
+  onHands,
+  SIDE,
+  type Films,
+  type Mistake,
+} from "../kit";
 import { BENCH_UNDER_TOES, elbowsFlare, PUSH_UP } from "./pushing";
-import { feetOntoBench, leaningOn } from "./starts";
+import { feetOntoBench } from "./starts";
 
 const PIKE = { ...PUSH_UP, views: [[42, 5], SIDE], guide: "spine", focus: "head" } as const;
 const STEP_HEIGHT = 0.35;
@@ -37,7 +47,11 @@ export const PIKE_PUSH_UPS: Films = {
     ],
     props: [BENCH_UNDER_TOES],
     captions: { angle: "The trunk stays steep, and the head lowers just ahead of the hands." },
-    start: { by: feetOntoBench(), lines: ["hands", "ready"] },
+    start: {
+      by: feetOntoBench(),
+      amend: { 3: { hip: 108, knee: 52, ankle: 10, pitch: 120, hipR: 92, kneeR: 62 } },
+      lines: ["hands", "ready"],
+    },
     mistakes: { hipsDrop: hipsDrop(-54, 0.56), elbowsFlare: ELBOWS_FLARE },
   },
   "incline-pike-push-up": {
@@ -48,8 +62,8 @@ export const PIKE_PUSH_UPS: Films = {
       { elbow: 108, pitch: 90, hip: 62, shrug: 8, ankle: 2, toeBend: 34, neck: -12 },
     ],
     props: [box(at("hand", { offset: [0, 0, 0.16] }), [0.95, STEP_HEIGHT, 0.52])],
-    start: { by: leaningOn(),  lines: ["hands", "ready"] },
     captions: { angle: "The hips stay high and back, so the shoulders press along the line of the spine." },
+    start: { by: leanOnHands(), amend: { 2: { round: 28 } }, lines: ["stand", "feet"] },
     mistakes: {
       hipsDrop: { ...hipsDrop(-42, 0.36), measure: { name: "hipFlexion", below: 48 } },
       elbowsFlare: { ...ELBOWS_FLARE, view: [10, 50] },

@@ -1,6 +1,24 @@
-import { AGAINST_WALL, at, band, BENCH_HEIGHT, downToFloor, dumbbellAt, fixed, flatBench, HIPS_PIKE, onHands, ontoHandles, pair, SIDE, wall, type Films, type Mistake } from "../kit";
+import {
+  AGAINST_WALL,
+  at,
+  band,
+  BENCH_HEIGHT,
+  downToFloor,
+  dumbbellAt,
+  fixed,
+  flatBench,
+  HIPS_PIKE,
+  leanOnHands,
+  onHands,
+  ontoHandles,
+  pair,
+  SIDE,
+  wall,
+  type Films,
+  type Mistake,
+} from "../kit";
 import { BENCH_UNDER_TOES, downTo, elbowsFlare, HALF_REPS, HANDS, hipsSag, PUSH_UP } from "./pushing";
-import { feetOntoBench, leaningOn, withBandRound } from "./starts";
+import { feetOntoBench, withBandRound } from "./starts";
 
 const HANDS_TOO_HIGH = { handForward: 0.16, handOut: 0.06, handTurn: -25 };
 /** From the front, where the hands' spacing is plain. */
@@ -17,8 +35,8 @@ const HEAD_POKES: Mistake = {
 /** From under each palm, over the shoulder and across the shoulder blades. */
 const BAND_OVER_BACK = pair(
   band(
-    at("hand", { y: 0.008, whileHanging: "hand" }),
-    at("hand", { y: 0.008, offset: [0.055, 0, -0.03], whileHanging: at("hand", { offset: [0.05, 0, 0] }) }),
+    at(at("hand", { y: 0.008 }), { whileHanging: "hand" }),
+    at(at("hand", { y: 0.008 }), { whileHanging: "hand", offset: [0.055, 0, -0.03] }),
     at("shoulder", { local: [0.07, -0.05, 0.01] }),
     at("shoulder", { local: [0.05, -0.04, -0.055] }),
     at("chest", { local: [0.09, 0.01, -0.13] }),
@@ -31,7 +49,7 @@ export const PUSH_UPS: Films = {
     ...PUSH_UP,
     setup: { ...onHands(), ...HANDS },
     keys: downTo(116),
-    start: { by: downToFloor(),  lines: ["kneel", "ready"] },
+    start: { by: downToFloor(), lines: ["kneel", "ready"] },
     captions: { angle: "Head, hips and heels stay in one line, and the chest reaches the floor first." },
     mistakes: {
       hipsSag: hipsSag(26),
@@ -53,8 +71,8 @@ export const PUSH_UPS: Films = {
     keys: downTo(112),
     props: [flatBench({ under: at("hand", { offset: [0, 0, 0.07] }), across: true })],
     views: [[38, 12], SIDE],
-    start: { by: leaningOn(),  lines: ["hands", "ready"] },
     captions: { angle: "The body tips as one plank, and the chest meets the edge of the bench." },
+    start: { by: leanOnHands(), lines: ["stand", "feet"] },
     mistakes: {
       hipsSag: hipsSag(10),
       elbowsFlare: elbowsFlare({ ...HANDS_TOO_HIGH, handForward: 0.1 }, 40),
@@ -74,7 +92,7 @@ export const PUSH_UPS: Films = {
       hip: 3,
     },
     keys: downTo(111),
-    start: { by: downToFloor(),  lines: ["kneel", "ready"] },
+    start: { by: downToFloor(), lines: ["kneel", "ready"] },
     captions: { angle: "The body stays straight from head to knees, so the hips go down with the chest." },
     mistakes: {
       hipsPike: {
@@ -118,8 +136,11 @@ export const PUSH_UPS: Films = {
     },
     keys: downTo(133),
     props: [pair(dumbbellAt(fixed("hand", { spin: [0, 90, 0] })))],
-    start: { by: ontoHandles(),  lines: ["kneel", "hands", "ready"] },
-    captions: { grip: "Palms facing in, wrists straight above the handles.", angle: "The chest sinks below the hands, and the body stays in one line." },
+    start: { by: ontoHandles(), lines: ["kneel", "hands", "ready"] },
+    captions: {
+      grip: "Palms facing in, wrists straight above the handles.",
+      angle: "The chest sinks below the hands, and the body stays in one line.",
+    },
     mistakes: { hipsSag: hipsSag(38), halfRange: HALF_REPS },
   },
   "wide-push-up": {
@@ -127,7 +148,7 @@ export const PUSH_UPS: Films = {
     setup: { ...onHands(), ...HANDS, handOut: 0.44, handTurn: 28, flare: 62 },
     keys: downTo(102),
     views: HAND_VIEWS,
-    start: { by: downToFloor(),  lines: ["kneel", "ready"] },
+    start: { by: downToFloor(), lines: ["kneel", "ready"] },
     captions: { angle: "The hands stay level with the chest, under one straight line." },
     mistakes: { hipsSag: hipsSag(30), headPokes: HEAD_POKES },
   },
@@ -139,8 +160,15 @@ export const PUSH_UPS: Films = {
       [125, 20],
       [15, 20],
     ],
-    start: { by: downToFloor(),  lines: ["kneel", "ready"] },
     captions: { angle: "The elbows fold back along the ribs as the chest meets the hands." },
+    start: {
+      by: downToFloor(),
+      lines: ["kneel", "ready"],
+      views: [
+        [20, 22],
+        [50, 16],
+      ],
+    },
     mistakes: {
       elbowsFlare: {
         ...elbowsFlare({ handForward: 0.14, handTurn: -20 }, 52),
@@ -158,7 +186,7 @@ export const PUSH_UPS: Films = {
       [32, 14],
       [60, 30],
     ],
-    start: { by: withBandRound(),  lines: ["kneel", "hands", "ready"] },
+    start: { by: withBandRound(), lines: ["kneel", "hands", "ready"] },
     captions: { angle: "The band stays on the shoulder blades and pulls hardest at the top." },
     mistakes: { hipsSag: hipsSag(26), headPokes: HEAD_POKES },
   },
@@ -177,8 +205,8 @@ export const PUSH_UPS: Films = {
       [48, 8],
       [135, 10],
     ],
-    start: { by: leaningOn(),  lines: ["stand", "ready"] },
     captions: { angle: "The body leans from the ankles in one line, heels on the floor." },
+    start: { by: leanOnHands(), lines: ["stand", "hands"] },
     mistakes: {
       hipsSag: hipsSag(10),
       elbowsFlare: elbowsFlare({ handUp: 0.16, handOut: 0.06 }, 44, [180, 10]),

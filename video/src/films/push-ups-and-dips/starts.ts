@@ -1,7 +1,17 @@
 /** The starts that only push-ups and dips need. */
 import type { Stance } from "../../motion/acts/types";
 import { SIDES } from "../../rig/skeleton";
-import { BENCH_HEIGHT, downToFloor, like, seated, standing, STRIDING, type Kind } from "../kit";
+import {
+  BENCH_HEIGHT,
+  downToFloor,
+  like,
+  seated,
+  standing,
+  STRIDING,
+  touch,
+  upToBar,
+  type Kind,
+} from "../kit";
 import { gripping, OPEN, type Change, type Lift } from "../starts/stances";
 
 /** The stance with the hands where the lift has them. */
@@ -11,36 +21,30 @@ function handsOn(lift: Lift, stance: Stance, pose: Change = {}): Stance {
   return like(stance, { ...arms, ...pose }, { hands: lift.handsAt(lift.ready, SIDES) });
 }
 
-/** Hands on a bench or a step, then the feet walk back: beats `hands`, `ready`. At a wall they are `stand`, `ready`. */
-export const leaningOn = (): Kind => (lift) => {
-  const { y, z } = lift.where("hand");
-  if (y > 1) {
-    const ankle = lift.where("ankleL");
-    const feet = { stance: ankle.x, toeOut: 0 };
-    return {
-      from: standing({ at: [0, z - 0.45] }, feet),
-      beats: { stand: [standing({ at: [0, ankle.z] }, feet)], ready: [lift.ready] },
-      finish: { say: "Press back to straight arms, then push off the wall to stand tall." },
-    };
-  }
-  const from = standing({ at: [0, z - 0.5] });
-  const bent = handsOn(lift, from, { ...STRIDING, knee: 56 + (BENCH_HEIGHT - y) * 200, pitch: 76, hipZ: -0.1, round: 14, neck: -16 });
-  return {
-    from,
-    beats: { hands: [bent], ready: [lift.ready] },
-    finish: { say: "Walk your feet in before you take your hands off and stand." },
-  };
-};
-
 /** From a crouch with the hands on the floor, each foot goes up behind. Beats: `hands`, `ready`. */
 export const feetOntoBench = (): Kind => (lift) => {
-  const z = lift.where("hand").z - 0.6;
+  const z = lift.where("hand").z - 0.71;
   const from = standing({ at: [0, z] }, { toeOut: 2 });
-  const crouch = handsOn(lift, from, { ...STRIDING, knee: 106, heel: 35, hipZ: 0.05, pitch: 92, round: 30, neck: -20, flare: 15 });
-  const oneUp = like(crouch, { kneeL: 4, footYL: BENCH_HEIGHT, footZL: lift.where("toe").z - z - 0.13, heelL: 65, kneeR: 92, pitch: 102, round: 14 });
+  const support = { on: "feet", rules: [touch("shoulder", 0.465, "pitch")] } as const;
+  const crouch = handsOn(lift, from, {
+    support,
+    knee: 86,
+    heel: 30,
+    hipZ: 0.17,
+    pitch: 105,
+    round: 38,
+    neck: -20,
+    flare: 15,
+  });
+  const reachingBack = like(crouch, { legL: "plumb", hipL: -72, kneeL: 30, ankleL: 5 });
+  const oneOn = like(
+    lift.ready,
+    { hipR: lift.body.values.trunk.pitch - 18, kneeR: 72, ankleR: -10, toeBendR: 10 },
+    { holding: false },
+  );
   return {
     from,
-    beats: { hands: [crouch], ready: [oneUp, lift.ready] },
+    beats: { hands: [crouch], ready: [reachingBack, oneOn, lift.ready] },
     finish: { say: "Step down from the bench one foot at a time, then stand up slowly." },
     view: [65, 10],
   };
@@ -60,17 +64,34 @@ export const withBandRound = (): Kind => (lift) => {
 
 /** Sits on the bench, takes its edge and slides off. Beats: `sit`, `hands`, `ready`. */
 export const offTheBench = (): Kind => (lift) => {
-  const z = lift.where("hand").z - 0.06;
+  const z = lift.where("hand").z + 0.02;
   const { stance, toeOut } = lift.feet;
   const near = 0.46;
   const from = standing({ at: [0, z + near] }, { stance, toeOut });
   const arms = { arms: OPEN, raise: 14, elbow: 62, spread: 16, palm: 60 };
   const halfWay = like(from, { ...STRIDING, ...arms, knee: 68, pitch: 36, hipZ: -0.27, neck: -14 });
-  const sitting: Stance = { at: [0, z], pose: { ...seated(BENCH_HEIGHT + 0.006), ...arms, stance, toeOut, footZ: near, pitch: 4 } };
-  const holding = handsOn(lift, sitting, { pitch: 12, round: 18, shrug: -10 });
+  const sitting: Stance = {
+    at: [0, z],
+    pose: { ...seated(BENCH_HEIGHT + 0.006), ...arms, stance, toeOut, footZ: near, pitch: 4 },
+  };
+  const holding = handsOn(lift, sitting, { pitch: 12, round: 20, shrug: -13 });
   return {
     from,
-    beats: { sit: [halfWay, sitting], hands: [holding], ready: [like(lift.ready, { footZ: z + near, handUp: -0.88, handForward: -0.47, pitch: 24, shrug: -12, round: 16 }), lift.ready] },
+    beats: {
+      sit: [halfWay, sitting],
+      hands: [holding],
+      ready: [
+        like(lift.ready, {
+          footZ: z + near,
+          handUp: -0.95,
+          handForward: -0.31,
+          pitch: 8,
+          shrug: -14,
+          round: 20,
+        }),
+        lift.ready,
+      ],
+    },
     finish: { say: "Press up, and slide your hips back onto the bench before you let go." },
     view: [60, 10],
   };
@@ -80,14 +101,24 @@ export const offTheBench = (): Kind => (lift) => {
 export const ontoAssistPad =
   ([x, top, z]: readonly [number, number, number]): Kind =>
   (lift) => {
-    const from = standing({ at: [0, z - 0.1] }, { stance: x - 0.04, footY: top, toeOut: 4, raise: 20, spread: 24, elbow: 80 });
-    const grip = handsOn(lift, from, { ...STRIDING, hipZ: -0.1, knee: 30, pitch: 10 });
-    const up = like(lift.ready, { support: { ...lift.film.setup.support, rules: [] } });
-    const onStep = { legR: "planted", stanceR: x - 0.04, footYR: top, footZR: z - 0.1, toeOutR: 4, heelR: 50 } as const;
+    const from = standing(
+      { at: [0, z - 0.08] },
+      { stance: x - 0.02, footY: top, toeOut: 4, raise: 20, spread: 24, elbow: 80 },
+    );
+    const grip = handsOn(lift, from, { ...STRIDING, hipZ: -0.08, knee: 42, pitch: 10 });
+    const up = like(lift.ready, { support: { ...lift.film.setup.support, rules: [] } }, { holding: false });
+    const onStep = {
+      legR: "planted",
+      stanceR: x - 0.02,
+      footYR: top,
+      footZR: z - 0.08,
+      toeOutR: 4,
+      heelR: 36,
+    } as const;
     const kneel = [
-      like(up, { ...onStep, hipL: 24, hipOutL: 14, hipTurnL: -36, kneeL: 116 }),
+      like(up, { ...onStep, hipL: 10, hipOutL: 20, hipTurnL: -24, kneeL: 66 }),
       like(up, onStep),
-      like(up, { hipR: 24, hipOutR: 14, hipTurnR: -36, kneeR: 116 }),
+      like(up, { hipR: 10, hipOutR: 20, hipTurnR: -24, kneeR: 66 }),
       lift.ready,
     ];
     return {
@@ -96,3 +127,23 @@ export const ontoAssistPad =
       finish: { say: "With the pad at the top, step off one foot at a time before you let go." },
     };
   };
+
+/** `upToBar`, with the way down from a dip that stalls. */
+export const ontoDipBars = (): Kind => (lift) => {
+  const way = upToBar()(lift);
+  const onBox = way.beats.grip![0]!;
+  const stalled = like({ lift: 0.6, holding: true }, { hip: 52, knee: 100, ankle: 10 });
+  return {
+    ...way,
+    stuck: {
+      from: { lift: 0.6, holding: true },
+      beats: {
+        "If you cannot press up, do not sink or drop. Bring your feet forward onto the box.": [
+          stalled,
+          like(onBox, { ...STRIDING, knee: 54, pitch: 34, hipZ: -0.02 }),
+        ],
+        "Stand up on it before you let go.": [onBox],
+      },
+    },
+  };
+};

@@ -21,6 +21,7 @@ import {
   offAStand,
   offTheFloor,
   onHands,
+  ontoHandles,
   orbit,
   pair,
   placing,
@@ -37,7 +38,6 @@ import {
   type Films,
   type Setup,
 } from "../kit";
-import { ontoDumbbells } from "./starts";
 
 const HANG = { handUpL: -1, retractL: -12 };
 const MEADOWS_HINGE = [2.05, 0.07, 0.35] as const;
@@ -190,7 +190,7 @@ export const ONE_ARM_ROWS: Films = {
     views: [[112, 34], SIDE],
     guide: "bodyLine",
     focus: "handL",
-    start: { by: ontoDumbbells(), lines: ["kneel", "hands"] },
+    start: { by: ontoHandles(), lines: ["kneel", "hands"] },
     captions: {
       grip: "Palms facing in, wrists straight over the handles.",
       angle: "Head, hips and heels stay in one line as each arm rows.",

@@ -1,7 +1,7 @@
 /** The starts that only rows need. */
 import type { Stance } from "../../motion/acts/types";
 import { vec } from "../../rig/math";
-import { block, downToFloor, KNEELING, like, post, seated, standing, touch, type Kind } from "../kit";
+import { block, downToFloor, like, post, seated, standing, touch, type Kind } from "../kit";
 import { sittingDown } from "../starts/seats";
 import { bothHands, boundsOf, movedHands, OPEN, tripleOf } from "../starts/stances";
 
@@ -98,20 +98,3 @@ export const leaningBack =
     };
   };
 
-/** Kneels between two dumbbells on the floor, and grips them. Beats: `kneel`, `hands`, `ready`. */
-export const ontoDumbbells = (): Kind => (lift) => {
-  const way = downToFloor()(lift);
-  const between = (stance: Stance) => like(stance, { stance: 0.085, toeOut: 0 });
-  const fours = way.beats.hands!.at(-1)!;
-  const grip = lift.reaching(fours, lift.handsAt(lift.ready), "free", {
-    support: KNEELING.support,
-    pitch: 78,
-    palm: 0,
-    flare: 0,
-  });
-  return {
-    ...way,
-    from: between(way.from),
-    beats: { ...way.beats, kneel: way.beats.kneel!.map(between), hands: [grip] },
-  };
-};

@@ -39,7 +39,10 @@ export const ontoHandles = (): Kind => (lift) => {
   const isKneeling = restingLevel(lift.body, "knee", Y) < 0.02;
   const z = isKneeling ? lift.where("knee").z : lift.where("hand").z - TRUNK;
   const [from, ...kneel] = kneelingBehind(z);
-  const fours = onAllFours(lift, z, lift.handsAt(lift.ready, SIDES), { palm: lift.body.values.L.palm, pitch: 77 });
+  const fours = onAllFours(lift, z, lift.handsAt(lift.ready, SIDES), {
+    palm: lift.body.values.L.palm,
+    pitch: 77,
+  });
   return {
     from,
     beats: { kneel, ...(isKneeling ? { hands: [lift.ready] } : { hands: [fours], ready: [lift.ready] }) },
@@ -78,7 +81,8 @@ export const downWithWeight = (): Kind => (lift) => {
   const { from, beats } = downToFloor()(lift);
   const { handOut, flare } = lift.body.values.L;
   const arms = { arms: armRig(lift.film.setup, "L"), handOut, flare, handUp: -0.12, handForward: 0.34 };
-  const carrying = (stance: Stance) => (stance === lift.ready ? stance : like(stance, arms, { holding: true }));
+  const carrying = (stance: Stance) =>
+    stance === lift.ready ? stance : like(stance, arms, { holding: true });
   return {
     from: like(carrying(from), { handUp: -0.7, handForward: 0.5 }),
     beats: { hold: [carrying(from)], sit: beats.sit!.map(carrying), ready: beats.ready!.map(carrying) },

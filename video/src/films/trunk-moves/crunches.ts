@@ -1,4 +1,26 @@
-import { alternating, ARMS_CROSSED, ARMS_RESTING, BACK_ARCHES, cycleOf, declineBench, downToFloor, downWithWeight, dumbbellAt, FEET_FLAT, HANDS_BEHIND_HEAD, LIFT_FIRST, ON_BACK, ON_DECLINE, OPEN_HANDS, reclined, SIDE, stopsShort, type Films, type Mistake } from "../kit";
+import {
+  alternating,
+  ARMS_CROSSED,
+  ARMS_RESTING,
+  BACK_ARCHES,
+  cycleOf,
+  declineBench,
+  downToFloor,
+  downWithWeight,
+  dumbbellAt,
+  FEET_FLAT,
+  HANDS_BEHIND_HEAD,
+  LIFT_FIRST,
+  ON_BACK,
+  ON_DECLINE,
+  OPEN_HANDS,
+  reclined,
+  SIDE,
+  stopsShort,
+  type Films,
+  type Mistake,
+} from "../kit";
+import { ontoDeclineBench } from "./starts";
 
 const CRUNCH = { ...LIFT_FIRST, props: [], views: [[50, 18], SIDE], guide: "spine", focus: "chest" } as const;
 const CURLED = { spine: 22, hunch: 20, neck: 8 };
@@ -56,7 +78,7 @@ export const CRUNCHES: Films = {
     },
     keys: [{}, CURLED],
     props: [dumbbellAt("hand")],
-    start: { by: downWithWeight(),  lines: ["hold", "sit"] },
+    start: { by: downWithWeight(), lines: ["hold", "sit"] },
     captions: { angle: "The weight stays on the chest while the ribs curl towards the hips." },
     mistakes: {
       armsSwingToKnees: {
@@ -112,7 +134,11 @@ export const CRUNCHES: Films = {
     views: [[55, 24], SIDE],
     guide: "spine",
     focus: "elbowR",
-    start: { by: downToFloor(), until: { hands: ARMS_RESTING, lift: { ...FEET_FLAT, spine: 6, hunch: 4, neck: 0 } }, lines: ["sit", "hands", "lift"] },
+    start: {
+      by: downToFloor(),
+      until: { hands: ARMS_RESTING, lift: { ...FEET_FLAT, spine: 6, hunch: 4, neck: 0 } },
+      lines: ["sit", "hands", "lift"],
+    },
     captions: { angle: "The ribs turn towards the knee, and the lower back stays down." },
     mistakes: {
       pullsNeck: {
@@ -149,7 +175,11 @@ export const CRUNCHES: Films = {
     ],
     guide: "shoulders",
     focus: "handL",
-    start: { by: downToFloor(), until: { lift: { spine: 2, hunch: 0, neck: 0, raise: 84, spread: 18 } }, lines: ["sit", "lift"] },
+    start: {
+      by: downToFloor(),
+      until: { lift: { spine: 2, hunch: 0, neck: 0, raise: 84, spread: 18 } },
+      lines: ["sit", "lift"],
+    },
     captions: { angle: "The shoulders stay up and swing from side to side over still hips." },
     mistakes: {
       shouldersDropToFloor: {
@@ -167,6 +197,8 @@ export const CRUNCHES: Films = {
     keys: [{}, { spine: 36, hunch: 22, neck: 8 }],
     props: [declineBench(15)],
     views: [[75, 28], SIDE],
+    start: { by: ontoDeclineBench(), lines: ["sit", "lie"] },
+    captions: { angle: "The ribs curl towards the hips, and the lower back stays near the bench." },
     mistakes: { pullsNeck: PULLS_NECK, stopsShort: BARELY_CURLS },
   },
 };

@@ -1,4 +1,38 @@
-import { at, BACK_ARCHES, balance, block, CHIN_TO_CHEST, dipBars, downToFloor, FEET_FLAT, fixed, floorRail, flush, group, handle, handleEnd, hanging, LIFT_FIRST, machine, PADDED, pair, post, pullUpBar, ruled, SIDE, standingPad, stopsShort, supine, tube, upToBar, withPalmsOnFloor, type Films, type Mistake, type Prop, type Setup } from "../kit";
+import {
+  at,
+  BACK_ARCHES,
+  balance,
+  block,
+  CHIN_TO_CHEST,
+  dipBars,
+  downToFloor,
+  FEET_FLAT,
+  fixed,
+  floorRail,
+  flush,
+  group,
+  handle,
+  handleEnd,
+  hanging,
+  LIFT_FIRST,
+  machine,
+  PADDED,
+  pair,
+  post,
+  pullUpBar,
+  ruled,
+  SIDE,
+  standingPad,
+  stopsShort,
+  supine,
+  tube,
+  upToBar,
+  withPalmsOnFloor,
+  type Films,
+  type Mistake,
+  type Prop,
+  type Setup,
+} from "../kit";
 import { intoCaptainsChair } from "./starts";
 
 const RAISE = { ...LIFT_FIRST, props: [], views: [[50, 12], SIDE], guide: "spine", focus: "knee" } as const;
@@ -78,6 +112,7 @@ export const LEG_RAISES: Films = {
       { hip: 178, settle: [flush("hips", "chest", 0, "pitch")] },
       { hip: 244, pitch: -142, spine: 44 },
     ],
+    views: [[108, 28], SIDE],
     focus: "hips",
     start: { by: downToFloor(), until: { legs: FEET_FLAT }, lines: ["sit", "legs"] },
     captions: { angle: "The hips curl off the floor, and the knees keep their bend." },
@@ -129,8 +164,11 @@ export const LEG_RAISES: Films = {
       { hip: 110, knee: 108, round: 20, pitch: 0 },
     ],
     props: [dipBars()],
-    start: { by: upToBar(),  lines: ["stepUp", "grip", "hang"] },
-    captions: { grip: "Palms facing in, wrists stacked over the bars.", angle: "The knees rise above the hips while the trunk stays upright and still." },
+    start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
+    captions: {
+      grip: "Palms facing in, wrists stacked over the bars.",
+      angle: "The knees rise above the hips while the trunk stays upright and still.",
+    },
     mistakes: {
       stopsShort: KNEES_STAY_LOW,
       bodySwings: {
@@ -152,8 +190,11 @@ export const LEG_RAISES: Films = {
       [40, 8],
       [72, 4],
     ],
-    start: { by: upToBar(),  lines: ["stepUp", "grip", "hang"] },
-    captions: { grip: "Overhand at shoulder width, thumbs around the bar.", angle: "The pelvis curls up at the top, so the knees pass the hips." },
+    start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
+    captions: {
+      grip: "Overhand at shoulder width, thumbs around the bar.",
+      angle: "The pelvis curls up at the top, so the knees pass the hips.",
+    },
     mistakes: {
       bodySwings: BODY_SWINGS,
       stopsShort: KNEES_STAY_LOW,
@@ -176,8 +217,11 @@ export const LEG_RAISES: Films = {
       [72, 4],
     ],
     focus: "ankle",
-    start: { by: upToBar(),  lines: ["stepUp", "grip", "hang"] },
-    captions: { grip: "Overhand, thumbs around the bar, arms long.", angle: "The pelvis tucks under as the legs rise, and the body never swings." },
+    start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
+    captions: {
+      grip: "Overhand, thumbs around the bar, arms long.",
+      angle: "The pelvis tucks under as the legs rise, and the body never swings.",
+    },
     mistakes: {
       bodySwings: BODY_SWINGS,
       kneesBend: KNEES_BEND,
@@ -203,7 +247,7 @@ export const LEG_RAISES: Films = {
       [35, 10],
       [70, 6],
     ],
-    start: { by: intoCaptainsChair(STEP),  lines: ["stepUp", "grip", "hang"] },
+    start: { by: intoCaptainsChair(STEP), lines: ["stepUp", "grip", "hang"] },
     captions: { angle: "The back stays on the pad while the knees rise above the hips." },
     mistakes: {
       stopsShort: KNEES_STAY_LOW,
@@ -224,8 +268,11 @@ export const LEG_RAISES: Films = {
     ],
     props: [dipBars()],
     focus: "ankle",
-    start: { by: upToBar(),  lines: ["stepUp", "grip", "hang"] },
-    captions: { grip: "Bars deep in the palms, elbows locked.", angle: "Straight legs rise to level, with no swing of the trunk." },
+    start: { by: upToBar(), lines: ["stepUp", "grip", "hang"] },
+    captions: {
+      grip: "Bars deep in the palms, elbows locked.",
+      angle: "Straight legs rise to level, with no swing of the trunk.",
+    },
     mistakes: { kneesBend: KNEES_BEND, stopsShort: KNEES_STAY_LOW },
   },
 };

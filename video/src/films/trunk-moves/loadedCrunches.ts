@@ -1,4 +1,34 @@
-import { adjusting, at, cableStation, crossbar, fixed, floorRail, fromPulley, group, handle, handleEnd, KNEELING, lever, LIFT_FIRST, machine, pad, padBack, pair, post, roller, rollerAxle, seat, seated, SIDE, stackFor, standingPad, stopsShort, tube, type Films, type Prop } from "../kit";
+import {
+  adjusting,
+  at,
+  cableStation,
+  crossbar,
+  fixed,
+  floorRail,
+  fromPulley,
+  group,
+  handle,
+  handleEnd,
+  KNEELING,
+  lever,
+  LIFT_FIRST,
+  machine,
+  pad,
+  padBack,
+  pair,
+  post,
+  roller,
+  rollerAxle,
+  seat,
+  seated,
+  SIDE,
+  stackFor,
+  standingPad,
+  stopsShort,
+  tube,
+  type Films,
+  type Prop,
+} from "../kit";
 import { intoCrunchMachine } from "./starts";
 
 /** The upper pad and its handles swing on a pivot beside the waist; the seat and lower pad stay put. */
@@ -47,8 +77,11 @@ export const LOADED_CRUNCHES: Films = {
     views: [[60, 8], SIDE],
     guide: "spine",
     focus: "chest",
-    start: { by: fromPulley(),  lines: ["grip", "kneel"] },
-    captions: { grip: "Palms facing, fists fixed beside the temples.", angle: "The spine curls while the hips stay still above the knees." },
+    start: { by: fromPulley(), lines: ["grip", "kneel"] },
+    captions: {
+      grip: "Palms facing, fists fixed beside the temples.",
+      angle: "The spine curls while the hips stay still above the knees.",
+    },
     mistakes: {
       sitsBack: {
         end: { hip: 46, spine: -40, hunch: -10, pitch: 14 },
@@ -84,8 +117,15 @@ export const LOADED_CRUNCHES: Films = {
     views: [[50, 10], SIDE],
     guide: "spine",
     focus: "chest",
-    captions: { grip: "A light hold: the arms do not pull.", angle: "The ribs curl towards the hips, which stay still on the seat." },
-    start: { by: intoCrunchMachine(), adjust: [adjusting("seat", { by: [0, 0.06, 0], facing: -90, distance: 0.55, grab: [0.1, 0.05, 0.06] })], lines: ["seat", "sit", "grip"] },
+    captions: {
+      grip: "A light hold: the arms do not pull.",
+      angle: "The ribs curl towards the hips, which stay still on the seat.",
+    },
+    start: {
+      by: intoCrunchMachine(),
+      adjust: [adjusting("seat", { by: [0, 0.06, 0], facing: -90, distance: 0.55, grab: [0.1, 0.05, 0.06] })],
+      lines: ["seat", "sit", "grip"],
+    },
     mistakes: {
       backStaysFlat: {
         end: { spine: -56, hunch: -16, pitch: 36, neck: -16, hipY: 0.006 },

@@ -1,4 +1,15 @@
-import { bend, fromHighPlank, HIPS_PIKE, kettlebell, LIFT_FIRST, onHands, PELVIS_ROLLS, placing, touch, type Films } from "../kit";
+import {
+  bend,
+  fromHighPlank,
+  HIPS_PIKE,
+  kettlebell,
+  LIFT_FIRST,
+  onHands,
+  PELVIS_ROLLS,
+  placing,
+  touch,
+  type Films,
+} from "../kit";
 
 export const PLANK_DRAG: Films = {
   "kettlebell-plank-drag": {
@@ -32,8 +43,11 @@ export const PLANK_DRAG: Films = {
     ],
     guide: "hips",
     focus: "handL",
-    start: { by: fromHighPlank("L"),  lines: ["kneel", "plank", "ready"] },
-    captions: { grip: "Fingers and thumb closed round the top of the handle.", angle: "The hips stay level while the bell slides across under the chest." },
+    start: { by: fromHighPlank("L"), lines: ["kneel", "plank", "ready"] },
+    captions: {
+      grip: "Fingers and thumb closed round the top of the handle.",
+      angle: "The hips stay level while the bell slides across under the chest.",
+    },
     mistakes: {
       hipsTwist: {
         end: { ...PELVIS_ROLLS, twist: -8 },

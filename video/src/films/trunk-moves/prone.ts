@@ -1,4 +1,14 @@
-import { alternating, cycleOf, HEAD_CRANES, LIFT_FIRST, OPEN_HANDS, prone, SIDE, type Films, type Setup } from "../kit";
+import {
+  alternating,
+  cycleOf,
+  HEAD_CRANES,
+  LIFT_FIRST,
+  OPEN_HANDS,
+  prone,
+  SIDE,
+  type Films,
+  type Setup,
+} from "../kit";
 import { ontoTheBelly } from "./starts";
 
 const PRONE_LIFT = { props: [], views: [[70, 36], SIDE], guide: "spine" } as const;

@@ -1,5 +1,48 @@
-import { alternating, anchoredBand, ARMS_HANGING, at, BACK_ROUNDS, BACKDROP, block, cableStation, cycleOf, downWithWeight, dumbbell, dumbbellAt, fixed, floorRail, fromAnchor, fromPulley, FRONT, group, handle, handleEnd, HANDS_BEHIND_HEAD, LIFT_FIRST, LOWER_FIRST, machine, offAStand, pad, PADDED, pair, post, seat, seated, SHOULDERS_SHRUG, sitDown, stackFor, STANDING, stopsShort, throughout, tube, type Film, type Films, type Mistake, type Prop, type Setup } from "../kit";
-import { sideways } from "./starts";
+import {
+  alternating,
+  anchoredBand,
+  ARMS_HANGING,
+  at,
+  BACK_ROUNDS,
+  BACKDROP,
+  block,
+  cableStation,
+  cycleOf,
+  downWithWeight,
+  dumbbell,
+  dumbbellAt,
+  fixed,
+  floorRail,
+  fromAnchor,
+  fromPulley,
+  FRONT,
+  group,
+  handle,
+  handleEnd,
+  HANDS_BEHIND_HEAD,
+  LIFT_FIRST,
+  LOWER_FIRST,
+  machine,
+  offAStand,
+  pad,
+  PADDED,
+  pair,
+  post,
+  seat,
+  seated,
+  SHOULDERS_SHRUG,
+  sitDown,
+  stackFor,
+  STANDING,
+  stopsShort,
+  throughout,
+  tube,
+  type Film,
+  type Films,
+  type Mistake,
+  type Prop,
+  type Setup,
+} from "../kit";
 
 /** Both fists close round one handle, in front of the breastbone. */
 const CLASPING: Setup = {
@@ -134,7 +177,7 @@ export const TWISTS: Films = {
       [0, 22],
     ],
     guide: "shoulders",
-    start: { by: downWithWeight(),  lines: ["hold", "sit", "ready"] },
+    start: { by: downWithWeight(), lines: ["hold", "sit", "ready"] },
     captions: { angle: "The shoulders turn with the weight, and the knees stay still." },
     mistakes: {
       backRounds: throughout({ ...BACK_ROUNDS, end: { round: 44, hunch: 18, handUp: 0.32 } }),
@@ -148,8 +191,11 @@ export const TWISTS: Films = {
   },
   "cable-woodchop": {
     ...WOODCHOP,
-    start: { by: fromPulley(),  lines: ["grip", "stepBack"] },
-    captions: { grip: "One hand on the handle, the other wrapped over it.", angle: "The hands cut one diagonal, driven by the turn of the hips and ribs." },
+    start: { by: fromPulley(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "One hand on the handle, the other wrapped over it.",
+      angle: "The hands cut one diagonal, driven by the turn of the hips and ribs.",
+    },
     mistakes: {
       ...WOODCHOP.mistakes,
       elbowsBend: {
@@ -189,8 +235,15 @@ export const TWISTS: Films = {
     views: [[20, 8], FRONT],
     guide: "path",
     focus: "hand",
-    captions: { grip: "One hand on the handle, the other wrapped over it.", angle: "The weight climbs one diagonal, from the knee to above the far shoulder." },
-    start: { by: offAStand(), until: { turn: { hipTwist: 0, twist: 0, knee: 10, pitch: 3, handUp: -0.5 } }, lines: ["take", "stepBack", "turn"] },
+    captions: {
+      grip: "One hand on the handle, the other wrapped over it.",
+      angle: "The weight climbs one diagonal, from the knee to above the far shoulder.",
+    },
+    start: {
+      by: offAStand(),
+      until: { turn: { hipTwist: 0, twist: 0, knee: 10, pitch: 3, handUp: -0.5 } },
+      lines: ["take", "stepBack", "turn"],
+    },
     mistakes: {
       backRounds: {
         ...BACK_ROUNDS,
@@ -206,8 +259,11 @@ export const TWISTS: Films = {
   },
   "pallof-press": {
     ...PALLOF_PRESS,
-    start: { by: fromPulley({ sets: true }),  lines: ["pulley", "grip", "stepBack"] },
-    captions: { grip: "Fists stacked, in line with the breastbone.", angle: "The hands go straight out, and the shoulders stay square against the pull." },
+    start: { by: fromPulley({ sets: true }), lines: ["pulley", "grip", "stepBack"] },
+    captions: {
+      grip: "Fists stacked, in line with the breastbone.",
+      angle: "The hands go straight out, and the shoulders stay square against the pull.",
+    },
     mistakes: {
       ...PALLOF_PRESS.mistakes,
       stopsShort: { ...stopsShort({ name: "elbowBend", above: 60 }, "elbows", 0.35), view: [-80, 8] },
@@ -229,8 +285,11 @@ export const TWISTS: Films = {
     views: [[25, 8], FRONT],
     guide: "spine",
     focus: "handL",
-    start: { by: offAStand(),  lines: ["take", "raise"] },
-    captions: { grip: "Palm facing the thigh, arm hanging like a rope.", angle: "The spine bends straight sideways over hips that stay still." },
+    start: { by: offAStand(), lines: ["take", "raise"] },
+    captions: {
+      grip: "Palm facing the thigh, arm hanging like a rope.",
+      angle: "The spine bends straight sideways over hips that stay still.",
+    },
     mistakes: {
       leansForward: {
         end: { pitch: 22, spine: 18, spreadL: 3 },
@@ -249,8 +308,11 @@ export const TWISTS: Films = {
   "band-woodchop": {
     ...WOODCHOP,
     props: [anchoredBand([1.05, 2.05, 1], { side: "L" })],
-    start: { by: fromAnchor(),  lines: ["grip", "stepBack"] },
-    captions: { grip: "One hand holds the band, the other wraps over it.", angle: "Long arms follow the turning trunk, from high to the far hip." },
+    start: { by: fromAnchor(), lines: ["grip", "stepBack"] },
+    captions: {
+      grip: "One hand holds the band, the other wraps over it.",
+      angle: "Long arms follow the turning trunk, from high to the far hip.",
+    },
   },
   "band-pallof-press": {
     ...PALLOF_PRESS,
@@ -259,7 +321,7 @@ export const TWISTS: Films = {
       [-58, 10],
       [-10, 24],
     ],
-    start: { by: fromAnchor({ sets: true }),  lines: ["anchor", "grip", "stepBack"] },
+    start: { by: fromAnchor({ sets: true }), lines: ["anchor", "grip", "stepBack"] },
     captions: { angle: "The band pulls sideways, yet hands and shoulders stay square to the front." },
   },
   "machine-torso-rotation": {
@@ -283,7 +345,10 @@ export const TWISTS: Films = {
     ],
     guide: "shoulders",
     focus: "hand",
-    captions: { grip: "A light hold: the waist turns it, not the arms.", angle: "The shoulders turn over hips and knees that stay facing forwards." },
+    captions: {
+      grip: "A light hold: the waist turns it, not the arms.",
+      angle: "The shoulders turn over hips and knees that stay facing forwards.",
+    },
     start: { by: sitDown({ seated: true }), amend: { 0: { pitch: -8, twist: 0 } }, lines: ["sit", "grip"] },
     mistakes: {
       stopsShort: { ...stopsShort({ name: "spineTwist", below: 20 }, "shoulders", 0.5), view: [0, 24] },
@@ -305,8 +370,11 @@ export const TWISTS: Films = {
     ],
     guide: "path",
     focus: "hand",
-    start: { by: fromPulley({ sets: true }),  lines: ["pulley", "grip", "stepBack"] },
-    captions: { grip: "One hand on the handle, the other wrapped over it.", angle: "The hands sweep a level arc and stay in front of the breastbone." },
+    start: { by: fromPulley({ sets: true }), lines: ["pulley", "grip", "stepBack"] },
+    captions: {
+      grip: "One hand on the handle, the other wrapped over it.",
+      angle: "The hands sweep a level arc and stay in front of the breastbone.",
+    },
     mistakes: {
       onlyArmsMove: armsOnly({
         start: { hipTwist: -14, twist: -32, handAcross: 0.3 },
