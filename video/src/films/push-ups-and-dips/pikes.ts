@@ -49,7 +49,7 @@ export const PIKE_PUSH_UPS: Films = {
     captions: { angle: "The trunk stays steep, and the head lowers just ahead of the hands." },
     start: {
       by: feetOntoBench(),
-      amend: { 3: { hip: 108, knee: 52, ankle: 10, pitch: 120, hipR: 92, kneeR: 62 } },
+      amend: { 3: { hip: 108, knee: 58, elbow: 24, ankle: 10, pitch: 120, hipR: 92, kneeR: 62 } },
       lines: ["hands", "ready"],
     },
     mistakes: { hipsDrop: hipsDrop(-54, 0.56), elbowsFlare: ELBOWS_FLARE },

@@ -97,4 +97,3 @@ export const leaningBack =
       view: [110, 10],
     };
   };
-

@@ -6,7 +6,6 @@ export { fromAnchor, fromPulley } from "./cables";
 export { offAStand } from "./freeWeights";
 export { clampDumbbell, faceDownOn, pastTheRoller, strapAnkle } from "./feet";
 export { ARMS_RESTING, downWithWeight, FEET_FLAT, fromHighPlank, ontoHandles } from "./floorWork";
-export { barOverHips, offAStand } from "./freeWeights";
 export { intoLegPress, intoSeatedPress, sittingFromTheSide } from "./legPress";
 export { leanOnHands } from "./leaning";
 export { liftLandmine } from "./landmine";
