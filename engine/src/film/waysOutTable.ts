@@ -63,6 +63,7 @@ export default {
         "machine-chest-press",
         "incline-machine-press",
         "plate-loaded-chest-press",
+        "seated-dip-machine",
         "machine-shoulder-press",
         "plate-loaded-shoulder-press",
         "machine-pulldown",
@@ -79,7 +80,8 @@ export default {
         "machine-curl",
         "machine-triceps-extension",
         "leg-extension",
-        "seated-leg-curl"
+        "seated-leg-curl",
+        "machine-torso-rotation"
       ]
     },
     {
@@ -143,7 +145,11 @@ export default {
         "one-arm-reverse-grip-pushdown",
         "overhead-cable-triceps-extension",
         "cable-triceps-kickback",
-        "one-arm-cable-pushdown"
+        "one-arm-cable-pushdown",
+        "cable-crunch",
+        "cable-woodchop",
+        "cable-twist",
+        "pallof-press"
       ]
     },
     {
@@ -160,7 +166,19 @@ export default {
         "band-reverse-fly",
         "band-face-pull",
         "band-pushdown",
-        "band-overhead-triceps-extension"
+        "band-overhead-triceps-extension",
+        "band-woodchop",
+        "band-pallof-press"
+      ]
+    },
+    {
+      "lines": [
+        "Straighten your arms, walk your feet in and stand."
+      ],
+      "exerciseIds": [
+        "incline-push-up",
+        "incline-pike-push-up",
+        "bodyweight-triceps-extension"
       ]
     },
     {
@@ -168,15 +186,53 @@ export default {
         "Come back to your knees, bring one foot forward and stand."
       ],
       "exerciseIds": [
+        "knee-push-up",
         "push-up",
+        "wide-push-up",
+        "diamond-push-up",
+        "spiderman-push-up",
+        "archer-push-up",
+        "pike-push-up",
+        "band-push-up",
         "prone-lat-pull",
-        "renegade-row",
         "prone-w-raise",
         "floor-y-raise",
         "reverse-snow-angel",
         "donkey-kick",
         "fire-hydrant",
-        "plank"
+        "bird-dog",
+        "prone-back-extension",
+        "superman",
+        "alternating-superman"
+      ]
+    },
+    {
+      "lines": [
+        "Step down from the bench one foot at a time, then stand up slowly."
+      ],
+      "exerciseIds": [
+        "decline-push-up",
+        "feet-elevated-pike-push-up"
+      ]
+    },
+    {
+      "lines": [
+        "Come back to your knees and let go before you stand."
+      ],
+      "exerciseIds": [
+        "deficit-push-up",
+        "renegade-row",
+        "ab-wheel-rollout",
+        "barbell-rollout"
+      ]
+    },
+    {
+      "lines": [
+        "Put both hands down, then your knees, before you stand."
+      ],
+      "exerciseIds": [
+        "one-arm-push-up",
+        "kettlebell-plank-drag"
       ]
     },
     {
@@ -191,7 +247,36 @@ export default {
         "wide-grip-pull-up",
         "band-assisted-pull-up",
         "l-sit-pull-up",
-        "archer-pull-up"
+        "archer-pull-up",
+        "dip-bar-knee-raise",
+        "dip-bar-leg-raise",
+        "hanging-knee-raise",
+        "hanging-leg-raise"
+      ]
+    },
+    {
+      "lines": [
+        "With the pad at the top, step off one foot at a time before you let go."
+      ],
+      "exerciseIds": [
+        "assisted-dip"
+      ]
+    },
+    {
+      "lines": [
+        "Press up, and slide your hips back onto the bench before you let go."
+      ],
+      "exerciseIds": [
+        "bench-dip"
+      ]
+    },
+    {
+      "lines": [
+        "Straighten your arms and push yourself upright."
+      ],
+      "exerciseIds": [
+        "wall-push-up",
+        "wall-triceps-extension"
       ]
     },
     {
@@ -276,7 +361,9 @@ export default {
         "dumbbell-single-leg-romanian-deadlift",
         "dumbbell-good-morning",
         "dumbbell-calf-raise",
-        "single-leg-dumbbell-calf-raise"
+        "single-leg-dumbbell-calf-raise",
+        "dumbbell-woodchop",
+        "dumbbell-side-bend"
       ]
     },
     {
@@ -521,22 +608,6 @@ export default {
     },
     {
       "lines": [
-        "Straighten your arms, walk your feet in and stand."
-      ],
-      "exerciseIds": [
-        "bodyweight-triceps-extension"
-      ]
-    },
-    {
-      "lines": [
-        "Straighten your arms and push yourself upright."
-      ],
-      "exerciseIds": [
-        "wall-triceps-extension"
-      ]
-    },
-    {
-      "lines": [
         "Stand tall after the last rep, then lower your arms."
       ],
       "exerciseIds": [
@@ -694,7 +765,16 @@ export default {
         "hamstring-walkout",
         "sliding-leg-curl",
         "hamstring-bridge",
-        "single-leg-hamstring-bridge"
+        "single-leg-hamstring-bridge",
+        "dead-bug",
+        "hollow-body-hold",
+        "crunch",
+        "sit-up",
+        "v-up",
+        "reverse-crunch",
+        "lying-leg-raise",
+        "bicycle-crunch",
+        "heel-touch"
       ]
     },
     {
@@ -951,6 +1031,76 @@ export default {
     },
     {
       "lines": [
+        "Lower your hips and rest, then push back to your knees and stand."
+      ],
+      "exerciseIds": [
+        "knee-plank"
+      ]
+    },
+    {
+      "lines": [
+        "When your hips start to drop, put your knees down. Rest, then stand."
+      ],
+      "exerciseIds": [
+        "plank",
+        "high-plank",
+        "long-lever-plank",
+        "bear-plank"
+      ]
+    },
+    {
+      "lines": [
+        "Put both hands down, then your knees. Rest, then stand."
+      ],
+      "exerciseIds": [
+        "plank-shoulder-tap"
+      ]
+    },
+    {
+      "lines": [
+        "Lower your hip to the floor gently, then sit up before you stand."
+      ],
+      "exerciseIds": [
+        "knee-side-plank",
+        "side-plank",
+        "star-side-plank"
+      ]
+    },
+    {
+      "lines": [
+        "Keep the weight close to your chest as you sit up and stand."
+      ],
+      "exerciseIds": [
+        "dumbbell-crunch",
+        "russian-twist"
+      ]
+    },
+    {
+      "lines": [
+        "Sit up before you unhook your legs, and stand slowly."
+      ],
+      "exerciseIds": [
+        "decline-crunch"
+      ]
+    },
+    {
+      "lines": [
+        "Uncurl until the stack rests before you let go."
+      ],
+      "exerciseIds": [
+        "machine-crunch"
+      ]
+    },
+    {
+      "lines": [
+        "Put your feet back on the steps before you let go, and step down."
+      ],
+      "exerciseIds": [
+        "captains-chair-knee-raise"
+      ]
+    },
+    {
+      "lines": [
         "Stop walking, then lower the weight to the floor with a flat back."
       ],
       "exerciseIds": [
@@ -1043,6 +1193,15 @@ export default {
         "smith-machine-bulgarian-split-squat",
         "smith-machine-reverse-lunge",
         "smith-machine-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "If you cannot press up, do not sink or drop. Bring your feet forward onto the box.",
+        "Stand up on it before you let go."
+      ],
+      "exerciseIds": [
+        "dip"
       ]
     },
     {
@@ -1188,6 +1347,15 @@ export default {
       ],
       "exerciseIds": [
         "machine-seated-calf-raise"
+      ]
+    },
+    {
+      "lines": [
+        "Too far to pull back? Lower your hips to the floor. Roll less far next time."
+      ],
+      "exerciseIds": [
+        "ab-wheel-rollout",
+        "barbell-rollout"
       ]
     }
   ]
