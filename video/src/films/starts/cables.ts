@@ -108,9 +108,9 @@ function takingAt(
 }
 
 /** With their back to a low anchor, the athlete takes its handles from behind the hips, and brings them round. */
-function takingBehind(lift: Lift, source: Vector3, hangs: number): Stance[] {
+function takingBehind(lift: Lift, source: Vector3): Stance[] {
   const before = standing({ at: [0, source.z + 0.42] }, { spread: 14 });
-  const hands = bothHands([0.12, source.y - hangs, source.z + 0.1]);
+  const hands = bothHands([0.14, Math.max(source.y - 0.26, 0.94), source.z + 0.12]);
   const taken = lift.reaching(before, hands, lift.hold, { retract: 12, flare: 10 });
   const round = like(before, {
     arms: gripping(lift.hold),
@@ -192,7 +192,7 @@ function fetching(
   // A band at chest height would wind round an athlete who turned away with it.
   const isBehind = !second && !isLow && lift.sides.length > 1 && first.z < 0 && first.y < 1.6;
   const beats: Way["beats"] = isBehind
-    ? { grip: takingBehind(lift, first, hangs), stepBack: [lift.ready] }
+    ? { grip: takingBehind(lift, first), stepBack: [lift.ready] }
     : { grip, ...intoPlace(lift, arms, hasTurned) };
   // From behind, the athlete would hide what the hands do.
   const view = lift.film.views[0][0] > 115 && first.z > 0 ? ([105, 10] as const) : undefined;
@@ -211,7 +211,11 @@ function fetching(
     from: beforeSetting(set, near)[0]!,
     beats: { [part]: [...set, before], ...beats },
     finish: { say, until: isBehind ? beats.grip![0] : before },
-    view,
+    // A station behind the lift is set with the back to the camera, unless that moves side-on.
+    view:
+      Math.abs(towards) > 110 && Math.abs(lift.film.views[0][0]) < 60
+        ? [towards - Math.sign(towards) * 105, 10]
+        : view,
   };
 }
 

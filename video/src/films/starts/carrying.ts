@@ -16,7 +16,7 @@ export const isBar = (lift: Lift) =>
   lift.has("ez_bar");
 export const halfGrip = (lift: Lift) => lift.where("handL").distanceTo(lift.where("handR")) / 2;
 
-const isByHorns = (lift: Lift) =>
+export const isByHorns = (lift: Lift) =>
   lift.has("kettlebell") && lift.hold === "free" && halfGrip(lift) < 0.1 && lift.body.values.L.palm < 80;
 
 /** `arms` for the hands that hold something. An idle arm hangs. */
@@ -105,8 +105,9 @@ export const HALF_CURLED: Arms = {
 export function raising(lift: Lift, upright: Stance): Stance[] {
   const raised = lift.sides.filter((side) => lift.where(`hand${side}`).y > lift.where("chest").y - 0.1);
   if (raised.length === 0) return [];
-  if (isByHorns(lift) && lift.where("hand").y > lift.where("head").y)
-    return [like(upright, heldAt(lift, 0.1, 0.6))];
+  const isOverhead = raised.every((side) => lift.where(`hand${side}`).y > lift.where("head").y + 0.2);
+  if (isByHorns(lift) && isOverhead) return [like(upright, heldAt(lift, 0.1, 0.6))];
+  const isPressed = isOverhead && lift.has("dumbbell") && raised.length === lift.sides.length;
   return [
     like(
       upright,
@@ -114,5 +115,6 @@ export function raising(lift: Lift, upright: Stance): Stance[] {
         ? { handUp: -0.35, handForward: 0.42, flare: 35, knee: 20 }
         : { ...loaded(lift, HALF_CURLED, raised), knee: 20 },
     ),
+    ...(isPressed ? [like(upright, heldAt(lift, 0.12, 0.3, 0.24))] : []),
   ];
 }

@@ -95,8 +95,9 @@ function ontoArmsBelow(lift: Lift, bottom: Stance, safeties: number, resting: St
     { round: 6, retract: 0 },
     barAt(lift, safeties, lift.where("hand", bottom).z + 0.02),
   );
-  const isArched = lift.body.values.trunk.round < 0;
-  const lower = isArched
+  const isOnArchedChest =
+    lift.body.values.trunk.round < 0 && lift.where("hand", bottom).z > lift.where("shoulder").z + 0.03;
+  const lower = isOnArchedChest
     ? "If the bar stalls, lower it to your chest and flatten your back: the safety arms take it."
     : "If the bar stalls, lower it until the safety arms take it.";
   const rolled = (stance: Stance, along: number) => ({
@@ -191,8 +192,9 @@ export const benchInSmith = (): Kind => (lift) => {
   const stops = lift.lowest("hand") - 0.12;
   const { set, resting } = settingCatches(lift, "stops", [0.57, stops + 0.02, z + 0.02]);
   // The bar hangs over the chest, in the way of a head that lies back, so a lying film opens with the athlete under it.
+  const isFlat = lift.body.values.trunk.pitch < -75;
   const before = isLying(lift)
-    ? [like(resting, { footZ: lift.feet.footZ + 0.2, elbow: 60 })]
+    ? [like(resting, { footZ: lift.feet.footZ + 0.1, elbow: 60 }, { at: [0, isFlat ? 0.1 : 0] })]
     : approaching(lift);
   const [from, ...lie] = beforeSetting(set, ...before, resting);
   const racked = hooked(lift, low);

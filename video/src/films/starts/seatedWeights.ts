@@ -2,7 +2,7 @@
 import type { Stance } from "../../motion/acts/types";
 import type { Triple } from "../../rig/math";
 import { SIDES } from "../../rig/skeleton";
-import { bottomOf, halfGrip, heldAt, isBar, isCupped, loaded } from "./carrying";
+import { bottomOf, halfGrip, heldAt, isBar, isByHorns, isCupped, loaded } from "./carrying";
 import { gettingDown, isDeclined, isOnFloor, type Descent } from "./gettingDown";
 import { isLying } from "./seats";
 import { bothHands, like, type Lift } from "./stances";
@@ -24,6 +24,11 @@ const LEGS_APART = {
 const VIEW = [60, 14] as const;
 const holding = (stance: Stance): Stance => ({ ...stance, holding: true });
 const isOneWeight = (lift: Lift) => isCupped(lift) || isBar(lift);
+/** A bell that is held by its horns has its ball beyond the knuckles. */
+const clearOfFace = (lift: Lift, stance: Stance) => ({
+  ...holding(stance),
+  ...(isByHorns(lift) && { hangs: true }),
+});
 const onThighs = (lift: Lift) => (isCupped(lift) ? heldAt(lift, -0.3, 0.5) : heldAt(lift, -0.5, 0.5));
 const isOverhead = (lift: Lift, progress: number) =>
   lift.where("handL", { lift: progress }).y > lift.where("head").y + 0.2;
@@ -60,7 +65,7 @@ function offTheFloor(lift: Lift, sitting: Stance): Stance {
 
 function lyingWith(lift: Lift, descent: Descent, sitting: Stance) {
   const over = isOneWeight(lift) && halfGrip(lift) < 0.1 ? 0.6 : 0.36;
-  const leaning = holding(descent.leaning(heldAt(lift, over - 0.31, 0.45, 0.27)));
+  const leaning = clearOfFace(lift, descent.leaning(heldAt(lift, over - 0.31, 0.45, 0.27)));
   const atChest = like(lift.ready, heldAt(lift, isOnFloor(lift) ? Math.max(over, 0.52) : over, 0.28, 0.27));
   const [weight, it] = lift.sides.length > 1 && !isBar(lift) ? ["dumbbells", "them"] : ["weight", "it"];
   const stalled =
@@ -92,7 +97,10 @@ function onTheFloor(lift: Lift): Way {
   const sit = isShared
     ? [like(squat, { ...wide, knee: 116, pitch: 16, raise: 85 }), like(sat, { ...wide, raise: 100 }), sitting]
     : [squat, sat];
-  const up = holding(like(sitting, isShared ? heldAt(lift, 0.16, 0.56) : heldAt(lift, -0.1, 0.42, 0.29)));
+  const up = clearOfFace(
+    lift,
+    like(sitting, isShared ? heldAt(lift, 0.16, 0.56) : heldAt(lift, -0.1, 0.42, 0.29)),
+  );
   const { lie, finish, stuck } = lyingWith(
     lift,
     { ...descent, leaning: (arms) => descent.leaning({ ...arms, ...(isShared && wide) }) },
