@@ -73,10 +73,10 @@ function cleaning(lift: Lift, hung: Stance): Stance {
   const sides = lift.sides.filter((side) => lift.where(`hand${side}`).y > lift.where("chest").y - 0.1);
   const pulled = {
     arms: gripping("free"),
-    handOut: 0.2,
+    // Two bells stay apart.
+    ...(sides.length > 1 ? { handOut: 0.27, flare: 38 } : { handOut: 0.2, flare: 70 }),
     handUp: -0.5,
     handForward: 0.42,
-    flare: 70,
     palm: 40,
     wrist: -20,
   };
