@@ -1125,8 +1125,7 @@ export default {
         "incline-barbell-bench-press",
         "close-grip-bench-press",
         "reverse-grip-bench-press",
-        "wide-grip-bench-press",
-        "jm-press"
+        "wide-grip-bench-press"
       ]
     },
     {
@@ -1223,6 +1222,15 @@ export default {
         "seated-dumbbell-shoulder-press",
         "arnold-press",
         "seated-neutral-grip-dumbbell-press"
+      ]
+    },
+    {
+      "lines": [
+        "If the bar stalls, lower it until the safety arms take it.",
+        "Roll it toward your hips, never your neck, and sit up."
+      ],
+      "exerciseIds": [
+        "jm-press"
       ]
     },
     {
