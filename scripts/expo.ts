@@ -8,12 +8,14 @@ interface Export {
   mode: "local" | "release";
   platforms: readonly (Phone | "web")[];
   folder: string;
+  /** Moves the debug information out of the bytecode. */
+  sourceMaps?: boolean;
 }
 
 /** Bundles the app for production: Hermes bytecode for the phones, a static site for the browser. */
-export function exportApp({ mode, platforms, folder }: Export): void {
+export function exportApp({ mode, platforms, folder, sourceMaps }: Export): void {
   const flags = platforms.map((platform) => `--platform ${platform}`).join(" ");
-  run(`npx expo export ${flags} --output-dir "${folder}"`, {
+  run(`npx expo export ${flags}${sourceMaps ? " --source-maps" : ""} --output-dir "${folder}"`, {
     cwd: "frontend",
     // A local build talks to the server that serves it, whatever frontend/.env says.
     env: { APP_MODE: mode, ...(mode === "local" && { EXPO_NO_DOTENV: "1" }) },
