@@ -20,11 +20,13 @@ export const columnList = (names: string[]): SQL =>
 
 /** Rows travel as one JSON text, which is many times faster than binding each value. */
 export async function insertRows(db: Db, { name, columns, rows }: TableDump): Promise<void> {
-  const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(", "));
+  const cells = sql.raw(columns.map((_, index) => `packed ->> ${index}`).join(", "));
   for (let first = 0; first < rows.length; first += ROWS_PER_INSERT) {
     const batch = JSON.stringify(rows.slice(first, first + ROWS_PER_INSERT));
     await db.run(
-      sql`INSERT INTO ${sql.identifier(name)} (${columnList(columns)}) SELECT ${cells} FROM json_each(${batch})`,
+      // As text, a row would be parsed or looked up again for each of its cells.
+      sql`WITH batch AS MATERIALIZED (SELECT jsonb(value) AS packed FROM json_each(${batch}))
+        INSERT INTO ${sql.identifier(name)} (${columnList(columns)}) SELECT ${cells} FROM batch`,
     );
   }
 }
