@@ -8,6 +8,11 @@ config.resolver.assetExts.push("wasm");
 config.resolver.sourceExts.push("sql");
 config.transformer.babelTransformerPath = require.resolve("./metro.transformer");
 
+// A module runs when it is first used, so a launch runs only what it needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // In local mode `name.local.ts` takes the place of `name.ts`, so a release bundle cannot hold a stand-in.
 if (process.env.APP_MODE === "local") config.resolver.sourceExts.unshift("local.ts", "local.tsx");
 

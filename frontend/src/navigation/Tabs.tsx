@@ -8,20 +8,19 @@ import { useDeferredValue, type ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, Text, type IconName } from "@/components/ui";
 import { themes } from "@/constants/theme";
-import { detachHiddenTabs } from "./hiddenTabs";
 import { LibraryScreen } from "./screens/library/LibraryScreen";
 import { PlanScreen } from "./screens/plan/PlanScreen";
 import { ProgressScreen } from "./screens/progress/ProgressScreen";
 import { SettingsScreen } from "./screens/settings/SettingsScreen";
 import { TodayScreen } from "./screens/today/TodayScreen";
 import { ResumePill } from "./screens/workout/ResumePill";
-
-detachHiddenTabs();
+import { TabPage } from "./TabPage";
 
 /** Builds a hidden tab after the first paint, in slices that give way to a tap, so that it opens at once. */
 function BuiltAhead({ children }: { children: ReactNode }) {
   const isIdle = useDeferredValue(true, false);
-  return useIsFocused() || isIdle ? children : null;
+  const isShown = useIsFocused();
+  return <TabPage isShown={isShown}>{isShown || isIdle ? children : null}</TabPage>;
 }
 
 const withIcon = (name: IconName): BottomTabNavigationOptions => ({

@@ -21,11 +21,17 @@ export function explanationOf(programme: Programme): PlanExplanation | PlanError
 export function GapsNotice({ programme }: { programme: Programme }) {
   const [message, setMessage] = useState("");
   useEffect(() => {
-    const timer = setTimeout(() => {
+    const explain = () => {
       const why = explanationOf(programme);
       setMessage(why instanceof PlanError ? why.message : why.gaps.map(({ text }) => text).join("\n"));
-    });
-    return () => clearTimeout(timer);
+    };
+    // A timer that is set from a frame runs once that frame is painted.
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(explain)));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [programme]);
   return message ? <Notice icon="tool" title="What this plan lacks" message={message} /> : null;
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { exerciseById } from "@workout/engine/catalog";
 import { isDeloadWeek, type PlanItem, type PlanSession } from "@workout/engine/plan";
-import { formatLoad, formatRange } from "@workout/engine/progression";
-import { Icon, IconButton, Stack, Text } from "@/components/ui";
-import { useAdvice } from "@/hooks/useAdvice";
+import { advise, formatLoad, formatRange, type AdviceRequest } from "@workout/engine/progression";
+import { useMemo } from "react";
+import { Icon, IconButton, LaterIfCovered, Stack, Text } from "@/components/ui";
+import { useAdviceRequest } from "@/hooks/useAdvice";
 import { ExerciseRow } from "./ExerciseRow";
 
 const TRENDS = {
@@ -21,9 +22,18 @@ interface Props {
   onSwap?: (itemId: string) => void;
 }
 
-export function PlanItemRow({ item, session, isFocus, onSwap }: Props) {
+export function PlanItemRow({ session, ...row }: Props) {
+  const request = useAdviceRequest(row.item, isDeloadWeek(session.weekNo), session);
+  return (
+    <LaterIfCovered>
+      <AdvisedRow {...row} request={request} />
+    </LaterIfCovered>
+  );
+}
+
+function AdvisedRow({ item, request, isFocus, onSwap }: Omit<Props, "session"> & { request: AdviceRequest }) {
   const navigation = useNavigation();
-  const { advice, request } = useAdvice(item, isDeloadWeek(session.weekNo), session);
+  const advice = useMemo(() => advise(request), [request]);
   const { exercise, unit } = request;
   const target = `${item.sets} × ${formatRange(exercise, item)}${exercise.unilateral ? " a side" : ""}`;
   const load = onSwap && advice.load && formatLoad(exercise, advice.load, unit);

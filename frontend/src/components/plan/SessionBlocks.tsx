@@ -3,12 +3,14 @@ import { Fragment, memo } from "react";
 import { View } from "react-native";
 import { SwapSheet } from "@/components/swap/SwapSheet";
 import { useSwapSheet } from "@/components/swap/useSwapSheet";
-import { Card, Stack, Text } from "@/components/ui";
+import { Card, Stack, Text, useFirstThenAll } from "@/components/ui";
 import { MUSCLE_LABELS } from "@/constants/labels";
 import { themedStyles } from "@/hooks/useTheme";
 import { exerciseOf } from "@/stores/customExercises";
 import { PlanItemRow } from "./PlanItemRow";
 import { SessionExtras } from "./SessionExtras";
+
+const BLOCKS_IN_SIGHT = 2;
 
 const leadOf = ({ exerciseId }: PlanItem) => MUSCLE_LABELS[exerciseOf(exerciseId).muscles[0]];
 
@@ -22,10 +24,11 @@ interface Props {
 /** A session's paired blocks and cardio, with the swap sheet for its rows. */
 export function SessionBlocks({ programme, session, trained }: Props) {
   const swap = useSwapSheet();
+  const blocks = useFirstThenAll(trained.blocks, BLOCKS_IN_SIGHT);
 
   return (
     <Stack gap="gutter">
-      {trained.blocks.map(({ items }, at) => (
+      {blocks.map(({ items }, at) => (
         <Block
           key={at}
           blockNo={at + 1}

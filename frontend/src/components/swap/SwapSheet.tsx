@@ -5,7 +5,7 @@ import { gearOf } from "@workout/engine/profile";
 import { alternativesFor, NO_ALTERNATIVE, obstacleTo } from "@workout/engine/swaps";
 import { useMemo, useState } from "react";
 import { Segments } from "@/components/plan/Segments";
-import { Button, EmptyState, Row, RowGroup, Sheet, useIsCramped } from "@/components/ui";
+import { Button, EmptyState, Row, RowGroup, Sheet, useFirstThenAll, useIsCramped } from "@/components/ui";
 import { MUSCLE_LABELS } from "@/constants/labels";
 import { useSessionThere, useVenue } from "@/hooks/useVenue";
 import { haptics } from "@/services/haptics";
@@ -23,6 +23,9 @@ const SCOPES = [
   { value: "session", title: "This session" },
   { value: "cycle", title: "Whole cycle" },
 ] as const;
+
+/** The sheet slides in from below, so the others are drawn before they come into sight. */
+const FIRST_ROWS = 2;
 
 const hasHistory = (exerciseId: string) => !!stateOf(exerciseId)?.adviceState;
 
@@ -68,6 +71,7 @@ function Alternatives({ programme, session, itemId, onClose }: AlternativesProps
     () => alternativesFor(programme, itemId, { trained, gear, hasHistory }),
     [programme, itemId, trained, gear],
   );
+  const listed = useFirstThenAll(alternatives, FIRST_ROWS);
   if (!item) return null;
 
   const isUnderWay = session.status === "in_progress";
@@ -132,7 +136,7 @@ function Alternatives({ programme, session, itemId, onClose }: AlternativesProps
       )}
       {alternatives.length > 0 ? (
         <RowGroup>
-          {alternatives.map((alternative) => (
+          {listed.map((alternative) => (
             <AlternativeRow
               key={alternative.exercise.id}
               alternative={alternative}

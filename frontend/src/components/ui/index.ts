@@ -7,6 +7,7 @@ export { EmptyState } from "./EmptyState";
 export { FONTS } from "./fonts";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
+export { Later, LaterIfCovered, useFirstThenAll } from "./Later";
 export { Metric, MetricRow } from "./Metric";
 export { OptionCard } from "./OptionCard";
 export { PhoneColumn } from "./PhoneColumn";

@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useMemo } from "react";
 import { Screen } from "@/components/ui";
 import { Unreadable } from "@/components/Unreadable";
 import { useLoaded } from "@/hooks/useLoaded";
@@ -11,7 +11,11 @@ export function EditWorkoutScreen({ route }: StaticScreenProps<EditTarget>) {
   const navigation = useNavigation();
   const { workoutId, sessionId } = route.params;
   const { value, retry } = useLoaded(
-    useCallback(() => loadForm({ workoutId, sessionId }), [workoutId, sessionId]),
+    useMemo(() => {
+      // The editor keeps the form that it opened with, so saving need not read it again.
+      let form: Awaited<ReturnType<typeof loadForm>> = null;
+      return async () => (form ??= await loadForm({ workoutId, sessionId }));
+    }, [workoutId, sessionId]),
   );
   if (value) return <WorkoutEditor initial={value.form} record={value.record} />;
   return <Screen onBack={navigation.goBack}>{retry && <Unreadable onRetry={retry} />}</Screen>;

@@ -1,7 +1,7 @@
 import type { Unit } from "@workout/engine/profile";
 import { fieldLabels } from "@workout/engine/progression";
 import { nextSetForm, withSetChanged, type ExerciseForm, type SetForm } from "@workout/engine/workout";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { ExercisePicker } from "@/components/picker/ExercisePicker";
 import { Card, Chip, ChipRow, IconButton, Stack, Text, TextField, useIsCramped } from "@/components/ui";
 import { exerciseOf } from "@/stores/customExercises";
@@ -12,10 +12,11 @@ interface Props {
   unit: Unit;
   flagsEmpty: boolean;
   /** Null removes the exercise. */
-  onChange: (form: ExerciseForm | null) => void;
+  onReplace: (form: ExerciseForm, changed: ExerciseForm | null) => void;
 }
 
-export function ExerciseEditor({ form, unit, flagsEmpty, onChange }: Props) {
+export const ExerciseEditor = memo(function ExerciseEditor({ form, unit, flagsEmpty, onReplace }: Props) {
+  const onChange = (changed: ExerciseForm | null) => onReplace(form, changed);
   const exercise = exerciseOf(form.exerciseId);
   const [isReplacing, setReplacing] = useState(false);
   const { count, weight } = fieldLabels(exercise);
@@ -84,4 +85,4 @@ export function ExerciseEditor({ form, unit, flagsEmpty, onChange }: Props) {
       )}
     </Frame>
   );
-}
+});

@@ -1,7 +1,13 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { doneSets } from "@workout/engine/progression";
-import { nextSetForm, readForm, suspiciousWeight, type WorkoutForm } from "@workout/engine/workout";
-import { useEffect, useState } from "react";
+import {
+  nextSetForm,
+  readForm,
+  suspiciousWeight,
+  type ExerciseForm,
+  type WorkoutForm,
+} from "@workout/engine/workout";
+import { useCallback, useEffect, useState } from "react";
 import { ExercisePicker } from "@/components/picker/ExercisePicker";
 import { JumpDialog } from "@/components/progression/JumpDialog";
 import { Button, Dialog, InlineError, Screen, Stack, Text, TextField } from "@/components/ui";
@@ -36,6 +42,14 @@ export function WorkoutEditor({ initial, record }: Props) {
   const [isAdding, setAdding] = useState(false);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const change = (part: Partial<WorkoutForm>) => setForm((before) => ({ ...before, ...part }));
+  const replaceExercise = useCallback(
+    (exercise: ExerciseForm, changed: ExerciseForm | null) =>
+      setForm((before) => ({
+        ...before,
+        exercises: before.exercises.flatMap((other) => (other === exercise ? (changed ?? []) : other)),
+      })),
+    [],
+  );
   const setting = { exerciseOf, unit, now: now() };
   const result = readForm(form, setting);
   const doubt = stage === "confirming" ? suspiciousWeight(form, setting, latestWeights) : null;
@@ -91,11 +105,7 @@ export function WorkoutEditor({ initial, record }: Props) {
           form={exercise}
           unit={unit}
           flagsEmpty={stage === "refused"}
-          onChange={(changed) =>
-            change({
-              exercises: form.exercises.flatMap((other) => (other === exercise ? (changed ?? []) : other)),
-            })
-          }
+          onReplace={replaceExercise}
         />
       ))}
       <Button title="Add an exercise" icon="plus" variant="secondary" onPress={() => setAdding(true)} />

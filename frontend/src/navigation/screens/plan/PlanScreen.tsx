@@ -9,7 +9,7 @@ import { SessionCard } from "@/components/plan/SessionCard";
 import { placeInCycle } from "@/components/plan/sessionFacts";
 import { WeekEffort } from "@/components/plan/WeekEffort";
 import { WeekGrid } from "@/components/plan/WeekGrid";
-import { Row, RowGroup, Screen, Section, Stack } from "@/components/ui";
+import { LaterIfCovered, Row, RowGroup, Screen, Section, Stack } from "@/components/ui";
 import { counted } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
 import { usePlan } from "@/stores/plan";
@@ -20,7 +20,13 @@ import { TimeAway } from "./TimeAway";
 
 export function PlanScreen() {
   const programme = usePlan((state) => state.programme);
-  return programme ? <Plan programme={programme} /> : <NoPlan title="Plan" />;
+  return programme ? (
+    <LaterIfCovered>
+      <Plan programme={programme} />
+    </LaterIfCovered>
+  ) : (
+    <NoPlan title="Plan" />
+  );
 }
 
 function Plan({ programme }: { programme: Programme }) {

@@ -2,7 +2,7 @@ import type { Unit } from "@workout/engine/profile";
 import { exactValue, formatVolume } from "@workout/engine/weights";
 import { memo, useCallback, useMemo, useState } from "react";
 import { Segments } from "@/components/plan/Segments";
-import { Card, Metric, MetricRow, Section, Stack } from "@/components/ui";
+import { Card, Later, Metric, MetricRow, Section, Stack } from "@/components/ui";
 import { Unreadable } from "@/components/Unreadable";
 import { counted } from "@/constants/labels";
 import { useLoaded } from "@/hooks/useLoaded";
@@ -34,7 +34,9 @@ export const Trends = memo(function Trends({ unit }: { unit: Unit }) {
         <Totals weeks={charts.weeks} />
       </Stack>
       <LiftChart {...charts} unit={unit} onChoose={setLift} />
-      <WeeklyCharts weeks={charts.weeks} unit={unit} />
+      <Later>
+        <WeeklyCharts weeks={charts.weeks} unit={unit} />
+      </Later>
     </Stack>
   );
 });

@@ -19,7 +19,7 @@ import { SkipDialog } from "@/components/plan/SkipDialog";
 import { WeekGrid } from "@/components/plan/WeekGrid";
 import { PremiumLock } from "@/components/premium/PremiumLock";
 import { PremiumNotices } from "@/components/premium/PremiumNotices";
-import { Button, Screen, Section, Stack, Text } from "@/components/ui";
+import { Button, LaterIfCovered, Screen, Section, Stack, Text } from "@/components/ui";
 import { SESSION_KIND_LABELS } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
 import { hasHadPremium } from "@/stores/gate";
@@ -37,7 +37,13 @@ import { TodaySession } from "./TodaySession";
 
 export function TodayScreen() {
   const programme = usePlan((state) => state.programme);
-  return programme ? <Today programme={programme} /> : <NoPlan title="Today" />;
+  return programme ? (
+    <LaterIfCovered>
+      <Today programme={programme} />
+    </LaterIfCovered>
+  ) : (
+    <NoPlan title="Today" />
+  );
 }
 
 function wording(

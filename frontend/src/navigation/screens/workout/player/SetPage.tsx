@@ -9,7 +9,7 @@ import {
 } from "@workout/engine/workout";
 import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
-import { Button, Stack } from "@/components/ui";
+import { Button, Later, Stack } from "@/components/ui";
 import { SET_KIND_LABELS } from "@/constants/labels";
 import { useWorkoutAdvice } from "@/hooks/useAdvice";
 import { attempt } from "@/stores/attempt";
@@ -132,9 +132,11 @@ export function SetPage({ workout, current }: { workout: WorkoutView; current: I
         )}
         {openSetNo === null && <EffortTap workout={workout} place="page" />}
       </Stack>
-      {[current, ...block.filter((other) => other !== current)].map((shown) => (
-        <SetList key={shown.item.id} progress={shown} unit={unit} />
-      ))}
+      <Later>
+        {[current, ...block.filter((other) => other !== current)].map((shown) => (
+          <SetList key={shown.item.id} progress={shown} unit={unit} />
+        ))}
+      </Later>
     </PlayerFrame>
   );
 }

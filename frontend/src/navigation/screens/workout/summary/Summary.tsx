@@ -14,6 +14,7 @@ import {
   Section,
   Stack,
   Text,
+  useFirstThenAll,
 } from "@/components/ui";
 import { counted, PHASE_LABELS, workoutTitle } from "@/constants/labels";
 import { exerciseOf } from "@/stores/customExercises";
@@ -24,6 +25,8 @@ import { longDate } from "@/utils/dateLabels";
 import { timeSpan, wholeMinutes } from "@/utils/timeLabels";
 import { HarderStep } from "./HarderStep";
 import { NextTimeCard } from "./NextTimeCard";
+
+const CARDS_IN_SIGHT = 3;
 
 function NewCycle() {
   const { index, phase } = currentProgramme().cycle;
@@ -43,6 +46,7 @@ export function Summary({ summary }: { summary: WorkoutSummary }) {
   const { record, earlier, results, deload, outgrown, startedNewCycle } = summary;
   const { unit } = currentProfile();
   const setCount = doneSetCount(record);
+  const advised = useFirstThenAll(results, CARDS_IN_SIGHT);
   const withRecords = results.filter(({ records }) => records.length > 0);
 
   return (
@@ -112,7 +116,7 @@ export function Summary({ summary }: { summary: WorkoutSummary }) {
               for its rep range.
             </Text>
           )}
-          {results.map(({ exerciseId }) => (
+          {advised.map(({ exerciseId }) => (
             <NextTimeCard key={exerciseId} exerciseId={exerciseId} />
           ))}
         </Section>

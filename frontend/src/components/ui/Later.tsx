@@ -1,0 +1,18 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useDeferredValue, type ReactNode } from "react";
+
+/** For what starts below the screen's edge: it is drawn, and redrawn, just after what a tap is waiting for. */
+export function Later({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(children, null);
+}
+
+/** While its screen is covered, it follows a change just after the screen in front has. */
+export function LaterIfCovered({ children }: { children: ReactNode }): ReactNode {
+  const late = useDeferredValue(children);
+  return useIsFocused() ? children : late;
+}
+
+/** The first `count` of a list for the first frame, and all of it just after. */
+export function useFirstThenAll<Item>(items: readonly Item[], count: number): readonly Item[] {
+  return useDeferredValue(true, false) ? items : items.slice(0, count);
+}

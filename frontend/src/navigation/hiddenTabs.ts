@@ -1,2 +1,0 @@
-/** A phone detaches hidden tabs by default. */
-export const detachHiddenTabs = (): void => undefined;
