@@ -53,7 +53,7 @@ function blocksOf({ blocks }: TrainingDay, weekNo: number, design: WeekDesign): 
   return blocks.map((block, position) => {
     const { a, b, focus } = block;
     const turn = focus && design.chosen.focusMoves[focus]?.[weekNo - 1];
-    const rests = restsFor(block, position, design);
+    const rests = restsFor(block.rests, position, design);
     return { items: [item(a, rests[0], turn), item(b, rests[1])] };
   });
 }

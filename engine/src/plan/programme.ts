@@ -35,14 +35,14 @@ function checkedProfile(context: PlanContext): Profile {
 
 /** It has no date until `withDates` gives it one. */
 function sessionFrom({ cardio, ...draft }: SessionDraft, id: string, newId: () => string): PlanSession {
-  return {
-    ...draft,
+  // Without a JIT, a spread that gains a field is five times slower than `Object.assign`.
+  return Object.assign(draft, {
     id,
     date: "",
-    status: "planned",
-    blocks: mapItems(draft, (item) => ({ ...item, id: newId() })),
-    cardio: cardio && { ...cardio, id: newId() },
-  };
+    status: "planned" as const,
+    blocks: mapItems(draft, (item) => Object.assign({}, item, { id: newId() })),
+    cardio: cardio && Object.assign({}, cardio, { id: newId() }),
+  });
 }
 
 type CycleName = Pick<Cycle, "index" | "phase">;

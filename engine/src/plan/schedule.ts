@@ -15,7 +15,7 @@ function credible(calendar: Calendar, today: LocalDate): Calendar {
   const { usedUntil, lastTrainedOn, moves, formerWeekdays } = calendar;
   // A flight west can put a workout one day in the future.
   const wasAhead =
-    daysBetween(today, usedUntil) > MOST_USED_AHEAD_DAYS ||
+    (usedUntil > today && daysBetween(today, usedUntil) > MOST_USED_AHEAD_DAYS) ||
     (lastTrainedOn !== null && daysBetween(today, lastTrainedOn) > 1);
   return {
     ...calendar,
@@ -58,7 +58,7 @@ function nextTurn(calendar: Calendar, session: PlanSession, today: LocalDate): T
   const turn = laterTurn(calendar, session, "");
   const date = afterTimeAway(calendar, turn.date, today);
   const usual = turn.date === turn.usual ? date : turn.usual;
-  if (daysBetween(date, today) < LAPSE_DAYS) return { date, usual, hasLapsed: false };
+  if (date >= today || daysBetween(date, today) < LAPSE_DAYS) return { date, usual, hasLapsed: false };
   const isTodayFree = isFree(calendar, today) && calendar.lastTrainedOn !== today;
   return { date: isTodayFree ? today : nextTrainingDay(calendar, today), usual, hasLapsed: true };
 }

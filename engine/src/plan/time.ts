@@ -1,6 +1,5 @@
-import { exerciseById, isCustomId, type Exercise } from "../catalog";
+import { exerciseById, isCustomId } from "../catalog";
 import type { Profile } from "../profile";
-import { REP_RANGES } from "./phases";
 import type { CardioBlock, Phase, PlanItem, PlanSession } from "./types";
 
 type Length = Pick<Profile, "sessionMinutes">;
@@ -14,24 +13,13 @@ const CHANGEOVER_SECONDS = 30;
 const warmUpSeconds = (phase: Phase, { sessionMinutes }: Length): number =>
   (sessionMinutes === 30 ? 180 : 300) + (phase === "strength" ? 120 : 0);
 
-interface TimedMove {
-  exercise: Pick<Exercise, "unilateral">;
-  sets: number;
-  /** The phase's, unless the trainee has changed it. */
-  range?: Pick<PlanItem, "repLow" | "repHigh">;
-}
-
-function setSeconds({ exercise, range }: TimedMove, phase: Phase): number {
-  const { repLow, repHigh } = range ?? REP_RANGES[phase];
-  return (SET_SECONDS.base + (SET_SECONDS.perRep * (repLow + repHigh)) / 2) * (exercise.unilateral ? 2 : 1);
-}
+/** A set of a move that works both sides at once. */
+export const setSeconds = ({ repLow, repHigh }: Pick<PlanItem, "repLow" | "repHigh">): number =>
+  SET_SECONDS.base + (SET_SECONDS.perRep * (repLow + repHigh)) / 2;
 
 /** A custom exercise, which can stand in for a day, has no sides. */
-const timed = (item: PlanItem) => ({
-  ...item,
-  exercise: isCustomId(item.exerciseId) ? { unilateral: false } : exerciseById(item.exerciseId),
-  range: item,
-});
+const workSeconds = (item: PlanItem) =>
+  setSeconds(item) * (!isCustomId(item.exerciseId) && exerciseById(item.exerciseId).unilateral ? 2 : 1);
 
 /** No rest follows the last round. */
 export const intervalsLengthSec = ({ rounds, workSec, restSec }: Intervals): number =>
@@ -41,16 +29,17 @@ export const cardioSeconds = (intervals: Intervals): number => SETUP_SECONDS + i
 
 /** Sets alternate A, B, A, B, and no rest follows the last. Includes the walk to the next block. */
 export const blockSeconds = (
-  a: TimedMove,
+  setsOfA: number,
+  workOfA: number,
   restAfterA: number,
-  b: TimedMove,
+  setsOfB: number,
+  workOfB: number,
   restAfterB: number,
-  phase: Phase,
 ): number =>
   SETUP_SECONDS +
-  a.sets * (setSeconds(a, phase) + restAfterA) +
-  b.sets * (setSeconds(b, phase) + restAfterB) -
-  (a.sets > b.sets ? restAfterA : restAfterB) +
+  setsOfA * (workOfA + restAfterA) +
+  setsOfB * (workOfB + restAfterB) -
+  (setsOfA > setsOfB ? restAfterA : restAfterB) +
   CHANGEOVER_SECONDS;
 
 /** A session's time outside its blocks, less the changeover that its last block does not need. */
@@ -64,8 +53,16 @@ export function estimatedMinutes(
 ): number {
   let seconds = overheadSeconds(phase, length, cardio);
   for (const { items } of blocks) {
-    const [a, b] = items.map(timed);
-    if (a) seconds += blockSeconds(a, a.restSec, b ?? { ...a, sets: 0 }, b?.restSec ?? 0, phase);
+    const [a, b] = items;
+    if (a)
+      seconds += blockSeconds(
+        a.sets,
+        workSeconds(a),
+        a.restSec,
+        b?.sets ?? 0,
+        workSeconds(b ?? a),
+        b?.restSec ?? 0,
+      );
   }
   return Math.round(seconds / 60);
 }

@@ -32,9 +32,8 @@ export const leadAlike = ({ muscles: [a] }: Exercise, { muscles: [b] }: Exercise
 /** What one set is worth to a group: 1 as a primary muscle, a half as a secondary one. */
 export function setCredit(exercise: Exercise, group: MuscleGroup): number {
   const muscles: readonly Muscle[] = MUSCLE_GROUPS[group];
-  for (const muscle of muscles) if (exercise.muscles.includes(muscle)) return 1;
-  for (const muscle of muscles) if (exercise.secondaryMuscles.includes(muscle)) return 0.5;
-  return 0;
+  if (muscles.some((muscle) => exercise.muscles.includes(muscle))) return 1;
+  return muscles.some((muscle) => exercise.secondaryMuscles.includes(muscle)) ? 0.5 : 0;
 }
 
 const weeklyMinutes = ({ daysPerWeek, sessionMinutes }: Profile) => daysPerWeek * sessionMinutes;

@@ -1,4 +1,5 @@
-import { isWithin, plusDays, startOfLocalDate, type LocalDate } from "../dates";
+import { addDays } from "date-fns/addDays";
+import { isWithin, localDateOf, plusDays, startOfLocalDate, type LocalDate } from "../dates";
 import type { Profile } from "../profile";
 import type { Calendar, Weekday } from "./types";
 
@@ -31,8 +32,9 @@ export const isTrainingWeekday = ({ weekdays }: Calendar, date: LocalDate): bool
   weekdays.includes(weekdayOf(date));
 
 function nextOf(weekdays: readonly Weekday[], date: LocalDate): LocalDate {
-  const from = weekdayOf(date);
-  return plusDays(date, Math.min(...weekdays.map((day) => wrap(day - from) || 7)));
+  const start = startOfLocalDate(date);
+  const from = start.getDay();
+  return localDateOf(addDays(start, Math.min(...weekdays.map((day) => wrap(day - from) || 7))));
 }
 
 /** The first day after `date` that is one of the weekdays in force on it. */

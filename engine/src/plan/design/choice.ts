@@ -61,23 +61,23 @@ export const fitsVacancy = (
 
 /** A few points, fixed for an exercise and a variant. */
 function tieBreak(id: string, variant: number): number {
-  if (variant === 0) return 0;
   const seed = id.length * 131 + id.charCodeAt(0) * 31 + id.charCodeAt(id.length >> 1);
   return (Math.imul(seed + variant * 7919, 0x9e3779b1) >>> 16) % TIE_BREAK_RANGE;
 }
 
-/** Never above 0. */
+/** Never above 0. A twin's points are not among them. */
 function companyPoints(exercise: Exercise, vacancy: Vacancy, criteria: Criteria): number {
   const { session, partner, slot, isLight = false } = vacancy;
   const { profile, pool } = criteria;
   let points =
     crowdingMerit(exercise, session, criteria) +
     loadMerit(exercise, isLight, vacancy.role.isMinor ?? false, criteria);
-  if (hasTwin(exercise, session)) points += POINTS.twin;
-  if (isTooSlow(exercise, session, profile))
-    points += profile.sessionMinutes === 30 ? POINTS.tooSlowInHalfAnHour : POINTS.tooSlow;
-  else if (exercise.unilateral && profile.sessionMinutes === 30 && vacancy.role !== ROLES.singleLeg)
-    points += POINTS.oneSideInHalfAnHour;
+  if (exercise.unilateral) {
+    const isShort = profile.sessionMinutes === 30;
+    if (isTooSlow(exercise, session, profile))
+      points += isShort ? POINTS.tooSlowInHalfAnHour : POINTS.tooSlow;
+    else if (isShort && vacancy.role !== ROLES.singleLeg) points += POINTS.oneSideInHalfAnHour;
+  }
   if (!partner) return points;
   return (
     points + (slot === "A" ? pairMerit(exercise, partner, pool.gym) : pairMerit(partner, exercise, pool.gym))
@@ -86,25 +86,35 @@ function companyPoints(exercise: Exercise, vacancy: Vacancy, criteria: Criteria)
 
 /** The exercise with the most points for a vacancy. The search widens while a wider one could find better. */
 export function bestFor(vacancy: Vacancy, criteria: Criteria): Exercise | undefined {
-  const { role, partner, slot, uses } = vacancy;
+  const { role, partner, slot, uses, session } = vacancy;
   const { pool, stale, rareVariantCost = 0, variant = 0 } = criteria;
   const mostTieBreak = variant === 0 ? 0 : TIE_BREAK_RANGE;
+  const movements = session.map(({ movement }) => movement);
   let best: Exercise | undefined;
   let most = -Infinity;
   const consider = (candidates: readonly Candidate[], preference: number, anyLead = false) => {
-    for (const candidate of candidates) {
-      let points = preference + (slot === "A" ? candidate.leadingMerit : candidate.merit);
-      if (points + mostTieBreak <= most) {
+    const isFirst = slot === "A";
+    const bestCase = preference + mostTieBreak;
+    for (let at = 0; at < candidates.length; at++) {
+      const candidate = candidates[at] as Candidate;
+      const merit = isFirst ? candidate.leadingMerit : candidate.merit;
+      if (merit + bestCase <= most) {
         // Candidates come in the order of slot B's merit.
-        if (slot === "B") return;
-        continue;
+        if (isFirst) continue;
+        return;
       }
+      let points = preference + merit;
       const { exercise } = candidate;
       if (!anyLead && !role.leads.includes(exercise.muscles[0])) continue;
-      points +=
-        POINTS.secondTimeInWeek * Math.min(2, uses?.get(exercise) ?? 0) ** 2 + tieBreak(exercise.id, variant);
-      points -= Math.max(stale?.get(exercise.id) ?? 0, exercise.tier === "variant" ? rareVariantCost : 0);
+      const used = uses?.get(exercise);
+      if (used) points += POINTS.secondTimeInWeek * Math.min(2, used) ** 2;
+      if (variant > 0) points += tieBreak(exercise.id, variant);
+      const staleness = stale?.get(exercise.id) ?? 0;
+      points -= exercise.tier === "variant" ? Math.max(staleness, rareVariantCost) : staleness;
+      // From here points only fall, so the cheapest checks come first.
       if (points <= most) continue;
+      if (movements.includes(exercise.movement) && hasTwin(exercise, session)) points += POINTS.twin;
+      if (points <= most || session.includes(exercise)) continue;
       points += companyPoints(exercise, vacancy, criteria);
       if (points <= most || !fitsVacancy(exercise, vacancy, criteria)) continue;
       best = exercise;
@@ -117,7 +127,7 @@ export function bestFor(vacancy: Vacancy, criteria: Criteria): Exercise | undefi
       consider(pool.of(movement), POINTS.otherwise + POINTS.nextOtherwise * rank),
     );
   if (most < POINTS.anyMoveForTheMuscle)
-    for (const lead of role.leads) consider(pool.ledBy(lead), POINTS.anyMoveForTheMuscle);
+    role.leads.forEach((lead) => consider(pool.ledBy(lead), POINTS.anyMoveForTheMuscle));
   if (partner && !best)
     for (const lead of antagonistsOf(partner.muscles[0]))
       consider(pool.ledBy(lead), POINTS.anyAntagonist, true);

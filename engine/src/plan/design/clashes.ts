@@ -38,9 +38,8 @@ const areTwins = (a: Exercise, b: Exercise) =>
   (a.muscles[0] === b.muscles[0] && a.loadType === b.loadType && isSupported(a) === isSupported(b));
 
 export function hasTwin(exercise: Exercise, session: readonly Exercise[]): boolean {
-  for (const other of session)
-    if (other.movement === exercise.movement && areTwins(exercise, other)) return true;
-  return false;
+  const { movement } = exercise;
+  return session.some((other) => other.movement === movement && areTwins(exercise, other));
 }
 
 /** One side at a time takes twice as long. */

@@ -5,7 +5,8 @@ import { WEEKS_PER_CYCLE } from "../phases";
 import type { FocusMoves } from "../types";
 import { bestFor, type Criteria, type Vacancy } from "./choice";
 import { canShareBlock, hasTwin } from "./clashes";
-import { FEWEST_SETS, isMainLift, LENGTH, MOST_BLOCKS, movesOf, type Block } from "./model";
+import { exercisesOf, FEWEST_SETS, isMainLift, LENGTH, MOST_BLOCKS, movesOf, type Block } from "./model";
+import type { Candidate } from "./pool";
 import { roleLike, ROLES, type Role } from "./roles";
 import { RoomMaker, secondsOverWhenLean, worksFocus } from "./room";
 import { CEILINGS, type GrowingDay, type Workload } from "./workload";
@@ -58,8 +59,6 @@ export interface FocusHistory {
   /** Every exercise of the previous cycle's last week. */
   lastWeek: readonly string[];
 }
-
-const exercisesOf = (day: GrowingDay) => movesOf(day).map(({ exercise }) => exercise);
 
 /** A move for each week, keeping those already planned. It is never one that the week before held. */
 function takeTurns(rotation: Exercise[], planned: readonly string[], lastWeek: readonly string[]): string[] {
@@ -120,9 +119,9 @@ class FocusPlanner {
   /** The isolation moves that could take turns, and that the week holds nowhere else. */
   private movesFor(area: FocusArea, { leads }: FocusBlockRecipe) {
     const { pool, profile } = this.criteria;
-    const held = new Set(this.week.days.flatMap(exercisesOf));
-    const all = leads
-      .flatMap(pool.ledBy)
+    const held = new Set(exercisesOf(...this.week.days));
+    const all = ([] as Candidate[])
+      .concat(...leads.map(pool.ledBy))
       .filter(
         ({ exercise }) =>
           exercise.pattern === (area === "core" ? "core" : "isolation") && !this.rotating.has(exercise),
@@ -163,8 +162,11 @@ class FocusPlanner {
   ): Placement {
     const { week } = this;
     const session = exercisesOf(day);
+    const movements = session.map(({ movement }) => movement);
+    const isTwin = (exercise: Exercise) =>
+      movements.includes(exercise.movement) && hasTwin(exercise, session);
     const ranked = moves
-      .map((move) => (hasTwin(move.exercise, session) ? { ...move, cost: move.cost + MOVE_COST.twin } : move))
+      .map((move) => (isTwin(move.exercise) ? { ...move, cost: move.cost + MOVE_COST.twin } : move))
       .sort((a, b) => a.cost - b.cost);
     const limit = (ranked[ROTATION.fewest - 1]?.cost ?? 0) + FOURTH_MOVE_SLACK;
     const chosen = ranked
@@ -216,8 +218,9 @@ class FocusPlanner {
       isLight: true,
       partner: rotation[0],
       session: exercisesOf(day),
+      accepts,
     } as const;
-    return this.bestWithRoom({ ...vacancy, accepts }, day);
+    return this.bestWithRoom(vacancy, day);
   }
 
   /** Prefers a move whose muscle has sets to spare. */
@@ -273,7 +276,9 @@ export function applyFocus(week: Workload, criteria: Criteria, history: FocusHis
   const turns: FocusMoves = {};
   if (focusAreas.length === 0) return turns;
   for (const day of week.days)
-    for (const move of movesOf(day)) if (worksFocus(move.exercise, criteria)) week.changeSets(day, move, 1);
+    movesOf(day)
+      .filter(({ exercise }) => worksFocus(exercise, criteria))
+      .forEach((move) => week.changeSets(day, move, 1));
   const planner = new FocusPlanner(week, criteria, history);
   for (const area of focusAreas) turns[area] = planner.addBlock(area) ?? [];
   new RoomMaker(week, criteria).run();

@@ -12,6 +12,7 @@ import { gearOf, type Profile } from "../../profile";
 import { isBigLift, isCompound, isHouseholdRow } from "../muscles";
 import type { Phase } from "../types";
 import type { Setting } from "./model";
+import { perExercise } from "./perExercise";
 
 type Tools = Partial<Record<Equipment, number>>;
 
@@ -31,7 +32,7 @@ const MAKESHIFT = {
 };
 
 /** Bands cannot be loaded in steps, and not every gym has a landmine or a full set of kettlebells. */
-const AWKWARD_TOOLS: Tools = { kettlebell: -4, band: -8, landmine: -7 };
+const AWKWARD_TOOLS = new Map(Object.entries({ kettlebell: -4, band: -8, landmine: -7 } satisfies Tools));
 
 /** For moves that would be too light, or too hard for the reps. Most count once for each level above beginner. */
 const LEVEL = {
@@ -106,14 +107,14 @@ export function canLead(exercise: Exercise, phase: Phase): boolean {
   return exercise.difficulty < (exercise.loadType === "bodyweight" ? 3 : 4);
 }
 
-const isLightLegLift = ({ pattern, equipment, difficulty, unilateral }: Exercise) =>
-  (pattern === "squat" || pattern === "hinge") &&
-  (equipment[0] === "dumbbell" || equipment[0] === "kettlebell") &&
-  difficulty === 1 &&
-  !unilateral;
+const isLightLegLift = (exercise: Exercise) =>
+  exercise.difficulty === 1 &&
+  (exercise.pattern === "squat" || exercise.pattern === "hinge") &&
+  (exercise.equipment[0] === "dumbbell" || exercise.equipment[0] === "kettlebell") &&
+  !exercise.unilateral;
 
-function levelMerit(exercise: Exercise, { profile, phase }: Setting): number {
-  const { loadType, difficulty, timed } = exercise;
+function levelMerit(exercise: Exercise, profile: Profile, phase: Phase): number {
+  const { loadType, difficulty } = exercise;
   const tool = exercise.equipment[0];
   if (profile.experience === "beginner") {
     if (difficulty > 1 || !isBigLift(exercise)) return 0;
@@ -128,7 +129,7 @@ function levelMerit(exercise: Exercise, { profile, phase }: Setting): number {
         ? LEVEL.bodyweightTooHardForTheReps
         : LEVEL.bodyweightChallenge;
     return (
-      LEVEL.easyBodyweight[isBigLift(exercise) ? "bigLift" : timed ? "hold" : "other"] *
+      LEVEL.easyBodyweight[isBigLift(exercise) ? "bigLift" : exercise.timed ? "hold" : "other"] *
       (3 - difficulty) *
       level
     );
@@ -137,8 +138,8 @@ function levelMerit(exercise: Exercise, { profile, phase }: Setting): number {
 }
 
 function phaseMerit(exercise: Exercise, phase: Phase): number {
-  const { unilateral, timed, heavy } = exercise;
   if (phase === "hypertrophy") return 0;
+  const { unilateral, timed, heavy } = exercise;
   if (phase === "endurance") {
     if (!canLead(exercise, phase)) return ENDURANCE.feat;
     return unilateral ? (timed ? ENDURANCE.holdOnEachSide : ENDURANCE.oneSide) : 0;
@@ -162,8 +163,9 @@ const MACHINE_WORK: readonly Movement[] = [
 
 function makeshiftMerit(exercise: Exercise, profile: Profile): number {
   const { equipment, movement } = exercise;
-  const gear = gearOf(profile);
   if (isHouseholdRow(exercise)) return MAKESHIFT.householdRow;
+  if (equipment[0] !== "band" && !MACHINE_WORK.includes(movement)) return 0;
+  const gear = gearOf(profile);
   if (equipment[0] === "band" && gear.includes("cable")) return MAKESHIFT.bandBesideCables;
   if (MACHINE_WORK.includes(movement))
     return gear.includes("machine") && !isAtStation(exercise) ? MAKESHIFT.floorBesideMachines : 0;
@@ -183,12 +185,12 @@ export function reputationOf(exercise: Exercise): number {
 }
 
 /** How well the exercise suits this trainee and phase, wherever it stands. */
-export const fitnessOf = (exercise: Exercise, setting: Setting): number =>
+export const fitnessOf = (exercise: Exercise, { profile, phase }: Setting): number =>
   DIFFICULTY[exercise.difficulty] +
-  (AWKWARD_TOOLS[exercise.equipment[0]] ?? 0) +
-  makeshiftMerit(exercise, setting.profile) +
-  levelMerit(exercise, setting) +
-  phaseMerit(exercise, setting.phase);
+  (AWKWARD_TOOLS.get(exercise.equipment[0]) ?? 0) +
+  makeshiftMerit(exercise, profile) +
+  levelMerit(exercise, profile, phase) +
+  phaseMerit(exercise, phase);
 
 /** What a compound lift gains or loses by leading its block. */
 export function mainLiftMerit(exercise: Exercise, { profile, phase }: Setting): number {
@@ -248,12 +250,12 @@ export function traitsOf(profile: Profile): GymTraits {
 }
 
 /** Moves of one class can usually share a pair of dumbbells. */
-function weightClassOf(exercise: Exercise): "light" | "medium" | "heavy" {
+const weightClassOf = perExercise((exercise): "light" | "medium" | "heavy" => {
   if (isSmallLift(exercise) && exercise.movement !== "chest_fly" && exercise.movement !== "pullover")
     return "light";
   const isHeavy = isBigLift(exercise) || ["shrug", "carry", "calf_raise"].includes(exercise.movement);
   return isHeavy ? "heavy" : "medium";
-}
+});
 
 /** Two moves that take one dumbbell each can have a handle apiece. */
 const needsReloading = (a: Exercise, b: Exercise) =>

@@ -52,8 +52,14 @@ export const LENGTH = { least: 0.55, wanted: 1.02, most: 1.1 };
 
 export function movesOf({ blocks }: Pick<TrainingDay, "blocks">): Move[] {
   const moves: Move[] = [];
-  for (const { a, b } of blocks) moves.push(a, b);
+  blocks.forEach(({ a, b }) => moves.push(a, b));
   return moves;
+}
+
+export function exercisesOf(...days: Pick<TrainingDay, "blocks">[]): Exercise[] {
+  const exercises: Exercise[] = [];
+  days.forEach(({ blocks }) => blocks.forEach(({ a, b }) => exercises.push(a.exercise, b.exercise)));
+  return exercises;
 }
 
 /** A compound lift in slot A. */

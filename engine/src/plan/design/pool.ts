@@ -6,11 +6,12 @@ import {
   type Movement,
   type Muscle,
 } from "../../catalog";
-import { DIFFICULTY_CAP, gearOf, PRESET_GEAR, suits } from "../../profile";
+import { DIFFICULTY_CAP } from "../../profile";
 import { isCompound } from "../muscles";
 import type { Replacement } from "../types";
 import { fitnessOf, mainLiftMerit, reputationOf, traitsOf, type GymTraits } from "./merit";
 import type { Setting } from "./model";
+import { suitsFor } from "./suitsFor";
 
 /** Points, on the scale of `merit.ts`. An earned step or a familiar lift is a staple, whatever its reputation. */
 const HISTORY = { outgrown: -40, earned: 6, familiar: 30 };
@@ -18,14 +19,31 @@ const HISTORY = { outgrown: -40, earned: 6, familiar: 30 };
 /** Lifters log these, but every phase has too many reps for them. */
 const NEVER_PLANNED: readonly Movement[] = ["olympic_lift"];
 
-/** The catalog by movement or lead muscle, less what is never planned. */
+/** An exercise with the facts about it that hold for every trainee. */
+interface Entry {
+  /** Its place among all entries. */
+  at: number;
+  exercise: Exercise;
+  reputation: number;
+  isCompound: boolean;
+}
+
+const ENTRIES = catalog
+  .filter(({ movement }) => !NEVER_PLANNED.includes(movement))
+  .map((exercise, at): Entry => ({
+    at,
+    exercise,
+    reputation: reputationOf(exercise),
+    isCompound: isCompound(exercise),
+  }));
+
 function indexBy(keyOf: (exercise: Exercise) => Movement | Muscle) {
-  const index = new Map<Movement | Muscle, Exercise[]>();
-  for (const exercise of catalog) {
-    if (NEVER_PLANNED.includes(exercise.movement)) continue;
-    const others = index.get(keyOf(exercise));
-    if (others) others.push(exercise);
-    else index.set(keyOf(exercise), [exercise]);
+  const index = new Map<Movement | Muscle, Entry[]>();
+  for (const entry of ENTRIES) {
+    const key = keyOf(entry.exercise);
+    const others = index.get(key);
+    if (others) others.push(entry);
+    else index.set(key, [entry]);
   }
   return index;
 }
@@ -69,48 +87,50 @@ export function poolFor(setting: Setting, history: History): Pool {
   const familiar = new Set(history.familiar);
   const earned = new Set(history.progressions.map(({ to }) => to));
   const arriving = new Set(history.arriving.map(({ to }) => to));
-  const hasEverything = gearOf(profile) === PRESET_GEAR.full_gym && !profile.spare?.length;
+  const suits = suitsFor(profile);
   const cap = DIFFICULTY_CAP[profile.experience];
-  const canSwapIn = (exercise: Exercise) =>
-    !barred.has(exercise.id) && (hasEverything || suits(exercise, profile));
+  const canSwapIn = (exercise: Exercise) => suits(exercise) && !barred.has(exercise.id);
   // A hold lasts 30 s or more, which is no set of five.
-  const suitsPhase = (exercise: Exercise) =>
-    phase === "strength" ? !exercise.timed : phase !== "endurance" || !failsWhenTired(exercise);
   const allows = (exercise: Exercise) =>
     (exercise.difficulty <= cap || (exercise.difficulty === cap + 1 && earned.has(exercise.id))) &&
     canSwapIn(exercise) &&
-    (suitsPhase(exercise) || arriving.has(exercise.id));
+    (phase === "hypertrophy" ||
+      (phase === "strength" ? !exercise.timed : !failsWhenTired(exercise)) ||
+      arriving.has(exercise.id));
   const outgrown = new Set(
     history.progressions.filter(({ to }) => allows(exerciseById(to))).map(({ from }) => from),
   );
 
-  const standingOf = (exercise: Exercise) => {
-    const standing = earned.has(exercise.id) ? HISTORY.earned : reputationOf(exercise);
-    if (outgrown.has(exercise.id)) return standing + HISTORY.outgrown;
-    return familiar.has(exercise.id) && isCompound(exercise) ? HISTORY.familiar : standing;
+  const hasHistory = earned.size + familiar.size > 0;
+  const standingOf = ({ exercise: { id }, reputation, isCompound }: Entry) => {
+    const standing = earned.has(id) ? HISTORY.earned : reputation;
+    if (outgrown.has(id)) return standing + HISTORY.outgrown;
+    return isCompound && familiar.has(id) ? HISTORY.familiar : standing;
   };
-  const ratings = new Map<Exercise, Candidate | null>();
-  const rate = (exercise: Exercise): Candidate | null => {
+  const ratings = new Array<Candidate | null | undefined>(ENTRIES.length);
+  const rate = (entry: Entry): Candidate | null => {
+    const { exercise } = entry;
     if (!allows(exercise)) return null;
-    const merit = standingOf(exercise) + fitnessOf(exercise, setting);
+    const merit = (hasHistory ? standingOf(entry) : entry.reputation) + fitnessOf(exercise, setting);
     return {
       exercise,
       merit,
-      leadingMerit: merit + (isCompound(exercise) ? mainLiftMerit(exercise, setting) : 0),
+      leadingMerit: entry.isCompound ? merit + mainLiftMerit(exercise, setting) : merit,
     };
   };
   // Exercises are rated when first asked for, since a week looks at only part of the catalog.
   const lists = new Map<Movement | Muscle, Candidate[]>();
   const lookUp = (index: typeof byLead) => (key: Movement | Muscle) => {
-    let candidates = lists.get(key);
-    if (candidates) return candidates;
-    lists.set(key, (candidates = []));
-    for (const exercise of index.get(key) ?? []) {
-      let candidate = ratings.get(exercise);
-      if (candidate === undefined) ratings.set(exercise, (candidate = rate(exercise)));
-      if (candidate) candidates.push(candidate);
-    }
-    return candidates.sort((a, b) => b.merit - a.merit);
+    const known = lists.get(key);
+    if (known) return known;
+    const sorted: Candidate[] = [];
+    lists.set(key, sorted);
+    index.get(key)?.forEach((entry) => {
+      let candidate = ratings[entry.at];
+      if (candidate === undefined) candidate = ratings[entry.at] = rate(entry);
+      if (candidate) sorted.push(candidate);
+    });
+    return sorted.sort((a, b) => b.merit - a.merit);
   };
   return {
     allows,

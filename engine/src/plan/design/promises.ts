@@ -34,16 +34,24 @@ const onTwoDays = (topic: PromiseTopic, tag: Tag): WeekPromise => ({
     ),
 });
 
+const MAJOR_WORK = MAJOR_GROUPS.map(
+  (group) => ({ group, direct: `direct ${group}`, indirect: `indirect ${group}` }) as const,
+);
+
+const ALWAYS = [
+  ...MAJOR_WORK.map(({ group, direct }) => onTwoDays(group, direct)),
+  ...PATTERNS.map((pattern) => some(pattern, `${pattern} pattern`)),
+];
+const SMALL_GROUP_WORK = SMALL_GROUPS.map((group) => some(group, `own ${group}`));
+
 /** The promises that depend only on which blocks are trained. */
 export function coverageFor({ profile, phase }: Setting): WeekPromise[] {
-  const promises = MAJOR_GROUPS.map((group) => onTwoDays(group, `direct ${group}`));
-  promises.push(...PATTERNS.map((pattern) => some(pattern, `${pattern} pattern`)));
+  const promises = [...ALWAYS];
   if (gearOf(profile).some((piece) => piece === "pull_up_bar" || piece === "cable" || piece === "machine"))
     promises.push(some("vertical_pull", "vertical_pull"));
   if (profile.goal === "general_fitness")
     promises.push(some("single_leg", "single_leg"), some("core", "own core"));
-  if (isAmpleWeek(profile) && phase !== "strength")
-    promises.push(...SMALL_GROUPS.map((group) => some(group, `own ${group}`)));
+  if (isAmpleWeek(profile) && phase !== "strength") promises.push(...SMALL_GROUP_WORK);
   return promises;
 }
 
@@ -52,8 +60,7 @@ export const LOADED_BACK_WORK = onTwoDays("back", "loaded back");
 
 /** Each major muscle's fewest weekly sets. */
 export const floorsFor = (setting: Setting): WeekPromise[] =>
-  MAJOR_GROUPS.map((group) => {
-    const [direct, indirect] = [`direct ${group}`, `indirect ${group}`] as const;
+  MAJOR_WORK.map(({ group, direct, indirect }) => {
     const target = weeklyTarget(group, setting);
     return {
       topic: group,

@@ -1,10 +1,11 @@
 // Makes room for focus work, by the cuts that cost least first.
 import type { Exercise, Muscle } from "../../catalog";
-import { FOCUS_MUSCLES } from "../../profile";
+import { FOCUS_AREAS, FOCUS_MUSCLES } from "../../profile";
 import { isBigLift } from "../muscles";
 import { MUSCLE_GROUPS } from "../volume";
 import { bestFor, type Criteria } from "./choice";
 import {
+  exercisesOf,
   FEWEST_BLOCKS,
   FEWEST_SETS,
   isMainLift,
@@ -15,6 +16,7 @@ import {
   type Move,
   type Setting,
 } from "./model";
+import { perExercise } from "./perExercise";
 import { coverageFor, floorsFor, shortfall, type WeekPromise } from "./promises";
 import { roleOpposite } from "./roles";
 import { tagsOfMove, type Tag } from "./tally";
@@ -24,23 +26,22 @@ import { CEILINGS, type GrowingDay, type Workload } from "./workload";
 const LOSS = { focusWork: 20, mainLift: 100, missingSet: 200, brokenPromise: 1000, earnedStep: 100_000 };
 const ACCESSORY_LOSS = LOSS.mainLift - 1;
 
-export function worksFocus({ muscles }: Exercise, { profile }: Setting): boolean {
-  for (const area of profile.focusAreas)
-    for (const muscle of muscles) if (FOCUS_MUSCLES[area].includes(muscle)) return true;
-  return false;
-}
+const areasOf = perExercise(({ muscles }) =>
+  FOCUS_AREAS.filter((area) => muscles.some((muscle) => FOCUS_MUSCLES[area].includes(muscle))),
+);
+
+export const worksFocus = (exercise: Exercise, { profile }: Setting): boolean =>
+  areasOf(exercise).some((area) => profile.focusAreas.includes(area));
 
 /** How far blocks run over the longest allowed session once every set and rest that can be cut has been. */
 export function secondsOverWhenLean(blocks: readonly Block[], week: Workload): number {
-  const lean = (move: Move) =>
-    !move.rotation && worksFocus(move.exercise, week.setting) ? move : { ...move, sets: FEWEST_SETS };
-  const cut = blocks.map((block): Block => ({
-    ...block,
-    a: lean(block.a),
-    b: lean(block.b),
-    rests: "short",
-  }));
-  return Math.max(0, week.seconds({ blocks: cut }) - week.setting.profile.sessionMinutes * 60 * LENGTH.most);
+  const { setting } = week;
+  const leanSets = ({ exercise, rotation, sets }: Move) =>
+    sets !== FEWEST_SETS && !rotation && worksFocus(exercise, setting) ? sets : FEWEST_SETS;
+  return Math.max(
+    0,
+    week.secondsInHaste(blocks, leanSets) - setting.profile.sessionMinutes * 60 * LENGTH.most,
+  );
 }
 
 const subsetsOf = <Entry>([first, ...rest]: Entry[]): Entry[][] =>
@@ -99,18 +100,26 @@ export class RoomMaker {
     keepsFloors = true,
   ): boolean {
     const { week } = this;
-    for (const fewest of [FEWEST_SETS + 1, FEWEST_SETS])
-      for (const day of days)
-        for (const block of [...day.blocks].reverse())
-          for (const move of [block.b, block.a]) {
-            if (move.sets <= fewest || !concerns(move, block)) continue;
-            if (!block.focus && worksFocus(move.exercise, week.setting)) continue;
-            const missing = shortfall(this.floors, week);
-            week.changeSets(day, move, -1);
-            if (!keepsFloors || shortfall(this.floors, week) <= missing) return true;
-            week.changeSets(day, move, 1);
-          }
-    return false;
+    let missing: number | undefined;
+    const trims = (day: GrowingDay, block: Block, move: Move) => {
+      if (!concerns(move, block) || (!block.focus && worksFocus(move.exercise, week.setting))) return false;
+      missing ??= keepsFloors ? shortfall(this.floors, week) : Infinity;
+      week.changeSets(day, move, -1);
+      if (!keepsFloors || shortfall(this.floors, week) <= missing) return true;
+      week.changeSets(day, move, 1);
+      return false;
+    };
+    const trimsAbove = (fewest: number) =>
+      days.some((day) =>
+        [...day.blocks]
+          .reverse()
+          .some(
+            (block) =>
+              (block.b.sets > fewest && trims(day, block, block.b)) ||
+              (block.a.sets > fewest && trims(day, block, block.a)),
+          ),
+      );
+    return trimsAbove(FEWEST_SETS + 1) || trimsAbove(FEWEST_SETS);
   }
 
   /** Gives the slot B of one block to a move of another kind, for a muscle with sets to spare. */
@@ -126,7 +135,7 @@ export class RoomMaker {
       if (focus || !concerns(b) || criteria.pool.isArriving(b.exercise)) return false;
       const accepts = (exercise: Exercise) =>
         !concerns({ ...b, exercise }) && !rotating.includes(exercise) && week.hasRoomFor(day, exercise);
-      const session = movesOf(day).map(({ exercise }) => exercise);
+      const session = exercisesOf(day);
       const standIn = bestFor(
         { slot: "B", role: roleOpposite(a.exercise), isLight: true, partner: a.exercise, session, accepts },
         criteria,
@@ -193,14 +202,14 @@ export class RoomMaker {
           drop(LOSS.earnedStep - 1))
       );
     };
-    const leads = new Set(
-      week.days
-        .flatMap(movesOf)
-        .flatMap(({ exercise, rotation = [exercise] }) => rotation.map(({ muscles }) => muscles[0])),
-    );
+    const leads = new Set<Muscle>();
+    const note = ({ muscles }: Exercise) => leads.add(muscles[0]);
+    for (const day of week.days)
+      movesOf(day).forEach(({ exercise, rotation }) => (rotation ? rotation.forEach(note) : note(exercise)));
     for (const tag of [...leads, "back" as const]) {
       const most = tag === "back" ? CEILINGS.back : CEILINGS.muscle;
       const isFocus = focused.includes(tag === "back" ? MUSCLE_GROUPS.back[0] : tag);
+      if (week.tally.of(tag) <= most.session) continue;
       for (const day of week.days)
         if (day.tally.of(tag) > most.session) cut([day], () => day.tally.of(tag) > most.session, tag);
       cut(week.days, () => week.tally.of(tag) > (isFocus ? CEILINGS.focusMuscleWeek : most.week), tag);

@@ -99,11 +99,17 @@ export class Seating {
   offer(seat: Seat, exercise: Exercise | undefined): boolean {
     if (!exercise || seat.exercise || !fitsVacancy(exercise, this.vacancyAt(seat), this.setting))
       return false;
-    seat.exercise = exercise;
-    seat.isRepeat = !isBigLift(exercise) && (this.uses.get(exercise) ?? 0) >= 2;
-    seat.day.session.push(exercise);
-    this.uses.set(exercise, (this.uses.get(exercise) ?? 0) + 1);
+    this.place(seat, exercise);
     return true;
+  }
+
+  /** For an exercise that is known to fit the seat's vacancy. */
+  place(seat: Seat, exercise: Exercise): void {
+    const uses = this.uses.get(exercise) ?? 0;
+    seat.exercise = exercise;
+    seat.isRepeat = uses >= 2 && !isBigLift(exercise);
+    seat.day.session.push(exercise);
+    this.uses.set(exercise, uses + 1);
   }
 
   vacate(seat: Seat): void {

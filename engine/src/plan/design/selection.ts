@@ -3,7 +3,7 @@ import { fitsGear, gearOf } from "../../profile";
 import { PlanError } from "../errors";
 import { isBigLift, isCompound, isHouseholdRow } from "../muscles";
 import type { Lineup, LineupEntry } from "../types";
-import { bestFor, type Criteria } from "./choice";
+import { bestFor, type Criteria, type Vacancy } from "./choice";
 import { hasTwin, isTooSlow } from "./clashes";
 import { seatArrivals } from "./earned";
 import { canLead } from "./merit";
@@ -74,36 +74,44 @@ const isVerticalPull = ({ movement }: Exercise) => movement === "vertical_pull";
 /** The kind of work that the seat should provide however it scores, while the week has none of it. */
 function dutyOf({ role }: Seat, { profile }: Criteria) {
   if (role === ROLES.verticalPull) return isVerticalPull;
+  if (profile.goal !== "general_fitness") return undefined;
   // With no lunges, single-leg work falls to the hips.
   const providers = profile.spare?.includes("knees")
     ? [ROLES.legCurl, ROLES.hamstringWork]
     : [ROLES.singleLeg];
-  return profile.goal === "general_fitness" && providers.includes(role) ? isSingleLeg : undefined;
+  return providers.includes(role) ? isSingleLeg : undefined;
+}
+
+function bestForDuty(seat: Seat, vacancy: Vacancy, seating: Seating, criteria: Criteria) {
+  const duty = dutyOf(seat, criteria);
+  if (!duty || seating.days.some(({ session }) => session.some(duty))) return undefined;
+  const suitsStrength = (exercise: Exercise) =>
+    seat.slot === "A" && duty === isSingleLeg ? exercise.heavy : !isSmallLift(exercise);
+  const accepts = (exercise: Exercise) =>
+    duty(exercise) &&
+    !hasTwin(exercise, vacancy.session) &&
+    (criteria.phase !== "strength" || suitsStrength(exercise));
+  return bestFor({ ...vacancy, accepts }, criteria);
 }
 
 function fillSeat(seat: Seat, seating: Seating, criteria: Criteria, isFirstPick = false) {
   if (seat.exercise) return;
   const vacancy = seating.vacancyAt(seat);
-  const duty = dutyOf(seat, criteria);
-  const isOwed = duty && !seating.days.some(({ session }) => session.some(duty));
-  const suitsStrength = (exercise: Exercise) =>
-    seat.slot === "A" && duty === isSingleLeg ? exercise.heavy : !isSmallLift(exercise);
-  const accepts = (exercise: Exercise) =>
-    duty?.(exercise) === true &&
-    !hasTwin(exercise, vacancy.session) &&
-    (criteria.phase !== "strength" || suitsStrength(exercise));
-  const dutiful = isOwed ? bestFor({ ...vacancy, accepts }, criteria) : undefined;
+  const dutiful = bestForDuty(seat, vacancy, seating, criteria);
   const best = dutiful ?? bestFor(vacancy, criteria);
-  const isOwn = ({ movement }: Exercise) => seat.role.movements.includes(movement);
-  if (!isFirstPick || !best || isBigLift(best) || isOwn(best)) return void seating.offer(seat, best);
+  if (!best) return;
+  if (!isFirstPick || isBigLift(best) || seat.role.movements.includes(best.movement))
+    return dutiful ? void seating.offer(seat, best) : seating.place(seat, best);
   // A light version of the lift still beats a small move. Failing one, the stand-in waits for other roles to pick.
   const { movements, otherwise } = seat.role;
-  const sound = [...movements, ...otherwise]
-    .flatMap(criteria.pool.of)
-    .filter(
-      ({ exercise, merit }) =>
-        merit > LEAST_SOUND_MERIT && isBigLift(exercise) && canLead(exercise, criteria.phase),
-    );
+  const sound = [...movements, ...otherwise].flatMap((movement) =>
+    criteria.pool
+      .of(movement)
+      .filter(
+        ({ exercise, merit }) =>
+          merit > LEAST_SOUND_MERIT && isBigLift(exercise) && canLead(exercise, criteria.phase),
+      ),
+  );
   const isSound = (exercise: Exercise) =>
     sound.some((some) => some.exercise === exercise) && !hasTwin(exercise, vacancy.session);
   seating.offer(seat, bestFor({ ...vacancy, accepts: isSound }, criteria));
@@ -142,13 +150,14 @@ const moveAt = ({ exercise, standsInFor }: Seat, slot: Move["slot"]): Move | und
 function blocksOf(day: DaySeats, criteria: Criteria): Block[] {
   const blocks: Block[] = [];
   const earlier: Exercise[] = [];
-  for (const { blockNo, A, B } of day.pairs) {
-    const [a, b] = [moveAt(A, "A"), moveAt(B, "B")];
-    if (!a || !b) continue;
+  day.pairs.forEach(({ blockNo, A, B }) => {
+    const a = moveAt(A, "A");
+    const b = moveAt(B, "B");
+    if (!a || !b) return;
     const makeshift = isMakeshift(A, earlier, criteria) || isMakeshift(B, earlier, criteria);
     blocks.push({ blockNo, a, b, rests: "usual", isMakeshift: makeshift });
     earlier.push(a.exercise, b.exercise);
-  }
+  });
   return blocks;
 }
 

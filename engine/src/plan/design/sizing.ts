@@ -95,9 +95,10 @@ class Sizing {
     const { week, priorities } = this;
     for (const exercise of priorities.required) this.train(exercise, Infinity);
     for (const exercise of priorities.staying) this.train(exercise, 0);
-    for (const day of week.days)
-      for (const block of day.candidates)
-        if (priorities.keeps?.(day, block)) week.addBlock(day, block, this.promised);
+    const { keeps } = priorities;
+    if (keeps)
+      for (const day of week.days)
+        for (const block of day.candidates) if (keeps(day, block)) week.addBlock(day, block, this.promised);
     for (const promise of this.coverage) this.cover(promise);
     for (const floor of this.floors) this.reachFloor(floor);
     this.addFor(LOADED_BACK_WORK);
@@ -111,16 +112,16 @@ class Sizing {
 
   /** Untrained blocks with a wanted exercise: sound ones first, and in the shortest session first. */
   private spareWith(wanted: (exercise: Exercise) => boolean) {
-    return this.week.days
-      .flatMap((day) =>
-        day.candidates
-          .filter((block) => !day.blocks.includes(block) && holds(block, wanted))
-          .map((block) => ({ day, block })),
-      )
-      .sort(
-        (a, b) =>
-          Number(a.block.isMakeshift) - Number(b.block.isMakeshift) || a.day.tally.sets - b.day.tally.sets,
-      );
+    const spare: { day: GrowingDay; block: Block }[] = [];
+    this.week.days.forEach((day) =>
+      day.candidates.forEach((block) => {
+        if (!day.blocks.includes(block) && holds(block, wanted)) spare.push({ day, block });
+      }),
+    );
+    return spare.sort(
+      (a, b) =>
+        Number(a.block.isMakeshift) - Number(b.block.isMakeshift) || a.day.tally.sets - b.day.tally.sets,
+    );
   }
 
   private addBlockWith(wanted: (exercise: Exercise) => boolean, room = this.promised): boolean {
@@ -196,16 +197,18 @@ class Sizing {
   /** Brings a major muscle to its weekly floor: third sets, then more blocks, then fourth sets. */
   private reachFloor({ topic, missing }: WeekPromise) {
     const { week } = this;
+    if (missing(week) === 0) return;
     const creditOf = (exercise: Exercise) => setCredit(exercise, topic as MuscleGroup);
     const raise = (upTo: number, credit: number) => {
       if (missing(week) === 0) return;
       for (const day of week.days)
-        for (const move of movesOf(day))
+        movesOf(day).forEach((move) => {
           if (move.sets < upTo && creditOf(move.exercise) === credit && missing(week) > 0)
             week.addSet(day, move, this.promised, false);
+        });
     };
     const isDirect = (exercise: Exercise) => creditOf(exercise) === 1;
-    const all = [
+    const all = () => [
       ...this.floors,
       ...this.coverage.map((promise) => ({ ...promise, missing: () => 100 * promise.missing(week) })),
     ];
@@ -216,7 +219,10 @@ class Sizing {
       raise(3, 0.5);
       raise(4, 0.5);
       if (missing(week) === 0) return;
-      if (!this.addBlockWith((exercise) => creditOf(exercise) > 0) && !this.exchangeFor(isDirect, all, -0.5))
+      if (
+        !this.addBlockWith((exercise) => creditOf(exercise) > 0) &&
+        !this.exchangeFor(isDirect, all(), -0.5)
+      )
         return;
     }
   }

@@ -2,6 +2,7 @@ import { isSingleLeg, type Exercise, type Muscle } from "../../catalog";
 import { isBigLift, isHouseholdRow, PRESSING, PULLING } from "../muscles";
 import { MAJOR_GROUPS, MUSCLE_GROUPS, setCredit, SMALL_GROUPS, type MuscleGroup } from "../volume";
 import type { Move } from "./model";
+import { perExercise } from "./perExercise";
 
 /** A kind of work whose sets are counted. A muscle or "back" alone, or a small group's "own", stands for the sets that it leads. */
 export type Tag =
@@ -16,9 +17,8 @@ export type Tag =
   | "loaded back";
 
 const BACK: readonly Muscle[] = MUSCLE_GROUPS.back;
-const knownTags = new Map<Exercise, Tag[]>();
 
-function findTags(exercise: Exercise): Tag[] {
+export const tagsOf = perExercise((exercise): readonly Tag[] => {
   const { muscles, pattern, movement } = exercise;
   const [lead] = muscles;
   const tags: Tag[] = [lead, `${pattern} pattern`];
@@ -35,13 +35,7 @@ function findTags(exercise: Exercise): Tag[] {
     if (credit > 0) tags.push(`${credit === 1 ? "direct" : "indirect"} ${group}`);
   }
   return tags;
-}
-
-export function tagsOf(exercise: Exercise): readonly Tag[] {
-  let tags = knownTags.get(exercise);
-  if (!tags) knownTags.set(exercise, (tags = findTags(exercise)));
-  return tags;
-}
+});
 
 /** A rotating move counts towards the ceiling of any muscle that it may lead, and otherwise for what it always is. */
 export function tagsOfMove({ exercise, rotation }: Move): readonly Tag[] {
@@ -50,17 +44,35 @@ export function tagsOfMove({ exercise, rotation }: Move): readonly Tag[] {
   return [...new Set([...always, ...rotation.map(({ muscles }) => muscles[0])])];
 }
 
+/** Each tag's place in a tally. */
+const columns = new Map<Tag, number>();
+
+function columnOf(tag: Tag): number {
+  if (!columns.has(tag)) columns.set(tag, columns.size);
+  return columns.get(tag) ?? 0;
+}
+
+const columnsOf = perExercise((exercise) => tagsOf(exercise).map(columnOf));
+
 /** Sets in all, and by kind of work. */
 export class Tally {
   sets = 0;
-  private readonly byTag: Partial<Record<Tag, number>> = {};
+  private readonly counts = new Array<number>(columns.size).fill(0);
 
-  add(tags: readonly Tag[], sets: number): void {
+  /** Counts sets of a move, here and in the `whole` that this tally is part of. */
+  add(move: Move, sets: number, whole: Tally): void {
+    const { counts } = this;
+    const wholeCounts = whole.counts;
     this.sets += sets;
-    for (const tag of tags) this.byTag[tag] = (this.byTag[tag] ?? 0) + sets;
+    whole.sets += sets;
+    (move.rotation ? tagsOfMove(move).map(columnOf) : columnsOf(move.exercise)).forEach((column) => {
+      counts[column] = (counts[column] ?? 0) + sets;
+      wholeCounts[column] = (wholeCounts[column] ?? 0) + sets;
+    });
   }
 
   of(tag: Tag): number {
-    return this.byTag[tag] ?? 0;
+    const column = columns.get(tag);
+    return column === undefined ? 0 : (this.counts[column] ?? 0);
   }
 }

@@ -10,7 +10,7 @@ import type { Criteria } from "./choice";
 import { applyFocus, ROTATION } from "./focus";
 import type { DesignMemory } from "./memory";
 import { canLead } from "./merit";
-import { isMainLift, type Block, type Setting, type TrainingDay } from "./model";
+import { isMainLift, type Block, type Move, type Setting, type TrainingDay } from "./model";
 import { poolFor, type Pool } from "./pool";
 import { coverageFor, floorsFor, type PromiseTopic } from "./promises";
 import { selectWeek, type Commitments } from "./selection";
@@ -49,10 +49,17 @@ const samePlace = (a: LineupEntry, b: LineupEntry) =>
 
 function lineupOf(days: readonly TrainingDay[]): Lineup {
   const lineup: Lineup = [];
-  for (const { dayNo, blocks } of days)
-    for (const { blockNo, a, b } of blocks)
-      for (const { slot, exercise, standsInFor } of [a, b])
-        lineup.push({ dayNo, blockNo, slot, exerciseId: exercise.id, ...(standsInFor && { standsInFor }) });
+  days.forEach(({ dayNo, blocks }) => {
+    const add = (blockNo: number, { slot, exercise, standsInFor }: Move) => {
+      const entry: LineupEntry = { dayNo, blockNo, slot, exerciseId: exercise.id };
+      if (standsInFor) entry.standsInFor = standsInFor;
+      lineup.push(entry);
+    };
+    blocks.forEach(({ blockNo, a, b }) => {
+      add(blockNo, a);
+      add(blockNo, b);
+    });
+  });
   return lineup;
 }
 

@@ -1,4 +1,4 @@
-import type { Exercise, Muscle } from "../../catalog";
+import type { Equipment, Exercise, Muscle } from "../../catalog";
 import { gearOf } from "../../profile";
 import { isBigLift, isCompound } from "../muscles";
 import { WEEKS_PER_CYCLE } from "../phases";
@@ -16,8 +16,8 @@ import {
   type Setting,
   type TrainingDay,
 } from "./model";
-import { secondsOf } from "./rests";
-import { tagsOfMove, Tally } from "./tally";
+import { blockTimerFor, type BlockTimer } from "./rests";
+import { Tally } from "./tally";
 
 export const CEILINGS = {
   exercise: { beginner: 3, intermediate: 4, advanced: 4 },
@@ -26,9 +26,11 @@ export const CEILINGS = {
   back: { session: 12, week: 24 },
   focusMuscleWeek: 26,
 };
-const PULLS_PER_PRESS = { least: 0.8, most: 1.6 };
+/** In tenths, so that a week exactly on a limit is not off it by rounding. */
+const TENTHS_PULLED_PER_PRESS = { least: 8, most: 16 };
 
 const BACK: readonly Muscle[] = MUSCLE_GROUPS.back;
+const RAISE_TOOLS: readonly Equipment[] = ["dumbbell", "band", "cable"];
 
 /** A day while its blocks and sets are being decided. Its `blocks` are in training order. */
 export interface GrowingDay extends TrainingDay {
@@ -50,11 +52,22 @@ const stageOf = ({ a: { exercise }, focus }: Block) =>
 
 const inTrainingOrder = (a: Block, b: Block) => stageOf(a) - stageOf(b) || a.blockNo - b.blockNo;
 
+/** For blocks that are in training order. */
+function withBlock(blocks: readonly Block[], block: Block): Block[] {
+  const grown = blocks.slice();
+  let at = grown.length;
+  for (; at > 0 && inTrainingOrder(grown[at - 1] as Block, block) > 0; at--)
+    grown[at] = grown[at - 1] as Block;
+  grown[at] = block;
+  return grown;
+}
+
 /** A week that changes a set or a block at a time, and keeps count of its sets and time. */
 export class Workload {
   readonly days: GrowingDay[];
   readonly tally = new Tally();
   private readonly overhead: number;
+  private readonly timeBlock: BlockTimer;
 
   constructor(
     days: readonly TrainingDay[],
@@ -62,6 +75,7 @@ export class Workload {
   ) {
     const { profile, phase, intervals } = setting;
     this.overhead = overheadSeconds(phase, profile, intervals[WEEKS_PER_CYCLE - 2] ?? null);
+    this.timeBlock = blockTimerFor(setting);
     this.days = days.map(({ dayNo, kind, blocks }) => ({
       dayNo,
       kind,
@@ -80,24 +94,36 @@ export class Workload {
 
   /** In week 3, the full week with the most cardio. */
   seconds({ blocks }: Pick<TrainingDay, "blocks">): number {
-    let seconds = this.overhead;
-    let position = 0;
-    for (const block of blocks) seconds += secondsOf(block, position++, this.setting);
-    return seconds;
+    const { timeBlock } = this;
+    return blocks.reduce(
+      (seconds, block, position) =>
+        seconds + timeBlock(block, position, block.rests, block.a.sets, block.b.sets),
+      this.overhead,
+    );
+  }
+
+  /** The same for blocks with short rests and other sets. */
+  secondsInHaste(blocks: readonly Block[], setsOf: (move: Move) => number): number {
+    const { timeBlock } = this;
+    return blocks.reduce(
+      (seconds, block, position) =>
+        seconds + timeBlock(block, position, "short", setsOf(block.a), setsOf(block.b)),
+      this.overhead,
+    );
   }
 
   /** By how many sets pulling is too far from pressing, either way. */
   imbalance(): number {
     const pulling = this.tally.of("pulling");
     const pressing = this.tally.of("pressing");
-    // In tenths, so that a week exactly on a limit is not off it by rounding.
-    const under = Math.round(10 * PULLS_PER_PRESS.least) * pressing - 10 * pulling;
-    const over = 10 * pulling - Math.round(10 * PULLS_PER_PRESS.most) * pressing;
+    const under = TENTHS_PULLED_PER_PRESS.least * pressing - 10 * pulling;
+    const over = 10 * pulling - TENTHS_PULLED_PER_PRESS.most * pressing;
     return Math.max(0, under, over) / 10;
   }
 
   /** Whether an exercise's lead muscle can take its fewest sets on this day. */
-  hasRoomFor(day: GrowingDay, { muscles: [lead] }: Exercise): boolean {
+  hasRoomFor(day: GrowingDay, { muscles }: Exercise): boolean {
+    const lead = muscles[0];
     const isUnder = (tag: Muscle | "back", most: typeof CEILINGS.muscle) =>
       day.tally.of(tag) + FEWEST_SETS <= most.session && this.tally.of(tag) + FEWEST_SETS <= most.week;
     return isUnder(lead, CEILINGS.muscle) && (!BACK.includes(lead) || isUnder("back", CEILINGS.back));
@@ -105,26 +131,26 @@ export class Workload {
 
   changeSets(day: GrowingDay, move: Move, by: number): void {
     move.sets += by;
-    this.count(day, move, by);
+    day.tally.add(move, by, this.tally);
   }
 
   changeExercise(day: GrowingDay, move: Move, exercise: Exercise): void {
-    this.count(day, move, -move.sets);
+    day.tally.add(move, -move.sets, this.tally);
     move.exercise = exercise;
-    this.count(day, move, move.sets);
+    day.tally.add(move, move.sets, this.tally);
     day.blocks.sort(inTrainingOrder);
   }
 
   putIn(day: GrowingDay, block: Block): void {
-    day.blocks = [...day.blocks, block].sort(inTrainingOrder);
-    this.count(day, block.a, block.a.sets);
-    this.count(day, block.b, block.b.sets);
+    day.blocks = withBlock(day.blocks, block);
+    day.tally.add(block.a, block.a.sets, this.tally);
+    day.tally.add(block.b, block.b.sets, this.tally);
   }
 
   takeOut(day: GrowingDay, block: Block): void {
     day.blocks = day.blocks.filter((other) => other !== block);
-    this.count(day, block.a, -block.a.sets);
-    this.count(day, block.b, -block.b.sets);
+    day.tally.add(block.a, -block.a.sets, this.tally);
+    day.tally.add(block.b, -block.b.sets, this.tally);
   }
 
   /** Adds a set unless that would break a limit or, with `keepsBalance`, tip pulling against pressing. */
@@ -146,7 +172,7 @@ export class Workload {
   addBlock(day: GrowingDay, block: Block, room: Room): boolean {
     if (day.blocks.length >= MOST_BLOCKS || day.blocks.includes(block)) return false;
     if (day.tally.sets + block.a.sets + block.b.sets > room.sets) return false;
-    const grown = { dayNo: day.dayNo, kind: day.kind, blocks: [...day.blocks, block].sort(inTrainingOrder) };
+    const grown = { dayNo: day.dayNo, kind: day.kind, blocks: withBlock(day.blocks, block) };
     return this.hasTime(grown, room) && this.putInUnderCeilings(day, block);
   }
 
@@ -155,12 +181,6 @@ export class Workload {
     if (this.isUnderCeilings(day, block.a) && this.isUnderCeilings(day, block.b)) return true;
     this.takeOut(day, block);
     return false;
-  }
-
-  private count(day: GrowingDay, move: Move, sets: number) {
-    const tags = tagsOfMove(move);
-    day.tally.add(tags, sets);
-    this.tally.add(tags, sets);
   }
 
   private hasTime(day: TrainingDay, room: Room): boolean {
@@ -173,25 +193,12 @@ export class Workload {
     const isAmple = profile.sessionMinutes >= (intervals.length > 0 ? 75 : 60);
     if (isAmple || profile.sessionMinutes === 30 || day.kind === "full_body" || isThemed(day.kind))
       return true;
-    const more = ({ slot, exercise, sets }: Move) => ({ slot, exercise, sets: sets + 1 });
-    const blocks = day.blocks.slice(0, FEWEST_BLOCKS).map(({ blockNo, a, b }): Block => ({
-      blockNo,
-      a: more(a),
-      b: more(b),
-      rests: "short",
-      isMakeshift: false,
-    }));
-    return this.seconds({ blocks }) <= profile.sessionMinutes * 60 * LENGTH.most;
+    const seconds = this.secondsInHaste(day.blocks.slice(0, FEWEST_BLOCKS), ({ sets }) => sets + 1);
+    return seconds <= profile.sessionMinutes * 60 * LENGTH.most;
   }
 
-  private isUnderCeilings(
-    day: GrowingDay,
-    {
-      exercise: {
-        muscles: [lead],
-      },
-    }: Move,
-  ): boolean {
+  private isUnderCeilings(day: GrowingDay, { exercise }: Move): boolean {
+    const lead = exercise.muscles[0];
     if (this.setting.profile.experience === "beginner" && this.tally.sets > CEILINGS.beginnerWeek)
       return false;
     if (!this.leavesRoomForFocus(day, lead, [lead], CEILINGS.muscle)) return false;
@@ -212,17 +219,19 @@ export class Workload {
     const thisWeek = this.tally.of(tag);
     // An exercise has two sets or more, so focus adds half at most.
     if (1.5 * today <= CEILINGS.muscle.session && 1.5 * thisWeek <= most.week) return true;
-    const ledOn = (other: TrainingDay) =>
-      movesOf(other).filter(({ exercise }) => leads.includes(exercise.muscles[0]));
+    const isLed = ({ exercise }: Move) => leads.includes(exercise.muscles[0]);
     // The back's higher ceiling is kept for focus's added move.
-    if (today + ledOn(day).length > CEILINGS.muscle.session) return false;
+    if (today + movesOf(day).filter(isLed).length > CEILINGS.muscle.session) return false;
     // A light antagonist can give its place to a move for another muscle, in a gym that has raises.
-    const hasRaises = gearOf(this.setting.profile).some((piece) =>
-      ["dumbbell", "band", "cable"].includes(piece),
-    );
-    const led = this.days.flatMap((other) =>
-      ledOn(other).filter(({ slot }) => slot === "A" || !isThemed(other.kind) || !hasRaises),
-    );
+    const hasRaises = gearOf(this.setting.profile).some((piece) => RAISE_TOOLS.includes(piece));
+    const led: Move[] = [];
+    this.days.forEach(({ kind, blocks }) => {
+      const keepsPartners = !hasRaises || !isThemed(kind);
+      blocks.forEach(({ a, b }) => {
+        if (isLed(a)) led.push(a);
+        if (keepsPartners && isLed(b)) led.push(b);
+      });
+    });
     const shared = led.filter(({ exercise }) => exercise.muscles.some((muscle) => !leads.includes(muscle)));
     return (
       thisWeek + shared.length <= most.week && thisWeek + led.length + FEWEST_SETS <= CEILINGS.focusMuscleWeek
