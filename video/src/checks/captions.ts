@@ -7,7 +7,7 @@ const LONGEST = { grip: 60, angle: 80 };
 
 /** The grip has a caption exactly when it is shown, and neither caption outlasts its scene. */
 export function checkCaptions(film: Film): Miss[] {
-  if (!film.captions) return [];
+  if (!film.captions) return [{ check: "captions", detail: "it has none" }];
   const { captions } = film;
   const details = (["grip", "angle"] as const)
     .filter((scene) => (captions[scene]?.length ?? 0) > LONGEST[scene])

@@ -77,7 +77,7 @@ export function checkAgainstCatalog(film: Film, exercise: Exercise): Miss[] {
       String((film.cueMoments ?? Object.keys(exercise.cues)).length),
       String(Object.keys(exercise.cues).length),
     ],
-    ["setupLines", String((film.acts?.setup.beats ?? exercise.setup).length), String(exercise.setup.length)],
+    ["setupLines", String(film.acts?.setup.beats.length ?? "no start"), String(exercise.setup.length)],
   ] as const;
   return comparisons
     .filter(([, inFilm, inCatalog]) => inFilm !== inCatalog)
