@@ -16,7 +16,7 @@ import { FURTHEST_DAYS, withDates } from "./schedule";
 import type { Calendar, PlanContext, PlanSession, Programme, Weekday } from "./types";
 import { inTrainingOrder, isAway, withWeekdays } from "./weekdays";
 
-type Day = Pick<PlanContext, "today">;
+type TodayContext = Pick<PlanContext, "today">;
 
 function checkDate(field: string, date: LocalDate) {
   const checked = v.safeParse(localDateSchema(field), date);
@@ -64,7 +64,7 @@ export function usualDate(programme: Programme, sessionId: string, today: LocalD
   return date === sessionById(withDates(programme, today), sessionId).date ? null : date;
 }
 
-export function undoMove(programme: Programme, sessionId: string, { today }: Day): Programme {
+export function undoMove(programme: Programme, sessionId: string, { today }: TodayContext): Programme {
   const { [placeOf(sessionById(programme, sessionId))]: _undone, ...moves } = programme.memory.calendar.moves;
   return changeFacts(programme, { moves }, today);
 }
@@ -74,7 +74,7 @@ export function moveSession(
   programme: Programme,
   sessionId: string,
   date: LocalDate,
-  { today }: Day,
+  { today }: TodayContext,
 ): Programme {
   const session = sessionById(programme, sessionId);
   const { calendar } = programme.memory;
@@ -109,7 +109,7 @@ export function withTrainingDays(
 const isSamePeriod = (a: DateRange, b: DateRange) => a.from === b.from && a.until === b.until;
 
 /** Keeps the days from `from` to `until` free, beside any other time away. */
-export function goAway(programme: Programme, { from, until }: DateRange, { today }: Day): Programme {
+export function goAway(programme: Programme, { from, until }: DateRange, { today }: TodayContext): Programme {
   checkDate("from", from);
   checkDate("until", until);
   if (from < today) throw new PlanError("Time away cannot start in the past.");
@@ -129,9 +129,9 @@ function endAway(programme: Programme, ends: (period: DateRange) => boolean, tod
   return changeFacts(programme, { away }, today);
 }
 
-export const cancelAway = (programme: Programme, cancelled: DateRange, { today }: Day): Programme =>
+export const cancelAway = (programme: Programme, cancelled: DateRange, { today }: TodayContext): Programme =>
   endAway(programme, (period) => isSamePeriod(period, cancelled), today);
 
 /** Ends the time away that today falls in. */
-export const comeBack = (programme: Programme, { today }: Day): Programme =>
+export const comeBack = (programme: Programme, { today }: TodayContext): Programme =>
   endAway(programme, (period) => isWithin(period, today), today);

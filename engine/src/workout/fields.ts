@@ -7,7 +7,7 @@ import { parseLoad, parseReps } from "./entry";
  * A set being entered. A field holds text once it is typed in, and otherwise the value itself, so that
  * a weight shown rounded in the other unit is logged unrounded.
  */
-export interface Draft {
+export interface SetInput {
   reps: string | number;
   weight: string | Weight;
 }
@@ -17,19 +17,19 @@ export interface Field<Value> {
   parsed: Parsed<Value>;
 }
 
-export interface Entry {
+export interface ParsedSet {
   reps: Field<number>;
   weight: Field<Weight> & { isTyped: boolean };
   /** Null until both fields are valid. */
   set: (Weight & { reps: number }) | null;
 }
 
-export const draftOf = ({ reps, weightKg, unit }: Weight & { reps: number }): Draft => ({
+export const draftOf = ({ reps, weightKg, unit }: Weight & { reps: number }): SetInput => ({
   reps,
   weight: { weightKg, unit },
 });
 
-export function readDraft(draft: Draft, exercise: Exercise, unit: Unit): Entry {
+export function readDraft(draft: SetInput, exercise: Exercise, unit: Unit): ParsedSet {
   const reps = { text: String(draft.reps), parsed: parseReps(String(draft.reps), exercise) };
   const weight: Field<Weight> =
     typeof draft.weight === "string"

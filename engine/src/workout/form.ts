@@ -13,12 +13,12 @@ import type { Unit } from "../profile";
 import { doneSets, type SetKind } from "../progression";
 import { isHeavier, type Parsed, type Weight } from "../weights";
 import { isSuspiciousJump } from "./entry";
-import { draftOf, readDraft, type Draft } from "./fields";
+import { draftOf, readDraft, type SetInput } from "./fields";
 
 const LONGEST_WORKOUT_MS = 12 * 60 * 60_000;
 const LONGEST_TITLE = 80;
 
-export interface SetForm extends Draft {
+export interface SetForm extends SetInput {
   kind: SetKind;
   /** As the log has it; null for one that is being added. */
   logged: SetLog | null;

@@ -2,7 +2,7 @@ import type { Credentials } from "@workout/engine/account";
 import { deleteAccount } from "@/api/account";
 import { postSignIn, postSignUp } from "@/api/auth";
 import { isUnauthorized, RequestFailed } from "@/api/client";
-import { currentSession, forgetSession, storeSession } from "./session";
+import { currentLogin, forgetLogin, storeLogin } from "./login";
 import { deliverSignOuts, oweSignOut } from "./signOuts";
 import { refreshEntitlement } from "./subscription";
 
@@ -22,7 +22,7 @@ const entering =
   (post: typeof postSignIn) =>
   async (credentials: Credentials): Promise<Refusal | null> => {
     try {
-      await storeSession({ email: credentials.email, ...(await post(credentials)) });
+      await storeLogin({ email: credentials.email, ...(await post(credentials)) });
     } catch (error) {
       return refusalOf(error);
     }
@@ -36,9 +36,9 @@ export const signUp = entering(postSignUp);
 /** Works offline: the backend is told when it can be reached. */
 export async function signOut(): Promise<void> {
   // A token that cannot be read must not stand in the way of removing it, or of Delete all data.
-  const session = await currentSession().catch(() => null);
-  if (session) await oweSignOut(session.token).catch(console.warn);
-  await forgetSession();
+  const login = await currentLogin().catch(() => null);
+  if (login) await oweSignOut(login.token).catch(console.warn);
+  await forgetLogin();
   deliverSignOuts().catch(console.warn);
 }
 
@@ -47,13 +47,13 @@ export async function removeAccount(): Promise<Refusal | null> {
     message: "You were signed out, so the account has not been deleted. Sign in again first.",
   };
   try {
-    const session = await currentSession();
-    if (!session) return signedOut;
-    await deleteAccount(session.token);
-    await forgetSession();
+    const login = await currentLogin();
+    if (!login) return signedOut;
+    await deleteAccount(login.token);
+    await forgetLogin();
     return null;
   } catch (error) {
     if (!isUnauthorized(error)) return refusalOf(error);
-    return forgetSession().then(() => signedOut, refusalOf);
+    return forgetLogin().then(() => signedOut, refusalOf);
   }
 }

@@ -18,7 +18,7 @@ import { definePreference } from "./preferences";
 import { usePremium } from "./premium";
 import { useProfile } from "./profile";
 import { completeOnboarding } from "./profileEdits";
-import { storeSession } from "./session";
+import { storeLogin } from "./login";
 import { useWorkout } from "./workout";
 
 const phone = vi.hoisted(() => ({ saved: "", picked: null, keychain: new Map() }));
@@ -78,7 +78,7 @@ beforeEach(async () => {
   vi.setSystemTime("2027-01-04T09:00:00");
   await freshApp();
   await recordEntitlement("store", PREMIUM);
-  await storeSession({ email: "lifter@example.com", token: "secret-token" });
+  await storeLogin({ email: "lifter@example.com", token: "secret-token" });
   await completeOnboarding({ ...ANSWERS, cardioType: "bike" });
   await motto.set(`“Ünder” 💪 '); DROP TABLE cycles; --`);
   for (const pounds of [25, 137.5, 61.25]) await trainNextSession(weightOf(pounds, "lb"));

@@ -9,7 +9,7 @@ import { noteBackup } from "./backupReminder";
 import { setHealthSync } from "./health";
 import { useProfile } from "./profile";
 import { prepareRepair } from "./recovery";
-import { dropReplacement, prepareReplacement, putInPlace, type Replacement } from "./replacement";
+import { dropReplacement, prepareReplacement, putInPlace, type ReplacementData } from "./replacement";
 
 /** Several times what ten years of training fill, and little enough for a phone to hold in memory. */
 const LARGEST_MB = 100;
@@ -25,7 +25,7 @@ const FAULTS: Record<BackupFault | "oversized" | "unreadable" | "unsound" | "emp
   empty: "holds no plan and no workouts.",
 };
 
-export interface ChosenBackup extends Replacement {
+export interface ChosenBackup extends ReplacementData {
   fileName: string;
   savedOn: LocalDate;
 }

@@ -8,7 +8,7 @@ import * as planTables from "@/db/schema/plan";
 import { profiles } from "@/db/schema/profile";
 import { rehearseLaunch, useHydration } from "./hydrate";
 import { useLog } from "./log";
-import { prepareReplacement, type Replacement } from "./replacement";
+import { prepareReplacement, type ReplacementData } from "./replacement";
 
 /** Long enough for a launch or a Summary to have drawn. */
 const CHECK_DELAY_MS = 3000;
@@ -42,7 +42,7 @@ const withTables = (data: PersonalData, names: string[], from: PersonalData | nu
 });
 
 /** The most that opens of what can be read, with the gaps filled from the safety copy. Null when that is nothing. */
-export async function prepareRepair(): Promise<Replacement | null> {
+export async function prepareRepair(): Promise<ReplacementData | null> {
   const [live, copy] = await readWithCopy(
     async (db, copyDb) => [await salvage(db), await salvage(copyDb)] as const,
   );

@@ -8,12 +8,12 @@ import { stage } from "@/db/staging";
 import { readStores, rehearseLaunch, startOver } from "./hydrate";
 
 /** Data that has been proved to open, and waits in memory to take the place of what is stored. */
-export interface Replacement extends Contents {
+export interface ReplacementData extends Contents {
   staged: Connection;
 }
 
 /** Changes nothing. Rejects if the app could not run on the data. */
-export async function prepareReplacement(data: PersonalData, isSalvaged = false): Promise<Replacement> {
+export async function prepareReplacement(data: PersonalData, isSalvaged = false): Promise<ReplacementData> {
   const staged = await stage(data, isSalvaged);
   try {
     const contents = await checkSoundness(staged.db);
@@ -28,10 +28,10 @@ export async function prepareReplacement(data: PersonalData, isSalvaged = false)
 }
 
 /** Frees its memory. */
-export const dropReplacement = ({ staged }: Replacement): void => void staged.close().catch(console.warn);
+export const dropReplacement = ({ staged }: ReplacementData): void => void staged.close().catch(console.warn);
 
 /** What the store and the backend said of Premium stays, as far as it can be read. */
-export async function putInPlace(replacement: Replacement): Promise<void> {
+export async function putInPlace(replacement: ReplacementData): Promise<void> {
   await replaceDatabase(replacement.staged, async (transaction, old) => {
     await saveEntitlements(transaction.db, await loadEntitlements(old).catch(() => []));
     await readStores(transaction);

@@ -6,7 +6,7 @@ import { storeBilling as store } from "../../modules/store-billing";
 import { removeAccount, signIn, signOut } from "./account";
 import { hydrateStores } from "./hydrate";
 import { usePremium } from "./premium";
-import { forgetSession, useSession } from "./session";
+import { forgetLogin, useLogin } from "./login";
 import { deliverSignOuts } from "./signOuts";
 import { purchase, refreshEntitlement, restorePurchases } from "./subscription";
 import { useToast } from "./toast";
@@ -34,7 +34,7 @@ const HELD = { premium: true, productId: "premium_monthly", expiresAt: "2027-02-
 const UNAUTHORIZED = [401, { code: "unauthorized", message: "Sign in again." }];
 
 const isPremium = () => usePremium.getState().isPremium;
-const isSignedIn = () => useSession.getState().session !== null;
+const isSignedIn = () => useLogin.getState().login !== null;
 const answer = (route, reply) => (phone.backend.routes[route] = () => reply);
 const proofsSent = () =>
   phone.backend.requests.filter(({ route }) => route === "POST /entitlement").map(({ sent }) => sent);
@@ -52,7 +52,7 @@ beforeEach(async () => {
   store.owned = [];
   await freshApp();
   phone.keychain.clear();
-  await forgetSession();
+  await forgetLogin();
   phone.backend.requests = [];
   phone.backend.routes = {
     "POST /auth/sign-in": () => [200, { token: "secret" }],
@@ -205,11 +205,11 @@ test("a purchase that moved out is reported, and comes back by Restore but not b
   answer("GET /entitlement", [200, { ...NO_ENTITLEMENT, move: moved("out") }]);
   answer("POST /entitlement", [200, { ...HELD, move: moved("in") }]);
   await signIn(CREDENTIALS);
-  expect([useSession.getState().move, proofsSent(), isPremium()]).toEqual([moved("out"), [], true]);
+  expect([useLogin.getState().move, proofsSent(), isPremium()]).toEqual([moved("out"), [], true]);
   await restorePurchases();
-  await vi.waitFor(() => expect(useSession.getState().move).toEqual(moved("in")), 60_000);
+  await vi.waitFor(() => expect(useLogin.getState().move).toEqual(moved("in")), 60_000);
   await signOut();
-  expect(useSession.getState().move).toBeUndefined();
+  expect(useLogin.getState().move).toBeUndefined();
 });
 
 test("an answer that arrives after signing out is dropped", async () => {

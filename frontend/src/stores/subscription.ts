@@ -5,7 +5,7 @@ import { billing } from "@/services/billing";
 import type { BillingFailure, BillingResult, StoreEntitlement } from "@/services/billingService";
 import { isConnected } from "@/services/connection";
 import { ageEntitlements, recordEntitlement } from "./entitlements";
-import { currentSession, forgetSession, useSession } from "./session";
+import { currentLogin, forgetLogin, useLogin } from "./login";
 import { showToast } from "./toast";
 
 type PurchaseOutcome = "premium" | "pending" | "suspended" | BillingFailure["error"];
@@ -41,25 +41,25 @@ async function askBackend(
   purchase: StoreEntitlement | null,
   { isAskedFor = false } = {},
 ): Promise<Entitlement | null | undefined> {
-  const session = await currentSession();
-  if (!session) return undefined;
-  const isStillSignedIn = () => useSession.getState().session === session;
+  const login = await currentLogin();
+  if (!login) return undefined;
+  const isStillSignedIn = () => useLogin.getState().login === login;
   try {
-    const held = await getEntitlement(session.token);
+    const held = await getEntitlement(login.token);
     const mayClaim = isAskedFor || held.move?.direction !== "out";
     const answer =
       purchase?.proof && mayClaim && !covers(held, purchase)
-        ? await postProof(session.token, purchase.proof).catch(() => held)
+        ? await postProof(login.token, purchase.proof).catch(() => held)
         : held;
     if (!isStillSignedIn()) return undefined;
-    useSession.setState({ move: answer.move });
+    useLogin.setState({ move: answer.move });
     await recordEntitlement("backend", answer);
     return answer;
   } catch (error) {
     if (!(error instanceof RequestFailed)) throw error;
     if (!isUnauthorized(error)) return null;
     if (isStillSignedIn()) {
-      await forgetSession();
+      await forgetLogin();
       showToast("You have been signed out. You can sign in again in Settings.");
     }
     return undefined;
@@ -81,7 +81,7 @@ export async function refreshEntitlement(): Promise<void> {
   try {
     // Offline, both stores answer from a cache of their own, which is no check.
     if (await isConnected()) await askBackend(await askStore());
-    else await currentSession();
+    else await currentLogin();
   } finally {
     await ageEntitlements();
   }

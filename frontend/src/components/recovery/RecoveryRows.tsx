@@ -4,14 +4,14 @@ import { counted } from "@/constants/labels";
 import { attempt } from "@/stores/attempt";
 import { saveReadableData, startAfresh } from "@/stores/backup";
 import { prepareRepair } from "@/stores/recovery";
-import { dropReplacement, putInPlace, type Replacement } from "@/stores/replacement";
+import { dropReplacement, putInPlace, type ReplacementData } from "@/stores/replacement";
 import { showToast } from "@/stores/toast";
 import { fullDate } from "@/utils/dateLabels";
 import { useRestoreBackup } from "./useRestoreBackup";
 
 const NOTHING_READABLE = "Nothing could be read. Restore a backup, or start afresh.";
 
-function describe({ workouts, lastWorkout, hasPlan }: Replacement): string {
+function describe({ workouts, lastWorkout, hasPlan }: ReplacementData): string {
   const history = `${counted(workouts, "workout")}${lastWorkout ? `, the last on ${fullDate(lastWorkout)}` : ""}`;
   return hasPlan
     ? `You keep your plan and ${history}.`
@@ -21,7 +21,7 @@ function describe({ workouts, lastWorkout, hasPlan }: Replacement): string {
 /** The ways out when the stored data is, or may be, at fault. */
 export function RecoveryRows() {
   const restore = useRestoreBackup(true);
-  const [question, setQuestion] = useState<Replacement | "afresh" | null>(null);
+  const [question, setQuestion] = useState<ReplacementData | "afresh" | null>(null);
 
   async function findRepair() {
     const repair = await prepareRepair();

@@ -12,7 +12,7 @@ import type { PremiumFeature } from "@/stores/gate";
 import { openLink } from "@/stores/links";
 import { useNetwork } from "@/stores/network";
 import { usePremium } from "@/stores/premium";
-import { useSession } from "@/stores/session";
+import { useLogin } from "@/stores/login";
 import { loadProducts, purchase, refreshEntitlement } from "@/stores/subscription";
 import { showToast } from "@/stores/toast";
 import { PlanChoice, priceLine } from "./PlanChoice";
@@ -46,7 +46,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ feature?: PremiumFe
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isPremium = usePremium((premium) => premium.isPremium);
-  const isSignedIn = useSession(({ session }) => session !== null);
+  const isSignedIn = useLogin(({ login }) => login !== null);
   const { products, reload } = useProducts();
   const [choice, setChoice] = useState<ProductId | null>(null);
   const [isBuying, setBuying] = useState(false);

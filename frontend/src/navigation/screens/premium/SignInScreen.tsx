@@ -5,7 +5,7 @@ import type { TextInput } from "react-native";
 import * as v from "valibot";
 import { Button, IconButton, InlineError, Screen, Stack, Text, TextField } from "@/components/ui";
 import { signIn, signUp, type Refusal } from "@/stores/account";
-import { useSession } from "@/stores/session";
+import { useLogin } from "@/stores/login";
 import { showToast } from "@/stores/toast";
 
 const SIGN_IN = { title: "Sign in", schema: signInSchema, send: signIn, other: "Create an account" };
@@ -47,7 +47,7 @@ export function SignInScreen() {
     const refusal = await mode.send(parsed.output);
     setSending(false);
     if (refusal) return setRefusals([refusal]);
-    if (useSession.getState().session) showToast(`Signed in as ${parsed.output.email}.`);
+    if (useLogin.getState().login) showToast(`Signed in as ${parsed.output.email}.`);
     if (navigation.isFocused()) navigation.goBack();
   }
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { attempt } from "@/stores/attempt";
-import { useSession } from "@/stores/session";
+import { useLogin } from "@/stores/login";
 import { restorePurchases } from "@/stores/subscription";
 
 const NOTHING_FOUND = "No active subscription was found.";
@@ -18,7 +18,7 @@ export function useRestore(report: (message: string) => void) {
     await attempt(async () => {
       const outcome = await restorePurchases();
       if (outcome !== "none") report(MESSAGES[outcome]);
-      else if (useSession.getState().session) report(NOTHING_FOUND);
+      else if (useLogin.getState().login) report(NOTHING_FOUND);
       else report(`${NOTHING_FOUND} If you bought it on another phone, sign in.`);
     });
     setRestoring(false);

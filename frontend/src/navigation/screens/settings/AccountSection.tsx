@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Dialog, InlineError, Row, RowGroup } from "@/components/ui";
 import { removeAccount, signOut } from "@/stores/account";
 import { attempt } from "@/stores/attempt";
-import { useSession } from "@/stores/session";
+import { useLogin } from "@/stores/login";
 import { showToast } from "@/stores/toast";
 
 function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
@@ -37,7 +37,7 @@ function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
 
 export function AccountSection() {
   const navigation = useNavigation();
-  const email = useSession(({ session }) => session?.email);
+  const email = useLogin(({ login }) => login?.email);
   const [isAsking, setAsking] = useState(false);
   const section = { title: "Account", footer: "Optional. It only carries Premium to another phone." };
 

@@ -1,6 +1,6 @@
 import { doneSets, formatSet, type NextSet, type SetKind } from "@workout/engine/progression";
 import { isHeavier, weightOf, type Weight } from "@workout/engine/weights";
-import { isSuspiciousJump, type SetPlace, type WorkoutSet, type Entry } from "@workout/engine/workout";
+import { isSuspiciousJump, type SetPlace, type WorkoutSet, type ParsedSet } from "@workout/engine/workout";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import { JumpDialog } from "@/components/progression/JumpDialog";
@@ -12,7 +12,7 @@ import { send } from "../useOpenWorkout";
 
 interface Props extends Advised {
   place: SetPlace;
-  entry: Entry;
+  entry: ParsedSet;
   kind: SetKind;
   next: NextSet;
   /** The working sets before this one. */

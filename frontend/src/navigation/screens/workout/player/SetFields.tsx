@@ -3,7 +3,7 @@ import { REP_RANGES } from "@workout/engine/plan";
 import type { Unit } from "@workout/engine/profile";
 import { countOf, fieldLabels, MOST_REPS, rackAround } from "@workout/engine/progression";
 import { barbellFor, describePlates, loadAbove, loadBelow, type Weight } from "@workout/engine/weights";
-import { errorOf, type Draft, type Entry } from "@workout/engine/workout";
+import { errorOf, type SetInput, type ParsedSet } from "@workout/engine/workout";
 import type { ReactNode, Ref } from "react";
 import { View, type TextInput } from "react-native";
 import { Card, Row, Text } from "@/components/ui";
@@ -14,8 +14,8 @@ import { BigStepper } from "./BigStepper";
 interface Props {
   exercise: Exercise;
   unit: Unit;
-  entry: Entry;
-  onChange: (change: Partial<Draft>) => void;
+  entry: ParsedSet;
+  onChange: (change: Partial<SetInput>) => void;
   /** An empty field is no mistake until the trainee tries to log it. */
   flagsEmpty: boolean;
   repsAside?: string;
