@@ -65,8 +65,9 @@ export function replay(
       }));
       const bests = before?.bests ?? [];
       const adviceState = adviceStateAfter(exercise, before?.adviceState ?? null, { ...logged, sets });
-      const isLifted = doneSets(sets).length > 0;
-      const earns = isLifted && sessionId !== null && adviceState && hasOutgrown(exercise, adviceState);
+      // Warm-ups alone leave the state as it was, with whatever an earlier session earned.
+      const isJudged = adviceState !== before?.adviceState;
+      const earns = isJudged && sessionId !== null && adviceState && hasOutgrown(exercise, adviceState);
       states.set(exerciseId, {
         version: REPLAY_VERSION,
         latest,
@@ -74,7 +75,7 @@ export function replay(
         bests: bestsAfter(exercise, bests, sets),
         outgrownIn: earns ? sessionId : (before?.outgrownIn ?? null),
       });
-      if (!isLifted) continue;
+      if (doneSets(sets).length === 0) continue;
       results.push({
         workoutId: id,
         exerciseId,

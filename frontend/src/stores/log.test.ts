@@ -186,6 +186,19 @@ test("a correction takes back the harder step that a typo earned, and leaves the
   expect(useWorkout.getState().open).toBe(open);
 });
 
+test("a step is not earned a second time by a warm-up alone", async () => {
+  const { id } = itemsOf(dueSession()).find(({ exerciseId }) => exerciseId === BENCH);
+  await swapPlanItem({ itemId: id, exerciseId: "push-up", scope: "cycle" });
+  await startWorkout();
+  await logSet(id, 1, { reps: 30, ...weightOf(0, "kg") });
+  await finishWorkout();
+  const [earning] = await loadWholeLog();
+  const later = structuredClone({ ...earning, id: "later", date: "2027-02-03", sessionId: "next cycle" });
+  later.exercises[0].sets[0].kind = "warm_up";
+  await changeLog({ save: [later] });
+  expect(useLog.getState().states.get("push-up").outgrownIn).toBe(earning.sessionId);
+});
+
 test("a custom exercise made in the same transaction gets history and advice", async () => {
   const id = customExerciseId("1");
   const custom = {
