@@ -1,6 +1,6 @@
 // What a gym keeps a plan from holding, and the cheap equipment that would mend it.
 import type { Equipment } from "../catalog";
-import { gearOf, PRESET_GEAR, type Profile } from "../profile";
+import { FOCUS_AREAS, gearOf, PRESET_GEAR, type Profile } from "../profile";
 import { withoutLineup, type DesignMemory } from "./design/memory";
 import { isMainLift, movesOf } from "./design/model";
 import { tagsOf } from "./design/tally";
@@ -40,9 +40,8 @@ const PROBLEMS: Partial<Record<GapTopic, string>> = {
 };
 
 function problemOf(topic: GapTopic): string {
-  const [area, isFocus] = topic.split("_focus");
-  if (isFocus !== undefined)
-    return `There are too few isolation moves for your ${area} focus to change every week.`;
+  const area = FOCUS_AREAS.find((focus) => topic === `${focus}_focus`);
+  if (area) return `There are too few isolation moves for your ${area} focus to change every week.`;
   const isSingular = topic === "chest" || topic === "back" || topic === "core";
   return (
     PROBLEMS[topic] ??
