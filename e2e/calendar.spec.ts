@@ -156,6 +156,17 @@ test("today's limits shorten the workout and split its pairs, and lapse overnigh
   await expect(page.getByText(/^Block 1 of \d · Set 2 of/)).toBeVisible();
 });
 
+test("a shortened workout that is under way has one length on Today and on Plan", async ({ page }) => {
+  await seedApp(page);
+  await tapButton(page, "Short on time");
+  await page.getByRole("radio", { name: /^25 minutes/ }).click();
+  await startWorkout(page);
+  await tapButton(page, "Minimise workout");
+  const minutes = parseInt(await page.getByText(/^\d+\smin$/).innerText());
+  await openTab(page, "Plan");
+  await expect(page.getByRole("button", { name: `In progress, ${minutes} min` })).toBeVisible();
+});
+
 test("the next phase can be picked", async ({ page }) => {
   await seedApp(page, { daysPerWeek: 2, premium: true, workouts: 7 });
   await openPlanRow(page, "Change next phase");

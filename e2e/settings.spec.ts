@@ -36,6 +36,32 @@ test("acceptance 12: Delete all data returns to onboarding with empty Progress",
   await expect(page.getByText("Premium is active")).toBeVisible();
 });
 
+test("a restore says that it replaces an open workout, and Delete all data takes one too", async ({
+  page,
+}) => {
+  const backup = await saveBackup(page);
+  const resume = page.getByText("Back to your workout");
+  async function leaveWorkoutOpen() {
+    await openTab(page, "Today");
+    await startWorkout(page);
+    await logSet(page);
+    await tapButton(page, "Minimise workout");
+  }
+  await leaveWorkoutOpen();
+  await pickBackup(page, "mine.json", backup);
+  await expect(page.getByRole("dialog")).toContainText("and the workout that is under way");
+  await tapButton(page, "Replace and restore");
+  await expect(page.getByText("Your backup is restored.")).toBeVisible();
+
+  await leaveWorkoutOpen();
+  await tapSetting(page, "Delete all data");
+  await expect(resume).toBeAttached();
+  await tapButton(page, "Delete everything");
+  await tapButton(page, "Look around first");
+  await openTab(page, "Settings");
+  await expect(resume).toBeHidden();
+});
+
 test("an edited answer rebuilds the sessions to come, and leaves the history alone", async ({ page }) => {
   await trainBriefly(page, { weight: 61.25 });
   const logged = await storedRows(page, "set_logs");

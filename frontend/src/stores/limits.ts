@@ -1,5 +1,5 @@
 import { localDateOf, type LocalDate } from "@workout/engine/dates";
-import { limitsSchema, NO_LIMITS, type Limits } from "@workout/engine/plan";
+import { limitsSchema, NO_LIMITS, type Limits, type PlanSession } from "@workout/engine/plan";
 import * as v from "valibot";
 import { now } from "@/services/clock";
 import { definePreference } from "./preferences";
@@ -16,6 +16,12 @@ const inForce = ({ date, limits }: ReturnType<typeof stored.get>, on: LocalDate)
 export const limitsOn = (date: LocalDate): Limits => inForce(stored.get(), date);
 
 export const useLimitsOn = (date: LocalDate): Limits => inForce(stored.useValue(), date);
+
+/** The limits that a session under way was started within. Any other is shown whole. */
+export function useLimitsStartedWith({ date, status }: Pick<PlanSession, "date" | "status">): Limits {
+  const limits = useLimitsOn(date);
+  return status === "in_progress" ? limits : NO_LIMITS;
+}
 
 export function limitToday(change: (limits: Limits) => Limits): Promise<void> {
   const date = localDateOf(now());

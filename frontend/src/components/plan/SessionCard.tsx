@@ -1,10 +1,11 @@
-import { estimatedMinutes, isOpen, itemsOf, type PlanSession, type Programme } from "@workout/engine/plan";
+import { isOpen, itemsOf, minutesWithin, type PlanSession, type Programme } from "@workout/engine/plan";
 import { ExerciseStill } from "@/components/ExerciseStill";
 import { Card, Icon, Stack, Text, Touchable, useIsCramped } from "@/components/ui";
 import { CARDIO_LABELS, counted, SESSION_KIND_LABELS } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
 import { useSessionThere } from "@/hooks/useVenue";
 import { exerciseOf } from "@/stores/customExercises";
+import { useLimitsStartedWith } from "@/stores/limits";
 import { useToday } from "@/stores/today";
 import { longDate, shortDate } from "@/utils/dateLabels";
 import { SessionBadge } from "./SessionBadge";
@@ -15,6 +16,7 @@ const LIFTS_SHOWN = 2;
 
 export function SessionCard({ programme, session: planned }: { programme: Programme; session: PlanSession }) {
   const session = useSessionThere(planned, programme);
+  const limits = useLimitsStartedWith(planned);
   const openSession = useOpenSession();
   const isCramped = useIsCramped();
   const isLocked = useGate().isSessionLocked(session);
@@ -25,7 +27,7 @@ export function SessionCard({ programme, session: planned }: { programme: Progra
     .flatMap(({ items }) => items.slice(0, 1))
     .map(({ exerciseId }) => exerciseOf(exerciseId));
   const size = [
-    `${estimatedMinutes(session, programme.cycle.phase, programme.memory.builtFor)} min`,
+    `${minutesWithin(session, limits, programme)} min`,
     counted(totalSets(session), "set"),
     ...(session.cardio ? [CARDIO_LABELS[session.cardio.type]] : []),
   ];

@@ -5,11 +5,13 @@ import { attempt } from "@/stores/attempt";
 import { chooseBackup, restoreBackup, type ChosenBackup } from "@/stores/backup";
 import { dropReplacement } from "@/stores/replacement";
 import { showToast } from "@/stores/toast";
+import { useWorkout } from "@/stores/workout";
 import { fullDate } from "@/utils/dateLabels";
 
 function describe({ fileName, savedOn, workouts, hasPlan }: ChosenBackup, replaces: boolean): string {
   const contents = `“${fileName}” was saved on ${fullDate(savedOn)} and holds ${counted(workouts, "workout")}${hasPlan ? "" : ", but no plan"}.`;
-  return replaces ? `${contents} It replaces the plan and history on this phone.` : contents;
+  const underWay = useWorkout.getState().open ? ", and the workout that is under way" : "";
+  return replaces ? `${contents} It replaces the plan and history on this phone${underWay}.` : contents;
 }
 
 /** `choose` has the trainee pick a backup. Render `dialog`, which asks before restoring it. */

@@ -1,11 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import {
-  isDeloadWeek,
-  minutesWithin,
-  NO_LIMITS,
-  type PlanSession,
-  type Programme,
-} from "@workout/engine/plan";
+import { isDeloadWeek, minutesWithin, type PlanSession, type Programme } from "@workout/engine/plan";
 import { useState } from "react";
 import { ElsewhereNotice } from "@/components/gyms/Elsewhere";
 import { DeloadNotice } from "@/components/plan/CycleNotices";
@@ -21,6 +15,7 @@ import { Button, ChipRow, EmptyState, Screen, Stack, Text } from "@/components/u
 import { SESSION_KIND_LABELS } from "@/constants/labels";
 import { useGate } from "@/hooks/useGate";
 import { useSessionThere } from "@/hooks/useVenue";
+import { useLimitsStartedWith } from "@/stores/limits";
 import { usePlan } from "@/stores/plan";
 import { useToday } from "@/stores/today";
 import { longDate } from "@/utils/dateLabels";
@@ -47,6 +42,7 @@ function Preview({ programme, session }: { programme: Programme; session: PlanSe
   const today = useToday((state) => state.today);
   const isLocked = useGate().isSessionLocked(session);
   const there = useSessionThere(session, programme);
+  const limits = useLimitsStartedWith(session);
   const [asking, setAsking] = useState<"move" | "skip" | null>(null);
   const close = () => setAsking(null);
   const canChange = session.status === "planned" && !isLocked;
@@ -81,7 +77,7 @@ function Preview({ programme, session }: { programme: Programme; session: PlanSe
       {session.status === "done" ? (
         <LoggedWorkoutLink date={session.date} />
       ) : (
-        <SessionMetrics session={there} minutes={minutesWithin(there, NO_LIMITS, programme)} />
+        <SessionMetrics session={there} minutes={minutesWithin(there, limits, programme)} />
       )}
       {canChange && (
         <ChipRow>

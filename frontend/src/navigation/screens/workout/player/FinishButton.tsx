@@ -31,7 +31,10 @@ export function FinishButton({ workout, variant }: { workout: WorkoutView; varia
       }
     : {
         title: `Finish with ${counted(setsLeft, "set")} left?`,
-        message: "What you logged is saved. An exercise with sets left does not go up in weight.",
+        message:
+          open.sessionId === null
+            ? "What you logged is saved."
+            : "What you logged is saved. An exercise of the plan with sets left does not go up in weight.",
         confirmTitle: "Finish now",
         onConfirm: finish,
       };
