@@ -88,8 +88,9 @@ export function replayLog(workouts: LifterLog, ratios: Ratios): Findings {
   }
 
   for (const { date, lifts } of workouts) {
-    const log = [...states.values()];
     for (const lift of lifts) {
+      // As in the player, the exercises done earlier today are in the log.
+      const log = [...states.values()];
       const { exercise, sets } = lift;
       const before = states.get(exercise.id)?.adviceState ?? null;
       const prescription = { ...RANGE, sets: sets.length, deload: false };

@@ -38,6 +38,8 @@ export interface Notes {
 }
 
 const HAIR = 1e-6;
+/** A drop that is midway between two loads takes the heavier. */
+const TO_THE_HEAVIER = 1e-3;
 const STEP = { kg: 2.5, lb: 5 };
 const BARS: Record<string, Record<Unit, number>> = {
   barbell: { kg: 20, lb: 45 },
@@ -178,13 +180,18 @@ export function advice(notes: Notes): { suggestion: number; load: number } | nul
     const heavier = loads.filter((one) => one > working + HAIR);
     load = nearest(heavier, suggestion)!;
     if (Math.max(load, suggestion) > working * 1.25 + HAIR) load = heavier[0];
+    else if (!isAssisted && ["machine", "cable"].includes(exercise.equipment[0])) {
+      const used = outings.map(({ weight }) => weight);
+      const beyond = heavier[heavier.indexOf(load) + 1];
+      if (!used.includes(load) && used.includes(beyond) && beyond <= working * 1.25 + HAIR) load = beyond;
+    }
     const repsNeeded = Math.min(phase.high + 8, 30 * (epley(load / working, phase.low) - 1));
     if (load > (working * 4) / 3 + HAIR && Math.min(...counts) < repsNeeded - HAIR) load = working;
   } else if (misses > 0 && misses % 2 === 0) {
     suggestion = isAssisted
       ? working - step
       : Math.max(nearestHalf(working * 0.9), barOf(exercise, unit) ?? 0);
-    load = suggestion < working ? lighterNear(working, suggestion) : working;
+    load = suggestion < working ? lighterNear(working, suggestion + TO_THE_HEAVIER) : working;
   }
 
   const share = daysOff >= 240 ? 0.7 : daysOff >= 56 ? 0.8 : daysOff >= 21 ? 0.9 : null;

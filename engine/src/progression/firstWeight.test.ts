@@ -37,6 +37,23 @@ it("is not carried away by one mistyped lift", () => {
   expect(kg("barbell-row", { others: withTypo })).toBeLessThan(kg("barbell-row", { others }) * 1.25);
 });
 
+it("goes more by a recent lift than a stale one, and by the same equipment", () => {
+  const on = (date, weight) => [session(weight, [10, 10], { date })];
+  const after = (bench, row) =>
+    kg("barbell-overhead-press", { others: { [BENCH]: on(bench, 120), "barbell-row": on(row, 50) } });
+  expect(after("2026-01-04", "2027-01-04")).toBeLessThan(after("2027-01-04", "2026-01-04"));
+  const beside = (cable, machine) =>
+    kg("cable-pushdown", {
+      others: { ...lifting(ROW, cable).others, ...lifting("machine-row", machine).others },
+    });
+  expect(beside(80, 40)).toBeGreaterThan(beside(40, 80));
+});
+
+it("is lighter for a trainee who starts lifts light", () => {
+  const from = (start) => kg(SQUAT, { others: { [BENCH]: [session(start, [10]), session(80, [10])] } });
+  expect(from(40)).toBeLessThan(from(80));
+});
+
 it("falls back on experience, gender and body mass", () => {
   const squat = (trainee) => kg(SQUAT, { trainee });
   expect(first(SQUAT).label).toMatch(/from your experience and size$/);

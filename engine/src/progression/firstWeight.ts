@@ -1,4 +1,5 @@
 import { isExerciseId, type Exercise, type Muscle } from "../catalog";
+import { daysBetween, laterOf, type LocalDate } from "../dates";
 import type { Profile, Unit } from "../profile";
 import { isHeavier, isOwnRack, loadAtLeast, nearestLoad, usesBar, type Rack, type Weight } from "../weights";
 import { basisOf } from "./adviceState";
@@ -35,23 +36,25 @@ const SAY = {
   sameHalf: 1,
   otherHalf: 0.3,
   freeWeight: 2,
-  profile: 6,
+  sameEquipment: 3,
+  profile: 3,
 };
+/** A lift last done this long before the latest has half its say. */
+const STALE_DAYS = 60;
+/** People start a new lift below their level: this far, in log units, towards the lightest they have used on another. */
+const PULL_OF_LIGHTEST = 0.3;
+/** The like allowance for the profile, which has no lightest set. */
+const PROFILE_START_SHARE = 0.9;
 /** No lift counts as further than this from the others, in log units: it may be a typo, or an odd machine. */
 const MOST_DISAGREEMENT = 0.4;
-/** The share of the estimate that is offered. A stack's numbers are the least sure, and a compound lift must be learned. */
-const CAUTION = { isolation: 0.86, compound: 0.76, stack: 0.7 };
+/** The share of the estimate that is offered. A stack's numbers are the least sure. */
+const CAUTION = { freeWeight: 0.82, stack: 0.77 };
 
 /** The short and fixed bars that most gyms keep beside the standard one. */
 const LIGHT_BARS: Record<Unit, Rack> = {
   kg: { unit: "kg", loads: [10, 15], step: null },
   lb: { unit: "lb", loads: [20, 30], step: null },
 };
-
-const cautionFor = (exercise: Exercise): number =>
-  isFreeWeight(exercise)
-    ? CAUTION[exercise.pattern === "isolation" ? "isolation" : "compound"]
-    : CAUTION.stack;
 
 const LOWER_BODY: readonly Muscle[] = [
   "glutes",
@@ -70,7 +73,7 @@ export const showsStrength = (exercise: Exercise): boolean =>
   !exercise.timed &&
   (exercise.loadType === "external" || liftsTheBody(exercise));
 
-function sayOf(source: Exercise, target: Exercise): number {
+function kinshipOf(source: Exercise, target: Exercise): number {
   const closeness =
     source.movement === target.movement
       ? SAY[kindOf(source) === kindOf(target) ? "sameKind" : "sameMovement"]
@@ -84,20 +87,27 @@ function sayOf(source: Exercise, target: Exercise): number {
 interface Evidence {
   source: Exercise | null;
   level: number;
+  /** The closest lift is the one that is named. */
+  kinship: number;
   say: number;
 }
 
 function evidenceIn(
   request: AdviceRequest,
   { exercise, adviceState }: LiftedExercise,
+  latest: LocalDate,
   ratios: Ratios,
 ): Evidence[] {
   const basis = basisOf(adviceState);
   if (!showsStrength(exercise) || basis.prescription?.deload) return [];
   const tenRepKg = estimatedMaxOf(exercise, basis, bodyMassOf(request)) / maxFactor(10);
   if (tenRepKg <= 0) return [];
-  const level = Math.log(tenRepKg / typicalShareOf(exercise, ratios));
-  return [{ source: exercise, level, say: sayOf(exercise, request.exercise) }];
+  const lightestKg = (exercise.loadType === "external" && adviceState.lightest?.weightKg) || tenRepKg;
+  const startKg = tenRepKg * (lightestKg / tenRepKg) ** PULL_OF_LIGHTEST;
+  const kinship = kinshipOf(exercise, request.exercise);
+  const equipment = exercise.equipment[0] === request.exercise.equipment[0] ? SAY.sameEquipment : 1;
+  const say = (kinship * equipment) / (1 + daysBetween(basis.date, latest) / STALE_DAYS);
+  return [{ source: exercise, level: Math.log(startKg / typicalShareOf(exercise, ratios)), kinship, say }];
 }
 
 function profileEvidence(request: AdviceRequest): Evidence {
@@ -105,7 +115,8 @@ function profileEvidence(request: AdviceRequest): Evidence {
   const share = BENCH_SHARES[experience] * GENDER_SHARES[gender][halfOf(request.exercise)];
   return {
     source: null,
-    level: Math.log(share * Math.min(bodyMassOf(request), MOST_BODY_MASS_KG)),
+    level: Math.log(PROFILE_START_SHARE * share * Math.min(bodyMassOf(request), MOST_BODY_MASS_KG)),
+    kinship: 0,
     say: SAY.profile,
   };
 }
@@ -139,15 +150,18 @@ export function firstWeightFor(
 ): (FirstWeight & { isTooHeavy: boolean }) | null {
   const { exercise, log, unit, date, workoutDates, ownEquipment = null } = request;
   if (exercise.loadType === "bodyweight") return null;
-  const lifts = log.flatMap((lifted) => evidenceIn(request, lifted, ratios));
+  const latest = log.reduce((day, { adviceState }) => laterOf(day, basisOf(adviceState).date), "");
+  const lifts = log.flatMap((lifted) => evidenceIn(request, lifted, latest, ratios));
   const evidence = [...lifts, profileEvidence(request)];
-  const { source } = evidence.reduce((best, one) => (one.source && one.say > best.say ? one : best));
+  const { source } = evidence.reduce((best, one) => (one.kinship > best.kinship ? one : best));
 
   const lastDone = log.find((lifted) => lifted.exercise === source)?.adviceState.last.date;
   const form = 1 - ((lastDone && easingOn(date, lastDone, workoutDates)?.percent) || 0) / 100;
   const maxKg = Math.exp(levelOf(evidence)) * typicalShareOf(exercise, ratios) * maxFactor(10) * form;
   // A heavy range is no place to guess, so it starts with the weight for ten.
-  const cautious = (maxKg / maxFactor(Math.max(10, middleOf(request)))) * cautionFor(exercise);
+  const cautious =
+    (maxKg / maxFactor(Math.max(10, middleOf(request)))) *
+    CAUTION[isFreeWeight(exercise) ? "freeWeight" : "stack"];
 
   const bodyMassKg = bodyMassOf(request);
   const kg = loggedKgFor(exercise, cautious, bodyMassKg);

@@ -42,6 +42,26 @@ describe("a real load", () => {
     expect([beside([24, 26]).field, beside([25, 30, 35]).field]).toEqual([22, 22.5]);
   });
 
+  it("passes over one guessed pin of a stack for a weight that was lifted, but no further and not on a bar", () => {
+    const back = (id, heaviest, weight) => adviceAfter(id, climb([heaviest, weight])).field;
+    expect(adviceAfter("lat-pulldown", climb([25, 20]))).toMatchObject({
+      shown: 22.5,
+      field: 25,
+      loadReason: "Load 25 kg: the next weight that you have used here.",
+      offered: ["Use 22.5 kg"],
+    });
+    expect([back("lat-pulldown", 20, 15), back("lat-pulldown", 50, 40), back(BENCH, 45, 40)]).toEqual([
+      17.5, 42.5, 42.5,
+    ]);
+  });
+
+  it("is the heavier where a drop is midway between two", () => {
+    expect(adviceAfter("lat-pulldown", [...climb([65, 70]), ...twoMisses(75)])).toMatchObject({
+      shown: 67.5,
+      field: 70,
+    });
+  });
+
   it("learns no step from a search for the weight", () => {
     const sets = [...felt("easy", setsOf(30, [8])), ...felt("easy", setsOf(40, [12])), ...setsOf(50, [12])];
     expect(
@@ -57,6 +77,8 @@ describe("a real load", () => {
   it("drops from the top set when only a back-off set was missed", () => {
     const backedOff = session([100, 80], [8, 6]);
     expect(adviceAfter(BENCH, [backedOff, backedOff])).toMatchObject({ shown: 72, field: 90 });
+    const between = session([90, 70], [8, 6]);
+    expect(adviceAfter(BENCH, [between, between]).field).toBe(82.5);
   });
 
   it("takes an ordinary step on a little added weight, since the body is the load", () => {

@@ -1,4 +1,4 @@
-import { isOwnRack, isSameWeight, type Weight } from "../weights";
+import { exactValue, isOwnRack, isSameWeight, loadAtLeast, usesStack, type Weight } from "../weights";
 import { easingOn } from "./breaks";
 import { countsAt, heaviestMissOf } from "./judge";
 import type { Lift } from "./lift";
@@ -35,6 +35,8 @@ export const BIG_STEP = 1.25 + 1e-9;
 const STEP_THAT_NEEDS_MORE_REPS = 4 / 3 + 1e-9;
 /** Epley's formula is timid about big steps, so it may ask for only this many reps past the range. */
 const MOST_REPS_TO_BUILD = 8;
+/** Added to a drop, so that midway between two loads it takes the heavier. */
+const TIE_BREAK_KG = 0.001;
 
 const nearestIsWhy = (lift: Lift, weight: Weight): Load => ({
   weight,
@@ -52,6 +54,14 @@ function sizeOf(lift: Lift, step: Weight): number {
   const { exercise, working } = lift;
   const isMeasurable = exercise.loadType === "external" ? working.weightKg > 0 : liftsTheBody(exercise);
   return isMeasurable ? hardnessOf(lift, step, working) : 1;
+}
+
+/** A stack's pins are a guess until they are lifted, so a step passes over one such guess for a sure one. */
+function surePinBeyond(lift: Lift, step: Weight): Weight | null {
+  const { exercise, adviceState, unit } = lift;
+  const wasLifted = ({ weightKg }: Weight) => adviceState.lifted[unit].includes(exactValue(weightKg, unit));
+  const beyond = usesStack(exercise) && !wasLifted(step) ? nextHarder(lift, step) : null;
+  return beyond && wasLifted(beyond) && sizeOf(lift, beyond) <= BIG_STEP ? beyond : null;
 }
 
 function stepUp(lift: Lift, suggested: Weight): Load {
@@ -74,8 +84,12 @@ function stepUp(lift: Lift, suggested: Weight): Load {
   }
 
   const nearest = withinDouble(lift, harderNear(lift, working, suggested.weightKg) ?? smallest, working);
-  if (Math.max(sizeOf(lift, suggested), sizeOf(lift, nearest)) <= BIG_STEP)
-    return nearestIsWhy(lift, nearest);
+  if (Math.max(sizeOf(lift, suggested), sizeOf(lift, nearest)) <= BIG_STEP) {
+    const sure = surePinBeyond(lift, nearest);
+    return sure
+      ? { weight: sure, why: "the next weight that you have used here" }
+      : nearestIsWhy(lift, nearest);
+  }
 
   const size = sizeOf(lift, smallest);
   const needed = Math.min(repsNeededFor(repLow, size), repHigh + MOST_REPS_TO_BUILD);
@@ -115,7 +129,10 @@ function stepDown(lift: Lift, suggested: Weight): Load {
   // The suggestion starts from the set that was missed, and a back-off set is no measure of the top one.
   const isBackOffMiss =
     exercise.loadType === "external" && missed !== null && isHarder(exercise, working, missed);
-  const lighter = easierNear(lift, working, isBackOffMiss ? working.weightKg * DROP_TO : suggested.weightKg);
+  const kg = isBackOffMiss
+    ? (loadAtLeast(lift.rack, working.weightKg * DROP_TO) ?? working).weightKg
+    : suggested.weightKg + TIE_BREAK_KG;
+  const lighter = easierNear(lift, working, kg);
   if (!lighter) return { weight: working, why: "there is no lighter weight" };
   return isBackOffMiss
     ? { weight: lighter, why: "only a back-off set fell short" }

@@ -117,6 +117,10 @@ describe("the effort tap", () => {
     expect(after("easy", [session(40, [10])])).toBe(45);
   });
 
+  it("moves a first session further on a stack", () => {
+    expect(fieldsAfter("lat-pulldown", [], felt("easy", setsOf(50, [10]))).weight).toBe(70);
+  });
+
   it("is asked after each set of a first session, and later after the last", () => {
     const [set] = setsOf(40, [10]);
     const asks = (history, isLast, options) => asksEffort(requestAfter(BENCH, history, options), set, isLast);

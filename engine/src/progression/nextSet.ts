@@ -1,4 +1,4 @@
-import { isSameWeight, type Weight } from "../weights";
+import { isSameWeight, usesStack, type Weight } from "../weights";
 import { liftOf } from "./lift";
 import { BIG_STEP, lastEffortOf } from "./load";
 import {
@@ -33,8 +33,15 @@ export interface NextSet {
 /** Under this share of the range's bottom, the weight moves without being asked. */
 const FAR_UNDER_SHARE = 0.7;
 const TOO_HARD_FACTOR = 0.87;
-/** A first weight is cautious, and two taps must make up for that. Once the weight is known, "too easy" means a little. */
-const TOO_EASY = { first: { factor: 1.3, most: 1.4 }, later: { factor: 1.1, most: BIG_STEP } };
+/**
+ * A first weight is cautious, and two taps must make up for that, the more so on a stack, where the guess is rougher
+ * and a short set is safe. Once the weight is known, "too easy" means a little.
+ */
+const TOO_EASY = {
+  first: { factor: 1.3, most: 1.4 },
+  firstOnStack: { factor: 1.4, most: 1.5 },
+  later: { factor: 1.1, most: BIG_STEP },
+};
 
 /** The weight that last time's shape, or else the set just done, leads to. */
 function following(loading: Loading, last: LoggedSet, planned?: ShapedSet, next?: ShapedSet): Weight {
@@ -84,7 +91,8 @@ function heavierAfter(loading: Loading, last: LoggedSet, goal: number): Move {
     last.effort === null && last.reps >= Math.max(goal, countOf(exercise, repHigh + FAR_OVER_REPS));
   // A deload is meant to feel easy.
   if (!(isEasy || isFarOver) || (deload && adviceState) || isUnloaded(exercise, last)) return null;
-  const { factor, most } = isEasy ? TOO_EASY[adviceState ? "later" : "first"] : { factor: 1, most: BIG_STEP };
+  const stage = adviceState ? "later" : usesStack(exercise) ? "firstOnStack" : "first";
+  const { factor, most } = isEasy ? TOO_EASY[stage] : { factor: 1, most: BIG_STEP };
   const weight = raisedBy(loading, last, Math.max(factorIntoRange(loading, last), factor), most);
   return (
     weight && {

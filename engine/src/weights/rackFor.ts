@@ -62,6 +62,10 @@ export function handWeightsOf({
   return loadType === "external" && (carrier === "dumbbell" || carrier === "kettlebell") ? carrier : null;
 }
 
+/** A machine or a cable, whose loads differ from one make to the next. */
+export const usesStack = ({ loadType, equipment: [carrier] }: Exercise): boolean =>
+  loadType === "external" && (carrier === "machine" || carrier === "cable");
+
 function barRack({ unit, bar, plates }: Barbell, own: OwnEquipment | null, seen: SeenWeights): Rack {
   const { lightest } = seen;
   const lifted = lightest && (lightest.unit === unit ? exactValue : roundedValue)(lightest.weightKg, unit);
