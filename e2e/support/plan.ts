@@ -1,12 +1,13 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import { tapButton } from "./onboarding";
+import { labelsOf } from "./reading";
 import { openTab } from "./test";
 
 export const headline = (page: Page, name: string) => page.getByRole("heading", { name, exact: true });
 
 const namesOf = async (controls: Locator) => {
   await expect(controls.first()).toBeVisible();
-  return controls.evaluateAll((all) => all.map((control) => control.getAttribute("aria-label") ?? ""));
+  return labelsOf(controls);
 };
 
 export const exerciseRows = (page: Page) =>

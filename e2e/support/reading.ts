@@ -5,8 +5,14 @@ import { expect } from "./test";
 export const shown = (page: Page, text: string | RegExp, options?: { exact: boolean }) =>
   page.getByText(text, options).and(page.locator(":not([aria-hidden=true] *):visible"));
 
-export const labelsOf = (controls: Locator) =>
-  controls.evaluateAll((all) => all.map((one) => one.ariaLabel!));
+/** A long list draws its first rows a moment before the rest. */
+export const expectListsWhole = (page: Page) =>
+  expect(page.locator("[aria-busy=true]:not([role])")).toHaveCount(0);
+
+export async function labelsOf(controls: Locator) {
+  await expectListsWhole(controls.page());
+  return controls.evaluateAll((all) => all.map((one) => one.ariaLabel!));
+}
 
 /** The figure over a label, which is given in the plural. */
 export const metric = (page: Page, label: string) =>

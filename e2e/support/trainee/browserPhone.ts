@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { exerciseNamed } from "../catalog";
 import { tapButton } from "../onboarding";
 import { exerciseRows } from "../plan";
-import { expectMetric, labelsOf, metric, shown } from "../reading";
+import { expectListsWhole, expectMetric, labelsOf, metric, shown } from "../reading";
 import { expect, openTab } from "../test";
 import { expectSetsLogged, finishWorkout, logButton, repsField, startWorkout, weightField } from "../workout";
 import { dayAndMonth, longDay } from "./days";
@@ -21,6 +21,7 @@ function itemIn(row: string): Item {
 }
 
 async function readSummary(page: Page): Promise<Summary> {
+  await expectListsWhole(page);
   const nextTime: Summary["nextTime"] = {};
   for (const card of await page.getByRole("group", { name: /^Next time: / }).all()) {
     const name = (await card.getAttribute("aria-label"))!.replace("Next time: ", "");
@@ -92,6 +93,7 @@ export const browserPhone = (page: Page): Phone => ({
   async readToday(phase, weekNo) {
     await expect(shown(page, `${phase} · Week ${weekNo} of 4`)).toBeVisible();
     await expect(exerciseRows(page).first()).toBeVisible();
+    await expectListsWhole(page);
     const blocks: Item[][] = [];
     for (const block of await page.getByRole("group", { name: /^Block \d/ }).all())
       blocks.push((await labelsOf(block.getByRole("button", { name: /, \d+ × / }))).map(itemIn));

@@ -27,7 +27,7 @@ export function SessionBlocks({ programme, session, trained }: Props) {
   const blocks = useFirstThenAll(trained.blocks, BLOCKS_IN_SIGHT);
 
   return (
-    <Stack gap="gutter">
+    <Stack gap="gutter" aria-busy={blocks.length < trained.blocks.length}>
       {blocks.map(({ items }, at) => (
         <Block
           key={at}

@@ -5,7 +5,16 @@ import { gearOf } from "@workout/engine/profile";
 import { alternativesFor, NO_ALTERNATIVE, obstacleTo } from "@workout/engine/swaps";
 import { useMemo, useState } from "react";
 import { Segments } from "@/components/plan/Segments";
-import { Button, EmptyState, Row, RowGroup, Sheet, useFirstThenAll, useIsCramped } from "@/components/ui";
+import {
+  Button,
+  EmptyState,
+  Row,
+  RowGroup,
+  Sheet,
+  Stack,
+  useFirstThenAll,
+  useIsCramped,
+} from "@/components/ui";
 import { MUSCLE_LABELS } from "@/constants/labels";
 import { useSessionThere, useVenue } from "@/hooks/useVenue";
 import { haptics } from "@/services/haptics";
@@ -135,18 +144,22 @@ function Alternatives({ programme, session, itemId, onClose }: AlternativesProps
         </RowGroup>
       )}
       {alternatives.length > 0 ? (
-        <RowGroup>
-          {listed.map((alternative) => (
-            <AlternativeRow
-              key={alternative.exercise.id}
-              alternative={alternative}
-              range={item}
-              session={session}
-              onPick={() => swapTo(alternative.exercise)}
-              onInspect={() => navigation.navigate("ExerciseDetail", { exerciseId: alternative.exercise.id })}
-            />
-          ))}
-        </RowGroup>
+        <Stack aria-busy={listed.length < alternatives.length}>
+          <RowGroup>
+            {listed.map((alternative) => (
+              <AlternativeRow
+                key={alternative.exercise.id}
+                alternative={alternative}
+                range={item}
+                session={session}
+                onPick={() => swapTo(alternative.exercise)}
+                onInspect={() =>
+                  navigation.navigate("ExerciseDetail", { exerciseId: alternative.exercise.id })
+                }
+              />
+            ))}
+          </RowGroup>
+        </Stack>
       ) : (
         <EmptyState
           icon="repeat"

@@ -12,7 +12,7 @@ export function LaterIfCovered({ children }: { children: ReactNode }): ReactNode
   return useIsFocused() ? children : late;
 }
 
-/** The first `count` of a list for the first frame, and all of it just after. */
+/** The first `count` of a list for the first frame, and all of it just after. Mark it `aria-busy` in between. */
 export function useFirstThenAll<Item>(items: readonly Item[], count: number): readonly Item[] {
   return useDeferredValue(true, false) ? items : items.slice(0, count);
 }

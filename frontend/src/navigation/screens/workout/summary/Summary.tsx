@@ -116,9 +116,11 @@ export function Summary({ summary }: { summary: WorkoutSummary }) {
               for its rep range.
             </Text>
           )}
-          {advised.map(({ exerciseId }) => (
-            <NextTimeCard key={exerciseId} exerciseId={exerciseId} />
-          ))}
+          <Stack aria-busy={advised.length < results.length}>
+            {advised.map(({ exerciseId }) => (
+              <NextTimeCard key={exerciseId} exerciseId={exerciseId} />
+            ))}
+          </Stack>
         </Section>
       )}
     </Screen>
