@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { doubleTap, limitFileWrites } from "./support/faults";
+import { openExercise } from "./support/library";
 import { answerQuestions, tapButton } from "./support/onboarding";
 import { buyPremium } from "./support/premium";
 import { seedApp } from "./support/seed";
@@ -65,8 +66,8 @@ test("killed between the file writes of Finish, the workout is either still open
   expect(await storedRows(page, "workout_records")).toMatchObject([{ volume_kg: 600 }]);
   expect(await storedRows(page, "set_logs")).toHaveLength(1);
   expect(await storedRows(page, "open_workouts")).toEqual([]);
-  await openTab(page, "Progress");
-  await expect(page.getByText("Train it again to see a trend")).toBeVisible();
+  await openExercise(page, "Barbell Back Squat");
+  await expect(page.getByRole("button", { name: /^10 at 60 kg, / })).toBeVisible();
 });
 
 test("double taps on Start my plan, Purchase, Skip, Start, Log and Finish each act once", async ({

@@ -80,7 +80,7 @@ export function advise(request: AdviceRequest): Advice {
   return {
     action: suggestion.action,
     weight: suggestion.weight,
-    reason: `${sets}${adviceState.beforeDeload ? ", before the deload" : ""}: ${suggestion.because}.`,
+    reason: `${sets}${adviceState.beforeDeload ? ", before your light session" : ""}: ${suggestion.because}.`,
     load: load.weight,
     move: moveTo(lift, load.weight),
     loadReason: isSameWeight(load.weight, suggestion.weight)

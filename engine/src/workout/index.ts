@@ -6,6 +6,7 @@ export * from "./form";
 export * from "./hold";
 export * from "./intervals";
 export * from "./logSoFar";
+export * from "./lightRack";
 export * from "./openWorkout";
 export * from "./progress";
 export * from "./reducer";

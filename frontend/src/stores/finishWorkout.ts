@@ -1,10 +1,12 @@
 import { finishSession, type Programme } from "@workout/engine/plan";
-import { workoutAfter, workoutsOf } from "@workout/engine/workout";
+import { excusingLightRacks, workoutAfter, workoutsOf } from "@workout/engine/workout";
 import { randomUUID } from "expo-crypto";
 import { write, type Transaction } from "@/db/database";
 import { now } from "@/services/clock";
+import { exerciseOf } from "./customExercises";
+import { gymById } from "./gyms";
 import { syncHealth } from "./health";
-import { changeLogIn } from "./log";
+import { changeLogIn, stateOf } from "./log";
 import { changePlanIn, currentProgramme } from "./plan";
 import { currentProfile } from "./profile";
 import { discardWorkoutIn, storeWorkout, useWorkout } from "./workout";
@@ -19,8 +21,11 @@ async function finishIn(transaction: Transaction): Promise<void> {
   if (!stored) return;
   const time = now();
   const open = workoutAfter(stored, { type: "clockChecked" }, time);
-  const { bodyMassKg, healthSync } = currentProfile();
-  const save = workoutsOf(open, { now: time, bodyMassKg, newId: randomUUID });
+  const { bodyMassKg, healthSync, gymId } = currentProfile();
+  const visited = open.gymId === gymId ? undefined : gymById(open.gymId);
+  const save = workoutsOf(open, { now: time, bodyMassKg, newId: randomUUID }).map((workout) =>
+    visited ? excusingLightRacks(workout, visited.weights, exerciseOf, stateOf) : workout,
+  );
   if (save.length === 0) return discardWorkoutIn(transaction);
 
   const before = currentProgramme();

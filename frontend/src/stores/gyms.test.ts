@@ -18,7 +18,7 @@ import { changePlan, currentProgramme } from "./plan";
 import { currentProfile } from "./profile";
 import { completeOnboarding, editProfile } from "./profileEdits";
 import { swapPlanItem } from "./swaps";
-import { discardWorkout, startWorkout, startWorkoutOffPlan, useWorkout } from "./workout";
+import { changeWorkout, discardWorkout, startWorkout, startWorkoutOffPlan, useWorkout } from "./workout";
 
 const MONDAY = "2027-01-04";
 const HOTEL = ["dumbbell", "bench"];
@@ -49,6 +49,24 @@ beforeEach(async () => {
 afterEach(() => vi.useRealTimers());
 
 describe("somewhere else", () => {
+  test("a rack that stops short of the working weight does not lower it at home", async () => {
+    const press = { exerciseId: "dumbbell-bench-press", repLow: 8, repHigh: 12 };
+    async function pressOnce(kg, reps) {
+      vi.setSystemTime(`${dueSession().date}T09:00:00`);
+      await startWorkout();
+      const [{ id }] = inHand();
+      await changeWorkout({ type: "swapped", itemId: id, exerciseId: press.exerciseId });
+      await logSet(id, 1, { reps, ...weightOf(kg, "kg") });
+      await finishWorkout();
+    }
+    await pressOnce(32, 10);
+    await addHotel("week");
+    await editWeights(gymNamed("Hotel").id, (own) => ({ ...own, dumbbells: [10, 20] }));
+    await pressOnce(20, 20);
+    await endVisit();
+    expect(adviceOn(press, "2027-01-08").load).toEqual(weightOf(32, "kg"));
+  });
+
   test("a week in a hotel replaces only what does not fit, and leaves the plan exactly as it was", async () => {
     const before = plannedIds();
     const { calendar: _calendar, ...memory } = currentProgramme().memory;

@@ -1,14 +1,13 @@
 import { NO_ENTITLEMENT, type PurchaseMove } from "@workout/engine/account";
+import * as v from "valibot";
 import { create } from "zustand";
 import { secrets } from "@/services/secrets";
 import { recordEntitlement } from "./entitlements";
 
 const SECRET = "session";
 
-interface Login {
-  email: string;
-  token: string;
-}
+const loginSchema = v.object({ email: v.string(), token: v.string() });
+type Login = v.InferOutput<typeof loginSchema>;
 
 /** `login` is null while signed out. `move` is from the backend's last answer about that account. */
 export const useLogin = create<{ login: Login | null; move?: PurchaseMove }>(() => ({ login: null }));
@@ -18,7 +17,7 @@ let isLoaded = false;
 export async function currentLogin(): Promise<Login | null> {
   if (!isLoaded) {
     const stored = await secrets.get(SECRET);
-    if (!isLoaded) useLogin.setState({ login: stored ? (JSON.parse(stored) as Login) : null });
+    if (!isLoaded) useLogin.setState({ login: stored ? v.parse(loginSchema, JSON.parse(stored)) : null });
     isLoaded = true;
   }
   return useLogin.getState().login;
