@@ -159,7 +159,7 @@ for (const keeps of [false, true]) {
   test(`an earned harder exercise is announced, and ${keeps ? "Keep current turns it down" : "arrives with the next cycle"}`, async ({
     page,
   }) => {
-    await seedApp(page, { experience: "beginner", daysPerWeek: 2, premium: true });
+    await seedApp(page, { experience: "beginner", equipment: "free_weights", daysPerWeek: 2, premium: true });
     const [lift] = await exercisesShown(page);
     await topTheRange(page, lift!, 20);
     await skipAhead(page, 1);

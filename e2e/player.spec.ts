@@ -144,10 +144,11 @@ test.describe("in a workout", () => {
   test("a set that cannot be stored is not shown as done, and can be retried", async ({ page }) => {
     await weightField(page).fill("60");
     await expect(logButton(page)).toHaveText("Log 8 × 60 kg");
-    // The database lives in a worker: its next request fails.
+    // The database lives in a worker: the request that carries the set fails once.
     await page.evaluate(() => {
       const { postMessage } = Worker.prototype;
-      Worker.prototype.postMessage = () => {
+      Worker.prototype.postMessage = function (request) {
+        if (!JSON.stringify(request).includes("loggedAt")) return postMessage.call(this, request);
         Worker.prototype.postMessage = postMessage;
         throw new Error("The disk is full.");
       };

@@ -31,6 +31,13 @@ export function PremiumSection() {
       {granted && (
         <Row icon="check-circle" title="Premium is active" subtitle={details.filter(Boolean).join(", ")} />
       )}
+      {!granted && isUnconfirmed && (
+        <Row
+          icon="wifi-off"
+          title="Connect to confirm Premium"
+          subtitle="It is locked until your subscription has been checked."
+        />
+      )}
       {!granted && !isUnconfirmed && (
         <Row
           icon="unlock"

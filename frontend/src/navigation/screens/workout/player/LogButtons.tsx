@@ -52,9 +52,8 @@ export function LogButtons({
   }
 
   function log() {
-    if (!set) onInvalid();
-    else if (isJump(set)) setConfirming(true);
-    else void save();
+    if (!set) return onInvalid();
+    return isJump(set) ? setConfirming(true) : save();
   }
 
   const skip = () =>
