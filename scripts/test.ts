@@ -5,9 +5,9 @@ import { constants, setPriority } from "node:os";
 import { ROOT } from "./run";
 
 /** These run two at a time beside the build and then the browser. */
-const STAGES_ON_SOURCE = ["lint", "typecheck", "audit:plans", "test:phones"];
+const STAGES_ON_SOURCE = ["audit:plans", "lint", "typecheck", "test:phones", "test:engine"];
 /** These follow, and read the films and the web app that the build has made. */
-const STAGES_ON_BUILD = ["test:bundles", "test:unit", "test:postgres"];
+const STAGES_ON_BUILD = ["test:films", "test:bundles", "test:unit", "test:postgres"];
 
 const failed: string[] = [];
 const began = Date.now();

@@ -59,7 +59,9 @@ export function checkMotion(film: Film): Miss[] {
     checkMistake(film, fault, measure, { correct, faulty }, found);
     return found.misses.map((miss) => ({ ...miss, fault }));
   });
-  return [...findings.misses, ...inMistakes, ...checkActs(film, athletes)];
+  // A skeleton that is not a number leaves an act with no frames to check.
+  const isSolved = !findings.misses.some(({ check }) => check === "boneLength");
+  return [...findings.misses, ...inMistakes, ...(isSolved ? checkActs(film, athletes) : [])];
 }
 
 /** Where a film disagrees with its exercise. */

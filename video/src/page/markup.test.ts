@@ -19,7 +19,8 @@ describe("a film's page", () => {
 
   it("keeps the catalog's words as text", () => {
     const text = `</script><img src=x> "a" & b`;
-    const script = { ...scripts.get("barbell-back-squat"), name: text, setup: [text, text] };
+    const squat = scripts.get("barbell-back-squat");
+    const script = { ...squat, name: text, setup: squat.setup.map(() => text) };
     const page = pageOf(script, SHARED);
     expect(page).not.toContain("<img");
     expect(page).toContain("<p>&lt;/script&gt;&lt;img src=x&gt; &quot;a&quot; &amp; b</p>");

@@ -3,5 +3,5 @@ import { scriptOf, type Script } from "../film/script";
 import { filmOf } from "../films";
 
 /** By video id. */
-export const allScripts = (): Map<string, Script> =>
-  new Map(catalog.map((exercise) => [exercise.videoId, scriptOf(exercise, filmOf(exercise))]));
+export const allScripts = (exercises = catalog): Map<string, Script> =>
+  new Map(exercises.map((exercise) => [exercise.videoId, scriptOf(exercise, filmOf(exercise))]));
