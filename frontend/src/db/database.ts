@@ -37,9 +37,9 @@ export function watchForDamage(listener: () => void): void {
   onDamage = listener;
 }
 
-async function withCopy<Result>(use: (copy: Connection) => Promise<Result>): Promise<Result> {
+async function withCopy<Result>(work: (copy: Connection) => Promise<Result>): Promise<Result> {
   const copy = await connect(SAFETY_COPY);
-  return use(copy).finally(copy.close);
+  return work(copy).finally(copy.close);
 }
 
 async function writeCopy(source: Connection): Promise<void> {
@@ -52,6 +52,9 @@ async function writeCopy(source: Connection): Promise<void> {
 }
 
 const isEmpty = async ({ db }: Connection) => (await db.get<[number]>(sql`PRAGMA page_count`))[0] === 0;
+
+const logTotals = async ({ db }: Connection) =>
+  String(await db.get(sql`SELECT count(*), total(volume_kg), total(start) FROM workout_records`));
 
 export const openDatabase = (): Promise<void> =>
   queue(async () => {
@@ -92,16 +95,17 @@ export const readWithCopy = <Result>(query: (db: Db, copy: Db) => Promise<Result
 
 /**
  * Checks every page, and that `open` can read the data: SQLite does not look inside a long text. If all is sound,
- * renews the safety copy, always or only when there is none.
+ * renews the safety copy, always or only when its log is behind.
  */
 export const checkAndCopy = (
-  renewal: "always" | "if missing",
+  renewal: "always" | "if behind",
   open: (db: Db) => Promise<unknown>,
 ): Promise<void> =>
   enqueue(async () => {
     const [finding] = await live.db.get<[string]>(sql`PRAGMA quick_check(1)`);
     if (finding !== "ok") return onDamage();
-    if (renewal === "if missing" && !(await withCopy(isEmpty).catch(() => true))) return;
+    if (renewal === "if behind" && (await logTotals(live)) === (await withCopy(logTotals).catch(() => null)))
+      return;
     await live.transact(() => open(live.db));
     await writeCopy(live);
   });

@@ -125,6 +125,17 @@ describe("with no safety copy", () => {
   });
 });
 
+test("a launch renews the copy only when the log has moved on", async () => {
+  await open(healthy, copy);
+  const inCopy = (table) => disk.copy.exec(`SELECT count(*) FROM ${table}`)[0].values[0][0];
+  await editNote("dip", "Lean forwards");
+  await checkAndCopy("if behind", rehearseLaunch);
+  expect(inCopy("exercise_notes")).toBe(1);
+  await trainFor(1);
+  await checkAndCopy("if behind", rehearseLaunch);
+  expect(inCopy("workout_records")).toBe(WORKOUTS + 1);
+});
+
 test("a plan that no longer parses comes back from the copy", async () => {
   await open(await edited("UPDATE programmes SET memory = '{'"), copy);
   await repair();

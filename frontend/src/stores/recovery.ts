@@ -10,8 +10,8 @@ import { rehearseLaunch, useHydration } from "./hydrate";
 import { useLog } from "./log";
 import { prepareReplacement, type ReplacementData } from "./replacement";
 
-/** Long enough for a launch or a Summary to have drawn. */
-const CHECK_DELAY_MS = 3000;
+/** Every query waits for a check, so it keeps clear of a launch and of a run of corrections. */
+const CHECK_DELAY_MS = { "if behind": 3000, always: 20_000 };
 
 const PLAN: string[] = [...Object.values(planTables), openWorkouts].map(getTableName);
 const PROFILE: string = getTableName(profiles);
@@ -23,8 +23,8 @@ export const dismissDamage = (): void => useDamage.setState({ isNoticed: false }
 /** Checks the database soon after launch and after each change to the log, and keeps a copy of it while it is sound. */
 export function watchStorage(): void {
   const checkSoon = (renewal: Parameters<typeof checkAndCopy>[0]) =>
-    setTimeout(() => void checkAndCopy(renewal, rehearseLaunch).catch(console.warn), CHECK_DELAY_MS);
-  let timer = checkSoon("if missing");
+    setTimeout(() => void checkAndCopy(renewal, rehearseLaunch).catch(console.warn), CHECK_DELAY_MS[renewal]);
+  let timer = checkSoon("if behind");
   useLog.subscribe(() => {
     clearTimeout(timer);
     timer = checkSoon("always");
