@@ -204,7 +204,10 @@ test("a screen that fails to draw offers a backup and a reload, and the workout 
   });
   await expect(page.getByText("Something went wrong")).toBeVisible();
   await page.evaluate(() => void (String.prototype.padStart = window.realPadStart));
-  const [download] = await Promise.all([page.waitForEvent("download"), tapButton(page, "Save a backup")]);
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    page.getByRole("button", { name: /^Save what can be read/ }).click(),
+  ]);
   expect(download.suggestedFilename()).toBe("workout-plan-backup-2027-01-04.json");
   await tapButton(page, "Reload");
   await startWorkout(page);

@@ -62,7 +62,7 @@ test("an edit shows on Today, outlasts a reload and can be undone", async ({ pag
   await tapButton(page, "Add an exercise");
   await page.getByRole("textbox").fill("cable shrug");
   await button(page, /^Cable Shrug/).click();
-  await expect(page.getByText("Added to day 1")).toBeVisible();
+  await expect(page.getByText("Added to day 1", { exact: true })).toBeVisible();
   await page.reload();
   const edited = await rowsShown(page);
   expect([edited[0], edited.at(-1)]).toEqual([

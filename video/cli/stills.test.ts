@@ -15,8 +15,9 @@ describe("the stills, which `npm run films:stills` draws", () => {
     expect(files.map((name) => name.replace(".webp", "")).sort()).toEqual(ids);
   });
 
-  it("are all named in the phones' module", () => {
-    const named = [...text("index.ts").matchAll(/"(.+)": require\("\.\/\1\.webp"\)/g)];
+  it("are all named in the phones' modules", () => {
+    const modules = [...text("index.ts").matchAll(/\.\.\.(\w+)/g)].map(([, name]) => text(`${name}.ts`));
+    const named = [...modules.join("").matchAll(/"(.+)": require\("\.\/\1\.webp"\)/g)];
     expect(named.map(([, id]) => id).sort()).toEqual(ids);
   });
 

@@ -1,9 +1,9 @@
-/** Draws the small picture of each exercise that the app's lists show, and the module that names them. */
+/** Draws the small picture of each exercise that the app's lists show, and the modules that name them. */
 import { createHash } from "node:crypto";
 import { existsSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
-import { catalog } from "@workout/engine/catalog";
+import { catalog, PATTERNS } from "@workout/engine/catalog";
 import { BUILDS } from "@workout/engine/film";
 import sharp from "sharp";
 import { musclesOf } from "../src/athlete/tint";
@@ -44,12 +44,27 @@ function stillOf({ exercise, film }: Subject): Picture {
   };
 }
 
-const moduleFor = (ids: string[]) => `// Written by \`npm run films:stills\`.
-// prettier-ignore
-export const stills: Record<string, number | undefined> = {
-${ids.map((id) => `  "${id}": require("./${id}.webp"),`).join("\n")}
-};
-`;
+const NOTICE = "// Written by `npm run films:stills`.";
+const objectOf = (entries: string[]) => `{\n${entries.map((entry) => `  ${entry},\n`).join("")}};\n`;
+
+/** Metro bundles only the files that a module names: one module for each pattern, and an index of them. */
+function saveModules(): void {
+  for (const pattern of PATTERNS) {
+    const named = catalog
+      .filter((exercise) => exercise.pattern === pattern)
+      .map(({ id }) => `"${id}": require("./${id}.webp")`);
+    writeFileSync(
+      join(FOLDER, `${pattern}.ts`),
+      `${NOTICE}\n// prettier-ignore\nexport default ${objectOf(named)}`,
+    );
+  }
+  const imports = PATTERNS.map((pattern) => `import ${pattern} from "./${pattern}";\n`).join("");
+  const all = objectOf(PATTERNS.map((pattern) => `...${pattern}`));
+  writeFileSync(
+    join(FOLDER, "index.ts"),
+    `${NOTICE}\n${imports}\nexport const stills: Record<string, number | undefined> = ${all}`,
+  );
+}
 
 async function draw(subjects: Subject[]): Promise<void> {
   await inDarkroom(async (develop) => {
@@ -83,7 +98,7 @@ runCommand("npm run -s films:stills -- [video ids, families or all, to draw agai
   if (wanted.length > 0) await draw(wanted.map((exercise) => ({ exercise, film: filmOf(exercise) })));
 
   const ids = catalog.map(({ id }) => id);
-  writeFileSync(join(FOLDER, "index.ts"), moduleFor(ids));
+  saveModules();
   await saveSheet(ids);
   console.log(`Drew ${wanted.length} of ${ids.length} stills.`);
 });

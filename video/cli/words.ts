@@ -3,6 +3,7 @@ import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { catalog } from "@workout/engine/catalog";
 import { WAYS_OUT, type WaysOutTable } from "@workout/engine/film";
+import { format, resolveConfig } from "prettier";
 import { filmOf } from "../src/films";
 import { VIDEO_ROOT } from "../src/sources";
 
@@ -16,7 +17,8 @@ for (const exercise of catalog)
     else table[kind].push({ lines, exerciseIds: [exercise.id] });
   }
 
+const filepath = join(VIDEO_ROOT, "../engine/src/film/waysOutTable.json");
 writeFileSync(
-  join(VIDEO_ROOT, "../engine/src/film/waysOutTable.ts"),
-  `// Written by \`npm run films:words\`.\nexport default ${JSON.stringify(table, null, 2)};\n`,
+  filepath,
+  await format(JSON.stringify(table), { ...(await resolveConfig(filepath)), filepath }),
 );

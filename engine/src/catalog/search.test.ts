@@ -12,10 +12,12 @@ describe("searchExercises", () => {
   });
 
   it("finds every exercise at each key of its name and aliases", () => {
+    const found = new Map();
+    const idsOnce = (typed) => found.get(typed) ?? found.set(typed, ids(typed)).get(typed);
     const lost = catalog.flatMap(({ id, name, aliases }) =>
       [name, ...aliases]
         .flatMap((phrase) => [...phrase].map((_, end) => phrase.slice(0, end + 1)))
-        .filter((typed) => !ids(typed).includes(id)),
+        .filter((typed) => !idsOnce(typed).includes(id)),
     );
     expect(lost).toEqual([]);
   });

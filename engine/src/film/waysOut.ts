@@ -1,5 +1,5 @@
 /** The words of "Finish" and "If you get stuck". They are written with the films, and listed offline too. */
-import written from "./waysOutTable";
+import written from "./waysOutTable.json" with { type: "json" };
 
 export const WAYS_OUT = ["finish", "stuck"] as const;
 type WayOut = (typeof WAYS_OUT)[number];

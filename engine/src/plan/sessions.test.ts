@@ -1,9 +1,15 @@
-import { afterEach, describe, expect, it, vi } from "vitest";
+import { afterAll, afterEach, describe, expect, it, vi } from "vitest";
 import { abandonSession, nextSession, PlanError, regenerate, startSession } from ".";
 import { draftCycle } from "./draft";
 import { contextOf, finish, idsIn, on, planFor, plannedIds, train, trainSessions } from "./testing/plans";
 
+// The engine's test files share their modules, so this one takes its own.
+vi.hoisted(() => vi.resetModules());
 vi.mock("./draft", { spy: true });
+afterAll(() => {
+  vi.doUnmock("./draft");
+  vi.resetModules();
+});
 
 const refuse = () =>
   vi.mocked(draftCycle).mockImplementation(() => {
