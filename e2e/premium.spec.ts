@@ -69,7 +69,7 @@ test("offline, premium holds on day 7 and ends on day 8, whatever the clock says
   await moveDate(page, "+1 week", 7);
   await expect(active(page)).toBeVisible();
   await moveDate(page, "+1 day", 8);
-  await expect(page.getByText("Connect to confirm Premium")).toBeVisible();
+  await expect(page.getByRole("group", { name: /^Connect to confirm Premium/ })).toBeVisible();
   await expect(active(page)).toBeHidden();
 
   await inLocalMode(page, () => tapButton(page, "Real date"));

@@ -138,8 +138,12 @@ test("a restore is all there or not at all, whichever statement fails or is the 
   expect(after).not.toEqual(before);
   for (let skipped = 0; skipped < statements; skipped++) {
     await freshApp(file);
+    hideToast();
     failAfter(skipped);
     const isDone = await attempt(restore);
+    // Bringing the restored plan's dates up to today is a step of its own, with its own Retry.
+    if (isDone) useToast.getState().action?.onPress();
+    await read(async () => undefined);
     expect([personal(), useWorkout.getState().open]).toEqual(isDone ? after : before);
     await freshApp(file);
     await freshApp(await killAfter(skipped, restore));

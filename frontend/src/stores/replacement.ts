@@ -6,6 +6,7 @@ import { giveUpUnsynced } from "@/db/repositories/health";
 import { checkSoundness, type Contents } from "@/db/soundness";
 import { stage } from "@/db/staging";
 import { readStores, rehearseLaunch, startOver } from "./hydrate";
+import { usePremium } from "./premium";
 
 /** Data that has been proved to open, and waits in memory to take the place of what is stored. */
 export interface ReplacementData extends Contents {
@@ -30,10 +31,14 @@ export async function prepareReplacement(data: PersonalData, isSalvaged = false)
 /** Frees its memory. */
 export const dropReplacement = ({ staged }: ReplacementData): void => void staged.close().catch(console.warn);
 
-/** What the store and the backend said of Premium stays, as far as it can be read. */
+/** What the store and the backend said of Premium stays. Where that cannot be read, the answer in force does. */
 export async function putInPlace(replacement: ReplacementData): Promise<void> {
   await replaceDatabase(replacement.staged, async (transaction, old) => {
-    await saveEntitlements(transaction.db, await loadEntitlements(old).catch(() => []));
+    const { granted } = usePremium.getState();
+    await saveEntitlements(
+      transaction.db,
+      await loadEntitlements(old).catch(() => (granted ? [granted] : [])),
+    );
     await readStores(transaction);
   });
   dropReplacement(replacement);

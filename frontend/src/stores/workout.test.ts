@@ -27,6 +27,7 @@ import {
 } from "./workout";
 import { watchWorkoutAlerts } from "./workoutAlerts";
 
+vi.mock("react-native", () => ({ AppState: { addEventListener: () => undefined } }));
 vi.mock("@/services/restAlert", () => ({ scheduleAlerts: vi.fn() }));
 vi.mock("@/services/haptics", () => ({ haptics: { success: vi.fn() } }));
 vi.mock("./health", () => ({ syncHealth: async () => undefined }));
