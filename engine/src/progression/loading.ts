@@ -28,13 +28,14 @@ function sharedWeights({ exercise, unit, log }: AdviceRequest): number[] {
   if (!handWeights) return [];
   const byRack = sharedWeightsCache.get(log) ?? new Map<string, number[]>();
   const key = `${handWeights} ${unit}`;
-  const shared = byRack.get(key) ?? [
-    ...new Set(
-      log.flatMap((other) =>
-        handWeightsOf(other.exercise) === handWeights ? other.adviceState.lifted[unit] : [],
-      ),
-    ),
-  ];
+  const known = byRack.get(key);
+  if (known) return known;
+  const weights = new Set<number>();
+  for (const other of log) {
+    if (handWeightsOf(other.exercise) === handWeights)
+      for (const value of other.adviceState.lifted[unit]) weights.add(value);
+  }
+  const shared = [...weights];
   sharedWeightsCache.set(log, byRack.set(key, shared));
   return shared;
 }
