@@ -28,6 +28,7 @@ test("a double tap on Undo takes back one set, and on a stepper counts twice", a
   await startWorkout(page);
   for (let set = 0; set < 3; set++) await logSet(page);
   await doubleTap(button(page, "Undo last set"));
+  await expectSetsLogged(page, 2);
   // Writes take turns, so a second undo would have landed before this set.
   await logSet(page);
   await expectSetsLogged(page, 3);

@@ -25,7 +25,7 @@ const WEEKS = 5;
 const TRAINING_DAYS = [0, 2, 4];
 const MS_A_SET = 110_000;
 /** In the squat's film: the bottom of the rep that shows its first fault. */
-const DEEPEST_MISTAKE_SEC = 46;
+const DEEPEST_MISTAKE_SEC = 51.5;
 const FRAME = { width: 468, height: 1013, gap: 24, radius: 32 };
 
 type Shot = Record<(typeof SCHEMES)[number], Buffer>;
