@@ -148,6 +148,14 @@ test("a tab that is slow to start is not taken for a second one", async ({ page 
   await expect(button(page, "Build my plan")).toBeVisible();
 });
 
+test("a reload waits for the last page's database to let go of its files", async ({ page }) => {
+  await seedApp(page);
+  await page.workers()[0].evaluate("void setTimeout(() => { for (;;); })");
+  await page.reload();
+  await startWorkout(page);
+  await expectSetsLogged(page, 0);
+});
+
 test("a clock set back in a workout, and by days after it, leaves true times and a whole history", async ({
   page,
 }) => {
