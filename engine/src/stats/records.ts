@@ -23,8 +23,13 @@ export const personalRecordSchema = v.variant("kind", [
 
 export type PersonalRecord = v.InferOutput<typeof personalRecordSchema>;
 
+/** The same list if no set joins it, as is usual in a long history. */
 export function bestsAfter(exercise: Exercise, bests: Bests, sets: readonly LoggedSet[]): Bests {
-  const hardestFirst = [...bests, ...workingSets(sets)].sort((a, b) =>
+  const unmatched = workingSets(sets).filter(
+    (set) => !bests.some((best) => best.reps >= set.reps && !isHarder(exercise, set, best)),
+  );
+  if (unmatched.length === 0) return bests;
+  const hardestFirst = [...bests, ...unmatched].sort((a, b) =>
     isSameWeight(a, b) ? b.reps - a.reps : isHarder(exercise, a, b) ? -1 : 1,
   );
   const kept: Bests = [];
@@ -42,8 +47,9 @@ export function recordsIn(
   bodyMassKg: number | null,
 ): PersonalRecord[] {
   const [hardestBefore] = bests;
-  if (!hardestBefore) return [];
-  const newBests = bestsAfter(exercise, bests, sets).filter((set) => !bests.includes(set));
+  const after = bestsAfter(exercise, bests, sets);
+  if (!hardestBefore || after === bests) return [];
+  const newBests = after.filter((set) => !bests.includes(set));
   const records: PersonalRecord[] = [];
 
   const heavier = newBests.find((set) => isHarder(exercise, set, hardestBefore));

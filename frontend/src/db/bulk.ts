@@ -50,24 +50,28 @@ export function insertAll<Table extends SQLiteTable>(
   return insertRows(db, { name: getTableName(table), columns: columns.map(({ name }) => name), rows });
 }
 
-/** For thousands of rows, where drizzle's own select is too slow. `clauses` follow the table's name. */
-export async function selectAll<Table extends SQLiteTable>(
-  db: Db,
-  table: Table,
-  clauses: SQL,
-): Promise<Table["$inferSelect"][]> {
+/** JSON would round a real number to 15 digits, where `quote` keeps it exact. */
+const exactly = ({ name, column }: ReturnType<typeof columnsOf>[number]) =>
+  column.getSQLType() === "real" ? `json(nullif(quote("${name}"), 'NULL'))` : `"${name}"`;
+
+/** For thousands of rows, where drizzle's own select is too slow: they too travel as one JSON text. */
+export function packedRows<Table extends SQLiteTable>(table: Table, orderBy = "rowid") {
   const columns = columnsOf(table);
-  const rows = await db.values(
-    sql`SELECT ${columnList(columns.map(({ name }) => name))} FROM ${table} ${clauses}`,
+  const all = sql.raw(
+    `SELECT json_group_array(json_array(${columns.map(exactly).join()}) ORDER BY ${orderBy}) FROM ${getTableName(table)}`,
   );
-  return rows.map((cells) => {
-    const row: Record<string, unknown> = {};
-    columns.forEach(({ key, column }, index) => {
-      const cell = cells[index];
-      row[key] = cell === null ? null : column.mapFromDriverValue(cell);
-    });
-    return row;
-  });
+  return {
+    where: (condition: SQL = sql`true`): SQL => sql`(${all} WHERE ${condition})`,
+    unpack: (text: string): Table["$inferSelect"][] =>
+      (JSON.parse(text) as unknown[][]).map((cells) => {
+        const row: Record<string, unknown> = {};
+        columns.forEach(({ key, column }, index) => {
+          const cell = cells[index];
+          row[key] = cell === null ? null : column.mapFromDriverValue(cell);
+        });
+        return row;
+      }),
+  };
 }
 
 /** `IN`, for a list of any length. */

@@ -21,6 +21,8 @@ export const lookupWith = (customs: CustomExercise[]) => {
 export const exerciseOf = (id: string): Exercise =>
   useCustomExercises.getState()[id]?.exercise ?? exerciseById(id);
 
+export const useExercise = (id: string): Exercise => useCustomExercises(() => exerciseOf(id));
+
 export async function hydrateCustomExercises({ db, afterCommit }: Transaction): Promise<void> {
   const customs = await loadCustomExercises(db);
   afterCommit(() => useCustomExercises.setState(byId(customs), true));

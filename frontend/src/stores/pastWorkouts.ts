@@ -14,11 +14,11 @@ import { countOf } from "@workout/engine/progression";
 import { formOf, type ExerciseForm, type WorkoutForm } from "@workout/engine/workout";
 import { setHours } from "date-fns/setHours";
 import { randomUUID } from "expo-crypto";
-import { write } from "@/db/database";
+import { read, write } from "@/db/database";
 import { adviceOn } from "./advice";
 import { exerciseOf } from "./customExercises";
 import { sessionIn, venueOn } from "./gyms";
-import { changeLogIn } from "./log";
+import { changeLog, changeLogIn } from "./log";
 import { changePlanIn, currentProgramme, storeProgramme } from "./plan";
 import { currentProfile, useProfile } from "./profile";
 import { loadWorkout } from "./progress";
@@ -77,6 +77,10 @@ export async function loadForm({ workoutId, sessionId }: EditTarget) {
   const form = sessionId ? formOfSession(sessionId) : formOf(blankWorkout(yesterday, USUAL_MINUTES));
   return form && { record, form };
 }
+
+/** Resolves once the screens that follow the log have read it again. */
+export const correctWorkout = (workout: Workout): Promise<void> =>
+  changeLog({ save: [workout] }).then(() => read(() => Promise.resolve()));
 
 /** Adds a workout that was done but not logged. If it was the plan's next session, that is then done too. */
 export const addPastWorkout = (workout: Workout): Promise<void> =>

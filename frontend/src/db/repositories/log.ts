@@ -1,6 +1,6 @@
 import type { LoggedCardio, LoggedExercise, SetLog, Workout } from "@workout/engine/log";
-import { max, sql, type SQL } from "drizzle-orm";
-import { insertAll, isAmong, selectAll } from "../bulk";
+import { and, max, sql, type SQL } from "drizzle-orm";
+import { insertAll, isAmong, packedRows } from "../bulk";
 import type { Db } from "../database";
 import { setLogs, workoutExercises, workoutRecords } from "../schema/log";
 
@@ -21,26 +21,28 @@ function recordOf({ cardioType, cardioRounds, cardioSeconds, ...row }: WorkoutRo
   return Object.assign(row, { cardio, exercises: [] });
 }
 
+const WORKOUTS = packedRows(workoutRecords);
+const ENTRIES = packedRows(workoutExercises, "position");
+const SETS = packedRows(setLogs, "set_no");
+
 /** In no order. */
 export async function loadLog(db: Db, { workoutIds, exerciseIds }: LogFilter = {}): Promise<WorkoutRecord[]> {
-  const where = (condition: SQL | undefined) => (condition ? sql`WHERE ${condition}` : sql``);
-  const ofWorkouts = workoutIds && isAmong(workoutExercises.workoutId, workoutIds);
-  const ofExercises = exerciseIds && isAmong(workoutExercises.exerciseId, exerciseIds);
-  const entryFilter =
-    ofWorkouts && ofExercises ? sql`${ofWorkouts} AND ${ofExercises}` : (ofWorkouts ?? ofExercises);
-  const inEntries = (column: SQL) =>
-    sql`IN (SELECT ${column} FROM ${workoutExercises} ${where(entryFilter)})`;
-
+  const entryFilter = and(
+    workoutIds && isAmong(workoutExercises.workoutId, workoutIds),
+    exerciseIds && isAmong(workoutExercises.exerciseId, exerciseIds),
+  );
+  const inEntries = (column: SQL) => sql`IN (SELECT ${column} FROM ${workoutExercises} WHERE ${entryFilter})`;
   const workoutFilter = workoutIds
     ? isAmong(workoutRecords.id, workoutIds)
     : entryFilter && sql`id ${inEntries(sql`workout_id`)}`;
-  const workouts = new Map<string, WorkoutRecord>();
-  for (const row of await selectAll(db, workoutRecords, where(workoutFilter)))
-    workouts.set(row.id, recordOf(row));
-  if (workouts.size === 0) return [];
+  const setFilter = entryFilter && sql`workout_exercise_id ${inEntries(sql`id`)}`;
+  const [workoutRows, entryRows, setRows] = await db.get<[string, string, string]>(
+    sql`SELECT ${WORKOUTS.where(workoutFilter)}, ${ENTRIES.where(entryFilter)}, ${SETS.where(setFilter)}`,
+  );
 
+  const workouts = new Map(WORKOUTS.unpack(workoutRows).map((row) => [row.id, recordOf(row)]));
   const setsOf = new Map<number, SetLog[]>();
-  for (const row of await selectAll(db, workoutExercises, sql`${where(entryFilter)} ORDER BY position`)) {
+  for (const row of ENTRIES.unpack(entryRows)) {
     const { exerciseId, planItemId, note, plannedSets, repLow, repHigh, deload } = row;
     const prescription =
       plannedSets === null || repLow === null || repHigh === null
@@ -51,12 +53,7 @@ export async function loadLog(db: Db, { workoutIds, exerciseIds }: LogFilter = {
     setsOf.set(row.id, exercise.sets);
   }
 
-  const setFilter = entryFilter && sql`workout_exercise_id ${inEntries(sql`id`)}`;
-  for (const row of await selectAll(
-    db,
-    setLogs,
-    sql`${where(setFilter)} ORDER BY workout_exercise_id, set_no`,
-  )) {
+  for (const row of SETS.unpack(setRows)) {
     const { kind, reps, weightKg, unit, status, effort, loggedAt } = row;
     setsOf.get(row.workoutExerciseId)?.push({ kind, reps, weightKg, unit, status, effort, loggedAt });
   }

@@ -4,14 +4,14 @@ import type { Unit } from "@workout/engine/profile";
 import { formatSet } from "@workout/engine/progression";
 import { describeRecord, type PersonalRecord } from "@workout/engine/stats";
 import { formatVolume } from "@workout/engine/weights";
-import { useCallback } from "react";
+import { memo, useCallback } from "react";
 import { ExerciseStill } from "@/components/ExerciseStill";
 import { Badge, Card, Chip, Metric, MetricRow, Row, RowGroup, Screen, Stack, Text } from "@/components/ui";
 import { Unreadable } from "@/components/Unreadable";
 import { CARDIO_LABELS, counted, SET_KIND_LABELS, workoutTitle } from "@/constants/labels";
-import { useLoaded } from "@/hooks/useLoaded";
+import { useKeptLoaded } from "@/hooks/useLoaded";
 import { themedStyles } from "@/hooks/useTheme";
-import { exerciseOf } from "@/stores/customExercises";
+import { useExercise } from "@/stores/customExercises";
 import { gymById, useGyms } from "@/stores/gyms";
 import { useUnit } from "@/stores/profile";
 import { loadWorkout } from "@/stores/progress";
@@ -25,7 +25,7 @@ export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: stri
   const navigation = useNavigation();
   const today = useToday((state) => state.today);
   const unit = useUnit();
-  const { value, retry } = useLoaded(useCallback(() => loadWorkout(workoutId), [workoutId]));
+  const { value, retry } = useKeptLoaded(useCallback(() => loadWorkout(workoutId), [workoutId]));
   // With one gym there is nothing to tell.
   const gym = useGyms(({ gyms }) => (gyms.length > 1 ? gymById(value?.record.gymId) : undefined));
 
@@ -79,18 +79,19 @@ export function PastWorkoutScreen({ route }: StaticScreenProps<{ workoutId: stri
   );
 }
 
-function Result({
-  logged: { exerciseId, sets, note },
-  records,
-  unit,
-}: {
+interface ResultProps {
   logged: LoggedExercise;
   records: PersonalRecord[];
   unit: Unit;
-}) {
+}
+
+/** A correction reads the whole workout anew, and changes little of it. */
+const Result = memo(ExerciseResult, (before, after) => JSON.stringify(before) === JSON.stringify(after));
+
+function ExerciseResult({ logged: { exerciseId, sets, note }, records, unit }: ResultProps) {
   const navigation = useNavigation();
   const styles = useStyles();
-  const exercise = exerciseOf(exerciseId);
+  const exercise = useExercise(exerciseId);
   const notes = [exercise.perHand && "Weight per hand", exercise.unilateral && "Each side", note];
   return (
     <RowGroup>

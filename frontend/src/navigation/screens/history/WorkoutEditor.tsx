@@ -16,8 +16,8 @@ import { PLATFORM } from "@/constants/platform";
 import { now } from "@/services/clock";
 import { attempt } from "@/stores/attempt";
 import { exerciseOf } from "@/stores/customExercises";
-import { changeLog, stateOf, type WorkoutRecord } from "@/stores/log";
-import { addPastWorkout } from "@/stores/pastWorkouts";
+import { stateOf, type WorkoutRecord } from "@/stores/log";
+import { addPastWorkout, correctWorkout } from "@/stores/pastWorkouts";
 import { useUnit } from "@/stores/profile";
 import { showToast } from "@/stores/toast";
 import { ExerciseEditor } from "./ExerciseEditor";
@@ -62,8 +62,7 @@ export function WorkoutEditor({ initial, record }: Props) {
   async function save() {
     if (!result.ok) return;
     setStage("editing");
-    if (!(await attempt(() => (isNew ? addPastWorkout(result.value) : changeLog({ save: [result.value] })))))
-      return;
+    if (!(await attempt(() => (isNew ? addPastWorkout : correctWorkout)(result.value)))) return;
     showToast(isNew ? "The workout is added." : "Saved. Your weights, records and charts are up to date.");
     setStage("saved");
   }
