@@ -19,6 +19,7 @@ async function dragDown(page: Page, points: number) {
 }
 
 test.beforeEach(async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: "no-preference" });
   await openApp(page);
   await tapButton(page, "Look around first");
   await openTab(page, "Library");

@@ -16,6 +16,7 @@ import { NATIVE_DRIVER } from "./nativeDriver";
 import { Overlay } from "./Overlay";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
+import { useFadeMs } from "./useFadeMs";
 import { useIsCramped } from "./useIsCramped";
 
 interface Props {
@@ -40,6 +41,7 @@ export const Sheet = ({ visible, ...rest }: Props) => (visible ? <OpenSheet {...
 
 function OpenSheet({ title, subtitle, onClose, footer, scroll = true, children }: Omit<Props, "visible">) {
   const { motion, space } = useTheme();
+  const fadeMs = useFadeMs();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -55,15 +57,15 @@ function OpenSheet({ title, subtitle, onClose, footer, scroll = true, children }
     if (phase !== "arriving") return;
     Animated.timing(drop, {
       toValue: 0,
-      duration: motion.fadeMs,
+      duration: fadeMs,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: NATIVE_DRIVER,
     }).start(() => setPhase((now) => (now === "arriving" ? "open" : now)));
-  }, [drop, phase, motion]);
+  }, [drop, phase, fadeMs]);
 
   useEffect(() => {
     if (!isLeaving) return;
-    Animated.timing(drop, { toValue: height, duration: motion.fadeMs, useNativeDriver: NATIVE_DRIVER }).start(
+    Animated.timing(drop, { toValue: height, duration: fadeMs, useNativeDriver: NATIVE_DRIVER }).start(
       ({ finished }) => {
         if (!finished) return;
         onClose();
@@ -71,7 +73,7 @@ function OpenSheet({ title, subtitle, onClose, footer, scroll = true, children }
         setPhase("arriving");
       },
     );
-  }, [drop, isLeaving, height, motion, onClose]);
+  }, [drop, isLeaving, height, fadeMs, onClose]);
 
   const drag = useMemo(() => {
     const settle = () => Animated.spring(drop, SPRING).start();
