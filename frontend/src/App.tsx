@@ -5,6 +5,7 @@ import { useEffect } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { DamageScreen, ErrorBoundary, FailureScreen } from "@/components/recovery/FailureScreen";
 import { FONTS, PhoneColumn, ToastHost } from "@/components/ui";
+import { SystemTheme } from "@/hooks/useTheme";
 import { Navigation } from "@/navigation";
 import { useHydration } from "@/stores/hydrate";
 import { useLaunch } from "@/stores/launch";
@@ -40,10 +41,12 @@ function Screens() {
 export function App() {
   return (
     <SafeAreaProvider>
-      <PhoneColumn>
-        <Screens />
-        <ToastHost />
-      </PhoneColumn>
+      <SystemTheme>
+        <PhoneColumn>
+          <Screens />
+          <ToastHost />
+        </PhoneColumn>
+      </SystemTheme>
       <StatusBar />
     </SafeAreaProvider>
   );

@@ -15,6 +15,7 @@ import { SettingsScreen } from "./screens/settings/SettingsScreen";
 import { TodayScreen } from "./screens/today/TodayScreen";
 import { ResumePill } from "./screens/workout/ResumePill";
 import { TabPage } from "./TabPage";
+import { whenOpened } from "./whenOpened";
 
 /** Builds a hidden tab after the first paint, in slices that give way to a tap, so that it opens at once. */
 function BuiltAhead({ children }: { children: ReactNode }) {
@@ -54,9 +55,9 @@ export const Tabs = createBottomTabNavigator({
   }),
   screens: {
     Today: { screen: TodayScreen, options: withIcon("sun") },
-    Plan: { screen: PlanScreen, options: withIcon("calendar") },
-    Library: { screen: LibraryScreen, options: withIcon("book-open") },
-    Progress: { screen: ProgressScreen, options: withIcon("trending-up") },
-    Settings: { screen: SettingsScreen, options: withIcon("settings") },
+    Plan: { screen: whenOpened(() => PlanScreen), options: withIcon("calendar") },
+    Library: { screen: whenOpened(() => LibraryScreen), options: withIcon("book-open") },
+    Progress: { screen: whenOpened(() => ProgressScreen), options: withIcon("trending-up") },
+    Settings: { screen: whenOpened(() => SettingsScreen), options: withIcon("settings") },
   },
 });

@@ -13,12 +13,13 @@ import { planRoutes } from "./screens/plan/routes";
 import { premiumRoutes } from "./screens/premium/routes";
 import { workoutRoutes } from "./screens/workout/routes";
 import { Tabs } from "./Tabs";
+import { whenOpened } from "./whenOpened";
 
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Tabs,
-    Onboarding: { screen: OnboardingScreen, options: { gestureEnabled: false } },
+    Onboarding: { screen: whenOpened(() => OnboardingScreen), options: { gestureEnabled: false } },
     ...editRoutes,
     ...exerciseRoutes,
     ...gymRoutes,

@@ -1,3 +1,4 @@
+import { whenOpened } from "../../whenOpened";
 import { EditSessionScreen } from "./EditSessionScreen";
 
-export const editRoutes = { EditSession: EditSessionScreen };
+export const editRoutes = { EditSession: whenOpened(() => EditSessionScreen) };

@@ -1,3 +1,4 @@
+import { whenOpened } from "../../whenOpened";
 import { ExerciseDetailScreen } from "./ExerciseDetailScreen";
 
-export const exerciseRoutes = { ExerciseDetail: ExerciseDetailScreen };
+export const exerciseRoutes = { ExerciseDetail: whenOpened(() => ExerciseDetailScreen) };

@@ -1,4 +1,8 @@
+import { whenOpened } from "../../whenOpened";
 import { EditWorkoutScreen } from "./EditWorkoutScreen";
 import { PastWorkoutScreen } from "./PastWorkoutScreen";
 
-export const historyRoutes = { PastWorkout: PastWorkoutScreen, EditWorkout: EditWorkoutScreen };
+export const historyRoutes = {
+  PastWorkout: whenOpened(() => PastWorkoutScreen),
+  EditWorkout: whenOpened(() => EditWorkoutScreen),
+};

@@ -1,3 +1,4 @@
+import { whenOpened } from "../../whenOpened";
 import { ImportScreen } from "./ImportScreen";
 
-export const importRoutes = { Import: ImportScreen };
+export const importRoutes = { Import: whenOpened(() => ImportScreen) };

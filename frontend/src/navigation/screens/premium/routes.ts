@@ -1,3 +1,4 @@
+import { whenOpened } from "../../whenOpened";
 import { PaywallScreen } from "./PaywallScreen";
 import { SignInScreen } from "./SignInScreen";
 
@@ -5,6 +6,6 @@ import { SignInScreen } from "./SignInScreen";
 const RISES = { animation: "slide_from_bottom", gestureEnabled: false } as const;
 
 export const premiumRoutes = {
-  Paywall: { screen: PaywallScreen, options: RISES },
-  SignIn: { screen: SignInScreen, options: RISES },
+  Paywall: { screen: whenOpened(() => PaywallScreen), options: RISES },
+  SignIn: { screen: whenOpened(() => SignInScreen), options: RISES },
 };

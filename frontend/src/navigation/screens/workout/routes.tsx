@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { ToastHost } from "@/components/ui";
+import { whenOpened } from "../../whenOpened";
 import { exerciseRoutes } from "../exercise/routes";
 import { historyRoutes } from "../history/routes";
 import { premiumRoutes } from "../premium/routes";
@@ -14,7 +15,7 @@ const WorkoutStack = createNativeStackNavigator({
     </>
   ),
   screenOptions: { headerShown: false },
-  screens: { Player: WorkoutScreen, ...exerciseRoutes, ...historyRoutes, ...premiumRoutes },
+  screens: { Player: whenOpened(() => WorkoutScreen), ...exerciseRoutes, ...historyRoutes, ...premiumRoutes },
 });
 
 export const workoutRoutes = {
