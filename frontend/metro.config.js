@@ -5,6 +5,8 @@ const config = getDefaultConfig(__dirname);
 // The browser build's SQLite.
 config.resolver.assetExts.push("wasm");
 
+config.resolver.resolveRequest = require("./metro.trimmed").resolveRequest;
+
 config.resolver.sourceExts.push("sql");
 config.transformer.babelTransformerPath = require.resolve("./metro.transformer");
 
@@ -12,6 +14,9 @@ config.transformer.babelTransformerPath = require.resolve("./metro.transformer")
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// An export is a plain property, as with Metro's own transform. A getter for each is a fifteenth of the bytecode.
+process.env.EXPO_UNSTABLE_LIVE_BINDINGS = "false";
 
 // In local mode `name.local.ts` takes the place of `name.ts`, so a release bundle cannot hold a stand-in.
 if (process.env.APP_MODE === "local") config.resolver.sourceExts.unshift("local.ts", "local.tsx");
