@@ -22,6 +22,8 @@ export default defineConfig({
     // E2E_URL points the tests at an app that is already running.
     baseURL: process.env.E2E_URL ?? `http://127.0.0.1:${PORT}`,
     launchOptions: lightChromiumOptions(),
+    // The server would compress the app anew for every test.
+    extraHTTPHeaders: { "accept-encoding": "identity" },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: "en-GB",

@@ -27,6 +27,17 @@ export const chromiumOptions = (): LaunchOptions => ({
   args: ["--use-angle=swiftshader", "--enable-unsafe-swiftshader", "--disable-quic"],
 });
 
+/** A test's page is gone before optimised code or a small heap would pay for itself. */
+const SHORT_LIVED_PAGES = [
+  "--no-opt",
+  "--no-wasm-tier-up",
+  "--no-wasm-dynamic-tiering",
+  "--single-threaded",
+  "--no-flush-bytecode",
+  "--min-semi-space-size=32",
+  "--initial-old-space-size=256",
+];
+
 /**
  * The same for tests, on about half the CPU time: the headless shell, if it is there, opens no browser window for
  * each test, and pages are drawn directly rather than by an emulated GPU.
@@ -40,6 +51,7 @@ export function lightChromiumOptions(): LaunchOptions {
       ...args,
       "--disable-gpu-compositing",
       "--disable-gpu-rasterization",
+      `--js-flags=${SHORT_LIVED_PAGES.join(" ")}`,
       // As on Android. Without it the shell never tells NetInfo that it has gone offline.
       "--enable-network-information-downlink-max",
     ],

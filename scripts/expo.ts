@@ -12,14 +12,20 @@ interface Export {
   sourceMaps?: boolean;
 }
 
+/** Each of Metro's workers warms up Babel for itself, so more of them cost much and save little. */
+const WORKERS = 2;
+
 /** Bundles the app for production: Hermes bytecode for the phones, a static site for the browser. */
 export function exportApp({ mode, platforms, folder, sourceMaps }: Export): void {
   const flags = platforms.map((platform) => `--platform ${platform}`).join(" ");
-  run(`npx expo export ${flags}${sourceMaps ? " --source-maps" : ""} --output-dir "${folder}"`, {
-    cwd: "frontend",
-    // A local build talks to the server that serves it, whatever frontend/.env says.
-    env: { APP_MODE: mode, ...(mode === "local" && { EXPO_NO_DOTENV: "1" }) },
-  });
+  run(
+    `npx expo export ${flags}${sourceMaps ? " --source-maps" : ""} --max-workers ${WORKERS} --output-dir "${folder}"`,
+    {
+      cwd: "frontend",
+      // A local build talks to the server that serves it, whatever frontend/.env says.
+      env: { APP_MODE: mode, ...(mode === "local" && { EXPO_NO_DOTENV: "1" }) },
+    },
+  );
 }
 
 interface Metadata {

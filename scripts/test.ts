@@ -4,10 +4,23 @@ import { once } from "node:events";
 import { constants, setPriority } from "node:os";
 import { ROOT } from "./run";
 
-/** These run two at a time beside the build and then the browser. */
-const STAGES_ON_SOURCE = ["audit:plans", "lint", "typecheck", "test:phones", "test:engine"];
-/** These follow, and read the films and the web app that the build has made. */
-const STAGES_ON_BUILD = ["test:films", "test:bundles", "test:unit", "test:postgres"];
+/** Beside the build and then the browser, the longest first, so that none is left running alone at the end. */
+const STAGES = [
+  "lint",
+  "test:phones",
+  "test:films",
+  "test:bundles",
+  "test:engine",
+  "test:unit",
+  "test:postgres",
+  "audit:plans",
+  "typecheck",
+];
+/** These read the films and the web app that the build has made. */
+const NEED_BUILD = ["test:films", "test:bundles", "test:unit", "test:postgres"];
+const STAGES_AT_ONCE = 3;
+/** The compilers and the engine make much short-lived garbage, which more room collects less often. */
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`;
 
 const failed: string[] = [];
 const began = Date.now();
@@ -22,7 +35,7 @@ async function runStage(
   console.log(`${clockTime(began)}  …  ${name}`);
   const stage = spawn("npm", ["run", "-s", name], {
     cwd: ROOT,
-    env: { ...process.env, DIST_IS_BUILT: "1" },
+    env: { ...process.env, NODE_OPTIONS, DIST_IS_BUILT: "1" },
     stdio: ["ignore", "pipe", "pipe"],
   });
   if (stage.pid && priority > 0) setPriority(stage.pid, priority);
@@ -44,20 +57,19 @@ async function runStage(
 }
 
 const built = runStage("build");
-const waiting = [...STAGES_ON_SOURCE, ...STAGES_ON_BUILD];
+const waiting = [...STAGES];
 
 /** At a low priority, so that they take only the time that the browser leaves. */
 async function runWaitingStages(): Promise<void> {
   for (let name = waiting.shift(); name; name = waiting.shift()) {
-    if (STAGES_ON_SOURCE.includes(name) || (await built))
+    if (!NEED_BUILD.includes(name) || (await built))
       await runStage(name, constants.priority.PRIORITY_BELOW_NORMAL);
   }
 }
 
 await Promise.all([
   built.then((isBuilt) => isBuilt && runStage("test:browser")),
-  runWaitingStages(),
-  runWaitingStages(),
+  ...Array.from({ length: STAGES_AT_ONCE }, runWaitingStages),
 ]);
 
 console.log(failed.length > 0 ? `Failed: ${failed.join(", ")}` : `All passed in ${clockTime(began)}.`);

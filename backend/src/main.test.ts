@@ -10,7 +10,8 @@ import { emptyPostgresUrl, temporaryFolder } from "./testing/database";
 const folder = temporaryFolder();
 
 function run(settings) {
-  const child = spawn(process.execPath, ["--import", "tsx", join(import.meta.dirname, "main.ts")], {
+  const flags = [...process.execArgv.filter((flag) => flag.includes("-wasm-")), "--import", "tsx"];
+  const child = spawn(process.execPath, [...flags, join(import.meta.dirname, "main.ts")], {
     env: { PORT: "0", DATA_DIR: folder, ...settings },
   });
   let output = "";
@@ -46,6 +47,16 @@ describe("the command", () => {
     expect((await second.stop()).code).toBe(0);
   });
 
+  it.runIf(process.env.TEST_DATABASE_URL)("lets several copies migrate one PostgreSQL at once", async () => {
+    const url = await emptyPostgresUrl();
+    const copies = Array.from({ length: 4 }, () => openPostgres(url));
+    await expect(Promise.all(copies.map(({ ready }) => ready))).resolves.toHaveLength(4);
+    await Promise.all(copies.map(({ close }) => close()));
+  });
+});
+
+// These never reach PostgreSQL, so `test:postgres` would only repeat what `test:unit` ran.
+describe.skipIf(process.env.TEST_DATABASE_URL)("the command without PostgreSQL", () => {
   it("starts after a kill half-way through the very first start", async () => {
     const DATA_DIR = join(folder, "killed");
     const first = run({ DATA_DIR });
@@ -92,12 +103,5 @@ describe("the command", () => {
     expect(code).toBe(1);
     expect(output).toContain("DATABASE_URL cannot be used");
     expect(output).not.toContain("hunter2");
-  });
-
-  it.runIf(process.env.TEST_DATABASE_URL)("lets several copies migrate one PostgreSQL at once", async () => {
-    const url = await emptyPostgresUrl();
-    const copies = Array.from({ length: 4 }, () => openPostgres(url));
-    await expect(Promise.all(copies.map(({ ready }) => ready))).resolves.toHaveLength(4);
-    await Promise.all(copies.map(({ close }) => close()));
   });
 });

@@ -3,7 +3,7 @@ import { createHash } from "node:crypto";
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
-import { brotliCompress, gzip } from "node:zlib";
+import { brotliCompress, constants, gzip } from "node:zlib";
 import { build, transform, type Plugin } from "esbuild";
 import { athleteFile } from "../athlete";
 import type { Script } from "../film/script";
@@ -62,11 +62,15 @@ const policyFor = (styles: string) =>
     "form-action 'none'",
   ].join("; ");
 
-async function writeCompressed(path: string, content: string | Uint8Array): Promise<void> {
+/** Brotli's last two levels are ten times slower, which only the few shared files are worth. */
+const BROTLI_LEVEL = { page: 9, asset: 11 };
+
+async function writeCompressed(path: string, content: string | Uint8Array, level: number): Promise<void> {
+  const params = { [constants.BROTLI_PARAM_QUALITY]: level };
   await Promise.all([
     writeFile(path, content),
     promisify(gzip)(content, { level: 9 }).then((packed) => writeFile(`${path}.gz`, packed)),
-    promisify(brotliCompress)(content).then((packed) => writeFile(`${path}.br`, packed)),
+    promisify(brotliCompress)(content, { params }).then((packed) => writeFile(`${path}.br`, packed)),
   ]);
 }
 
@@ -79,7 +83,7 @@ export async function writeSite(
   await mkdir(join(folder, ASSETS_FOLDER), { recursive: true });
   const writeAsset = async (name: string, extension: string, content: Uint8Array) => {
     const path = `${ASSETS_FOLDER}/${name}-${sha256(content).digest("hex").slice(0, 12)}.${extension}`;
-    await writeCompressed(join(folder, path), content);
+    await writeCompressed(join(folder, path), content, BROTLI_LEVEL.asset);
     return path;
   };
   const [styles, scriptPath, athletePath] = await Promise.all([
@@ -89,7 +93,11 @@ export async function writeSite(
   ]);
   await Promise.all(
     [...scripts].map(([videoId, script]) =>
-      writeCompressed(join(folder, pageFile(videoId)), pageOf(script, { styles, scriptPath, athletePath })),
+      writeCompressed(
+        join(folder, pageFile(videoId)),
+        pageOf(script, { styles, scriptPath, athletePath }),
+        BROTLI_LEVEL.page,
+      ),
     ),
   );
   const site: FilmSite = {
