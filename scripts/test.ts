@@ -12,8 +12,8 @@ const STAGES = [
   "test:bundles",
   "test:engine",
   "test:unit",
-  "test:postgres",
   "audit:plans",
+  "test:postgres",
   "typecheck",
 ];
 /** These read the films and the web app that the build has made. */

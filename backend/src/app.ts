@@ -15,6 +15,7 @@ import { healthRoute } from "./routes/health";
 import { videoRoutes } from "./routes/videos";
 import { webAppRoutes } from "./routes/webApp";
 import { createServices } from "./services";
+import type { PasswordCost } from "./services/passwords";
 
 const BODY_BYTES = 2 * 1024;
 const SLOW_CLIENT_MS = 30_000;
@@ -25,6 +26,7 @@ interface AppOptions {
   config: Config;
   database: Database;
   now?: () => Date;
+  passwordCost?: PasswordCost;
   logStream?: Writable;
 }
 
@@ -61,9 +63,10 @@ async function useBrowserRules(app: FastifyInstance, config: Config) {
   });
 }
 
-function useAccounts(app: FastifyInstance, { config, database, now = () => new Date() }: AppOptions) {
+function useAccounts(app: FastifyInstance, options: AppOptions) {
+  const { config, now = () => new Date() } = options;
   const reportFailure = (error: unknown) => logFailure(app.log, error);
-  const realServices = createServices({ config, database, now, reportFailure });
+  const realServices = createServices({ ...options, now, reportFailure });
   const standIn = config.isLocal ? addStandIn(app, realServices) : undefined;
   const services = standIn?.services ?? realServices;
 

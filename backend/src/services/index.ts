@@ -9,17 +9,18 @@ import { playStore } from "../stores/play";
 import { accountService } from "./accounts";
 import { entitlementService } from "./entitlements";
 import { guessService } from "./guesses";
-import { passwordService } from "./passwords";
+import { passwordService, type PasswordCost } from "./passwords";
 import { rateLimitService } from "./rateLimits";
 
 interface Dependencies {
   config: Config;
   database: Database;
   now: () => Date;
+  passwordCost?: PasswordCost;
   reportFailure: (error: unknown) => void;
 }
 
-export function createServices({ config, database, now, reportFailure }: Dependencies) {
+export function createServices({ config, database, now, passwordCost, reportFailure }: Dependencies) {
   const sessions = sessionRepository(database);
   const rateCounters = rateCounterRepository(database);
   const rateLimits = rateLimitService(rateCounters, now);
@@ -28,7 +29,7 @@ export function createServices({ config, database, now, reportFailure }: Depende
     accounts: accountService({
       accounts: accountRepository(database),
       sessions,
-      passwords: passwordService(now),
+      passwords: passwordService(now, passwordCost),
       guesses: guessService(rateLimits),
       now,
     }),

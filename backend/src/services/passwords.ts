@@ -15,7 +15,7 @@ const busy = () =>
     retryAfterMs: LONGEST_WAIT_MS,
   });
 
-function deriveKey(password: string, salt: string, cost: typeof COST): Promise<Buffer> {
+function deriveKey(password: string, salt: string, cost: PasswordCost): Promise<Buffer> {
   // Keyboards differ in how they encode an accented letter.
   const normalised = password.normalize("NFKC");
   return new Promise((resolve, reject) =>
@@ -25,7 +25,9 @@ function deriveKey(password: string, salt: string, cost: typeof COST): Promise<B
   );
 }
 
-export function passwordService(now: () => Date) {
+export type PasswordCost = typeof COST;
+
+export function passwordService(now: () => Date, cost = COST) {
   function deriveInTurn(...input: Parameters<typeof deriveKey>) {
     const deadline = now().getTime() + LONGEST_WAIT_MS;
     return inTurn(() => (now().getTime() > deadline ? Promise.reject(busy()) : deriveKey(...input)));
@@ -33,8 +35,8 @@ export function passwordService(now: () => Date) {
 
   async function hash(password: string): Promise<string> {
     const salt = randomBytes(16).toString("base64url");
-    const key = await deriveInTurn(password, salt, COST);
-    return ["scrypt", COST.N, COST.r, COST.p, salt, key.toString("base64url")].join("$");
+    const key = await deriveInTurn(password, salt, cost);
+    return ["scrypt", cost.N, cost.r, cost.p, salt, key.toString("base64url")].join("$");
   }
 
   /** With no stored hash it does the same work, so that the time taken does not tell who has an account. */

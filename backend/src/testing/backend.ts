@@ -12,6 +12,9 @@ export const DAY = 24 * 60 * MINUTE;
 export const PASSWORD = "correct horse battery";
 export const newEmail = () => `${randomUUID()}@example.com`;
 
+/** The real cost is paid in the tests of the command and of passwords. */
+const QUICK_HASH = { N: 2 ** 10, r: 8, p: 1 };
+
 /** A server on the given database, driven without a socket. It closes when the test ends. */
 export async function openBackend(database, settings = {}, now = undefined) {
   const logLines = [];
@@ -21,7 +24,13 @@ export async function openBackend(database, settings = {}, now = undefined) {
       done();
     },
   });
-  const app = await buildApp({ config: readConfig(settings), database, now, logStream });
+  const app = await buildApp({
+    config: readConfig(settings),
+    database,
+    now,
+    passwordCost: QUICK_HASH,
+    logStream,
+  });
   onTestFinished(() => app.close());
 
   async function call(route, { token, body, headers, ...rest } = {}) {

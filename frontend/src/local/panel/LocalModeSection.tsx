@@ -1,11 +1,14 @@
 import { useState } from "react";
-import { Row, RowGroup, Sheet, Stack } from "@/components/ui";
+import { ScrollView } from "react-native";
+import { Row, RowGroup, Sheet } from "@/components/ui";
+import { themedStyles } from "@/hooks/useTheme";
 import { AccountSwitches } from "./AccountSwitches";
 import { DateSwitches } from "./DateSwitches";
 import { HealthSwitches } from "./HealthSwitches";
 import { StoreSwitches } from "./StoreSwitches";
 
 export function LocalModeSection() {
+  const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -17,14 +20,19 @@ export function LocalModeSection() {
           onPress={() => setOpen(true)}
         />
       </RowGroup>
-      <Sheet visible={isOpen} title="Local mode" onClose={() => setOpen(false)}>
-        <Stack gap="xl">
+      {/* At its full height, since the account's switches arrive late and would move the others. */}
+      <Sheet visible={isOpen} title="Local mode" scroll={false} onClose={() => setOpen(false)}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.panel}>
           <DateSwitches />
           <StoreSwitches />
           <HealthSwitches />
           <AccountSwitches />
-        </Stack>
+        </ScrollView>
       </Sheet>
     </>
   );
 }
+
+const useStyles = themedStyles(({ space }) => ({
+  panel: { gap: space.xl, padding: space.gutter, paddingTop: space.xs },
+}));
