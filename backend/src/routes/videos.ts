@@ -1,4 +1,6 @@
-import serveFiles from "@fastify/static";
+import { readFile } from "node:fs/promises";
+import { extname, join } from "node:path";
+import { negotiate } from "@fastify/accept-negotiator";
 import { ASSETS_FOLDER, pageFile, readFilmSite } from "@workout/video";
 import type { FastifyInstance, FastifyReply } from "fastify";
 import { notFound } from "../http/errors";
@@ -36,24 +38,38 @@ const ASSET_SCHEMA = {
   },
 };
 
+/** The build writes each file in all three forms. */
+const SUFFIXES: Record<string, string> = { br: ".br", gzip: ".gz", identity: "" };
+const TYPES: Record<string, string> = {
+  ".html": "text/html; charset=utf-8",
+  ".js": "text/javascript; charset=utf-8",
+  ".bin": "application/octet-stream",
+};
+
 export async function videoRoutes(app: FastifyInstance, { folder }: { folder: string }) {
   const site = readFilmSite(folder);
-  if (site)
-    await app.register(serveFiles, { root: folder, serve: false, preCompressed: true, cacheControl: false });
-  else app.log.warn("No films are built, so every video is missing. Run: npm run build:video");
+  if (!site) app.log.warn("No films are built, so every video is missing. Run: npm run build:video");
   const files = new Set(site && [...site.videoIds.map(pageFile), ...site.assets]);
+  // All of them come to a few megabytes, and reading one costs more than the rest of its request.
+  const contents = new Map<string, Buffer>();
 
-  function send(reply: FastifyReply, file: string, cacheControl: string) {
+  async function send(reply: FastifyReply, file: string, cacheControl: string) {
     if (!site || !files.has(file)) throw notFound();
-    const vary = [reply.getHeader("vary") ?? [], "Accept-Encoding"].flat().join(", ");
-    return reply
-      .headers({
-        "cache-control": cacheControl,
-        "content-security-policy": site.contentSecurityPolicy,
-        "cross-origin-resource-policy": "cross-origin",
-        vary,
-      })
-      .sendFile(file);
+    const { "accept-encoding": accepted = "", "if-none-match": held } = reply.request.headers;
+    const encoding = negotiate(String(accepted), Object.keys(SUFFIXES)) ?? "identity";
+    const name = file + SUFFIXES[encoding];
+    if (!contents.has(name)) contents.set(name, await readFile(join(folder, name)));
+    const etag = `"${site.sources}-${encoding}"`;
+    reply.headers({
+      "cache-control": cacheControl,
+      "content-security-policy": site.contentSecurityPolicy,
+      "cross-origin-resource-policy": "cross-origin",
+      etag,
+      vary: [reply.getHeader("vary") ?? [], "Accept-Encoding"].flat().join(", "),
+    });
+    if (held?.includes(etag)) return reply.code(304).send();
+    if (encoding !== "identity") reply.header("content-encoding", encoding);
+    return reply.type(TYPES[extname(file)]!).send(contents.get(name));
   }
 
   // A page is checked by its ETag every time, since an old one would name assets that a new build has removed.

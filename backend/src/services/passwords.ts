@@ -5,7 +5,7 @@ import { ApiError } from "../apiError";
 /** One of OWASP's equivalent scrypt settings; 32 MB a hash. A stored hash carries its own, so these can rise. */
 const COST = { N: 2 ** 15, r: 8, p: 3 };
 const KEY_BYTES = 32;
-/** Hashes share Node's four pool threads with file reads, so one thread is kept free for the films. */
+/** Hashes share Node's four pool threads with file reads, so one thread is kept free for a film's first read. */
 const inTurn = pLimit(3);
 /** The app gives up at 10 s, so a hash that has waited this long would be work for nobody. */
 const LONGEST_WAIT_MS = 8_000;
