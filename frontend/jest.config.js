@@ -1,3 +1,5 @@
+const SCRIPTS = "\\.[jt]sx?$";
+
 /** Renders the app as each phone's bundle would resolve it. The unit tests, `*.test.ts`, are vitest's. */
 function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -6,7 +8,11 @@ function phone(platform) {
     displayName: platform,
     testMatch: ["<rootDir>/src/**/*.test.tsx"],
     setupFilesAfterEnv: ["<rootDir>/src/testing/phoneSetup.ts"],
-    transform: { ...preset.transform, "\\.sql$": "<rootDir>/src/testing/sqlAsText.js" },
+    transform: {
+      ...preset.transform,
+      [SCRIPTS]: ["<rootDir>/src/testing/babelOnce.js", preset.transform[SCRIPTS][1]],
+      "\\.sql$": "<rootDir>/src/testing/sqlAsText.js",
+    },
     // The text decoder is published only as an ES module.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", "(?!(@exodus/bytes|"),

@@ -106,16 +106,19 @@ async function savePicture(page: Page, name: string, isWhole: boolean) {
 
 /** Checks that do not stop the tour, so that one run reports every fault. */
 export function inspector(page: Page, phone: Phone) {
+  // Each stop starts in the scheme that the last one ended in, since a change redraws the whole app.
+  const schemes = [...phone.schemes].reverse();
+
   /** Inspects the screen in each scheme, once `landmark` shows. */
   async function stop(name: string, landmark: Locator | string | RegExp) {
     const shown =
       typeof landmark === "string" || landmark instanceof RegExp ? page.getByText(landmark) : landmark;
     await expect(shown.filter({ visible: true }).first()).toBeVisible();
     await settle(page);
-    for (const colorScheme of phone.schemes) {
+    for (const colorScheme of schemes.reverse()) {
       await showScheme(page, colorScheme);
       // The schemes differ in nothing but colour.
-      const faults = colorScheme === phone.schemes[0] ? faultsOn(page) : axeFaults(page, COLOUR_RULES);
+      const faults = colorScheme === schemes[0] ? faultsOn(page) : axeFaults(page, COLOUR_RULES);
       expect.soft(await faults, `${name}, ${colorScheme}`).toEqual([]);
       await savePicture(page, `${phone.viewport.width}-${colorScheme}/${name}`, colorScheme === "light");
     }

@@ -40,7 +40,7 @@ export function movesOf(session: PlanSession): Move[] {
   if (!moves) {
     moves = placedItemsOf(session).map((item) => {
       const exercise = exerciseById(item.exerciseId);
-      return { ...item, exercise, lead: exercise.muscles[0] };
+      return { exercise, lead: exercise.muscles[0], ...item };
     });
     movesBySession.set(session, moves);
   }
