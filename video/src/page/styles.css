@@ -85,9 +85,10 @@ h1 {
   height: 15px;
   stroke-width: 3;
 }
+/* A set-up's camera mostly has the equipment on the left and the athlete's head on the right. */
 #skip {
   grid-area: 1 / 1;
-  place-self: start end;
+  place-self: start;
   z-index: 1;
   padding: 0 8px;
 }
