@@ -59,3 +59,12 @@ test("a tap at a sheet that is still sliding in does not close it", async ({ pag
   await page.clock.runFor(2000);
   await expect(sheet(page).getByRole("radio", { name: "Any equipment" })).toBeInViewport();
 });
+
+test("with reduced motion, a sheet is in place at once", async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  const filter = page.getByRole("button", { name: /^Filter by equipment/ });
+  await filter.hover();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await filter.click();
+  await expect(page.getByText("Any equipment")).toBeInViewport();
+});
