@@ -1,5 +1,5 @@
 import { addDays } from "date-fns/addDays";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { millisecondsInDay } from "date-fns/constants";
 import { formatISO } from "date-fns/formatISO";
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
@@ -34,8 +34,9 @@ export const laterOf = (a: LocalDate, b: LocalDate): LocalDate => (a > b ? a : b
 
 export const earlierOf = (a: LocalDate, b: LocalDate): LocalDate => (a < b ? a : b);
 
+/** A date with no time is read as UTC, whose days are all the same length. */
 export const daysBetween = (from: LocalDate, to: LocalDate): number =>
-  differenceInCalendarDays(parseISO(to), parseISO(from));
+  (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 
 /** Both ends count. */
 export interface DateRange {

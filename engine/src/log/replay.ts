@@ -64,6 +64,7 @@ export function replay(
         effort,
       }));
       const bests = before?.bests ?? [];
+      const newBests = bestsAfter(exercise, bests, sets);
       const adviceState = adviceStateAfter(exercise, before?.adviceState ?? null, { ...logged, sets });
       // Warm-ups alone leave the state as it was, with whatever an earlier session earned.
       const isJudged = adviceState !== before?.adviceState;
@@ -72,7 +73,7 @@ export function replay(
         version: REPLAY_VERSION,
         latest,
         adviceState,
-        bests: bestsAfter(exercise, bests, sets),
+        bests: newBests,
         outgrownIn: earns ? sessionId : (before?.outgrownIn ?? null),
       });
       if (doneSets(sets).length === 0) continue;
@@ -81,7 +82,7 @@ export function replay(
         exerciseId,
         date,
         estimatedMaxKg: estimatedMaxKg(exercise, sets, logged.bodyMassKg),
-        records: recordsIn(exercise, bests, sets, logged.bodyMassKg),
+        records: recordsIn(exercise, bests, sets, logged.bodyMassKg, newBests),
       });
     }
   }

@@ -45,9 +45,9 @@ export function recordsIn(
   bests: Bests,
   sets: readonly LoggedSet[],
   bodyMassKg: number | null,
+  after = bestsAfter(exercise, bests, sets),
 ): PersonalRecord[] {
   const [hardestBefore] = bests;
-  const after = bestsAfter(exercise, bests, sets);
   if (!hardestBefore || after === bests) return [];
   const newBests = after.filter((set) => !bests.includes(set));
   const records: PersonalRecord[] = [];

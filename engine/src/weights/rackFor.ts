@@ -55,10 +55,8 @@ export interface SeenWeights {
 const NOTHING_SEEN: SeenWeights = { lifted: [], shared: [], aroundKg: 0, lightest: null };
 
 /** The hand weights that an exercise shares with every other that uses them, if it has any. */
-export function handWeightsOf({
-  loadType,
-  equipment: [carrier],
-}: Exercise): "dumbbell" | "kettlebell" | null {
+export function handWeightsOf({ loadType, equipment }: Exercise): "dumbbell" | "kettlebell" | null {
+  const carrier = equipment[0];
   return loadType === "external" && (carrier === "dumbbell" || carrier === "kettlebell") ? carrier : null;
 }
 
