@@ -1,7 +1,7 @@
 /** `npm test`: every check, overlapped. A stage's output is shown only if it fails, and only a failed build stops others. */
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { constants, setPriority } from "node:os";
+import { setPriority } from "node:os";
 import { ROOT } from "./run";
 
 /** Beside the build and then the browser, the longest first, so that none is left running alone at the end. */
@@ -19,6 +19,8 @@ const STAGES = [
 /** These read the films and the web app that the build has made. */
 const NEED_BUILD = ["test:films", "test:bundles", "test:unit", "test:postgres"];
 const STAGES_AT_ONCE = 3;
+/** The films' tests are the longest on one core, and would end last at the others' priority. */
+const nicenessOf = (stage: string) => (stage === "test:films" ? 5 : 10);
 /** The compilers and the engine make much short-lived garbage, which more room collects less often. */
 const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`;
 
@@ -27,10 +29,7 @@ const began = Date.now();
 
 const clockTime = (since: number) => new Date(Date.now() - since).toISOString().slice(14, 19);
 
-async function runStage(
-  name: string,
-  priority: number = constants.priority.PRIORITY_NORMAL,
-): Promise<boolean> {
+async function runStage(name: string, niceness = 0): Promise<boolean> {
   const start = Date.now();
   console.log(`${clockTime(began)}  …  ${name}`);
   const stage = spawn("npm", ["run", "-s", name], {
@@ -38,7 +37,7 @@ async function runStage(
     env: { ...process.env, NODE_OPTIONS, DIST_IS_BUILT: "1" },
     stdio: ["ignore", "pipe", "pipe"],
   });
-  if (stage.pid && priority > 0) setPriority(stage.pid, priority);
+  if (stage.pid && niceness > 0) setPriority(stage.pid, niceness);
   const output: Buffer[] = [];
   for (const stream of [stage.stdout, stage.stderr]) stream.on("data", (chunk: Buffer) => output.push(chunk));
   const [code] = await once(stage, "close");
@@ -62,8 +61,7 @@ const waiting = [...STAGES];
 /** At a low priority, so that they take only the time that the browser leaves. */
 async function runWaitingStages(): Promise<void> {
   for (let name = waiting.shift(); name; name = waiting.shift()) {
-    if (!NEED_BUILD.includes(name) || (await built))
-      await runStage(name, constants.priority.PRIORITY_BELOW_NORMAL);
+    if (!NEED_BUILD.includes(name) || (await built)) await runStage(name, nicenessOf(name));
   }
 }
 
