@@ -6,7 +6,7 @@ import { doneSets, type Effort } from "../progression";
 import { exactValue } from "../weights";
 import { FORMULA } from "./cells";
 import { exportNameOf } from "./names";
-import { remembering } from "./remembering";
+import { remembering } from "../remembering";
 
 /** Strong's columns, then the unit, which its commonest layout leaves unsaid. */
 const HEADER =
@@ -32,7 +32,7 @@ interface Options {
 
 /** Every set that was done, oldest first, as CSV in Strong's layout. */
 export function exportCsv(log: readonly Workout[], { unit, exerciseOf, titleOf }: Options): string {
-  const nameOf = remembering((id) => exportNameOf(exerciseOf(id)));
+  const nameOf = remembering((id: string) => exportNameOf(exerciseOf(id)));
   const rows: (string | number)[][] = [HEADER.split(",")];
   for (const workout of [...log].sort(inLogOrder)) {
     const lead = [

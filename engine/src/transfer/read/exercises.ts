@@ -2,7 +2,7 @@ import { exerciseById, matchName } from "../../catalog";
 import { roundedValue, weightOf } from "../../weights";
 import { CUSTOM_MARK, idOfExportName, keyOfName } from "../names";
 import { groupedBy, quantile } from "../lists";
-import { remembering } from "../remembering";
+import { remembering } from "../../remembering";
 import type { FileExercise, SourceApp } from "../types";
 import type { SetRow } from "./rows";
 

@@ -1,7 +1,7 @@
 import { daysBetween, type LocalDate } from "../../dates";
 import type { Unit } from "../../profile";
 import { LONGEST_NOTE, noteOf } from "../cells";
-import { remembering } from "../remembering";
+import { remembering } from "../../remembering";
 import type { FileEntry, FileHistory, FileWorkout, LeftOutRow } from "../types";
 import type { WallTime } from "./dates";
 import { nameExercises } from "./exercises";
@@ -50,8 +50,8 @@ function lengthOf(
 function draftsOf(file: ExportFile, { unit, dayFirst = false, latest }: Answers) {
   const { at } = file.layout;
   const readSet = setReader(file.layout, file.decimalMark, file.unit ?? unit ?? "kg");
-  const startOf = remembering((text) => file.dates.read(text.trim(), dayFirst));
-  const titleOf = remembering((text) => noteOf(text).normalize("NFC").slice(0, LONGEST_TITLE));
+  const startOf = remembering((text: string) => file.dates.read(text.trim(), dayFirst));
+  const titleOf = remembering((text: string) => noteOf(text).normalize("NFC").slice(0, LONGEST_TITLE));
   const drafts = new Map<string, Draft>();
   const leftOut: LeftOutRow[] = [];
 

@@ -3,7 +3,7 @@ import type { Unit } from "../../profile";
 import { countOf, MOST_REPS, type Effort, type SetKind } from "../../progression";
 import { MOST_KG, weightOf } from "../../weights";
 import { fromCell, noteOf } from "../cells";
-import { remembering } from "../remembering";
+import { remembering } from "../../remembering";
 import { isCardio, isHelped, isTimed } from "./kinds";
 import type { Layout } from "./layouts";
 import { couldBeThousands, numberOf, secondsOf, unitNamed } from "./numbers";
@@ -66,14 +66,16 @@ const notANumber = (what: string, text: string) =>
 export function setReader(layout: Layout, decimalMark: string | null, fileUnit: Unit) {
   const { at, app } = layout;
   const short = (read: typeof numberOf) =>
-    remembering((text) => (text.length > LONGEST_NUMBER ? NaN : read(text.trim(), decimalMark)));
+    remembering((text: string) => (text.length > LONGEST_NUMBER ? NaN : read(text.trim(), decimalMark)));
   const [number, seconds] = [short(numberOf), short(secondsOf)];
-  const nameOf = remembering((text) =>
+  const nameOf = remembering((text: string) =>
     fromCell(text)
       .replace(/[^!-~\u00a1-\uffff]+|\s+/g, " ")
       .trim(),
   );
-  const kindOf = remembering((mark) => KINDS.find(([pattern]) => pattern.test(folded(mark)))?.[1] ?? null);
+  const kindOf = remembering(
+    (mark: string) => KINDS.find(([pattern]) => pattern.test(folded(mark)))?.[1] ?? null,
+  );
   const [cardio, timedByName, helpedByName] = [
     remembering(isCardio),
     remembering(isTimed),
